@@ -1,0 +1,1 @@
+export { default, default as LinearGradient } from "react-native-linear-gradient";

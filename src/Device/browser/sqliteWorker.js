@@ -1,0 +1,86 @@
+import { Factory, SQLITE_ROW } from "@journeyapps/wa-sqlite";
+import loadWasm from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs";
+import wasmUrl from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm?url";
+import { AccessHandlePoolVFS } from "@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js";
+import { expose } from "comlink";
+import { LRUCache } from "lru-cache";
+import { SQLITE_PRAGMAS } from "../sqlitePragmas";
+
+const CACHED_STATEMENTS = 200;
+
+let sqlite;
+let files;
+let db;
+
+const statements = new LRUCache({
+    max: CACHED_STATEMENTS,
+    dispose: statement => sqlite.finalize(statement),
+});
+
+const prepare = async sql => {
+    for await (const statement of sqlite.statements(db, sql, { unscoped: true })) {
+        statements.set(sql, statement);
+        return statement;
+    }
+    throw new Error("The SQL holds no statement.");
+};
+
+// wa-sqlite binds a whole number past 32 bits as REAL unless it is a BigInt.
+const bindable = value =>
+    Number.isSafeInteger(value) && value !== (value | 0) ? BigInt(value) : value;
+
+const all = async (sql, params = []) => {
+    const statement = statements.get(sql) ?? (await prepare(sql));
+    const rows = [];
+    try {
+        sqlite.bind_collection(statement, params.map(bindable));
+        let columns;
+        while ((await sqlite.step(statement)) === SQLITE_ROW) {
+            columns ??= sqlite.column_names(statement);
+            const row = {};
+            columns.forEach((column, index) => (row[column] = sqlite.column(statement, index)));
+            rows.push(row);
+        }
+        return rows;
+    } finally {
+        // Resetting repeats the failed step's error, which is already being thrown.
+        await sqlite.reset(statement).catch(() => {});
+        sqlite.clear_bindings(statement);
+    }
+};
+
+const open = async ({ folder, key }) => {
+    const wasm = await loadWasm({ locateFile: () => wasmUrl });
+    sqlite = Factory(wasm);
+    files = await AccessHandlePoolVFS.create(folder, wasm);
+    sqlite.vfs_register(files, true);
+    wasm.ccall("sqlite3mc_vfs_create", "number", ["string", "number"], [folder, 1]);
+    db = await sqlite.open_v2("main.db");
+    await sqlite.exec(db, `PRAGMA key = '${key.replaceAll("'", "''")}'`);
+    // This file system has no shared memory, which WAL does without only under an exclusive lock.
+    await sqlite.exec(db, "PRAGMA locking_mode = EXCLUSIVE");
+    for (const pragma of SQLITE_PRAGMAS) await sqlite.exec(db, pragma);
+};
+
+const close = async () => {
+    statements.clear();
+    if (db) await sqlite.close(db);
+    await files?.close();
+};
+
+// Stepping is asynchronous, so two calls would otherwise share one cached statement.
+let last = Promise.resolve();
+const inTurn =
+    task =>
+    (...args) => {
+        const result = last.then(() => task(...args));
+        last = result.catch(() => {});
+        return result;
+    };
+
+expose({
+    open: inTurn(open),
+    all: inTurn(all),
+    run: inTurn(async (sql, params) => void (await all(sql, params))),
+    close: inTurn(close),
+});

@@ -1,0 +1,1 @@
+// Browsers have everything that polyfills.js adds to Hermes.

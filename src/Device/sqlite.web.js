@@ -1,0 +1,68 @@
+import { wrap } from "comlink";
+import { DeviceError } from "./DeviceError";
+import { requireKey } from "./sqlitePragmas";
+
+// After a reload, the previous page takes a moment to let go of its lock.
+const LOCK_WAIT_MS = 2000;
+
+/** Resolves to a function that releases the lock. */
+const holdLock = name =>
+    new Promise((resolve, reject) => {
+        const signal = AbortSignal.timeout(LOCK_WAIT_MS);
+        navigator.locks
+            .request(name, { signal }, () => new Promise(release => resolve(release)))
+            .catch(error =>
+                reject(
+                    signal.aborted
+                        ? new DeviceError("otherTab", "The shop is open in another tab.")
+                        : error,
+                ),
+            );
+    });
+
+export const openSqlite = async ({ name, key }) => {
+    requireKey(key);
+    const folder = `sqlite-${encodeURIComponent(name)}`;
+    const releaseLock = await holdLock(folder);
+    // Not awaited: Firefox asks the user, and the shop opens whatever the answer.
+    navigator.storage.persist();
+
+    const worker = new Worker(new URL("./browser/sqliteWorker.js", import.meta.url), {
+        type: "module",
+    });
+    const remote = wrap(worker);
+    const stop = () => {
+        worker.terminate();
+        releaseLock();
+    };
+
+    try {
+        await new Promise((resolve, reject) => {
+            worker.onerror = event => reject(new Error(event.message ?? "SQLite did not load."));
+            remote
+                .open({ folder, key })
+                .then(resolve, error => remote.close().finally(() => reject(error)));
+        });
+    } catch (error) {
+        stop();
+        throw error;
+    }
+
+    let closing = null;
+    const close = () => (closing ??= remote.close().finally(stop));
+    const whileOpen = method => async (sql, params) => {
+        if (closing) throw new Error("The database is closed.");
+        return remote[method](sql, params);
+    };
+
+    return {
+        all: whileOpen("all"),
+        run: whileOpen("run"),
+        close,
+        destroy: async () => {
+            await close();
+            const root = await navigator.storage.getDirectory();
+            await root.removeEntry(folder, { recursive: true });
+        },
+    };
+};
