@@ -1,4 +1,4 @@
-const LONGEST_SIDE = 1024;
+export const LONGEST_SIDE = 1024;
 
 export const JPEG_QUALITY_PERCENT = 75;
 
