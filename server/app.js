@@ -1,0 +1,54 @@
+import Fastify from "fastify";
+import { MINUTE } from "./durations.js";
+import { scheduleHousekeeping } from "./housekeeping.js";
+import { addAccessControl } from "./http/access.js";
+import { addBodyRules, BODY_BYTES } from "./http/bodies.js";
+import { answerError } from "./http/errors.js";
+import { addRequestLog, loggerOptions } from "./http/logging.js";
+import { addOpenApi } from "./http/openApi.js";
+import { addRateLimits } from "./http/rateLimits.js";
+import { addTransportRules } from "./http/transport.js";
+import { addWebApp } from "./http/webApp.js";
+import { createMailer } from "./mail/mailer.js";
+import authRoutes from "./routes/auth.js";
+import exportRoutes from "./routes/export.js";
+import healthRoutes from "./routes/health.js";
+import photoRoutes from "./routes/photos.js";
+import syncRoutes from "./routes/sync.js";
+import teamRoutes from "./routes/team.js";
+
+/** The whole HTTP application on an open store, not yet listening. */
+export const buildApp = async (store, settings) => {
+    const app = Fastify({
+        https: settings.tls,
+        trustProxy: settings.trustProxy,
+        logger: loggerOptions(settings.logger),
+        disableRequestLogging: true,
+        bodyLimit: BODY_BYTES,
+        // Time enough to upload a full batch over a poor mobile connection.
+        requestTimeout: 5 * MINUTE,
+        frameworkErrors: answerError,
+    });
+    app.decorate("store", store);
+    app.decorate("clock", settings.clock ?? Date.now);
+    app.decorate("mailer", settings.mailer ?? createMailer(settings));
+    app.decorate("publicUrl", settings.publicUrl);
+
+    app.setErrorHandler(answerError);
+    addBodyRules(app);
+    addRequestLog(app);
+    await addTransportRules(app, settings);
+    await addAccessControl(app);
+    await addRateLimits(app, settings.limits);
+    await settings.prepare?.(app);
+
+    await addOpenApi(app);
+    await app.register(healthRoutes, { demo: settings.demo });
+    await app.register(authRoutes, { supportContact: settings.supportContact });
+    for (const routes of [teamRoutes, photoRoutes, syncRoutes, exportRoutes]) {
+        await app.register(routes);
+    }
+    await addWebApp(app, settings.webDir);
+    scheduleHousekeeping(app);
+    return app;
+};

@@ -1,0 +1,58 @@
+import jwt from "@fastify/jwt";
+import { insist, Refusal } from "../../src/Rules/Refusal.js";
+import { can } from "../../src/Rules/roles.js";
+import { findSession, readAccessToken, signedOut } from "../accounts/sessions.js";
+
+const chooseMembership = (memberships, businessId) => {
+    const candidates = memberships.filter(row => !businessId || row.businessId === businessId);
+    const active = candidates.filter(row => row.status === "active");
+    if (active.length === 1) return active[0];
+    if (active.length > 1) throw new Refusal("businessNotChosen");
+    const deleted = candidates.some(row => row.status === "deleted");
+    throw new Refusal(deleted ? "businessDeleted" : "notAMember");
+};
+
+/**
+ * The `onRequest` hooks that guard routes. Each asks the database and caches nothing, so that a
+ * sign-out, a removal or a new role holds from the next request on, in every process.
+ */
+export const addAccessControl = async app => {
+    const { db, tokenSecret } = app.store;
+    await app.register(jwt, {
+        secret: tokenSecret,
+        sign: { algorithm: "HS256", noTimestamp: true },
+        verify: { algorithms: ["HS256"] },
+    });
+    app.decorateRequest("session", null);
+    app.decorateRequest("member", null);
+
+    const claimsOf = request => {
+        const claims = readAccessToken(app, request);
+        if (!claims) throw signedOut();
+        return claims;
+    };
+
+    app.decorate("requireUser", async request => {
+        request.session = await findSession(db, claimsOf(request).sessionId);
+        if (!request.session) throw signedOut();
+    });
+
+    app.decorate("requireMember", async request => {
+        const { sessionId, userId } = claimsOf(request);
+        const memberships = await db
+            .selectFrom("sessions")
+            .leftJoin("memberships", "memberships.userId", "sessions.userId")
+            .select(["businessId", "role", "locationIds", "status"])
+            .where("sessions.id", "=", sessionId)
+            .execute();
+        if (memberships.length === 0) throw signedOut();
+        const chosen = chooseMembership(memberships, request.headers["x-business-id"]);
+        const { businessId, role, locationIds } = chosen;
+        request.member = { userId, businessId, role, locationIds: JSON.parse(locationIds) };
+    });
+
+    app.decorate("requireOwner", [
+        app.requireMember,
+        async request => insist(can(request.member, "manageBusiness"), "forbidden"),
+    ]);
+};

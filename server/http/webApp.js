@@ -1,0 +1,33 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import serveFiles from "@fastify/static";
+import { Refusal } from "../../src/Rules/Refusal.js";
+
+const isPageRequest = ({ method, url, headers }) =>
+    ["GET", "HEAD"].includes(method) &&
+    (url.startsWith("/link/") || Boolean(headers.accept?.includes("text/html")));
+
+/** Serves the browser build, if there is one. Any page address that is no file opens the app. */
+export const addWebApp = async (app, webDir) => {
+    const hasBuild = Boolean(webDir) && existsSync(path.join(webDir, "index.html"));
+
+    if (hasBuild) {
+        const root = path.resolve(webDir);
+        // The bundler names these files after their content, so one name never changes.
+        const hashedDir = path.join(root, "assets", path.sep);
+        await app.register(serveFiles, {
+            root,
+            cacheControl: false,
+            dotfiles: "ignore",
+            setHeaders: (reply, file) => {
+                const lasting = file.startsWith(hashedDir);
+                reply.header("cache-control", lasting ? "max-age=31536000, immutable" : "no-cache");
+            },
+        });
+    }
+
+    app.setNotFoundHandler(async (request, reply) => {
+        if (hasBuild && isPageRequest(request)) return reply.sendFile("index.html");
+        throw new Refusal("noSuchRoute");
+    });
+};

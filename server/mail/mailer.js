@@ -1,0 +1,34 @@
+import nodemailer from "nodemailer";
+
+const PATIENCE_MS = 8_000;
+
+const consoleMailer = {
+    send: async ({ to, subject, link }) => console.log(`\n${subject} (for ${to}):\n  ${link}\n`),
+};
+
+/** Sends by SMTP, or prints each link on the console when no `smtpUrl` is set. */
+export const createMailer = ({ smtpUrl, mailFrom }) => {
+    if (!smtpUrl) return consoleMailer;
+    const transport = nodemailer.createTransport({
+        url: smtpUrl,
+        connectionTimeout: PATIENCE_MS,
+        greetingTimeout: PATIENCE_MS,
+        socketTimeout: PATIENCE_MS,
+    });
+    return {
+        // As an object, the address is one recipient whatever characters it holds.
+        send: ({ to, subject, text }) =>
+            transport.sendMail({ from: mailFrom, to: { name: "", address: to }, subject, text }),
+    };
+};
+
+/** Whether the letter went. A mail server's error quotes the address, so only its code is logged. */
+export const deliver = async ({ mailer, log }, letter) => {
+    try {
+        await mailer.send(letter);
+        return true;
+    } catch ({ code, responseCode }) {
+        log.error({ code, responseCode }, "mail could not be sent");
+        return false;
+    }
+};

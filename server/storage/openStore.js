@@ -1,0 +1,58 @@
+import { LRUCache } from "lru-cache";
+import { createMasterKey, findMasterKey, missingKeyError, newMasterKey } from "./masterKey.js";
+import { migrate } from "./migrate.js";
+import { postgresBackend } from "./postgres.js";
+import { createKeys, deriveKey, fingerprintOf } from "./sealing.js";
+import { readSetting } from "./settings.js";
+import { sqliteBackend } from "./sqlite.js";
+
+const obtainMasterKey = async (settings, backend) => {
+    if (settings.inMemory && !settings.masterKey) return newMasterKey();
+    // Asked first: a process that starts alongside makes its key before it makes any data.
+    const holdsData = await backend.holdsData();
+    const found = findMasterKey(settings);
+    if (found) return found;
+    if (holdsData) throw missingKeyError(settings);
+    return createMasterKey(settings);
+};
+
+/**
+ * Opens PostgreSQL at `databaseUrl`, or else SQLite in `dataDir` or `inMemory`.
+ * SQLite has one connection: inside a transaction, query through `trx` and never through `db`.
+ */
+export const openStore = async settings => {
+    const backend = settings.databaseUrl ? postgresBackend(settings) : sqliteBackend(settings);
+    const { dialect } = backend;
+    const masterKey = await obtainMasterKey(settings, backend);
+    const db = backend.open(masterKey);
+    try {
+        await migrate(db, { dialect, fingerprint: fingerprintOf(masterKey) });
+    } catch (error) {
+        await db.destroy();
+        throw error;
+    }
+
+    const businessKeys = new LRUCache({
+        max: 10_000,
+        memoMethod: businessId => createKeys(masterKey, `business ${businessId}`),
+    });
+
+    return {
+        db,
+        dialect,
+        accountKeys: createKeys(masterKey, "accounts"),
+        tokenSecret: deriveKey(masterKey, "tokens"),
+        keysFor: async businessId => businessKeys.memo(businessId),
+        transaction: work => db.transaction().execute(work),
+        /** Reads that all see the same moment. */
+        snapshot: work =>
+            db
+                .transaction()
+                .setIsolationLevel("repeatable read")
+                .setAccessMode("read only")
+                .execute(work),
+        /** Never cached, because another process may restore a backup at any time. */
+        epoch: async (trx = db) => (await readSetting(trx, "epoch")) ?? "",
+        close: () => db.destroy(),
+    };
+};

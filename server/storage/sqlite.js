@@ -1,0 +1,71 @@
+import { existsSync, mkdirSync } from "node:fs";
+import path from "node:path";
+import Database from "better-sqlite3-multiple-ciphers";
+import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from "kysely";
+import { LRUCache } from "lru-cache";
+import { wrongKeyError } from "./masterKey.js";
+import { deriveKey } from "./sealing.js";
+
+const PAGE_CACHE_KB = 64 * 1024;
+
+// A writer takes its lock at the start. Upgrading a read lock later would fail at once whenever
+// another process, such as the restore command, has written in between.
+class LockingDriver extends SqliteDriver {
+    async beginTransaction(connection, { accessMode }) {
+        const begin = accessMode === "read only" ? "begin" : "begin immediate";
+        await connection.executeQuery(CompiledQuery.raw(begin));
+    }
+}
+
+class LockingDialect extends SqliteDialect {
+    constructor(config) {
+        super(config);
+        this.createDriver = () => new LockingDriver(config);
+    }
+}
+
+const withStatementCache = connection => {
+    const statements = new LRUCache({
+        maxSize: 1_000_000,
+        sizeCalculation: (_statement, text) => text.length,
+        memoMethod: text => connection.prepare(text),
+    });
+    return {
+        prepare: text => statements.memo(text),
+        close: () => connection.close(),
+        get inTransaction() {
+            return connection.inTransaction;
+        },
+    };
+};
+
+const openFile = (file, masterKey) => {
+    mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+    const connection = new Database(file);
+    try {
+        connection.pragma("cipher = 'chacha20'");
+        connection.pragma(`key = 'raw:${deriveKey(masterKey, "sqlite").toString("hex")}'`);
+        connection.pragma("journal_mode = WAL");
+        return connection;
+    } catch (error) {
+        connection.close();
+        throw error.code === "SQLITE_NOTADB" ? wrongKeyError(file) : error;
+    }
+};
+
+export const sqliteBackend = ({ dataDir, inMemory }) => {
+    const file = inMemory ? null : path.join(dataDir, "shop-pos.db");
+    return {
+        dialect: "sqlite",
+        holdsData: async () => !inMemory && existsSync(file),
+        open(masterKey) {
+            const connection = inMemory ? new Database(":memory:") : openFile(file, masterKey);
+            connection.pragma("synchronous = FULL");
+            connection.pragma(`cache_size = -${PAGE_CACHE_KB}`);
+            connection.pragma("temp_store = MEMORY");
+            connection.pragma("secure_delete = ON");
+            const database = withStatementCache(connection);
+            return new Kysely({ dialect: new LockingDialect({ database }) });
+        },
+    };
+};

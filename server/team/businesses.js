@@ -1,0 +1,29 @@
+import { newId } from "../../src/Rules/ids.js";
+import { findUser } from "../accounts/users.js";
+import { changeTeam, manageTeam } from "./memberships.js";
+
+/** Makes the business, its first location and its owner together. Resolves to its id. */
+export const createBusiness = (store, userId, { locationName, ...details }) =>
+    store.transaction(async trx => {
+        const businessId = newId();
+        const locationId = newId();
+        const { email } = await findUser(store, trx, userId);
+        await trx.insertInto("businesses").values({ id: businessId }).execute();
+
+        await changeTeam(store, trx, { businessId, userId }, async ({ books, save }) => {
+            const business = { ...details, plan: "free", ownerId: userId };
+            const location = { name: locationName, archived: false };
+            await books.change({ userId, kind: "business", id: businessId, patch: business });
+            await books.change({ userId, kind: "location", id: locationId, patch: location });
+            const locationIds = [locationId];
+            await save(newId(), { userId, email, role: "owner", locationIds, status: "active" });
+        });
+        return businessId;
+    });
+
+export const setPlan = (store, owner, plan) =>
+    manageTeam(store, owner, async ({ books }) => {
+        const { userId, businessId: id } = owner;
+        if ((await books.row("business", id)).plan === plan) return;
+        await books.change({ userId, kind: "business", id, patch: { plan } });
+    });

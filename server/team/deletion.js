@@ -1,0 +1,71 @@
+import { DAY } from "../durations.js";
+import { BUSINESS_TABLES } from "../storage/tables.js";
+
+/** Long enough for every request that was under way to have ended. */
+export const PURGE_DELAY = DAY;
+
+/**
+ * Closes a business at once. Each membership stays as a marker that outlives the purge, so that
+ * a device which has been away for months still learns to wipe its copy.
+ */
+export const requestDeletion = ({ store, clock }, businessId) =>
+    store.transaction(async trx => {
+        await trx
+            .updateTable("businesses")
+            .set({ deletionRequestedAt: clock() })
+            .where("id", "=", businessId)
+            .execute();
+
+        const members = trx
+            .selectFrom("memberships")
+            .select("userId")
+            .where("businessId", "=", businessId)
+            .where("status", "=", "active");
+        await trx.deleteFrom("sessions").where("userId", "in", members).execute();
+
+        await trx
+            .deleteFrom("memberships")
+            .where("businessId", "=", businessId)
+            .where("userId", "is", null)
+            .execute();
+        await trx
+            .updateTable("memberships")
+            .set({ status: "deleted", role: "", locationIds: "[]" })
+            .set({ inviteeId: null, tokenHash: null, expiresAt: null })
+            .where("businessId", "=", businessId)
+            .execute();
+    });
+
+export const deletedBusinessIdsOf = async (db, userId) => {
+    const markers = await db
+        .selectFrom("memberships")
+        .select("businessId")
+        .where("userId", "=", userId)
+        .where("status", "=", "deleted")
+        .execute();
+    return markers.map(marker => marker.businessId);
+};
+
+/** Erases every business whose delay has passed, and resolves to how many there were. */
+export const purgeDeleted = async ({ store, clock }) => {
+    const due = await store.db
+        .selectFrom("businesses")
+        .select("id")
+        .where("deletionRequestedAt", "<=", clock() - PURGE_DELAY)
+        .execute();
+    for (const { id } of due) {
+        await store.transaction(async trx => {
+            const { numDeletedRows } = await trx
+                .deleteFrom("businesses")
+                .where("id", "=", id)
+                .where("deletionRequestedAt", "is not", null)
+                .executeTakeFirst();
+            // Another process has purged it, or a restore has brought it back.
+            if (numDeletedRows === 0n) return;
+            for (const table of Object.keys(BUSINESS_TABLES)) {
+                await trx.deleteFrom(table).where("businessId", "=", id).execute();
+            }
+        });
+    }
+    return due.length;
+};

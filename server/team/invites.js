@@ -1,0 +1,76 @@
+import { newId } from "../../src/Rules/ids.js";
+import { Refusal } from "../../src/Rules/Refusal.js";
+import { hashOfToken, newLink } from "../accounts/linkTokens.js";
+import { findUser, userIdOf } from "../accounts/users.js";
+import { DAY } from "../durations.js";
+import { inviteLetter } from "../mail/letters.js";
+import { deliver } from "../mail/mailer.js";
+import { changeTeam, checkLocations, manageTeam } from "./memberships.js";
+
+export const INVITE_LIFETIME = 14 * DAY;
+
+/** Inviting an address again renews its invite, and the earlier link stops working. */
+export const inviteMember = async (app, owner, { email, role, locationIds }) => {
+    const { store, clock } = app;
+    const inviteeId = userIdOf(store, email);
+    const { token, link, tokenHash } = newLink(app, "invite");
+
+    const { id, businessName } = await manageTeam(store, owner, async ({ books, find, save }) => {
+        if (await find({ userId: inviteeId, status: "active" })) {
+            throw new Refusal("alreadyMember", {}, "email");
+        }
+        await checkLocations(books, locationIds);
+        const id = (await find({ inviteeId, status: "invited" }))?.id ?? newId();
+        const invite = { inviteeId, tokenHash, expiresAt: clock() + INVITE_LIFETIME };
+        await save(id, { userId: null, email, role, locationIds, status: "invited" }, invite);
+        return { id, businessName: (await books.row("business", owner.businessId)).name };
+    });
+
+    // The invite stands even if the mail fails, since its link can be shared by hand.
+    const days = INVITE_LIFETIME / DAY;
+    const mailed = await deliver(app, inviteLetter({ to: email, link, days, businessName, role }));
+    return { id, token, link, mailed };
+};
+
+/** Registering an address proves nothing, so invites to it stay hidden until it is proven. */
+export const openInvitesOf = async (db, user, now) =>
+    user.emailVerified
+        ? db
+              .selectFrom("memberships")
+              .select(["id", "businessId", "role"])
+              .where("inviteeId", "=", user.id)
+              .where("status", "=", "invited")
+              .where("expiresAt", ">", now)
+              .execute()
+        : [];
+
+const claimOf = (store, user, { token, inviteId }) => {
+    if (token) return { tokenHash: hashOfToken(store, token) };
+    if (!user.emailVerified) throw new Refusal("emailNotProven");
+    return { id: inviteId, inviteeId: user.id };
+};
+
+/** Resolves to the business's id, also when the same user repeats the request after a lost reply. */
+export const acceptInvite = ({ store, clock }, userId, request) =>
+    store.transaction(async trx => {
+        const user = await findUser(store, trx, userId);
+        const claim = claimOf(store, user, request);
+        const found = trx.selectFrom("memberships").where(eb => eb.and(claim));
+        const { businessId } = (await found.select("businessId").executeTakeFirst()) ?? {};
+        if (!businessId) throw new Refusal("inviteExpired");
+
+        await changeTeam(store, trx, { businessId, userId }, async ({ find, save }) => {
+            // Read again under the lock: someone else may have just used or withdrawn it.
+            const invite = await find(claim);
+            if (invite?.status === "active" && invite.userId === userId) return;
+            if (invite?.status !== "invited" || invite.expiresAt <= clock()) {
+                throw new Refusal("inviteExpired");
+            }
+            const earlier = await find({ userId });
+            if (earlier?.status === "active") throw new Refusal("alreadyMember");
+            // A user has one membership in a business, so one who returns lets go of the old one.
+            if (earlier) await save(earlier.id, { userId: null });
+            await save(invite.id, { userId, email: user.email, status: "active" });
+        });
+        return businessId;
+    });
