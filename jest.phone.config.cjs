@@ -4,8 +4,9 @@ const UNCOMPILED = [
     "@react-native",
     "@react-navigation",
     "@dr.pogodin",
-    "@kayahr",
+    "@exodus",
     "@notifee",
+    "@op-engineering",
     "@shopify/flash-list",
     "gifted-charts-core",
     "nanoid",
@@ -18,8 +19,13 @@ module.exports = {
     resolver: "react-native-reanimated/jest/resolver.js",
     roots: ["<rootDir>/__tests__/phone"],
     testMatch: ["**/*.test.js?(x)"],
+    // Metro reads these from source; their compiled copies do not load.
+    moduleNameMapper: {
+        "^react-native-(nitro-image|vision-camera|vision-camera-barcode-scanner)$":
+            "<rootDir>/node_modules/react-native-$1/src/index.ts",
+    },
     transform: { "^.+\\.[cm]?[jt]sx?$": "babel-jest" },
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join("|")})`],
-    setupFiles: ["<rootDir>/__tests__/phone/setUp.js"],
+    setupFilesAfterEnv: ["<rootDir>/__tests__/phone/setUp.js"],
     testTimeout: 120_000,
 };

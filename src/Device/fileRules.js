@@ -1,4 +1,4 @@
-import { DeviceError } from "./DeviceError";
+import { DeviceError } from "./DeviceError.js";
 
 const LONGEST_NAME = 60;
 

@@ -1,12 +1,8 @@
-import moment from "moment-timezone";
+import { getCountryForTimezone } from "countries-and-timezones";
 
-/**
- * The time zone says more about where a shop is than the language does: phones the world over
- * are set to en-US. The locale's region only chooses between countries that share a zone.
- */
+/** The time zone says more about where a shop is: phones the world over are set to en-US. */
 export const guessRegion = ({ locale, timeZone }) => {
-    const localeCountry = /-([A-Z]{2})(?:-|$)/.exec(locale)?.[1] ?? null;
-    const zoneCountries = moment.tz.zone(timeZone)?.countries() ?? [];
-    const useLocale = zoneCountries.length === 0 || zoneCountries.includes(localeCountry);
-    return { locale, country: useLocale ? localeCountry : zoneCountries[0], timeZone };
+    const country =
+        getCountryForTimezone(timeZone)?.id ?? /-([A-Z]{2})(?:-|$)/.exec(locale)?.[1] ?? null;
+    return { locale, country, timeZone };
 };

@@ -1,0 +1,37 @@
+import { execFileSync } from "node:child_process";
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { basename, extname, join } from "node:path";
+import Fastify from "fastify";
+
+const TYPES = { ".html": "text/html", ".js": "text/javascript", ".wasm": "application/wasm" };
+
+/** Builds the page with the app's own Vite settings, and serves it on loopback. */
+export const startAdapterSite = async (addRoutes = () => {}) => {
+    const folder = mkdtempSync(join(tmpdir(), "shop-pos-adapters-"));
+    const root = join(folder, "site");
+    execFileSync(
+        process.execPath,
+        [
+            "node_modules/vite/bin/vite.js",
+            "build",
+            "-c",
+            "__tests__/browser/adapterPage/vite.config.js",
+        ],
+        { env: { ...process.env, NODE_ENV: "production", WEB_DIR: root }, stdio: "pipe" },
+    );
+    const server = Fastify({ forceCloseConnections: true });
+    const send = (reply, path) =>
+        reply.type(TYPES[extname(path)]).send(readFileSync(join(root, path)));
+    server.get("/assets/*", ({ url }, reply) => send(reply, `assets/${basename(url)}`));
+    server.get("/*", (request, reply) => send(reply, "index.html"));
+    addRoutes(server);
+    return {
+        folder,
+        url: await server.listen({ host: "127.0.0.1", port: 0 }),
+        stop: async () => {
+            await server.close();
+            rmSync(folder, { recursive: true });
+        },
+    };
+};

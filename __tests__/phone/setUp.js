@@ -1,0 +1,26 @@
+import { NativeModules } from "react-native";
+import { fileSystem } from "./hardware/fileSystem";
+import { installOpSqlite } from "./hardware/opSqlite";
+import { services } from "./hardware/services";
+
+// Hermes lacks these, so code that needs one fails here as it would on a phone.
+for (const name of [
+    "PluralRules",
+    "RelativeTimeFormat",
+    "ListFormat",
+    "DisplayNames",
+    "Segmenter",
+    "Locale",
+]) {
+    delete Intl[name];
+}
+delete Intl.NumberFormat.prototype.formatToParts;
+delete globalThis.TextDecoder;
+delete globalThis.crypto;
+globalThis.RN$Bridgeless = true;
+
+// Only the native halves are replaced: each library's own JavaScript still checks our calls.
+Object.assign(NativeModules, services, { ReactNativeFs: fileSystem });
+installOpSqlite();
+
+require("../../src/Device/polyfills");
