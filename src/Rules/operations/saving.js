@@ -1,0 +1,59 @@
+import * as v from "valibot";
+import * as f from "../fields.js";
+import { applyEdit } from "../records.js";
+import { insist } from "../Refusal.js";
+import * as p from "./parts.js";
+
+/** What Activity shows of an edit. */
+export const editRecord = (world, id, stamp, { kind, row, patch, isNew }) =>
+    p.record(world, id, "edit", {
+        ...p.stampFrom(stamp),
+        entity: kind,
+        entityId: row.id,
+        name: row.name ?? row.number ?? row.category ?? row.email,
+        party: kind === "contact" ? row.kind : undefined,
+        locationId: row.locationId,
+        isNew,
+        patch: isNew ? undefined : patch,
+    });
+
+/** A stamp from a clock that runs ahead would otherwise beat every later edit. */
+export const editOf = (world, kind, id, patch, at) => ({
+    kind,
+    id,
+    patch,
+    at: world.isServer ? Math.min(at, world.now) : at,
+});
+
+/**
+ * The operation that creates or edits one kind of row. `check(world, next, current, payload)`
+ * sees the row as it would become, and may return further records to write.
+ */
+export const saving = ({ kind, fields, required, extra, allow, check }) => ({
+    kind,
+    schema: v.object({
+        ...p.stamp,
+        rowId: f.id,
+        isNew: v.boolean(),
+        patch: v.partial(v.object(fields)),
+        ...extra,
+    }),
+    async run(world, id, payload) {
+        const { rowId, isNew, patch, at } = payload;
+        allow(world, payload);
+        const current = await world.row(kind, rowId);
+        if (isNew) {
+            insist(!current, "invalid", { path: "rowId" });
+            for (const field of required) insist(patch[field] !== undefined, "required", {}, field);
+        } else {
+            p.present(world, current);
+        }
+        const edit = editOf(world, kind, rowId, patch, at);
+        const row = applyEdit(current, edit);
+        const further = (await check?.(world, row, current, payload, id)) ?? [];
+        const logged = editRecord(world, id, payload, { kind, row, patch, isNew });
+        return { documents: [logged, ...further], edits: [edit] };
+    },
+});
+
+export const allowing = permission => world => p.permit(world, permission);

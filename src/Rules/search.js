@@ -1,0 +1,26 @@
+const PLAIN_LETTERS = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ð: "d", ı: "i", ς: "σ" };
+
+/** Text as it is compared: lower case, without Latin accents. Other scripts keep their marks. */
+export const fold = text => {
+    const lower = text.toLowerCase();
+    if (/^[ -~]*$/.test(lower)) return lower;
+    return lower
+        .normalize("NFKD")
+        .toLowerCase()
+        .replace(/([a-zæø])[\u0300-\u036f]+/g, "$1")
+        .replace(/[ßæœøłđðıς]/g, letter => PLAIN_LETTERS[letter])
+        .replace(/[‘’ʼ]/g, "'")
+        .replace(/[\s\0]/g, " ")
+        .normalize("NFC");
+};
+
+export const wordsOf = query => fold(query).split(" ").filter(Boolean);
+
+const phoneDigits = phone => phone?.replace(/[^\d+]/g, "");
+
+const joined = parts => fold(parts.filter(Boolean).join(" "));
+
+export const productSearchText = ({ name, sku, barcode }) => joined([name, sku, barcode]);
+
+export const contactSearchText = ({ name, person, email, phone, phone2 }) =>
+    joined([name, person, email, phoneDigits(phone), phoneDigits(phone2)]);
