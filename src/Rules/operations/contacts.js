@@ -80,7 +80,10 @@ export const importContacts = {
             );
         return {
             documents: [p.record(world, id, "import", summary), ...openings],
-            edits: rows.map(row => editOf(world, "contact", row.id, row.patch, at)),
+            edits: rows.map(row => ({
+                ...editOf(world, "contact", row.id, row.patch, at),
+                isNew: true,
+            })),
         };
     },
 };

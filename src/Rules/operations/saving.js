@@ -48,7 +48,7 @@ export const saving = ({ kind, fields, required, extra, allow, check }) => ({
         } else {
             p.present(world, current);
         }
-        const edit = editOf(world, kind, rowId, patch, at);
+        const edit = { ...editOf(world, kind, rowId, patch, at), isNew };
         const row = applyEdit(current, edit);
         const further = (await check?.(world, row, current, payload, id)) ?? [];
         const logged = editRecord(world, id, payload, { kind, row, patch, isNew });

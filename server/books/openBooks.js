@@ -1,0 +1,109 @@
+import { codesOf } from "../../src/Rules/codes.js";
+import { dayOf } from "../../src/Rules/dates.js";
+import { newId } from "../../src/Rules/ids.js";
+import { editRecord } from "../../src/Rules/operations/saving.js";
+import { applyEdit, derivedEdit, effectiveStamp } from "../../src/Rules/records.js";
+import { openCosting } from "./costing.js";
+import { openShelf } from "./shelf.js";
+
+const createBooks = (shelf, costing, businessId, now) => {
+    const row = async (kind, id) => (await shelf.findRows(kind, [id]))[0];
+
+    const putProduct = async (current, next, edit) => {
+        // Goods can be received before their product arrives; the cost they set then stands.
+        const [received] = current ? [] : await costing.costsAt([next.id], Infinity);
+        const product = { ...next, cost: received ?? next.cost };
+        if (product.cost !== current?.cost) await costing.setCost(next.id, product.cost, edit.at);
+        if (current?.sku !== product.sku || current.barcode !== product.barcode) {
+            for (const { key } of current ? codesOf(current) : []) shelf.putCode(key, null);
+            for (const { key } of codesOf(product)) shelf.putCode(key, product.id);
+        }
+        shelf.putRow("product", product);
+    };
+
+    const putEdit = async edit => {
+        const current = await row(edit.kind, edit.id);
+        const at = Math.min(edit.at, now);
+        if (edit.derived && !current) return costing.setCost(edit.id, edit.patch.cost, at);
+        const next = applyEdit(current, { ...edit, at: effectiveStamp(current, { ...edit, at }) });
+        if (edit.kind === "product") return putProduct(current, next, { ...edit, at });
+        return shelf.putRow(edit.kind, next);
+    };
+
+    return {
+        // The `world` that operations judge by.
+        isServer: true,
+        now,
+        row,
+        rows: shelf.allRows,
+        activeCount: shelf.activeCount,
+        linked: shelf.linked,
+        costsAt: costing.costsAt,
+        valuations: costing.valuations,
+        document: async id => (await shelf.findDocuments([id]))[0],
+        existing: async (kind, ids) =>
+            (await shelf.findRows(kind, ids)).flatMap(found => found?.id ?? []),
+        async codeOwner(key, exceptId) {
+            const id = await shelf.codeOwner(key);
+            return id && id !== exceptId ? row("product", id) : null;
+        },
+        async hasAmounts() {
+            for await (const { doc } of shelf.documentsAfter(0)) {
+                if (!["business", "location", "member", "category"].includes(doc.entity))
+                    return true;
+            }
+            return false;
+        },
+
+        shelf,
+
+        /** Writes what an operation returned. */
+        async write({ documents, edits }) {
+            const known = await shelf.findDocuments(documents.map(doc => doc.id));
+            for (const doc of documents.filter((_, n) => !known[n])) {
+                shelf.appendDocument(doc);
+                if (doc.kind === "sale") await costing.noteUncosted(doc);
+            }
+            for (const edit of edits) await putEdit(edit);
+        },
+
+        /** Creates or edits a row on the server's own authority, and logs it for Activity. */
+        async change({ userId, kind, id, patch }) {
+            const current = await row(kind, id);
+            // The salt keeps the ids of imported contacts from giving their names away.
+            const own = kind === "business" && !current ? { salt: newId() } : {};
+            const edit = derivedEdit(kind, id, { ...patch, ...own }, now);
+            const next = applyEdit(current, { ...edit, at: effectiveStamp(current, edit) });
+            shelf.putRow(kind, next);
+            const { timeZone } = await row("business", businessId);
+            const stamp = { at: now, date: dayOf(now, timeZone) };
+            const logged = { kind, row: next, patch, isNew: !current };
+            shelf.appendDocument(editRecord({ member: { userId } }, newId(now), stamp, logged));
+        },
+    };
+};
+
+/**
+ * Runs `work(books)` as the only writer of a business. Its counter row stays locked until the
+ * commit, so versions become visible in order and a pull can never skip one.
+ */
+export const changeBooks = async (store, trx, businessId, work) => {
+    const counterRow = () => trx.updateTable("businesses").where("id", "=", businessId);
+    const { version, foldedVersion } = await counterRow()
+        .set(eb => ({ version: eb.ref("version") }))
+        .returning(["version", "foldedVersion"])
+        .executeTakeFirstOrThrow();
+    const shelf = openShelf({ trx, keys: await store.keysFor(businessId), businessId, version });
+    const costing = openCosting(shelf, foldedVersion);
+    const result = await work(createBooks(shelf, costing, businessId, Date.now()));
+    await shelf.save();
+    await counterRow()
+        .set({ version: shelf.version, foldedVersion: costing.foldedVersion })
+        .execute();
+    return result;
+};
+
+export const readRow = async (store, db, businessId, kind, id) => {
+    const shelf = openShelf({ trx: db, keys: await store.keysFor(businessId), businessId });
+    return (await shelf.findRows(kind, [id]))[0];
+};

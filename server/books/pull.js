@@ -1,0 +1,88 @@
+import { LIMITS } from "../../src/Rules/limits.js";
+import { scopeOf } from "../../src/Rules/roles.js";
+import { documentFor, rowFor, seesEverything } from "../../src/Rules/visibility.js";
+
+const FETCH = 250;
+
+export const CURSOR = /^(\w*)\.(\w+)\.(\d{1,15})\.(\d{1,15})$/;
+
+/** A cursor from another epoch or scope says nothing about these records: start again. */
+const positionsOf = (cursor, epoch, scope) => {
+    const [, fromEpoch, fromScope, rows, documents] = CURSOR.exec(cursor ?? "") ?? [];
+    const usable = fromEpoch === epoch && fromScope === scope;
+    return usable ? [Number(rows), Number(documents)] : [0, 0];
+};
+
+/**
+ * One page of what a member's device lacks, as JSON text. Editable rows come before history, so that
+ * a new device can sell while the rest loads. An owner's records are passed on without being parsed.
+ */
+export const pull = async (store, member, cursor) => {
+    const { db } = store;
+    const { businessId, userId, role, locationIds } = member;
+    const keys = await store.keysFor(businessId);
+    const epoch = await store.epoch();
+    const scope = keys.hash(scopeOf(member)).slice(0, 12);
+    const { version } = await db
+        .selectFrom("businesses")
+        .select("version")
+        .where("id", "=", businessId)
+        .executeTakeFirstOrThrow();
+
+    const room = { records: LIMITS.pullRecords, bytes: LIMITS.pullBytes };
+
+    const visible = (stored, project) => {
+        const text = keys.unseal(stored.sealed);
+        if (seesEverything(member)) return text;
+        const view = project(JSON.parse(text));
+        return view && JSON.stringify(view);
+    };
+
+    const read = async (table, columns, from, textOf) => {
+        const texts = [];
+        let position = from;
+        while (position < version && room.records > 0 && room.bytes > 0) {
+            const page = await db
+                .selectFrom(table)
+                .select(columns)
+                .where("businessId", "=", businessId)
+                .where("version", ">", position)
+                .where("version", "<=", version)
+                .orderBy("version")
+                .limit(FETCH)
+                .execute();
+            for (const stored of page) {
+                if (room.bytes <= 0) return { texts, position };
+                const text = textOf(stored);
+                if (text) texts.push(text);
+                room.records -= 1;
+                room.bytes -= stored.sealed.length;
+                position = stored.version;
+            }
+            if (page.length < FETCH) position = version;
+        }
+        return { texts, position };
+    };
+
+    const [rowsFrom, documentsFrom] = positionsOf(cursor, epoch, scope);
+    const rows = await read("rows", ["kind", "version", "sealed"], rowsFrom, stored => {
+        const text = visible(stored, row => rowFor(member, stored.kind, row));
+        return text && `{"kind":"${stored.kind}","row":${text}}`;
+    });
+    const documents = await read("documents", ["version", "sealed"], documentsFrom, stored =>
+        visible(stored, doc => documentFor(member, doc)),
+    );
+
+    const header = JSON.stringify({
+        cursor: [epoch, scope, rows.position, documents.position].join("."),
+        more: rows.position < version || documents.position < version,
+        moreRows: rows.position < version,
+        progress: version === 0 ? 1 : documents.position / version,
+        epoch,
+        scope,
+        version,
+        now: Date.now(),
+        member: { userId, role, locationIds },
+    });
+    return `${header.slice(0, -1)},"rows":[${rows.texts}],"documents":[${documents.texts}]}`;
+};

@@ -1,0 +1,100 @@
+import * as v from "valibot";
+import * as f from "../../src/Rules/fields.js";
+import { runOperation } from "../../src/Rules/operations/index.js";
+import { Refusal } from "../../src/Rules/Refusal.js";
+import { changeBooks } from "./openBooks.js";
+import { inChunks, replacing } from "./shelf.js";
+
+const envelope = v.object({ id: f.recordId, revision: v.optional(f.counter) });
+
+const ACCEPTED = { status: "accepted" };
+
+const storedRefusals = async (trx, businessId, ids) => {
+    const found = new Map();
+    await inChunks(ids, async chunk => {
+        const query = trx.selectFrom("refusals").selectAll().where("businessId", "=", businessId);
+        for (const row of await query.where("id", "in", chunk).execute()) found.set(row.id, row);
+    });
+    return found;
+};
+
+/** Reads in bulk what a backlog of sales would otherwise look up one by one. */
+const preload = async (shelf, items) => {
+    await shelf.findDocuments(items.map(item => item.id));
+    const contactIds = items.map(item => item.payload?.contactId).filter(id => v.is(f.id, id));
+    await shelf.findRows("contact", contactIds);
+};
+
+const judge = async (books, member, item) => {
+    try {
+        const business = await books.row("business", member.businessId);
+        const outcome = await runOperation({ ...books, member, business }, item);
+        return { outcome, verdict: ACCEPTED };
+    } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const status = error.code === "waiting" ? "waiting" : "refused";
+        return { verdict: { status, error: error.toJSON() } };
+    }
+};
+
+/**
+ * Takes outbox items in order and answers each with "accepted", "waiting" or "refused". An accepted
+ * item's verdict is its own document. A refusal is kept for its `revision`, so a repeat gets the same
+ * answer while a retry, which has a new revision, is judged afresh.
+ */
+export const push = (store, member, items) =>
+    store.transaction(async trx => {
+        const { businessId } = member;
+        const keys = await store.keysFor(businessId);
+        const wellFormed = new Set(items.filter(item => v.is(envelope, item)));
+        return changeBooks(store, trx, businessId, async books => {
+            await preload(books.shelf, [...wellFormed]);
+            const earlier = await storedRefusals(
+                trx,
+                businessId,
+                [...wellFormed].map(i => i.id),
+            );
+            const refused = new Map();
+
+            const verdictOn = async item => {
+                if (!wellFormed.has(item)) {
+                    return {
+                        status: "refused",
+                        error: new Refusal("invalid", { path: "id" }).toJSON(),
+                    };
+                }
+                const { id, revision } = item;
+                if (await books.document(id)) return ACCEPTED;
+                const before = earlier.get(id);
+                if (before && before.revision === revision)
+                    return JSON.parse(keys.unseal(before.sealed));
+                const { outcome, verdict } = await judge(books, member, item);
+                if (outcome) await books.write(outcome);
+                if (verdict.status === "refused" && revision !== undefined) {
+                    refused.set(id, {
+                        businessId,
+                        id,
+                        revision,
+                        sealed: keys.seal(JSON.stringify(verdict)),
+                    });
+                }
+                return verdict;
+            };
+
+            const results = [];
+            for (const item of items) {
+                results.push({
+                    id: wellFormed.has(item) ? item.id : null,
+                    ...(await verdictOn(item)),
+                });
+            }
+            await inChunks([...refused.values()], chunk =>
+                trx
+                    .insertInto("refusals")
+                    .values(chunk)
+                    .onConflict(replacing(["businessId", "id"], ["revision", "sealed"]))
+                    .execute(),
+            );
+            return { results, version: books.shelf.version, now: books.now };
+        });
+    });

@@ -1,0 +1,195 @@
+import { linksOf } from "../../src/Rules/entries.js";
+
+const CHUNK = 250;
+
+export const inChunks = async (items, work) => {
+    for (let start = 0; start < items.length; start += CHUNK) {
+        await work(items.slice(start, start + CHUNK));
+    }
+};
+
+/** Rows of this kind are the server's own working figures. They have version 0, so no pull sees them. */
+export const COSTING = "costing";
+
+const isActive = row => Boolean(row) && !row.archived;
+
+/**
+ * One business's stored records during one transaction. Reads are cached and writes are held until
+ * `save`, so a whole batch costs a few statements and every read sees the writes before it.
+ */
+export const openShelf = ({ trx, keys, businessId, version }) => {
+    const rows = new Map();
+    const documents = new Map();
+    const codes = new Map();
+    const activeChange = new Map();
+    const changed = { rows: new Map(), replaced: [], documents: [], links: [] };
+
+    const from = table => trx.selectFrom(table).where("businessId", "=", businessId);
+    const open = ({ sealed }) => JSON.parse(keys.unseal(sealed));
+    const seal = record => keys.seal(JSON.stringify(record));
+    const rowsOf = kind => rows.get(kind) ?? rows.set(kind, new Map()).get(kind);
+
+    const load = async (cache, ids, query) => {
+        const missing = ids.filter(id => !cache.has(id));
+        await inChunks([...new Set(missing)], async chunk => {
+            const found = await query().select(["id", "sealed"]).where("id", "in", chunk).execute();
+            for (const id of chunk) cache.set(id, null);
+            for (const stored of found) cache.set(stored.id, open(stored));
+        });
+        return ids.map(id => cache.get(id));
+    };
+
+    const insert = (table, values, finish = query => query) =>
+        inChunks(values, chunk => finish(trx.insertInto(table).values(chunk)).execute());
+
+    const remove = (table, column, values) =>
+        inChunks(values, chunk =>
+            trx
+                .deleteFrom(table)
+                .where("businessId", "=", businessId)
+                .where(column, "in", chunk)
+                .execute(),
+        );
+
+    const shelf = {
+        version,
+
+        findRows: (kind, ids) =>
+            load(rowsOf(kind), ids, () => from("rows").where("kind", "=", kind)),
+
+        async allRows(kind) {
+            const cache = rowsOf(kind);
+            const found = await from("rows")
+                .select(["id", "sealed"])
+                .where("kind", "=", kind)
+                .execute();
+            for (const stored of found)
+                if (!cache.has(stored.id)) cache.set(stored.id, open(stored));
+            return [...cache.values()].filter(Boolean);
+        },
+
+        async activeCount(kind) {
+            const { count } = await from("rows")
+                .select(eb => eb.fn.countAll().as("count"))
+                .where("kind", "=", kind)
+                .where("active", "=", 1)
+                .executeTakeFirst();
+            return count + (activeChange.get(kind) ?? 0);
+        },
+
+        /** The row must have been looked up first. */
+        putRow(kind, row) {
+            const change = Number(isActive(row)) - Number(isActive(rowsOf(kind).get(row.id)));
+            activeChange.set(kind, (activeChange.get(kind) ?? 0) + change);
+            rowsOf(kind).set(row.id, row);
+            const rowVersion = kind === COSTING ? 0 : ++shelf.version;
+            changed.rows.set(`${kind} ${row.id}`, { kind, row, version: rowVersion });
+        },
+
+        findDocuments: ids => load(documents, ids, () => from("documents")),
+
+        /** Documents after a version, in order, the unsaved ones included. */
+        async *documentsAfter(after, { since = 0 } = {}) {
+            let position = after;
+            while (position < version) {
+                const page = await from("documents")
+                    .select(["id", "version", "sealed"])
+                    .where("version", ">", position)
+                    .where("at", ">=", since)
+                    .orderBy("version")
+                    .limit(CHUNK)
+                    .execute();
+                for (const stored of page) {
+                    if (changed.replaced.includes(stored.id)) continue;
+                    yield { version: stored.version, doc: open(stored) };
+                }
+                position = page.length === CHUNK ? page.at(-1).version : version;
+            }
+            yield* changed.documents.filter(held => held.version > after && held.doc.at >= since);
+        },
+
+        appendDocument(doc) {
+            documents.set(doc.id, doc);
+            changed.documents.push({ doc, version: ++shelf.version });
+            for (const targetId of linksOf(doc)) {
+                changed.links.push({ businessId, targetId, documentId: doc.id });
+            }
+        },
+
+        /** Gives a document without links a new version, so that devices pull it again. */
+        replaceDocument(doc) {
+            changed.replaced.push(doc.id);
+            changed.documents = changed.documents.filter(held => held.doc.id !== doc.id);
+            shelf.appendDocument(doc);
+        },
+
+        async linked(targetId) {
+            const stored = await from("links")
+                .select("documentId")
+                .where("targetId", "=", targetId)
+                .execute();
+            const held = changed.links.filter(link => link.targetId === targetId);
+            return shelf.findDocuments([...stored, ...held].map(link => link.documentId));
+        },
+
+        async codeOwner(key) {
+            const hash = keys.hash(key);
+            if (codes.has(hash)) return codes.get(hash);
+            const found = await from("codes")
+                .select("productId")
+                .where("hash", "=", hash)
+                .executeTakeFirst();
+            return found?.productId ?? null;
+        },
+
+        putCode(key, productId) {
+            const hash = keys.hash(key);
+            codes.set(hash, productId);
+        },
+
+        async save() {
+            await remove("documents", "id", changed.replaced);
+            await insert(
+                "documents",
+                changed.documents.map(({ doc, version: own }) => {
+                    return { businessId, version: own, id: doc.id, at: doc.at, sealed: seal(doc) };
+                }),
+            );
+            await insert("links", changed.links);
+            await insert(
+                "rows",
+                [...changed.rows.values()].map(({ kind, row, version: own }) => {
+                    const active = Number(isActive(row));
+                    return {
+                        businessId,
+                        kind,
+                        id: row.id,
+                        version: own,
+                        active,
+                        sealed: seal(row),
+                    };
+                }),
+                query =>
+                    query.onConflict(
+                        replacing(["businessId", "kind", "id"], ["version", "active", "sealed"]),
+                    ),
+            );
+            await remove("codes", "hash", [...codes.keys()]);
+            await insert(
+                "codes",
+                [...codes]
+                    .filter(([, id]) => id)
+                    .map(([hash, productId]) => ({ businessId, hash, productId })),
+            );
+        },
+    };
+    return shelf;
+};
+
+/** The conflict clause of an upsert that overwrites `columns`. */
+export const replacing = (key, columns) => conflict =>
+    conflict
+        .columns(key)
+        .doUpdateSet(eb =>
+            Object.fromEntries(columns.map(name => [name, eb.ref(`excluded.${name}`)])),
+        );

@@ -1,0 +1,61 @@
+import * as v from "valibot";
+import * as f from "../../src/Rules/fields.js";
+import { LIMITS } from "../../src/Rules/limits.js";
+import { claimDevicePrefix } from "../books/devicePrefix.js";
+import { CURSOR, pull } from "../books/pull.js";
+import { push } from "../books/push.js";
+
+// Items are checked one by one, so that a bad one never spoils its batch.
+const batch = v.object({
+    items: v.pipe(
+        f.list(v.unknown(), LIMITS.pushItems),
+        v.description("Outbox items, oldest first: `{ id, op, revision, payload }`"),
+    ),
+});
+
+const position = v.object({ since: v.optional(v.pipe(v.string(), v.regex(CURSOR))) });
+
+export default async function syncRoutes(app) {
+    const { store, requireMember: onRequest } = app;
+
+    app.post(
+        "/sync/device",
+        {
+            schema: {
+                summary: "Claim a prefix for a device's sale numbers",
+                reply: "`{ prefix }`",
+            },
+            onRequest,
+        },
+        async ({ member }) => ({ prefix: await claimDevicePrefix(store, member.businessId) }),
+    );
+
+    app.post(
+        "/sync/push",
+        {
+            schema: {
+                summary: "Send outbox items",
+                body: batch,
+                reply: "`{ results: [{ id, status: accepted | waiting | refused, error }], version, now }`",
+            },
+            onRequest,
+        },
+        ({ member, body }) => push(store, member, body.items),
+    );
+
+    app.get(
+        "/sync/pull",
+        {
+            schema: {
+                summary: "Fetch one page of the changes after a cursor",
+                querystring: position,
+                reply: "`{ rows, documents, cursor, more, moreRows, progress, epoch, scope, version, now, member }`",
+            },
+            onRequest,
+        },
+        async ({ member, query }, reply) => {
+            const page = await pull(store, member, query.since);
+            return reply.type("application/json; charset=utf-8").send(page);
+        },
+    );
+}

@@ -1,0 +1,41 @@
+// Signing in, and the businesses of an account. All of it needs a connection.
+
+const post = (client, url, data) => client.request({ method: "post", url, data });
+
+const startSession = async (client, url, data) => {
+    const { accessToken, refreshToken, user } = await client.send({ method: "post", url, data });
+    await client.tokens.write({ accessToken, refreshToken });
+    return user;
+};
+
+export const register = (client, credentials) =>
+    startSession(client, "/auth/register", credentials);
+
+export const signIn = (client, credentials) => startSession(client, "/auth/login", credentials);
+
+export const requestMagicLink = (client, email) =>
+    client.send({ method: "post", url: "/auth/magic-link", data: { email } });
+
+export const verifyMagicLink = (client, token) =>
+    startSession(client, "/auth/magic-link/verify", { token });
+
+/** Works offline too: the tokens are forgotten here, and expire on the server by themselves. */
+export const signOut = async client => {
+    const held = await client.tokens.read();
+    await client.tokens.write(null);
+    if (!held) return;
+    const data = { refreshToken: held.refreshToken };
+    await client.send({ method: "post", url: "/auth/logout", data, timeout: 5000 }).catch(() => {});
+};
+
+export const changePassword = (client, passwords) => post(client, "/auth/password", passwords);
+
+export const loadAccount = client => client.request({ url: "/me" });
+
+export const createBusiness = async (client, details) =>
+    (await post(client, "/businesses", details)).id;
+
+export const acceptInvite = async (client, invite) =>
+    (await post(client, "/invites/accept", invite)).businessId;
+
+export const checkServer = client => client.send({ url: "/health" });

@@ -1,0 +1,127 @@
+import { sum } from "../Rules/arithmetic.js";
+import { openBills, rootOf } from "../Rules/ledger.js";
+import { IN_LIST, list } from "./connection.js";
+
+// An account is a contact together with those merged into it, which point at it by `rootId`.
+// Its balance, oldest due date and open bills are caches of its entries.
+
+const ACCOUNTS_AT_ONCE = 2000;
+
+const oldestFirst = (a, b) => {
+    if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+    return a.at - b.at || (a.id < b.id ? -1 : 1);
+};
+
+/** The account's own id first. */
+export const contactIdsOf = async (db, accountId) => {
+    const merged = await db.all("SELECT id FROM contacts WHERE rootId = ?", [accountId]);
+    return [accountId, ...merged.map(contact => contact.id)];
+};
+
+const insertBills = (tx, bills) =>
+    tx.runValues(
+        "INSERT INTO bills",
+        bills.map(
+            ({ accountId, id, contactId, party, kind, number, date, at, due, amount, open }) => {
+                return [accountId, id, contactId, party, kind, number, date, at, due, amount, open];
+            },
+        ),
+    );
+
+const recompute = async (tx, ids) => {
+    const rows = await tx.all(
+        `SELECT coalesce(rootId, contacts.id) AS accountId, contacts.kind AS party, entries.*
+        FROM contacts JOIN entries ON contactId = contacts.id
+        WHERE (contacts.id ${IN_LIST} AND rootId IS NULL) OR rootId ${IN_LIST}`,
+        [list(ids), list(ids)],
+    );
+    const accounts = new Map();
+    for (const row of rows) {
+        row.bills &&= JSON.parse(row.bills);
+        if (accounts.has(row.accountId)) accounts.get(row.accountId).push(row);
+        else accounts.set(row.accountId, [row]);
+    }
+    const bills = [];
+    const figures = [...accounts].map(([id, entries]) => {
+        const open = openBills(entries.sort(oldestFirst));
+        for (const bill of open) bills.push(bill);
+        const oldestDue = open.reduce((min, { due }) => (min && min < due ? min : due), null);
+        return [id, sum(entries, entry => entry.amount), oldestDue];
+    });
+    await tx.run(`DELETE FROM bills WHERE accountId ${IN_LIST}`, [list(ids)]);
+    await insertBills(tx, bills);
+    await tx.run(
+        `UPDATE contacts SET balance = 0, oldestDue = NULL WHERE id ${IN_LIST} AND balance <> 0`,
+        [list(ids.filter(id => !accounts.has(id)))],
+    );
+    await tx.runValues(
+        "UPDATE contacts SET balance = new.column2, oldestDue = new.column3 FROM (",
+        figures,
+        ") AS new WHERE id = new.column1",
+    );
+};
+
+/** Points every merged contact at the end of its chain. Returns the ids whose account changed. */
+const followMerges = async tx => {
+    const rows = await tx.all(
+        `SELECT id, mergedInto, rootId FROM contacts WHERE mergedInto IS NOT NULL
+        UNION SELECT id, mergedInto, rootId FROM contacts WHERE rootId IS NOT NULL`,
+    );
+    const mergedInto = new Map(rows.map(row => [row.id, row.mergedInto]));
+    const moved = [];
+    for (const { id, rootId } of rows) {
+        const root = rootOf(id, mergedInto);
+        if (root === (rootId ?? id)) continue;
+        await tx.run("UPDATE contacts SET rootId = ? WHERE id = ?", [
+            root === id ? null : root,
+            id,
+        ]);
+        moved.push(id, root, rootId ?? id);
+    }
+    return moved;
+};
+
+/**
+ * A new bill that is the latest entry of an account with no credit left changes no other bill. The
+ * till's usual case therefore costs the same however long the customer's history is.
+ */
+const appendBill = async (tx, entry) => {
+    const account = await tx.get(
+        `SELECT kind FROM contacts WHERE id = ? AND rootId IS NULL AND balance >= 0
+            AND NOT EXISTS (SELECT 1 FROM contacts WHERE rootId = ?)
+            AND NOT EXISTS (SELECT 1 FROM entries WHERE contactId = ? AND (date, at, id) > (?, ?, ?))`,
+        [entry.contactId, entry.contactId, entry.contactId, entry.date, entry.at, entry.id],
+    );
+    if (!account) return false;
+    const { contactId, amount, due } = entry;
+    await insertBills(tx, [{ ...entry, accountId: contactId, party: account.kind, open: amount }]);
+    await tx.run(
+        "UPDATE contacts SET balance = balance + ?, oldestDue = min(coalesce(oldestDue, ?), ?) WHERE id = ?",
+        [amount, due, due, contactId],
+    );
+    return true;
+};
+
+export const refreshAccounts = async (tx, contactIds) => {
+    for (let start = 0; start < contactIds.length; start += ACCOUNTS_AT_ONCE) {
+        const ids = contactIds.slice(start, start + ACCOUNTS_AT_ONCE);
+        const roots = await tx.all(
+            `SELECT rootId FROM contacts WHERE id ${IN_LIST} AND rootId IS NOT NULL`,
+            [list(ids)],
+        );
+        await recompute(tx, [...new Set([...ids, ...roots.map(row => row.rootId)])]);
+    }
+};
+
+/** Brings the accounts that a change touched up to date. */
+export const settleAccounts = async change => {
+    const { tx, entries, accounts, merges } = change;
+    if (merges.size > 0)
+        for (const id of [...merges, ...(await followMerges(tx))]) accounts.add(id);
+    // During a first sync, all accounts are worked out once at its end.
+    if (!change.meta.historyReady) return;
+    const [entry] = entries;
+    const lone = change.isLocal && entries.length === 1 && accounts.size === 0;
+    if (lone && entry.amount > 0 && !entry.reverses && (await appendBill(tx, entry))) return;
+    await refreshAccounts(tx, [...new Set([...accounts, ...entries.map(one => one.contactId)])]);
+};

@@ -1,0 +1,62 @@
+import { refreshAccounts } from "./accounts.js";
+import { post } from "./documents.js";
+import { UNACCEPTED } from "./outbox.js";
+import { bodyOf, KINDS, refreshEdited } from "./rows.js";
+
+const CACHES = [
+    "links",
+    "movements",
+    "counts",
+    "levels",
+    "lots",
+    "entries",
+    "bills",
+    "dues",
+    "days",
+];
+
+const PAGE = 1000;
+
+export const refreshAllAccounts = async tx => {
+    const contacts = await tx.all("SELECT DISTINCT contactId FROM entries");
+    await refreshAccounts(
+        tx,
+        contacts.map(row => row.contactId),
+    );
+};
+
+/** Works every cache out again from the documents. */
+export const rebuildCaches = async change => {
+    const { tx } = change;
+    for (const table of CACHES) await tx.run(`DELETE FROM ${table}`);
+    await tx.run("UPDATE contacts SET balance = 0, oldestDue = NULL");
+    const sql = `SELECT key, body FROM documents WHERE key > ? ORDER BY key LIMIT ${PAGE}`;
+    for (
+        let page = await tx.all(sql, [0]);
+        page.length > 0;
+        page = await tx.all(sql, [page.at(-1).key])
+    ) {
+        await post(change, page.map(bodyOf));
+        change.entries.length = 0;
+    }
+    change.levels.clear();
+    await refreshAllAccounts(tx);
+};
+
+/** Forgets all that came from the server, and keeps the outbox with its effects. */
+export const forgetPulled = async change => {
+    const { tx } = change;
+    const unaccepted = `(SELECT seq FROM outbox WHERE ${UNACCEPTED})`;
+    await tx.run(`DELETE FROM documents WHERE outboxSeq IS NULL OR outboxSeq NOT IN ${unaccepted}`);
+    await tx.run(`DELETE FROM edits WHERE outboxSeq NOT IN ${unaccepted}`);
+    await tx.run("DELETE FROM photos WHERE owner IS NULL");
+    for (const [kind, { table }] of Object.entries(KINDS)) {
+        await tx.run(`DELETE FROM ${table}`);
+        change.kinds.add(kind);
+    }
+    for (const index of ["productSearch", "customerSearch", "supplierSearch"]) {
+        await tx.run(`INSERT INTO ${index} (${index}) VALUES ('delete-all')`);
+    }
+    await refreshEdited(change, await tx.all("SELECT kind, id FROM edits"));
+    await rebuildCaches(change);
+};

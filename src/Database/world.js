@@ -1,0 +1,49 @@
+import { reaches } from "../Rules/roles.js";
+import { IN_LIST, list } from "./connection.js";
+import { findDocument, linkedDocuments } from "./documents.js";
+import { allRows, bodyOf, findRow, findRows, KINDS } from "./rows.js";
+
+/** This device's view of the books, as operations ask for it (see Rules/operations/index.js). */
+export const worldOf = (tx, { member, business }) => ({
+    isServer: false,
+    member,
+    business,
+    row: (kind, id) => findRow(tx, kind, id),
+    rows: kind => allRows(tx, kind),
+    existing: async (kind, ids) => [...(await findRows(tx, kind, ids)).keys()],
+    document: id => findDocument(tx, id),
+    linked: id => linkedDocuments(tx, id),
+
+    async activeCount(kind) {
+        const sql = `SELECT count(*) AS count FROM ${KINDS[kind].table} WHERE archived = 0`;
+        return (await tx.get(sql)).count;
+    },
+
+    async codeOwner(key, exceptId) {
+        const sql = "SELECT body FROM products WHERE (skuCode = ? OR barcodeCode = ?) AND id <> ?";
+        const stored = await tx.get(sql, [key, key, exceptId]);
+        return stored && bodyOf(stored);
+    },
+
+    async costsAt(ids) {
+        const products = await findRows(tx, "product", ids);
+        return ids.map(id => products.get(id)?.cost);
+    },
+
+    async valuations(ids) {
+        const products = await findRows(tx, "product", ids);
+        const found = new Map(ids.map(id => [id, { cost: products.get(id)?.cost ?? 0, stock: 0 }]));
+        for (const level of await tx.all(`SELECT * FROM levels WHERE productId ${IN_LIST}`, [
+            list(ids),
+        ])) {
+            if (reaches(member, level.locationId)) found.get(level.productId).stock += level.qty;
+        }
+        return found;
+    },
+
+    async hasAmounts() {
+        const tables = ["products", "contacts", "expenses", "days"];
+        const sql = `SELECT ${tables.map(table => `EXISTS (SELECT 1 FROM ${table})`).join(" OR ")} AS any`;
+        return (await tx.get(sql)).any === 1;
+    },
+});

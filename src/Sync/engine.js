@@ -1,0 +1,119 @@
+import { sendPhotos } from "./photos.js";
+import { pull } from "./pull.js";
+import { push } from "./push.js";
+
+const AFTER_WRITE_MS = 400;
+const INTERVAL_MS = 30_000;
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 120_000;
+
+const ACCESS = { notAMember: "removed", businessDeleted: "deleted" };
+
+const claimPrefix = async ({ store, request }) => {
+    const { prefix } = await request({ method: "post", url: "/sync/device", data: {} });
+    await store.change(({ meta }) => (meta.prefix = prefix));
+};
+
+/** Keeps one device and the server in step. Failures are retried for ever, with backoff. */
+export const createSync = ({ store, request, storage, cursorKey, clock, emit }) => {
+    const syncedKey = `${cursorKey}.at`;
+    let state = {
+        syncing: false,
+        offline: false,
+        progress: store.meta.historyReady ? null : 0,
+        lastSyncedAt: null,
+        clockSkewMs: 0,
+        lastError: null,
+        access: "ok",
+    };
+    let turn = Promise.resolve();
+    let queued = null;
+    let timer = null;
+    let started = false;
+    let failures = 0;
+
+    const report = update => {
+        state = { ...state, ...update };
+        emit({ type: "status", status: sync.status });
+    };
+    const link = { store, request, storage, cursorKey, report };
+
+    const exchange = async () => {
+        if (!store.meta.prefix) await claimPrefix(link);
+        let serverNow = null;
+        while (serverNow === null) {
+            const { accepted, waiting } = await push(link);
+            // What an item waited for may have been later in the same queue.
+            if (accepted > 0 && waiting > 0) continue;
+            serverNow = await pull(link);
+        }
+        const lastSyncedAt = clock();
+        await storage.setItem(syncedKey, String(lastSyncedAt));
+        report({ lastSyncedAt, clockSkewMs: lastSyncedAt - serverNow });
+        await sendPhotos(link);
+    };
+
+    const schedule = delay => {
+        clearTimeout(timer);
+        if (started) timer = setTimeout(sync.run, delay);
+    };
+
+    const runOnce = async () => {
+        queued = null;
+        report({ syncing: true });
+        try {
+            await exchange();
+            failures = 0;
+            report({ syncing: false, offline: false, lastError: null, access: "ok" });
+            schedule(INTERVAL_MS);
+        } catch (error) {
+            const access = ACCESS[error.code] ?? state.access;
+            report({ syncing: false, offline: error.code === "offline", lastError: error, access });
+            const wait = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
+            schedule(wait * (0.5 + Math.random() / 2));
+        }
+    };
+
+    const sync = {
+        get status() {
+            return { ...state, ...store.counts };
+        },
+
+        /** Runs `work` while no sync is under way. */
+        exclusively(work) {
+            const result = turn.then(work);
+            turn = result.catch(() => {});
+            return result;
+        },
+
+        /** Pushes, then pulls. It never throws: `status.lastError` tells how it went. */
+        run: () => (queued ??= sync.exclusively(runOnce)),
+
+        start() {
+            started = true;
+            schedule(0);
+        },
+
+        stop() {
+            started = false;
+            clearTimeout(timer);
+        },
+
+        /** A write goes out soon, unless the last try failed: then it waits for the retry. */
+        afterWrite() {
+            report();
+            if (failures > 0) return;
+            if (started && state.syncing) sync.run();
+            else schedule(AFTER_WRITE_MS);
+        },
+
+        async load() {
+            state.lastSyncedAt = Number(await storage.getItem(syncedKey)) || null;
+        },
+
+        forget: () => Promise.all([storage.removeItem(cursorKey), storage.removeItem(syncedKey)]),
+
+        link,
+    };
+    return sync;
+};
