@@ -1,0 +1,33 @@
+import { randomBytes } from "node:crypto";
+import { openShop } from "../src/Api/shop.js";
+import { createClient } from "../src/Sync/client.js";
+import { openNodeSqlite } from "./nodeSqlite.js";
+
+export const memoryStorage = () => {
+    const items = new Map();
+    return {
+        getItem: async key => items.get(key) ?? null,
+        setItem: async (key, value) => void items.set(key, value),
+        removeItem: async key => void items.delete(key),
+    };
+};
+
+export const nodeClient = (serverUrl, held = null) => {
+    let current = held;
+    const tokens = { read: async () => current, write: async next => void (current = next) };
+    return createClient({ serverUrl, tokens });
+};
+
+/** Syncs, and throws whatever went wrong. */
+export const syncOrThrow = async shop => {
+    await shop.sync.run();
+    if (shop.sync.status.lastError) throw shop.sync.status.lastError;
+};
+
+/** The app's own Api, Database and Sync in Node. Without a `path`, its database is in memory. */
+export const openNodeDevice = async ({
+    path = ":memory:",
+    key = randomBytes(32).toString("hex"),
+    storage = memoryStorage(),
+    ...who
+}) => openShop({ driver: await openNodeSqlite({ path, key }), storage, ...who });
