@@ -14,7 +14,13 @@ const DECIMALS = new Map(
     ),
 );
 
-const CURRENCY_OF = new Map(Object.entries(countryToCurrency));
+// The list still has the guilder that XCG replaced in 2025.
+const CURRENCY_OF = new Map(
+    Object.entries(countryToCurrency).map(([country, code]) => [
+        country,
+        code === "ANG" ? "XCG" : code,
+    ]),
+);
 
 // Legal tender beside the main currency of their country.
 const SECOND_CURRENCIES = ["BTN", "LSL", "NAD", "PAB", "SVC", "VED", "ZWG"];
