@@ -1,17 +1,25 @@
 import { amountOf, sum } from "../Rules/arithmetic.js";
-import { cashOf, profitOf, TOTALS } from "../Rules/totals.js";
+import { isPro } from "../Rules/plans.js";
+import { insist } from "../Rules/Refusal.js";
+import { reaches } from "../Rules/roles.js";
+import { cashOf, grossProfitOf, profitOf, TOTALS } from "../Rules/totals.js";
 import { need } from "./act.js";
 import { within } from "./paging.js";
 
 // Every report takes `{ from, to, locationId }`, and reads day totals rather than sales.
 
-export const SUMS = TOTALS.map(name => `coalesce(sum(${name}), 0) AS ${name}`).join(", ");
+const SUMS = TOTALS.map(name => `coalesce(sum(${name}), 0) AS ${name}`).join(", ");
+
+export const needProReports = shop => {
+    need(shop, "seeReports");
+    insist(isPro(shop.business), "needsPro");
+};
 
 const totalsIn = (shop, { sql, params }) =>
     shop.db.get(`SELECT ${SUMS} FROM days WHERE ${sql}`, params);
 
 /** `{ name, amount }` for each value of `column`, largest first. */
-export const expensesBy = (shop, column, { sql, params }) =>
+const expensesBy = (shop, column, { sql, params }) =>
     shop.db.all(
         `SELECT ${column} AS name, sum(amount) AS amount FROM expenses
         WHERE archived = 0 AND ${sql} GROUP BY 1 ORDER BY 2 DESC`,
@@ -58,4 +66,54 @@ export const getCashPosition = async (shop, filter = {}) => {
         expensesBy(shop, "method", scope),
     ]);
     return cashOf(totals, Object.fromEntries(spent.map(({ name, amount }) => [name, amount])));
+};
+
+/** The day totals for each `period`, an SQL expression of the date, newest first. */
+const totalsByPeriod = (shop, period, { sql, params }) =>
+    shop.db.all(
+        `SELECT ${period} AS period, ${SUMS} FROM days WHERE ${sql}
+        GROUP BY 1 HAVING sum(saleCount) <> 0 OR sum(returns) <> 0 ORDER BY 1 DESC`,
+        params,
+    );
+
+const breakdown = async (shop, filter, period, withFigures) => {
+    const scope = within(shop, filter);
+    const [totals, rows] = await Promise.all([
+        totalsIn(shop, scope),
+        totalsByPeriod(shop, period, scope),
+    ]);
+    return { totals: withFigures(totals), rows: rows.map(withFigures) };
+};
+
+/** `{ totals, rows }`, with a row for each day that had a sale or a return. */
+export const getDailySummary = async (shop, filter) => {
+    need(shop, "seeReports");
+    return breakdown(shop, filter, "date", day => ({ ...day, grossProfit: grossProfitOf(day) }));
+};
+
+/** `{ totals, rows }` by month. `taxBase` and `untaxed` are sales before tax. */
+export const getTaxReport = async (shop, filter) => {
+    needProReports(shop);
+    return breakdown(shop, filter, "substr(date, 1, 7)", month => ({
+        ...month,
+        untaxed: month.sales - month.tax - month.taxBase,
+    }));
+};
+
+/** Each location's profit and loss, best seller first. A closed one shows only if it traded. */
+export const getBranchComparison = async (shop, filter) => {
+    needProReports(shop);
+    const locations = shop.allLocations.filter(
+        ({ id }) => reaches(shop.member, id) && id === (filter.locationId ?? id),
+    );
+    const branches = await Promise.all(
+        locations.map(async ({ id, name, archived }) => ({
+            ...{ id, name, archived },
+            ...(await getProfitAndLoss(shop, { ...filter, locationId: id })),
+        })),
+    );
+    const rows = branches
+        .filter(branch => !branch.archived || branch.saleCount || branch.returns || branch.expenses)
+        .sort((a, b) => b.sales - a.sales);
+    return { rows };
 };

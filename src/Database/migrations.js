@@ -68,6 +68,7 @@ const FIRST = [
     "CREATE INDEX documentsByKind ON documents (kind, date, at)",
     `CREATE INDEX documentsByContact ON documents (contactId, kind, date, at, total)
         WHERE contactId IS NOT NULL`,
+    "CREATE INDEX documentsByTime ON documents (at, kind) WHERE kind <> 'partial'",
     "CREATE INDEX documentsUnsettled ON documents (outboxSeq) WHERE outboxSeq IS NOT NULL",
 
     // Everything below is a cache of the documents.

@@ -66,10 +66,12 @@ export const totalsOf = doc => {
     return { date, locationId: doc.locationId, figures };
 };
 
-export const profitOf = ({ sales, tax, cost, writeOffs }, expenses, stockLosses) => {
-    const grossProfit = sales - tax - cost;
+export const grossProfitOf = ({ sales, tax, cost }) => sales - tax - cost;
+
+export const profitOf = (totals, expenses, stockLosses) => {
+    const grossProfit = grossProfitOf(totals);
     const profit = grossProfit - expenses;
-    return { grossProfit, profit, afterLosses: profit - stockLosses - writeOffs };
+    return { grossProfit, profit, afterLosses: profit - stockLosses - totals.writeOffs };
 };
 
 /** `expenses` holds the amount spent by each method. */

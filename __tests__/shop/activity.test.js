@@ -1,0 +1,118 @@
+import { listActivity } from "../../src/Api/activity.js";
+import {
+    mergeContacts,
+    noteReminder,
+    saveContact,
+    unmergeContact,
+    addContacts,
+} from "../../src/Api/contacts.js";
+import { recordPayment, reverse, writeOff } from "../../src/Api/payments.js";
+import { saveProduct } from "../../src/Api/products.js";
+import { convertStock } from "../../src/Api/stock.js";
+import { setPlan } from "../../src/Api/team.js";
+import { formatFor } from "../../src/Config/format.js";
+import { DAY_MS } from "../../src/Rules/dates.js";
+import { describe as inWords } from "../../src/Screens/activity/describe.js";
+import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
+
+const site = withServer();
+
+const told = async (shop, options) => {
+    const format = formatFor(shop.business, "en-US");
+    const { items } = await listActivity(shop, options);
+    return items.map(doc => ({ ...inWords(doc, { shop, format }), by: doc.by }));
+};
+
+const titles = async (shop, options) => (await told(shop, options)).map(line => line.title);
+
+test("a price override is shown, with who made it", async () => {
+    const team = await site.open();
+    const cashier = await team.addMember("cashier");
+    const rice = await addProduct(team.owner);
+    await team.syncAll();
+    await sellUnits(cashier, rice, 1, {
+        lines: [{ productId: rice.id, qty: 1000, unitPrice: 70 }],
+    });
+    await team.syncAll();
+    expect(await told(team.owner, { group: "selling" })).toMatchObject([
+        {
+            amount: "$0.70",
+            details: ["Rice sold at $0.70 instead of $1.00"],
+            flags: ["Price changed"],
+            by: cashier.account.email,
+        },
+    ]);
+    await expect(listActivity(cashier)).rejects.toMatchObject({ code: "forbidden" });
+});
+
+test("changes are put into words, latest first", async () => {
+    const { owner } = await site.open({ clock: () => Date.now() + 60_000 });
+    const locationId = here(owner);
+    const rice = await addProduct(owner);
+    const cup = await addProduct(owner, { name: "Cup" });
+    await convertStock(owner, {
+        locationId,
+        productId: rice.id,
+        qty: 1000,
+        targetId: cup.id,
+        targetQty: 4000,
+    });
+    const hill = await addCustomer(owner);
+    const twin = await addCustomer(owner, { name: "Twin" });
+    await sellUnits(owner, rice, 2, { customer: hill });
+    await noteReminder(owner, hill.id);
+    await writeOff(owner, { locationId, contactId: hill.id, amount: 10 });
+    const float = await recordPayment(owner, { locationId, direction: "in", amount: 5 });
+    await reverse(owner, { targetId: float.id, reason: "Wrong till" });
+    await mergeContacts(owner, { fromId: twin.id, intoId: hill.id });
+    await unmergeContact(owner, twin.id);
+    await saveContact(owner, { id: twin.id, archived: true });
+    await addContacts(owner, { kind: "supplier", contacts: [{ name: "Mill" }] });
+    await saveProduct(owner, { id: rice.id, price: 120, taxable: false });
+
+    expect((await told(owner))[0].details).toEqual(["Price: $1.20", "Tax: off"]);
+    expect(await titles(owner, { limit: 13 })).toEqual([
+        "Changed product Rice",
+        "Imported 1 supplier",
+        "Archived customer Twin",
+        "Undid the merge of Twin",
+        "Merged Twin into Hill Kiosk",
+        "Reversed: Money in",
+        "Money in",
+        "Write-off for Hill Kiosk",
+        "Reminded Hill Kiosk to pay",
+        "Sale A-0001",
+        "Added customer Twin",
+        "Added customer Hill Kiosk",
+        "Converted 1 × Rice",
+    ]);
+    expect(await titles(owner)).toEqual(
+        expect.arrayContaining([
+            "Upgraded to the Pro plan",
+            `${owner.account.email} joined the team`,
+        ]),
+    );
+});
+
+test("the free plan shows 30 days, and Pro brings the rest back", async () => {
+    let now = Date.now() - 31 * DAY_MS;
+    const { owner } = await site.open({ business: { plan: "free" }, clock: () => now });
+    const rice = await addProduct(owner);
+    await sellUnits(owner, rice, 1);
+    now += 2 * DAY_MS;
+    await sellUnits(owner, rice, 1);
+    now = Date.now();
+    expect(await titles(owner, { group: "selling" })).toEqual(["Sale A-0002"]);
+    await setPlan(owner, "pro");
+    expect(await titles(owner, { group: "selling" })).toEqual(["Sale A-0002", "Sale A-0001"]);
+});
+
+test("a manager is not shown the effects of another location's records", async () => {
+    const team = await site.open({ business: { locations: ["Main", "Kiosk"] } });
+    const { owner } = team;
+    await sellUnits(owner, await addProduct(owner), 1, { customer: await addCustomer(owner) });
+    await team.syncAll();
+    const manager = await team.addMember("manager", ["Kiosk"]);
+    expect(await manager.db.all("SELECT id FROM documents WHERE kind = 'partial'")).toHaveLength(1);
+    expect((await listActivity(manager)).items.map(doc => doc.kind)).not.toContain("sale");
+});
