@@ -71,3 +71,10 @@ test.each([
 ])("refuses a file with %s", (code, content) => {
     expect(refusalOf(() => previewOf(content))).toBe(code);
 });
+
+test("counts Windows line ends once each throughout a long file", () => {
+    const { rows } = previewOf(
+        `Name\r\n${"\r\n".repeat(200_000)} \r\n${"\r\n".repeat(200_000)}Ada`,
+    );
+    expect(rows.map(row => row.line)).toEqual([400_003]);
+});

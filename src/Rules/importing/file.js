@@ -9,6 +9,7 @@ const ZIP = [0x50, 0x4b, 0x03, 0x04];
 // The container of .xls files, and of workbooks with a password.
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
 const SAMPLE = 2000;
+const PIECE = 128 * 1024;
 
 const startsWith = (bytes, signature) => signature.every((byte, at) => bytes[at] === byte);
 
@@ -16,14 +17,28 @@ const isOtherFormat = start =>
     /^\s*(%PDF|\{\\rtf|<(\?xml|!doctype|html|table)|[[{]\s*[{"])/i.test(start) ||
     (start.match(/[^\P{Cc}\s]/gu)?.length ?? 0) > Math.max(start.length / 20, 2);
 
+// In pieces, because one replacement over millions of line ends takes hundreds of megabytes.
+function* withPlainLineEnds(text) {
+    const pieces = [];
+    for (let start = 0, end; start < text.length; start = end) {
+        end = start + PIECE;
+        end += /^\r?\r?\n/.exec(text.slice(end, end + 3))?.[0].length ?? 0;
+        // Joined files carry a byte-order mark midway, and iPhones have ended lines in \r\r\n.
+        const lines = text
+            .slice(start, end)
+            .replace(/\ufeff/g, "")
+            .split(/\r\r\n|\r\n?/);
+        pieces.push(lines.join("\n"));
+        yield;
+    }
+    return pieces.join("");
+}
+
 function* readSheets(bytes) {
     if (startsWith(bytes, COMPOUND_FILE)) throw new Refusal("importOldWorkbook");
     if (startsWith(bytes, ZIP)) return { format: "xlsx", sheets: yield* readXlsx(bytes) };
 
-    const decoded = legacyHookDecode(bytes, "utf-8");
-    yield;
-    // Joined files carry a byte-order mark in the middle, and iPhones have ended lines in \r\r\n.
-    const text = decoded.replace(/\ufeff/g, "").replace(/\r\r\n|\r\n?/g, "\n");
+    const text = yield* withPlainLineEnds(legacyHookDecode(bytes, "utf-8"));
     const start = text.slice(0, SAMPLE);
     if (/^\s*BEGIN:VCARD/i.test(start)) return { format: "vcard", sheets: yield* readVcards(text) };
     if (isOtherFormat(start)) throw new Refusal("importUnknownFormat");
