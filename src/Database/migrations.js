@@ -89,6 +89,7 @@ const FIRST = [
         PRIMARY KEY (productId, locationId)) WITHOUT ROWID`,
     `CREATE TABLE lots (productId TEXT NOT NULL, locationId TEXT NOT NULL, expiry TEXT NOT NULL,
         qty INTEGER NOT NULL, PRIMARY KEY (productId, locationId, expiry)) WITHOUT ROWID`,
+    "CREATE INDEX lotsByExpiry ON lots (locationId, expiry) WHERE qty > 0",
     `CREATE TABLE entries (contactId TEXT NOT NULL, date TEXT NOT NULL, at INTEGER NOT NULL,
         id TEXT NOT NULL, kind TEXT NOT NULL, number TEXT, amount INTEGER NOT NULL, due TEXT,
         bills TEXT, reverses TEXT, PRIMARY KEY (contactId, date, at, id)) WITHOUT ROWID`,
