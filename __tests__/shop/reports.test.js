@@ -100,6 +100,7 @@ test.each([false, true])(
             { category: "Rent", amount: 400 },
         ]);
         expect((await listPayments(owner, {})).items).toMatchObject([
+            { reverses: paid.id },
             { amount: 120, reversed: true },
         ]);
         expect((await listPayments(owner, { locationId: kiosk })).items).toEqual([]);
@@ -179,7 +180,11 @@ test("Home has the shop's day for the owner, and a cashier's own without voids",
     await team.syncAll();
     await reverse(owner, { targetId: mistake.id, reason: "Twice" });
     await team.syncAll();
-    expect(await getOwnDay(cashier, here(cashier))).toEqual({ saleCount: 1, sales: 200 });
+    expect(await getOwnDay(cashier, here(cashier))).toMatchObject({
+        saleCount: 1,
+        sales: 200,
+        latest: [{ total: 200 }],
+    });
     expect(await getShopDay(owner, here(owner))).toMatchObject({
         ...{
             sales: 600,

@@ -1,4 +1,5 @@
 import { NOT_REVERSED } from "../Database/documents.js";
+import { bodyOf } from "../Database/rows.js";
 import { addDays } from "../Rules/dates.js";
 import { getOwed } from "./ledger.js";
 import { getCashPosition, getDailySummary } from "./reports.js";
@@ -21,13 +22,20 @@ export const getShopDay = async (shop, locationId) => {
     };
 };
 
-/** The `sales` and `saleCount` that this member rang up today, without those since voided. */
-export const getOwnDay = (shop, locationId) =>
-    shop.db.get(
-        `SELECT count(*) AS saleCount, coalesce(sum(total), 0) AS sales FROM documents
-        WHERE kind = 'sale' AND date = ? AND userId = ? AND locationId = ? AND ${NOT_REVERSED}`,
-        [shop.today(), shop.userId, locationId],
-    );
+/** The `sales`, `saleCount` and `latest` few that this member rang up today, voids aside. */
+export const getOwnDay = async (shop, locationId) => {
+    const own = `FROM documents
+        WHERE kind = 'sale' AND date = ? AND userId = ? AND locationId = ? AND ${NOT_REVERSED}`;
+    const params = [shop.today(), shop.userId, locationId];
+    const [totals, latest] = await Promise.all([
+        shop.db.get(
+            `SELECT count(*) AS saleCount, coalesce(sum(total), 0) AS sales ${own}`,
+            params,
+        ),
+        shop.db.all(`SELECT body ${own} ORDER BY at DESC LIMIT 3`, params),
+    ]);
+    return { ...totals, latest: latest.map(bodyOf) };
+};
 
 /** Which of a new shop's first steps are behind it. */
 export const getFirstSteps = async shop => {

@@ -40,7 +40,7 @@ export const restock = async ({ owner, products, suppliers, chance }, branch, da
 
 export const paySuppliers = async ({ accountant, suppliers, branches }) => {
     const invoicedBy = addDays(accountant.today(), -12);
-    for (const { id: contactId } of suppliers) {
+    for (const { id: contactId, paidBy: method } of suppliers) {
         const bills = (await listOpenBills(accountant, contactId)).filter(
             bill => bill.date <= invoicedBy,
         );
@@ -49,7 +49,7 @@ export const paySuppliers = async ({ accountant, suppliers, branches }) => {
             const branchShare = Math.floor(amount * 0.4);
             const share = n === 0 ? amount - branchShare : branchShare;
             await recordPayment(accountant, {
-                ...{ contactId, locationId, amount: share, method: "transfer" },
+                ...{ contactId, locationId, amount: share, method },
             });
         }
     }

@@ -109,6 +109,7 @@ export const SUPPLIERS = [
     }),
     contact("Brightline Distributors", "Kofi Mensah", 152, "Industrial Park", {
         supplies: ["Household", "Health and care"],
+        paidBy: "transfer",
         email: "sales@brightline.example",
     }),
 ];

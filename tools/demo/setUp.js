@@ -33,8 +33,13 @@ const addProducts = async owner => {
 
 const addContacts = async (owner, kind, entries) => {
     const contacts = [];
-    for (const { paysEvery, supplies, ...fields } of entries) {
-        contacts.push({ ...(await saveContact(owner, { ...fields, kind })), paysEvery, supplies });
+    for (const { paysEvery, supplies, paidBy, ...fields } of entries) {
+        contacts.push({
+            ...(await saveContact(owner, { ...fields, kind })),
+            paysEvery,
+            supplies,
+            paidBy,
+        });
     }
     return contacts;
 };

@@ -1,5 +1,4 @@
 export default {
-    title: "Activity",
     groups: {
         label: "Kind of activity",
         all: "All",
@@ -12,9 +11,9 @@ export default {
     emptyHint: "Every sale, payment, stock movement and change appears here, with who made it.",
     freeLimit:
         "The free plan shows the last {{days}} days. Older activity is kept, and Pro shows it all.",
-    seePro: "See Pro",
-    you: "You",
-    someone: "A team member",
+    by: "By {{who}}",
+    you: "you",
+    someone: "a team member",
     priceChanged: "Price changed",
     discounted: "Discount {{amount}}",
     unsynced: "Not synced yet",

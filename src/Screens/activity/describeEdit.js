@@ -47,15 +47,26 @@ const SCREENS = {
     expense: "ExpenseEdit",
 };
 
+const ICONS = {
+    member: "account-key-outline",
+    business: "store-outline",
+    location: "store-marker-outline",
+    contact: "account-outline",
+    product: "tag-outline",
+    category: "shape-outline",
+    order: "clipboard-list-outline",
+    expense: "receipt-text-edit-outline",
+};
+
 export const describeEdit = (doc, words) => ({
-    icon: doc.isNew ? "plus" : "pencil-outline",
+    icon: ICONS[doc.entity],
     hue: "grey",
     title: words.t(`edit.${verbOf(doc)}`, {
         thing: words.t(`things.${doc.party ?? doc.entity}`),
         name: doc.name,
     }),
-    details: Object.entries(doc.patch ?? {}).map(([name, value]) =>
-        changeInWords(words, name, value),
-    ),
+    details: Object.entries(doc.patch ?? {})
+        .filter(([, value]) => value !== doc.name)
+        .map(([name, value]) => changeInWords(words, name, value)),
     opens: SCREENS[doc.entity] && [SCREENS[doc.entity], doc.entityId],
 });

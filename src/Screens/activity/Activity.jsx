@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ACTIVITY_GROUPS, listActivity } from "../../Api/activity";
+import { Chips, Notice, Page, PagedList, promptUpgrade } from "../../Components";
+import { usePagedQuery, useShop } from "../../Hooks";
+import { FREE_LIMITS, isPro } from "../../Rules/plans";
+import ActivityCard from "./ActivityCard";
+
+const Activity = () => {
+    const { t } = useTranslation("activity");
+    const shop = useShop();
+    const [group, setGroup] = useState("all");
+    const query = usePagedQuery(listActivity, { group });
+    const limit = !isPro(shop.business) && t("freeLimit", { days: FREE_LIMITS.activityDays });
+    const options = ["all", ...Object.keys(ACTIVITY_GROUPS)].map(value => ({
+        value,
+        label: t(`groups.${value}`),
+    }));
+    return (
+        <Page
+            title={t("menu.activity.label")}
+            scroll={false}
+            top={
+                <Chips
+                    label={t("groups.label")}
+                    options={options}
+                    value={group}
+                    onChange={setGroup}
+                />
+            }
+        >
+            <PagedList
+                key={group}
+                query={query}
+                renderItem={doc => <ActivityCard doc={doc} />}
+                empty={{ icon: "history", title: t("empty"), hint: t("emptyHint") }}
+                footer={
+                    limit && (
+                        <Notice
+                            text={limit}
+                            action={{
+                                title: t("upgrade.title"),
+                                onPress: () => promptUpgrade(limit),
+                            }}
+                        />
+                    )
+                }
+            />
+        </Page>
+    );
+};
+
+export default Activity;

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Card, Column, Pill, Row, Text, TintedIcon } from "../../Components";
+import { useFormat, useShop } from "../../Hooks";
+import { useLocationPill } from "../money/useLocationPill";
+import { describe } from "./describe";
+
+const ActivityCard = ({ doc }) => {
+    const { t } = useTranslation("activity");
+    const navigation = useNavigation();
+    const shop = useShop();
+    const format = useFormat();
+    const locationPill = useLocationPill();
+    const { title, details, flags, amount, icon, hue, opens } = describe(doc, { shop, format });
+    const [screen, id] = opens ?? [];
+    // A screen that this member may not use is not among the routes.
+    const canOpen = navigation.getState().routeNames.includes(screen);
+    const who = doc.userId === shop.userId ? t("you") : (doc.by ?? t("someone"));
+    const pills = [
+        ...flags.map(text => ({ text, hue: "orange" })),
+        doc.unsynced && { text: t("unsynced"), hue: "grey" },
+    ].filter(Boolean);
+    return (
+        <Card onPress={canOpen ? () => navigation.navigate(screen, { id }) : undefined}>
+            <Row gap="ms" align="flex-start">
+                <TintedIcon icon={icon} hue={hue} />
+                <Column grow gap="xxs">
+                    <Row spread wrap gap="xs">
+                        <Text variant="strong">{title}</Text>
+                        {Boolean(amount) && (
+                            <Text variant="strong" tone={hue}>
+                                {amount}
+                            </Text>
+                        )}
+                    </Row>
+                    {details.map((detail, index) => (
+                        <Text key={index} variant="caption" lines={3}>
+                            {detail}
+                        </Text>
+                    ))}
+                    <Text variant="caption" tone="muted">
+                        {t("by", { who })}
+                    </Text>
+                    <Text variant="caption" tone="muted">
+                        {[format.dateTime(doc.at), locationPill(doc)?.text]
+                            .filter(Boolean)
+                            .join(" · ")}
+                    </Text>
+                    {pills.length > 0 && (
+                        <Row wrap gap="xs">
+                            {pills.map(pill => (
+                                <Pill key={pill.text} {...pill} />
+                            ))}
+                        </Row>
+                    )}
+                </Column>
+            </Row>
+        </Card>
+    );
+};
+
+export default ActivityCard;

@@ -1,0 +1,3 @@
+import Activity from "./Activity";
+
+export default [{ name: "Activity", component: Activity, permission: "seeActivity" }];

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Column, Gradient, Icon, Row, Text, Touchable } from "../../Components";
+import { colors, gradients, radii, space } from "../../Config/theme";
+import { useFormat, useShop } from "../../Hooks";
+
+// A longer amount would not fit a small phone at the largest size.
+const DISPLAY_CHARACTERS = 14;
+
+const DayHero = ({ day }) => {
+    const { t } = useTranslation("home");
+    const { navigate } = useNavigation();
+    const format = useFormat();
+    const shop = useShop();
+    const today = shop.today();
+    const amount = day ? format.money(day.sales) : t("waiting");
+    const facts = [
+        day ? t("saleCount", { count: day.saleCount }) : t("loading"),
+        day?.yesterday > 0 && t("yesterday", { amount: format.money(day.yesterday) }),
+    ];
+    return (
+        <Touchable onPress={() => navigate("Sales", { from: today, to: today })}>
+            <Gradient colors={gradients.hero} style={styles.hero}>
+                <Row spread wrap>
+                    <Text variant="label" tone="white">
+                        {t(shop.can("seeReports") ? "sales" : "ownSales")}
+                    </Text>
+                    <Text variant="caption" tone="white">
+                        {format.date(today)}
+                    </Text>
+                </Row>
+                <Row>
+                    <Column grow>
+                        <Text
+                            variant={amount.length > DISPLAY_CHARACTERS ? "title" : "display"}
+                            tone="white"
+                        >
+                            {amount}
+                        </Text>
+                    </Column>
+                    <Icon name="chevron-right" tone="white" />
+                </Row>
+                <Row wrap>
+                    {facts.filter(Boolean).map(fact => (
+                        <Text key={fact} variant="tag" tone="white" style={styles.fact}>
+                            {fact}
+                        </Text>
+                    ))}
+                </Row>
+            </Gradient>
+        </Touchable>
+    );
+};
+
+const styles = StyleSheet.create({
+    hero: { borderRadius: radii.lg, padding: space.md, gap: space.xs },
+    fact: {
+        paddingHorizontal: space.sm,
+        paddingVertical: space.xs,
+        borderRadius: radii.pill,
+        overflow: "hidden",
+        backgroundColor: colors.onBlue,
+    },
+});
+
+export default DayHero;

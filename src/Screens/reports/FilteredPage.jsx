@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { DateRange, Loading, OptionSheet, Page } from "../../Components";
+import { useShop } from "../../Hooks";
+import { reaches } from "../../Rules/roles";
+
+const EVERYWHERE = "all";
+
+/** A page of figures under the period and location of `useBookFilter`. It waits for the history. */
+const FilteredPage = ({ filter, allowAll, top, action, children, ...page }) => {
+    const { t } = useTranslation("reports");
+    const shop = useShop();
+    const [choosing, setChoosing] = useState(false);
+    // A closed location's figures can still be looked up.
+    const locations = shop.allLocations.filter(({ id }) => reaches(shop.member, id));
+    const several = locations.length > 1;
+    const options = [
+        {
+            value: EVERYWHERE,
+            label: t(
+                locations.length < shop.allLocations.length ? "yourLocations" : "allLocations",
+            ),
+        },
+        ...locations.map(({ id, name }) => ({ value: id, label: name })),
+    ];
+    const chosen = filter.locationId ?? EVERYWHERE;
+    return (
+        <Page
+            {...page}
+            subtitle={
+                several
+                    ? options.find(option => option.value === chosen)?.label
+                    : locations[0]?.name
+            }
+            actions={[
+                several && {
+                    icon: "store-marker-outline",
+                    label: t("chooseLocation"),
+                    onPress: () => setChoosing(true),
+                },
+                action,
+            ]}
+            top={
+                <>
+                    {top}
+                    <DateRange
+                        value={filter.range}
+                        onChange={filter.setRange}
+                        allowAll={allowAll}
+                    />
+                </>
+            }
+        >
+            {shop.historyReady ? children : <Loading text={t("stillLoading")} />}
+            <OptionSheet
+                visible={choosing}
+                title={t("location")}
+                options={options}
+                value={chosen}
+                onChange={id => filter.setLocationId(id === EVERYWHERE ? undefined : id)}
+                onClose={() => setChoosing(false)}
+            />
+        </Page>
+    );
+};
+
+export default FilteredPage;

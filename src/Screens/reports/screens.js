@@ -1,0 +1,3 @@
+import Reports from "./Reports";
+
+export default [{ name: "Reports", component: Reports, permission: "seeReports" }];
