@@ -24,7 +24,7 @@ export const openCosting = (shelf, foldedVersion) => {
 
     // The prefix keeps an id such as "constructor" from meaning anything to JavaScript.
     const levelAt = ({ levels }, locationId) =>
-        (levels[`@${locationId}`] ??= { qty: 0, count: null });
+        (levels[`@${locationId}`] ??= { locationId, qty: 0, count: null });
 
     // A count already includes whatever happened before it, however late that arrives.
     const addMovements = movements =>

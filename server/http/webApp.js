@@ -7,9 +7,11 @@ const isPageRequest = ({ method, url, headers }) =>
     ["GET", "HEAD"].includes(method) &&
     (url.startsWith("/link/") || Boolean(headers.accept?.includes("text/html")));
 
+export const hasWebBuild = webDir => Boolean(webDir) && existsSync(path.join(webDir, "index.html"));
+
 /** Serves the browser build, if there is one. Any page address that is no file opens the app. */
 export const addWebApp = async (app, webDir) => {
-    const hasBuild = Boolean(webDir) && existsSync(path.join(webDir, "index.html"));
+    const hasBuild = hasWebBuild(webDir);
 
     if (hasBuild) {
         const root = path.resolve(webDir);
@@ -19,9 +21,12 @@ export const addWebApp = async (app, webDir) => {
             root,
             cacheControl: false,
             dotfiles: "ignore",
-            setHeaders: (reply, file) => {
+            setHeaders: (response, file) => {
                 const lasting = file.startsWith(hashedDir);
-                reply.header("cache-control", lasting ? "max-age=31536000, immutable" : "no-cache");
+                response.setHeader(
+                    "cache-control",
+                    lasting ? "max-age=31536000, immutable" : "no-cache",
+                );
             },
         });
     }

@@ -14,11 +14,14 @@ if (files.length === 0) {
     process.exit(2);
 }
 
+// Standard output is for results, so the invites go nowhere.
+const mailer = { send: async () => {} };
+
 for (const file of files) {
     const folder = mkdtempSync(path.join(tmpdir(), "shop-pos-scenario-"));
     const own = values.server
         ? null
-        : await startServer({ dataDir: folder, port: 0, logger: false });
+        : await startServer({ dataDir: folder, port: 0, logger: false, mailer });
     try {
         const print = line => console.log(JSON.stringify(line));
         const serverUrl = values.server ?? own.url;
