@@ -14,19 +14,20 @@ const saleLines = async (tx, { lines, locationId }, today) => {
     const ids = lines.map(line => line.productId);
     const products = await findRows(tx, "product", ids);
     const stock = await stockAt(tx, locationId, ids);
-    return lines.map(({ productId, qty, unitPrice, discount = 0 }, index) => {
+    return lines.map(({ productId, qty, unitPrice, discount = 0, ...shown }, index) => {
         const product = products.get(productId);
         insist(product, "notFound", {}, `lines.${index}.productId`);
         insist(Number.isInteger(qty), "required", {}, `lines.${index}.qty`);
-        const price = unitPrice ?? product.price;
+        const { listPrice = product.price, taxable = product.taxable } = shown;
+        const price = unitPrice ?? listPrice;
         return {
             productId,
             name: product.name,
             qty,
             unitPrice: f.parse(f.amount, price),
-            listPrice: price === product.price ? undefined : product.price,
+            listPrice: price === listPrice ? undefined : listPrice,
             discount,
-            taxable: product.taxable,
+            taxable,
             batches: takeFrom(sellingOrder(stock.get(productId).batches, today), qty),
             unitCost: product.cost,
         };
@@ -37,14 +38,16 @@ const saleLines = async (tx, { lines, locationId }, today) => {
  * Records a sale. `id` is made when the cart opens, so that confirming twice sells once. `lines` are
  * `{ productId, qty, unitPrice?, discount? }`; `tenders` are `{ cash (handed over), card, transfer }`,
  * and what they leave unpaid goes on the customer's account. `within(tx)` joins the transaction.
+ * A till also passes the `taxing`, and each line's `listPrice` and `taxable`, that it showed, so
+ * that a sync cannot change the total under the cashier.
  */
 export const sell = (shop, cart, within) =>
     act(
         shop,
         "sale",
         async ({ tx, stamp, number }) => {
-            const { locationId, customerId, tenders = {} } = cart;
-            const { taxRate, pricesIncludeTax } = shop.business;
+            const { locationId, customerId, tenders = {}, taxing = shop.business } = cart;
+            const { taxRate, pricesIncludeTax } = taxing;
             const when = stamp();
             const lines = await saleLines(tx, cart, when.date);
             const customer = customerId && (await readAccount(tx, customerId));
@@ -52,7 +55,7 @@ export const sell = (shop, cart, within) =>
             return {
                 ...when,
                 ...{ locationId, number: number(), lines, taxRate, pricesIncludeTax, tenders },
-                total: priceLines(lines, shop.business).total,
+                total: priceLines(lines, taxing).total,
                 ...(customer && {
                     contactId: customer.id,
                     contactName: customer.name,

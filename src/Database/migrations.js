@@ -68,6 +68,8 @@ const FIRST = [
     "CREATE INDEX documentsByKind ON documents (kind, date, at)",
     `CREATE INDEX documentsByContact ON documents (contactId, kind, date, at, total)
         WHERE contactId IS NOT NULL`,
+    `CREATE INDEX salesByCounter ON documents (CAST(substr(number, instr(number, '-') + 1) AS INTEGER))
+        WHERE kind = 'sale'`,
     "CREATE INDEX documentsByTime ON documents (at, kind) WHERE kind <> 'partial'",
     "CREATE INDEX documentsUnsettled ON documents (outboxSeq) WHERE outboxSeq IS NOT NULL",
 
@@ -79,6 +81,7 @@ const FIRST = [
         at INTEGER NOT NULL, type TEXT NOT NULL, productId TEXT NOT NULL, locationId TEXT NOT NULL,
         qty INTEGER NOT NULL, sold INTEGER NOT NULL, revenue INTEGER NOT NULL, cost INTEGER NOT NULL,
         PRIMARY KEY (date, documentId, n)) WITHOUT ROWID`,
+    "CREATE INDEX movementsReceived ON movements (productId, at) WHERE type = 'receive'",
     "CREATE INDEX movementsLost ON movements (date, locationId, cost) WHERE type IN ('adjust', 'count')",
     `CREATE TABLE counts (productId TEXT NOT NULL, locationId TEXT NOT NULL, at INTEGER NOT NULL,
         documentId TEXT NOT NULL, date TEXT NOT NULL, expiry TEXT, unitCost INTEGER NOT NULL,

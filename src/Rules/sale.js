@@ -19,6 +19,14 @@ export const taxOn = (base, { taxRate, pricesIncludeTax }) =>
 export const lineRevenue = (line, taxing) =>
     lineNet(line) - (taxing.pricesIncludeTax && line.taxable ? taxOn(lineNet(line), taxing) : 0);
 
+/** The figures of a sale from its sums; `base` is what its taxable lines come to. */
+export const priceSums = ({ subtotal, discount, base }, taxing) => {
+    const tax = taxOn(base, taxing);
+    const included = taxing.pricesIncludeTax ? tax : 0;
+    const total = subtotal - discount + tax - included;
+    return { subtotal, discount, tax, taxBase: base - included, total };
+};
+
 /** `taxing` is { taxRate, pricesIncludeTax }: the business, or a sale's own copy of them. */
 export const priceLines = (lines, taxing) => {
     let subtotal = 0;
@@ -30,10 +38,7 @@ export const priceLines = (lines, taxing) => {
         discount += line.discount;
         if (line.taxable) base += amount - line.discount;
     }
-    const tax = taxOn(base, taxing);
-    const included = taxing.pricesIncludeTax ? tax : 0;
-    const total = subtotal - discount + tax - included;
-    return { subtotal, discount, tax, taxBase: base - included, total };
+    return priceSums({ subtotal, discount, base }, taxing);
 };
 
 export const tendered = tenders => sum(METHODS, method => tenders[method] ?? 0);

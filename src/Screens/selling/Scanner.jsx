@@ -54,10 +54,10 @@ const Scanner = ({ onScan, onClose }) => {
 
 const styles = StyleSheet.create({
     camera: {
-        height: sizes.touch * 3,
+        height: sizes.photo + sizes.control,
         borderRadius: radii.md,
         overflow: "hidden",
-        backgroundColor: colors.text,
+        backgroundColor: colors.black,
     },
 });
 
