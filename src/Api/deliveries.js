@@ -1,6 +1,8 @@
-import { findDocument } from "../Database/documents.js";
+import { findDocument, NOT_REVERSED } from "../Database/documents.js";
 import { stockAt } from "../Database/levels.js";
-import { findRows } from "../Database/rows.js";
+import { bodyOf, findRows } from "../Database/rows.js";
+import { reversalId } from "../Rules/ids.js";
+import { leftToSendBack } from "../Rules/purchasing.js";
 import { dueDate } from "../Rules/ledger.js";
 import { insist } from "../Rules/Refusal.js";
 import { takeFrom } from "../Rules/stock.js";
@@ -49,6 +51,23 @@ export const receiveGoods = (shop, input) =>
         input.id,
     );
 
+/** The returns that stand against a delivery, oldest first. */
+export const returnsOf = async (db, deliveryId) => {
+    const sql = `SELECT body FROM links JOIN documents ON id = documentId
+        WHERE targetId = ? AND documents.kind = 'supplierReturn' AND ${NOT_REVERSED} ORDER BY at`;
+    return (await db.all(sql, [deliveryId])).map(bodyOf);
+};
+
+const checkLeft = async (tx, delivery, lines) => {
+    insist(!(await findDocument(tx, reversalId(delivery.id))), "alreadyReversed");
+    const left = leftToSendBack(delivery, await returnsOf(tx, delivery.id));
+    const room = new Map(left.map(line => [line.productId, line.qty]));
+    lines.forEach(({ productId, name, qty }, index) => {
+        room.set(productId, (room.get(productId) ?? 0) - qty);
+        insist(room.get(productId) >= 0, "sendBackTooMuch", { name }, `lines.${index}.qty`);
+    });
+};
+
 /** Goods back to a supplier. With a `deliveryId`, the credit settles that delivery first. */
 export const returnToSupplier = (shop, input) =>
     act(
@@ -67,6 +86,7 @@ export const returnToSupplier = (shop, input) =>
             const lines = await costedLines(tx, input.lines, ({ productId, qty }) => ({
                 batches: takeFrom(stock.get(productId).batches, qty),
             }));
+            if (delivery) await checkLeft(tx, delivery, lines);
             return {
                 ...stamp(delivery ?? undefined),
                 ...{ locationId, number: number("B"), deliveryId, reason, lines },

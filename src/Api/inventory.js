@@ -1,6 +1,5 @@
 import { IN_LIST, list } from "../Database/connection.js";
 import { stockAt } from "../Database/levels.js";
-import { findRows } from "../Database/rows.js";
 import { addDays } from "../Rules/dates.js";
 import { EXPIRING_DAYS } from "../Rules/stock.js";
 import { searchProducts } from "./products.js";
@@ -9,9 +8,9 @@ import { searchProducts } from "./products.js";
 export const IS_LOW =
     "coalesce((SELECT qty FROM levels WHERE productId = id AND locationId = ?), 0) <= reorderLevel";
 
-/** Active products' batches that expire within `days` or have expired, earliest first. */
-export const listExpiringBatches = async (shop, locationId, days = EXPIRING_DAYS) => {
-    const last = addDays(shop.today(), days);
+/** Active products' batches that expire soon or have expired, earliest first. */
+export const listExpiringBatches = async (shop, locationId) => {
+    const last = addDays(shop.today(), EXPIRING_DAYS);
     const lots = await shop.db.all(
         `SELECT DISTINCT productId FROM lots CROSS JOIN products ON id = productId
         WHERE locationId = ? AND expiry <= ? AND qty > 0 AND archived = 0`,
@@ -64,7 +63,3 @@ export const searchInventory = async (shop, { filter, ...options }) => {
         items: page.items.map(product => ({ ...product, ...stock.get(product.id) })),
     };
 };
-
-/** Maps each of these ids to its product. */
-export const getProducts = async (shop, ids) =>
-    Object.fromEntries(await findRows(shop.db, "product", ids));

@@ -13,6 +13,7 @@ const STATUS = {
     locationReadOnly: 409,
     saleVoided: 409,
     saleHasReturn: 409,
+    deliveryHasReturn: 409,
     billWrittenOff: 409,
     returnTooMuch: 409,
 };

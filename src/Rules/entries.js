@@ -71,6 +71,7 @@ export const linksOf = doc => {
     if (doc.reverses) return [doc.reverses];
     if (doc.partial) return [];
     if (doc.kind === "return") return [doc.saleId];
+    if (doc.kind === "supplierReturn") return doc.deliveryId ? [doc.deliveryId] : [];
     if (doc.kind === "opening") return [doc.contactId];
     return doc.kind === "writeOff" ? [...new Set(doc.settles.map(bill => bill.id))] : [];
 };

@@ -60,6 +60,8 @@ export const messages = {
     amountsDisagree: "The amounts do not follow from the lines.",
     saleVoided: "This sale has been voided.",
     saleHasReturn: "Part of this sale has been returned, so it cannot be voided.",
+    deliveryHasReturn: "Goods from this delivery have gone back. Reverse that return first.",
+    sendBackTooMuch: "That is more {{name}} than is left of this delivery.",
     billWrittenOff: "This bill has a write-off against it. Reverse the write-off first.",
     returnTooMuch: "That is more {{name}} than is left to return on this sale.",
     accountNeedsCustomer: "This sale has no customer, so the money must be paid back.",
