@@ -1,0 +1,41 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { listCategories } from "../../Api/products";
+import { Button, Card, ListRow, Page, PagedList } from "../../Components";
+import { useShopQuery } from "../../Hooks";
+import CategorySheet from "./CategorySheet";
+
+const Categories = () => {
+    const { t } = useTranslation("products");
+    const query = useShopQuery(listCategories);
+    const [editing, setEditing] = useState(null);
+    return (
+        <Page
+            title={t("categories.title")}
+            scroll={false}
+            footer={
+                <Button icon="plus" title={t("categories.add")} onPress={() => setEditing({})} />
+            }
+        >
+            <PagedList
+                query={query}
+                items={query.data ?? []}
+                empty={{
+                    icon: "shape-outline",
+                    title: t("categories.empty"),
+                    hint: t("categories.emptyHint"),
+                }}
+                renderItem={category => (
+                    <Card label={category.name} onPress={() => setEditing({ category })}>
+                        <ListRow avatar chevron hue="pink" title={category.name} />
+                    </Card>
+                )}
+            />
+            {editing && (
+                <CategorySheet category={editing.category} onClose={() => setEditing(null)} />
+            )}
+        </Page>
+    );
+};
+
+export default Categories;

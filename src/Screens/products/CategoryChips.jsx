@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { listCategories } from "../../Api/products";
+import { Chips } from "../../Components";
+import { useShopQuery } from "../../Hooks";
+
+export const ALL = "all";
+
+/** All, each category, and any `extra` choices. Nothing when All is the only one. */
+const CategoryChips = ({ extra = [], value, onChange }) => {
+    const { t } = useTranslation("products");
+    const categories = useShopQuery(listCategories).data ?? [];
+    const options = [
+        { value: ALL, label: t("all") },
+        ...categories.map(({ id, name }) => ({ value: id, label: name })),
+        ...extra,
+    ];
+    return options.length > 1 ? (
+        <Chips label={t("fields.category")} options={options} value={value} onChange={onChange} />
+    ) : null;
+};
+
+export default CategoryChips;

@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { getProduct } from "../../Api/products";
+import { Button, EmptyState, Page } from "../../Components";
+import { useShopQuery } from "../../Hooks";
+import LoadedPage from "../stock/LoadedPage";
+import ProductForm from "./ProductForm";
+
+/** With `addToCart`, or a screen's name in `addTo`, a new product goes back there as `addProductId`. */
+const ProductEdit = ({ navigation, route }) => {
+    const { t } = useTranslation("products");
+    const { id, name, barcode, addToCart, addTo = addToCart && "Sell" } = route.params ?? {};
+    const query = useShopQuery(id && getProduct, id);
+    const [added, setAdded] = useState(null);
+
+    if (id)
+        return (
+            <LoadedPage query={query} title={t("editProduct")}>
+                {product => <ProductForm product={product} />}
+            </LoadedPage>
+        );
+    if (!added) {
+        const handBack = product =>
+            navigation.popTo(addTo, { addProductId: product.id }, { merge: true });
+        return <ProductForm product={{ name, barcode }} onAdded={addTo ? handBack : setAdded} />;
+    }
+    return (
+        <Page
+            form
+            title={t("addProduct")}
+            footer={
+                <>
+                    <Button
+                        icon="tray-arrow-down"
+                        title={t("added.receive")}
+                        onPress={() => navigation.replace("Receive", { productId: added.id })}
+                    />
+                    <Button
+                        kind="tint"
+                        title={t("added.another")}
+                        onPress={() => navigation.replace("ProductEdit")}
+                    />
+                    <Button kind="text" title={t("done")} onPress={navigation.goBack} />
+                </>
+            }
+        >
+            <EmptyState
+                icon="check"
+                hue="green"
+                title={t("added.title", { name: added.name })}
+                hint={t("added.hint")}
+            />
+        </Page>
+    );
+};
+
+export default ProductEdit;

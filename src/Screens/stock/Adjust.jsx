@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { adjustStock } from "../../Api/stock";
+import { Button, ChoiceField, DateField, Page, QuantityField, TextField } from "../../Components";
+import { ADJUST_REASONS } from "../../Rules/stock";
+import ProductField from "../products/ProductField";
+import LevelChange from "./LevelChange";
+import { useLocationName } from "./useLocationName";
+import { useMoveForm } from "./useMoveForm";
+
+// A typed minus takes stock off whichever way is chosen, and is never cancelled by it.
+const signed = ({ way, qty }) => (way === "off" && qty > 0 ? -qty : qty);
+
+const Adjust = () => {
+    const { t } = useTranslation("stock");
+    const { form, product } = useMoveForm({
+        initial: { way: "off", reason: null, note: "", expiry: null },
+        move: (shop, values) => adjustStock(shop, { ...values, qty: signed(values) }),
+        done: ({ name }) => t("adjust.done", { name }),
+    });
+    const by = signed(form.values);
+    const optionsOf = (group, values) =>
+        values.map(value => ({ value, label: t(`adjust.${group}.${value}`) }));
+    return (
+        <Page
+            form
+            title={t("adjust.title")}
+            subtitle={useLocationName(form.values.locationId)}
+            footer={
+                <>
+                    <LevelChange label={t("level.fine")} product={product} by={by} />
+                    <Button title={t("adjust.title")} busy={form.busy} onPress={form.submit} />
+                </>
+            }
+        >
+            <ProductField product={product} {...form.field("productId")} />
+            <ChoiceField
+                label={t("adjust.way")}
+                options={optionsOf("ways", ["off", "on"])}
+                {...form.field("way")}
+            />
+            <QuantityField
+                required
+                label={t("quantity")}
+                unit={product?.unit}
+                {...form.field("qty")}
+            />
+            {form.values.way === "on" && Boolean(product?.tracksExpiry) && (
+                <DateField required label={t("expiryDate")} {...form.field("expiry")} />
+            )}
+            <ChoiceField
+                required
+                label={t("reason")}
+                options={optionsOf("reasons", ADJUST_REASONS)}
+                {...form.field("reason")}
+            />
+            <TextField label={t("note")} {...form.field("note")} />
+        </Page>
+    );
+};
+
+export default Adjust;

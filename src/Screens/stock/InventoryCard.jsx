@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card, Column, Icon, Pill, Row, Text, Touchable } from "../../Components";
+import { hues, radii, sizes, space } from "../../Config/theme";
+import { useFormat, useShop } from "../../Hooks";
+import BatchRow from "./BatchRow";
+import { levelLook } from "./levelLook";
+
+const MOVES = [
+    { key: "receive", screen: "Receive", icon: "tray-arrow-down", hue: "green" },
+    { key: "adjust", screen: "Adjust", icon: "plus-minus-variant", hue: "orange" },
+    { key: "transfer", screen: "Transfer", icon: "swap-horizontal", hue: "blue" },
+    { key: "convert", screen: "Convert", icon: "package-variant", hue: "purple" },
+];
+
+const InventoryCard = ({ product }) => {
+    const { t } = useTranslation("stock");
+    const shop = useShop();
+    const format = useFormat();
+    const { navigate } = useNavigation();
+    const { id, name, sku, unit, qty, reorderLevel, batches } = product;
+    const { key, hue } = levelLook(product);
+    return (
+        <Card role="group" aria-label={name}>
+            <Row align="flex-start" gap="ms">
+                <Column grow gap="xxs">
+                    <Text variant="strong" lines={2}>
+                        {name}
+                    </Text>
+                    <Text variant="caption" tone="muted">
+                        {reorderLevel > 0
+                            ? t("skuAndLevel", { sku, quantity: format.quantity(reorderLevel) })
+                            : sku}
+                    </Text>
+                </Column>
+                <Column gap="xxs" align="flex-end" style={styles.level}>
+                    <Text variant="amount" tone={qty < 0 ? "red" : "text"} align="right">
+                        {format.quantity(qty, unit)}
+                    </Text>
+                    <Row>
+                        <Pill hue={hue} solid={qty < 0} text={t(`level.${key}`)} />
+                    </Row>
+                </Column>
+            </Row>
+            {batches
+                .filter(batch => batch.expiry)
+                .map(batch => (
+                    <BatchRow key={batch.expiry} batch={batch} unit={unit} />
+                ))}
+            {shop.can("manageStock") && (
+                <Row gap="xs" align="stretch">
+                    {MOVES.map(move => (
+                        <Touchable
+                            key={move.key}
+                            label={t(`${move.key}.of`, { name })}
+                            onPress={() => navigate(move.screen, { productId: id })}
+                            style={[styles.move, { backgroundColor: hues[move.hue].tint }]}
+                        >
+                            <Icon name={move.icon} size="md" tone={move.hue} />
+                            <Text variant="tag" tone={move.hue} align="center">
+                                {t(`${move.key}.action`)}
+                            </Text>
+                        </Touchable>
+                    ))}
+                </Row>
+            )}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    level: { maxWidth: "50%" },
+    move: {
+        flex: 1,
+        minHeight: sizes.control,
+        alignItems: "center",
+        justifyContent: "center",
+        paddingVertical: space.xs,
+        borderRadius: radii.sm,
+    },
+});
+
+export default InventoryCard;

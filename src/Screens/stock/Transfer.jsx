@@ -1,0 +1,81 @@
+import { useTranslation } from "react-i18next";
+import { transferStock } from "../../Api/stock";
+import { Button, EmptyState, Page, QuantityField, SelectField } from "../../Components";
+import { useLocation, useShop } from "../../Hooks";
+import ProductField from "../products/ProductField";
+import LevelChange from "./LevelChange";
+import { useMoveForm, useStockedProduct } from "./useMoveForm";
+
+const optionsOf = locations => locations.map(({ id, name }) => ({ value: id, label: name }));
+
+const Transfer = ({ navigation }) => {
+    const { t } = useTranslation("stock");
+    const shop = useShop();
+    const here = useLocation();
+    const active = shop.allLocations.filter(location => !location.archived);
+    const others = active.filter(location => location.id !== here?.id);
+    const nameOf = id => active.find(location => location.id === id)?.name;
+    const { form, product } = useMoveForm({
+        initial: { toLocationId: others.length === 1 ? others[0].id : null },
+        move: transferStock,
+        done: ({ name, toLocationId }) =>
+            t("transfer.done", { name, location: nameOf(toLocationId) }),
+    });
+    const { productId, locationId, toLocationId, qty } = form.values;
+    // A member holds the levels of their own locations only.
+    const known =
+        toLocationId !== locationId && shop.locations.some(({ id }) => id === toLocationId);
+    const there = useStockedProduct(known && productId, toLocationId);
+
+    if (active.length < 2) {
+        const action = shop.can("manageBusiness")
+            ? { title: t("transfer.addLocation"), onPress: () => navigation.navigate("Locations") }
+            : null;
+        return (
+            <Page title={t("transfer.title")}>
+                <EmptyState
+                    icon="store-plus-outline"
+                    hue="blue"
+                    title={t("transfer.alone")}
+                    hint={t("transfer.aloneHint")}
+                    action={action}
+                />
+            </Page>
+        );
+    }
+    return (
+        <Page
+            form
+            title={t("transfer.title")}
+            footer={
+                <>
+                    <LevelChange label={nameOf(locationId)} product={product} by={-qty} />
+                    <LevelChange label={nameOf(toLocationId)} product={there} by={qty} />
+                    <Button title={t("transfer.title")} busy={form.busy} onPress={form.submit} />
+                </>
+            }
+        >
+            <ProductField product={product} {...form.field("productId")} />
+            <SelectField
+                required
+                label={t("transfer.from")}
+                options={optionsOf(shop.locations)}
+                {...form.field("locationId")}
+            />
+            <SelectField
+                required
+                label={t("transfer.to")}
+                options={optionsOf(active)}
+                {...form.field("toLocationId")}
+            />
+            <QuantityField
+                required
+                label={t("quantity")}
+                unit={product?.unit}
+                {...form.field("qty")}
+            />
+        </Page>
+    );
+};
+
+export default Transfer;

@@ -1,0 +1,65 @@
+import { useEffect } from "react";
+import { watchStock } from "../../Api/stockAlerts";
+import { toast } from "../../Components";
+import { formatFor } from "../../Config/format";
+import i18next from "../../Config/i18n";
+import { askToNotify, notify } from "../../Device/alerts";
+import { useShop } from "../../Hooks";
+import { isExpired } from "../../Rules/stock";
+
+const NAMED = 3;
+
+const wordsOf = (shop, kind, items) => {
+    const t = (key, values) => i18next.t(`stock:alerts.${key}`, values);
+    const format = formatFor(shop.business);
+    const [first] = items;
+    const { name, unit } = first.product;
+    const names = items
+        .slice(0, NAMED)
+        .map(item => item.product.name)
+        .join(", ");
+    const expired = kind === "expiring" && isExpired(first, shop.today());
+    const one = t(expired ? "expiredOne" : `${kind}One`, {
+        name,
+        quantity: format.quantity(first.qty, unit),
+        date: format.date(first.expiry),
+    });
+    const many =
+        items.length > NAMED ? t("andMore", { names, count: items.length - NAMED }) : names;
+    const places = shop.locations.filter(({ id }) => items.some(item => item.locationId === id));
+    const title =
+        shop.locations.length > 1
+            ? t("at", { title: t(kind), location: places.map(place => place.name).join(", ") })
+            : t(kind);
+    return {
+        id: [kind, first.locationId, first.product.id].join("-"),
+        title,
+        body: items.length === 1 ? one : many,
+    };
+};
+
+const announce = async (shop, found) => {
+    const alerts = Object.entries(found)
+        .filter(([, items]) => items.length > 0)
+        .map(([kind, items]) => wordsOf(shop, kind, items));
+    toast(
+        alerts
+            .map(({ title, body }) => i18next.t("labelled", { label: title, value: body }))
+            .join("\n"),
+    );
+    if (!(await askToNotify())) return;
+    for (const alert of alerts) await notify(alert);
+};
+
+/** Tells those who work the shop floor of low and expiring stock, for as long as the shop is open. */
+export const useStockAlerts = () => {
+    const shop = useShop();
+    const wanted = shop.can("sell");
+    useEffect(() => {
+        if (!wanted) return undefined;
+        return watchStock(shop, {
+            raise: found => announce(shop, found).catch(console.error),
+            onError: console.error,
+        });
+    }, [shop, wanted]);
+};
