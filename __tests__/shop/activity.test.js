@@ -6,6 +6,7 @@ import {
     unmergeContact,
     addContacts,
 } from "../../src/Api/contacts.js";
+import { saveExpense } from "../../src/Api/expenses.js";
 import { recordPayment, reverse, writeOff } from "../../src/Api/payments.js";
 import { saveProduct } from "../../src/Api/products.js";
 import { convertStock } from "../../src/Api/stock.js";
@@ -115,4 +116,18 @@ test("a manager is not shown the effects of another location's records", async (
     const manager = await team.addMember("manager", ["Kiosk"]);
     expect(await manager.db.all("SELECT id FROM documents WHERE kind = 'partial'")).toHaveLength(1);
     expect((await listActivity(manager)).items.map(doc => doc.kind)).not.toContain("sale");
+});
+
+test("a corrected expense leaves both of its amounts in the log", async () => {
+    const { owner } = await site.open({ clock: () => Date.now() + 60_000 });
+    const { id } = await saveExpense(owner, {
+        locationId: here(owner),
+        category: "Rent",
+        amount: 900,
+    });
+    await saveExpense(owner, { id, amount: 400 });
+    expect(await told(owner, { limit: 2 })).toMatchObject([
+        { title: "Changed expense Rent", amount: "$4.00" },
+        { title: "Added expense Rent", amount: "$9.00" },
+    ]);
 });

@@ -38,7 +38,7 @@ export default {
         askManager: "The owner or a manager adds products. They appear here after a sync.",
         done: "Done",
         product: { title: "Add your first product", hint: "A name and a price are enough" },
-        stock: { title: "Count your stock in", hint: "What is on the shelf, and its cost" },
+        stock: { title: "Receive your stock", hint: "What is on the shelf, and its cost" },
         customer: { title: "Bring in your customers", hint: "With what they already owe" },
         sale: { title: "Make your first sale", hint: "It works without a connection" },
     },

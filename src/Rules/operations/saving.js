@@ -13,6 +13,7 @@ export const editRecord = (world, id, stamp, { kind, row, patch, isNew }) =>
         name: row.name ?? row.number ?? row.category ?? row.email,
         party: kind === "contact" ? row.kind : undefined,
         locationId: row.locationId,
+        amount: row.amount,
         isNew,
         patch: isNew ? undefined : patch,
     });

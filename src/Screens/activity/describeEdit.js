@@ -61,6 +61,7 @@ const ICONS = {
 export const describeEdit = (doc, words) => ({
     icon: ICONS[doc.entity],
     hue: "grey",
+    amount: doc.amount,
     title: words.t(`edit.${verbOf(doc)}`, {
         thing: words.t(`things.${doc.party ?? doc.entity}`),
         name: doc.name,
