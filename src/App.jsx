@@ -1,0 +1,43 @@
+import "./Config/i18n";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { Platform, StatusBar, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import ErrorBoundary from "./Components/ErrorBoundary";
+import Messages from "./Components/Messages";
+import Routes from "./Routes/Routes";
+import { useMessages } from "./stores/messages";
+import { queryClient } from "./stores/queries";
+import { restoreSession, watchDevice } from "./stores/startUp";
+
+const App = () => {
+    // A phone hides what lies under a modal from screen readers by itself. A browser must be told.
+    const covered = useMessages(
+        ({ layers, dialog }) => Platform.OS === "web" && (layers.length > 0 || dialog !== null),
+    );
+    useEffect(() => {
+        restoreSession();
+        return watchDevice();
+    }, []);
+
+    return (
+        <GestureHandlerRootView style={styles.fill}>
+            <SafeAreaProvider>
+                <QueryClientProvider client={queryClient}>
+                    <StatusBar barStyle="light-content" />
+                    <View aria-hidden={covered} style={styles.fill}>
+                        <ErrorBoundary>
+                            <Routes />
+                        </ErrorBoundary>
+                    </View>
+                    <Messages />
+                </QueryClientProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+export default App;

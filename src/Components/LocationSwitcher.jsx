@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { useLocation, useShop } from "../Hooks/useShop";
+import { chooseLocation } from "../stores/session";
+import SelectField from "./SelectField";
+
+/** Changes the location that the whole app works at. A member with only one sees nothing. */
+const LocationSwitcher = () => {
+    const { t } = useTranslation();
+    const { locations } = useShop();
+    const current = useLocation();
+    if (locations.length < 2) return null;
+    return (
+        <SelectField
+            hideLabel
+            icon="store-marker-outline"
+            label={t("location")}
+            options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+            value={current.id}
+            onChange={chooseLocation}
+        />
+    );
+};
+
+export default LocationSwitcher;

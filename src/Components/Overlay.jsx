@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { colors } from "../Config/theme";
+
+/** A scrim over the whole app. A tap on it, Android's back button and Escape all close it. */
+const Overlay = ({ label, onClose, style, children }) => {
+    const { t } = useTranslation();
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            supportedOrientations={["portrait", "landscape"]}
+            aria-label={label ?? t("appName")}
+            onRequestClose={onClose}
+        >
+            <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
+                <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    onPress={onClose}
+                    style={StyleSheet.absoluteFill}
+                />
+                {children}
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+};
+
+const styles = StyleSheet.create({ scrim: { flex: 1, backgroundColor: colors.scrim } });
+
+export default Overlay;

@@ -1,0 +1,47 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, column, space } from "../Config/theme";
+import Footer from "./Footer";
+import Header from "./Header";
+import StatusStrips from "./StatusStrips";
+
+/** The frame of every screen in a shop. `top` and `footer` stay put while the rest scrolls. */
+const Page = ({ top, footer, form, scroll = true, children, ...header }) => {
+    const insets = useSafeAreaInsets();
+    const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+    return (
+        <KeyboardAvoidingView behavior="padding" style={[styles.page, form && styles.form]}>
+            <View style={[styles.bar, sides, { paddingTop: insets.top }]}>
+                <Header {...header} />
+            </View>
+            <StatusStrips />
+            <View style={[styles.fill, sides]}>
+                {top && <View style={styles.top}>{top}</View>}
+                {scroll ? (
+                    <ScrollView
+                        tabIndex={0}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[styles.content, form && styles.fields]}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={[styles.fill, column]}>{children}</View>
+                )}
+            </View>
+            <Footer inset={insets.bottom}>{footer}</Footer>
+        </KeyboardAvoidingView>
+    );
+};
+
+const styles = StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.background },
+    form: { backgroundColor: colors.surface },
+    bar: { backgroundColor: colors.primary },
+    fill: { flex: 1 },
+    top: { ...column, paddingHorizontal: space.md, paddingTop: space.ms, gap: space.xs },
+    content: { ...column, padding: space.md, paddingBottom: space.lg, gap: space.ms },
+    fields: { gap: space.md },
+});
+
+export default Page;

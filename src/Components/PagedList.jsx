@@ -1,0 +1,72 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../Config/theme";
+import Column from "./Column";
+import EmptyState from "./EmptyState";
+import ErrorState from "./ErrorState";
+import Loading from "./Loading";
+
+const Gap = () => <View style={styles.gap} />;
+const idOf = (item, index) => String(item.id ?? index);
+// A new search replaces the rows, so there is no position to keep.
+const NO_ANCHOR = { disabled: true };
+
+/** Shows the result of `usePagedQuery`, or plain `items`. */
+const PagedList = ({
+    query,
+    items = query.items,
+    renderItem,
+    keyOf = idOf,
+    header,
+    footer,
+    empty,
+    separator = Gap,
+    ...rest
+}) => {
+    const { t } = useTranslation();
+    const placeholder = () => {
+        if (query?.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+        if (query?.isPending) return <Loading />;
+        return <EmptyState {...(empty || { title: t("noMatches"), hint: t("noMatchesHint") })} />;
+    };
+    return (
+        <FlashList
+            data={query?.error ? [] : items}
+            renderItem={({ item, index }) => renderItem(item, index)}
+            keyExtractor={keyOf}
+            ItemSeparatorComponent={separator}
+            ListHeaderComponent={
+                header ? (
+                    <Column gap="ms" style={styles.header}>
+                        {header}
+                    </Column>
+                ) : null
+            }
+            ListFooterComponent={
+                footer ? (
+                    <Column gap="ms" style={styles.footer}>
+                        {footer}
+                    </Column>
+                ) : null
+            }
+            ListEmptyComponent={placeholder()}
+            onEndReached={query?.loadMore}
+            onEndReachedThreshold={1}
+            maintainVisibleContentPosition={NO_ANCHOR}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            tabIndex={0}
+            {...rest}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: space.md, paddingTop: space.ms, paddingBottom: space.lg },
+    gap: { height: space.sm },
+    header: { paddingBottom: space.ms },
+    footer: { paddingTop: space.ms },
+});
+
+export default PagedList;

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from "react-native";
+import { space } from "../Config/theme";
+
+const Row = ({ gap = "sm", align = "center", spread, wrap, style, ...rest }) => (
+    <View
+        style={[
+            styles.row,
+            { gap: space[gap], alignItems: align },
+            spread && styles.spread,
+            wrap && styles.wrap,
+            style,
+        ]}
+        {...rest}
+    />
+);
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row" },
+    spread: { justifyContent: "space-between" },
+    wrap: { flexWrap: "wrap" },
+});
+
+export default Row;

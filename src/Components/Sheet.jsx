@@ -1,0 +1,93 @@
+import { useEffect, useId, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, column, durations, radii, sizes, space } from "../Config/theme";
+import { openLayer } from "../stores/messages";
+import Footer from "./Footer";
+import IconButton from "./IconButton";
+import Messages from "./Messages";
+import Overlay from "./Overlay";
+import Row from "./Row";
+import Text from "./Text";
+
+const OpenSheet = ({ title, onClose, footer, scroll = true, children }) => {
+    const { t } = useTranslation();
+    const layer = useId();
+    const insets = useSafeAreaInsets();
+    const [drop] = useState(() => new Animated.Value(sizes.photo));
+    useEffect(() => openLayer(layer), [layer]);
+    useEffect(() => {
+        Animated.timing(drop, {
+            toValue: 0,
+            duration: durations.sheet,
+            easing: Easing.out(Easing.cubic),
+            useNativeDriver: Platform.OS !== "web",
+        }).start();
+    }, [drop]);
+
+    return (
+        <Overlay
+            label={title}
+            onClose={onClose}
+            style={[styles.dock, { paddingTop: insets.top + space.xl }]}
+        >
+            <Animated.View
+                style={[
+                    styles.sheet,
+                    !scroll && styles.tall,
+                    { paddingBottom: insets.bottom, transform: [{ translateY: drop }] },
+                ]}
+            >
+                <View style={styles.handle} />
+                <Row style={styles.head}>
+                    <Text role="heading" variant="heading" lines={2} style={styles.fill}>
+                        {title}
+                    </Text>
+                    <IconButton tinted icon="close" label={t("close")} onPress={onClose} />
+                </Row>
+                {scroll ? (
+                    <ScrollView
+                        tabIndex={0}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.body}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={styles.fill}>{children}</View>
+                )}
+                <Footer>{footer}</Footer>
+            </Animated.View>
+            <Messages layer={layer} />
+        </Overlay>
+    );
+};
+
+/** Its content is mounted afresh each time it opens. */
+const Sheet = ({ visible = true, ...sheet }) => (visible ? <OpenSheet {...sheet} /> : null);
+
+const styles = StyleSheet.create({
+    dock: { justifyContent: "flex-end" },
+    sheet: {
+        ...column,
+        flexShrink: 1,
+        borderTopLeftRadius: radii.xl,
+        borderTopRightRadius: radii.xl,
+        backgroundColor: colors.surface,
+    },
+    tall: { height: "90%" },
+    handle: {
+        alignSelf: "center",
+        width: sizes.target,
+        height: space.xs,
+        marginTop: space.sm,
+        borderRadius: radii.pill,
+        backgroundColor: colors.border,
+    },
+    head: { paddingHorizontal: space.md, paddingVertical: space.xs },
+    fill: { flex: 1 },
+    body: { padding: space.md, paddingTop: space.sm, gap: space.ms },
+});
+
+export default Sheet;

@@ -1,0 +1,67 @@
+import moment from "moment-timezone";
+import {
+    amountText,
+    formatMoney,
+    formatQuantity,
+    parseAmount,
+    parseQuantity,
+    parseRate,
+    quantityText,
+} from "../Rules/numbers.js";
+import { formatPhone } from "../Rules/phones.js";
+import i18next from "./i18n.js";
+
+const DATE = "D MMM YYYY";
+
+const balanceWords = (amount, kind) => {
+    if (amount === 0) return { key: "settled", tone: "muted" };
+    if (amount < 0) return { key: "inCredit", tone: "green" };
+    return kind === "supplier"
+        ? { key: "youOwe", tone: "orange" }
+        : { key: "owesYou", tone: "red" };
+};
+
+/** How one business's figures are written and read on one device. */
+export const formatFor = ({ currency, country, timeZone }, locale) => {
+    const options = { currency, locale };
+    const money = minor => formatMoney(minor, options);
+    const date = day => (day ? moment.utc(day).format(DATE) : "");
+    return {
+        money,
+        date,
+        get symbol() {
+            return money(0).replace(/[\p{Nd}\s\u200e\u200f]+(?:[.,\u066b]\p{Nd}+)?/gu, "");
+        },
+        quantity: (thousandths, unit) =>
+            [formatQuantity(thousandths, options), unit].filter(Boolean).join(" "),
+        count: whole => formatQuantity(whole * 1000, options),
+        percent: rate => `${formatQuantity(rate, options)}%`,
+        time: at => moment.tz(at, timeZone).format("HH:mm"),
+        dateTime: at => moment.tz(at, timeZone).format(`${DATE}, HH:mm`),
+        ago: at => moment(Math.min(at, Date.now())).fromNow(),
+        period: ({ from, to }) => {
+            if (!from) return i18next.t("range.all");
+            return from === to
+                ? date(from)
+                : i18next.t("range.span", { from: date(from), to: date(to) });
+        },
+        phone: phone => (phone ? formatPhone(phone, country) : ""),
+        /** A balance in words, never as a bare sign. */
+        balance: (minor, kind) => {
+            const { key, tone } = balanceWords(minor, kind);
+            const words = i18next.t(`balance.${key}`);
+            const amount = money(Math.abs(minor));
+            return {
+                words,
+                amount,
+                tone,
+                text: minor === 0 ? words : i18next.t("balance.sentence", { words, amount }),
+            };
+        },
+        amountText: minor => amountText(minor, options),
+        quantityText: thousandths => quantityText(thousandths, options),
+        parseAmount: text => parseAmount(text, options),
+        parseQuantity: text => parseQuantity(text, options),
+        parseRate: text => parseRate(text, options),
+    };
+};

@@ -1,0 +1,46 @@
+import i18next from "i18next";
+import { initReactI18next } from "react-i18next";
+import { messages as refusals } from "../Rules/messages.js";
+import account from "./strings/account.js";
+import activity from "./strings/activity.js";
+import common from "./strings/common.js";
+import contacts from "./strings/contacts.js";
+import home from "./strings/home.js";
+import money from "./strings/money.js";
+import products from "./strings/products.js";
+import purchasing from "./strings/purchasing.js";
+import reports from "./strings/reports.js";
+import selling from "./strings/selling.js";
+import settings from "./strings/settings.js";
+import stock from "./strings/stock.js";
+import team from "./strings/team.js";
+
+i18next.use(initReactI18next).init({
+    lng: "en",
+    fallbackLng: "en",
+    initAsync: false,
+    defaultNS: "common",
+    fallbackNS: "common",
+    // React Native draws text as text. Whatever builds HTML escapes it there.
+    interpolation: { escapeValue: false },
+    resources: {
+        en: {
+            account,
+            activity,
+            common,
+            contacts,
+            home,
+            money,
+            products,
+            purchasing,
+            refusals,
+            reports,
+            selling,
+            settings,
+            stock,
+            team,
+        },
+    },
+});
+
+export default i18next;

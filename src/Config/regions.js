@@ -1,0 +1,32 @@
+import { countries } from "countries-list";
+import moment from "moment-timezone";
+import { CURRENCIES, currencyOfCountry } from "../Rules/currencies.js";
+
+// Options for a SelectField.
+
+export const countryOptions = Object.entries(countries)
+    .map(([value, { name }]) => ({ value, label: name }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+const MOST_COUNTRIES_NAMED = 3;
+
+export const currencyOptions = CURRENCIES.map(value => {
+    const users = countryOptions
+        .filter(country => currencyOfCountry(country.value) === value)
+        .map(country => country.label);
+    return {
+        value,
+        label: value,
+        hint: users.length > MOST_COUNTRIES_NAMED ? "" : users.join(", "),
+        keywords: users.join(" "),
+    };
+});
+
+export const timeZonesOf = country => (country && moment.tz.zonesForCountry(country)) || [];
+
+/** The country's own zones come first. */
+export const timeZoneOptions = country =>
+    [...new Set([...timeZonesOf(country), ...moment.tz.names()])].map(value => ({
+        value,
+        label: value.replaceAll("_", " "),
+    }));

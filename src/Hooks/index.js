@@ -1,0 +1,7 @@
+export { useAction } from "./useAction";
+export { useDateRange } from "./useDateRange";
+export { useForm } from "./useForm";
+export { useFormat } from "./useFormat";
+export { useLeaveGuard } from "./useLeaveGuard";
+export { useLocation, useShop, useSyncStatus } from "./useShop";
+export { usePagedQuery, useShopQuery, useSteadyQuery } from "./useShopQuery";

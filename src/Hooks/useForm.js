@@ -1,0 +1,116 @@
+import { useRef, useState } from "react";
+import { errorText } from "../Config/errorText";
+import i18next from "../Config/i18n";
+import { Refusal } from "../Rules/Refusal";
+import { isPlanRefusal } from "../stores/failures";
+import { toast } from "../stores/messages";
+import { useAction } from "./useAction";
+import { useFormat } from "./useFormat";
+import { useLeaveGuard } from "./useLeaveGuard";
+
+// Past this many fields, the one at fault may have scrolled out of sight.
+const FIELDS_IN_VIEW = 4;
+
+const codecsOf = format => ({
+    amount: { write: format.amountText, read: format.parseAmount },
+    quantity: { write: format.quantityText, read: format.parseQuantity },
+    rate: { write: format.quantityText, read: format.parseRate },
+    integer: {
+        write: value => String(value ?? ""),
+        read: text => {
+            const thousandths = format.parseQuantity(text);
+            if (thousandths % 1000) throw new Refusal("numberNotWhole");
+            return thousandths === null ? null : thousandths / 1000;
+        },
+    },
+});
+
+const mapValues = (object, change) =>
+    Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value, name)]));
+
+/**
+ * Keeps what was typed, and shows a Refusal beside the field that it names. `types` marks the
+ * fields that are typed as text and submitted as integers; `aliases` maps a Refusal's field to ours.
+ */
+export const useForm = ({ initial, types = {}, aliases = {}, guard = true, onSubmit }) => {
+    const codecs = codecsOf(useFormat());
+    const asTyped = values =>
+        mapValues(values, (value, name) =>
+            types[name] ? codecs[types[name]].write(value ?? null) : value,
+        );
+    const [saved, setSaved] = useState(() => asTyped(initial));
+    const [typed, setTyped] = useState(saved);
+    const [errors, setErrors] = useState({});
+    const saving = useRef(false);
+
+    const dirty = Object.keys(typed).some(name => (typed[name] ?? "") !== (saved[name] ?? ""));
+    useLeaveGuard(guard && dirty, () => saving.current);
+
+    let unreadable = null;
+    const values = mapValues(typed, (value, name) => {
+        if (!types[name]) return value;
+        try {
+            return codecs[types[name]].read(value);
+        } catch (error) {
+            unreadable ??= Object.assign(error, { field: name });
+            return null;
+        }
+    });
+
+    const change = changes => {
+        setTyped(before => ({ ...before, ...changes }));
+        setErrors(before => mapValues(before, (error, name) => (name in changes ? null : error)));
+    };
+
+    // The fields that this drawing of the form shows. A fault in any other one becomes a message.
+    const shown = new Set();
+    const field = name => {
+        shown.add(name);
+        return {
+            value: typed[name],
+            error: errors[name],
+            onChange: value => change({ [name]: value }),
+        };
+    };
+
+    const showBesideField = error => {
+        const name = aliases[error.field] ?? aliases[error.code] ?? error.field;
+        if (!shown.has(name) || isPlanRefusal(error)) return false;
+        setErrors({ [name]: errorText(error) });
+        if (shown.size > FIELDS_IN_VIEW) toast(i18next.t("checkForm"), { error: true });
+        return true;
+    };
+
+    const { run: submit, busy } = useAction(async (...args) => {
+        setErrors({});
+        if (unreadable) throw unreadable;
+        saving.current = true;
+        try {
+            const result = await onSubmit(values, ...args);
+            // `false` says that the user thought better of it, so the text is still unsaved.
+            if (result !== false) setSaved(typed);
+            return result;
+        } finally {
+            saving.current = false;
+        }
+    }, showBesideField);
+
+    const reset = (next = initial) => {
+        const fresh = asTyped(next);
+        setTyped(fresh);
+        setErrors({});
+        // After the update that ends a submit, which may be the caller.
+        setTimeout(() => setSaved(fresh));
+    };
+
+    return {
+        values,
+        errors,
+        dirty,
+        busy,
+        field,
+        submit,
+        reset,
+        set: changes => change(asTyped(changes)),
+    };
+};

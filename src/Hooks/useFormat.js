@@ -1,0 +1,13 @@
+import { formatFor } from "../Config/format";
+import { deviceRegion } from "../Device/region";
+import { useShop } from "./useShop";
+
+const { locale } = deviceRegion();
+const NO_BUSINESS = {};
+const formats = new WeakMap();
+
+export const useFormat = () => {
+    const business = useShop()?.business ?? NO_BUSINESS;
+    if (!formats.has(business)) formats.set(business, formatFor(business, locale));
+    return formats.get(business);
+};

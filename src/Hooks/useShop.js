@@ -1,0 +1,16 @@
+import { useSession } from "../stores/session";
+
+/** The open shop. The caller draws again when its business, member or locations change. */
+export const useShop = () => {
+    useSession(session => session.outline);
+    return useSession(session => session.shop);
+};
+
+export const useSyncStatus = () => useSession(session => session.status);
+
+/** The location being worked at, or null for a member who has none. */
+export const useLocation = () => {
+    const { locations } = useShop();
+    const chosenId = useSession(session => session.locationId);
+    return locations.find(({ id }) => id === chosenId) ?? locations[0] ?? null;
+};

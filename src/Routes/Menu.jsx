@@ -1,0 +1,92 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button, Footer, Gradient, ListRow, LocationSwitcher, Text } from "../Components";
+import { colors, gradients, hues, radii, space, strokes } from "../Config/theme";
+import { useShop } from "../Hooks";
+import { confirmSignOut, switchBusiness } from "../stores/account";
+import { useSession } from "../stores/session";
+import { isOpenTo, MENU } from "./menuEntries";
+
+const Menu = ({ navigation }) => {
+    const { t } = useTranslation();
+    const insets = useSafeAreaInsets();
+    const shop = useShop();
+    const email = useSession(session => session.user?.email);
+    // The menu opens from Home alone, so every entry is one step from it.
+    const go = ({ name, params }) => {
+        navigation.closeDrawer();
+        if (name !== "Home") navigation.navigate("Shop", { screen: name, params });
+    };
+
+    return (
+        <View role="navigation" style={styles.menu}>
+            <Gradient
+                colors={gradients.drawer}
+                style={[styles.banner, { paddingTop: insets.top + space.md }]}
+            >
+                <Text variant="title" tone="white" lines={2}>
+                    {shop.business.name}
+                </Text>
+                <Text
+                    variant="caption"
+                    tone="white"
+                    lines={1}
+                >{`${t(`roles.${shop.member.role}`)} · ${email}`}</Text>
+            </Gradient>
+            <ScrollView contentContainerStyle={styles.entries}>
+                <LocationSwitcher />
+                {MENU.filter(entry => isOpenTo(shop, entry)).map(entry => (
+                    <ListRow
+                        key={entry.key}
+                        gradient
+                        icon={entry.icon}
+                        hue={entry.hue}
+                        label={t(`menu.${entry.key}.label`)}
+                        title={t(`menu.${entry.key}.label`)}
+                        subtitle={t(`menu.${entry.key}.hint`)}
+                        onPress={() => go(entry)}
+                        style={[styles.entry, entry.name === "Home" && styles.current]}
+                    />
+                ))}
+                <Button
+                    small
+                    kind="text"
+                    icon="swap-horizontal"
+                    title={t("menu.switchBusiness")}
+                    onPress={switchBusiness}
+                />
+            </ScrollView>
+            <Footer inset={insets.bottom}>
+                <Button
+                    pill
+                    kind="tint"
+                    hue="red"
+                    icon="logout"
+                    title={t("signOut")}
+                    onPress={confirmSignOut}
+                />
+            </Footer>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    menu: { flex: 1, backgroundColor: colors.surface },
+    banner: {
+        padding: space.md,
+        borderBottomLeftRadius: radii.md,
+        borderBottomRightRadius: radii.md,
+    },
+    entries: { padding: space.ms, gap: space.sm },
+    entry: {
+        padding: space.sm,
+        borderRadius: radii.md,
+        borderWidth: strokes.thin,
+        borderColor: colors.divider,
+        backgroundColor: colors.wash,
+    },
+    current: { borderColor: colors.activeBorder, backgroundColor: hues.blue.tint },
+});
+
+export default Menu;

@@ -1,0 +1,41 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import Businesses from "../Screens/account/Businesses";
+import LinkOffer from "../Screens/account/LinkOffer";
+import NewPassword from "../Screens/account/NewPassword";
+import Opening from "../Screens/account/Opening";
+import Welcome from "../Screens/account/Welcome";
+import { useSession } from "../stores/session";
+import { navigationRef } from "./navigation";
+import ShopRoutes from "./ShopRoutes";
+
+const Stack = createNativeStackNavigator();
+const ACCOUNT_SCREENS = { Opening, LinkOffer, Welcome, NewPassword, Businesses };
+const FIXED_TITLE = { enabled: false };
+
+/** The account screen that the session calls for, or null once a shop is ready. */
+const stepOf = ({ started, link, user, offerPassword, businessId, ready }) => {
+    if (!started) return "Opening";
+    if (link && (user || link.kind === "sign-in")) return "LinkOffer";
+    if (!user) return "Welcome";
+    if (offerPassword) return "NewPassword";
+    if (!businessId) return "Businesses";
+    return ready ? null : "Opening";
+};
+
+const Routes = () => {
+    const step = useSession(stepOf);
+    return (
+        <NavigationContainer key={step} ref={navigationRef} documentTitle={FIXED_TITLE}>
+            {step ? (
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                    <Stack.Screen name={step} component={ACCOUNT_SCREENS[step]} />
+                </Stack.Navigator>
+            ) : (
+                <ShopRoutes />
+            )}
+        </NavigationContainer>
+    );
+};
+
+export default Routes;

@@ -1,0 +1,65 @@
+import { createDrawerNavigator, useDrawerStatus } from "@react-navigation/drawer";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { ErrorBoundary } from "../Components";
+import { colors, sizes } from "../Config/theme";
+import { useShop } from "../Hooks";
+import { useStockAlerts } from "../Screens/stock/useStockAlerts";
+import Menu from "./Menu";
+import { isOpenTo } from "./menuEntries";
+import { SCREENS } from "./screens";
+
+const Drawer = createDrawerNavigator();
+const Stack = createNativeStackNavigator();
+
+const guarded = ({ children, navigation }) => (
+    <ErrorBoundary onReset={() => navigation.canGoBack() && navigation.goBack()}>
+        {children}
+    </ErrorBoundary>
+);
+
+const ShopStack = () => {
+    const shop = useShop();
+    useStockAlerts();
+    return (
+        <Stack.Navigator
+            initialRouteName="Home"
+            screenOptions={{ headerShown: false }}
+            screenLayout={guarded}
+        >
+            {SCREENS.filter(screen => isOpenTo(shop, screen)).map(({ name, component }) => (
+                <Stack.Screen key={name} name={name} component={component} />
+            ))}
+        </Stack.Navigator>
+    );
+};
+
+// A closed drawer is only moved aside, where a keyboard or a screen reader could still reach it.
+const MenuWhenOpen = props => (useDrawerStatus() === "open" ? <Menu {...props} /> : null);
+
+const ShopRoutes = () => {
+    const { t } = useTranslation();
+    return (
+        <Drawer.Navigator
+            drawerContent={props => <MenuWhenOpen {...props} />}
+            screenOptions={{
+                headerShown: false,
+                drawerType: "front",
+                // The edge belongs to the system's back gesture.
+                swipeEnabled: false,
+                overlayColor: colors.scrim,
+                overlayAccessibilityLabel: t("menu.close"),
+                drawerStyle: styles.drawer,
+            }}
+        >
+            <Drawer.Screen name="Shop" component={ShopStack} />
+        </Drawer.Navigator>
+    );
+};
+
+const styles = StyleSheet.create({
+    drawer: { width: sizes.drawer, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+});
+
+export default ShopRoutes;

@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { getExpense } from "../../Api/expenses";
+import { useShopQuery } from "../../Hooks";
+import LoadedPage from "../stock/LoadedPage";
+import ExpenseForm from "./ExpenseForm";
+
+const ExpenseEdit = ({ route: { params: { id, locationId } = {} } }) => {
+    const { t } = useTranslation("money");
+    const query = useShopQuery(id && getExpense, id);
+    if (!id) return <ExpenseForm preferredLocationId={locationId} />;
+    return (
+        <LoadedPage query={query} title={t("expenses.edit")}>
+            {expense => <ExpenseForm expense={expense} />}
+        </LoadedPage>
+    );
+};
+
+export default ExpenseEdit;

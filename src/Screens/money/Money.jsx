@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Tabs } from "../../Components";
+import { useDateRange } from "../../Hooks";
+import FilteredPage from "../reports/FilteredPage";
+import { useBookFilter } from "../reports/useBookFilter";
+import CashPosition from "./CashPosition";
+import Expenses from "./Expenses";
+import Payments from "./Payments";
+
+const TABS = {
+    expenses: { Body: Expenses, adds: "ExpenseEdit" },
+    payments: { Body: Payments, adds: "PaymentEntry" },
+    cash: { Body: CashPosition },
+};
+
+const Money = ({ navigation, route: { params } }) => {
+    const { t } = useTranslation("money");
+    const [tab, setTab] = useState(params?.tab ?? "expenses");
+    const { Body, adds } = TABS[tab];
+    const lists = useBookFilter(params);
+    // The position is a running total, so it has a period of its own that starts as all time.
+    const [range, setRange] = useDateRange("all");
+    const filter = tab === "cash" ? { ...lists, range, setRange } : lists;
+    const { from, to } = filter.range;
+    return (
+        <FilteredPage
+            allowAll
+            title={t("menu.money.label")}
+            scroll={tab === "cash"}
+            filter={filter}
+            top={
+                <Tabs
+                    label={t("tabs.label")}
+                    options={Object.keys(TABS).map(value => ({ value, label: t(`tabs.${value}`) }))}
+                    value={tab}
+                    onChange={setTab}
+                />
+            }
+            footer={
+                adds && (
+                    <Button
+                        icon="plus"
+                        title={t(`${tab}.add`)}
+                        onPress={() => navigation.navigate(adds, { locationId: filter.locationId })}
+                    />
+                )
+            }
+        >
+            <Body filter={{ from, to, locationId: filter.locationId }} />
+        </FilteredPage>
+    );
+};
+
+export default Money;

@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { recordPayment } from "../../Api/payments";
+import {
+    Button,
+    Card,
+    ChoiceField,
+    Column,
+    Divider,
+    ListRow,
+    Page,
+    Text,
+    TextField,
+    toast,
+} from "../../Components";
+import { useShop } from "../../Hooks";
+import { newId } from "../../Rules/ids";
+import ContactPicker from "../contacts/ContactPicker";
+import MoneyFields from "./MoneyFields";
+import { useMoneyForm } from "./useMoneyForm";
+
+/** Records money that belongs to no contact, or hands over to a contact's own payment screen. */
+const PaymentEntry = ({ navigation, route }) => {
+    const { t } = useTranslation("money", { keyPrefix: "payments" });
+    const shop = useShop();
+    const [id] = useState(() => newId(shop.now()));
+    const [picking, setPicking] = useState(null);
+    const form = useMoneyForm({
+        initial: { direction: "in", reference: "" },
+        preferredLocationId: route.params?.locationId,
+        async onSubmit(values) {
+            await recordPayment(shop, { ...values, id });
+            toast(t("saved"));
+            navigation.goBack();
+        },
+    });
+    const party = (kind, icon, hue) => (
+        <ListRow
+            icon={icon}
+            hue={hue}
+            title={t(kind)}
+            subtitle={t(`lowers.${kind}`)}
+            onPress={() => setPicking(kind)}
+        />
+    );
+    const payFor = contact => {
+        setPicking(null);
+        navigation.replace("Payment", { contactId: contact.id });
+    };
+    return (
+        <Page
+            form
+            title={t("add")}
+            footer={<Button title={t("save")} busy={form.busy} onPress={form.submit} />}
+        >
+            <Card>
+                {party("customer", "account-outline", "indigo")}
+                <Divider />
+                {party("supplier", "truck-outline", "teal")}
+            </Card>
+            <Column gap="xxs">
+                <Text role="heading" aria-level={2} variant="name">
+                    {t("other")}
+                </Text>
+                <Text variant="caption" tone="muted">
+                    {t("otherHint")}
+                </Text>
+            </Column>
+            <ChoiceField
+                label={t("direction")}
+                options={["in", "out"].map(value => ({ value, label: t(value) }))}
+                {...form.field("direction")}
+            />
+            <MoneyFields fields={form.moneyFields} />
+            <TextField label={t("reference")} {...form.field("reference")} />
+            {picking && (
+                <ContactPicker
+                    visible
+                    kind={picking}
+                    onPick={payFor}
+                    onClose={() => setPicking(null)}
+                />
+            )}
+        </Page>
+    );
+};
+
+export default PaymentEntry;

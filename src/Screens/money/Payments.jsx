@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { listPayments } from "../../Api/cashBook";
+import { getCashPosition } from "../../Api/reports";
+import { Hero, PagedList } from "../../Components";
+import { useFormat, usePagedQuery, useShopQuery } from "../../Hooks";
+import PaymentCard from "./PaymentCard";
+
+const Payments = ({ filter }) => {
+    const { t } = useTranslation("money");
+    const format = useFormat();
+    const query = usePagedQuery(listPayments, filter);
+    const { data: totals } = useShopQuery(getCashPosition, filter);
+    const figures = totals && [
+        { label: t("payments.in"), value: format.money(totals.paymentsIn) },
+        { label: t("payments.out"), value: format.money(totals.paymentsOut) },
+    ];
+    return (
+        <PagedList
+            query={query}
+            header={figures && query.items.length > 0 && <Hero figures={figures} />}
+            empty={{
+                icon: "cash-multiple",
+                title: t("payments.empty"),
+                hint: t("payments.emptyHint"),
+            }}
+            renderItem={doc => <PaymentCard doc={doc} />}
+        />
+    );
+};
+
+export default Payments;

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { saveOrder } from "../../Api/orders";
+import { DateField, LocationSwitcher, Page } from "../../Components";
+import { useForm, useFormat, useLocation, useShop } from "../../Hooks";
+import ContactField from "../contacts/ContactField";
+import LinesEditor from "./LinesEditor";
+import LinesFooter from "./LinesFooter";
+import { typedLinesOf, useLines } from "./useLines";
+
+const OrderForm = ({ order }) => {
+    const { t } = useTranslation("purchasing");
+    const shop = useShop();
+    const format = useFormat();
+    const navigation = useNavigation();
+    const here = useLocation();
+    const withLines = useLines();
+    const [initial] = useState(() => ({
+        supplierId: order?.supplierId ?? null,
+        expectedDate: order?.expectedDate ?? null,
+        lines: order ? typedLinesOf(format, order, order.lines) : [],
+    }));
+    const form = useForm({
+        initial,
+        onSubmit: values =>
+            withLines(values.lines, async lines => {
+                const changed = Object.keys(initial).filter(
+                    name => !order || values[name] !== initial[name],
+                );
+                const fields = Object.fromEntries(
+                    changed.map(name => [name, { ...values, lines }[name]]),
+                );
+                const saved = await saveOrder(shop, {
+                    ...fields,
+                    ...(order ? { id: order.id } : { locationId: here?.id }),
+                });
+                if (order) navigation.goBack();
+                else navigation.replace("Order", { id: saved.id });
+            }),
+    });
+    return (
+        <Page
+            form
+            title={t(order ? "order.edit" : "order.new")}
+            subtitle={order?.number}
+            footer={<LinesFooter form={form} title={t("order.save")} />}
+        >
+            {!order && <LocationSwitcher />}
+            <ContactField
+                required
+                kind="supplier"
+                label={t("supplier")}
+                {...form.field("supplierId")}
+            />
+            <DateField clearable label={t("order.expected")} {...form.field("expectedDate")} />
+            <LinesEditor form={form} />
+        </Page>
+    );
+};
+
+export default OrderForm;

@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { saveOrder } from "../../Api/orders";
+import { Button, confirm, Page, Row } from "../../Components";
+import { useAction, useFormat, useShop } from "../../Hooks";
+import { OPEN_ORDER_STATUSES } from "../../Rules/purchasing";
+import LinesCard from "./LinesCard";
+import OrderCard from "./OrderCard";
+import { useSendOrder } from "./useSendOrder";
+
+const OrderView = ({ order }) => {
+    const { t } = useTranslation("purchasing");
+    const shop = useShop();
+    const format = useFormat();
+    const { navigate } = useNavigation();
+    const { id, number, status, received } = order;
+    const isOpen = OPEN_ORDER_STATUSES.includes(status);
+    const send = useSendOrder(order);
+    const cancel = useAction(async () => {
+        const sure = await confirm({
+            title: t("order.cancelTitle", { number }),
+            message: t("order.cancelMessage"),
+            confirmLabel: t("order.cancel"),
+            cancelLabel: t("order.keep"),
+            danger: true,
+        });
+        if (sure) await saveOrder(shop, { id, status: "cancelled" });
+    });
+    const arrived = ({ productId }) =>
+        received[productId] > 0 &&
+        t("order.arrived", { quantity: format.quantity(received[productId]) });
+
+    return (
+        <Page
+            title={t("order.title")}
+            actions={[
+                isOpen && {
+                    icon: "pencil-outline",
+                    label: t("order.edit"),
+                    onPress: () => navigate("OrderEdit", { id }),
+                },
+            ]}
+            footer={
+                isOpen && (
+                    <Row>
+                        <Button
+                            grow
+                            kind={status === "draft" ? "solid" : "outline"}
+                            icon="send-outline"
+                            title={t("order.send")}
+                            busy={send.busy}
+                            onPress={send.run}
+                        />
+                        <Button
+                            grow
+                            kind={status === "draft" ? "outline" : "solid"}
+                            icon="tray-arrow-down"
+                            title={t("order.receive")}
+                            onPress={() => navigate("Receive", { orderId: id })}
+                        />
+                    </Row>
+                )
+            }
+        >
+            <OrderCard order={order} supplierName={order.supplier?.name} />
+            <LinesCard record={order} noteOf={arrived} />
+            {isOpen && (
+                <Button kind="text" hue="red" title={t("order.cancel")} onPress={cancel.run} />
+            )}
+        </Page>
+    );
+};
+
+export default OrderView;

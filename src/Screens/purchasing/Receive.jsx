@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { getProduct } from "../../Api/products";
+import { getOrder } from "../../Api/purchases";
+import { useShopQuery } from "../../Hooks";
+import LoadedPage from "../stock/LoadedPage";
+import ReceiveForm from "./ReceiveForm";
+
+const readStart = async (shop, productId, orderId) => ({
+    product: productId && (await getProduct(shop, productId)),
+    order: orderId && (await getOrder(shop, orderId)),
+});
+
+const Receive = ({ route }) => {
+    const { t } = useTranslation("purchasing");
+    const { productId, supplierId, orderId } = route.params ?? {};
+    const query = useShopQuery(readStart, productId, orderId);
+    return (
+        <LoadedPage query={query} title={t("receive.title")}>
+            {start => <ReceiveForm {...start} supplierId={supplierId} />}
+        </LoadedPage>
+    );
+};
+
+export default Receive;

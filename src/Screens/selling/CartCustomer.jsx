@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { getAccount } from "../../Api/contacts";
+import { Column, Notice, Pill, Row, showFailure } from "../../Components";
+import { useFormat, useShop, useShopQuery } from "../../Hooks";
+import { overLimit } from "../../Rules/cart";
+import ContactField from "../contacts/ContactField";
+import { useCart, useCartState } from "./useCart";
+
+const Standing = ({ account, credit }) => {
+    const { t } = useTranslation("selling");
+    const shop = useShop();
+    const format = useFormat();
+    if (!shop.historyReady) return <Notice text={t("customer.loading")} />;
+    const { text, tone } = format.balance(account.balance, "customer");
+    const over = overLimit(account, credit);
+    const warnings = [
+        over > 0 &&
+            t(credit > 0 ? "customer.wouldPass" : "customer.over", {
+                over: format.money(over),
+                limit: format.money(account.creditLimit),
+            }),
+        account.oldestDue &&
+            account.oldestDue < shop.today() &&
+            t("customer.overdue", { date: format.date(account.oldestDue) }),
+    ];
+    return (
+        <>
+            <Row>
+                <Pill text={text} hue={tone === "muted" ? "grey" : tone} />
+            </Row>
+            <Notice hue="orange" text={warnings.filter(Boolean).join(" ")} />
+        </>
+    );
+};
+
+/** The cart's customer and their balance. `credit` is what this sale would add to it. */
+const CartCustomer = ({ credit = 0, error }) => {
+    const { t } = useTranslation("selling");
+    const cart = useCart();
+    const customerId = useCartState(state => state.head.customerId);
+    const account = useShopQuery(customerId && getAccount, customerId).data;
+    return (
+        <Column gap="xs">
+            <ContactField
+                hideLabel
+                kind="customer"
+                label={t("customer.label")}
+                placeholder={t("customer.choose")}
+                value={customerId}
+                error={customerId ? undefined : error}
+                onChange={id => cart.setCustomer(id).catch(showFailure)}
+            />
+            {account && <Standing account={account} credit={credit} />}
+        </Column>
+    );
+};
+
+export default CartCustomer;

@@ -1,0 +1,50 @@
+import { memo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Column, PagedList, Row, Text } from "../../Components";
+import { useFormat } from "../../Hooks";
+import LineControls from "./LineControls";
+import LineSheet from "./LineSheet";
+import { useCartLine, useCartState } from "./useCart";
+
+const CartLine = ({ productId, onEdit }) => {
+    const format = useFormat();
+    const line = useCartLine(productId);
+    if (!line) return null;
+    return (
+        <Card>
+            <Row align="flex-start">
+                <Column grow>
+                    <Text variant="name" lines={2}>
+                        {line.name}
+                    </Text>
+                </Column>
+                <Text variant="large" tone="muted">
+                    {format.money(line.listPrice)}
+                </Text>
+            </Row>
+            <LineControls line={line} onEdit={onEdit} />
+        </Card>
+    );
+};
+
+const SteadyLine = memo(CartLine);
+
+/** The cart, newest line first, so that what was just scanned is in view. */
+const CartLines = () => {
+    const { t } = useTranslation("selling");
+    const ids = useCartState(state => state.ids);
+    const [editing, setEditing] = useState(null);
+    return (
+        <>
+            <PagedList
+                items={ids}
+                keyOf={String}
+                renderItem={id => <SteadyLine productId={id} onEdit={setEditing} />}
+                empty={{ icon: "cart-outline", title: t("cart.empty"), hint: t("cart.emptyHint") }}
+            />
+            {editing && <LineSheet productId={editing} onClose={() => setEditing(null)} />}
+        </>
+    );
+};
+
+export default CartLines;

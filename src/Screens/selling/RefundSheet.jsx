@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { quoteReturn, returnGoods } from "../../Api/selling";
+import { Button, ChoiceField, LabelValue, Notice, Sheet, TextField } from "../../Components";
+import { errorText } from "../../Config/errorText";
+import { useForm, useFormat, useLocation, useShop, useSteadyQuery } from "../../Hooks";
+import { METHODS } from "../../Rules/fields";
+import { newId } from "../../Rules/ids";
+import { methodsOf } from "../../Rules/sale";
+import { useSettled } from "./useSettled";
+
+/** The second step of a return: what becomes of the goods and of the money. */
+const RefundSheet = ({ sale, lines, onDone, onClose }) => {
+    const { t } = useTranslation("selling");
+    const shop = useShop();
+    const format = useFormat();
+    const location = useLocation();
+    const settled = useSettled();
+    const [id] = useState(() => newId(shop.now()));
+    const saleId = sale.id;
+    const form = useForm({
+        guard: false,
+        initial: {
+            restock: true,
+            reason: "",
+            method:
+                methodsOf(sale).find(method => method !== "credit") ??
+                (sale.contactId ? "account" : "cash"),
+        },
+        onSubmit: async values => {
+            await returnGoods(shop, { ...values, id, saleId, lines, locationId: location.id });
+            onDone(id);
+        },
+    });
+    const { data: quote, error } = useSteadyQuery(quoteReturn, {
+        saleId,
+        lines,
+        method: form.values.method,
+    });
+    const rest = quote ? quote.total - quote.clears : 0;
+    const methods = [
+        ...METHODS.map(value => ({ value, label: t(`methods.${value}`) })),
+        ...(sale.contactId ? [{ value: "account", label: t("returning.account") }] : []),
+    ];
+
+    const footer = (
+        <>
+            {quote && <LabelValue label={t("returning.value")} value={format.money(quote.total)} />}
+            {quote?.clears > 0 && (
+                <LabelValue label={t("returning.clears")} value={format.money(quote.clears)} />
+            )}
+            {rest > 0 && (
+                <LabelValue
+                    strong
+                    tone="blue"
+                    label={t(quote.refund > 0 ? "returning.refund" : "returning.kept")}
+                    value={format.money(rest)}
+                />
+            )}
+            <Button
+                title={t("returning.confirm")}
+                busy={form.busy}
+                disabled={!quote || !settled}
+                onPress={form.submit}
+            />
+        </>
+    );
+    return (
+        <Sheet title={t("returning.action")} onClose={onClose} footer={footer}>
+            {error && !form.busy && <Notice hue="red" text={errorText(error)} />}
+            <ChoiceField
+                label={t("returning.condition")}
+                options={[
+                    { value: true, label: t("returning.restocked") },
+                    { value: false, label: t("returning.damaged") },
+                ]}
+                {...form.field("restock")}
+            />
+            {rest > 0 && (
+                <ChoiceField
+                    label={t("returning.method")}
+                    options={methods}
+                    {...form.field("method")}
+                />
+            )}
+            <TextField label={t("reason")} {...form.field("reason")} />
+        </Sheet>
+    );
+};
+
+export default RefundSheet;

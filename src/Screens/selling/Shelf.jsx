@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { listShelf } from "../../Api/till";
+import { PagedList } from "../../Components";
+import { useLocation, usePagedQuery, useShop } from "../../Hooks";
+import CartCustomer from "./CartCustomer";
+import LineSheet from "./LineSheet";
+import ShelfCard from "./ShelfCard";
+
+const Shelf = ({ query, categoryId }) => {
+    const { t } = useTranslation("selling");
+    const navigation = useNavigation();
+    const mayAdd = useShop().can("manageProducts");
+    const products = usePagedQuery(listShelf, { query, categoryId, locationId: useLocation().id });
+    const [editing, setEditing] = useState(null);
+    const bare = !query && !categoryId;
+    return (
+        <>
+            <PagedList
+                key={`${categoryId} ${Boolean(query)}`}
+                query={products}
+                header={!query && <CartCustomer />}
+                renderItem={product => <ShelfCard product={product} onEdit={setEditing} />}
+                empty={{
+                    icon: "package-variant",
+                    title: t(bare ? "noProducts" : "noMatches"),
+                    hint: t(bare ? "noProductsHint" : "noMatchesHint"),
+                    action: mayAdd && {
+                        title: t("addProduct"),
+                        onPress: () => navigation.navigate("ProductEdit", { addToCart: true }),
+                    },
+                }}
+            />
+            {editing && <LineSheet productId={editing} onClose={() => setEditing(null)} />}
+        </>
+    );
+};
+
+export default Shelf;

@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import {
+    Card,
+    Column,
+    Icon,
+    Row,
+    showFailure,
+    Text,
+    TintedIcon,
+    Touchable,
+} from "../../Components";
+import { space } from "../../Config/theme";
+import { useFormat, useShop } from "../../Hooks";
+import LineControls from "./LineControls";
+import { useCart, useCartLine } from "./useCart";
+
+/** A product at the till. A tap anywhere on its heading adds one. */
+const ShelfCard = ({ product, onEdit }) => {
+    const { t } = useTranslation("selling");
+    const format = useFormat();
+    const cart = useCart();
+    const line = useCartLine(product.id);
+    const { historyReady } = useShop();
+    const stock =
+        product.qty === 0
+            ? t("outOfStock")
+            : t("inStock", { qty: format.quantity(product.qty, product.unit) });
+    return (
+        <Card selected={Boolean(line)} style={styles.card}>
+            <Touchable
+                label={t("addNamed", product)}
+                onPress={() => cart.add(product).catch(showFailure)}
+            >
+                <Row>
+                    <Column grow gap="xxs">
+                        <Text variant="name" lines={2}>
+                            {product.name}
+                        </Text>
+                        <Row gap="xs">
+                            {product.bestSeller && <Icon name="star" size="sm" tone="orange" />}
+                            {historyReady && (
+                                <Text
+                                    variant="caption"
+                                    tone={product.qty > 0 ? "muted" : "red"}
+                                    style={styles.stock}
+                                >
+                                    {stock}
+                                </Text>
+                            )}
+                        </Row>
+                    </Column>
+                    <Text variant="amount" tone="green">
+                        {format.money(line?.listPrice ?? product.price)}
+                    </Text>
+                    {!line && <TintedIcon icon="plus" hue="green" />}
+                </Row>
+            </Touchable>
+            {line && <LineControls line={line} onEdit={onEdit} />}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({ card: { padding: space.ms }, stock: { flexShrink: 1 } });
+
+export default ShelfCard;

@@ -1,0 +1,126 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { listCategories } from "../../Api/products";
+import { listShelf } from "../../Api/till";
+import { Chips, IconButton, Page, SearchBox, showFailure } from "../../Components";
+import { useLocation, useShop, useShopQuery } from "../../Hooks";
+import CartBar from "./CartBar";
+import CartLines from "./CartLines";
+import CartSheet from "./CartSheet";
+import ParkedSheet from "./ParkedSheet";
+import PaySheet from "./PaySheet";
+import Scanner from "./Scanner";
+import Shelf from "./Shelf";
+import UnknownCode from "./UnknownCode";
+import { useArrivals } from "./useArrivals";
+import { useCart, useCartState } from "./useCart";
+import { useScanning } from "./useScanning";
+
+const BARCODE = /^\d{6,}$/;
+
+const Till = () => {
+    const { t } = useTranslation("selling");
+    const shop = useShop();
+    const cart = useCart();
+    const location = useLocation();
+    const navigation = useNavigation();
+    const categories = useShopQuery(listCategories).data ?? [];
+    const parked = useCartState(state => state.parked);
+    const { scan, addByCode, unknown, setUnknown } = useScanning();
+    const [query, setQuery] = useState("");
+    const [categoryId, setCategoryId] = useState(null);
+    const [scanning, setScanning] = useState(false);
+    const [sheet, setSheet] = useState(null);
+    const close = () => setSheet(null);
+    useArrivals();
+
+    // The box empties at once, because a scanner may already be typing the next code.
+    const enter = async typed => {
+        const text = typed.trim();
+        if (!text) return;
+        setQuery("");
+        if (await addByCode(text)) return;
+        const { items } = await listShelf(shop, { query: text, locationId: location.id });
+        if (BARCODE.test(text)) setUnknown(text);
+        else if (items.length === 1) await cart.add(items[0]);
+        else setQuery(next => next || typed);
+    };
+
+    const sold = sale => {
+        close();
+        setQuery("");
+        setUnknown(null);
+        navigation.navigate("Receipt", { id: sale.id, fresh: true });
+    };
+
+    const finder = (
+        <>
+            <SearchBox
+                label={t("find")}
+                value={query}
+                onChange={setQuery}
+                onSubmitEditing={({ nativeEvent }) => enter(nativeEvent.text).catch(showFailure)}
+                submitBehavior="submit"
+                blurOnSubmit={false}
+                right={
+                    <IconButton
+                        icon="barcode-scan"
+                        tone="blue"
+                        label={t("scan.open")}
+                        onPress={() => setScanning(true)}
+                    />
+                }
+            />
+            {categories.length > 0 && !query && (
+                <Chips
+                    label={t("category")}
+                    value={categoryId}
+                    onChange={setCategoryId}
+                    options={[
+                        { value: null, label: t("all") },
+                        ...categories.map(({ id, name }) => ({ value: id, label: name })),
+                    ]}
+                />
+            )}
+        </>
+    );
+
+    return (
+        <Page
+            title={t("title")}
+            subtitle={shop.locations.length > 1 ? location.name : undefined}
+            scroll={false}
+            actions={[
+                parked > 0 && {
+                    icon: "pause-circle-outline",
+                    label: t("parked.title"),
+                    count: parked,
+                    onPress: () => setSheet("parked"),
+                },
+            ]}
+            top={
+                <>
+                    {scanning ? (
+                        <Scanner onScan={scan} onClose={() => setScanning(false)} />
+                    ) : (
+                        finder
+                    )}
+                    {unknown && <UnknownCode code={unknown} onClose={() => setUnknown(null)} />}
+                </>
+            }
+            footer={<CartBar onReview={() => setSheet("cart")} onCharge={() => setSheet("pay")} />}
+        >
+            {scanning ? (
+                <CartLines />
+            ) : (
+                <Shelf query={query} categoryId={query ? null : categoryId} />
+            )}
+            {sheet === "cart" && <CartSheet onCharge={() => setSheet("pay")} onClose={close} />}
+            {sheet === "pay" && <PaySheet onSold={sold} onClose={close} />}
+            {sheet === "parked" && <ParkedSheet onClose={close} />}
+        </Page>
+    );
+};
+
+export default Till;

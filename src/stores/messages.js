@@ -1,0 +1,32 @@
+import { create } from "zustand";
+import i18next from "../Config/i18n.js";
+
+/** `layers` are the open sheets, bottom first. Dialogs and toasts are drawn in the top one. */
+export const useMessages = create(() => ({ dialog: null, toast: null, layers: [] }));
+
+const ask = question =>
+    new Promise(resolve => {
+        useMessages.getState().dialog?.answer(null);
+        const answer = value => {
+            useMessages.setState({ dialog: null });
+            resolve(value);
+        };
+        useMessages.setState({ dialog: { ...question, answer } });
+    });
+
+/** Takes { title, message, confirmLabel, cancelLabel, danger }. */
+export const confirm = async question => Boolean(await ask(question));
+
+/** Like `confirm`, with a field that must be filled. Resolves to its text, or to null. */
+export const askReason = question => ask({ label: i18next.t("reason"), ...question });
+
+export const toast = (text, { error = false } = {}) =>
+    useMessages.setState({ toast: { text, error } });
+
+export const dismissToast = () => useMessages.setState({ toast: null });
+
+export const openLayer = id => {
+    useMessages.setState(({ layers }) => ({ layers: [...layers, id] }));
+    return () =>
+        useMessages.setState(({ layers }) => ({ layers: layers.filter(open => open !== id) }));
+};

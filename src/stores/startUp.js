@@ -1,0 +1,73 @@
+import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
+import { initialLink, onLink } from "../Device/links";
+import { defaultServerUrl } from "../Device/region";
+import {
+    connect,
+    greetServer,
+    leaveAfterRemoval,
+    leaveDeletedBusiness,
+    openBusiness,
+    refreshAccount,
+    tokens,
+} from "./account";
+import { readLink } from "./links";
+import { refreshQueries } from "./queries";
+import { recall, remember, useSession } from "./session";
+
+const session = useSession.getState;
+
+// By default NetInfo polls a Google address. The shop's own server is the only one that matters.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Holds a link for the screen that offers it. A device with no server yet takes the link's. */
+export const takeLink = async text => {
+    const link = readLink(text);
+    if (!link) return false;
+    if (!session().serverUrl && link.server) await connect(link.server);
+    useSession.setState({ link });
+    return true;
+};
+
+/** Picks up where the user left off, without waiting for the network. */
+export const restoreSession = async () => {
+    try {
+        await recall();
+        const serverUrl = session().serverUrl || defaultServerUrl();
+        if (serverUrl) await connect(serverUrl);
+        if (!(await tokens.read())) await remember({ user: null, businessId: null });
+        await takeLink(await initialLink());
+        useSession.setState({ started: true, failure: null });
+    } catch (failure) {
+        useSession.setState({ failure });
+        return;
+    }
+    if (session().client) greetServer();
+    if (!session().businessId) return;
+    await openBusiness(session().businessId);
+    if (session().shop) refreshAccount().catch(() => {});
+};
+
+const followAccess = ({ shop, status }, before) => {
+    if (!shop || (shop === before.shop && status.access === before.status.access)) return;
+    if (status.access === "deleted") leaveDeletedBusiness();
+    if (status.access === "removed") leaveAfterRemoval();
+};
+
+/** Follows links, the connection, the foreground and the member's access, until told to stop. */
+export const watchDevice = () => {
+    const sync = () => session().shop?.sync.run();
+    const foreground = AppState.addEventListener("change", state => {
+        if (state !== "active") return;
+        sync();
+        // The date may have changed meanwhile.
+        refreshQueries();
+    });
+    const stops = [
+        NetInfo.addEventListener(sync),
+        onLink(takeLink),
+        useSession.subscribe(followAccess),
+        () => foreground.remove(),
+    ];
+    return () => stops.forEach(stop => stop());
+};
