@@ -7,6 +7,7 @@ import common from "./strings/common.js";
 import contacts from "./strings/contacts.js";
 import home from "./strings/home.js";
 import money from "./strings/money.js";
+import paper from "./strings/paper.js";
 import products from "./strings/products.js";
 import purchasing from "./strings/purchasing.js";
 import reports from "./strings/reports.js";
@@ -31,6 +32,7 @@ i18next.use(initReactI18next).init({
             contacts,
             home,
             money,
+            paper,
             products,
             purchasing,
             refusals,

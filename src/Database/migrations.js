@@ -44,6 +44,8 @@ const FIRST = [
     "CREATE INDEX contactsByName ON contacts (kind, archived, sortName)",
     "CREATE INDEX contactsByBalance ON contacts (kind, balance) WHERE balance <> 0",
     "CREATE INDEX contactsByDue ON contacts (kind, oldestDue) WHERE oldestDue IS NOT NULL",
+    "CREATE INDEX contactsByPhone ON contacts (body ->> 'phone') WHERE body ->> 'phone' IS NOT NULL",
+    "CREATE INDEX contactsByPhone2 ON contacts (body ->> 'phone2') WHERE body ->> 'phone2' IS NOT NULL",
     "CREATE INDEX contactsMerged ON contacts (mergedInto) WHERE mergedInto IS NOT NULL",
     "CREATE INDEX contactsByRoot ON contacts (rootId) WHERE rootId IS NOT NULL",
     editable(
