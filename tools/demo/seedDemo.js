@@ -3,7 +3,7 @@ import { ROLES } from "../../src/Rules/roles.js";
 import { openBusiness } from "../team.js";
 import * as backRoom from "./backRoom.js";
 import { BRANCH, MAIN } from "./catalogue.js";
-import { seededChance } from "./chance.js";
+import { seededChance } from "../chance.js";
 import { setUp } from "./setUp.js";
 import { serve } from "./till.js";
 
