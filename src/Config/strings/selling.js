@@ -79,7 +79,6 @@ export default {
     customer: {
         label: "Customer",
         choose: "Add a customer",
-        loading: "Their balance is still loading.",
         over: "{{over}} over their credit limit of {{limit}}.",
         wouldPass: "This sale takes them {{over}} over their credit limit of {{limit}}.",
         overdue: "Overdue since {{date}}.",
@@ -120,7 +119,8 @@ export default {
         done: "Sale complete",
         giveChange: "Change to give",
         newSale: "New sale",
-        more: "More",
+        pdf: "PDF",
+        image: "Image",
         sharePdf: "Share as PDF",
         shareImage: "Share as image",
         paper: "Paper size",

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { getAccount } from "../../Api/contacts";
-import { Column, Notice, Pill, Row, showFailure } from "../../Components";
+import { Column, Notice, showFailure } from "../../Components";
 import { useFormat, useShop, useShopQuery } from "../../Hooks";
 import { overLimit } from "../../Rules/cart";
 import ContactField from "../contacts/ContactField";
@@ -10,8 +10,7 @@ const Standing = ({ account, credit }) => {
     const { t } = useTranslation("selling");
     const shop = useShop();
     const format = useFormat();
-    if (!shop.historyReady) return <Notice text={t("customer.loading")} />;
-    const { text, tone } = format.balance(account.balance, "customer");
+    if (!shop.historyReady) return null;
     const over = overLimit(account, credit);
     const warnings = [
         over > 0 &&
@@ -23,14 +22,7 @@ const Standing = ({ account, credit }) => {
             account.oldestDue < shop.today() &&
             t("customer.overdue", { date: format.date(account.oldestDue) }),
     ];
-    return (
-        <>
-            <Row>
-                <Pill text={text} hue={tone === "muted" ? "grey" : tone} />
-            </Row>
-            <Notice hue="orange" text={warnings.filter(Boolean).join(" ")} />
-        </>
-    );
+    return <Notice hue="orange" text={warnings.filter(Boolean).join(" ")} />;
 };
 
 /** The cart's customer and their balance. `credit` is what this sale would add to it. */

@@ -1,1 +1,11 @@
-export default [];
+import Receipt from "./Receipt";
+import SaleReturn from "./SaleReturn";
+import Sales from "./Sales";
+import Sell from "./Sell";
+
+export default [
+    { name: "Sell", component: Sell, permission: "sell" },
+    { name: "Receipt", component: Receipt },
+    { name: "Sales", component: Sales },
+    { name: "SaleReturn", component: SaleReturn, permission: "refund" },
+];
