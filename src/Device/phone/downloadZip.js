@@ -6,7 +6,7 @@ const SLICE_BYTES = 1024 * 1024;
 
 const base64Of = blob =>
     new Promise((resolve, reject) => {
-        const reader = new FileReader();
+        const reader = new globalThis.FileReader();
         reader.onload = () => resolve(reader.result.slice(reader.result.lastIndexOf(",") + 1));
         reader.onerror = () => reject(reader.error);
         reader.readAsDataURL(blob);
