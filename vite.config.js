@@ -33,6 +33,10 @@ export default defineConfig(({ mode }) => ({
         assetsInlineLimit: 0,
         reportCompressedSize: false,
         chunkSizeWarningLimit: 5000,
-        rolldownOptions: { moduleTypes },
+        rolldownOptions: {
+            moduleTypes,
+            // "use client" in React Native's libraries means nothing without server components.
+            onwarn: (warning, warn) => warning.code !== "MODULE_LEVEL_DIRECTIVE" && warn(warning),
+        },
     },
 }));

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { spoken } from "../Config/spoken";
 import { colors, hues, radii, space } from "../Config/theme";
 import Field, { fieldStyles } from "./Field";
 import Icon from "./Icon";
@@ -11,6 +12,7 @@ import Touchable from "./Touchable";
 const PickerField = ({ text, detail, placeholder, icon, onPress, onClear, disabled, ...field }) => {
     const { t } = useTranslation();
     const { label, error } = field;
+    const shown = text || (placeholder ?? t("choose"));
     const clearable = Boolean(text && onClear);
     return (
         <Field {...field}>
@@ -23,7 +25,7 @@ const PickerField = ({ text, detail, placeholder, icon, onPress, onClear, disabl
                 ]}
             >
                 <Touchable
-                    label={text ? t("labelled", { label, value: text }) : label}
+                    label={spoken(label, shown, detail)}
                     disabled={disabled}
                     onPress={onPress}
                     style={styles.opener}
@@ -31,7 +33,7 @@ const PickerField = ({ text, detail, placeholder, icon, onPress, onClear, disabl
                     {icon && <Icon name={icon} size="md" tone={text ? "blue" : "muted"} />}
                     <View style={styles.words}>
                         <Text variant="large" tone={text ? "text" : "muted"} lines={1}>
-                            {text || (placeholder ?? t("choose"))}
+                            {shown}
                         </Text>
                         {Boolean(detail) && (
                             <Text variant="caption" tone="muted">

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { spoken } from "../Config/spoken";
 import { colors, icons, radii, sizes, space } from "../Config/theme";
 import Field from "./Field";
 import ListRow from "./ListRow";
@@ -8,7 +9,7 @@ const SwitchField = ({ label, hint, error, value, onChange, disabled }) => (
     <Field hideLabel error={error}>
         <ListRow
             role="switch"
-            label={label}
+            label={spoken(label, hint)}
             aria-checked={Boolean(value)}
             disabled={disabled}
             title={label}

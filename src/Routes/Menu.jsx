@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, Footer, Gradient, ListRow, LocationSwitcher, Text } from "../Components";
+import { spoken } from "../Config/spoken";
 import { colors, gradients, hues, radii, space, strokes } from "../Config/theme";
 import { useShop } from "../Hooks";
 import { confirmSignOut, switchBusiness } from "../stores/account";
@@ -42,7 +43,7 @@ const Menu = ({ navigation }) => {
                         gradient
                         icon={entry.icon}
                         hue={entry.hue}
-                        label={t(`menu.${entry.key}.label`)}
+                        label={spoken(t(`menu.${entry.key}.label`), t(`menu.${entry.key}.hint`))}
                         title={t(`menu.${entry.key}.label`)}
                         subtitle={t(`menu.${entry.key}.hint`)}
                         onPress={() => go(entry)}

@@ -6,14 +6,9 @@ import { fileNameOf, noteFile, openFile, storageOf } from "./shopFiles";
 let stopListening = () => {};
 
 const mirror = (shop, name, status = shop.sync.status) => {
-    const { business, member, locations, historyReady, ready } = shop;
-    const outline = JSON.stringify([
-        business,
-        member,
-        locations,
-        historyReady,
-        ready && shop.today(),
-    ]);
+    const { business, member, historyReady, ready } = shop;
+    const outline =
+        ready && JSON.stringify([business, member, shop.allLocations, historyReady, shop.today()]);
     useSession.setState({ shop, ready, outline, status: { ...status } });
     const facts = {
         name: business?.name,

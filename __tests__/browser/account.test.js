@@ -1,0 +1,137 @@
+import { inviteMember } from "../../src/Api/team.js";
+import {
+    atHome,
+    button,
+    expectAccessible,
+    fill,
+    goOffline,
+    screenshot,
+    see,
+    setUpApp,
+    submitSignIn,
+    tap,
+} from "../support/browser.js";
+
+const app = setUpApp();
+const PASSWORD = "a long password";
+
+const inspect = async (page, name) => {
+    await screenshot(page, name);
+    await expectAccessible(page);
+};
+
+const register = async (page, email) => {
+    await tap(page, "New here? Create an account");
+    await fill(page, "Email", email);
+    await fill(page, "Password", PASSWORD);
+    await tap(page, "Create account");
+};
+
+const databases = page =>
+    page.evaluate(async () => Array.fromAsync((await navigator.storage.getDirectory()).keys()));
+
+test("a new owner creates a business, which then opens with no connection", async () => {
+    const page = await app.open();
+    await tap(page, "Sign in");
+    await page.getByRole("alert").waitFor();
+    await inspect(page, "welcome");
+    await register(page, "new@example.com");
+
+    await fill(page, "Business name", "Corner Store");
+    await fill(page, "Tax rate", "seven");
+    await tap(page, "Create business");
+    await page.locator("[aria-label='Tax rate'][aria-invalid=true]").waitFor();
+    await fill(page, "Tax rate", "7.25");
+    await tap(page, "Country: United States");
+    await page.getByRole("searchbox").fill("niger");
+    await inspect(page, "country");
+    await tap(page, "Nigeria");
+    await button(page, "Currency: NGN").waitFor();
+    await inspect(page, "create");
+    await tap(page, "Create business");
+    await atHome(page);
+
+    await goOffline(page);
+    await page.reload();
+    await button(page, "Sync status: Offline").waitFor();
+    await inspect(page, "home-offline");
+});
+
+test("a wrong password and a missing connection are told apart", async () => {
+    const page = await app.open();
+    await submitSignIn(page, { email: "nobody@example.com", password: PASSWORD });
+    await see(page, "The email or the password is wrong.");
+    await goOffline(page);
+    await tap(page, "Sign in");
+    await see(page, /^No connection/);
+    expect(await page.getByLabel("Email", { exact: true }).inputValue()).toBe("nobody@example.com");
+});
+
+test("a pasted sign-in link lets the user in and offers a new password", async () => {
+    const { email } = (await app.seed()).owner.account;
+    const page = await app.open();
+    await fill(page, "Email", email);
+    await tap(page, "Email me a sign-in link");
+    await see(page, /^We sent a sign-in link/);
+    await tap(page, "Paste a link");
+    await fill(page, "Sign-in or invite link", `Open ${app.server.mail.at(-1).link}.`);
+    await tap(page, "Continue");
+    await see(page, "Sign in with your link");
+    await inspect(page, "link");
+    await tap(page, "Sign in");
+    await fill(page, "New password", PASSWORD);
+    await tap(page, "Set password");
+    await atHome(page);
+    const reply = await app.server.call("POST", "/auth/login", {
+        body: { email, password: PASSWORD },
+    });
+    expect(reply.status).toBe(200);
+});
+
+test("an invited cashier joins, and has no Reports in the menu", async () => {
+    const team = await app.seed();
+    const invite = {
+        email: "till@example.com",
+        role: "cashier",
+        locationIds: [team.locationId("Main")],
+    };
+    const page = await app.open({ url: (await inviteMember(team.owner, invite)).link });
+    await see(page, /^You have an invite/);
+    await register(page, invite.email);
+    await tap(page, "Accept invite");
+    await tap(page, "Open menu");
+    const menu = page.getByRole("navigation");
+    await button(menu, "Sell").waitFor();
+    expect(await button(menu, "Reports").count()).toBe(0);
+    await inspect(page, "menu");
+});
+
+test("a second tab says that the shop is open in the first", async () => {
+    const first = await app.signIn((await app.seed()).owner);
+    const second = await first.context().newPage();
+    await second.goto(app.server.url);
+    await see(second, "The shop is open in another tab");
+    await first.close();
+    await tap(second, "Try again");
+    await atHome(second);
+});
+
+test("signing out keeps the database, and a deletion wipes it", async () => {
+    const { owner } = await app.seed();
+    const page = await app.signIn(owner);
+    await tap(page, "Open menu");
+    await tap(page, "Sign out");
+    await see(page, "Sign out?");
+    await inspect(page, "sign-out");
+    await tap(page.getByRole("dialog"), "Sign out");
+    await button(page, "Sign in").waitFor();
+    expect(await databases(page)).toHaveLength(1);
+
+    await submitSignIn(page, owner.account);
+    await atHome(page);
+    await owner.request({ method: "post", url: "/deletion-request", data: {} });
+    await page.reload();
+    await see(page, /^The business was deleted/);
+    await page.waitForFunction(() => !localStorage.getItem("session")?.includes("shop-"));
+    expect(await databases(page)).toEqual([]);
+});
