@@ -54,7 +54,7 @@ export default [
         files: [
             "web/**",
             "**/*.web.{js,jsx}",
-            "src/Device/web/**",
+            "src/Device/browser/**",
             "__tests__/{browser,outside,support}/**",
             "bench/**",
         ],

@@ -1,7 +1,7 @@
 /** Resolves to the chosen File, or to null when the dialog is dismissed. */
 export const chooseFile = (accept = "") =>
     new Promise(resolve => {
-        const input = Object.assign(window.document.createElement("input"), {
+        const input = Object.assign(document.createElement("input"), {
             type: "file",
             accept,
         });

@@ -3,10 +3,10 @@ import { JPEG_QUALITY_PERCENT, photoSize } from "../photoSize";
 
 /** A picture file or a video's current frame, as a downscaled base64 JPEG. */
 export const encodePhoto = async source => {
-    const bitmap = await window.createImageBitmap(source).catch(error => {
+    const bitmap = await createImageBitmap(source).catch(error => {
         throw new DeviceError("photoUnreadable", "The picture could not be read.", error);
     });
-    const canvas = Object.assign(window.document.createElement("canvas"), photoSize(bitmap));
+    const canvas = Object.assign(document.createElement("canvas"), photoSize(bitmap));
     const context = canvas.getContext("2d");
     // JPEG has no transparency, and would turn it black.
     context.fillStyle = "white";
