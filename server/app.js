@@ -1,4 +1,4 @@
-import Fastify from "fastify";
+import Fastify, { LogController } from "fastify";
 import { MINUTE } from "./durations.js";
 import { scheduleHousekeeping } from "./housekeeping.js";
 import { addAccessControl } from "./http/access.js";
@@ -23,7 +23,7 @@ export const buildApp = async (store, settings) => {
         https: settings.tls,
         trustProxy: settings.trustProxy,
         logger: loggerOptions(settings.logger),
-        disableRequestLogging: true,
+        logController: new LogController({ disableRequestLogging: true }),
         bodyLimit: BODY_BYTES,
         // Time enough to upload a full batch over a poor mobile connection.
         requestTimeout: 5 * MINUTE,

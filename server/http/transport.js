@@ -48,7 +48,8 @@ export const addTransportRules = async (app, { tls, trustProxy }) => {
     });
 
     app.addHook("onRequest", async (request, reply) => {
-        reply.header("cache-control", "no-store");
+        // On the raw response, where the file server can replace it.
+        reply.raw.setHeader("cache-control", "no-store");
         // A load balancer probes /health directly, and its reply holds nothing private.
         if (trustProxy && request.protocol !== "https" && request.url !== "/health") {
             throw new Refusal("httpsRequired");

@@ -23,11 +23,14 @@ export const findMasterKey = settings => {
     return existsSync(file) ? decode(readFileSync(file, "utf8"), file) : null;
 };
 
-export const missingKeyError = settings =>
-    new OperatorError(
+export const requireMasterKey = settings => {
+    const masterKey = findMasterKey(settings);
+    if (masterKey) return masterKey;
+    throw new OperatorError(
         `The master key is missing: the data cannot be read without it. Put your copy at ` +
             `${keyPathOf(settings)}, or set MASTER_KEY. Nothing was changed.`,
     );
+};
 
 export const wrongKeyError = subject =>
     new OperatorError(

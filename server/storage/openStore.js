@@ -1,19 +1,18 @@
 import { LRUCache } from "lru-cache";
-import { createMasterKey, findMasterKey, missingKeyError, newMasterKey } from "./masterKey.js";
+import { createMasterKey, findMasterKey, newMasterKey, requireMasterKey } from "./masterKey.js";
 import { migrate } from "./migrate.js";
 import { postgresBackend } from "./postgres.js";
 import { createKeys, deriveKey, fingerprintOf } from "./sealing.js";
 import { readSetting } from "./settings.js";
 import { sqliteBackend } from "./sqlite.js";
 
+export const backendOf = settings =>
+    settings.databaseUrl ? postgresBackend(settings) : sqliteBackend(settings);
+
 const obtainMasterKey = async (settings, backend) => {
     if (settings.inMemory && !settings.masterKey) return newMasterKey();
-    // Asked first: a process that starts alongside makes its key before it makes any data.
-    const holdsData = await backend.holdsData();
-    const found = findMasterKey(settings);
-    if (found) return found;
-    if (holdsData) throw missingKeyError(settings);
-    return createMasterKey(settings);
+    if (await backend.holdsData()) return requireMasterKey(settings);
+    return findMasterKey(settings) ?? createMasterKey(settings);
 };
 
 /**
@@ -21,7 +20,7 @@ const obtainMasterKey = async (settings, backend) => {
  * SQLite has one connection: inside a transaction, query through `trx` and never through `db`.
  */
 export const openStore = async settings => {
-    const backend = settings.databaseUrl ? postgresBackend(settings) : sqliteBackend(settings);
+    const backend = backendOf(settings);
     const { dialect } = backend;
     const masterKey = await obtainMasterKey(settings, backend);
     const db = backend.open(masterKey);

@@ -1,0 +1,56 @@
+import { once } from "node:events";
+import { backUp } from "./backup/backup.js";
+import { restore } from "./backup/restore.js";
+import { serverSettings, storageSettings } from "./environment.js";
+import { hasWebBuild } from "./http/webApp.js";
+import { startServer } from "./start.js";
+import { keyPathOf } from "./storage/masterKey.js";
+
+const print = (...lines) => console.log(lines.filter(Boolean).join("\n"));
+
+const keyPlace = settings => (settings.masterKey ? "MASTER_KEY" : keyPathOf(settings));
+
+export const serveCommand = async ({ demo }) => {
+    const settings = serverSettings(process.env, { demo });
+    if (demo) print("Opening the demo shop. The first time, its made-up trade takes a moment.");
+    const server = await startServer(settings);
+    const stopped = Promise.race(["SIGINT", "SIGTERM"].map(signal => once(process, signal)));
+    // npm passes on the Ctrl+C that the terminal has already sent, so it arrives twice.
+    process.on("SIGINT", () => {});
+
+    print(
+        `Shop POS is running at ${settings.publicUrl ?? server.url}`,
+        demo
+            ? `This is the demo shop, kept in ${settings.dataDir}. Welcome lists its sign-ins.`
+            : `Keep a copy of ${keyPlace(settings)}: no data or backup can be read without it.`,
+        !settings.smtpUrl && "No SMTP_URL is set, so sign-in and invite links are printed here.",
+        !hasWebBuild(settings.webDir) &&
+            `${settings.webDir} holds no app, so only the API is served.`,
+    );
+
+    await stopped;
+    await server.close();
+    server.app.log.info("stopped");
+};
+
+export const backupCommand = async (_options, file) => {
+    const settings = storageSettings(process.env);
+    const { businesses, documents, photos } = await backUp(settings, file);
+    print(
+        `Wrote and checked ${file} (businesses: ${businesses}, records: ${documents}, photos: ${photos}).`,
+        `Restoring it needs ${keyPlace(settings)}. Keep a copy of that key, apart from the backups.`,
+    );
+};
+
+export const restoreCommand = async (_options, file) => {
+    const { madeAt, businesses, undeleted } = await restore(storageSettings(process.env), file);
+    print(
+        `Restored the backup of ${new Date(madeAt).toISOString()} (businesses: ${businesses}).`,
+        "Everyone is signed out. As they sign in, their devices send the last 30 days again.",
+        "Ask each owner to recheck what devices cannot send:",
+        "- The team: invites, removals, roles and passwords are as they were at the backup.",
+        "- The plan.",
+        "- Deletion requests: one made after the backup must be made again.",
+        ...undeleted.map(id => `  Business ${id} was deleted after the backup and is now back.`),
+    );
+};
