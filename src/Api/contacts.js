@@ -2,6 +2,7 @@ import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { linkedDocuments, NOT_REVERSED } from "../Database/documents.js";
 import { bodyOf } from "../Database/rows.js";
+import { sortedContacts } from "../Database/contactOrder.js";
 import { searchPage, termsOf } from "../Database/search.js";
 import { normalisePhone, phoneSearchForms } from "../Rules/phones.js";
 import { insist } from "../Rules/Refusal.js";
@@ -75,6 +76,8 @@ const FILTERS = {
     owing: "archived = 0 AND balance <> 0 AND balance > 0",
     inCredit: "archived = 0 AND balance <> 0 AND balance < 0",
     overdue: "archived = 0 AND oldestDue < ?",
+    // Everyone behind the ageing totals, archived or not.
+    withBills: "oldestDue IS NOT NULL",
 };
 
 const SORTS = {
@@ -82,7 +85,7 @@ const SORTS = {
     overdue: "oldestDue IS NULL, oldestDue, sortName",
 };
 
-/** `filter` is all, owing, overdue, inCredit or archived; `sort` is name, balance or overdue. */
+/** `filter` is all, owing, overdue, inCredit, archived or withBills; `sort` is name, balance or overdue. */
 export const searchContacts = (shop, options) => {
     const { kind, query, filter = "all", sort } = options;
     const search = {
@@ -94,7 +97,9 @@ export const searchContacts = (shop, options) => {
         terms: termsOf(query, text => phoneSearchForms(text, shop.business.country)),
         orderBy: SORTS[sort],
     };
-    return paged(options, page => searchPage(shop.db, search, page), contactOf);
+    const byIndex = search.orderBy && search.terms.length === 0 && filter !== "archived";
+    const fetch = byIndex ? sortedContacts(sort, filter) : searchPage;
+    return paged(options, page => fetch(shop.db, search, page), contactOf);
 };
 
 export const contactKeys = (shop, kind) =>

@@ -1,5 +1,6 @@
 import { contactIdsOf } from "../Database/accounts.js";
 import { NOT_REVERSED } from "../Database/documents.js";
+import { reaches } from "../Rules/roles.js";
 import { readAccount } from "./contacts.js";
 import { STATUS_COLUMNS, withStatus } from "./documents.js";
 import { pagedSql, rangeOf } from "./paging.js";
@@ -37,4 +38,28 @@ export const getHistoryTotals = async (shop, options) => {
     const all = await shop.db.get(query, [...params, bought]);
     const back = await shop.db.get(query, [...params, returned]);
     return { count: all.count, total: all.total - back.total, returned: back.total };
+};
+
+/** A page of an account's payments and write-offs, newest first, as ledger entries with a `method`. */
+export const listAccountPayments = async (shop, options) => {
+    const account = await readAccount(shop.db, options.contactId);
+    const ids = await contactIdsOf(shop.db, account.id);
+    const sql = `SELECT id, kind, number, date, sum(amount) AS amount,
+            (SELECT body ->> 'method' FROM documents WHERE documents.id = entries.id) AS method,
+            EXISTS (SELECT 1 FROM links WHERE targetId = entries.id AND links.kind = 'reversal') AS reversed
+        FROM entries WHERE contactId IN (${ids.map(() => "?")}) AND date BETWEEN ? AND ?
+            AND kind IN ('payment', 'writeOff')
+        GROUP BY date, at, id ORDER BY date DESC, at DESC, id DESC`;
+    const params = [...ids, ...rangeOf(options)];
+    return pagedSql(shop.db, options, sql, params, row => ({
+        ...row,
+        reversed: row.reversed === 1,
+    }));
+};
+
+/** Why this member's purchase history is only a part: "ownSales", "ownLocations" or null. */
+export const historyGap = async shop => {
+    if (!shop.can("seeAllSales")) return "ownSales";
+    const locations = await shop.db.all("SELECT id FROM locations");
+    return locations.every(({ id }) => reaches(shop.member, id)) ? null : "ownLocations";
 };

@@ -52,3 +52,15 @@ export const getStatement = async (shop, contactId, period = {}) => {
     const lines = entries.map(entry => ({ ...entry, balance: (balance += entry.amount) }));
     return { account, opening: before.amount, lines, closing: balance };
 };
+
+/** The bills that a payment or write-off names, as `{ id, kind, number, date, amount: its share }`. */
+export const listSettledBills = (shop, documentId) =>
+    shop.db.all(
+        `SELECT bill.id, entries.kind, entries.number, entries.date, share.value ->> 'amount' AS amount
+        FROM documents AS own, json_each(own.body, '$.settles') AS share
+        CROSS JOIN documents AS bill ON bill.id = share.value ->> 'id'
+        CROSS JOIN entries ON entries.contactId = share.value ->> 'contactId'
+            AND entries.date = bill.date AND entries.at = bill.at AND entries.id = bill.id
+        WHERE own.id = ? ORDER BY share.key`,
+        [documentId],
+    );

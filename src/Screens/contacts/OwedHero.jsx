@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { Hero, Notice } from "../../Components";
+import { useFormat, useShop } from "../../Hooks";
+
+const OwedHero = ({ kind, totals }) => {
+    const { t } = useTranslation("contacts");
+    const format = useFormat();
+    if (!useShop().historyReady) return <Notice text={t("stillLoading")} />;
+    const figure = (label, amount) => ({ label, value: totals ? format.money(amount) : "…" });
+    return (
+        <Hero
+            figures={[
+                figure(t(`${kind}.owed`), totals?.owed),
+                figure(t("overdue"), totals?.overdue),
+            ]}
+        />
+    );
+};
+
+export default OwedHero;

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { getAccount } from "../../Api/contacts";
+import { listOpenBills } from "../../Api/ledger";
+import { Loaded, Page } from "../../Components";
+import { useShopQuery } from "../../Hooks";
+import PaymentForm from "./PaymentForm";
+
+const loadAccount = async (shop, id) => ({
+    account: await getAccount(shop, id),
+    bills: await listOpenBills(shop, id),
+});
+
+const Payment = ({ route }) => {
+    const { t } = useTranslation("contacts");
+    const query = useShopQuery(loadAccount, route.params.contactId);
+    if (query.data) return <PaymentForm {...query.data} />;
+    return (
+        <Page title={t("payment.title")}>
+            <Loaded query={query} />
+        </Page>
+    );
+};
+
+export default Payment;

@@ -1,0 +1,148 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { recordPayment, writeOff } from "../../Api/payments";
+import {
+    AmountField,
+    Button,
+    ChoiceField,
+    DateField,
+    LabelValue,
+    Notice,
+    Page,
+    Tabs,
+    TextField,
+} from "../../Components";
+import { useForm, useFormat, useLocation, useShop } from "../../Hooks";
+import { sum } from "../../Rules/arithmetic";
+import { METHODS } from "../../Rules/fields";
+import { newId } from "../../Rules/ids";
+import { usualDirection } from "../../Rules/ledger";
+import { insist } from "../../Rules/Refusal";
+import BillTicks from "./BillTicks";
+import { balanceOf } from "./describeContact";
+
+const OPPOSITE = { in: "out", out: "in" };
+
+const PaymentForm = ({ account, bills }) => {
+    const { kind, balance } = account;
+    const { t } = useTranslation("contacts");
+    const navigation = useNavigation();
+    const shop = useShop();
+    const location = useLocation();
+    const format = useFormat();
+    const [{ id, today }] = useState(() => ({ id: newId(shop.now()), today: shop.today() }));
+    const [type, setType] = useState("pay");
+    const [billIds, setBillIds] = useState([]);
+
+    const inFull = of => Math.max(0, of === "refund" ? -balance : balance) || null;
+    const form = useForm({
+        initial: { amount: inFull("pay"), method: "cash", date: today, reference: "", reason: "" },
+        types: { amount: "amount" },
+        onSubmit: async ({ amount, method, date, reference, reason }) => {
+            insist(amount !== null, "required", {}, "amount");
+            const entry = { id, contactId: account.id, locationId: location.id, amount, billIds };
+            const direction =
+                type === "pay" ? usualDirection(kind) : OPPOSITE[usualDirection(kind)];
+            // An untouched date is the day of saving, even if midnight has passed meanwhile.
+            const payment = {
+                method,
+                reference,
+                direction,
+                date: date === today ? undefined : date,
+            };
+            await (type === "writeOff"
+                ? writeOff(shop, { ...entry, reason })
+                : recordPayment(shop, { ...entry, ...payment }));
+            navigation.replace("PaymentReceipt", { id });
+        },
+    });
+
+    const openOn = ids =>
+        sum(
+            bills.filter(bill => ids.includes(bill.id)),
+            bill => bill.open,
+        ) || inFull(type);
+    const tick = ids => {
+        // An amount that was typed is the money in hand, and ticking only says where it goes.
+        if (form.values.amount === openOn(billIds)) form.set({ amount: openOn(ids) });
+        setBillIds(ids);
+    };
+    const changeType = next => {
+        setType(next);
+        setBillIds([]);
+        form.set({ amount: inFull(next) });
+    };
+
+    const types = [
+        { value: "pay", label: t(`${kind}.pay`) },
+        shop.can("recordMoney") && { value: "refund", label: t(`${kind}.refund`) },
+        shop.can("editContacts") && { value: "writeOff", label: t("payment.writeOff") },
+    ].filter(Boolean);
+    const amount = form.values.amount ?? 0;
+    const after = balanceOf(shop, format, {
+        kind,
+        balance: balance + (type === "refund" ? amount : -amount),
+    });
+    const extra = shop.historyReady ? amount - Math.max(balance, 0) : 0;
+    const hints = {
+        pay: extra > 0 && t("payment.advance", { amount: format.money(extra) }),
+        refund: t(`${kind}.refundHint`),
+        writeOff: t("payment.writeOffHint"),
+    };
+    const now = balanceOf(shop, format, account);
+
+    return (
+        <Page
+            form
+            title={t("payment.title")}
+            subtitle={account.name}
+            top={
+                types.length > 1 && (
+                    <Tabs
+                        label={t("payment.type")}
+                        options={types}
+                        value={type}
+                        onChange={changeType}
+                    />
+                )
+            }
+            footer={
+                <Button
+                    title={t(type === "writeOff" ? "payment.writeOff" : "payment.save")}
+                    hue={type === "writeOff" ? "red" : "blue"}
+                    disabled={!location}
+                    busy={form.busy}
+                    onPress={form.submit}
+                />
+            }
+        >
+            <Notice hue="red" text={!location && t("payment.noLocation")} />
+            <LabelValue strong label={now.words} value={now.amount} tone={now.tone} />
+            <AmountField
+                required
+                selectTextOnFocus
+                label={t("payment.amount")}
+                hint={`${t("payment.after")}: ${after.text}`}
+                {...form.field("amount")}
+            />
+            <Notice text={hints[type]} />
+            {type === "writeOff" ? (
+                <TextField label={t("reason")} {...form.field("reason")} />
+            ) : (
+                <>
+                    <ChoiceField
+                        label={t("payment.method")}
+                        options={METHODS.map(value => ({ value, label: t(`methods.${value}`) }))}
+                        {...form.field("method")}
+                    />
+                    <DateField label={t("date")} max={shop.today()} {...form.field("date")} />
+                    <TextField label={t("payment.reference")} {...form.field("reference")} />
+                </>
+            )}
+            {type !== "refund" && <BillTicks bills={bills} ticked={billIds} onChange={tick} />}
+        </Page>
+    );
+};
+
+export default PaymentForm;

@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next";
+import { Card, Column, Divider, LabelValue, Row, Text, TintedIcon } from "../../Components";
+import { useFormat, useShop, useSyncStatus } from "../../Hooks";
+import AgeingBar from "./AgeingBar";
+import { balanceOf, HUES } from "./describeContact";
+
+const Profile = ({ account }) => {
+    const { t } = useTranslation("contacts");
+    const shop = useShop();
+    const format = useFormat();
+    const syncedAt = useSyncStatus()?.lastSyncedAt;
+    const { name, kind, overdue, creditLeft, remindedAt } = account;
+    const { words, amount, tone } = balanceOf(shop, format, account);
+    const summary = [account.person, format.phone(account.phone), account.area]
+        .filter(Boolean)
+        .join(" · ");
+    return (
+        <Card>
+            <Row gap="ms">
+                <TintedIcon name={name} hue={HUES[kind]} />
+                <Column grow gap="xxs">
+                    <Text variant="heading">{name}</Text>
+                    {Boolean(summary) && <Text tone="muted">{summary}</Text>}
+                </Column>
+            </Row>
+            <Divider />
+            <Column accessible testID="balance" gap="xxs">
+                <Text variant="label" tone={tone}>
+                    {words}
+                </Text>
+                <Text variant={amount.length > 14 ? "title" : "display"} tone={tone}>
+                    {amount}
+                </Text>
+                <Text variant="caption" tone="muted">
+                    {syncedAt
+                        ? t("page.synced", { when: format.ago(syncedAt) })
+                        : t("page.neverSynced")}
+                </Text>
+            </Column>
+            {shop.historyReady && (
+                <>
+                    {overdue > 0 && (
+                        <LabelValue
+                            strong
+                            tone="red"
+                            label={t("overdue")}
+                            value={format.money(overdue)}
+                        />
+                    )}
+                    <AgeingBar ageing={account.ageing} />
+                    {creditLeft !== null && (
+                        <LabelValue
+                            label={t(creditLeft < 0 ? "page.overLimit" : "page.creditLeft")}
+                            value={format.money(Math.abs(creditLeft))}
+                            tone={creditLeft < 0 ? "red" : "green"}
+                        />
+                    )}
+                </>
+            )}
+            {Boolean(remindedAt) && (
+                <LabelValue label={t("page.reminded")} value={format.dateTime(remindedAt)} />
+            )}
+        </Card>
+    );
+};
+
+export default Profile;

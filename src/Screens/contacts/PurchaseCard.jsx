@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button, Card, ListRow, Pill, Row } from "../../Components";
+import { useFormat, useShop } from "../../Hooks";
+import { entryName } from "../../Paper/statement";
+
+const STATUS_HUES = {
+    paid: "green",
+    partPaid: "orange",
+    unpaid: "orange",
+    overdue: "red",
+    voided: "grey",
+};
+
+const PurchaseCard = ({ doc, account }) => {
+    const { id, number, status, open, total } = doc;
+    const { t } = useTranslation("contacts");
+    const { navigate } = useNavigation();
+    const shop = useShop();
+    const format = useFormat();
+    const isSale = doc.kind === "sale";
+    const facts = [
+        format.date(doc.date),
+        t("history.items", { count: doc.lines.length }),
+        doc.invoiceNumber && t("history.invoice", { number: doc.invoiceNumber }),
+    ];
+    return (
+        <Card>
+            <ListRow
+                title={entryName(doc)}
+                subtitle={facts.filter(Boolean).join(" · ")}
+                value={format.money(total)}
+                valueTone={doc.reversed ? "muted" : "blue"}
+                valueCaption={
+                    open > 0 && open < total && t("history.left", { amount: format.money(open) })
+                }
+                onPress={() => navigate(isSale ? "Receipt" : "Delivery", { id })}
+            />
+            <Row spread wrap>
+                {status && (
+                    <Pill
+                        hue={STATUS_HUES[status]}
+                        text={t(`status.${doc.reversed && !isSale ? "reversed" : status}`)}
+                    />
+                )}
+                {isSale && !account.archived && shop.can("sell") && (
+                    <Button
+                        small
+                        kind="text"
+                        icon="cart-plus"
+                        title={t("history.again")}
+                        label={t("history.againLabel", { number })}
+                        onPress={() =>
+                            navigate("Sell", { customerId: account.id, againFromId: id })
+                        }
+                    />
+                )}
+            </Row>
+        </Card>
+    );
+};
+
+export default PurchaseCard;
