@@ -1,3 +1,4 @@
+import { searchProducts } from "../../src/Api/products.js";
 import { inviteMember } from "../../src/Api/team.js";
 import {
     atHome,
@@ -5,10 +6,12 @@ import {
     expectAccessible,
     fill,
     goOffline,
+    goOnline,
     screenshot,
     see,
     setUpApp,
     submitSignIn,
+    synced,
     tap,
 } from "../support/browser.js";
 
@@ -104,6 +107,32 @@ test("an invited cashier joins, and has no Reports in the menu", async () => {
     await button(menu, "Sell").waitFor();
     expect(await button(menu, "Reports").count()).toBe(0);
     await inspect(page, "menu");
+});
+
+test("a refused refresh returns to Welcome, and the waiting item is sent after signing in", async () => {
+    const { owner } = await app.seed();
+    const page = await app.signIn(owner);
+    await goOffline(page);
+    await tap(page, "Add product");
+    await fill(page, "Name", "Rice");
+    await tap(page, "Back");
+    await tap(page, "Keep editing");
+    await fill(page, "Selling price", "80");
+    await tap(page, "Save");
+    await button(page, "Sync status: 1 pending").waitFor();
+
+    app.server.switches.refusal = { status: 401, code: "signedOut", message: "Signed out" };
+    try {
+        await goOnline(page);
+        await see(page, /^1 item waits on this device/);
+    } finally {
+        app.server.switches.refusal = null;
+    }
+    await inspect(page, "expired");
+    await submitSignIn(page, owner.account);
+    await synced(page);
+    await owner.sync.run();
+    expect((await searchProducts(owner, {})).items).toMatchObject([{ name: "Rice" }]);
 });
 
 test("a second tab says that the shop is open in the first", async () => {

@@ -3,7 +3,7 @@ import { errorText } from "../Config/errorText";
 import i18next from "../Config/i18n";
 import { Refusal } from "../Rules/Refusal";
 import { isPlanRefusal } from "../stores/failures";
-import { toast } from "../stores/messages";
+import { dismissToast, toast } from "../stores/messages";
 import { useAction } from "./useAction";
 import { useFormat } from "./useFormat";
 import { useLeaveGuard } from "./useLeaveGuard";
@@ -58,6 +58,7 @@ export const useForm = ({ initial, types = {}, aliases = {}, guard = true, onSub
     });
 
     const change = changes => {
+        if (Object.keys(changes).some(name => errors[name])) dismissToast();
         setTyped(before => ({ ...before, ...changes }));
         setErrors(before => mapValues(before, (error, name) => (name in changes ? null : error)));
     };

@@ -32,12 +32,21 @@ const NO_BUSINESS = { businessId: null, locationId: null, account: null };
 const leave = (changes, deletedIds = []) =>
     inTurn(async () => {
         const deleted = deletedIds.includes(session().businessId);
+        const toWipe = [...session().deletedIds, ...deletedIds];
         await Promise.all([
             closeCurrentShop(),
-            remember({ ...NO_BUSINESS, ...changes, ...(deleted && { notice: "deleted" }) }),
+            remember({
+                ...NO_BUSINESS,
+                ...changes,
+                deletedIds: toWipe,
+                ...(deleted && { notice: "deleted" }),
+            }),
         ]);
-        await wipeBusinesses(deletedIds);
+        await wipeBusinesses();
     });
+
+/** Finishes a wipe that was cut short. Should it fail again, the next start tries once more. */
+export const resumeWiping = () => inTurn(() => wipeBusinesses()).catch(() => {});
 
 export const connect = serverUrl => {
     // Not awaited: closing the shop waits for the very request that was refused.

@@ -16,6 +16,8 @@ export const useSession = create(() => ({
     locationId: null,
     /** The databases on this device, by name: { userId, businessId, email, name, role, waiting }. */
     files: {},
+    /** Deleted businesses whose files have yet to be wiped. */
+    deletedIds: [],
     client: null,
     shop: null,
     /** Changes whenever the open shop's business, member or locations do. */
@@ -31,14 +33,17 @@ export const useSession = create(() => ({
     offerPassword: false,
 }));
 
-const remembered = ({ serverUrl, demo, user, businessId, locationId, files }) => ({
-    serverUrl,
-    demo,
-    user,
-    businessId,
-    locationId,
-    files,
-});
+const REMEMBERED = [
+    "serverUrl",
+    "demo",
+    "user",
+    "businessId",
+    "locationId",
+    "files",
+    "deletedIds",
+    "notice",
+];
+const remembered = session => Object.fromEntries(REMEMBERED.map(name => [name, session[name]]));
 
 /** Changes the session, and stores the part of it that outlasts a restart. */
 export const remember = changes => {

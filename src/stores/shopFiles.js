@@ -49,8 +49,12 @@ const wipeFile = async name => {
 };
 
 /** Removes these businesses from the device, for every user who has opened them here. */
-export const wipeBusinesses = async ids => {
+export const wipeBusinesses = async (ids = []) => {
+    const deletedIds = [...ids, ...useSession.getState().deletedIds];
+    if (deletedIds.length === 0) return;
+    await remember({ deletedIds });
     for (const [name, file] of Object.entries(useSession.getState().files)) {
-        if (ids.includes(file.businessId)) await wipeFile(name);
+        if (deletedIds.includes(file.businessId)) await wipeFile(name);
     }
+    await remember({ deletedIds: [] });
 };

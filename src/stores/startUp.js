@@ -9,6 +9,7 @@ import {
     leaveDeletedBusiness,
     openBusiness,
     refreshAccount,
+    resumeWiping,
     tokens,
 } from "./account";
 import { readLink } from "./links";
@@ -42,6 +43,7 @@ export const restoreSession = async () => {
         useSession.setState({ failure });
         return;
     }
+    resumeWiping();
     if (session().client) greetServer();
     if (!session().businessId) return;
     await openBusiness(session().businessId);

@@ -1,5 +1,5 @@
 export default {
-    tagline: "Sell, track stock and know who owes you",
+    tagline: "Sales, stock and who owes you",
     promise: "Encrypted, and works with no connection",
     email: "Email",
     password: "Password",
