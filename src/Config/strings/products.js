@@ -6,7 +6,7 @@ export default {
     editProduct: "Edit product",
     searchLabel: "Search name, SKU or barcode",
     archived: "Archived",
-    inStock: "{{quantity}} in stock",
+    inStock: "Stock: {{quantity}}",
     costIs: "Cost {{amount}}",
     empty: {
         title: "No products yet",

@@ -27,7 +27,7 @@ const Categories = () => {
                 }}
                 renderItem={category => (
                     <Card label={category.name} onPress={() => setEditing({ category })}>
-                        <ListRow avatar chevron hue="pink" title={category.name} />
+                        <ListRow icon="shape-outline" chevron hue="pink" title={category.name} />
                     </Card>
                 )}
             />

@@ -16,6 +16,10 @@ const ProductCard = ({ product, onPress }) => {
               text: t("inStock", { quantity: format.quantity(product.qty, product.unit) }),
           }
         : { hue: "grey", text: t("loading") };
+    const facts = [
+        product.sku,
+        shop.can("seeCosts") && t("costIs", { amount: format.money(product.cost) }),
+    ];
     return (
         <Card onPress={onPress}>
             <Row gap="ms" align="flex-start">
@@ -26,23 +30,26 @@ const ProductCard = ({ product, onPress }) => {
                     fallback={<TintedIcon name={product.name} hue="pink" />}
                 />
                 <Column grow gap="xs">
-                    <Text variant="strong" lines={2}>
-                        {product.name}
-                    </Text>
-                    <Row wrap gap="xs">
-                        <Text variant="caption" tone="muted">
-                            {product.sku}
+                    <Row align="flex-start">
+                        <Column grow>
+                            <Text variant="strong" lines={2}>
+                                {product.name}
+                            </Text>
+                        </Column>
+                        <Amount
+                            value={product.price}
+                            variant="strong"
+                            tone="green"
+                            align="right"
+                            style={styles.price}
+                        />
+                    </Row>
+                    <Row wrap spread gap="xs">
+                        <Text variant="caption" tone="muted" style={styles.facts}>
+                            {facts.filter(Boolean).join(" · ")}
                         </Text>
                         <Pill {...stock} />
                     </Row>
-                </Column>
-                <Column gap="xs" align="flex-end" style={styles.figures}>
-                    <Amount value={product.price} variant="strong" tone="green" align="right" />
-                    {shop.can("seeCosts") && (
-                        <Text variant="caption" tone="muted" align="right">
-                            {t("costIs", { amount: format.money(product.cost) })}
-                        </Text>
-                    )}
                 </Column>
             </Row>
         </Card>
@@ -51,7 +58,8 @@ const ProductCard = ({ product, onPress }) => {
 
 const styles = StyleSheet.create({
     photo: { width: sizes.target, height: sizes.target, borderRadius: radii.md },
-    figures: { maxWidth: "42%" },
+    price: { maxWidth: "50%" },
+    facts: { flexShrink: 1 },
 });
 
 export default ProductCard;

@@ -25,31 +25,24 @@ const ProductEdit = ({ navigation, route }) => {
         return <ProductForm product={{ name, barcode }} onAdded={addTo ? handBack : setAdded} />;
     }
     return (
-        <Page
-            form
-            title={t("addProduct")}
-            footer={
-                <>
-                    <Button
-                        icon="tray-arrow-down"
-                        title={t("added.receive")}
-                        onPress={() => navigation.replace("Receive", { productId: added.id })}
-                    />
-                    <Button
-                        kind="tint"
-                        title={t("added.another")}
-                        onPress={() => navigation.replace("ProductEdit")}
-                    />
-                    <Button kind="text" title={t("done")} onPress={navigation.goBack} />
-                </>
-            }
-        >
+        <Page form title={t("addProduct")}>
             <EmptyState
                 icon="check"
                 hue="green"
                 title={t("added.title", { name: added.name })}
                 hint={t("added.hint")}
             />
+            <Button
+                icon="tray-arrow-down"
+                title={t("added.receive")}
+                onPress={() => navigation.replace("Receive", { productId: added.id })}
+            />
+            <Button
+                kind="tint"
+                title={t("added.another")}
+                onPress={() => navigation.replace("ProductEdit")}
+            />
+            <Button kind="text" title={t("done")} onPress={navigation.goBack} />
         </Page>
     );
 };

@@ -59,7 +59,7 @@ const DeliveryView = ({ doc }) => {
                 kind="outline"
                 hue="red"
                 title={t("delivery.reverse")}
-                busy={undo.busy}
+
                 onPress={undo.run}
             />
             {Boolean(contactId) && doc.left.length > 0 && (

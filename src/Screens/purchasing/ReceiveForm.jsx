@@ -87,7 +87,7 @@ const ReceiveForm = ({ product, order, supplierId: givenSupplierId = null }) => 
         <Page
             form
             title={t("receive.title")}
-            subtitle={useLocationName(locationId)}
+            subtitle={useLocationName(orderId && locationId)}
             footer={<LinesFooter form={form} title={t("receive.title")} />}
         >
             {!orderId && <LocationSwitcher />}

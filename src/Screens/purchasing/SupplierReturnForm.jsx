@@ -55,7 +55,7 @@ const SupplierReturnForm = ({ supplierId, delivery }) => {
         <Page
             form
             title={t("sendBack.title")}
-            subtitle={useLocationName(locationId)}
+            subtitle={useLocationName(delivery?.locationId)}
             footer={<LinesFooter form={form} title={t("sendBack.title")} />}
         >
             {!delivery && <LocationSwitcher />}
@@ -68,7 +68,7 @@ const SupplierReturnForm = ({ supplierId, delivery }) => {
             />
             <LinesEditor form={form} closed={Boolean(delivery)} />
             <TextField label={t("reason")} {...form.field("reason")} />
-            {total > 0 && <BalanceAfter supplierId={supplierId} by={-total} />}
+            <BalanceAfter supplierId={supplierId} by={-total} />
         </Page>
     );
 };

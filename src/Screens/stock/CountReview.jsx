@@ -32,9 +32,9 @@ const CountReview = ({ locationId, lines, differences, onClose }) => {
                 renderItem={line => (
                     <ListRow
                         title={line.name}
-                        subtitle={t("change", {
-                            before: format.quantity(line.expected),
-                            after: format.quantity(line.counted),
+                        subtitle={t("count.found", {
+                            expected: format.quantity(line.expected),
+                            counted: format.quantity(line.counted),
                         })}
                         right={<Difference {...line} />}
                     />

@@ -91,6 +91,7 @@ const Inventory = ({ navigation, route }) => {
         >
             {shop.historyReady ? (
                 <PagedList
+                    key={filter}
                     query={query}
                     empty={!text && (filter === "all" ? noProducts : allWell)}
                     renderItem={product => <InventoryCard product={product} />}

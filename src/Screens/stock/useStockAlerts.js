@@ -7,30 +7,26 @@ import { askToNotify, notify } from "../../Device/alerts";
 import { useShop } from "../../Hooks";
 import { isExpired } from "../../Rules/stock";
 
-const NAMED = 3;
+const NAMED = 2;
 
 const wordsOf = (shop, kind, items) => {
     const t = (key, values) => i18next.t(`stock:alerts.${key}`, values);
     const format = formatFor(shop.business);
     const [first] = items;
     const { name, unit } = first.product;
-    const names = items
-        .slice(0, NAMED)
-        .map(item => item.product.name)
-        .join(", ");
     const expired = kind === "expiring" && isExpired(first, shop.today());
     const one = t(expired ? "expiredOne" : `${kind}One`, {
         name,
         quantity: format.quantity(first.qty, unit),
         date: format.date(first.expiry),
     });
-    const many =
-        items.length > NAMED ? t("andMore", { names, count: items.length - NAMED }) : names;
-    const places = shop.locations.filter(({ id }) => items.some(item => item.locationId === id));
-    const title =
-        shop.locations.length > 1
-            ? t("at", { title: t(kind), location: places.map(place => place.name).join(", ") })
-            : t(kind);
+    const all = [...new Set(items.map(item => item.product.name))];
+    const names = all.slice(0, NAMED).join(", ");
+    const many = all.length > NAMED ? t("andMore", { names, count: all.length - NAMED }) : names;
+    const place =
+        shop.locations.length > 1 &&
+        shop.locations.find(({ id }) => items.every(item => item.locationId === id));
+    const title = place ? t("at", { title: t(kind), location: place.name }) : t(kind);
     return {
         id: [kind, first.locationId, first.product.id].join("-"),
         title,

@@ -1,0 +1,195 @@
+import { jest } from "@jest/globals";
+import { getAccount, saveContact } from "../../src/Api/contacts.js";
+import { receiveGoods } from "../../src/Api/deliveries.js";
+import { listOrders } from "../../src/Api/purchases.js";
+import { button, fill, goTo, see, setUpApp, tap } from "../support/browser.js";
+import { addProduct, here, sellUnits } from "../support/shop.js";
+import {
+    addStocked,
+    expectOnServer,
+    expectProduct,
+    group,
+    look,
+    pickFromSheet,
+} from "../support/stockroom.js";
+import { choose } from "../support/till.js";
+
+jest.setTimeout(90_000);
+const app = setUpApp();
+
+const seed = async () => {
+    const team = await app.seed();
+    const { owner } = team;
+    const mill = await saveContact(owner, { kind: "supplier", name: "Valley Mill" });
+    const expectBalance = balance =>
+        expectOnServer(owner, () => getAccount(owner, mill.id), { balance });
+    return { team, owner, mill, expectBalance };
+};
+
+const addLine = async (page, name, qty) => {
+    await tap(page, "Add a product");
+    await pickFromSheet(page, name);
+    await fill(group(page, name), "Quantity", qty);
+};
+
+const chooseMill = async page => {
+    await tap(page, "Supplier");
+    await pickFromSheet(page, "Valley Mill");
+};
+
+const openDelivery = async page => {
+    await goTo(page, "Inventory");
+    await tap(page, "Deliveries");
+    await page.getByRole("button", { name: "Valley Mill" }).click();
+};
+
+const question = page => page.getByRole("alertdialog").or(page.getByRole("dialog")).last();
+
+test("a delivery raises the supplier's balance, and its payment outlives a reversal", async () => {
+    const { owner, expectBalance } = await seed();
+    const rice = await addProduct(owner);
+    const page = await app.signIn(owner);
+    await tap(page, "Receive");
+    await tap(page, "Receive stock");
+    await see(page, "Add at least one product.");
+    await look(page, "receive-empty");
+    await addLine(page, "Rice", "10");
+    await fill(group(page, "Rice"), "Unit cost", "7");
+
+    await tap(page, "Add a product");
+    await page.getByRole("searchbox").fill("Lentils");
+    await tap(page, "New product");
+    await fill(page, "Selling price", "9");
+    await fill(page, "Cost price", "6");
+    await tap(page, "Save");
+    await fill(group(page, "Lentils"), "Quantity", "5");
+
+    await chooseMill(page);
+    await fill(page, "Supplier's invoice number", "INV-7");
+    await choose(page, "Part");
+    await fill(page, "Amount paid", "101");
+    await tap(page, "Receive stock");
+    await see(page, "What was paid cannot be more than the delivery's total.");
+    await fill(page, "Amount paid", "30");
+    await see(page, "You owe $70.00");
+    await look(page, "receive");
+    await tap(page, "Receive stock");
+    await expectBalance(7000);
+    await expectProduct(owner, rice, { qty: 10_000, cost: 700 });
+
+    await openDelivery(page);
+    await see(page, "Still to pay");
+    await look(page, "delivery");
+    await tap(page, "Reverse");
+    await see(page, /\$30\.00 paid on the spot stays as your credit with Valley Mill/);
+    await fill(question(page), "Reason", "Mistyped");
+    await tap(question(page), "Reverse");
+    await see(page, /^Reversed on .*Mistyped$/);
+    await look(page, "delivery-reversed");
+    await expectBalance(-3000);
+    await expectProduct(owner, rice, { qty: 0, cost: 50 });
+});
+
+test("part of a delivery goes back, and an accountant can only read it", async () => {
+    const { team, owner, mill, expectBalance } = await seed();
+    const salt = await addProduct(owner, { name: "Salt" });
+    const rice = await addProduct(owner);
+    const lines = [salt, rice].map(({ id }) => ({ productId: id, qty: 10_000 }));
+    await receiveGoods(owner, {
+        locationId: here(owner),
+        supplierId: mill.id,
+        invoiceNumber: "INV-7",
+        lines,
+    });
+    const page = await app.signIn(owner);
+    await openDelivery(page);
+    await tap(page, "Send goods back");
+    await fill(group(page, "Rice"), "Quantity", "11");
+    await tap(page, "Send goods back");
+    await see(group(page, "Rice"), "That is more Rice than is left of this delivery.");
+    await look(page, "send-back");
+    await fill(group(page, "Rice"), "Quantity", "4");
+    await tap(page, "Send goods back");
+    await expectBalance(800);
+    await expectProduct(owner, rice, { qty: 6000 });
+    await expectProduct(owner, salt, { qty: 10_000 });
+
+    await tap(page, "Back");
+    await look(page, "deliveries");
+    await tap(page, "Receive stock");
+    await chooseMill(page);
+    await fill(page, "Supplier's invoice number", "inv-7");
+    await see(page, /^This invoice was already entered/);
+
+    const desk = await app.signIn(await team.addMember("accountant"));
+    await openDelivery(desk);
+    await see(desk, "Goods sent back");
+    expect(await desk.getByRole("button", { name: /Reverse|Send goods back/ }).count()).toBe(0);
+});
+
+test("an order goes from draft to sent to part received, and the rest is cancelled", async () => {
+    const { owner, expectBalance } = await seed();
+    const rice = await addProduct(owner);
+    const page = await app.signIn(owner);
+    await goTo(page, "Purchase orders");
+    await see(page, "No orders here");
+    await look(page, "orders-empty");
+    await tap(page, "New order");
+    await addLine(page, "Rice", "10");
+    await tap(page, "Save order");
+    await see(page, "Fill this in.");
+    await chooseMill(page);
+    await look(page, "order-form");
+    await tap(page, "Save order");
+    await button(page, "Send PDF").waitFor();
+    await see(page, "Draft");
+    await tap(page, "Edit order");
+    await fill(page, "Quantity", "12");
+    await tap(page, "Save order");
+    await tap(page, "Send PDF");
+    await see(page, "Sent");
+    const paper = await page.locator("iframe").getAttribute("srcdoc");
+    for (const text of ["Corner Store", "Valley Mill", "Rice", "$6.00"])
+        expect(paper).toContain(text);
+    await expectBalance(0);
+
+    await tap(page, "Receive");
+    await see(page, "12 on order");
+    await fill(page, "Quantity", "4");
+    await tap(page, "Receive stock");
+    await see(page, "Part received");
+    await expectBalance(200);
+    await expectProduct(owner, rice, { qty: 4000 });
+    await tap(page, "Receive");
+    await see(page, "8 on order");
+    await tap(page, "Back");
+    await tap(page, "Cancel order");
+    await tap(question(page), "Cancel order");
+    await expectOnServer(owner, () => listOrders(owner, { status: "cancelled" }), {
+        items: [{ total: 600 }],
+    });
+});
+
+test("a low product becomes a draft order for its last supplier", async () => {
+    const { owner, mill } = await seed();
+    await sellUnits(
+        owner,
+        await addStocked(owner, 15, { reorderLevel: 5000 }, { supplierId: mill.id }),
+        12,
+    );
+    await addProduct(owner, { name: "Salt" });
+    const page = await app.signIn(owner);
+    await goTo(page, "Inventory");
+    await tap(page, "Restock");
+    await see(group(page, "Valley Mill"), "3 left · 12 sold in 30 days");
+    await look(page, "restock");
+    await tap(page, "Make draft order");
+    await see(page, "14 × $0.50");
+    await look(page, "order");
+    await tap(page, "Back");
+    await tap(page, "Choose supplier and order");
+    await pickFromSheet(page, "Valley Mill");
+    await see(page, "1 × $0.50");
+    await tap(page, "Back");
+    await see(page, "2 low products are already on order.");
+});

@@ -1,0 +1,159 @@
+import { jest } from "@jest/globals";
+import { bodyOf } from "../../src/Database/rows.js";
+import { addDays } from "../../src/Rules/dates.js";
+import { atHome, button, fill, goTo, see, setUpApp, tap } from "../support/browser.js";
+import { addProduct, sellUnits } from "../support/shop.js";
+import { addStocked, expectProduct, group, look, pickFromSheet } from "../support/stockroom.js";
+import { choose, confirmSale, openTill } from "../support/till.js";
+
+jest.setTimeout(90_000);
+const app = setUpApp();
+
+const openInventory = async device => {
+    const page = await app.signIn(device);
+    await goTo(page, "Inventory");
+    return page;
+};
+
+const documentOf = async (shop, kind) =>
+    bodyOf(await shop.db.get("SELECT body FROM documents WHERE kind = ?", [kind]));
+
+test("a low-stock alert appears once, when the level is crossed", async () => {
+    const { owner } = await app.seed();
+    await addStocked(owner, 6, { reorderLevel: 5000 });
+    await addStocked(owner, 1, { name: "Salt" });
+    const page = await openTill(app, owner);
+    const sellOneOf = async (...names) => {
+        for (const name of names) await tap(page, `Add ${name}`);
+        await confirmSale(page);
+    };
+    await sellOneOf("Rice");
+    await see(page, "Low stock: Rice is down to 5");
+    await tap(page, "New sale");
+    // Alerts of one sale come together, so Salt's shows that Rice raised no second one.
+    await sellOneOf("Rice", "Salt");
+    await see(page, "Low stock: Salt is down to 0");
+});
+
+test("a sale takes from the batch that expires first, which is listed as expiring", async () => {
+    const { owner } = await app.seed();
+    const milk = await addProduct(owner, { name: "Milk", tracksExpiry: true });
+    const page = await openInventory(owner);
+    await choose(page, "Expiring");
+    await see(page, "Nothing is expiring");
+    await choose(page, "All");
+    const [soon, late] = [10, 90].map(days => addDays(owner.today(), days));
+    for (const expiry of [late, soon]) {
+        await tap(page, "Receive Milk");
+        await fill(page, "Quantity", "5");
+        await tap(page, "Receive stock");
+        await see(page, "Milk tracks expiry, so it needs an expiry date.");
+        await group(page, "Milk").getByLabel("Expiry date").fill(expiry);
+        await tap(page, "Receive stock");
+    }
+    await see(page, /^Expiring stock: Milk \(5\) expires on/);
+    await tap(page, "Back");
+    await goTo(page, "Sell");
+    await tap(page, "Add Milk");
+    await confirmSale(page);
+    await expectProduct(owner, milk, {
+        batches: [
+            { expiry: soon, qty: 4000 },
+            { expiry: late, qty: 5000 },
+        ],
+    });
+
+    await page.reload();
+    await goTo(page, "Inventory");
+    await choose(page, "Expiring (1)");
+    await see(group(page, "Milk"), "10 days left");
+    await see(group(page, "Milk"), /^4 · Expiry/);
+    await look(page, "inventory-expiring");
+});
+
+test("a transfer of 3 changes the two levels by -3 and +3", async () => {
+    const team = await app.seed({ locations: ["Main", "Annex"] });
+    const rice = await addStocked(team.owner, 10);
+    const page = await openInventory(team.owner);
+    await tap(page, "Transfer Rice");
+    await fill(page, "Quantity", "3");
+    await see(page, "0 now, 3 after");
+    await look(page, "transfer");
+    await tap(page, "Transfer stock");
+    await see(group(page, "Rice"), "7");
+    await expectProduct(team.owner, rice, { qty: 3000 }, team.locationId("Annex"));
+    await expectProduct(team.owner, rice, { qty: 7000 });
+});
+
+test("a count of 6 against 8 survives a reload and records -2 for the reason count", async () => {
+    const { owner } = await app.seed();
+    const rice = await addStocked(owner, 8);
+    const salt = await addStocked(owner, 3, { name: "Salt" });
+    const page = await openInventory(owner);
+    await tap(page, "Stock count");
+    await fill(page, "Counted Salt", "-1");
+    await tap(page, "Review 1 counted");
+    await see(page, "Check the figure for Salt.");
+    await fill(page, "Counted Salt", "");
+    await tap(page, "Clear search");
+    await fill(page, "Counted Rice", "6");
+    await see(page, "2 short");
+    await look(page, "count");
+
+    await page.reload();
+    await atHome(page);
+    await goTo(page, "Inventory");
+    await tap(page, "Stock count");
+    await tap(page, "Review 1 counted");
+    await see(page, "Expected 8, counted 6");
+    await look(page, "count-review");
+    await tap(page, "Submit count");
+    await expectProduct(owner, rice, { qty: 6000 });
+    await expectProduct(owner, salt, { qty: 3000 });
+    expect(await documentOf(owner, "count")).toMatchObject({
+        reason: "count",
+        lines: [{ expected: 8000, counted: 6000 }],
+    });
+});
+
+test("Adjust opens with its row's product, and stock below zero is flagged", async () => {
+    const { owner } = await app.seed();
+    await sellUnits(owner, await addProduct(owner, { name: "Beans" }), 2);
+    const rice = await addStocked(owner, 8);
+    const page = await openInventory(owner);
+    await see(group(page, "Beans"), "Below zero");
+    await look(page, "inventory");
+    await tap(page, "Adjust Rice");
+    await button(page, "Product: Rice").waitFor();
+    await fill(page, "Quantity", "-3");
+    await see(page, "8 now, 5 after");
+    await fill(page, "Quantity", "2");
+    await see(page, "8 now, 6 after");
+    await tap(page, "Adjust stock");
+    await see(page, "Fill this in.");
+    await choose(page, "Damage");
+    await look(page, "adjust");
+    await tap(page, "Adjust stock");
+    await expectProduct(owner, rice, { qty: 6000 });
+    expect(await documentOf(owner, "adjust")).toMatchObject({ qty: -2000, reason: "damage" });
+});
+
+test("a carton is converted into bottles, which take its cost", async () => {
+    const { owner } = await app.seed({ plan: "free" });
+    const carton = await addStocked(owner, 2, { name: "Carton", cost: 2400 });
+    const bottle = await addProduct(owner, { name: "Bottle" });
+    const page = await openInventory(owner);
+    await tap(page, "Transfer Carton");
+    await see(page, "There is only one location");
+    await look(page, "transfer-alone");
+    await tap(page, "Back");
+    await tap(page, "Convert Carton");
+    await fill(page, "Quantity used", "1");
+    await tap(page, "Into product");
+    await pickFromSheet(page, "Bottle");
+    await fill(page, "Quantity made", "24");
+    await look(page, "convert");
+    await tap(page, "Convert stock");
+    await expectProduct(owner, bottle, { qty: 24_000, cost: 100 });
+    await expectProduct(owner, carton, { qty: 1000 });
+});
