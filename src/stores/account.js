@@ -131,11 +131,12 @@ export const joinBusiness = async join => {
     refreshAccount().catch(() => {});
 };
 
-const endSession = async (notice, deletedIds) => {
-    const { client } = session();
-    await leave({ user: null, offerPassword: false, notice }, deletedIds);
-    await api.signOut(client);
-};
+// The tokens go at once. Closing can outlast the next sign-in, whose tokens must stay.
+const endSession = (notice, deletedIds) =>
+    Promise.all([
+        api.signOut(session().client),
+        leave({ user: null, offerPassword: false, notice }, deletedIds),
+    ]);
 
 /** Wipes the open business from this device and returns to Welcome. */
 export const leaveDeletedBusiness = () => endSession("deleted", [session().businessId]);
