@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Column, Gradient, Icon, Row, Text, Touchable } from "../../Components";
 import { colors, gradients, radii, space } from "../../Config/theme";
-import { useFormat, useShop } from "../../Hooks";
+import { useFormat, useLocation, useShop } from "../../Hooks";
 
 // A longer amount would not fit a small phone at the largest size.
 const DISPLAY_CHARACTERS = 14;
@@ -13,6 +13,7 @@ const DayHero = ({ day }) => {
     const { navigate } = useNavigation();
     const format = useFormat();
     const shop = useShop();
+    const location = useLocation();
     const today = shop.today();
     const amount = day ? format.money(day.sales) : t("waiting");
     const facts = [
@@ -20,7 +21,9 @@ const DayHero = ({ day }) => {
         day?.yesterday > 0 && t("yesterday", { amount: format.money(day.yesterday) }),
     ];
     return (
-        <Touchable onPress={() => navigate("Sales", { from: today, to: today })}>
+        <Touchable
+            onPress={() => navigate("Sales", { from: today, to: today, locationId: location.id })}
+        >
             <Gradient colors={gradients.hero} style={styles.hero}>
                 <Row spread wrap>
                     <Text variant="label" tone="white">

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listUsedCategories, saveExpense } from "../../Api/expenses";
 import {
@@ -31,23 +32,28 @@ const ExpenseForm = ({ expense, preferredLocationId }) => {
     const { t } = useTranslation("money");
     const navigation = useNavigation();
     const shop = useShop();
+    const [initial] = useState(() => initialOf(expense));
     const { data: used } = useShopQuery(listUsedCategories);
     const categories = [
         ...new Set([...(used ?? []), ...t("expenses.usual", { returnObjects: true })]),
     ];
 
     const form = useMoneyForm({
-        initial: initialOf(expense),
+        initial,
         required: ["category"],
         preferredLocationId,
         async onSubmit(values) {
+            // An untouched field is left out, since another device may have changed it meanwhile.
+            const fields = Object.fromEntries(
+                Object.entries(values).filter(([name, value]) => value !== initial[name]),
+            );
             // "rent" and "Rent" would otherwise be two lines in the profit and loss.
             const typed = values.category.trim().toLowerCase();
             const known = !expense && categories.find(name => name.toLowerCase() === typed);
             await saveExpense(shop, {
-                ...values,
+                ...fields,
                 id: expense?.id,
-                category: known || values.category,
+                ...(known && { category: known }),
             });
             toast(t("expenses.saved"));
             navigation.goBack();

@@ -39,8 +39,16 @@ export default {
             />
         </>
     ),
-    row: (day, { t, format, navigation }) => (
-        <Card onPress={() => navigation.navigate("Sales", { from: day.period, to: day.period })}>
+    row: (day, { t, format, navigation, filter }) => (
+        <Card
+            onPress={() =>
+                navigation.navigate("Sales", {
+                    from: day.period,
+                    to: day.period,
+                    locationId: filter.locationId,
+                })
+            }
+        >
             <ListRow
                 chevron
                 title={format.date(day.period)}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { listSales } from "../../Api/till";
 import { DateRange, Notice, Page, PagedList, SearchBox, Text } from "../../Components";
 import { useDateRange, usePagedQuery, useShop } from "../../Hooks";
+import { useLocationName } from "../stock/useLocationName";
 import SaleCard from "./SaleCard";
 
 const Sales = ({ navigation, route }) => {
@@ -11,12 +12,13 @@ const Sales = ({ navigation, route }) => {
     const seesAll = shop.can("seeAllSales");
     const [query, setQuery] = useState("");
     const [chosen, choose] = useDateRange("today");
-    const { from, to } = route.params ?? {};
+    const { from, to, locationId } = route.params ?? {};
+    const place = useLocationName(locationId);
     const range = from ? { preset: "custom", from, to } : chosen;
     const searching = Boolean(query.trim());
     const sales = usePagedQuery(
         listSales,
-        searching ? { query } : { from: range.from, to: range.to },
+        searching ? { query } : { from: range.from, to: range.to, locationId },
     );
 
     const setRange = next => {
@@ -36,6 +38,7 @@ const Sales = ({ navigation, route }) => {
     return (
         <Page
             title={t(seesAll ? "sales.title" : "sales.own")}
+            subtitle={searching || !seesAll ? undefined : place}
             scroll={false}
             top={
                 <>
