@@ -1,6 +1,7 @@
 import { sum } from "../../src/Rules/arithmetic.js";
 import { countsOf, movementsOf } from "../../src/Rules/movements.js";
 import { comesAfter } from "../../src/Rules/stock.js";
+import { recost } from "./recost.js";
 import { COSTING } from "./shelf.js";
 
 const stamped = (items, doc) => items.map(item => ({ ...item, documentId: doc.id }));
@@ -101,16 +102,12 @@ export const openCosting = (shelf, foldedVersion) => {
                 waiting = new Set(product.uncosted.splice(0));
             });
             for (const id of waiting) {
-                // A return or a void has copied the sale as it stands, and must go on matching it.
-                if ((await shelf.linked(id)).length > 0) continue;
+                // Their movements must be in the levels already, since the new copies are skipped.
                 await catchUp();
                 const [sale] = await shelf.findDocuments([id]);
-                const lines = sale.lines.map(line =>
-                    line.productId === productId
-                        ? { ...line, unitCost: line.unitCost ?? cost }
-                        : line,
-                );
-                shelf.replaceDocument({ ...sale, lines, recosted: true });
+                for (const doc of recost(sale, await shelf.linked(id), productId, cost)) {
+                    shelf.replaceDocument({ ...doc, recosted: true });
+                }
             }
         },
     };

@@ -51,6 +51,11 @@ export const openShelf = ({ trx, keys, businessId, version }) => {
                 .execute(),
         );
 
+    const hold = doc => {
+        documents.set(doc.id, doc);
+        changed.documents.push({ doc, version: ++shelf.version });
+    };
+
     const shelf = {
         version,
 
@@ -109,18 +114,17 @@ export const openShelf = ({ trx, keys, businessId, version }) => {
         },
 
         appendDocument(doc) {
-            documents.set(doc.id, doc);
-            changed.documents.push({ doc, version: ++shelf.version });
+            hold(doc);
             for (const targetId of linksOf(doc)) {
                 changed.links.push({ businessId, targetId, documentId: doc.id });
             }
         },
 
-        /** Gives a document without links a new version, so that devices pull it again. */
+        /** Gives a document a new version, so that devices pull it again. */
         replaceDocument(doc) {
             changed.replaced.push(doc.id);
             changed.documents = changed.documents.filter(held => held.doc.id !== doc.id);
-            shelf.appendDocument(doc);
+            hold(doc);
         },
 
         async linked(targetId) {

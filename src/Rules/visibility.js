@@ -46,7 +46,8 @@ const located = (member, row) => {
 };
 
 const ROWS = {
-    product: (member, row) => (can(member, "seeCosts") ? row : without(row, "cost")),
+    product: (member, row) =>
+        can(member, "seeCosts") ? row : { ...row, cost: undefined, stamps: undefined },
     contact: (member, row) => (row.kind === "customer" || can(member, "seeSuppliers") ? row : null),
     member: (member, row) =>
         row.userId === member.userId || can(member, "seeActivity") ? row : null,

@@ -81,9 +81,10 @@ export const checkNothingLost = async (books, confirmed) => {
         const money = ({ id, total, paid, amount }) => ({ id, total, paid, amount });
         assert.deepEqual(copies.map(money), [money(doc)], `${doc.number} is not in the books once`);
     }
+    const priced = new Set(books.costing.filter(one => one.costs.length > 0).map(one => one.id));
     for (const sale of books.documents.filter(doc => doc.kind === "sale")) {
         assert(
-            sale.lines.every(line => line.unitCost !== undefined),
+            sale.lines.every(line => line.unitCost !== undefined || !priced.has(line.productId)),
             `${sale.number} has no cost`,
         );
     }

@@ -4,13 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { saveBusiness } from "../../src/Api/business.js";
 import { saveContact } from "../../src/Api/contacts.js";
-import {
-    bookAsPaymentOut,
-    discardItem,
-    handedBack,
-    listOutbox,
-    retryItem,
-} from "../../src/Api/outbox.js";
+import { bookAsPaymentOut, discardItem, listOutbox, retryItem } from "../../src/Api/outbox.js";
 import { saveProduct } from "../../src/Api/products.js";
 import { dropItem } from "../../src/Database/outbox.js";
 import { allRows } from "../../src/Database/rows.js";
@@ -66,7 +60,7 @@ const setUp = async host => {
 
 /** What a person does with a flagged item: fix it if it can be fixed, and otherwise give it up. */
 const resolve = async (shop, item) => {
-    if (handedBack(item.document).length > 0 && item.error.status === 409) {
+    if (item.payOut > 0) {
         return bookAsPaymentOut(shop, item.seq).catch(() => discardItem(shop, item.seq));
     }
     if (item.error.code === "skuTaken" && shop.can("manageProducts")) {
