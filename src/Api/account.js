@@ -3,7 +3,9 @@
 const post = (client, url, data) => client.request({ method: "post", url, data });
 
 const startSession = async (client, url, data) => {
-    const { accessToken, refreshToken, user } = await client.send({ method: "post", url, data });
+    // Someone who proves the address that they are signed in with keeps their password and devices.
+    const config = { method: "post", url, data, headers: await client.headers() };
+    const { accessToken, refreshToken, user } = await client.send(config);
     await client.tokens.write({ accessToken, refreshToken });
     return user;
 };

@@ -1,0 +1,141 @@
+import fc from "fast-check";
+import {
+    mergeContacts,
+    saveContact,
+    searchContacts,
+    unmergeContact,
+} from "../../src/Api/contacts.js";
+import { getOwed, getStanding, getStatement, listOpenBills } from "../../src/Api/ledger.js";
+import { recordPayment, reverse, writeOff } from "../../src/Api/payments.js";
+import { returnGoods } from "../../src/Api/selling.js";
+import { sum } from "../../src/Rules/arithmetic.js";
+import { Refusal } from "../../src/Rules/Refusal.js";
+import { syncOrThrow } from "../../tools/nodeDevice.js";
+import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
+
+const context = withServer();
+
+const ACTIONS = {
+    sell: ({ shop, product, customer, size }) => sellUnits(shop, product, size, { customer }),
+    pay: ({ shop, money }) => recordPayment(shop, money),
+    payNewest: async ({ shop, money, customer }) => {
+        const billIds = (await listOpenBills(shop, customer.id)).slice(-2).map(bill => bill.id);
+        return recordPayment(shop, { ...money, billIds });
+    },
+    refund: ({ shop, money }) => recordPayment(shop, { ...money, direction: "out" }),
+    writeOff: ({ shop, money }) => writeOff(shop, money),
+    opening: ({ shop, customer, size }) =>
+        saveContact(shop, { id: customer.id, opening: (size - 4) * 90 }),
+    reverse: ({ shop, earlier }) =>
+        reverse(shop, { targetId: earlier?.id ?? "none", reason: "Typo" }),
+    giveBack: ({ shop, earlier }) =>
+        returnGoods(shop, {
+            saleId: earlier?.kind === "sale" ? earlier.id : "none",
+            ...{ locationId: here(shop), method: "account", lines: [{ line: 0, qty: 1000 }] },
+        }),
+    merge: ({ shop, customer, other }) =>
+        mergeContacts(shop, { fromId: customer.id, intoId: other.id }),
+    unmerge: ({ shop, customer }) => unmergeContact(shop, customer.id),
+    sync: ({ shop }) => syncOrThrow(shop),
+};
+
+const step = fc.record({
+    action: fc.constantFrom(...Object.keys(ACTIONS), "sell", "sell", "sync", "sync"),
+    device: fc.nat(1),
+    who: fc.nat(1),
+    size: fc.integer({ min: 1, max: 9 }),
+});
+
+/** Checks that list, page, statement and bills give one balance, and returns what the device shows. */
+const booksOn = async shop => {
+    const { items } = await searchContacts(shop, { kind: "customer" });
+    const shown = [];
+    for (const { id, balance } of items) {
+        const bills = await listOpenBills(shop, id);
+        const standing = await getStanding(shop, id);
+        expect([standing.balance, (await getStatement(shop, id)).closing]).toEqual([
+            balance,
+            balance,
+        ]);
+        expect([sum(bills, bill => bill.open), sum(standing.ageing)]).toEqual(
+            Array(2).fill(Math.max(0, balance)),
+        );
+        shown.push({ id, balance, bills });
+    }
+    expect((await getOwed(shop, "customer")).owed).toBe(
+        sum(items, one => Math.max(0, one.balance)),
+    );
+    return shown;
+};
+
+test("any order of entries and syncs gives one balance everywhere", async () => {
+    const property = fc.asyncProperty(
+        fc.array(step, { minLength: 10, maxLength: 40 }),
+        async steps => {
+            const team = await context.open();
+            await team.addDevice(team.owner.account);
+            const product = await addProduct(team.owner);
+            const customers = [
+                await addCustomer(team.owner, { name: "A" }),
+                await addCustomer(team.owner, { name: "B" }),
+            ];
+            await team.syncAll();
+            const made = [];
+
+            for (const { action, device, who, size } of steps) {
+                const shop = team.devices[device];
+                const [customer, other] = who ? customers : customers.toReversed();
+                const money = { contactId: customer.id, locationId: here(shop), amount: size * 70 };
+                const earlier = made.at(-1 - (size % 3));
+                try {
+                    const doc = await ACTIONS[action]({
+                        shop,
+                        product,
+                        customer,
+                        other,
+                        size,
+                        money,
+                        earlier,
+                    });
+                    if (doc?.number) made.push(doc);
+                } catch (error) {
+                    if (!(error instanceof Refusal)) throw error;
+                }
+                await booksOn(shop);
+            }
+
+            await team.syncAll();
+            // A refused item keeps its effects on its own device until someone deals with it.
+            const fresh = await booksOn(await team.addDevice(team.owner.account));
+            for (const shop of team.devices) {
+                const shown = await booksOn(shop);
+                if (shop.sync.status.refused + shop.sync.status.pending === 0)
+                    expect(shown).toEqual(fresh);
+            }
+        },
+    );
+    await fc.assert(property, { seed: 20_260_302, numRuns: 25 });
+});
+
+test("after an unmerge, a payment stays with the bills that it names", async () => {
+    const { owner: shop } = await context.open();
+    const product = await addProduct(shop);
+    const [x, y] = [await addCustomer(shop), await addCustomer(shop)];
+    await sellUnits(shop, product, 5, { customer: x });
+    const bill = await sellUnits(shop, product, 3, { customer: y });
+    await mergeContacts(shop, { fromId: y.id, intoId: x.id });
+    await recordPayment(shop, {
+        contactId: x.id,
+        locationId: here(shop),
+        amount: 400,
+        billIds: [bill.id],
+    });
+    expect((await getStatement(shop, x.id)).lines.map(line => line.amount)).toEqual([
+        500, 300, -400,
+    ]);
+    await unmergeContact(shop, y.id);
+    expect([
+        (await getStanding(shop, x.id)).balance,
+        (await getStanding(shop, y.id)).balance,
+    ]).toEqual([400, 0]);
+});
