@@ -2,6 +2,7 @@ import { existsSync, mkdirSync } from "node:fs";
 import path from "node:path";
 import axe from "axe-core";
 import { chromium } from "playwright-core";
+import { chromiumPath } from "../../tools/chromium.js";
 import { openBusiness } from "../../tools/team.js";
 import { startTestServer } from "./server.js";
 
@@ -12,14 +13,6 @@ const PHONE = {
 };
 const WAIT_MS = 20_000;
 const QUIET = ["--disable-gpu", "--disable-quic", "--disable-background-networking"];
-
-export const chromiumPath = () =>
-    process.env.CHROMIUM ??
-    process.env.PATH.split(path.delimiter)
-        .flatMap(folder =>
-            ["chromium", "chromium-browser", "google-chrome"].map(name => path.join(folder, name)),
-        )
-        .find(file => existsSync(file));
 
 const literal = text => text.replace(/[^\w\s]/g, "\\$&");
 

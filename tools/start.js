@@ -1,0 +1,4 @@
+import { installAndBuild } from "./setup.js";
+
+installAndBuild();
+await import("../server/cli.js");
