@@ -33,7 +33,7 @@ const ROLL = `
 const SHEET = `
     header { display: flex; justify-content: space-between; gap: 2em; padding-bottom: 0.9em; border-bottom: 2px solid #1565C0; }
     h2 { color: #1565C0; font-size: 1.5em; flex-shrink: 0; }
-    .facts div { justify-content: flex-start; } .facts dt { width: 9em; color: #555; } .facts dd { text-align: left; }
+    .facts div { justify-content: flex-start; } .facts dt { width: 9rem; color: #555; } .facts dd { text-align: left; }
     th, td { padding: 0.35em 0.5em; border-bottom: 1px solid #DDD; }
     th { border-bottom-color: #000; white-space: nowrap; } .tight { white-space: nowrap; }
     .totals { width: 50%; margin-left: auto; padding-right: 0.5em; }`;

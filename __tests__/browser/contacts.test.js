@@ -1,0 +1,203 @@
+import { getAccount, saveContact } from "../../src/Api/contacts.js";
+import { receiveGoods } from "../../src/Api/deliveries.js";
+import { listOpenBills } from "../../src/Api/ledger.js";
+import {
+    button,
+    expectAccessible,
+    fill,
+    goTo,
+    screenshot,
+    see,
+    setUpApp,
+    synced,
+    tap,
+} from "../support/browser.js";
+import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
+
+const app = setUpApp();
+
+const look = async (page, name) => {
+    await screenshot(page, `contacts ${name}`);
+    await expectAccessible(page);
+};
+
+const open = async (shop, list, name) => {
+    const page = await app.signIn(shop);
+    await goTo(page, list);
+    await tap(page, new RegExp(`^${name}`));
+    return page;
+};
+
+const balanceAfterSync = async (page, shop, { id }) => {
+    await synced(page);
+    await shop.sync.run();
+    return (await getAccount(shop, id)).balance;
+};
+
+const withDebtor = async (units, fields) => {
+    const team = await app.seed();
+    const rice = await addProduct(team.owner);
+    const customer = await addCustomer(team.owner, fields);
+    const sales = [];
+    for (const count of units) sales.push(await sellUnits(team.owner, rice, count, { customer }));
+    return { team, shop: team.owner, customer, sales };
+};
+
+test("a payment in full takes three taps from the contact's page", async () => {
+    const { shop, customer } = await withDebtor([200]);
+    const page = await open(shop, "Customers", "Hill Kiosk");
+    await see(page.getByTestId("balance"), "$200.00");
+    for (const name of ["Record payment", "Save payment", "Done"]) await tap(page, name);
+    await see(page.getByTestId("balance"), "Settled");
+    expect(await balanceAfterSync(page, shop, customer)).toBe(0);
+});
+
+test("credit sales, a part payment of a ticked bill, the statement and a reversal", async () => {
+    const details = {
+        phone: "202 555 0123",
+        email: "hill@example.com",
+        area: "Hill Road",
+        creditLimit: 50000,
+    };
+    const { shop, customer, sales } = await withDebtor([100, 200], details);
+    const page = await open(shop, "Customers", "Hill Kiosk");
+    await see(page, "Credit left");
+    await look(page, "page");
+    await tap(page, "Record payment");
+    await fill(page, "Amount", "50");
+    await page.getByRole("checkbox", { name: sales[1].number }).click();
+    await look(page, "payment");
+    await tap(page, "Save payment");
+    await see(page, "$250.00");
+    await look(page, "receipt");
+    await tap(page, "Done");
+    expect(await balanceAfterSync(page, shop, customer)).toBe(25000);
+    expect((await listOpenBills(shop, customer.id)).map(bill => bill.open)).toEqual([10000, 15000]);
+
+    await tap(page, "History");
+    await see(page, "Part-paid");
+    await look(page, "history");
+    await page.getByRole("tab", { name: "Usual" }).click();
+    await see(page, "Rice");
+    await look(page, "usual");
+    await tap(page, "Back");
+    await tap(page, "Statement");
+    await see(page, "Owes you $250.00");
+    await look(page, "statement");
+    await tap(page, /^Payment /);
+    await tap(page, "Reverse");
+    await fill(page, "Reason", "Wrong customer");
+    await tap(page.getByRole("dialog"), "Reverse");
+    await see(page, /^Reversed on/);
+    await tap(page, "Done");
+    await see(page, /^Reversed: Payment/);
+});
+
+test("a supplier is paid for a delivery", async () => {
+    const { owner } = await app.seed();
+    const rice = await addProduct(owner);
+    const mill = await saveContact(owner, { kind: "supplier", name: "River Mill" });
+    const lines = [{ productId: rice.id, qty: 100_000, unitCost: 50 }];
+    await receiveGoods(owner, { locationId: here(owner), supplierId: mill.id, lines });
+    const page = await open(owner, "Suppliers", "River Mill");
+    await see(page.getByTestId("balance"), "You owe");
+    await tap(page, "Record payment");
+    await fill(page, "Amount", "20");
+    await tap(page, "Save payment");
+    await see(page, "Payment made");
+    expect(await balanceAfterSync(page, owner, mill)).toBe(3000);
+});
+
+test("the form warns of a duplicate, which is merged and parted again", async () => {
+    const { shop } = await withDebtor([10], { phone: "202 555 0123" });
+    const page = await app.signIn(shop);
+    await goTo(page, "Customers");
+    await tap(page, "Add customer");
+    await fill(page, "Name", "Kiosk on the hill");
+    await fill(page, "Phone", "(202) 555-0123");
+    await fill(page, "Opening balance", "5");
+    await see(page, "You may already have this customer.");
+    await look(page, "form");
+    await tap(page, "Save");
+    await tap(page, "Merge");
+    await tap(page, /^Hill Kiosk/);
+    await tap(page.getByRole("dialog"), "Merge");
+    await see(page, "$15.00");
+    await look(page, "merge");
+    await tap(page, "Undo merge of Hill Kiosk");
+    await button(page, /^Hill Kiosk.*10\.00/).waitFor();
+    await tap(page, "Back");
+    await see(page.getByTestId("balance"), "$5.00");
+});
+
+test("the ageing overview leads to an archived debtor, who can be reminded", async () => {
+    const { shop } = await withDebtor([10]);
+    const old = { opening: 123456789012, openingDate: "2020-01-01" };
+    await addCustomer(shop, {
+        name: "Mama Nkechi Provisions and General Merchandise Limited",
+        phone: "2025550188",
+        area: "Old Market",
+        ...old,
+    });
+    const gone = await addCustomer(shop, { name: "Gone Away", ...old, opening: 700 });
+    await saveContact(shop, { id: gone.id, archived: true });
+    const page = await app.signIn(shop);
+    await goTo(page, "Customers");
+    await see(page, "Hill Kiosk");
+    await look(page, "list");
+    expect(await button(page, /^Gone Away/).count()).toBe(0);
+    await tap(page, /Owed to you/);
+    await see(page, "Over 90 days late");
+    await look(page, "ageing");
+    await tap(page, /^Gone Away/);
+    await tap(page, "Remind");
+    expect(await page.getByRole("textbox", { name: "Message" }).inputValue()).toContain(
+        "$7.00 is overdue",
+    );
+    await look(page, "reminder");
+    await page.evaluate(() => (window.open = url => (window.opened = url)));
+    await tap(page.getByRole("dialog"), "WhatsApp");
+    await see(page, "Last reminder");
+    expect(await page.evaluate(() => window.opened)).toContain("text=Hello%20Gone%20Away");
+});
+
+test("an import shows its faulty rows, and a second one adds nothing", async () => {
+    const page = await app.signIn((await app.seed()).owner);
+    const csv = "Name,Phone,Balance\nAda,2025550123,12.50\nBola,,(3.00)\n,2025550199,4.00\n";
+    const choose = async () => {
+        const chooser = page.waitForEvent("filechooser");
+        await tap(page, "Choose a file");
+        await (
+            await chooser
+        ).setFiles({ name: "book.csv", mimeType: "text/csv", buffer: Buffer.from(csv) });
+    };
+    await goTo(page, "Customers");
+    await see(page, "No customers yet");
+    await look(page, "empty");
+    await tap(page, "Import from a file");
+    await choose();
+    await see(page, "Faulty (1)");
+    await look(page, "import");
+    await tap(page, /^Columns/);
+    await look(page, "columns");
+    await tap(page, "Apply");
+    await tap(page, "Import 2");
+    await button(page, /^Bola.*3\.00.*In credit/).waitFor();
+    await tap(page, "More");
+    await tap(page, "Import from a file");
+    await choose();
+    await see(page, "Already there (2)");
+    expect(await button(page, "Import 0").isDisabled()).toBe(true);
+});
+
+test("a cashier sees the whole balance, is told that history is partial, and cannot edit", async () => {
+    const { team } = await withDebtor([10]);
+    await team.syncAll();
+    const page = await open(await team.addMember("cashier"), "Customers", "Hill Kiosk");
+    await see(page.getByTestId("balance"), "$10.00");
+    await look(page, "cashier");
+    for (const name of ["Record payment", "Edit", "Merge"])
+        expect(await button(page, name).count()).toBe(0);
+    await tap(page, "History");
+    await see(page, /^Only your own sales/);
+});

@@ -1,0 +1,143 @@
+import { mergeContacts, saveContact, searchContacts } from "../../src/Api/contacts.js";
+import { findLookalikes, listDuplicates, listMergedIn } from "../../src/Api/duplicates.js";
+import { getMonthlyTotals, listUsualProducts } from "../../src/Api/habits.js";
+import { historyGap, listAccountPayments } from "../../src/Api/history.js";
+import { getStanding, getStatement, listSettledBills } from "../../src/Api/ledger.js";
+import { recordPayment, reverse } from "../../src/Api/payments.js";
+import { formatFor } from "../../src/Config/format.js";
+import { page } from "../../src/Paper/page.js";
+import { statementContent } from "../../src/Paper/statement.js";
+import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
+
+const context = withServer();
+const names = contacts => contacts.map(contact => contact.name).join("");
+
+describe("sorted lists", () => {
+    let shop;
+    beforeAll(async () => {
+        shop = (await context.open()).owner;
+        const book = { A: 0, B: 500, C: -20, D: 900, E: 0, F: -10, G: 100, H: 700 };
+        for (const [n, [name, opening]] of Object.entries(book).entries()) {
+            const { id } = await addCustomer(shop, {
+                name,
+                opening,
+                openingDate: `2020-01-2${9 - n}`,
+            });
+            if (name === "H") await saveContact(shop, { id, archived: true });
+        }
+    });
+
+    test.each([
+        ["all", "balance", "DBGAEFC"],
+        ["all", "overdue", "GDBACEF"],
+        ["owing", "overdue", "GDB"],
+        ["overdue", "balance", "DBG"],
+        ["inCredit", "balance", "FC"],
+        ["inCredit", "overdue", "CF"],
+        ["archived", "balance", "H"],
+        ["withBills", "overdue", "HGDB"],
+        ["withBills", "balance", "DHBG"],
+    ])("%s by %s is %s, whatever the page size", async (filter, sort, expected) => {
+        for (const limit of [1, 2, 3, 30]) {
+            const found = [];
+            for (let offset = 0; offset !== null;) {
+                const { items, next } = await searchContacts(shop, {
+                    kind: "customer",
+                    filter,
+                    sort,
+                    offset,
+                    limit,
+                });
+                found.push(...items);
+                offset = next;
+            }
+            expect(names(found)).toBe(expected);
+        }
+    });
+});
+
+test("duplicates are found by name or either phone, until they are merged", async () => {
+    const { owner: shop } = await context.open();
+    const ada = await addCustomer(shop, { name: "Ada", phone: "202 555 0123" });
+    const twin = await addCustomer(shop, { name: "Zed", phone2: "+12025550123" });
+    for (const name of ["José", "jose", "Alone"]) await addCustomer(shop, { name });
+    await saveContact(shop, { kind: "supplier", name: "Ada", phone: "202 555 0123" });
+    const duplicates = async () => names((await listDuplicates(shop, { kind: "customer" })).items);
+
+    expect(names(await findLookalikes(shop, ada))).toBe("Zed");
+    expect(names(await findLookalikes(shop, { kind: "customer", name: " JOSE " }))).toBe(
+        "Joséjose",
+    );
+    expect(await findLookalikes(shop, { kind: "customer", name: "", phone: "" })).toEqual([]);
+    expect(await duplicates()).toBe("AdaZedJoséjose");
+
+    await mergeContacts(shop, { fromId: twin.id, intoId: ada.id });
+    expect(await duplicates()).toBe("Joséjose");
+    expect(names(await listMergedIn(shop, ada.id))).toBe("Zed");
+});
+
+test("usual products and months leave voided sales out", async () => {
+    const { owner: shop } = await context.open();
+    const customer = await addCustomer(shop);
+    const [rice, salt] = [
+        await addProduct(shop),
+        await addProduct(shop, { name: "Salt", price: 30 }),
+    ];
+    for (const [product, units] of [
+        [rice, 1],
+        [rice, 2],
+        [salt, 1],
+    ])
+        await sellUnits(shop, product, units, { customer });
+    const wrong = await sellUnits(shop, rice, 9, { customer });
+    await reverse(shop, { targetId: wrong.id, reason: "Mistake" });
+
+    expect(await listUsualProducts(shop, customer.id)).toMatchObject([
+        { name: "Rice", times: 2, price: 100 },
+        { name: "Salt", times: 1, price: 30 },
+    ]);
+    const months = await getMonthlyTotals(shop, customer.id);
+    expect(months.map(month => month.total)).toEqual([0, 0, 0, 0, 0, 330]);
+});
+
+test("payments are listed for every role, with the bills that they name", async () => {
+    const team = await context.open({ business: { locations: ["Main", "Annex"] } });
+    const shop = team.owner;
+    const customer = await addCustomer(shop);
+    const { id, number } = await sellUnits(shop, await addProduct(shop), 5, { customer });
+    const payment = await recordPayment(shop, {
+        contactId: customer.id,
+        locationId: here(shop),
+        amount: 200,
+        billIds: [id],
+    });
+    await reverse(shop, { targetId: payment.id, reason: "Bounced" });
+    await team.syncAll();
+    const cashier = await team.addMember("cashier");
+
+    expect(await listSettledBills(shop, payment.id)).toMatchObject([{ id, number, amount: 200 }]);
+    for (const device of [shop, cashier]) {
+        const { items } = await listAccountPayments(device, { contactId: customer.id });
+        expect(items).toMatchObject([{ id: payment.id, amount: -200, reversed: true }]);
+    }
+    expect([await historyGap(shop), await historyGap(cashier)]).toEqual([null, "ownSales"]);
+});
+
+test.each(["58", "80", "a4"])(
+    "on %s paper a name stays text, and credit is in words",
+    async size => {
+        const { owner: shop } = await context.open();
+        const { id } = await addCustomer(shop, { name: "<img src=x> & Sons", opening: -250 });
+        const data = {
+            statement: await getStatement(shop, id),
+            standing: await getStanding(shop, id),
+            period: {},
+            today: shop.today(),
+        };
+        const content = statementContent(data, formatFor(shop.business, "en-US"));
+        const paper = page({ ...content, business: shop.business }, size);
+        expect(paper).toContain("&lt;img src=x&gt; &amp; Sons");
+        expect(paper).not.toContain("<img");
+        expect(paper).toContain("$2.50 in credit");
+    },
+);
