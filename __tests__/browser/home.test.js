@@ -48,7 +48,7 @@ test("selling 2 of 10 that cost 50 for 80 leaves 8, and a gross profit of 60", a
     await see(page, "Get ready to sell");
 
     await tap(page, "Sell");
-    await tap(page, "Add A");
+    await page.getByRole("button", { name: /A.*10 in stock/ }).click();
     await tap(page, "One more A");
     await tap(page, "Charge $160.00");
     await page.getByRole("button", { name: /^Confirm/ }).click();
