@@ -1,13 +1,12 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Column, PagedList, Row, Text } from "../../Components";
-import { useFormat } from "../../Hooks";
 import LineControls from "./LineControls";
 import LineSheet from "./LineSheet";
+import UnitPrice from "./UnitPrice";
 import { useCartLine, useCartState } from "./useCart";
 
 const CartLine = ({ productId, onEdit }) => {
-    const format = useFormat();
     const line = useCartLine(productId);
     if (!line) return null;
     return (
@@ -18,9 +17,7 @@ const CartLine = ({ productId, onEdit }) => {
                         {line.name}
                     </Text>
                 </Column>
-                <Text variant="large" tone="muted">
-                    {format.money(line.listPrice)}
-                </Text>
+                <UnitPrice {...line} />
             </Row>
             <LineControls line={line} onEdit={onEdit} />
         </Card>

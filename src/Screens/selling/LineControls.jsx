@@ -17,6 +17,7 @@ const LineControls = ({ line, onEdit }) => {
     const { product, lastPaid } = useLineFacts(line.productId) ?? {};
     const { name } = line;
     const qty = format.quantity(line.qty);
+    const total = format.money(lineNet(line));
     const step = by => () => cart.step(line.productId, by).catch(showFailure);
     const edit = () => onEdit(line.productId);
 
@@ -27,7 +28,7 @@ const LineControls = ({ line, onEdit }) => {
     const pills = [
         line.unitPrice !== line.listPrice && {
             hue: "orange",
-            text: t("line.overridden", { price: format.money(line.unitPrice) }),
+            text: t("line.usual", { price: format.money(line.listPrice) }),
         },
         line.discount > 0 && {
             hue: "green",
@@ -72,9 +73,13 @@ const LineControls = ({ line, onEdit }) => {
                         onPress={step(ONE)}
                     />
                 </Row>
-                <Touchable label={t("line.edit", { name })} onPress={edit} style={styles.total}>
+                <Touchable
+                    label={t("line.edit", { name, total })}
+                    onPress={edit}
+                    style={styles.total}
+                >
                     <Text variant="amount" tone="blue">
-                        {format.money(lineNet(line))}
+                        {total}
                     </Text>
                     <Icon name="pencil-outline" size="md" tone="blue" />
                 </Touchable>

@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { AmountField, Button, Chips, Row, Sheet, Text } from "../../Components";
+import { AmountField, Button, Row, Sheet, Text } from "../../Components";
 import { useForm, useFormat, useLocation, useShop } from "../../Hooks";
 import { quickCash, tendersFor } from "../../Rules/cart";
 import { METHODS } from "../../Rules/fields";
 import { settleTenders } from "../../Rules/sale";
 import CartChecks from "./CartChecks";
 import CartCustomer from "./CartCustomer";
+import PayWays from "./PayWays";
 import { useCart, useCartFigures } from "./useCart";
 import { useSettled } from "./useSettled";
 
-const WAYS = [...METHODS, "credit", "split"];
 const AMOUNTS = ["received", "deposit", ...METHODS];
 const BLANK = Object.fromEntries(AMOUNTS.map(name => [name, null]));
 
@@ -75,16 +75,7 @@ const PaySheet = ({ onSold, onClose }) => {
                 credit={credit}
                 error={credit > 0 ? form.field("customerId").error : undefined}
             />
-            <Chips
-                wrap
-                label={t("pay.method")}
-                value={way}
-                onChange={next => form.set({ way: next, ...BLANK })}
-                options={WAYS.map(value => ({
-                    value,
-                    label: t(value === "split" ? "pay.split" : `methods.${value}`),
-                }))}
-            />
+            <PayWays value={way} onChange={next => form.set({ way: next, ...BLANK })} />
             {way === "cash" && (
                 <>
                     <AmountField

@@ -13,6 +13,7 @@ import {
 import { space } from "../../Config/theme";
 import { useFormat, useShop } from "../../Hooks";
 import LineControls from "./LineControls";
+import UnitPrice from "./UnitPrice";
 import { useCart, useCartLine } from "./useCart";
 
 /** A product at the till. A tap anywhere on its heading adds one. */
@@ -29,7 +30,7 @@ const ShelfCard = ({ product, onEdit }) => {
     return (
         <Card selected={Boolean(line)} style={styles.card}>
             <Touchable
-                label={t("addNamed", product)}
+                accessibilityHint={t("addHint")}
                 onPress={() => cart.add(product).catch(showFailure)}
             >
                 <Row>
@@ -50,9 +51,10 @@ const ShelfCard = ({ product, onEdit }) => {
                             )}
                         </Row>
                     </Column>
-                    <Text variant="amount" tone="green">
-                        {format.money(line?.listPrice ?? product.price)}
-                    </Text>
+                    <UnitPrice
+                        unitPrice={line?.unitPrice ?? product.price}
+                        listPrice={line?.listPrice}
+                    />
                     {!line && <TintedIcon icon="plus" hue="green" />}
                 </Row>
             </Touchable>

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { Card, Column, Divider, LabelValue, Text } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
 
@@ -6,8 +7,15 @@ const figures = rows => rows.map(row => <LabelValue key={row.label} {...row} />)
 /** The receipt on the screen. `ref` is the view that is shared as an image. */
 const Slip = ({ receipt, ref }) => {
     const { name, address, phone, taxNumber, receiptFooter } = useShop().business;
+    const { t } = useTranslation("paper");
     const format = useFormat();
-    const details = [address, format.phone(phone), taxNumber].filter(Boolean).join("\n");
+    const details = [
+        address,
+        format.phone(phone),
+        taxNumber && t("taxNumber", { number: taxNumber }),
+    ]
+        .filter(Boolean)
+        .join("\n");
     return (
         <Card ref={ref} collapsable={false}>
             <Column gap="xxs">

@@ -47,6 +47,9 @@ const Till = () => {
         else setQuery(next => next || typed);
     };
 
+    // The camera may catch goods being bagged, which must not change the total being paid.
+    const scanUnlessPaying = code => sheet !== "pay" && scan(code);
+
     const sold = sale => {
         close();
         setQuery("");
@@ -102,7 +105,7 @@ const Till = () => {
             top={
                 <>
                     {scanning ? (
-                        <Scanner onScan={scan} onClose={() => setScanning(false)} />
+                        <Scanner onScan={scanUnlessPaying} onClose={() => setScanning(false)} />
                     ) : (
                         finder
                     )}
