@@ -4,7 +4,7 @@ import { addDays } from "../../src/Rules/dates.js";
 import { atHome, button, fill, goTo, see, setUpApp, tap } from "../support/browser.js";
 import { addProduct, sellUnits } from "../support/shop.js";
 import { addStocked, expectProduct, group, look, pickFromSheet } from "../support/stockroom.js";
-import { choose, confirmSale, openTill } from "../support/till.js";
+import { choose, confirmSale, openTill, ringUp } from "../support/till.js";
 
 jest.setTimeout(90_000);
 const app = setUpApp();
@@ -24,7 +24,8 @@ test("a low-stock alert appears once, when the level is crossed", async () => {
     await addStocked(owner, 1, { name: "Salt" });
     const page = await openTill(app, owner);
     const sellOneOf = async (...names) => {
-        for (const name of names) await tap(page, `Add ${name}`);
+        for (const name of names) await ringUp(page, name);
+        await tap(page, /^Charge/);
         await confirmSale(page);
     };
     await sellOneOf("Rice");
@@ -54,7 +55,8 @@ test("a sale takes from the batch that expires first, which is listed as expirin
     await see(page, /^Expiring stock: Milk \(5\) expires on/);
     await tap(page, "Back");
     await goTo(page, "Sell");
-    await tap(page, "Add Milk");
+    await ringUp(page, "Milk");
+    await tap(page, /^Charge/);
     await confirmSale(page);
     await expectProduct(owner, milk, {
         batches: [
