@@ -18,11 +18,7 @@ export const nodeClient = (serverUrl, held = null) => {
     return createClient({ serverUrl, tokens });
 };
 
-/** Syncs, and throws whatever went wrong. */
-export const syncOrThrow = async shop => {
-    await shop.sync.run();
-    if (shop.sync.status.lastError) throw shop.sync.status.lastError;
-};
+export { syncNow as syncOrThrow } from "../src/Api/outbox.js";
 
 /** The app's own Api, Database and Sync in Node. Without a `path`, its database is in memory. */
 export const openNodeDevice = async ({

@@ -3,6 +3,7 @@ import nodemailer from "nodemailer";
 const PATIENCE_MS = 8_000;
 
 const consoleMailer = {
+    onlyPrints: true,
     send: async ({ to, subject, link }) => console.log(`\n${subject} (for ${to}):\n  ${link}\n`),
 };
 

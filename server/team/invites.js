@@ -28,8 +28,8 @@ export const inviteMember = async (app, owner, { email, role, locationIds }) => 
 
     // The invite stands even if the mail fails, since its link can be shared by hand.
     const days = INVITE_LIFETIME / DAY;
-    const mailed = await deliver(app, inviteLetter({ to: email, link, days, businessName, role }));
-    return { id, token, link, mailed };
+    const sent = await deliver(app, inviteLetter({ to: email, link, days, businessName, role }));
+    return { id, token, link, mailed: sent && !app.mailer.onlyPrints };
 };
 
 /** Registering an address proves nothing, so invites to it stay hidden until it is proven. */

@@ -1,39 +1,72 @@
-import { findDocument } from "../Database/documents.js";
+import { linkedDocuments } from "../Database/documents.js";
 import { dropItem, enqueue, requeue, UNACCEPTED } from "../Database/outbox.js";
 import { findRow } from "../Database/rows.js";
 import { worldOf } from "../Database/world.js";
+import { sum } from "../Rules/arithmetic.js";
+import { codesOf } from "../Rules/codes.js";
 import { METHODS } from "../Rules/fields.js";
 import { newId } from "../Rules/ids.js";
+import { dueDate } from "../Rules/ledger.js";
 import { OPERATIONS, runOperation } from "../Rules/operations/index.js";
 import { insist, Refusal } from "../Rules/Refusal.js";
 import { takings } from "../Rules/sale.js";
 import { toolsFor } from "./act.js";
+import { saveLocation } from "./business.js";
 import { pagedSql } from "./paging.js";
-
-const itemOf = stored => ({
-    ...stored,
-    payload: JSON.parse(stored.payload),
-    error: stored.lastError && Refusal.from(JSON.parse(stored.lastError)),
-    document: JSON.parse(stored.document),
-});
+import { saveProduct } from "./products.js";
 
 const ITEM = `SELECT seq, id, op, state, attempts, lastError, payload,
     (SELECT body FROM documents WHERE documents.id = outbox.id) AS document FROM outbox`;
 
 /** The money that a void or a return gave back, by method. */
-export const handedBack = doc => {
+const handedBack = doc => {
     if (doc?.kind === "return") return doc.refund > 0 ? [[doc.method, doc.refund]] : [];
     if (doc?.kind !== "void") return [];
     const kept = takings(doc.target);
     return METHODS.filter(method => kept[method] > 0).map(method => [method, kept[method]]);
 };
 
-/** What the server has not accepted yet, refused first: `{ seq, op, state, attempts, error, payload, document }`. */
+const FORBIDDEN = 403;
+
+/** What would get a refused item through, besides trying again. Nothing mends a lack of access. */
+const remediesOf = ({ op, state, error, payload, document }) => {
+    const mendable = state === "refused" && error.status !== FORBIDDEN;
+    const pastLimit = ["productLimit", "locationLimit"].includes(error?.code);
+    return {
+        edit: (mendable && OPERATIONS[op].kind) || null,
+        archive: mendable && (pastLimit || (op === "saveProduct" && payload.isNew)),
+        payOut: mendable ? sum(handedBack(document), ([, amount]) => amount) : 0,
+    };
+};
+
+const itemOf = stored => {
+    const item = {
+        ...stored,
+        payload: JSON.parse(stored.payload),
+        // A failure of the device itself, such as a locked keystore, has no code.
+        error:
+            stored.lastError &&
+            Refusal.from({ code: "serverFault", ...JSON.parse(stored.lastError) }),
+        document: JSON.parse(stored.document),
+    };
+    return { ...item, remedies: remediesOf(item) };
+};
+
+/** Syncs, and throws whatever went wrong. */
+export const syncNow = async shop => {
+    await shop.sync.run();
+    if (shop.sync.status.lastError) throw shop.sync.status.lastError;
+};
+
+/**
+ * What the server has not accepted yet, refused first: `{ seq, op, state, attempts, error, payload,
+ * document, remedies: { edit (the kind of row), archive, payOut (an amount) } }`.
+ */
 export const listOutbox = (shop, options = {}) =>
     pagedSql(
         shop.db,
         options,
-        `${ITEM} WHERE ${UNACCEPTED} ORDER BY state = 'pending', seq`,
+        `${ITEM} WHERE ${UNACCEPTED} ORDER BY state <> 'refused', state = 'pending', seq`,
         [],
         itemOf,
     );
@@ -54,6 +87,28 @@ const withFlagged = (shop, seq, work) =>
 export const retryItem = (shop, seq) =>
     withFlagged(shop, seq, change => requeue(change, "seq = ?", [seq]));
 
+export const retryRefused = shop =>
+    shop.store.change(change => requeue(change, "state = 'refused'"), { isLocal: true });
+
+/** An archived product still holds its codes, so it lets go of those that another product has. */
+const withoutTakenCodes = async (shop, id) => {
+    const world = worldOf(shop.db, shop);
+    const cleared = {};
+    for (const { field, key } of codesOf(await world.row("product", id))) {
+        if (await world.codeOwner(key, id)) cleared[field] = null;
+    }
+    return cleared;
+};
+
+/** Gets a refused product or location onto the server, for the sake of the records that use it. */
+export const saveAsArchived = async (shop, seq) => {
+    const stored = await shop.db.get(`${ITEM} WHERE seq = ?`, [seq]);
+    insist(stored && itemOf(stored).remedies.archive, "notFlagged");
+    const id = JSON.parse(stored.payload).rowId;
+    if (stored.op === "saveLocation") return saveLocation(shop, { id, archived: true });
+    return saveProduct(shop, { id, archived: true, ...(await withoutTakenCodes(shop, id)) });
+};
+
 const isUsed = async (tx, { seq, payload }) =>
     Boolean(
         await tx.get(
@@ -68,6 +123,9 @@ export const discardItem = (shop, seq) =>
     withFlagged(shop, seq, async (change, item) => {
         const { tx } = change;
         const { isNew, rowId } = item.payload;
+        // A void or a return left behind would go on undoing a sale that is no longer there.
+        const dependents = await linkedDocuments(tx, item.id);
+        insist(dependents.length === 0, "hasDependents");
         if (isNew) {
             const row = await findRow(tx, OPERATIONS[item.op].kind, rowId);
             insist(!(await isUsed(tx, item)), "inUse", { name: row?.name ?? row?.number });
@@ -80,19 +138,20 @@ export const discardItem = (shop, seq) =>
 /** Fixes a void or return that clashed: it is withdrawn, and the money that left is a payment out. */
 export const bookAsPaymentOut = (shop, seq) =>
     withFlagged(shop, seq, async (change, item) => {
-        const doc = await findDocument(change.tx, item.id);
-        const amounts = handedBack(doc);
-        insist(amounts.length > 0, "notReversible");
+        insist(item.remedies.payOut > 0, "notReversible");
+        const doc = item.document;
         await dropItem(change, seq);
         const { stamp, number } = toolsFor(shop, change);
         const { locationId, contactId, date } = doc;
-        for (const [method, amount] of amounts) {
+        const contact = await findRow(change.tx, "contact", contactId);
+        for (const [method, amount] of handedBack(doc)) {
             const payload = {
                 ...stamp(doc),
                 ...{ date, number: number("P"), locationId, direction: "out", amount, method },
                 ...{
                     contactId,
                     party: contactId && "customer",
+                    due: contact ? dueDate(date, contact) : undefined,
                     reference: doc.number,
                     settles: [],
                 },

@@ -20,7 +20,8 @@ const changedFields = (current, fields) =>
 
 /**
  * Editing a row whose save the server refused is how that refusal is fixed: the edit joins the
- * refused item, which goes again. Returns true if that says it all.
+ * refused item, which goes again. That item keeps its stamp, so that it undoes no later edit.
+ * Returns true if that says it all: only for a new row, which has no other edits to win against.
  */
 const fixRefused = async (shop, { tx, change }, op, payload) => {
     const { kind } = OPERATIONS[op];
@@ -32,15 +33,17 @@ const fixRefused = async (shop, { tx, change }, op, payload) => {
     const refused = unaccepted.filter(item => item.state === "refused");
     if (refused.length === 0) return false;
     const judged = await runOperation(worldOf(tx, shop), { id: newId(), op, payload });
+    let createsRow = false;
     for (const item of refused) {
         const before = JSON.parse(item.payload);
+        createsRow ||= before.isNew;
         const patch = { ...before.patch, ...judged.payload.patch };
-        const amended = JSON.stringify({ ...before, at: payload.at, patch });
+        const amended = JSON.stringify({ ...before, patch });
         await tx.run("UPDATE outbox SET payload = ? WHERE seq = ?", [amended, item.seq]);
         await putEdits(change, item.seq, [{ ...JSON.parse(item.body), patch }]);
         await requeue(change, "seq = ?", [item.seq]);
     }
-    return refused.length === unaccepted.length && judged.documents.length === 1;
+    return createsRow && refused.length === unaccepted.length && judged.documents.length === 1;
 };
 
 /**

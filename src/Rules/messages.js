@@ -36,6 +36,7 @@ export const messages = {
     stillLoading: "Past records are still loading. Try again when the first sync has finished.",
     waiting: "This is waiting for an earlier record to reach the server.",
     inUse: "Other records use {{name}}, so it cannot be discarded. Fix it, or save it as archived.",
+    hasDependents: "A void, return or write-off refers to this. Discard that first.",
     notFlagged: "This item is already on its way to the server.",
 
     forbidden: "Your role does not allow this.",

@@ -1,1 +1,62 @@
-export default {};
+export default {
+    title: "Team",
+    you: "{{role}} (you)",
+    invited: "Invited",
+    everywhere: "All locations",
+    nowhere: "No location",
+    alone: "Invite a cashier, a manager or your accountant. Each gets their own sign-in.",
+    needsConnection: "Inviting people and changing their access needs a connection.",
+    email: "Email",
+    role: "Role",
+    worksAt: "Works at",
+    roleHints: {
+        manager: "Sells and runs stock, orders, expenses and reports. Not the team or the plan.",
+        cashier: "Sells, and looks up products and customers. Sees no costs or reports.",
+        accountant: "Reads reports and balances, records expenses and payments. Never sells.",
+    },
+    invite: {
+        title: "Invite someone",
+        send: "Send invite",
+        renew: "Send a new link",
+        waiting: "This invite has not been accepted yet. A new link replaces the old one.",
+        ready: "Invite ready",
+        mailed: "We emailed the link to {{email}}. You can also share it yourself.",
+        notMailed: "No email went out, so share this link with {{email}} yourself.",
+        caution: "The link works once, for whoever opens it. Send it to this person only.",
+        link: "Invite link",
+        share: "Share link",
+        message: "Join {{business}} on Shop POS: {{link}}",
+        copied: "Link copied",
+    },
+    member: "Team member",
+    removal: {
+        active: {
+            action: "Remove from team",
+            title: "Remove {{email}}?",
+            message:
+                "They lose access at once, and what they recorded stays. Anything still unsynced on their device waits there until they are invited back.",
+            done: "Removed from the team",
+        },
+        invited: {
+            action: "Withdraw invite",
+            title: "Withdraw the invite for {{email}}?",
+            message: "Its link stops working.",
+            done: "Invite withdrawn",
+        },
+    },
+    locations: {
+        title: "Locations",
+        add: "Add location",
+        name: "Location name",
+        current: "Working here",
+        readOnly: "Read-only",
+        archived: "Archived",
+        readOnlyNotice: "The free plan works in one location. The others keep all their records.",
+        workHere: "Work here",
+        archive: "Archive",
+        restore: "Restore",
+        archiveTitle: "Archive {{name}}?",
+        archiveMessage:
+            "Nobody can sell or move stock there, so transfer its stock and reassign its staff first. Its records stay, and you can restore it.",
+    },
+};

@@ -1,0 +1,170 @@
+import { readFileSync } from "node:fs";
+import { strFromU8, unzipSync } from "fflate";
+import { findBySku } from "../../src/Api/products.js";
+import {
+    button,
+    expectAccessible,
+    fill,
+    goOffline,
+    goOnline,
+    goTo,
+    screenshot,
+    see,
+    setUpApp,
+    tap,
+} from "../support/browser.js";
+import { logIn } from "../support/people.js";
+import { addCustomer, addProduct } from "../support/shop.js";
+
+const app = setUpApp();
+
+const dialog = page => page.getByRole("alertdialog").or(page.getByRole("dialog")).last();
+const look = async (page, name) => {
+    await screenshot(page, name);
+    await expectAccessible(page);
+};
+
+const storedBytes = page =>
+    page.evaluate(async () => {
+        const sizeOf = async entry => {
+            if (entry.kind === "file") return (await entry.getFile()).size;
+            let total = 0;
+            for await (const child of entry.values()) total += await sizeOf(child);
+            return total;
+        };
+        return sizeOf(await navigator.storage.getDirectory());
+    });
+
+test("business details, the cashiers' switch and the password are saved", async () => {
+    const team = await app.seed();
+    const page = await app.signIn(team.owner);
+    await goTo(page, "Settings");
+    await page.getByRole("switch", { name: "Cashiers keep the debt book" }).click();
+    await look(page, "settings");
+    await tap(page, /Business details/);
+    await fill(page, "Tax rate", "120");
+    await tap(page, "Save");
+    await see(page, "A tax rate is from 0 to 100.");
+    await fill(page, "Tax rate", "7.25");
+    await page.getByRole("switch", { name: "Prices include tax" }).click();
+    await fill(page, "Receipt footer", "Thank you!");
+    await look(page, "settings-details");
+    await tap(page, "Save");
+
+    await tap(page, /Change password/);
+    const { email, password } = team.owner.account;
+    await fill(page, "Current password", "not the one");
+    await fill(page, "New password", "a new password");
+    await tap(page, "Save");
+    await see(page, "That is not your current password.");
+    await look(page, "settings-password");
+    await button(page, "Sync status: Synced").waitFor({ state: "attached" });
+    await team.syncAll();
+    expect(team.owner.business).toMatchObject({
+        taxRate: 7250,
+        pricesIncludeTax: true,
+        cashiersKeepBook: true,
+        receiptFooter: "Thank you!",
+    });
+    await fill(page, "Current password", password);
+    await tap(page, "Save");
+    await see(page, "Password changed");
+    expect((await logIn(app.server, email, "a new password")).status).toBe(200);
+});
+
+test("a product refused for its SKU is fixed and sent, and another is discarded", async () => {
+    const team = await app.seed();
+    const page = await app.signIn(team.owner);
+    await goOffline(page);
+    await goTo(page, "Products");
+    for (const [name, sku] of [
+        ["Black tea, loose leaf, family size carton", "TEA"],
+        ["Oat milk", "MILK"],
+    ]) {
+        await addProduct(team.owner, { name: `Other ${sku}`, sku });
+        await tap(page, "Add product");
+        await fill(page, "Name", name);
+        await fill(page, "Price", "3");
+        await fill(page, "SKU", sku);
+        await tap(page, "Save");
+        await tap(page, "Done");
+    }
+    await team.syncAll();
+    await tap(page, "Sync status");
+    await see(page, "2 items to send");
+    await tap(page, "Sync now");
+    await see(page, "Last try: No connection");
+    await look(page, "sync-pending");
+
+    await goOnline(page);
+    await see(page, "The SKU TEA already belongs to Other TEA.");
+    await look(page, "sync-refused");
+    await button(page, "Try again").first().click();
+    await see(page, "2 items were refused");
+    await button(page, "Fix").first().click();
+    await fill(page, "SKU", "TEA-2");
+    await tap(page, "Save");
+    await see(page, "1 item was refused");
+    await page.getByText(/Added product Black tea/).waitFor({ state: "detached" });
+    await tap(page, "Discard");
+    await look(page, "sync-discard");
+    await tap(dialog(page), "Discard");
+    await see(page, "Everything is synced");
+    await see(page, "Nothing waiting");
+    await look(page, "sync-empty");
+    await team.syncAll();
+    expect((await findBySku(team.owner, "TEA-2")).name).toMatch(/^Black tea/);
+    expect((await findBySku(team.owner, "MILK")).name).toBe("Other MILK");
+});
+
+test("the export holds what was entered just before it", async () => {
+    const team = await app.seed({ plan: "free" });
+    await addCustomer(team.owner);
+    const page = await app.signIn(team.owner);
+    await goTo(page, "Settings");
+    await goOffline(page);
+    await tap(page, /Business details/);
+    await fill(page, "Address", "4 Harbour Road");
+    await tap(page, "Save");
+    await tap(page, /Export all data/);
+    await see(page, "No connection");
+    await see(page, "Needs a connection");
+
+    await goOnline(page);
+    const [download] = await Promise.all([
+        page.waitForEvent("download"),
+        tap(page, /Export all data/),
+    ]);
+    expect(download.suggestedFilename()).toMatch(/^Corner.Store.*\.zip$/);
+    const files = unzipSync(readFileSync(await download.path()));
+    const text = Object.values(files)
+        .map(bytes => strFromU8(bytes))
+        .join("");
+    expect(text).toContain("Hill Kiosk");
+    expect(text).toContain("4 Harbour Road");
+});
+
+test("deleting the business signs everyone out and wipes their devices", async () => {
+    const team = await app.seed();
+    await addCustomer(team.owner);
+    const till = await app.signIn(await team.addMember("cashier"));
+    const held = await storedBytes(till);
+    const page = await app.signIn(team.owner);
+    await goTo(page, "Settings");
+    await tap(page, /Delete business/);
+    await button(page, "Export all data").waitFor();
+    expect(await button(page, "Delete business").isDisabled()).toBe(true);
+    await fill(page, "Type the business name", "corner store");
+    await look(page, "delete");
+    await tap(page, "Delete business");
+    await tap(page, "Delete for good");
+    const wiped = "The business was deleted, and its data has been removed from this device.";
+    await see(page, wiped);
+
+    await till.reload();
+    await see(till, wiped);
+    await till.waitForFunction(
+        () => JSON.stringify(JSON.parse(localStorage.session).files) === "{}",
+    );
+    expect(await storedBytes(till)).toBeLessThan(held / 4);
+});

@@ -1,0 +1,137 @@
+import { listMembers } from "../../src/Api/team.js";
+import {
+    atHome,
+    button,
+    expectAccessible,
+    fill,
+    goOffline,
+    goTo,
+    screenshot,
+    see,
+    setUpApp,
+    tap,
+} from "../support/browser.js";
+import { PASSWORD } from "../support/server.js";
+
+const SUPPORT = "help@example.com";
+const app = setUpApp({ server: { supportContact: SUPPORT } });
+
+const ANNEX = "Annex by the old railway station, second floor";
+const dialog = page => page.getByRole("alertdialog").or(page.getByRole("dialog")).last();
+const look = async (page, name) => {
+    await screenshot(page, name);
+    await expectAccessible(page);
+};
+
+test("an invite shared by hand makes a member, who is then promoted and removed", async () => {
+    const email = "adaeze.okonkwo.fernandez@a-long-company-name.example.com";
+    const team = await app.seed({ locations: ["Main", ANNEX] });
+    const page = await app.signIn(team.owner, {
+        permissions: ["clipboard-read", "clipboard-write"],
+    });
+    await goTo(page, "Team");
+    await see(page, "Owner (you)");
+    await look(page, "team-alone");
+    await tap(page, "Invite someone");
+    await fill(page, "Email", "ada@");
+    await tap(page, "Send invite");
+    await see(page, "That does not look like an email address.");
+    await fill(page, "Email", email);
+    await page.getByRole("checkbox", { name: "Main" }).click();
+    await tap(page, "Send invite");
+    await see(page, "Choose at least one location.");
+    await page.getByRole("checkbox", { name: ANNEX }).click();
+    await look(page, "team-invite");
+    await tap(page, "Send invite");
+    await see(page, "Invite ready");
+    await look(page, "team-link");
+    await tap(page, "Share link");
+    await see(page, "Link copied");
+    const [url] = (await page.evaluate(() => navigator.clipboard.readText())).match(/http\S+/);
+    await tap(page, "Done");
+    await see(page, "Invited");
+    await look(page, "team-invited");
+
+    const staff = await app.open({ url });
+    await tap(staff, "New here? Create an account");
+    await fill(staff, "Email", email);
+    await fill(staff, "Password", PASSWORD);
+    await tap(staff, "Create account");
+    await tap(staff, "Accept invite");
+    await atHome(staff);
+    await goTo(staff, "Settings");
+    await see(staff, SUPPORT);
+    expect(await button(staff, /Export|Plan|Delete/).count()).toBe(0);
+    await look(staff, "settings-cashier");
+
+    await page.reload();
+    await goTo(page, "Team");
+    await tap(page, /adaeze/);
+    await button(page, "Remove from team").waitFor();
+    await page.getByRole("radio", { name: "Manager" }).click();
+    await look(page, "team-member");
+    await tap(page, "Save");
+    await see(page, "Saved");
+    await team.syncAll();
+    expect((await listMembers(team.owner))[1]).toMatchObject({
+        status: "active",
+        role: "manager",
+        locationIds: [team.locationId(ANNEX)],
+    });
+
+    await tap(page, /adaeze/);
+    await tap(page, "Remove from team");
+    await tap(dialog(page), "Remove from team");
+    await see(page, "Removed from the team");
+    await staff.reload();
+    await see(staff, "You are no longer on that business's team.");
+});
+
+test("an upgrade allows a second location, and a downgrade makes it read-only", async () => {
+    const team = await app.seed({ plan: "free" });
+    const page = await app.signIn(team.owner);
+    await goTo(page, "Settings");
+    await tap(page, /Locations/);
+    await tap(page, "Add location");
+    await tap(page, "See plans");
+    await see(page, /takes no payment/);
+    await look(page, "plan-free");
+    await tap(page, "Upgrade to Pro");
+    await see(page, "Priority");
+    await look(page, "plan-pro");
+    await tap(page, "Back");
+
+    await tap(page, "Add location");
+    await fill(page, "Location name", ANNEX);
+    await tap(page, "Save");
+    await tap(page, /Annex/);
+    await look(page, "location-sheet");
+    await tap(page, "Work here");
+    await button(page, /Annex.*Working here/).waitFor();
+    await tap(page, "Back");
+
+    await tap(page, /Plan/);
+    await tap(page, "Move to Free");
+    await see(page, /second floor becomes read-only/);
+    await look(page, "plan-downgrade");
+    await tap(dialog(page), "Move to Free");
+    await see(page, "You are on the free plan");
+    await tap(page, "Back");
+    await tap(page, /Locations/);
+    await see(page, "Read-only");
+    await look(page, "locations");
+    await team.syncAll();
+    expect(team.owner.business.plan).toBe("free");
+    expect(team.owner.locations.map(({ name }) => name)).toEqual(["Main", ANNEX]);
+
+    await tap(page, /Annex/);
+    await tap(page, "Archive");
+    await tap(dialog(page), "Archive");
+    await see(page, "Archived");
+    await tap(page, /Annex/);
+    await tap(page, "Restore");
+    await tap(page, "See plans");
+    await goOffline(page);
+    await tap(page, "Upgrade to Pro");
+    await see(page, "Changing the plan needs a connection.");
+});

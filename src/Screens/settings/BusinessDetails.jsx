@@ -1,0 +1,74 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { isCurrencyFixed, saveBusiness } from "../../Api/business";
+import {
+    Button,
+    Page,
+    QuantityField,
+    SelectField,
+    SwitchField,
+    TextField,
+    toast,
+} from "../../Components";
+import { countryOptions, currencyOptions, timeZoneOptions } from "../../Config/regions";
+import { useForm, useShop, useShopQuery } from "../../Hooks";
+
+const valuesOf = business => ({
+    name: business.name,
+    address: business.address ?? "",
+    phone: business.phone ?? "",
+    taxNumber: business.taxNumber ?? "",
+    receiptFooter: business.receiptFooter ?? "",
+    taxRate: business.taxRate,
+    pricesIncludeTax: business.pricesIncludeTax,
+    country: business.country,
+    currency: business.currency,
+    timeZone: business.timeZone,
+});
+
+const BusinessDetails = ({ navigation }) => {
+    const { t } = useTranslation("settings");
+    const shop = useShop();
+    const { data: currencyFixed = true } = useShopQuery(isCurrencyFixed);
+    const [initial] = useState(() => valuesOf(shop.business));
+    const form = useForm({
+        initial,
+        types: { taxRate: "rate" },
+        onSubmit: async values => {
+            // An untouched field is left out, since another device may have changed it meanwhile.
+            const changed = Object.entries({ ...values, taxRate: values.taxRate ?? 0 }).filter(
+                ([name, value]) => value !== initial[name],
+            );
+            await saveBusiness(shop, Object.fromEntries(changed));
+            toast(t("saved"));
+            navigation.goBack();
+        },
+    });
+    const zones = useMemo(() => timeZoneOptions(form.values.country), [form.values.country]);
+    const field = name => ({ label: t(`details.${name}`), ...form.field(name) });
+
+    return (
+        <Page
+            form
+            title={t("details.title")}
+            footer={<Button title={t("save")} busy={form.busy} onPress={form.submit} />}
+        >
+            <TextField required kind="name" {...field("name")} />
+            <TextField multiline {...field("address")} />
+            <TextField kind="phone" {...field("phone")} />
+            <TextField kind="code" {...field("taxNumber")} />
+            <QuantityField unit="%" hint={t("details.taxHint")} {...field("taxRate")} />
+            <SwitchField hint={t("details.includedHint")} {...field("pricesIncludeTax")} />
+            <TextField multiline hint={t("details.footerHint")} {...field("receiptFooter")} />
+            <SelectField options={countryOptions} {...field("country")} />
+            <SelectField options={zones} hint={t("details.timeZoneHint")} {...field("timeZone")} />
+            {currencyFixed ? (
+                <TextField disabled hint={t("details.currencyFixed")} {...field("currency")} />
+            ) : (
+                <SelectField options={currencyOptions} {...field("currency")} />
+            )}
+        </Page>
+    );
+};
+
+export default BusinessDetails;

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { Notice, Text, TransactionCard } from "../../Components";
+import { errorText } from "../../Config/errorText";
+import { useFormat, useShop } from "../../Hooks";
+import { describe } from "../activity/describe";
+import OutboxActions from "./OutboxActions";
+
+const STATE_HUES = { pending: "orange", waiting: "purple", refused: "red" };
+
+const OutboxCard = ({ item }) => {
+    const { t } = useTranslation("settings");
+    const shop = useShop();
+    const format = useFormat();
+    const { state, attempts, error, document, payload } = item;
+    // The server's copy may have replaced this device's, in a form that this member cannot read.
+    const { title, details, amount, icon, hue } =
+        document && !document.partial
+            ? describe(document, { shop, format })
+            : { title: t("sync.unnamed"), details: [] };
+    const isFlagged = state !== "pending";
+    return (
+        <TransactionCard
+            icon={icon}
+            hue={hue}
+            title={title}
+            subtitle={[format.dateTime(payload.at), ...details].join("\n")}
+            value={amount}
+            pills={[
+                { text: t(`sync.states.${state}`), hue: STATE_HUES[state] },
+                attempts > 0 && { text: t("sync.attempts", { count: attempts }) },
+            ]}
+        >
+            {isFlagged && <Notice hue={STATE_HUES[state]} text={errorText(error)} />}
+            {isFlagged && <OutboxActions key={item.seq} item={item} title={title} />}
+            {!isFlagged && Boolean(error) && (
+                <Text variant="caption" tone="muted">
+                    {t("sync.lastError", { error: errorText(error) })}
+                </Text>
+            )}
+        </TransactionCard>
+    );
+};
+
+export default OutboxCard;

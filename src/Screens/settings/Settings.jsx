@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import manifest from "../../../package.json";
+import { ListRow, Page, Text } from "../../Components";
+import { useShop, useSyncStatus } from "../../Hooks";
+import { confirmSignOut, switchBusiness } from "../../stores/account";
+import { useSession } from "../../stores/session";
+import BusinessRows from "./BusinessRows";
+import PasswordSheet from "./PasswordSheet";
+import RowGroup from "./RowGroup";
+import Support from "./Support";
+import { useExport } from "./useExport";
+import { useSyncSummary } from "./useSyncSummary";
+
+const Settings = ({ navigation }) => {
+    const { t } = useTranslation("settings");
+    const isOwner = useShop().can("manageBusiness");
+    const email = useSession(session => session.user?.email);
+    const { offline } = useSyncStatus();
+    const sync = useSyncSummary();
+    const exporting = useExport();
+    const [changingPassword, setChangingPassword] = useState(false);
+    const exportHint = exporting.busy ? "busy" : offline ? "offline" : "hint";
+
+    return (
+        <Page title={t("title")}>
+            {isOwner && <BusinessRows />}
+            <RowGroup title={t("groups.data")}>
+                <ListRow
+                    icon={sync.icon}
+                    hue={sync.hue}
+                    title={t("sync.title")}
+                    subtitle={sync.title}
+                    onPress={() => navigation.navigate("SyncStatus")}
+                />
+                {isOwner && (
+                    <ListRow
+                        icon="folder-download-outline"
+                        hue="teal"
+                        title={t("export.title")}
+                        subtitle={t(`export.${exportHint}`)}
+                        disabled={exporting.busy}
+                        onPress={exporting.run}
+                    />
+                )}
+                {isOwner && (
+                    <ListRow
+                        icon="delete-outline"
+                        hue="red"
+                        title={t("deletion.title")}
+                        subtitle={t("rows.deletion")}
+                        onPress={() => navigation.navigate("DeleteBusiness")}
+                    />
+                )}
+            </RowGroup>
+            <RowGroup title={t("groups.account")}>
+                <ListRow
+                    icon="lock-outline"
+                    hue="indigo"
+                    title={t("password.title")}
+                    subtitle={t("rows.password", { email })}
+                    onPress={() => setChangingPassword(true)}
+                />
+                <ListRow
+                    icon="swap-horizontal"
+                    title={t("menu.switchBusiness")}
+                    subtitle={t("rows.switchBusiness")}
+                    onPress={switchBusiness}
+                />
+                <ListRow
+                    icon="logout"
+                    hue="red"
+                    title={t("signOut")}
+                    subtitle={t("rows.signOut")}
+                    onPress={confirmSignOut}
+                />
+            </RowGroup>
+            <Support />
+            <Text variant="caption" tone="muted" align="center">
+                {t("version", { version: manifest.version })}
+            </Text>
+            {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
+        </Page>
+    );
+};
+
+export default Settings;

@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+import { saveLocation } from "../../Api/business";
+import { Button, confirm, Row, Sheet, TextField } from "../../Components";
+import { useForm, useLocation, useShop } from "../../Hooks";
+import { isPlanRefusal } from "../../stores/failures";
+import { chooseLocation } from "../../stores/session";
+
+/** Adds a location, or renames, archives, restores or switches to the given one. */
+const LocationSheet = ({ location: { id, name = "", archived }, onClose }) => {
+    const { t } = useTranslation("team");
+    const shop = useShop();
+    const here = useLocation();
+    const mayArchive = () =>
+        confirm({
+            title: t("locations.archiveTitle", { name }),
+            message: t("locations.archiveMessage"),
+            confirmLabel: t("locations.archive"),
+            danger: true,
+        });
+    const form = useForm({
+        initial: { name },
+        guard: false,
+        onSubmit: async (values, { workHere, ...changes } = {}) => {
+            if (changes.archived && !(await mayArchive())) return false;
+            await saveLocation(shop, { id, ...values, ...changes }).catch(error => {
+                // The upgrade prompt may lead to another screen, which this sheet would cover.
+                if (isPlanRefusal(error)) onClose();
+                throw error;
+            });
+            if (workHere) await chooseLocation(id);
+            return onClose();
+        },
+    });
+
+    return (
+        <Sheet
+            title={id ? name : t("locations.add")}
+            onClose={onClose}
+            footer={<Button title={t("save")} busy={form.busy} onPress={form.submit} />}
+        >
+            <TextField
+                required
+                autoFocus={!id}
+                kind="name"
+                label={t("locations.name")}
+                onSubmitEditing={() => form.submit()}
+                {...form.field("name")}
+            />
+            <Row>
+                {Boolean(id) && !archived && id !== here?.id && (
+                    <Button
+                        grow
+                        small
+                        kind="tint"
+                        icon="map-marker-check-outline"
+                        title={t("locations.workHere")}
+                        onPress={() => form.submit({ workHere: true })}
+                    />
+                )}
+                {Boolean(id) && (archived || shop.locations.length > 1) && (
+                    <Button
+                        grow
+                        small
+                        kind="tint"
+                        hue={archived ? "blue" : "red"}
+                        icon={archived ? "restore" : "archive-outline"}
+                        title={t(archived ? "locations.restore" : "locations.archive")}
+                        onPress={() => form.submit({ archived: !archived })}
+                    />
+                )}
+            </Row>
+        </Sheet>
+    );
+};
+
+export default LocationSheet;
