@@ -148,7 +148,7 @@ export default {
         net: "Total, less returns",
         left: "{{amount}} left",
         again: "Sell again",
-        againLabel: "Sell {{number}} again",
+        againLabel: "Sell again: {{number}}",
         items_one: "{{count}} item",
         items_other: "{{count}} items",
         invoice: "Invoice {{number}}",
