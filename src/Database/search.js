@@ -75,10 +75,11 @@ export const searchPage = async (db, search, { offset, limit }) => {
     if (first.length === limit) return first;
     const before = async () =>
         (
-            await db.get(`SELECT count(*) AS count FROM ${table} WHERE ${where} AND ${starts}`, [
-                ...params,
-                ...range,
-            ])
+            await db.get(
+                // `params` begins with those of `columns`.
+                `SELECT count(*) AS count FROM (SELECT ${columns} FROM ${table} WHERE ${where} AND ${starts})`,
+                [...params, ...range],
+            )
         ).count;
     const skip = first.length > 0 || offset === 0 ? 0 : offset - (await before());
     return [

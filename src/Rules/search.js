@@ -1,3 +1,5 @@
+import { latinNumerals } from "./numerals.js";
+
 const PLAIN_LETTERS = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ð: "d", ı: "i", ς: "σ" };
 
 /** Text as it is compared: lower case, without Latin accents. Other scripts keep their marks. */
@@ -16,7 +18,7 @@ export const fold = text => {
 
 export const wordsOf = query => fold(query).split(" ").filter(Boolean);
 
-const phoneDigits = phone => phone?.replace(/[^\d+]/g, "");
+const phoneDigits = phone => phone && latinNumerals(phone).replace(/[^\d+]/g, "");
 
 const joined = parts => fold(parts.filter(Boolean).join(" "));
 
