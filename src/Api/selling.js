@@ -74,7 +74,7 @@ const quote = async (db, { saleId, lines, method = "cash" }) => {
     // A return made at a branch that this member does not see would be paid back twice.
     insist(
         earlier.every(doc => !doc.partial),
-        "otherLocation",
+        "returnedElsewhere",
     );
     const priced = priceReturn(sale, earlier, lines);
     const account = sale.contactId && (await readAccount(db, sale.contactId).catch(() => null));

@@ -1,5 +1,5 @@
 import { openStore } from "../Database/store.js";
-import { dayOf } from "../Rules/dates.js";
+import { dayOf, notBefore } from "../Rules/dates.js";
 import { can, reaches } from "../Rules/roles.js";
 import { createSync } from "../Sync/engine.js";
 
@@ -62,9 +62,9 @@ export const openShop = async ({
 
         today: () => dayOf(clock(), store.business.timeZone),
 
-        /** The time, nudged so that actions in quick succession keep their order. */
+        /** The time, nudged so that an action follows this device's last, and any stock move it has seen. */
         now() {
-            const now = clock();
+            const now = notBefore(clock(), (store.meta.lastMoved ?? 0) + 1);
             lastMoment = now <= lastMoment && lastMoment - now < 60_000 ? lastMoment + 1 : now;
             return lastMoment;
         },

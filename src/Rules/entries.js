@@ -69,7 +69,7 @@ export const entriesOf = doc => {
 /** The ids under which rules look a record up: what it returns, clears, replaces or reverses. */
 export const linksOf = doc => {
     if (doc.reverses) return [doc.reverses];
-    if (doc.partial) return [];
+    if (doc.partial) return doc.links ?? [];
     if (doc.kind === "return") return [doc.saleId];
     if (doc.kind === "supplierReturn") return doc.deliveryId ? [doc.deliveryId] : [];
     if (doc.kind === "opening") return [doc.contactId];

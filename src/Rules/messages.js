@@ -60,6 +60,8 @@ export const messages = {
     creditNeedsCustomer: "Choose a customer for the part that is not paid.",
     amountsDisagree: "The amounts do not follow from the lines.",
     saleVoided: "This sale has been voided.",
+    returnedElsewhere:
+        "Goods from this sale were returned at another location. Ask the owner to record this return.",
     saleHasReturn: "Part of this sale has been returned, so it cannot be voided.",
     deliveryHasReturn: "Goods from this delivery have gone back. Reverse that return first.",
     sendBackTooMuch: "That is more {{name}} than is left of this delivery.",

@@ -1,6 +1,11 @@
 import { amountOf, minus, scale, sum } from "./arithmetic.js";
 import { lineCost, lineRevenue } from "./sale.js";
 
+/** How far a clock that is set by the network may run ahead of the server's. */
+const CLOCK_SLACK_MS = 5000;
+
+const momentOf = (doc, at = doc.at) => Math.min(at, doc.latestAt ?? at);
+
 /**
  * One line's movements: one for each batch and one for undated stock. The line's money (`sold`,
  * `revenue`, and `cost` spent) rides on the first.
@@ -14,7 +19,7 @@ const move = (doc, type, line, qty, extra) => {
         productId: line.productId,
         locationId: extra?.locationId ?? doc.locationId,
         date: doc.date,
-        at: line.at ?? doc.at,
+        at: momentOf(doc, line.at),
         qty: qty < 0 ? minus(part.qty) : part.qty,
         expiry: part.expiry,
         unitCost: line.unitCost ?? 0,
@@ -44,7 +49,7 @@ const NO_MONEY = { sold: 0, revenue: 0, cost: 0 };
 /** The goods come back now, while the takings leave the day on which they were counted. */
 const undo = doc =>
     movementsOf(doc.target).flatMap(was => {
-        const back = { ...was, ...NO_MONEY, type: doc.kind, at: doc.at };
+        const back = { ...was, ...NO_MONEY, type: doc.kind, at: momentOf(doc) };
         const goods = { ...back, date: doc.date, qty: minus(was.qty) };
         if (was.sold === 0) return [goods];
         const money = { sold: -was.sold, revenue: minus(was.revenue), cost: minus(was.cost) };
@@ -105,9 +110,24 @@ export const countsOf = doc => {
     return doc.lines.map(({ productId, at, counted, expiry, unitCost }) => ({
         productId,
         locationId: doc.locationId,
-        at,
+        at: momentOf(doc, at),
         counted,
         expiry,
         unitCost,
     }));
 };
+
+const movesStock = doc => Object.hasOwn(MOVEMENTS, doc.kind);
+
+/**
+ * Goods moved no later than the server heard of it. A count from a clock that runs ahead would
+ * otherwise swallow the sales that follow it, and a sale would come off again after a count.
+ */
+export const heardAt = (doc, now) => {
+    const latestAt = now + CLOCK_SLACK_MS;
+    return doc.at > latestAt && movesStock(doc) ? { ...doc, latestAt } : doc;
+};
+
+/** The latest moment at which any of the server's documents moved stock, or else `since`. */
+export const lastMoved = (docs, since = 0) =>
+    docs.reduce((last, doc) => (movesStock(doc) ? Math.max(last, momentOf(doc)) : last), since);

@@ -1,4 +1,4 @@
-import { entriesOf } from "./entries.js";
+import { entriesOf, linksOf } from "./entries.js";
 import { countsOf, movementsOf } from "./movements.js";
 import { can, reaches } from "./roles.js";
 
@@ -19,9 +19,16 @@ const effectsOnly = (doc, member) => {
     const counts = countsOf(doc)
         .filter(here)
         .map(count => without(count, "unitCost"));
-    if (entries.length + movements.length + counts.length === 0) return null;
-    const { id, kind, at, date, reverses } = doc;
-    return { id, kind, at, date, reverses, partial: true, entries, movements, counts };
+    // Whoever could pay a sale back must learn that another branch has done so.
+    const mayRefund = can(member, "refund");
+    const returnsOwnSale =
+        mayRefund && doc.kind === "return" && reaches(member, doc.saleLocationId);
+    const effects = entries.length + movements.length + counts.length;
+    if (effects === 0 && !returnsOwnSale) return null;
+    const { id, kind, at, latestAt, date, reverses } = doc;
+    const links = mayRefund && !reverses && linksOf(doc).length > 0 ? linksOf(doc) : undefined;
+    const known = { id, kind, at, latestAt, date, reverses, links };
+    return { ...known, partial: true, entries, movements, counts };
 };
 
 export const documentFor = (member, doc) => {

@@ -3,6 +3,7 @@ import { requeue, settleAccepted } from "../Database/outbox.js";
 import { forgetPulled, refreshAllAccounts } from "../Database/rebuild.js";
 import { putPulledRows } from "../Database/rows.js";
 import { newId } from "../Rules/ids.js";
+import { lastMoved } from "../Rules/movements.js";
 import { insist } from "../Rules/Refusal.js";
 
 const readCursor = async ({ storage, cursorKey, store }) => {
@@ -41,6 +42,7 @@ const applyPage = async (change, page) => {
     const { meta } = change;
     await putPulledRows(change, page.rows);
     await putPulledDocuments(change, page.documents);
+    meta.lastMoved = lastMoved(page.documents, meta.lastMoved);
     const settled = !page.more && (await settleAccepted(change, page.version, page.now));
     const finishing = !page.more && !meta.historyReady;
     if (!page.moreRows) meta.rowsReady = true;

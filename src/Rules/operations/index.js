@@ -1,4 +1,5 @@
 import * as f from "../fields.js";
+import { heardAt } from "../movements.js";
 import { insist } from "../Refusal.js";
 import { importContacts, mergeContact, remindContact, saveContact } from "./contacts.js";
 import { payment, writeOff } from "./money.js";
@@ -45,5 +46,6 @@ export const runOperation = async (world, { id, op, payload }) => {
     // Only the action that a derived id belongs to may take it.
     insist(id === (operation.idOf?.(checked) ?? f.parse(f.id, id)), "invalid", { path: "id" });
     const { documents, edits = [] } = await operation.run(world, id, checked);
-    return { payload: checked, documents, edits };
+    const timed = world.isServer ? documents.map(doc => heardAt(doc, world.now)) : documents;
+    return { payload: checked, documents: timed, edits };
 };

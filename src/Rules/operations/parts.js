@@ -62,13 +62,21 @@ export const checkParty = async (world, contactId, party) => {
 export const isReversed = async (world, id) => Boolean(await world.document(reversalId(id)));
 
 /** The records of one kind that are linked to `id` and have not been reversed. */
-export const standing = async (world, id, kind) => {
+const unreversed = async (world, id, kind) => {
     const found = [];
     for (const doc of await world.linked(id)) {
         if (doc.kind === kind && !(await isReversed(world, doc.id))) found.push(doc);
     }
-    return found.filter(doc => !doc.partial);
+    return found;
 };
+
+/** Those that this member may read. */
+export const standing = async (world, id, kind) =>
+    (await unreversed(world, id, kind)).filter(doc => !doc.partial);
+
+/** Counts those too of which this member gets only the effects. */
+export const noneStanding = async (world, id, kind) =>
+    (await unreversed(world, id, kind)).length === 0;
 
 export const record = (world, id, kind, fields) => ({
     id,

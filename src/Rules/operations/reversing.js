@@ -25,9 +25,8 @@ export const reverse = {
         insist(REVERSIBLE[target.kind], "notReversible");
         p.permit(world, REVERSIBLE[target.kind]);
         await p.permitAt(world, target.locationId, { money: true });
-        insist((await p.standing(world, target.id, "return")).length === 0, "saleHasReturn");
-        const sentBack = await p.standing(world, target.id, "supplierReturn");
-        insist(sentBack.length === 0, "deliveryHasReturn");
+        insist(await p.noneStanding(world, target.id, "return"), "saleHasReturn");
+        insist(await p.noneStanding(world, target.id, "supplierReturn"), "deliveryHasReturn");
         await checkNotWrittenOff(world, target.id);
         return {
             documents: [p.reversalOf(world, target, payload, payload.reason)],

@@ -52,7 +52,7 @@ export const sale = {
 };
 
 export const checkNotWrittenOff = async (world, billId) =>
-    insist((await p.standing(world, billId, "writeOff")).length === 0, "billWrittenOff");
+    insist(await p.noneStanding(world, billId, "writeOff"), "billWrittenOff");
 
 export const saleReturn = {
     schema: p.stockPayload({
@@ -84,7 +84,8 @@ export const saleReturn = {
         insist(sold.contactId || refund === total, "accountNeedsCustomer", {}, "method");
 
         const { party, contactId, contactName, number: saleNumber } = sold;
+        const origin = { saleNumber, saleLocationId: sold.locationId };
         const fields = { ...payload, ...priced, total, tax, party, contactId, contactName };
-        return { documents: [p.record(world, id, "return", { ...fields, saleNumber })] };
+        return { documents: [p.record(world, id, "return", { ...fields, ...origin })] };
     },
 };
