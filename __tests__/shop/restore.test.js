@@ -5,6 +5,7 @@ import { restore } from "../../server/backup/restore.js";
 import { signIn } from "../../src/Api/account.js";
 import { getAccount } from "../../src/Api/contacts.js";
 import { recordPayment } from "../../src/Api/payments.js";
+import { getProduct, saveProduct } from "../../src/Api/products.js";
 import { openBusiness } from "../../tools/team.js";
 import { createTestStorage, POSTGRES_URL } from "../support/database.js";
 import { filesHolding } from "../support/filesHolding.js";
@@ -53,6 +54,29 @@ test("after a restore, devices send again what came after the backup, and no pre
     const fresh = await team.addDevice(team.owner.account);
     expect((await getAccount(fresh, customer.id)).balance).toBe(250);
     expect(fresh.store.meta.prefix).not.toBe(lost.store.meta.prefix);
+});
+
+test("what a restored server refuses stays on its device, where it can be fixed", async () => {
+    const { owner } = team;
+    const manager = await team.addMember("manager");
+    await backUp(storage.settings, backupFile());
+    const first = await addProduct(owner, { sku: "TEA" });
+    await team.syncAll();
+    await saveProduct(manager, { id: first.id, sku: "GREEN" });
+    const second = await addProduct(manager, { sku: "TEA" });
+    await team.syncAll();
+
+    await restore(storage.settings, backupFile());
+    for (const account of team.accounts) await signIn(account.client, account);
+    await team.syncAll([manager]);
+    await team.syncAll([owner]);
+    expect(owner.sync.status.refused).toBe(1);
+    expect(await getProduct(owner, first.id)).toMatchObject({ sku: "TEA" });
+
+    await saveProduct(owner, { id: first.id, sku: "GREEN" });
+    await team.syncAll();
+    expect(await getProduct(manager, first.id)).toMatchObject({ sku: "GREEN" });
+    expect(await getProduct(owner, second.id)).toMatchObject({ sku: "TEA" });
 });
 
 test("no name, phone or note is in a device's file, the server's files, a dump, a backup or the log", async () => {

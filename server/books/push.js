@@ -37,12 +37,24 @@ const judge = async (books, member, item) => {
     }
 };
 
+/** More faults than this in one batch are the server's own, not its items'. */
+const MOST_FAULTS = 20;
+
+const FAULTY = { status: "waiting", error: new Refusal("serverFault").toJSON() };
+
+class ItemFault extends Error {
+    constructor(item, cause) {
+        super("An outbox item could not be judged", { cause });
+        this.item = item;
+    }
+}
+
 /**
  * Takes outbox items in order and answers each with "accepted", "waiting" or "refused". An accepted
  * item's verdict is its own document. A refusal is kept for its `revision`, so a repeat gets the same
  * answer while a retry, which has a new revision, is judged afresh.
  */
-export const push = (store, member, items) =>
+const pushExcept = (store, member, items, faulty) =>
     store.transaction(async trx => {
         const { businessId } = member;
         const keys = await store.keysFor(businessId);
@@ -63,6 +75,7 @@ export const push = (store, member, items) =>
                         error: new Refusal("invalid", { path: "id" }).toJSON(),
                     };
                 }
+                if (faulty.has(item)) return FAULTY;
                 const { id, revision } = item;
                 if (await books.document(id)) return ACCEPTED;
                 const before = earlier.get(id);
@@ -85,7 +98,9 @@ export const push = (store, member, items) =>
             for (const item of items) {
                 results.push({
                     id: wellFormed.has(item) ? item.id : null,
-                    ...(await verdictOn(item)),
+                    ...(await verdictOn(item).catch(error =>
+                        Promise.reject(new ItemFault(item, error)),
+                    )),
                 });
             }
             await inChunks([...refused.values()], chunk =>
@@ -98,3 +113,18 @@ export const push = (store, member, items) =>
             return { results, version: books.shelf.version, now: books.now };
         });
     });
+
+/** An item that the server fails on is rolled back and waits, so that it holds up no other. */
+export const push = async (store, member, items, log) => {
+    const faulty = new Set();
+    for (;;) {
+        try {
+            return await pushExcept(store, member, items, faulty);
+        } catch (error) {
+            if (!(error instanceof ItemFault)) throw error;
+            if (faulty.size === MOST_FAULTS) throw error.cause;
+            log.error({ err: error.cause }, error.message);
+            faulty.add(error.item);
+        }
+    }
+};

@@ -40,7 +40,7 @@ export default async function syncRoutes(app) {
             },
             onRequest,
         },
-        ({ member, body }) => push(store, member, body.items),
+        ({ member, body, log }) => push(store, member, body.items, log),
     );
 
     app.get(

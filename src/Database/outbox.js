@@ -56,15 +56,15 @@ export const countItems = db =>
 
 const recount = async change => Object.assign(change.counts, await countItems(change.tx));
 
-/** The next unsent items after `seq`, oldest first, within the limits of one request. */
-export const nextBatch = async (db, seq) => {
+/** The next unsent items after `seq`, oldest first, with payloads of up to `characters` in all. */
+export const nextBatch = async (db, seq, characters) => {
     const sizes = await db.all(
         `SELECT seq, length(payload) AS size FROM outbox WHERE seq IN
             (SELECT seq FROM outbox WHERE ${UNSENT} AND seq > ? ORDER BY seq LIMIT ${LIMITS.pushItems})
         ORDER BY seq`,
         [seq],
     );
-    let room = LIMITS.pushCharacters;
+    let room = characters;
     const fitting = sizes.filter(({ size }, n) => (room -= size) >= 0 || n === 0);
     if (fitting.length === 0) return [];
     return db.all(
@@ -108,10 +108,13 @@ export const settleAccepted = async (change, version, now) => {
     await withdraw(change, seqs);
     await tx.run(`UPDATE outbox SET state = 'settled' WHERE seq ${IN_LIST}`, [list(seqs)]);
     const oldest = "SELECT seq FROM outbox WHERE state = 'settled' ORDER BY seq LIMIT ?";
-    await tx.run(`DELETE FROM outbox WHERE seq IN (${oldest}) AND acceptedAt < ?`, [
-        2 * seqs.length,
-        now - KEEP_MS,
-    ]);
+    // What follows a refused new row shows whether that row is in use.
+    const spared = `SELECT 1 FROM outbox AS earlier
+        WHERE state = 'refused' AND payload ->> 'isNew' AND earlier.seq < outbox.seq`;
+    await tx.run(
+        `DELETE FROM outbox WHERE seq IN (${oldest}) AND acceptedAt < ? AND NOT EXISTS (${spared})`,
+        [2 * seqs.length, now - KEEP_MS],
+    );
     return true;
 };
 
