@@ -119,6 +119,7 @@ test("an upgrade allows a second location, and a downgrade makes it read-only", 
     await tap(page, "Back");
     await tap(page, /Locations/);
     await see(page, "Read-only");
+    await button(page, /Main.*Working here/).waitFor();
     await look(page, "locations");
     await team.syncAll();
     expect(team.owner.business.plan).toBe("free");

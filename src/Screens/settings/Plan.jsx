@@ -3,6 +3,7 @@ import { getPlanUsage } from "../../Api/business";
 import { Button, confirm, Notice, Page, ProgressBar, Text, toast } from "../../Components";
 import { useAction, useFormat, useShop, useShopQuery } from "../../Hooks";
 import { FREE_LIMITS } from "../../Rules/plans";
+import { chooseLocation } from "../../stores/session";
 import NeedsConnection from "./NeedsConnection";
 import PlanCard from "./PlanCard";
 import Support from "./Support";
@@ -35,6 +36,8 @@ const Plan = () => {
     const choose = useAction(async next => {
         if (next === "free" && !(await mayDowngrade())) return;
         toast(t(`plan.now.${await billing.purchase(next)}`));
+        // The oldest location is the one that stays writable.
+        if (next === "free") await chooseLocation(shop.locations[0].id);
     });
     const restore = useAction(async () => toast(t(`plan.now.${await billing.restore()}`)));
     const choice = next => ({
