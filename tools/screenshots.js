@@ -1,0 +1,48 @@
+import { chromium } from "playwright-core";
+import { startServer } from "../server/start.js";
+import { chromiumPath } from "./chromium.js";
+
+// Remakes the README's pictures from the demo shop.
+
+const webDir = process.env.WEB_DIR ?? "dist/web";
+const server = await startServer({ inMemory: true, demo: true, webDir });
+const browser = await chromium.launch({ executablePath: chromiumPath() });
+const viewport = { width: 360, height: 740 };
+const page = await browser.newPage({ viewport, deviceScaleFactor: 1.5, locale: "en-US" });
+
+const button = (name, scope = page) => scope.getByRole("button", { name }).first();
+
+const goTo = async entry => {
+    await page.goto(server.url);
+    await button("Open menu").click();
+    await button(entry, page.getByRole("navigation")).click();
+};
+
+const save = async name => {
+    // Lets sheets finish sliding.
+    await page.waitForTimeout(1000);
+    await page.screenshot({ path: `docs/pictures/${name}.png` });
+};
+
+try {
+    await page.goto(server.url);
+    await button(/Owner/).click();
+    await button("Sync status: Synced").waitFor();
+    // The stock alerts of a first sign-in would cover Home.
+    await page.waitForTimeout(3000);
+    await page.reload();
+    await button("Sync status: Synced").waitFor();
+    await save("home");
+
+    await goTo(/^Sell/);
+    for (const name of [/Whole milk/, /Cola/]) await button(name).click();
+    await save("sell");
+
+    await goTo(/^Customers/);
+    await save("customers");
+    await button(/days late/).click();
+    await save("customer");
+} finally {
+    await browser.close();
+    await server.close();
+}
