@@ -3,7 +3,7 @@ import * as f from "../../src/Rules/fields.js";
 import { runOperation } from "../../src/Rules/operations/index.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 import { changeBooks } from "./openBooks.js";
-import { inChunks, replacing } from "./shelf.js";
+import { inChunks, MOST_BYTES_HELD, replacing } from "./shelf.js";
 
 const envelope = v.object({ id: f.recordId, revision: v.optional(f.counter) });
 
@@ -18,11 +18,11 @@ const storedRefusals = async (trx, businessId, ids) => {
     return found;
 };
 
-/** Reads in bulk what a backlog of sales would otherwise look up one by one. */
+/** Reads in bulk what a backlog of sales would otherwise look up one by one. Returns the repeats. */
 const preload = async (shelf, items) => {
-    await shelf.findDocuments(items.map(item => item.id));
     const contactIds = items.map(item => item.payload?.contactId).filter(id => v.is(f.id, id));
     await shelf.findRows("contact", contactIds);
+    return shelf.storedAmong(items.map(item => item.id));
 };
 
 const judge = async (books, member, item) => {
@@ -42,6 +42,8 @@ const MOST_FAULTS = 20;
 
 const FAULTY = { status: "waiting", error: new Refusal("serverFault").toJSON() };
 
+const NO_ROOM = { status: "waiting", error: new Refusal("waiting").toJSON() };
+
 class ItemFault extends Error {
     constructor(item, cause) {
         super("An outbox item could not be judged", { cause });
@@ -60,7 +62,7 @@ const pushExcept = (store, member, items, faulty) =>
         const keys = await store.keysFor(businessId);
         const wellFormed = new Set(items.filter(item => v.is(envelope, item)));
         return changeBooks(store, trx, businessId, async books => {
-            await preload(books.shelf, [...wellFormed]);
+            const repeats = await preload(books.shelf, [...wellFormed]);
             const earlier = await storedRefusals(
                 trx,
                 businessId,
@@ -77,7 +79,9 @@ const pushExcept = (store, member, items, faulty) =>
                 }
                 if (faulty.has(item)) return FAULTY;
                 const { id, revision } = item;
-                if (await books.document(id)) return ACCEPTED;
+                if (repeats.has(id) || (await books.document(id))) return ACCEPTED;
+                // The device sends the rest again at once, and each item has half the room to itself.
+                if (books.shelf.bytesHeld > MOST_BYTES_HELD / 2) return NO_ROOM;
                 const before = earlier.get(id);
                 if (before && before.revision === revision)
                     return JSON.parse(keys.unseal(before.sealed));

@@ -1,6 +1,10 @@
 import { linksOf } from "../../src/Rules/entries.js";
+import { insist } from "../../src/Rules/Refusal.js";
 
 const CHUNK = 250;
+
+/** The most bytes of documents that one transaction opens: a small request can name large ones. */
+export const MOST_BYTES_HELD = 32_000_000;
 
 export const inChunks = async (items, work) => {
     for (let start = 0; start < items.length; start += CHUNK) {
@@ -33,6 +37,10 @@ export const openShelf = ({ trx, keys, businessId, version }) => {
         const missing = ids.filter(id => !cache.has(id));
         await inChunks([...new Set(missing)], async chunk => {
             const found = await query().select(["id", "sealed"]).where("id", "in", chunk).execute();
+            if (cache === documents) {
+                for (const stored of found) shelf.bytesHeld += stored.sealed.length;
+                insist(shelf.bytesHeld <= MOST_BYTES_HELD, "tooManyRecords");
+            }
             for (const id of chunk) cache.set(id, null);
             for (const stored of found) cache.set(stored.id, open(stored));
         });
@@ -58,6 +66,7 @@ export const openShelf = ({ trx, keys, businessId, version }) => {
 
     const shelf = {
         version,
+        bytesHeld: 0,
 
         findRows: (kind, ids) =>
             load(rowsOf(kind), ids, () => from("rows").where("kind", "=", kind)),
@@ -92,6 +101,21 @@ export const openShelf = ({ trx, keys, businessId, version }) => {
         },
 
         findDocuments: ids => load(documents, ids, () => from("documents")),
+
+        /** Which of these documents are stored, without opening them. */
+        async storedAmong(ids) {
+            const stored = new Set();
+            await inChunks(ids, async chunk => {
+                const found = await from("documents")
+                    .select("id")
+                    .where("id", "in", chunk)
+                    .execute();
+                for (const { id } of found) stored.add(id);
+            });
+            for (const id of ids)
+                if (!stored.has(id) && !documents.has(id)) documents.set(id, null);
+            return stored;
+        },
 
         /** Documents after a version, in order, the unsaved ones included. */
         async *documentsAfter(after, { since = 0 } = {}) {

@@ -10,6 +10,7 @@ export const messages = {
     required: "Fill this in.",
     tooLong: "Use at most {{limit}} characters.",
     tooMany: "That is too many: the most is {{limit}}.",
+    tooManyRecords: "This touches too many records at once. Do it in smaller parts.",
     tooLarge: "That number is too large.",
     notNegative: "This cannot be below zero.",
     aboveZero: "This must be more than zero.",
