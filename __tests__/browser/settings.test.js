@@ -101,13 +101,14 @@ test("a product refused for its SKU is fixed and sent, and another is discarded"
     await goOnline(page);
     await see(page, "The SKU TEA already belongs to Other TEA.");
     await look(page, "sync-refused");
-    await button(page, "Try again").first().click();
-    await see(page, "2 items were refused");
     await button(page, "Fix").first().click();
     await fill(page, "SKU", "TEA-2");
     await tap(page, "Save");
     await see(page, "1 item was refused");
     await page.getByText(/Added product Black tea/).waitFor({ state: "detached" });
+    const [tries] = (await page.getByText(/^Tried \d+ times$/).textContent()).match(/\d+/);
+    await tap(page, "Try again");
+    await see(page, `Tried ${Number(tries) + 1} times`);
     await tap(page, "Discard");
     await look(page, "sync-discard");
     await tap(dialog(page), "Discard");
