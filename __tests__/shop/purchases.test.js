@@ -1,6 +1,7 @@
 import { getAccount, mergeContacts, saveContact } from "../../src/Api/contacts.js";
 import { receiveGoods, returnToSupplier } from "../../src/Api/deliveries.js";
 import { saveOrder } from "../../src/Api/orders.js";
+import { listOutbox } from "../../src/Api/outbox.js";
 import { reverse } from "../../src/Api/payments.js";
 import {
     findInvoice,
@@ -58,6 +59,27 @@ test("a delivery is reversed only after its returns, and its payment stays as cr
     const { items } = await listDeliveries(shop, { kind: "delivery", locationId: here(shop) });
     expect(items).toMatchObject([{ id, reversed: true }]);
 });
+
+test.each([
+    ["sendBackTooMuch", (shop, back) => returnToSupplier(shop, back)],
+    [
+        "alreadyReversed",
+        (shop, back) => reverse(shop, { targetId: back.deliveryId, reason: "Typo" }),
+    ],
+])(
+    "goods that another device has taken off a delivery are credited once: %s",
+    async (code, act) => {
+        const { team, shop, goods, balance } = await openShop();
+        const { id: deliveryId } = await receiveGoods(shop, goods(10));
+        await team.syncAll();
+        const second = await team.addDevice(shop.account);
+        await act(shop, goods(10, { deliveryId }));
+        await returnToSupplier(second, goods(10, { deliveryId }));
+        await team.syncAll();
+        expect(await balance()).toBe(0);
+        expect((await listOutbox(second)).items).toMatchObject([{ error: { code } }]);
+    },
+);
 
 test("an invoice that was already entered is found until it is reversed", async () => {
     const { shop, mill, goods } = await openShop();

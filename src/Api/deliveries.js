@@ -1,8 +1,6 @@
 import { findDocument, NOT_REVERSED } from "../Database/documents.js";
 import { stockAt } from "../Database/levels.js";
 import { bodyOf, findRows } from "../Database/rows.js";
-import { reversalId } from "../Rules/ids.js";
-import { leftToSendBack } from "../Rules/purchasing.js";
 import { dueDate } from "../Rules/ledger.js";
 import { insist } from "../Rules/Refusal.js";
 import { takeFrom } from "../Rules/stock.js";
@@ -58,16 +56,6 @@ export const returnsOf = async (db, deliveryId) => {
     return (await db.all(sql, [deliveryId])).map(bodyOf);
 };
 
-const checkLeft = async (tx, delivery, lines) => {
-    insist(!(await findDocument(tx, reversalId(delivery.id))), "alreadyReversed");
-    const left = leftToSendBack(delivery, await returnsOf(tx, delivery.id));
-    const room = new Map(left.map(line => [line.productId, line.qty]));
-    lines.forEach(({ productId, name, qty }, index) => {
-        room.set(productId, (room.get(productId) ?? 0) - qty);
-        insist(room.get(productId) >= 0, "sendBackTooMuch", { name }, `lines.${index}.qty`);
-    });
-};
-
 /** Goods back to a supplier. With a `deliveryId`, the credit settles that delivery first. */
 export const returnToSupplier = (shop, input) =>
     act(
@@ -86,7 +74,6 @@ export const returnToSupplier = (shop, input) =>
             const lines = await costedLines(tx, input.lines, ({ productId, qty }) => ({
                 batches: takeFrom(stock.get(productId).batches, qty),
             }));
-            if (delivery) await checkLeft(tx, delivery, lines);
             return {
                 ...stamp(delivery ?? undefined),
                 ...{ locationId, number: number("B"), deliveryId, reason, lines },

@@ -3,6 +3,7 @@ import { sum } from "../arithmetic.js";
 import * as f from "../fields.js";
 import { partId } from "../ids.js";
 import { LIMITS } from "../limits.js";
+import { leftToSendBack } from "../purchasing.js";
 import { derivedEdit } from "../records.js";
 import { insist } from "../Refusal.js";
 import { lineCost, tendered } from "../sale.js";
@@ -101,6 +102,18 @@ export const delivery = {
     },
 };
 
+const checkLeft = async (world, { deliveryId, lines }) => {
+    const came = p.present(world, await world.document(deliveryId));
+    insist(came.kind === "delivery", "notReversible");
+    insist(!(await p.isReversed(world, deliveryId)), "alreadyReversed");
+    const left = leftToSendBack(came, await p.standing(world, deliveryId, "supplierReturn"));
+    const room = new Map(left.map(line => [line.productId, line.qty]));
+    lines.forEach(({ productId, name, qty }, index) => {
+        room.set(productId, (room.get(productId) ?? 0) - qty);
+        insist(room.get(productId) >= 0, "sendBackTooMuch", { name }, `lines.${index}.qty`);
+    });
+};
+
 export const supplierReturn = {
     schema: p.stockPayload({
         number: p.number,
@@ -115,6 +128,7 @@ export const supplierReturn = {
         await p.permitAt(world, payload.locationId);
         await p.checkParty(world, payload.contactId, "supplier");
         for (const line of payload.lines) p.checkBatches(line.batches, line.qty);
+        if (payload.deliveryId) await checkLeft(world, payload);
         const fields = { ...payload, party: "supplier", total: totalOf(payload.lines) };
         return { documents: [p.record(world, id, "supplierReturn", fields)] };
     },
