@@ -109,14 +109,13 @@ export const saveAsArchived = async (shop, seq) => {
     return saveProduct(shop, { id, archived: true, ...(await withoutTakenCodes(shop, id)) });
 };
 
-const isUsed = async (tx, { seq, payload }) =>
-    Boolean(
-        await tx.get(
-            `SELECT 1 FROM outbox WHERE seq > ? AND instr(payload, ?)
-                AND payload ->> 'rowId' IS NOT ? LIMIT 1`,
-            [seq, JSON.stringify(payload.rowId), payload.rowId],
-        ),
+const isUsed = async (tx, rowId) => {
+    const mentions = ["documents", "products", "orders", "expenses"].map(
+        table => `SELECT 1 FROM ${table} WHERE instr(body, ?) AND body ->> 'entityId' IS NULL`,
     );
+    const params = mentions.map(() => JSON.stringify(rowId));
+    return Boolean(await tx.get(`${mentions.join(" UNION ALL ")} LIMIT 1`, params));
+};
 
 /** Gives an item up, with all that it did on this device. */
 export const discardItem = (shop, seq) =>
@@ -128,11 +127,14 @@ export const discardItem = (shop, seq) =>
         insist(dependents.length === 0, "hasDependents");
         if (isNew) {
             const row = await findRow(tx, OPERATIONS[item.op].kind, rowId);
-            insist(!(await isUsed(tx, item)), "inUse", { name: row?.name ?? row?.number });
             const sql = `SELECT seq FROM outbox WHERE seq > ? AND payload ->> 'rowId' = ? AND ${UNACCEPTED}`;
             for (const edit of await tx.all(sql, [seq, rowId])) await dropItem(change, edit.seq);
+            // Checked once the row's own opening balance has gone. A refusal rolls everything back.
+            await dropItem(change, seq);
+            insist(!(await isUsed(tx, rowId)), "inUse", { name: row?.name ?? row?.number });
+        } else {
+            await dropItem(change, seq);
         }
-        await dropItem(change, seq);
     });
 
 /** Fixes a void or return that clashed: it is withdrawn, and the money that left is a payment out. */
