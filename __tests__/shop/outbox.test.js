@@ -148,8 +148,6 @@ describe("saving as archived", () => {
         await sellUnits(second, product, 3);
         await sync();
         const [{ seq }] = await itemsOf(second);
-        // As after 30 days, when the sale has left the outbox.
-        await second.db.run("DELETE FROM outbox WHERE state = 'settled'");
         await expect(outbox.discardItem(second, seq)).rejects.toMatchObject({ code: "inUse" });
         await outbox.saveAsArchived(second, seq);
         await sync();

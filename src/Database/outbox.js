@@ -108,13 +108,10 @@ export const settleAccepted = async (change, version, now) => {
     await withdraw(change, seqs);
     await tx.run(`UPDATE outbox SET state = 'settled' WHERE seq ${IN_LIST}`, [list(seqs)]);
     const oldest = "SELECT seq FROM outbox WHERE state = 'settled' ORDER BY seq LIMIT ?";
-    // What follows a refused new row shows whether that row is in use.
-    const spared = `SELECT 1 FROM outbox AS earlier
-        WHERE state = 'refused' AND payload ->> 'isNew' AND earlier.seq < outbox.seq`;
-    await tx.run(
-        `DELETE FROM outbox WHERE seq IN (${oldest}) AND acceptedAt < ? AND NOT EXISTS (${spared})`,
-        [2 * seqs.length, now - KEEP_MS],
-    );
+    await tx.run(`DELETE FROM outbox WHERE seq IN (${oldest}) AND acceptedAt < ?`, [
+        2 * seqs.length,
+        now - KEEP_MS,
+    ]);
     return true;
 };
 
