@@ -1,13 +1,12 @@
 import { searchProducts } from "../../src/Api/products.js";
-import { inviteMember } from "../../src/Api/team.js";
+import { inviteMember, listMembers, removeMember } from "../../src/Api/team.js";
 import {
     atHome,
     button,
-    expectAccessible,
     fill,
     goOffline,
     goOnline,
-    screenshot,
+    look,
     see,
     setUpApp,
     submitSignIn,
@@ -17,11 +16,6 @@ import {
 
 const app = setUpApp();
 const PASSWORD = "a long password";
-
-const inspect = async (page, name) => {
-    await screenshot(page, name);
-    await expectAccessible(page);
-};
 
 const register = async (page, email) => {
     await tap(page, "New here? Create an account");
@@ -37,7 +31,7 @@ test("a new owner creates a business, which then opens with no connection", asyn
     const page = await app.open();
     await tap(page, "Sign in");
     await page.getByRole("alert").waitFor();
-    await inspect(page, "welcome");
+    await look(page, "welcome");
     await register(page, "new@example.com");
 
     await fill(page, "Business name", "Corner Store");
@@ -47,17 +41,17 @@ test("a new owner creates a business, which then opens with no connection", asyn
     await fill(page, "Tax rate", "7.25");
     await tap(page, "Country: United States");
     await page.getByRole("searchbox").fill("niger");
-    await inspect(page, "country");
+    await look(page, "country");
     await tap(page, "Nigeria");
     await button(page, "Currency: NGN").waitFor();
-    await inspect(page, "create");
+    await look(page, "create");
     await tap(page, "Create business");
     await atHome(page);
 
     await goOffline(page);
     await page.reload();
     await button(page, "Sync status: Offline").waitFor();
-    await inspect(page, "home-offline");
+    await look(page, "home-offline");
 });
 
 test("a wrong password and a missing connection are told apart", async () => {
@@ -80,7 +74,7 @@ test("a pasted sign-in link lets the user in and offers a new password", async (
     await fill(page, "Sign-in or invite link", `Open ${app.server.mail.at(-1).link}.`);
     await tap(page, "Continue");
     await see(page, "Sign in with your link");
-    await inspect(page, "link");
+    await look(page, "link");
     await tap(page, "Sign in");
     await fill(page, "New password", PASSWORD);
     await tap(page, "Set password");
@@ -106,7 +100,7 @@ test("an invited cashier joins, and has no Reports in the menu", async () => {
     const menu = page.getByRole("navigation");
     await button(menu, "Sell").waitFor();
     expect(await button(menu, "Reports").count()).toBe(0);
-    await inspect(page, "menu");
+    await look(page, "menu");
 });
 
 test("a refused refresh returns to Welcome, and the waiting item is sent after signing in", async () => {
@@ -128,7 +122,7 @@ test("a refused refresh returns to Welcome, and the waiting item is sent after s
     } finally {
         app.server.switches.refusal = null;
     }
-    await inspect(page, "expired");
+    await look(page, "expired");
     await submitSignIn(page, owner.account);
     await synced(page);
     await owner.sync.run();
@@ -151,7 +145,7 @@ test("signing out keeps the database, and a deletion wipes it", async () => {
     await tap(page, "Open menu");
     await tap(page, "Sign out");
     await see(page, "Sign out?");
-    await inspect(page, "sign-out");
+    await look(page, "sign-out");
     await tap(page.getByRole("dialog"), "Sign out");
     await button(page, "Sign in").waitFor();
     expect(await databases(page)).toHaveLength(1);
@@ -163,4 +157,20 @@ test("signing out keeps the database, and a deletion wipes it", async () => {
     await see(page, /^The business was deleted/);
     await page.waitForFunction(() => !localStorage.getItem("session")?.includes("shop-"));
     expect(await databases(page)).toEqual([]);
+});
+
+test("a member who is removed is told so, and that their unsent work is kept", async () => {
+    const team = await app.seed();
+    const manager = await team.addMember("manager");
+    const page = await app.signIn(manager);
+    await tap(page, "Add product");
+    await fill(page, "Name", "Rice");
+    await fill(page, "Selling price", "80");
+    await team.owner.sync.run();
+    const members = await listMembers(team.owner);
+    await removeMember(team.owner, members.find(({ role }) => role === "manager").id);
+    await tap(page, "Save");
+    await see(page, "You are no longer on that business's team.");
+    await see(page, /^1 item waits on this device/);
+    await look(page, "removed");
 });

@@ -1,25 +1,10 @@
 import { getAccount, saveContact } from "../../src/Api/contacts.js";
 import { receiveGoods } from "../../src/Api/deliveries.js";
 import { listOpenBills } from "../../src/Api/ledger.js";
-import {
-    button,
-    expectAccessible,
-    fill,
-    goTo,
-    screenshot,
-    see,
-    setUpApp,
-    synced,
-    tap,
-} from "../support/browser.js";
+import { button, fill, goTo, look, see, setUpApp, synced, tap } from "../support/browser.js";
 import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
 
 const app = setUpApp();
-
-const look = async (page, name) => {
-    await screenshot(page, `contacts ${name}`);
-    await expectAccessible(page);
-};
 
 const open = async (shop, list, name) => {
     const page = await app.signIn(shop);
@@ -62,28 +47,28 @@ test("credit sales, a part payment of a ticked bill, the statement and a reversa
     const { shop, customer, sales } = await withDebtor([100, 200], details);
     const page = await open(shop, "Customers", "Hill Kiosk");
     await see(page, "Credit left");
-    await look(page, "page");
+    await look(page, "contacts page");
     await tap(page, "Record payment");
     await fill(page, "Amount", "50");
     await page.getByRole("checkbox", { name: sales[1].number }).click();
-    await look(page, "payment");
+    await look(page, "contacts payment");
     await tap(page, "Save payment");
     await see(page, "$250.00");
-    await look(page, "receipt");
+    await look(page, "contacts receipt");
     await tap(page, "Done");
     expect(await balanceAfterSync(page, shop, customer)).toBe(25000);
     expect((await listOpenBills(shop, customer.id)).map(bill => bill.open)).toEqual([10000, 15000]);
 
     await tap(page, "History");
     await see(page, "Part-paid");
-    await look(page, "history");
+    await look(page, "contacts history");
     await page.getByRole("tab", { name: "Usual" }).click();
     await see(page, "Rice");
-    await look(page, "usual");
+    await look(page, "contacts usual");
     await tap(page, "Back");
     await tap(page, "Statement");
     await see(page, "Owes you $250.00");
-    await look(page, "statement");
+    await look(page, "contacts statement");
     await tap(page, /^Payment /);
     await tap(page, "Reverse");
     await fill(page, "Reason", "Wrong customer");
@@ -117,13 +102,13 @@ test("the form warns of a duplicate, which is merged and parted again", async ()
     await fill(page, "Phone", "(202) 555-0123");
     await fill(page, "Opening balance", "5");
     await see(page, "You may already have this customer.");
-    await look(page, "form");
+    await look(page, "contacts form");
     await tap(page, "Save");
     await tap(page, "Merge");
     await tap(page, /^Hill Kiosk/);
     await tap(page.getByRole("dialog"), "Merge");
     await see(page, "$15.00");
-    await look(page, "merge");
+    await look(page, "contacts merge");
     await tap(page, "Undo merge of Hill Kiosk");
     await button(page, /^Hill Kiosk.*10\.00/).waitFor();
     await tap(page, "Back");
@@ -144,17 +129,17 @@ test("the ageing overview leads to an archived debtor, who can be reminded", asy
     const page = await app.signIn(shop);
     await goTo(page, "Customers");
     await see(page, "Hill Kiosk");
-    await look(page, "list");
+    await look(page, "contacts list");
     expect(await button(page, /^Gone Away/).count()).toBe(0);
     await tap(page, /Owed to you/);
     await see(page, "Over 90 days late");
-    await look(page, "ageing");
+    await look(page, "contacts ageing");
     await tap(page, /^Gone Away/);
     await tap(page, "Remind");
     expect(await page.getByRole("textbox", { name: "Message" }).inputValue()).toContain(
         "$7.00 is overdue",
     );
-    await look(page, "reminder");
+    await look(page, "contacts reminder");
     await page.evaluate(() => (window.open = url => (window.opened = url)));
     await tap(page.getByRole("dialog"), "WhatsApp");
     await see(page, "Last reminder");
@@ -173,13 +158,13 @@ test("an import shows its faulty rows, and a second one adds nothing", async () 
     };
     await goTo(page, "Customers");
     await see(page, "No customers yet");
-    await look(page, "empty");
+    await look(page, "contacts empty");
     await tap(page, "Import from a file");
     await choose();
     await see(page, "Faulty (1)");
-    await look(page, "import");
+    await look(page, "contacts import");
     await tap(page, /^Columns/);
-    await look(page, "columns");
+    await look(page, "contacts columns");
     await tap(page, "Apply");
     await tap(page, "Import 2");
     await button(page, /^Bola.*3\.00.*In credit/).waitFor();
@@ -195,7 +180,7 @@ test("a cashier sees the whole balance, is told that history is partial, and can
     await team.syncAll();
     const page = await open(await team.addMember("cashier"), "Customers", "Hill Kiosk");
     await see(page.getByTestId("balance"), "$10.00");
-    await look(page, "cashier");
+    await look(page, "contacts cashier");
     for (const name of ["Record payment", "Edit", "Merge"])
         expect(await button(page, name).count()).toBe(0);
     await tap(page, "History");

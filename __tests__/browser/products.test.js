@@ -1,9 +1,19 @@
 import { jest } from "@jest/globals";
 import { getStockAlerts } from "../../src/Api/inventory.js";
 import { findBySku, getProduct, saveProduct } from "../../src/Api/products.js";
-import { atHome, button, fill, goTo, see, setUpApp, synced, tap } from "../support/browser.js";
+import {
+    atHome,
+    button,
+    fill,
+    goTo,
+    look,
+    see,
+    setUpApp,
+    synced,
+    tap,
+} from "../support/browser.js";
 import { addProduct, here } from "../support/shop.js";
-import { addStocked, expectOnServer, expectProduct, look } from "../support/stockroom.js";
+import { addStocked, expectOnServer, expectProduct } from "../support/stockroom.js";
 import { choose, sheet } from "../support/till.js";
 
 jest.setTimeout(90_000);

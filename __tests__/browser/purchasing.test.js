@@ -2,14 +2,13 @@ import { jest } from "@jest/globals";
 import { getAccount, saveContact } from "../../src/Api/contacts.js";
 import { receiveGoods } from "../../src/Api/deliveries.js";
 import { listOrders } from "../../src/Api/purchases.js";
-import { button, fill, goTo, see, setUpApp, tap } from "../support/browser.js";
+import { button, fill, goTo, look, see, setUpApp, tap } from "../support/browser.js";
 import { addProduct, here, sellUnits } from "../support/shop.js";
 import {
     addStocked,
     expectOnServer,
     expectProduct,
     group,
-    look,
     pickFromSheet,
 } from "../support/stockroom.js";
 import { choose } from "../support/till.js";

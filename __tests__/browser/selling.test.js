@@ -6,11 +6,11 @@ import { getDailySummary } from "../../src/Api/reports.js";
 import {
     atHome,
     button,
-    expectAccessible,
     fill,
     goOffline,
     goOnline,
     goTo,
+    look,
     screenshot,
     see,
     setUpApp,
@@ -31,11 +31,6 @@ jest.setTimeout(90_000);
 const app = setUpApp();
 
 const stockOf = async (shop, product) => (await getProduct(shop, product.id, here(shop))).qty;
-
-const look = async (page, name) => {
-    await screenshot(page, name);
-    await expectAccessible(page);
-};
 
 const pickCustomer = async (page, scope, name) => {
     await tap(scope, /^Customer/);
@@ -120,7 +115,8 @@ test("a credit sale needs a customer, warns of their limit and shows the balance
     await confirmSale(page);
     await see(page, "Previous balance");
     await see(page, "$3.00");
-    await screenshot(page, "receipt credit");
+    await button(page, "Customer: Hill Kiosk").scrollIntoViewIfNeeded();
+    await look(page, "receipt credit");
     await salesOnServer(page, shop);
     expect((await getContact(shop, customer.id)).balance).toBe(300);
 
@@ -244,4 +240,60 @@ test("a name with markup prints as text in each size, and a reprint is a copy", 
         tap(page, "Share as image"),
     ]);
     expect(download.suggestedFilename()).toMatch(/B-0001\.png$/);
+});
+
+test.each([
+    [false, /Subtotal \$12.50 Discount .\$1.00 Tax 10% \$1.15 Total \$12.65/],
+    [true, /Subtotal \$12.50 Discount .\$1.00 Includes tax 10% \$1.04 Total \$11.50/],
+])(
+    "a damaged return kept on account shows its discount and tax (included: %s)",
+    async (pricesIncludeTax, rows) => {
+        const { shop, oil } = await seedTill(app, { taxRate: 10_000 });
+        await saveBusiness(shop, { pricesIncludeTax });
+        await sellUnits(shop, oil, 2, {
+            customer: await addCustomer(shop),
+            lines: [{ productId: oil.id, qty: 2000, discount: 200 }],
+            tenders: { cash: 3000 },
+        });
+        const page = await app.signIn(shop);
+        await goTo(page, "Sales");
+        await tap(page, /A-0001/);
+        await tap(page, "Return goods");
+        await fill(page, "Quantity of Oil returned", "1");
+        await tap(page, "Next");
+        await choose(page, "Damaged");
+        await choose(page, "Keep on account");
+        await tap(page, "Confirm return");
+        await see(page, "Taken off the account");
+        expect((await page.locator("body").innerText()).replace(/\s+/g, " ")).toMatch(rows);
+    },
+);
+
+test("an empty shelf tells its owner to add a product", async () => {
+    const page = await openTill(app, (await app.seed()).owner);
+    await see(page, /^Add one with a name and a price/);
+    await tap(page, "Add product");
+    await fill(page, "Name", "Rice");
+    await fill(page, "Selling price", "2");
+    await tap(page, "Save");
+    await button(page, "Charge $2.00").waitFor();
+});
+
+test("a browser that cannot print points to sharing the image", async () => {
+    const { shop, rice } = await seedTill(app);
+    await sellUnits(shop, rice, 1);
+    const page = await app.signIn(shop);
+    await goTo(page, "Sales");
+    await tap(page, /A-0001/);
+    await page.evaluate(() =>
+        Object.defineProperty(HTMLIFrameElement.prototype, "contentWindow", {
+            get: () => ({
+                print() {
+                    throw new Error("No printer");
+                },
+            }),
+        }),
+    );
+    await tap(page, "Print");
+    await see(page, /^This browser cannot print/);
 });

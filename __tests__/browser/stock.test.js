@@ -1,9 +1,9 @@
 import { jest } from "@jest/globals";
 import { bodyOf } from "../../src/Database/rows.js";
 import { addDays } from "../../src/Rules/dates.js";
-import { atHome, button, fill, goTo, see, setUpApp, tap } from "../support/browser.js";
+import { atHome, button, fill, goTo, look, see, setUpApp, tap } from "../support/browser.js";
 import { addProduct, sellUnits } from "../support/shop.js";
-import { addStocked, expectProduct, group, look, pickFromSheet } from "../support/stockroom.js";
+import { addStocked, expectProduct, group, pickFromSheet } from "../support/stockroom.js";
 import { choose, confirmSale, openTill, ringUp } from "../support/till.js";
 
 jest.setTimeout(90_000);

@@ -71,6 +71,11 @@ export const screenshot = async (page, name) => {
     await page.screenshot({ path: path.join(process.env.SHOTS, `${name}.png`) });
 };
 
+export const look = async (page, name) => {
+    await screenshot(page, name);
+    await expectAccessible(page);
+};
+
 /**
  * Call once at the top of a test file. Its tests share a real server and a Chromium. Each test gets
  * fresh browser profiles, and fails if one of its pages throws or logs an error.

@@ -1,13 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { receiveGoods } from "../../src/Api/deliveries.js";
 import { getProduct } from "../../src/Api/products.js";
-import { expectAccessible, screenshot } from "./browser.js";
 import { addProduct, here } from "./shop.js";
-
-export const look = async (page, name) => {
-    await screenshot(page, name);
-    await expectAccessible(page);
-};
 
 /** An inventory row, a line of a form or a restocking group. */
 export const group = (page, name) => page.getByRole("group", { name, exact: true });

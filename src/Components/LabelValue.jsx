@@ -17,6 +17,6 @@ const LabelValue = ({ label, value, tone, strong }) => (
     </Row>
 );
 
-const styles = StyleSheet.create({ label: { flex: 1 }, value: { maxWidth: "65%" } });
+const styles = StyleSheet.create({ label: { flex: 1, minWidth: 0 }, value: { maxWidth: "65%" } });
 
 export default LabelValue;

@@ -1,16 +1,15 @@
+import { sum } from "../Rules/arithmetic.js";
 import { METHODS } from "../Rules/fields.js";
 import { lineAmount } from "../Rules/sale.js";
 
 // `words` is `{ t, format }`, with `t` for the selling texts.
 
 const rowsOf = (format, rows) =>
-    rows
-        .filter(Boolean)
-        .map(([label, amount, strong]) => ({
-            label,
-            strong,
-            value: typeof amount === "string" ? amount : format.money(amount),
-        }));
+    rows.filter(Boolean).map(([label, amount, strong]) => ({
+        label,
+        strong,
+        value: typeof amount === "string" ? amount : format.money(amount),
+    }));
 
 /** The steps from a sale's lines to its total; none if they simply add up to it. */
 export const breakdownOf = (sale, { t, format }) => {
@@ -57,13 +56,20 @@ const saleTotals = (sale, words) => {
     ];
 };
 
-const returnTotals = ({ total, tax, refund, method }, { t, format }) =>
-    rowsOf(format, [
-        [t("total"), total, true],
-        tax > 0 && [t("receipt.taxReturned"), tax],
-        refund > 0 && [t("receipt.refunded", { method: t(`methods.${method}`) }), refund],
-        refund < total && [t("receipt.offAccount"), total - refund],
-    ]);
+const returnTotals = ({ lines, total, tax, refund, method, saleTaxing }, words) => {
+    const { t } = words;
+    const subtotal = sum(lines, lineAmount);
+    // A return records only what it comes to. Its share of the discounts is what is missing.
+    const discount = subtotal - (saleTaxing.pricesIncludeTax ? total : total - tax);
+    return [
+        ...breakdownOf({ subtotal, discount, tax, total, ...saleTaxing }, words),
+        ...rowsOf(words.format, [
+            [t("total"), total, true],
+            refund > 0 && [t("receipt.refunded", { method: t(`methods.${method}`) }), refund],
+            refund < total && [t("receipt.offAccount"), total - refund],
+        ]),
+    ];
+};
 
 /** What the receipt of a sale or a return says, on the screen and on paper. */
 export const describeReceipt = (doc, { copy, location, ...words }) => {

@@ -42,7 +42,7 @@ export default {
         bought: "Deliveries",
         noHistory: "No deliveries in this period",
         pay: "Pay",
-        refund: "Get money back",
+        refund: "Refund",
         refundHint:
             "Money that this supplier hands to you. It uses up your credit, or adds to what you owe.",
         owes: "I owe them",

@@ -84,7 +84,8 @@ export const saleReturn = {
         insist(sold.contactId || refund === total, "accountNeedsCustomer", {}, "method");
 
         const { party, contactId, contactName, number: saleNumber } = sold;
-        const origin = { saleNumber, saleLocationId: sold.locationId };
+        const saleTaxing = { taxRate: sold.taxRate, pricesIncludeTax: sold.pricesIncludeTax };
+        const origin = { saleNumber, saleLocationId: sold.locationId, saleTaxing };
         const fields = { ...payload, ...priced, total, tax, party, contactId, contactName };
         return { documents: [p.record(world, id, "return", { ...fields, ...origin })] };
     },

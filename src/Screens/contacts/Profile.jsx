@@ -28,7 +28,7 @@ const Profile = ({ account }) => {
                 <Text variant="label" tone={tone}>
                     {words}
                 </Text>
-                <Text variant={amount.length > 14 ? "title" : "display"} tone={tone}>
+                <Text variant="display" tone={tone}>
                     {amount}
                 </Text>
                 <Text variant="caption" tone="muted">

@@ -43,7 +43,13 @@ export const usePaper = fixedSize => {
             heightMm: PAGE_HEIGHT_MM,
         });
 
-    const sharing = useAction(asPdf);
+    // A browser makes its PDFs through the print dialog, so it loses both at once.
+    const explain = error => {
+        if (error.code !== "printUnavailable") return false;
+        toast(t("noPdf"), { error: true });
+        return true;
+    };
+    const sharing = useAction(asPdf, explain);
     const printing = useAction(async content => {
         try {
             await printHtml(htmlOf(content), { name: nameOf(content) });
@@ -52,7 +58,7 @@ export const usePaper = fixedSize => {
             toast(t("sharingInstead"));
             await asPdf(content);
         }
-    });
+    }, explain);
 
     return {
         print: printing.run,

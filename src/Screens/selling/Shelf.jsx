@@ -15,6 +15,7 @@ const Shelf = ({ query, categoryId }) => {
     const products = usePagedQuery(listShelf, { query, categoryId, locationId: useLocation().id });
     const [editing, setEditing] = useState(null);
     const bare = !query && !categoryId;
+    const bareHint = mayAdd ? "firstProductHint" : "noProductsHint";
     return (
         <>
             <PagedList
@@ -25,7 +26,7 @@ const Shelf = ({ query, categoryId }) => {
                 empty={{
                     icon: "package-variant",
                     title: t(bare ? "noProducts" : "noMatches"),
-                    hint: t(bare ? "noProductsHint" : "noMatchesHint"),
+                    hint: t(bare ? bareHint : "noMatchesHint"),
                     action: mayAdd && {
                         title: t("addProduct"),
                         onPress: () => navigation.navigate("ProductEdit", { addToCart: true }),
