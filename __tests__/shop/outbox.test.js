@@ -30,6 +30,20 @@ const withClashingProduct = async (fields = { sku: "TEA" }) => {
 };
 
 describe("the list", () => {
+    test("shows a refused void of which the member may now see only the effects", async () => {
+        const team = await context.open();
+        const manager = await team.addMember("manager");
+        const sale = await sellUnits(team.owner, await addProduct(team.owner), 1);
+        await team.syncAll();
+        const { id } = (await listMembers(team.owner)).find(one => one.role === "manager");
+        await reverse(manager, { targetId: sale.id, reason: "Typo" });
+        await changeMember(team.owner, { id, role: "cashier" });
+        await team.syncAll([manager]);
+        await reverse(team.owner, { targetId: sale.id, reason: "Typo" });
+        await team.syncAll();
+        expect(await itemsOf(manager)).toMatchObject([{ op: "reverse", document: null }]);
+    });
+
     test("counts failed tries, and lets nobody discard what may have arrived", async () => {
         const { owner } = await context.open();
         await addProduct(owner);

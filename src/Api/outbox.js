@@ -16,7 +16,8 @@ import { pagedSql } from "./paging.js";
 import { saveProduct } from "./products.js";
 
 const ITEM = `SELECT seq, id, op, state, attempts, lastError, payload,
-    (SELECT body FROM documents WHERE documents.id = outbox.id) AS document FROM outbox`;
+    (SELECT body FROM documents WHERE documents.id = outbox.id AND kind <> 'partial') AS document
+    FROM outbox`;
 
 /** The money that a void or a return gave back, by method. */
 const handedBack = doc => {

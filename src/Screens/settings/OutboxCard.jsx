@@ -13,10 +13,9 @@ const OutboxCard = ({ item }) => {
     const format = useFormat();
     const { state, attempts, error, document, payload } = item;
     // The server's copy may have replaced this device's, in a form that this member cannot read.
-    const { title, details, amount, icon, hue } =
-        document && !document.partial
-            ? describe(document, { shop, format })
-            : { title: t("sync.unnamed"), details: [] };
+    const { title, details, amount, icon, hue } = document
+        ? describe(document, { shop, format })
+        : { title: t("sync.unnamed"), details: [] };
     const isFlagged = state !== "pending";
     return (
         <TransactionCard
