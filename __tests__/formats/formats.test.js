@@ -1,0 +1,83 @@
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { restore } from "../../server/backup/restore.js";
+import { signIn } from "../../src/Api/account.js";
+import { connect } from "../../src/Database/connection.js";
+import { migrate, MIGRATIONS } from "../../src/Database/migrations.js";
+import { nodeClient, openNodeDevice, syncOrThrow } from "../../tools/nodeDevice.js";
+import { openNodeSqlite } from "../../tools/nodeSqlite.js";
+import { checkCaches } from "../../tools/simulation/checks.js";
+import { startTestServer } from "../support/server.js";
+import { DEVICE_KEY, figuresOf, MASTER_KEY, OWNER } from "./fixture.js";
+
+const STORED = "__tests__/formats";
+
+describe.each(readdirSync(STORED).filter(name => /^\d+$/.test(name)))("format %s", version => {
+    const expected = JSON.parse(readFileSync(path.join(STORED, version, "expected.json")));
+    const { userId, businessId } = expected;
+    const open = [];
+    let folder;
+
+    beforeEach(() => {
+        folder = mkdtempSync(path.join(tmpdir(), "shop-pos-"));
+        cpSync(path.join(STORED, version), folder, { recursive: true });
+    });
+
+    afterEach(async () => {
+        for (const one of open.splice(0).reverse()) await one.close();
+        rmSync(folder, { recursive: true });
+    });
+
+    const serve = async dataDir => {
+        open.push(await startTestServer({ dataDir, masterKey: MASTER_KEY }));
+        const client = nodeClient(open.at(-1).url);
+        await signIn(client, OWNER);
+        return client;
+    };
+
+    const device = async (client, file) => {
+        open.push(await openNodeDevice({ client, userId, businessId, ...file }));
+        return open.at(-1);
+    };
+
+    const figuresOnServer = async client => {
+        const fresh = await device(client);
+        await syncOrThrow(fresh);
+        return figuresOf(fresh);
+    };
+
+    test("the server's database, a device's and its outbox open whole", async () => {
+        const client = await serve(folder);
+        expect(await figuresOnServer(client)).toEqual(expected.onServer);
+
+        const shop = await device(client, {
+            path: path.join(folder, "device.db"),
+            key: DEVICE_KEY,
+        });
+        expect(await figuresOf(shop)).toEqual(expected.onDevice);
+        expect(shop.sync.status.pending).toBe(expected.pending);
+        await checkCaches(shop);
+
+        await syncOrThrow(shop);
+        expect(shop.sync.status).toMatchObject({ pending: 0, refused: 0 });
+        expect(await figuresOnServer(client)).toEqual(expected.onDevice);
+    });
+
+    test("the backup restores", async () => {
+        const dataDir = path.join(folder, "restored");
+        await restore({ dataDir, masterKey: MASTER_KEY }, path.join(folder, "server.backup"));
+        expect(await figuresOnServer(await serve(dataDir))).toEqual(expected.onServer);
+    });
+});
+
+test("a migration happens whole or not at all, and a newer file is left alone", async () => {
+    const db = connect(await openNodeSqlite({ path: ":memory:" }));
+    const next = ["CREATE TABLE later (id)"];
+    await migrate(db);
+    await expect(migrate(db, [...MIGRATIONS, [...next, "not SQL"]])).rejects.toThrow("syntax");
+    await migrate(db, [...MIGRATIONS, next]);
+    expect(await db.all("SELECT * FROM later")).toEqual([]);
+    await expect(migrate(db)).rejects.toMatchObject({ code: "newerData" });
+    await db.close();
+});
