@@ -93,6 +93,22 @@ test("the 450th of 500 customers is found and can be chosen", async () => {
     await button(page, /^Customer.*Shopper 450/).waitFor();
 });
 
+test("the picker adds a customer without losing the cart", async () => {
+    const { shop } = await seedTill(app);
+    const page = await openTill(app, shop);
+    await ringUp(page, "Rice");
+    await button(page, /^Customer/).click();
+    await sheet(page)
+        .getByRole("button", { name: /Add customer/ })
+        .first()
+        .click();
+    await sheet(page).getByRole("textbox", { name: /^Name/ }).fill("River Café");
+    await look(page, "quick add");
+    await tap(page, "Save");
+    await button(page, /^Customer.*River Café/).waitFor();
+    await button(page, "Charge $0.80").waitFor();
+});
+
 test("a credit sale needs a customer, warns of their limit and shows the balances", async () => {
     const { shop, rice } = await seedTill(app);
     const customer = await addCustomer(shop, { creditLimit: 250 });

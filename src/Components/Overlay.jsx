@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native
 import { colors } from "../Config/theme";
 
 /** A scrim over the whole app. A tap on it, Android's back button and Escape all close it. */
-const Overlay = ({ label, onClose, style, children }) => {
+const Overlay = ({ label, covered, onClose, style, children }) => {
     const { t } = useTranslation();
     return (
         <Modal
@@ -12,6 +12,7 @@ const Overlay = ({ label, onClose, style, children }) => {
             navigationBarTranslucent
             supportedOrientations={["portrait", "landscape"]}
             aria-label={label ?? t("appName")}
+            aria-hidden={covered}
             onRequestClose={onClose}
         >
             <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, durations, radii, sizes, space } from "../Config/theme";
-import { openLayer } from "../stores/messages";
+import { openLayer, useMessages } from "../stores/messages";
 import Footer from "./Footer";
 import IconButton from "./IconButton";
 import Messages from "./Messages";
@@ -14,6 +14,9 @@ import Text from "./Text";
 const OpenSheet = ({ title, onClose, footer, scroll = true, children }) => {
     const { t } = useTranslation();
     const layer = useId();
+    const covered = useMessages(
+        ({ layers, dialog }) => Boolean(dialog) || layers.slice(0, -1).includes(layer),
+    );
     const insets = useSafeAreaInsets();
     const [drop] = useState(() => new Animated.Value(sizes.photo));
     useEffect(() => openLayer(layer), [layer]);
@@ -29,6 +32,7 @@ const OpenSheet = ({ title, onClose, footer, scroll = true, children }) => {
     return (
         <Overlay
             label={title}
+            covered={covered}
             onClose={onClose}
             style={[styles.dock, { paddingTop: insets.top + space.xl }]}
         >

@@ -26,7 +26,11 @@ export const toast = (text, { error = false } = {}) =>
 export const dismissToast = () => useMessages.setState({ toast: null });
 
 export const openLayer = id => {
-    useMessages.setState(({ layers }) => ({ layers: [...layers, id] }));
+    // News from before would cover the sheet's figures. An error stays.
+    useMessages.setState(({ layers, toast: shown }) => ({
+        layers: [...layers, id],
+        toast: shown?.error ? shown : null,
+    }));
     return () =>
         useMessages.setState(({ layers }) => ({ layers: layers.filter(open => open !== id) }));
 };
