@@ -21,7 +21,7 @@ const lowStockAlerts = async ({ tx, levels, meta }) => {
     );
     if (fallen.length === 0) return [];
     const low = await tx.all(
-        `SELECT productId, locationId, qty, body FROM levels JOIN products ON id = productId
+        `SELECT productId, locationId, qty, body FROM levels CROSS JOIN products ON id = productId
         WHERE productId ${IN_LIST} AND qty <= reorderLevel AND archived = 0`,
         [list(fallen.map(([productId]) => productId))],
     );
