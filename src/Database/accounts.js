@@ -5,7 +5,7 @@ import { IN_LIST, list } from "./connection.js";
 // An account is a contact together with those merged into it, which point at it by `rootId`.
 // Its balance, oldest due date and open bills are caches of its entries.
 
-const ACCOUNTS_AT_ONCE = 2000;
+export const ACCOUNTS_AT_ONCE = 2000;
 
 const oldestFirst = (a, b) => {
     if (a.date !== b.date) return a.date < b.date ? -1 : 1;
@@ -102,6 +102,14 @@ const appendBill = async (tx, entry) => {
     return true;
 };
 
+/** Every contact whose account may hold something. */
+export const activeContactIds = async db =>
+    (
+        await db.all(
+            "SELECT contactId FROM entries UNION SELECT id FROM contacts WHERE balance <> 0",
+        )
+    ).map(row => row.contactId);
+
 export const refreshAccounts = async (tx, contactIds) => {
     for (let start = 0; start < contactIds.length; start += ACCOUNTS_AT_ONCE) {
         const ids = contactIds.slice(start, start + ACCOUNTS_AT_ONCE);
@@ -118,10 +126,11 @@ export const settleAccounts = async change => {
     const { tx, entries, accounts, merges } = change;
     if (merges.size > 0)
         for (const id of [...merges, ...(await followMerges(tx))]) accounts.add(id);
-    // During a first sync, all accounts are worked out once at its end.
-    if (!change.meta.historyReady) return;
+    // The pages of a first sync leave their accounts to be worked out once, at its end.
+    const { historyReady } = change.meta;
+    if (!historyReady && !change.isLocal) return;
     const [entry] = entries;
-    const lone = change.isLocal && entries.length === 1 && accounts.size === 0;
+    const lone = historyReady && change.isLocal && entries.length === 1 && accounts.size === 0;
     if (lone && entry.amount > 0 && !entry.reverses && (await appendBill(tx, entry))) return;
     await refreshAccounts(tx, [...new Set([...accounts, ...entries.map(one => one.contactId)])]);
 };

@@ -1,5 +1,5 @@
 import { OPERATIONS } from "../Rules/operations/index.js";
-import { refreshAccounts } from "./accounts.js";
+import { activeContactIds, refreshAccounts } from "./accounts.js";
 import { post } from "./documents.js";
 import { UNACCEPTED } from "./outbox.js";
 import { bodyOf, KINDS, refreshEdited } from "./rows.js";
@@ -18,14 +18,6 @@ const CACHES = [
 
 const PAGE = 1000;
 
-export const refreshAllAccounts = async tx => {
-    const contacts = await tx.all("SELECT DISTINCT contactId FROM entries");
-    await refreshAccounts(
-        tx,
-        contacts.map(row => row.contactId),
-    );
-};
-
 /** Works every cache out again from the documents. */
 export const rebuildCaches = async change => {
     const { tx } = change;
@@ -41,7 +33,7 @@ export const rebuildCaches = async change => {
         change.entries.length = 0;
     }
     change.levels.clear();
-    await refreshAllAccounts(tx);
+    await refreshAccounts(tx, await activeContactIds(tx));
 };
 
 /** An item that was settled, and that a restored server has not taken again, owns its effects anew. */

@@ -1,10 +1,15 @@
+import { ACCOUNTS_AT_ONCE, activeContactIds, refreshAccounts } from "../Database/accounts.js";
 import { putPulledDocuments } from "../Database/documents.js";
 import { requeue, settleAccepted } from "../Database/outbox.js";
-import { forgetPulled, refreshAllAccounts } from "../Database/rebuild.js";
+import { forgetPulled } from "../Database/rebuild.js";
 import { putPulledRows } from "../Database/rows.js";
 import { newId } from "../Rules/ids.js";
 import { lastMoved } from "../Rules/movements.js";
 import { insist } from "../Rules/Refusal.js";
+
+const USUAL_LOG_PAGES = 1000;
+const FIRST_SYNC_LOG_PAGES = 16_000;
+const REQUEST_LEAVES_MS = 3;
 
 const readCursor = async ({ storage, cursorKey, store }) => {
     const saved = JSON.parse(await storage.getItem(cursorKey));
@@ -44,14 +49,24 @@ const applyPage = async (change, page) => {
     await putPulledDocuments(change, page.documents);
     meta.lastMoved = lastMoved(page.documents, meta.lastMoved);
     const settled = !page.more && (await settleAccepted(change, page.version, page.now));
-    const finishing = !page.more && !meta.historyReady;
     if (!page.moreRows) meta.rowsReady = true;
-    if (finishing) {
-        await refreshAllAccounts(change.tx);
-        meta.historyReady = true;
-        change.entries.length = 0;
+    change.quiet = !settled && page.rows.length + page.documents.length === 0;
+};
+
+/** A first sync rewrites the same index pages again and again, so it lets SQLite's log grow. */
+const setLogPages = ({ db }, pages) => db.all(`PRAGMA wal_autocheckpoint = ${pages}`);
+
+/** Works out the accounts in short transactions, between which the till can sell. */
+const finishFirstSync = async store => {
+    const ids = await activeContactIds(store.db);
+    for (let start = 0; start < ids.length; start += ACCOUNTS_AT_ONCE) {
+        await store.change(change => {
+            change.quiet = true;
+            return refreshAccounts(change.tx, ids.slice(start, start + ACCOUNTS_AT_ONCE));
+        });
     }
-    change.quiet = !settled && !finishing && page.rows.length + page.documents.length === 0;
+    await setLogPages(store, USUAL_LOG_PAGES);
+    await store.change(({ meta }) => (meta.historyReady = true));
 };
 
 /**
@@ -77,10 +92,13 @@ export const pull = async link => {
             // The next page travels while this one is written. Its failure is met by the await above.
             coming = fetchPage(link, page.cursor);
             coming.catch(() => {});
+            await new Promise(resolve => setTimeout(resolve, REQUEST_LEAVES_MS));
+            if (!store.meta.historyReady) await setLogPages(store, FIRST_SYNC_LOG_PAGES);
         }
         await store.change(change => applyPage(change, page));
         if (page.cursor !== cursor) await saveCursor(link, page.cursor);
         cursor = page.cursor;
+        if (!page.more && !store.meta.historyReady) await finishFirstSync(store);
         link.report({ progress: store.meta.historyReady ? null : page.progress });
         if (!page.more) return page.now;
     }
