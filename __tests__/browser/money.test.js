@@ -19,6 +19,11 @@ test("an expense is added, corrected and removed, and the cash position follows"
     await expectAccessible(page);
     await fill(page, "Amount", "90");
     await fill(page, "Note", "January");
+    const buffer = await page.screenshot();
+    const chooser = page.waitForEvent("filechooser");
+    await tap(page, "Choose photo");
+    await (await chooser).setFiles({ name: "receipt.png", mimeType: "image/png", buffer });
+    await card(page, "Remove photo").waitFor();
     await tap(page, "Save expense");
 
     await card(page, /^Rent.*\$90\.00/).click();
@@ -29,7 +34,7 @@ test("an expense is added, corrected and removed, and the cash position follows"
     await synced(page);
     await owner.sync.run();
     expect((await listExpenses(owner, {})).items).toMatchObject([
-        { category: "Rent", amount: 1900 },
+        { category: "Rent", amount: 1900, photoId: expect.any(String) },
     ]);
 
     await openTab(page, "Cash position");

@@ -22,7 +22,7 @@ test("a low-stock alert appears once, when the level is crossed", async () => {
     const { owner } = await app.seed();
     await addStocked(owner, 6, { reorderLevel: 5000 });
     await addStocked(owner, 1, { name: "Salt" });
-    const page = await openTill(app, owner);
+    const page = await openTill(app, owner, { permissions: ["notifications"] });
     const sellOneOf = async (...names) => {
         for (const name of names) await ringUp(page, name);
         await tap(page, /^Charge/);
@@ -34,6 +34,23 @@ test("a low-stock alert appears once, when the level is crossed", async () => {
     // Alerts of one sale come together, so Salt's shows that Rice raised no second one.
     await sellOneOf("Rice", "Salt");
     await see(page, "Low stock: Salt is down to 0");
+});
+
+test("with notifications refused, an alert shows on Home only", async () => {
+    const { owner } = await app.seed();
+    await addStocked(owner, 6, { reorderLevel: 5000 });
+    const page = await openTill(app, owner, { permissions: [] });
+    await ringUp(page, "Rice");
+    await tap(page, /^Charge/);
+    await confirmSale(page);
+    const alert = page.getByText("Low stock: Rice is down to 5");
+    await alert.waitFor({ state: "attached" });
+    expect(await alert.isVisible()).toBe(false);
+    await tap(page, "New sale");
+    await tap(page, "Back");
+    await see(page, "Low stock: Rice is down to 5");
+    await tap(page, "Close");
+    await alert.waitFor({ state: "detached" });
 });
 
 test("a sale takes from the batch that expires first, which is listed as expiring", async () => {
@@ -52,8 +69,9 @@ test("a sale takes from the batch that expires first, which is listed as expirin
         await group(page, "Milk").getByLabel("Expiry date").fill(expiry);
         await tap(page, "Receive stock");
     }
-    await see(page, /^Expiring stock: Milk \(5\) expires on/);
+    await button(page, "Receive Milk").waitFor();
     await tap(page, "Back");
+    await see(page, /^Expiring stock: Milk \(5\) expires on/);
     await goTo(page, "Sell");
     await ringUp(page, "Milk");
     await tap(page, /^Charge/);

@@ -61,7 +61,5 @@ export const services = {
         requestPermission: jest.fn(async () => ({ authorizationStatus: 1 })),
         getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
         displayNotification: jest.fn(async () => {}),
-        createTriggerNotification: jest.fn(async () => {}),
-        cancelTriggerNotifications: jest.fn(async () => {}),
     },
 };

@@ -3,6 +3,7 @@ import { getOwnDay, getShopDay } from "../../Api/home";
 import { getStockAlerts } from "../../Api/inventory";
 import { ErrorState, LocationSwitcher, Notice, Page } from "../../Components";
 import { useLocation, useShop, useShopQuery } from "../../Hooks";
+import { dismissWaitingAlert, useWaitingAlert } from "../stock/useStockAlerts";
 import Balances from "./Balances";
 import DayHero from "./DayHero";
 import Figures from "./Figures";
@@ -20,6 +21,7 @@ const Home = () => {
     const known = shop.historyReady && location;
     const day = useShopQuery(known && (office ? getShopDay : getOwnDay), location?.id, today);
     const alerts = useShopQuery(known && getStockAlerts, location?.id);
+    const { text: alert } = useWaitingAlert();
     const failed = [day, alerts].find(query => query.error);
 
     return (
@@ -36,6 +38,11 @@ const Home = () => {
                 <>
                     <DayHero day={day.data} />
                     <Shortcuts />
+                    <Notice
+                        hue="orange"
+                        text={alert}
+                        action={{ title: t("close"), onPress: dismissWaitingAlert }}
+                    />
                     <FirstSteps />
                     <Figures day={day.data} alerts={alerts.data} />
                     {office && day.data && <Balances day={day.data} />}

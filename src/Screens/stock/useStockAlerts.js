@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { create } from "zustand";
 import { watchStock } from "../../Api/stockAlerts";
 import { toast } from "../../Components";
 import { formatFor } from "../../Config/format";
@@ -8,6 +9,10 @@ import { useShop } from "../../Hooks";
 import { isExpired } from "../../Rules/stock";
 
 const NAMED = 2;
+
+export const useWaitingAlert = create(() => ({ text: null }));
+
+export const dismissWaitingAlert = () => useWaitingAlert.setState({ text: null });
 
 const wordsOf = (shop, kind, items) => {
     const t = (key, values) => i18next.t(`stock:alerts.${key}`, values);
@@ -38,12 +43,14 @@ const announce = async (shop, found) => {
     const alerts = Object.entries(found)
         .filter(([, items]) => items.length > 0)
         .map(([kind, items]) => wordsOf(shop, kind, items));
-    toast(
-        alerts
-            .map(({ title, body }) => i18next.t("labelled", { label: title, value: body }))
-            .join("\n"),
-    );
+    const text = alerts
+        .map(({ title, body }) => i18next.t("labelled", { label: title, value: body }))
+        .join("\n");
+    // It waits on Home until notifications are allowed, which may be never.
+    useWaitingAlert.setState({ text });
     if (!(await askToNotify())) return;
+    dismissWaitingAlert();
+    toast(text);
     for (const alert of alerts) await notify(alert);
 };
 
@@ -52,6 +59,7 @@ export const useStockAlerts = () => {
     const shop = useShop();
     const wanted = shop.can("sell");
     useEffect(() => {
+        dismissWaitingAlert();
         if (!wanted) return undefined;
         return watchStock(shop, {
             raise: found => announce(shop, found).catch(console.error),
