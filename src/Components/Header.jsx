@@ -10,7 +10,8 @@ const Header = ({ title, subtitle, menu, actions = [], onBack }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const shown = actions.filter(Boolean);
-    const align = menu ? "left" : "center";
+    // Beside three icons, a centred title would have no room.
+    const align = menu || shown.length > 1 ? "left" : "center";
     return (
         <View style={styles.header}>
             {menu ? (
@@ -28,7 +29,7 @@ const Header = ({ title, subtitle, menu, actions = [], onBack }) => {
                     onPress={onBack ?? navigation.goBack}
                 />
             )}
-            {!menu && (
+            {align === "center" && (
                 <View style={[styles.counterweight, { width: shown.length * sizes.target }]} />
             )}
             <View style={styles.titles}>

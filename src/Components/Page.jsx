@@ -39,7 +39,13 @@ const styles = StyleSheet.create({
     form: { backgroundColor: colors.surface },
     bar: { backgroundColor: colors.primary },
     fill: { flex: 1 },
-    top: { ...column, paddingHorizontal: space.md, paddingTop: space.ms, gap: space.xs },
+    top: {
+        ...column,
+        paddingHorizontal: space.md,
+        paddingTop: space.ms,
+        paddingBottom: space.xs,
+        gap: space.sm,
+    },
     content: { ...column, padding: space.md, paddingBottom: space.lg, gap: space.ms },
     fields: { gap: space.md },
 });

@@ -6,7 +6,7 @@ import Icon from "./Icon";
 import Pill from "./Pill";
 import Touchable from "./Touchable";
 
-const lookOf = ({ refused, pending, offline, syncing, lastError }) => {
+export const lookOf = ({ refused, pending, offline, syncing, lastError }) => {
     const icon = offline ? "cloud-off-outline" : "cloud-upload-outline";
     if (refused)
         return { state: "refused", count: refused, hue: "red", icon: "cloud-alert-outline" };

@@ -11,12 +11,6 @@ export const fileNameOf = (userId, businessId) => `shop-${userId}-${businessId}`
 
 const secretOf = name => `key.${name}`;
 
-/** The open shop's own storage, for drafts that should be wiped with it. */
-export const shopStorage = () => {
-    const { user, businessId } = useSession.getState();
-    return storageOf(fileNameOf(user.id, businessId));
-};
-
 /** AsyncStorage under one database's name. What is kept here is wiped with that database. */
 export const storageOf = name => ({
     getItem: key => AsyncStorage.getItem(`${name}/${key}`),
