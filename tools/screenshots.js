@@ -28,7 +28,7 @@ try {
     await page.goto(server.url);
     await button(/Owner/).click();
     await button("Sync status: Synced").waitFor();
-    // The stock alerts of a first sign-in would cover Home.
+    // Reloading clears the stock alert of a first sign-in.
     await page.waitForTimeout(3000);
     await page.reload();
     await button("Sync status: Synced").waitFor();
