@@ -186,3 +186,33 @@ test("a cashier sees the whole balance, is told that history is partial, and can
     await tap(page, "History");
     await see(page, /^Only your own sales/);
 });
+
+test("an opening balance is added by an edit, part is written off, and a duplicate is found", async () => {
+    const { shop, customer } = await withDebtor([10], { phone: "202 555 0123" });
+    await addCustomer(shop, { name: "Zed Stores", phone: "+12025550123" });
+    const page = await open(shop, "Customers", "Hill Kiosk");
+    await tap(page, "Edit");
+    await fill(page, "Opening balance", "5");
+    await look(page, "contacts edit");
+    await tap(page, "Save");
+    await see(page.getByTestId("balance"), "$15.00");
+
+    await tap(page, "Record payment");
+    await page.getByRole("tab", { name: "Write off" }).click();
+    await fill(page, "Amount", "16");
+    await tap(page, "Write off");
+    await see(page, "A write-off cannot be more than what is owed.");
+    await fill(page, "Amount", "3");
+    await look(page, "contacts write-off");
+    await tap(page, "Write off");
+    await tap(page, "Done");
+    await see(page.getByTestId("balance"), "$12.00");
+    expect(await balanceAfterSync(page, shop, customer)).toBe(1200);
+
+    await tap(page, "Back");
+    await tap(page, "More");
+    await tap(page, "Find duplicates");
+    await see(page, "Likely duplicates");
+    await button(page, /^Zed Stores/).waitFor();
+    await look(page, "contacts duplicates");
+});
