@@ -1,6 +1,7 @@
 import { sum } from "../Rules/arithmetic.js";
 import { openBills, rootOf } from "../Rules/ledger.js";
 import { IN_LIST, list } from "./connection.js";
+import { groupBy } from "./groupBy.js";
 
 // An account is a contact together with those merged into it, which point at it by `rootId`.
 // Its balance, oldest due date and open bills are caches of its entries.
@@ -35,12 +36,8 @@ const recompute = async (tx, ids) => {
         WHERE (contacts.id ${IN_LIST} AND rootId IS NULL) OR rootId ${IN_LIST}`,
         [list(ids), list(ids)],
     );
-    const accounts = new Map();
-    for (const row of rows) {
-        row.bills &&= JSON.parse(row.bills);
-        if (accounts.has(row.accountId)) accounts.get(row.accountId).push(row);
-        else accounts.set(row.accountId, [row]);
-    }
+    for (const row of rows) row.bills &&= JSON.parse(row.bills);
+    const accounts = groupBy(rows, row => row.accountId);
     const bills = [];
     const figures = [...accounts].map(([id, entries]) => {
         const open = openBills(entries.sort(oldestFirst));

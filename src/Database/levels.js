@@ -2,6 +2,7 @@ import { addDays, utcDayOf } from "../Rules/dates.js";
 import { countsOf, movementsOf } from "../Rules/movements.js";
 import { batchesOf, comesAfter } from "../Rules/stock.js";
 import { IN_LIST, list } from "./connection.js";
+import { groupBy } from "./groupBy.js";
 
 // A level is the sum of its movements and of its counts' drifts. A count fixes the level at its
 // moment, so a movement that turns up before a count changes that count's drift instead of the level.
@@ -14,15 +15,7 @@ const keyOf = count => [count.productId, count.locationId, count.at, count.docum
 
 const earliest = items => items.reduce((at, item) => Math.min(at, item.at), Infinity);
 
-const groupByPlace = items => {
-    const groups = new Map();
-    for (const item of items) {
-        const place = placeOf(item);
-        if (groups.has(place)) groups.get(place).push(item);
-        else groups.set(place, [item]);
-    }
-    return groups;
-};
+const groupByPlace = items => groupBy(items, placeOf);
 
 const countsSince = async (tx, at) =>
     groupByPlace(await tx.all("SELECT * FROM counts WHERE at >= ? ORDER BY at, documentId", [at]));

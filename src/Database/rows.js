@@ -2,6 +2,7 @@ import { codesOf } from "../Rules/codes.js";
 import { applyEdit, orderStatus } from "../Rules/records.js";
 import { contactSearchText, fold, productSearchText } from "../Rules/search.js";
 import { IN_LIST, list } from "./connection.js";
+import { groupBy } from "./groupBy.js";
 
 // Editable rows. Each shows the server's copy with this device's waiting edits laid over it.
 
@@ -97,16 +98,13 @@ export const refreshRows = async (change, kind, ids, pulled = new Map()) => {
     const { table, index, columns: columnsOf } = KINDS[kind];
     const stored = await tx.all(`SELECT * FROM ${table} WHERE id ${IN_LIST}`, [list(ids)]);
     const olds = new Map(stored.map(old => [old.id, old]));
-    const edits = new Map();
     const editSql = `SELECT id, body FROM edits WHERE kind = ? AND id ${IN_LIST} ORDER BY outboxSeq`;
-    for (const edit of await tx.all(editSql, [kind, list(ids)])) {
-        edits.set(edit.id, [...(edits.get(edit.id) ?? []), bodyOf(edit)]);
-    }
+    const edits = groupBy(await tx.all(editSql, [kind, list(ids)]), edit => edit.id);
 
     const changes = [...ids].map(id => {
         const old = olds.get(id);
         const base = pulled.has(id) ? pulled.get(id) : JSON.parse(old?.base ?? old?.body ?? null);
-        const row = layOver(base, edits.get(id) ?? []);
+        const row = layOver(base, edits.get(id)?.map(bodyOf) ?? []);
         const columns = row && {
             id,
             archived: row.archived ? 1 : 0,
