@@ -2,7 +2,7 @@ import { useFormat } from "../Hooks/useFormat";
 import Text from "./Text";
 
 const Amount = ({ value, ...text }) => (
-    <Text variant="amount" {...text}>
+    <Text figure variant="amount" {...text}>
         {useFormat().money(value)}
     </Text>
 );

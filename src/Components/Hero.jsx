@@ -10,6 +10,7 @@ const Hero = ({ figures, children }) => (
             {figures.filter(Boolean).map(({ label, value }, _, shown) => (
                 <View key={label} accessible style={styles.figure}>
                     <Text
+                        figure
                         variant={["display", "heading"][shown.length - 1] ?? "amount"}
                         tone="white"
                         align="center"

@@ -1,22 +1,20 @@
-import { StyleSheet } from "react-native";
-import Row from "./Row";
+import Beside from "./Beside";
 import Text from "./Text";
 
 const LabelValue = ({ label, value, tone, strong }) => (
-    <Row spread gap="md" align="flex-start">
-        <Text
-            variant={strong ? "name" : "body"}
-            tone={strong ? "text" : "muted"}
-            style={styles.label}
-        >
+    <Beside
+        share="33%"
+        align="flex-start"
+        figure={
+            <Text figure variant={strong ? "amount" : "label"} tone={tone} align="right">
+                {value}
+            </Text>
+        }
+    >
+        <Text variant={strong ? "name" : "body"} tone={strong ? "text" : "muted"}>
             {label}
         </Text>
-        <Text variant={strong ? "amount" : "label"} tone={tone} align="right" style={styles.value}>
-            {value}
-        </Text>
-    </Row>
+    </Beside>
 );
-
-const styles = StyleSheet.create({ label: { flex: 1, minWidth: 0 }, value: { maxWidth: "65%" } });
 
 export default LabelValue;

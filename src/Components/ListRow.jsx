@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { sizes, space } from "../Config/theme";
-import Column from "./Column";
+import Beside from "./Beside";
 import Icon from "./Icon";
 import Text from "./Text";
 import TintedIcon from "./TintedIcon";
@@ -23,33 +23,33 @@ const ListRow = ({
     ...rest
 }) => {
     const Frame = onPress ? Touchable : View;
+    const figure = Boolean(value || valueCaption) && (
+        <>
+            <Text figure variant="strong" tone={valueTone} align="right">
+                {value}
+            </Text>
+            {Boolean(valueCaption) && (
+                <Text variant="caption" tone="muted" align="right">
+                    {valueCaption}
+                </Text>
+            )}
+        </>
+    );
     return (
         <Frame style={[styles.row, style]} {...(onPress && { onPress })} {...rest}>
             {Boolean(icon || avatar) && (
                 <TintedIcon icon={icon} name={title} hue={hue} gradient={gradient} />
             )}
-            <Column grow gap="xxs">
-                <Text variant="strong" lines={2}>
+            <Beside figure={figure} style={styles.middle}>
+                <Text variant="strong" lines={3}>
                     {title}
                 </Text>
                 {Boolean(subtitle) && (
-                    <Text variant="caption" tone="muted" lines={3}>
+                    <Text variant="caption" tone="muted" lines={5}>
                         {subtitle}
                     </Text>
                 )}
-            </Column>
-            {Boolean(value || valueCaption) && (
-                <View style={styles.figure}>
-                    <Text variant="strong" tone={valueTone} align="right">
-                        {value}
-                    </Text>
-                    {Boolean(valueCaption) && (
-                        <Text variant="caption" tone="muted" align="right">
-                            {valueCaption}
-                        </Text>
-                    )}
-                </View>
-            )}
+            </Beside>
             {right}
             {chevron && (
                 <View style={styles.chevron}>
@@ -62,7 +62,7 @@ const ListRow = ({
 
 const styles = StyleSheet.create({
     row: { minHeight: sizes.target, flexDirection: "row", alignItems: "center", gap: space.ms },
-    figure: { maxWidth: "50%" },
+    middle: { flex: 1 },
     chevron: { marginLeft: -space.sm, marginRight: -space.xs },
 });
 

@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.sm,
         paddingVertical: space.ms,
     },
-    value: { marginTop: space.sm, maxWidth: "100%" },
+    value: { marginTop: space.sm },
 });
 
 export default MetricTile;

@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import { colors } from "../Config/theme";
+import Layer from "./Layer";
 
 /** A scrim over the whole app. A tap on it, Android's back button and Escape all close it. */
 const Overlay = ({ label, covered, onClose, style, children }) => {
     const { t } = useTranslation();
     return (
-        <Modal
+        <Layer
             transparent
             statusBarTranslucent
             navigationBarTranslucent
@@ -24,7 +25,7 @@ const Overlay = ({ label, covered, onClose, style, children }) => {
                 />
                 {children}
             </KeyboardAvoidingView>
-        </Modal>
+        </Layer>
     );
 };
 

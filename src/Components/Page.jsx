@@ -4,6 +4,7 @@ import { colors, column, space } from "../Config/theme";
 import Footer from "./Footer";
 import Header from "./Header";
 import StatusStrips from "./StatusStrips";
+import Toast from "./Toast";
 
 /** The frame of every screen in a shop. `top` and `footer` stay put while the rest scrolls. */
 const Page = ({ top, footer, form, scroll = true, children, ...header }) => {
@@ -28,6 +29,7 @@ const Page = ({ top, footer, form, scroll = true, children, ...header }) => {
                 ) : (
                     <View style={[styles.fill, column]}>{children}</View>
                 )}
+                <Toast />
             </View>
             <Footer inset={insets.bottom}>{footer}</Footer>
         </KeyboardAvoidingView>

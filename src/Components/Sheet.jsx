@@ -10,6 +10,7 @@ import Messages from "./Messages";
 import Overlay from "./Overlay";
 import Row from "./Row";
 import Text from "./Text";
+import Toast from "./Toast";
 
 const OpenSheet = ({ title, onClose, footer, scroll = true, children }) => {
     const { t } = useTranslation();
@@ -63,6 +64,7 @@ const OpenSheet = ({ title, onClose, footer, scroll = true, children }) => {
                 )}
                 <Footer>{footer}</Footer>
             </Animated.View>
+            <Toast top layer={layer} />
             <Messages layer={layer} />
         </Overlay>
     );

@@ -1,23 +1,34 @@
 import { Text as NativeText } from "react-native";
 import { inkOf, type } from "../Config/theme";
+import OneLine from "../Device/OneLine";
 
-// A longer figure in the largest type would break in the middle of its digits on a small phone.
-const LONGEST_DISPLAY = 14;
+const FIGURE_VARIANTS = ["display", "amount"];
+// An amount has no breaking space. Anything longer is a link or an address, which may wrap.
+const UNBREAKABLE = /^[^ \n]{1,30}$/;
 
-const fitting = (variant, text) =>
-    variant === "display" && text?.length > LONGEST_DISPLAY ? "title" : variant;
-
-const Text = ({ variant = "body", tone = "text", align, lines, style, ...rest }) => (
-    <NativeText
-        numberOfLines={lines}
-        maxFontSizeMultiplier={2}
-        style={[
-            type[fitting(variant, rest.children)],
-            { color: inkOf(tone), textAlign: align },
-            style,
-        ]}
-        {...rest}
-    />
-);
+/** A `figure` is never broken or cut short: where it does not fit, it is drawn smaller. */
+const Text = ({
+    variant = "body",
+    figure = FIGURE_VARIANTS.includes(variant),
+    tone = "text",
+    align,
+    lines,
+    style,
+    children,
+    ...rest
+}) => {
+    const shared = {
+        maxFontSizeMultiplier: 2,
+        style: [type[variant], { color: inkOf(tone), textAlign: align }, style],
+        ...rest,
+    };
+    return figure && UNBREAKABLE.test(children) ? (
+        <OneLine {...shared}>{children}</OneLine>
+    ) : (
+        <NativeText numberOfLines={lines} {...shared}>
+            {children}
+        </NativeText>
+    );
+};
 
 export default Text;

@@ -1,25 +1,23 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, durations, hues, radii, shadows, sizes, space } from "../Config/theme";
-import { dismissToast } from "../stores/messages";
+import { colors, hues, radii, shadows, space } from "../Config/theme";
+import { useMessages } from "../stores/messages";
 import Icon from "./Icon";
 import Row from "./Row";
 import Text from "./Text";
 
-/** Floats above a page's footer and lets taps through, so that it never holds up the next sale. */
-const Toast = ({ toast }) => {
-    const { bottom } = useSafeAreaInsets();
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(toast.text);
-        const timer = setTimeout(
-            dismissToast,
-            toast.error ? durations.errorToast : durations.toast,
-        );
-        return () => clearTimeout(timer);
-    }, [toast]);
+/**
+ * The latest news, drawn by whichever page or sheet is in front: at the foot of its parent, or at
+ * the `top` of the screen. It lets taps through, so that it never holds up the next sale.
+ */
+const Toast = ({ layer, top }) => {
+    const insets = useSafeAreaInsets();
+    const focused = useIsFocused();
+    const toast = useMessages(({ toast, layers }) => focused && layers.at(-1) === layer && toast);
+    if (!toast) return null;
     return (
-        <View style={[styles.dock, { bottom: bottom + sizes.emblem + space.sm }]}>
+        <View style={[styles.dock, top ? { top: insets.top + space.sm } : { bottom: space.sm }]}>
             <Row
                 role={toast.error ? "alert" : "status"}
                 style={[styles.toast, toast.error && styles.error]}

@@ -1,6 +1,7 @@
 export { default as ActionTile } from "./ActionTile";
 export { default as Amount } from "./Amount";
 export { default as AmountField } from "./AmountField";
+export { default as Beside } from "./Beside";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";
 export { default as CheckRow } from "./CheckRow";
@@ -23,6 +24,7 @@ export { default as IconButton } from "./IconButton";
 export { default as LabelValue } from "./LabelValue";
 export { default as ListRow } from "./ListRow";
 export { default as Loaded } from "./Loaded";
+export { default as LoadedPage } from "./LoadedPage";
 export { default as Loading } from "./Loading";
 export { default as LocationSwitcher } from "./LocationSwitcher";
 export { default as MetricTile } from "./MetricTile";

@@ -58,7 +58,7 @@ export const sizes = {
     page: 720,
 };
 export const opacities = { pressed: 0.7, disabled: 0.45 };
-export const durations = { sheet: 200, toast: 3500, errorToast: 7000 };
+export const durations = { sheet: 200, dismissal: 100, toast: 3500, errorToast: 7000 };
 
 export const shadows = {
     card: { boxShadow: "0 1px 3px rgba(0, 0, 0, 0.1)" },

@@ -3,5 +3,5 @@ export { useDateRange } from "./useDateRange";
 export { useForm } from "./useForm";
 export { useFormat } from "./useFormat";
 export { useLeaveGuard } from "./useLeaveGuard";
-export { useLocation, useShop, useSyncStatus } from "./useShop";
+export { useLocation, useLocationName, useShop, useSyncStatus } from "./useShop";
 export { usePagedQuery, useShopQuery, useSteadyQuery } from "./useShopQuery";

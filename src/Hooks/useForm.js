@@ -31,6 +31,7 @@ const mapValues = (object, change) =>
 /**
  * Keeps what was typed, and shows a Refusal beside the field that it names. `types` marks the
  * fields that are typed as text and submitted as integers; `aliases` maps a Refusal's field to ours.
+ * An edit saves only `changed`, since another device may have altered the other fields meanwhile.
  */
 export const useForm = ({ initial, types = {}, aliases = {}, guard = true, onSubmit }) => {
     const codecs = codecsOf(useFormat());
@@ -38,6 +39,7 @@ export const useForm = ({ initial, types = {}, aliases = {}, guard = true, onSub
         mapValues(values, (value, name) =>
             types[name] ? codecs[types[name]].write(value ?? null) : value,
         );
+    const [opening] = useState(initial);
     const [saved, setSaved] = useState(() => asTyped(initial));
     const [typed, setTyped] = useState(saved);
     const [errors, setErrors] = useState({});
@@ -56,6 +58,10 @@ export const useForm = ({ initial, types = {}, aliases = {}, guard = true, onSub
             return null;
         }
     });
+
+    const changed = Object.fromEntries(
+        Object.entries(values).filter(([name, value]) => value !== opening[name]),
+    );
 
     const change = changes => {
         if (Object.keys(changes).some(name => errors[name])) dismissToast();
@@ -96,22 +102,13 @@ export const useForm = ({ initial, types = {}, aliases = {}, guard = true, onSub
         }
     }, showBesideField);
 
-    const reset = (next = initial) => {
-        const fresh = asTyped(next);
-        setTyped(fresh);
-        setErrors({});
-        // After the update that ends a submit, which may be the caller.
-        setTimeout(() => setSaved(fresh));
-    };
-
     return {
         values,
+        changed,
         errors,
-        dirty,
         busy,
         field,
         submit,
-        reset,
         set: changes => change(asTyped(changes)),
     };
 };

@@ -14,3 +14,11 @@ export const useLocation = () => {
     const chosenId = useSession(session => session.locationId);
     return locations.find(({ id }) => id === chosenId) ?? locations[0] ?? null;
 };
+
+/** A location's name, in a business that has several to tell apart. */
+export const useLocationName = id => {
+    const { allLocations } = useShop();
+    return allLocations.length > 1
+        ? allLocations.find(location => location.id === id)?.name
+        : undefined;
+};

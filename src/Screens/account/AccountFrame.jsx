@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Column, Gradient, Icon, Row, Text, TintedIcon } from "../../Components";
+import Toast from "../../Components/Toast";
 import { colors, gradients, radii, shadows, sizes, space } from "../../Config/theme";
 
 /** The white card on blue that holds every screen before a shop is open. */
@@ -38,6 +39,7 @@ const AccountFrame = ({ icon = "storefront-outline", hue, title, hint, children 
                     </ScrollView>
                 </SafeAreaView>
             </KeyboardAvoidingView>
+            <Toast top />
         </Gradient>
     );
 };

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Card, Column, Pill, Row, Text, TintedIcon } from "../../Components";
-import { useFormat, useShop } from "../../Hooks";
-import { useLocationPill } from "../money/useLocationPill";
+import { useFormat, useLocationName, useShop } from "../../Hooks";
 import { describe } from "./describe";
 
 const ActivityCard = ({ doc }) => {
@@ -10,7 +9,7 @@ const ActivityCard = ({ doc }) => {
     const navigation = useNavigation();
     const shop = useShop();
     const format = useFormat();
-    const locationPill = useLocationPill();
+    const location = useLocationName(doc.locationId);
     const { title, details, flags, amount, icon, hue, opens } = describe(doc, { shop, format });
     const [screen, id] = opens ?? [];
     // A screen that this member may not use is not among the routes.
@@ -28,7 +27,7 @@ const ActivityCard = ({ doc }) => {
                     <Row spread wrap gap="xs">
                         <Text variant="strong">{title}</Text>
                         {Boolean(amount) && (
-                            <Text variant="strong" tone={hue}>
+                            <Text figure variant="strong" tone={hue}>
                                 {amount}
                             </Text>
                         )}
@@ -42,9 +41,7 @@ const ActivityCard = ({ doc }) => {
                         {t("by", { who })}
                     </Text>
                     <Text variant="caption" tone="muted">
-                        {[format.dateTime(doc.at), locationPill(doc)?.text]
-                            .filter(Boolean)
-                            .join(" · ")}
+                        {[format.dateTime(doc.at), location].filter(Boolean).join(" · ")}
                     </Text>
                     {pills.length > 0 && (
                         <Row wrap gap="xs">

@@ -37,10 +37,8 @@ const valuesOf = (contact, opening, today) => ({
     openingDate: opening?.date ?? today,
 });
 
-/** Only what was touched, so that an edit from another device meanwhile is not written over. */
-const changesOf = (values, initial) => {
-    const changed = Object.entries(values).filter(([name, value]) => value !== initial[name]);
-    const { opening, side, openingDate, ...fields } = Object.fromEntries(changed);
+const changesOf = ({ values, changed }) => {
+    const { opening, side, openingDate, ...fields } = changed;
     if ([opening, side, openingDate].every(value => value === undefined)) return fields;
     const amount = values.opening && values.opening * (values.side === "ahead" ? -1 : 1);
     return { ...fields, opening: amount, openingDate: values.openingDate };
@@ -59,7 +57,7 @@ const ContactForm = ({ contact, opening }) => {
         onSubmit: async values => {
             const saved = await saveContact(shop, {
                 ...(id ? { id } : { kind, name: values.name }),
-                ...changesOf(values, initial),
+                ...changesOf(form),
             });
             toast(t("saved"));
             if (id) navigation.goBack();

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { getExpense } from "../../Api/expenses";
+import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
-import LoadedPage from "../stock/LoadedPage";
 import ExpenseForm from "./ExpenseForm";
 
 const ExpenseEdit = ({ route: { params: { id, locationId } = {} } }) => {

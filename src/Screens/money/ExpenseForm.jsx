@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listUsedCategories, saveExpense } from "../../Api/expenses";
 import {
@@ -32,27 +31,21 @@ const ExpenseForm = ({ expense, preferredLocationId }) => {
     const { t } = useTranslation("money");
     const navigation = useNavigation();
     const shop = useShop();
-    const [initial] = useState(() => initialOf(expense));
     const { data: used } = useShopQuery(listUsedCategories);
     const categories = [
         ...new Set([...(used ?? []), ...t("expenses.usual", { returnObjects: true })]),
     ];
 
     const form = useMoneyForm({
-        initial,
+        initial: initialOf(expense),
         required: ["category"],
         preferredLocationId,
         async onSubmit(values) {
-            // An untouched field is left out, since another device may have changed it meanwhile.
-            const fields = Object.fromEntries(
-                Object.entries(values).filter(([name, value]) => value !== initial[name]),
-            );
             // "rent" and "Rent" would otherwise be two lines in the profit and loss.
             const typed = values.category.trim().toLowerCase();
             const known = !expense && categories.find(name => name.toLowerCase() === typed);
             await saveExpense(shop, {
-                ...fields,
-                id: expense?.id,
+                ...(expense ? { ...form.changed, id: expense.id } : values),
                 ...(known && { category: known }),
             });
             toast(t("expenses.saved"));

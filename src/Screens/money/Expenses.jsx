@@ -1,16 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { listExpenses } from "../../Api/expenses";
 import { getCashPosition } from "../../Api/reports";
-import { Hero, PagedList, TransactionCard } from "../../Components";
+import { Hero, PagedList } from "../../Components";
 import { useFormat, usePagedQuery, useShopQuery } from "../../Hooks";
-import { useLocationPill } from "./useLocationPill";
+import ExpenseCard from "./ExpenseCard";
 
 const Expenses = ({ filter }) => {
     const { t } = useTranslation("money");
-    const { navigate } = useNavigation();
     const format = useFormat();
-    const locationPill = useLocationPill();
     const query = usePagedQuery(listExpenses, filter);
     const { data: totals } = useShopQuery(getCashPosition, filter);
     return (
@@ -31,25 +28,7 @@ const Expenses = ({ filter }) => {
                 title: t("expenses.empty"),
                 hint: t("expenses.emptyHint"),
             }}
-            renderItem={expense => (
-                <TransactionCard
-                    hue="orange"
-                    title={expense.category}
-                    subtitle={[format.date(expense.date), expense.note].filter(Boolean).join("\n")}
-                    value={format.money(expense.amount)}
-                    valueTone="text"
-                    pills={[
-                        { text: t(`methods.${expense.method}`), hue: "blue" },
-                        locationPill(expense),
-                        expense.photoId && {
-                            text: t("expenses.hasPhoto"),
-                            hue: "teal",
-                            icon: "paperclip",
-                        },
-                    ]}
-                    onPress={() => navigate("ExpenseEdit", { id: expense.id })}
-                />
-            )}
+            renderItem={expense => <ExpenseCard expense={expense} />}
         />
     );
 };

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
-import { useFormat } from "../../Hooks";
-import { useLocationPill } from "./useLocationPill";
+import { useFormat, useLocationName } from "../../Hooks";
 
 const LOOKS = {
     in: { icon: "arrow-bottom-left", hue: "green" },
@@ -15,8 +14,8 @@ const PaymentCard = ({ doc }) => {
     const { t } = useTranslation("money");
     const { navigate } = useNavigation();
     const format = useFormat();
-    const locationPill = useLocationPill();
     const payment = doc.target ?? doc;
+    const location = useLocationName(payment.locationId);
     const look = LOOKS[doc.target ? "reversal" : payment.direction];
     return (
         <TransactionCard
@@ -30,7 +29,7 @@ const PaymentCard = ({ doc }) => {
                 doc.target && { text: t("payments.reversal"), hue: "red" },
                 doc.reversed && { text: t("payments.reversed"), hue: "red" },
                 { text: t(`methods.${payment.method}`), hue: "blue" },
-                locationPill(payment),
+                location && { text: location },
             ]}
             onPress={() => navigate("PaymentReceipt", { id: payment.id })}
         />

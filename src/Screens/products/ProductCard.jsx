@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Amount, Card, Column, Pill, Row, Text, TintedIcon } from "../../Components";
+import { Amount, Beside, Card, Column, Pill, Row, Text, TintedIcon } from "../../Components";
 import { radii, sizes } from "../../Config/theme";
 import { useFormat, useShop } from "../../Hooks";
 import { levelLook } from "../stock/levelLook";
@@ -30,20 +30,14 @@ const ProductCard = ({ product, onPress }) => {
                     fallback={<TintedIcon name={product.name} hue="pink" />}
                 />
                 <Column grow gap="xs">
-                    <Row align="flex-start">
-                        <Column grow>
-                            <Text variant="strong" lines={2}>
-                                {product.name}
-                            </Text>
-                        </Column>
-                        <Amount
-                            value={product.price}
-                            variant="strong"
-                            tone="green"
-                            align="right"
-                            style={styles.price}
-                        />
-                    </Row>
+                    <Beside
+                        align="flex-start"
+                        figure={<Amount value={product.price} variant="strong" tone="green" />}
+                    >
+                        <Text variant="strong" lines={3}>
+                            {product.name}
+                        </Text>
+                    </Beside>
                     <Row wrap spread gap="xs">
                         <Text variant="caption" tone="muted" style={styles.facts}>
                             {facts.filter(Boolean).join(" · ")}
@@ -58,7 +52,6 @@ const ProductCard = ({ product, onPress }) => {
 
 const styles = StyleSheet.create({
     photo: { width: sizes.target, height: sizes.target, borderRadius: radii.md },
-    price: { maxWidth: "50%" },
     facts: { flexShrink: 1 },
 });
 

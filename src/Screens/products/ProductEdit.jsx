@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getProduct } from "../../Api/products";
-import { Button, EmptyState, Page } from "../../Components";
+import { Button, EmptyState, LoadedPage, Page } from "../../Components";
 import { useShopQuery } from "../../Hooks";
-import LoadedPage from "../stock/LoadedPage";
 import ProductForm from "./ProductForm";
 
 /** With `addToCart`, or a screen's name in `addTo`, a new product goes back there as `addProductId`. */

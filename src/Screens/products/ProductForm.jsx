@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { saveProduct } from "../../Api/products";
 import { Button, confirm, Notice, Page, toast } from "../../Components";
@@ -32,11 +31,10 @@ const ProductForm = ({ product, onAdded }) => {
     const { t } = useTranslation("products");
     const shop = useShop();
     const navigation = useNavigation();
-    const [initial] = useState(() => valuesOf(product));
     const { id, name, archived } = product;
 
     const form = useForm({
-        initial,
+        initial: valuesOf(product),
         types: TYPES,
         onSubmit: async (values, archiving) => {
             if (
@@ -49,16 +47,12 @@ const ProductForm = ({ product, onAdded }) => {
                 }))
             )
                 return false;
-            const fields = Object.entries({
-                ...values,
-                cost: values.cost ?? 0,
-                reorderLevel: values.reorderLevel ?? 0,
-            });
-            // An untouched field is left out, since it may have changed since the form opened.
-            const changed = fields.filter(([field, value]) => !id || value !== initial[field]);
+            const fields = id ? form.changed : values;
             const saved = await saveProduct(shop, {
                 id,
-                ...Object.fromEntries(changed),
+                ...fields,
+                ...(fields.cost === null && { cost: 0 }),
+                ...(fields.reorderLevel === null && { reorderLevel: 0 }),
                 archived: archiving,
             });
             if (saved.reorderLevel > 0 || saved.tracksExpiry) askToNotify().catch(console.error);

@@ -12,11 +12,10 @@ import {
     Row,
     toast,
 } from "../../Components";
-import { useAction, useFormat, useShop } from "../../Hooks";
+import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
 import { METHODS } from "../../Rules/fields";
 import { insist } from "../../Rules/Refusal";
 import { tendered } from "../../Rules/sale";
-import { useLocationName } from "../stock/useLocationName";
 import DeliveryCard from "./DeliveryCard";
 import LinesCard from "./LinesCard";
 

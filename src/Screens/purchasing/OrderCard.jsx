@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
-import { useFormat, useShop } from "../../Hooks";
+import { useFormat, useLocationName, useShop } from "../../Hooks";
 import { OPEN_ORDER_STATUSES } from "../../Rules/purchasing";
-import { useLocationName } from "../stock/useLocationName";
 
 export const STATUS_HUES = {
     draft: "grey",

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { getOrder } from "../../Api/purchases";
+import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
-import LoadedPage from "../stock/LoadedPage";
 import OrderForm from "./OrderForm";
 
 const OrderEdit = ({ route }) => {

@@ -25,16 +25,10 @@ const OrderForm = ({ order }) => {
         initial,
         onSubmit: values =>
             withLines(values.lines, async lines => {
-                const changed = Object.keys(initial).filter(
-                    name => !order || values[name] !== initial[name],
-                );
-                const fields = Object.fromEntries(
-                    changed.map(name => [name, { ...values, lines }[name]]),
-                );
-                const saved = await saveOrder(shop, {
-                    ...fields,
-                    ...(order ? { id: order.id } : { locationId: here?.id }),
-                });
+                const fields = order
+                    ? { ...form.changed, id: order.id }
+                    : { ...values, locationId: here?.id };
+                const saved = await saveOrder(shop, { ...fields, ...(fields.lines && { lines }) });
                 if (order) navigation.goBack();
                 else navigation.replace("Order", { id: saved.id });
             }),

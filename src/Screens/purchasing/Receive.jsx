@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { getProduct } from "../../Api/products";
 import { getOrder } from "../../Api/purchases";
+import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
-import LoadedPage from "../stock/LoadedPage";
 import ReceiveForm from "./ReceiveForm";
 
 const readStart = async (shop, productId, orderId) => ({

@@ -4,13 +4,20 @@ import { useTranslation } from "react-i18next";
 import { receiveGoods } from "../../Api/deliveries";
 import { findInvoice, getOrder } from "../../Api/purchases";
 import { LocationSwitcher, Notice, Page, TextField, toast } from "../../Components";
-import { useAction, useForm, useFormat, useLocation, useShop, useShopQuery } from "../../Hooks";
+import {
+    useAction,
+    useForm,
+    useFormat,
+    useLocation,
+    useLocationName,
+    useShop,
+    useShopQuery,
+} from "../../Hooks";
 import { METHODS } from "../../Rules/fields";
 import { newId } from "../../Rules/ids";
 import { outstandingLines } from "../../Rules/purchasing";
 import { insist } from "../../Rules/Refusal";
 import ContactField from "../contacts/ContactField";
-import { useLocationName } from "../stock/useLocationName";
 import BalanceAfter from "./BalanceAfter";
 import LinesEditor from "./LinesEditor";
 import LinesFooter from "./LinesFooter";

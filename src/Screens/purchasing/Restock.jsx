@@ -2,9 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { draftRestockOrder, getRestock } from "../../Api/restock";
 import { Notice, Page, PagedList } from "../../Components";
-import { useAction, useLocation, useShop, useShopQuery } from "../../Hooks";
+import { useAction, useLocation, useLocationName, useShop, useShopQuery } from "../../Hooks";
 import ContactPicker from "../contacts/ContactPicker";
-import { useLocationName } from "../stock/useLocationName";
 import RestockCard from "./RestockCard";
 
 const Restock = ({ navigation }) => {

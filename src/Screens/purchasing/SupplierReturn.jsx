@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { getDelivery } from "../../Api/purchases";
+import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
-import LoadedPage from "../stock/LoadedPage";
 import SupplierReturnForm from "./SupplierReturnForm";
 
 const SupplierReturn = ({ route }) => {

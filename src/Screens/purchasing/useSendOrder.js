@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { saveOrder } from "../../Api/orders";
-import { useAction, useFormat, useShop } from "../../Hooks";
+import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
 import { orderContent } from "../../Paper/order";
 import { dayOf } from "../../Rules/dates";
 import { usePaper } from "../paper/usePaper";
-import { useLocationName } from "../stock/useLocationName";
 
 /** Shares an order as a PDF. A draft becomes sent, unless sharing fails or is cancelled. */
 export const useSendOrder = order => {

@@ -2,8 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listSales } from "../../Api/till";
 import { DateRange, Notice, Page, PagedList, SearchBox, Text } from "../../Components";
-import { useDateRange, usePagedQuery, useShop } from "../../Hooks";
-import { useLocationName } from "../stock/useLocationName";
+import { useDateRange, useLocationName, usePagedQuery, useShop } from "../../Hooks";
 import SaleCard from "./SaleCard";
 
 const Sales = ({ navigation, route }) => {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { isCurrencyFixed, saveBusiness } from "../../Api/business";
 import {
@@ -30,16 +30,15 @@ const BusinessDetails = ({ navigation }) => {
     const { t } = useTranslation("settings");
     const shop = useShop();
     const { data: currencyFixed = true } = useShopQuery(isCurrencyFixed);
-    const [initial] = useState(() => valuesOf(shop.business));
     const form = useForm({
-        initial,
+        initial: valuesOf(shop.business),
         types: { taxRate: "rate" },
-        onSubmit: async values => {
-            // An untouched field is left out, since another device may have changed it meanwhile.
-            const changed = Object.entries({ ...values, taxRate: values.taxRate ?? 0 }).filter(
-                ([name, value]) => value !== initial[name],
-            );
-            await saveBusiness(shop, Object.fromEntries(changed));
+        onSubmit: async () => {
+            const { changed } = form;
+            await saveBusiness(shop, {
+                ...changed,
+                ...(changed.taxRate === null && { taxRate: 0 }),
+            });
             toast(t("saved"));
             navigation.goBack();
         },

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { adjustStock } from "../../Api/stock";
 import { Button, ChoiceField, DateField, Page, QuantityField, TextField } from "../../Components";
+import { useLocationName } from "../../Hooks";
 import { ADJUST_REASONS } from "../../Rules/stock";
 import ProductField from "../products/ProductField";
 import LevelChange from "./LevelChange";
-import { useLocationName } from "./useLocationName";
 import { useMoveForm } from "./useMoveForm";
 
 // A typed minus takes stock off whichever way is chosen, and is never cancelled by it.

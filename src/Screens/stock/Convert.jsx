@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { convertStock } from "../../Api/stock";
 import { Button, Page, QuantityField, Text } from "../../Components";
+import { useLocationName } from "../../Hooks";
 import ProductField from "../products/ProductField";
 import LevelChange from "./LevelChange";
-import { useLocationName } from "./useLocationName";
 import { useMoveForm, useStockedProduct } from "./useMoveForm";
 
 const Convert = () => {

@@ -1,17 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Card, Column, Icon, Pill, Row, Text, Touchable } from "../../Components";
+import { Beside, Card, Icon, Pill, Row, Text, Touchable } from "../../Components";
 import { hues, radii, sizes, space } from "../../Config/theme";
 import { useFormat, useShop } from "../../Hooks";
 import BatchRow from "./BatchRow";
 import { levelLook } from "./levelLook";
 
+// In pairs, so that large text makes two even rows of them.
 const MOVES = [
-    { key: "receive", screen: "Receive", icon: "tray-arrow-down", hue: "green" },
-    { key: "adjust", screen: "Adjust", icon: "plus-minus-variant", hue: "orange" },
-    { key: "transfer", screen: "Transfer", icon: "swap-horizontal", hue: "blue" },
-    { key: "convert", screen: "Convert", icon: "package-variant", hue: "purple" },
+    [
+        { key: "receive", screen: "Receive", icon: "tray-arrow-down", hue: "green" },
+        { key: "adjust", screen: "Adjust", icon: "plus-minus-variant", hue: "orange" },
+    ],
+    [
+        { key: "transfer", screen: "Transfer", icon: "swap-horizontal", hue: "blue" },
+        { key: "convert", screen: "Convert", icon: "package-variant", hue: "purple" },
+    ],
 ];
 
 const InventoryCard = ({ product }) => {
@@ -21,47 +26,50 @@ const InventoryCard = ({ product }) => {
     const { navigate } = useNavigation();
     const { id, name, sku, unit, qty, reorderLevel, batches } = product;
     const { key, hue } = levelLook(product);
+    const level = (
+        <>
+            <Text variant="amount" tone={qty < 0 ? "red" : "text"} align="right">
+                {format.quantity(qty, unit)}
+            </Text>
+            <Pill hue={hue} solid={qty < 0} text={t(`level.${key}`)} />
+        </>
+    );
+    const renderMove = move => (
+        <Touchable
+            key={move.key}
+            label={t(`${move.key}.of`, { name })}
+            onPress={() => navigate(move.screen, { productId: id })}
+            style={[styles.move, { backgroundColor: hues[move.hue].tint }]}
+        >
+            <Icon name={move.icon} size="md" tone={move.hue} />
+            <Text variant="tag" tone={move.hue}>
+                {t(`${move.key}.action`)}
+            </Text>
+        </Touchable>
+    );
     return (
         <Card role="group" aria-label={name}>
-            <Row align="flex-start" gap="ms">
-                <Column grow gap="xxs">
-                    <Text variant="strong" lines={2}>
-                        {name}
-                    </Text>
-                    <Text variant="caption" tone="muted">
-                        {reorderLevel > 0
-                            ? t("skuAndLevel", { sku, quantity: format.quantity(reorderLevel) })
-                            : sku}
-                    </Text>
-                </Column>
-                <Column gap="xxs" align="flex-end" style={styles.level}>
-                    <Text variant="amount" tone={qty < 0 ? "red" : "text"} align="right">
-                        {format.quantity(qty, unit)}
-                    </Text>
-                    <Row>
-                        <Pill hue={hue} solid={qty < 0} text={t(`level.${key}`)} />
-                    </Row>
-                </Column>
-            </Row>
+            <Beside align="flex-start" figure={level}>
+                <Text variant="strong" lines={3}>
+                    {name}
+                </Text>
+                <Text variant="caption" tone="muted">
+                    {reorderLevel > 0
+                        ? t("skuAndLevel", { sku, quantity: format.quantity(reorderLevel) })
+                        : sku}
+                </Text>
+            </Beside>
             {batches
                 .filter(batch => batch.expiry)
                 .map(batch => (
                     <BatchRow key={batch.expiry} batch={batch} unit={unit} />
                 ))}
             {shop.can("manageStock") && (
-                <Row gap="xs" align="stretch">
-                    {MOVES.map(move => (
-                        <Touchable
-                            key={move.key}
-                            label={t(`${move.key}.of`, { name })}
-                            onPress={() => navigate(move.screen, { productId: id })}
-                            style={[styles.move, { backgroundColor: hues[move.hue].tint }]}
-                        >
-                            <Icon name={move.icon} size="md" tone={move.hue} />
-                            <Text variant="tag" tone={move.hue} align="center">
-                                {t(`${move.key}.action`)}
-                            </Text>
-                        </Touchable>
+                <Row wrap gap="xs">
+                    {MOVES.map(pair => (
+                        <Row key={pair[0].key} gap="xs" style={styles.pair}>
+                            {pair.map(renderMove)}
+                        </Row>
                     ))}
                 </Row>
             )}
@@ -70,13 +78,13 @@ const InventoryCard = ({ product }) => {
 };
 
 const styles = StyleSheet.create({
-    level: { maxWidth: "50%" },
+    pair: { flexGrow: 1 },
     move: {
-        flex: 1,
+        flexGrow: 1,
         minHeight: sizes.control,
         alignItems: "center",
         justifyContent: "center",
-        paddingVertical: space.xs,
+        padding: space.xs,
         borderRadius: radii.sm,
     },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { readCount } from "../../Api/counting";
+import { LoadedPage } from "../../Components";
 import { useLocation, useShop, useShopQuery } from "../../Hooks";
 import CountSheet from "./CountSheet";
-import LoadedPage from "./LoadedPage";
 
 const StockCount = () => {
     const { t } = useTranslation("stock");

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getMember } from "../../Api/team";
+import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
-import LoadedPage from "../stock/LoadedPage";
 import InviteLink from "./InviteLink";
 import MemberForm from "./MemberForm";
 

@@ -13,7 +13,13 @@ const MemberForm = ({ member, onInvited }) => {
     const shop = useShop();
     const navigation = useNavigation();
     const here = useLocation();
-    const { id, email = "", role = "cashier", locationIds = [here.id], status } = member ?? {};
+    const {
+        id,
+        email = "",
+        role = "cashier",
+        locationIds = here ? [here.id] : [],
+        status,
+    } = member ?? {};
     const removal = key =>
         t(`removal.${status === "invited" ? status : "active"}.${key}`, { email });
 

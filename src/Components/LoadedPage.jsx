@@ -1,4 +1,5 @@
-import { Loaded, Page } from "../../Components";
+import Loaded from "./Loaded";
+import Page from "./Page";
 
 /** For a screen whose `children(data)` is a whole Page: keeps a header while there is no data. */
 const LoadedPage = ({ query, title, children }) =>
