@@ -1,30 +1,24 @@
 import { setImmediate as breathe } from "node:timers/promises";
-import { entriesOf } from "../../src/Rules/entries.js";
-import { rootOf } from "../../src/Rules/ledger.js";
-import { changeBooks } from "../books/openBooks.js";
+import { sql } from "kysely";
+import { reversalId } from "../../src/Rules/ids.js";
 
-const PAGE = 200;
+const MOST_RECORDS = 100;
+const PAGE_BYTES = 256 * 1024;
 
-/** Reads a business a page at a time, as it stood when this was called. */
-export const openReader = async (store, businessId) => {
-    const keys = await store.keysFor(businessId);
-    const version = await store.transaction(trx =>
-        changeBooks(store, trx, businessId, async books => {
-            await books.valuations([]);
-            return books.shelf.version;
-        }),
-    );
+/** Reads a business through `db`, a page at a time, until `signal` says to stop. */
+export const openReader = ({ db, keys, businessId, signal }) => {
+    const from = table => db.selectFrom(table).where("businessId", "=", businessId);
 
-    async function* scan(table, key, start, narrow, limit = PAGE) {
+    async function* pages(query, key, start, limit = MOST_RECORDS) {
         for (let position = start; ;) {
-            const page = await narrow(store.db.selectFrom(table))
-                .select([key, "sealed"])
-                .where("businessId", "=", businessId)
+            signal.throwIfAborted();
+            const page = await query
+                .select(key)
                 .where(key, ">", position)
                 .orderBy(key)
                 .limit(limit)
                 .execute();
-            yield* page;
+            yield page;
             if (page.length < limit) return;
             position = page.at(-1)[key];
             // SQLite answers without waiting, so other requests need to be let in.
@@ -32,41 +26,36 @@ export const openReader = async (store, businessId) => {
         }
     }
 
-    async function* opened(stored) {
-        for await (const { sealed } of stored) yield JSON.parse(keys.unseal(sealed));
-    }
-
-    const rows = kind => opened(scan("rows", "id", "", query => query.where("kind", "=", kind)));
-    const documents = () =>
-        opened(scan("documents", "version", 0, query => query.where("version", "<=", version)));
-
-    async function* photos() {
-        for await (const { id, sealed } of scan("photos", "id", "", query => query, 4)) {
-            yield { id, bytes: keys.unsealBytes(sealed) };
+    // One record can have thousands of lines, so few such are open at once.
+    async function* opened(query, key, start) {
+        for await (const page of pages(query.select("sealed"), key, start)) {
+            let records = [];
+            let bytes = 0;
+            for (const { sealed } of page) {
+                records.push(JSON.parse(keys.unseal(sealed)));
+                if ((bytes += sealed.length) < PAGE_BYTES) continue;
+                yield records;
+                [records, bytes] = [[], 0];
+                await breathe();
+            }
+            yield records;
         }
     }
 
-    return { rows, documents, photos };
-};
-
-/** What the files need of each other: names, balances, and which records were reversed. */
-export const gatherFacts = async reader => {
-    const names = new Map();
-    const mergedInto = new Map();
-    for (const kind of ["location", "category", "product", "contact", "member"]) {
-        for await (const row of reader.rows(kind)) {
-            names.set(row.userId ?? row.id, row.name ?? row.email);
-            if (row.mergedInto) mergedInto.set(row.id, row.mergedInto);
-        }
-    }
-    const balances = new Map();
-    const reversed = new Set();
-    for await (const doc of reader.documents()) {
-        if (doc.reverses) reversed.add(doc.reverses);
-        for (const { contactId, amount } of entriesOf(doc)) {
-            const id = rootOf(contactId, mergedInto);
-            balances.set(id, (balances.get(id) ?? 0) + amount);
-        }
-    }
-    return { nameOf: id => names.get(id), balances, reversed };
+    return {
+        rows: kind => opened(from("rows").where("kind", "=", kind), "id", ""),
+        documents: () => opened(from("documents"), "version", 0),
+        async *reversedIds() {
+            const reversal = sql`"targetId" || ${reversalId("")}`;
+            const links = from("links").where("documentId", "=", reversal);
+            for await (const page of pages(links, "targetId", "")) {
+                yield* page.map(link => link.targetId);
+            }
+        },
+        async *photos() {
+            for await (const page of pages(from("photos").select("sealed"), "id", "", 4)) {
+                for (const { id, sealed } of page) yield { id, bytes: keys.unsealBytes(sealed) };
+            }
+        },
+    };
 };

@@ -19,6 +19,7 @@ export const RATE_LIMITS = {
     businessesPerUser: { max: 20, windowMs: DAY, by: user },
     invitesPerUser: { max: 50, windowMs: DAY, by: user },
     acceptsPerUser: { max: 20, windowMs: 15 * MINUTE, by: user },
+    exportsPerUser: { max: 30, windowMs: HOUR, by: user },
 };
 
 /** The plugin's counters, kept in the database so that all processes share them. */

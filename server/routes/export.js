@@ -1,21 +1,29 @@
-import { insist } from "../../src/Rules/Refusal.js";
-import { can } from "../../src/Rules/roles.js";
-import { exportBusiness } from "../export/archive.js";
+import { MINUTE } from "../durations.js";
+import { createExporter } from "../export/archive.js";
+
+/** A download that has not moved for this long is dropped, and its temporary files with it. */
+const STALLED_MS = 5 * MINUTE;
 
 export default async function exportRoutes(app) {
-    app.post(
-        "/export",
-        {
+    const exportBusiness = createExporter(app.store);
+
+    // A phone's downloader, which writes straight to a file, can only GET.
+    for (const method of ["POST", "GET"]) {
+        app.route({
+            method,
+            url: "/export",
+            exposeHeadRoute: false,
             schema: { summary: "Export all data", reply: "A ZIP of CSV files and photos" },
-            onRequest: app.requireMember,
-        },
-        async ({ member }, reply) => {
-            insist(can(member, "manageBusiness"), "forbidden");
-            const archive = await exportBusiness(app.store, member.businessId);
-            return reply
-                .type("application/zip")
-                .header("content-disposition", 'attachment; filename="shop-export.zip"')
-                .send(archive);
-        },
-    );
+            onRequest: app.requireOwner,
+            preHandler: app.limit("exportsPerUser"),
+            async handler({ member, socket }, reply) {
+                socket.setTimeout(STALLED_MS);
+                const archive = await exportBusiness(member.businessId);
+                return reply
+                    .type("application/zip")
+                    .header("content-disposition", 'attachment; filename="shop-export.zip"')
+                    .send(archive);
+            },
+        });
+    }
 }

@@ -15,6 +15,9 @@ const obtainMasterKey = async (settings, backend) => {
     return findMasterKey(settings) ?? createMasterKey(settings);
 };
 
+const snapshotOn = (db, work) =>
+    db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only").execute(work);
+
 /**
  * Opens PostgreSQL at `databaseUrl`, or else SQLite in `dataDir` or `inMemory`.
  * SQLite has one connection: inside a transaction, query through `trx` and never through `db`.
@@ -23,7 +26,7 @@ export const openStore = async settings => {
     const backend = backendOf(settings);
     const { dialect } = backend;
     const masterKey = await obtainMasterKey(settings, backend);
-    const db = backend.open(masterKey);
+    const { db, aside } = backend.open(masterKey);
     try {
         await migrate(db, { dialect, fingerprint: fingerprintOf(masterKey) });
     } catch (error) {
@@ -44,12 +47,9 @@ export const openStore = async settings => {
         keysFor: async businessId => businessKeys.memo(businessId),
         transaction: work => db.transaction().execute(work),
         /** Reads that all see the same moment. */
-        snapshot: work =>
-            db
-                .transaction()
-                .setIsolationLevel("repeatable read")
-                .setAccessMode("read only")
-                .execute(work),
+        snapshot: work => snapshotOn(db, work),
+        /** The same on a connection of its own, which holds up no request and leaves the cache alone. */
+        longSnapshot: work => aside(reader => snapshotOn(reader, work)),
         /** Never cached, because another process may restore a backup at any time. */
         epoch: async (trx = db) => (await readSetting(trx, "epoch")) ?? "",
         close: () => db.destroy(),

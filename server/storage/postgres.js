@@ -29,5 +29,8 @@ export const postgresBackend = ({ databaseUrl }) => ({
             await db.destroy();
         }
     },
-    open: () => connect(databaseUrl),
+    open() {
+        const db = connect(databaseUrl);
+        return { db, aside: work => work(db) };
+    },
 });

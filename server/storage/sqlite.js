@@ -7,6 +7,7 @@ import { wrongKeyError } from "./masterKey.js";
 import { deriveKey } from "./sealing.js";
 
 const PAGE_CACHE_KB = 64 * 1024;
+const READER_CACHE_KB = 1024;
 
 // A writer takes its lock at the start. Upgrading a read lock later would fail at once whenever
 // another process, such as the restore command, has written in between.
@@ -39,18 +40,31 @@ const withStatementCache = connection => {
     };
 };
 
+export const encrypt = (connection, key) => {
+    connection.pragma("cipher = 'chacha20'");
+    connection.pragma(`key = 'raw:${key.toString("hex")}'`);
+};
+
 const openFile = (file, masterKey) => {
     mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
     const connection = new Database(file);
     try {
-        connection.pragma("cipher = 'chacha20'");
-        connection.pragma(`key = 'raw:${deriveKey(masterKey, "sqlite").toString("hex")}'`);
+        encrypt(connection, deriveKey(masterKey, "sqlite"));
         connection.pragma("journal_mode = WAL");
         return connection;
     } catch (error) {
         connection.close();
         throw error.code === "SQLITE_NOTADB" ? wrongKeyError(file) : error;
     }
+};
+
+const kyselyOn = (connection, cacheKb) => {
+    connection.pragma("synchronous = FULL");
+    connection.pragma(`cache_size = -${cacheKb}`);
+    connection.pragma("temp_store = MEMORY");
+    connection.pragma("secure_delete = ON");
+    const database = withStatementCache(connection);
+    return new Kysely({ dialect: new LockingDialect({ database }) });
 };
 
 export const sqliteBackend = ({ dataDir, inMemory }) => {
@@ -60,12 +74,17 @@ export const sqliteBackend = ({ dataDir, inMemory }) => {
         holdsData: async () => !inMemory && existsSync(file),
         open(masterKey) {
             const connection = inMemory ? new Database(":memory:") : openFile(file, masterKey);
-            connection.pragma("synchronous = FULL");
-            connection.pragma(`cache_size = -${PAGE_CACHE_KB}`);
-            connection.pragma("temp_store = MEMORY");
-            connection.pragma("secure_delete = ON");
-            const database = withStatementCache(connection);
-            return new Kysely({ dialect: new LockingDialect({ database }) });
+            const db = kyselyOn(connection, PAGE_CACHE_KB);
+            // A database in memory takes no second connection, so it is copied between transactions.
+            const connectAgain = () =>
+                inMemory
+                    ? db.connection().execute(async () => new Database(connection.serialize()))
+                    : openFile(file, masterKey);
+            const aside = async work => {
+                const reader = kyselyOn(await connectAgain(), READER_CACHE_KB);
+                return work(reader).finally(() => reader.destroy());
+            };
+            return { db, aside };
         },
     };
 };

@@ -1,0 +1,30 @@
+// A column is its heading and a function from a record, or from a line and its record, to a cell.
+
+export const field = name => record => record[name];
+
+export const yesNo = value => (value ? "yes" : "no");
+
+export const flag = name => record => yesNo(record[name]);
+
+export const timeOf = ({ at }) => new Date(at).toISOString();
+
+/** A record's own columns, for a sheet that has a line for each of its parts. */
+export const ofRecord = columns =>
+    Object.fromEntries(
+        Object.entries(columns).map(([heading, cell]) => [heading, (_, record) => cell(record)]),
+    );
+
+/** The columns that need the business's currency or the facts gathered from its other records. */
+export const columnsOf = (numbers, facts) => {
+    const reading = convert => name => record => convert(record[name]);
+    const money = reading(numbers.money);
+    const quantity = reading(numbers.quantity);
+    const nameAt = reading(facts.nameOf);
+    const goods = {
+        "Product id": field("productId"),
+        Product: line => line.name ?? facts.nameOf(line.productId),
+        Quantity: quantity("qty"),
+        "Unit cost": money("unitCost"),
+    };
+    return { money, quantity, nameAt, goods };
+};

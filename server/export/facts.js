@@ -1,0 +1,44 @@
+import { LRUCache } from "lru-cache";
+import { entriesOf } from "../../src/Rules/entries.js";
+import { rootOf } from "../../src/Rules/ledger.js";
+
+/** What the files need of each other: names, balances, and which records were reversed. */
+export const openFacts = db => {
+    db.exec(`
+        create table names (id text primary key, name text) without rowid;
+        create table merges (id text primary key, intoId text) without rowid;
+        create table balances (id text primary key, amount integer) without rowid;
+        create table reversed (id text primary key) without rowid`);
+    const finder = (column, table) => {
+        const find = db.prepare(`select ${column} from ${table} where id = ?`).pluck();
+        return id => (id ? find.get(id) : undefined);
+    };
+    const putName = db.prepare("replace into names values (?, ?)");
+    const putMerge = db.prepare("insert into merges values (?, ?)");
+    const putReversed = db.prepare("insert into reversed values (?)");
+    const post = db.prepare(
+        "insert into balances values (?, ?) on conflict do update set amount = amount + excluded.amount",
+    );
+    const mergedInto = { get: finder("intoId", "merges") };
+    const findName = finder("name", "names");
+    const findBalance = finder("amount", "balances");
+    const findReversed = finder("1", "reversed");
+    const names = new LRUCache({ max: 500, memoMethod: findName });
+
+    return {
+        addRow(row) {
+            putName.run(row.userId ?? row.id, row.name ?? row.email);
+            if (row.mergedInto) putMerge.run(row.id, row.mergedInto);
+        },
+        addReversed: id => putReversed.run(id),
+        /** Every contact must have been added first, so that entries follow merges. */
+        addDocument(doc) {
+            for (const { contactId, amount } of entriesOf(doc)) {
+                post.run(rootOf(contactId, mergedInto), amount);
+            }
+        },
+        nameOf: id => id && names.memo(id),
+        balanceOf: id => findBalance(id) ?? 0,
+        isReversed: id => Boolean(findReversed(id)),
+    };
+};

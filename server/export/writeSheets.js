@@ -1,0 +1,55 @@
+import { cellNumbers, csvLines } from "../../src/Rules/spreadsheet.js";
+import { openFacts } from "./facts.js";
+import { openLevels } from "./levels.js";
+import { openScratch } from "./scratch.js";
+import { linesOf, sheetsOf } from "./sheets.js";
+
+const FACTS_CACHE_KB = 8192;
+const NAMED_KINDS = ["location", "category", "product", "contact", "member"];
+
+/** Writes every sheet that is made from `source`, in one reading of its pages. */
+const writeFrom = async (spool, sheets, source, pages) => {
+    const own = Object.entries(sheets).filter(([, sheet]) => sheet.source === source);
+    const headed = new Set();
+    for await (const page of pages) {
+        for (const [name, sheet] of own) {
+            const lines = linesOf(sheet, page);
+            if (lines.length === 0) continue;
+            if (!headed.has(name)) lines.unshift(Object.keys(sheet.columns));
+            headed.add(name);
+            spool.write(name, csvLines(lines));
+        }
+    }
+    for (const [name] of own) spool.end(name);
+};
+
+/** Fills the spool with the CSV files. */
+export const writeSheets = async (reader, spool) => {
+    const scratch = openScratch(FACTS_CACHE_KB);
+    try {
+        const facts = openFacts(scratch.db);
+        const levels = openLevels(scratch.db);
+        const { value: businesses } = await reader.rows("business").next();
+        const sheets = sheetsOf(cellNumbers(businesses[0].currency), facts);
+
+        for (const kind of NAMED_KINDS) {
+            for await (const page of reader.rows(kind)) page.forEach(facts.addRow);
+        }
+        for await (const id of reader.reversedIds()) facts.addReversed(id);
+
+        async function* documents() {
+            for await (const page of reader.documents()) {
+                page.forEach(facts.addDocument);
+                levels.addDocuments(page);
+                yield page;
+            }
+        }
+        const pagesOf = source =>
+            ({ documents, levels: levels.pages })[source]?.() ?? reader.rows(source);
+        for (const source of new Set(Object.values(sheets).map(sheet => sheet.source))) {
+            await writeFrom(spool, sheets, source, pagesOf(source));
+        }
+    } finally {
+        scratch.close();
+    }
+};
