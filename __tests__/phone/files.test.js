@@ -4,7 +4,7 @@ import { fileURLToPath, pathToFileURL } from "node:url";
 import { pickFile } from "../../src/Device/files";
 import { startUp } from "../../src/Device/phone/startUp";
 import { shareDownload, shareFile, shareImage, sharePdf, shareText } from "../../src/Device/share";
-import { cache, cachedFiles, leaveInCache } from "./hardware/fileSystem";
+import { cache, cachedFiles, fileSystem, leaveInCache } from "./hardware/fileSystem";
 import { services } from "./hardware/services";
 
 const { RNShare: sheet, HtmlToPdf: converter, RNDocumentPicker: picker } = services;
@@ -55,11 +55,14 @@ describe("the export", () => {
         "/whole": response => response.end(zip),
         "/cut": response => response.end(zip.subarray(0, 1000)),
         "/dropped": response => response.destroy(),
+        "/broken": response => response.write(zip, () => response.destroy()),
+        "/proxy": response => response.writeHead(502).end("<h1>Bad gateway</h1>"),
+        "/expired": response => response.writeHead(401).end('{"code":"signedOut"}'),
         "/refused": response =>
             response.writeHead(403).end('{"code":"notAllowed","message":"No."}'),
     };
-    const server = createServer(({ method, headers, url }, response) =>
-        replies[method === "POST" && headers.authorization ? url : "/refused"](response),
+    const server = createServer(({ headers, url }, response) =>
+        replies[headers.authorization ? url : "/refused"](response),
     );
     const download = path =>
         shareDownload({
@@ -68,16 +71,7 @@ describe("the export", () => {
             name: "export.zip",
         });
 
-    beforeAll(done => {
-        globalThis.FileReader = class {
-            async readAsDataURL(blob) {
-                const base64 = Buffer.from(await blob.arrayBuffer()).toString("base64");
-                this.result = `data:application/octet-stream;base64,${base64}`;
-                this.onload();
-            }
-        };
-        server.listen(0, "127.0.0.1", done);
-    });
+    beforeAll(done => void server.listen(0, "127.0.0.1", done));
     afterAll(done => void server.close(done));
 
     test("arrives byte for byte", async () => {
@@ -87,12 +81,24 @@ describe("the export", () => {
     });
 
     test.each([
-        ["/cut", "offline"],
-        ["/dropped", "offline"],
-        ["/refused", "notAllowed"],
-    ])("%s is not shared", async (path, code) => {
-        await expect(download(path)).rejects.toMatchObject({ code });
+        ["/cut", { code: "offline" }],
+        ["/dropped", { code: "offline" }],
+        ["/broken", { code: "offline" }],
+        ["/proxy", { code: "downloadFailed" }],
+        ["/expired", { code: "signedOut", status: 401 }],
+        ["/refused", { code: "notAllowed", message: "No." }],
+    ])("%s is neither shared nor kept", async (path, failure) => {
+        await expect(download(path)).rejects.toMatchObject(failure);
         expect(sheet.open).not.toHaveBeenCalled();
+        expect(cachedFiles()).toEqual([]);
+    });
+
+    test("fails when iOS only offers to resume it", async () => {
+        fileSystem.downloadFile.mockImplementationOnce(({ jobId }) => {
+            fileSystem.onDownloadResumable.mock.lastCall[0]({ jobId });
+            return new Promise(() => {});
+        });
+        await expect(download("/whole")).rejects.toMatchObject({ code: "offline" });
     });
 });
 

@@ -95,6 +95,8 @@ describe.each(
         ["GET", "/photos/receipt", OFFICE],
         ["PUT", "/photos/new-product", ["owner", "manager"], () => photo("product")],
         ["PUT", "/photos/new-expense", OFFICE, () => photo("expense")],
+        ["POST", "/export", OWNER],
+        ["GET", "/export", OWNER],
         ["POST", "/plan", OWNER, () => ({ plan: "pro" })],
         [
             "POST",

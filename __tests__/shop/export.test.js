@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { strFromU8, unzipSync } from "fflate";
 import Papa from "papaparse";
+import { downloadExport } from "../../src/Api/business.js";
 import { mergeContacts } from "../../src/Api/contacts.js";
 import { receiveGoods } from "../../src/Api/deliveries.js";
 import { saveExpense } from "../../src/Api/expenses.js";
@@ -8,6 +10,7 @@ import { recordPayment, reverse } from "../../src/Api/payments.js";
 import { addPhoto } from "../../src/Api/photos.js";
 import { returnGoods } from "../../src/Api/selling.js";
 import { submitCount } from "../../src/Api/stock.js";
+import { syncOrThrow } from "../../tools/nodeDevice.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();
@@ -84,4 +87,38 @@ test("an export longer than a page leaves nothing out", async () => {
     const numbers = table(await download(team.owner), "sales").map(line => line.Number);
     expect(new Set(numbers).size).toBe(650);
     expect(numbers).toHaveLength(650);
+});
+
+test("a count fixes a level at its moment, whichever of it and a sale arrives first", async () => {
+    const team = await context.open();
+    const { owner } = team;
+    const [early, late] = [await team.addMember("manager"), await team.addMember("manager")];
+    const product = await addProduct(owner);
+    await team.syncAll();
+    const count = counted =>
+        submitCount(owner, {
+            locationId: here(owner),
+            lines: [{ productId: product.id, counted }],
+        });
+    const inTurn = [
+        () => count(20_000),
+        () => sellUnits(early, product, 1),
+        () => count(9000),
+        () => sellUnits(late, product, 2),
+    ];
+    for (const action of inTurn) await action().then(() => sleep(5));
+    for (const shop of [late, owner, early]) await syncOrThrow(shop);
+    expect(table(await download(owner), "stock")).toMatchObject([{ Quantity: "7" }]);
+});
+
+test("a download whose token has expired is tried again with a new one", async () => {
+    const { owner } = await context.open();
+    const { tokens } = owner.client;
+    await tokens.write({ ...(await tokens.read()), accessToken: "expired" });
+    const zip = await downloadExport(owner, async ({ url, headers }) => {
+        const response = await fetch(url, { headers });
+        if (!response.ok) throw Object.assign(new Error("Refused"), { status: response.status });
+        return new Uint8Array(await response.arrayBuffer());
+    });
+    expect(table(unzipSync(zip), "locations")).toMatchObject([{ Name: "Main" }]);
 });

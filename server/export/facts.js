@@ -1,6 +1,10 @@
-import { LRUCache } from "lru-cache";
 import { entriesOf } from "../../src/Rules/entries.js";
 import { rootOf } from "../../src/Rules/ledger.js";
+
+/** A business has few of these, and nearly every line names one, so they stay in memory. */
+const COMMON_KINDS = ["location", "member"];
+
+export const NAMED_KINDS = [...COMMON_KINDS, "category", "product", "contact"];
 
 /** What the files need of each other: names, balances, and which records were reversed. */
 export const openFacts = db => {
@@ -23,11 +27,13 @@ export const openFacts = db => {
     const findName = finder("name", "names");
     const findBalance = finder("amount", "balances");
     const findReversed = finder("1", "reversed");
-    const names = new LRUCache({ max: 500, memoMethod: findName });
+    const commonNames = new Map();
 
     return {
-        addRow(row) {
-            putName.run(row.userId ?? row.id, row.name ?? row.email);
+        addRow(kind, row) {
+            const [id, name] = [row.userId ?? row.id, row.name ?? row.email];
+            if (COMMON_KINDS.includes(kind)) commonNames.set(id, name);
+            else putName.run(id, name);
             if (row.mergedInto) putMerge.run(row.id, row.mergedInto);
         },
         addReversed: id => putReversed.run(id),
@@ -37,7 +43,7 @@ export const openFacts = db => {
                 post.run(rootOf(contactId, mergedInto), amount);
             }
         },
-        nameOf: id => id && names.memo(id),
+        nameOf: id => commonNames.get(id) ?? findName(id),
         balanceOf: id => findBalance(id) ?? 0,
         isReversed: id => Boolean(findReversed(id)),
     };

@@ -1,11 +1,10 @@
 import { cellNumbers, csvLines } from "../../src/Rules/spreadsheet.js";
-import { openFacts } from "./facts.js";
+import { NAMED_KINDS, openFacts } from "./facts.js";
 import { openLevels } from "./levels.js";
 import { openScratch } from "./scratch.js";
 import { linesOf, sheetsOf } from "./sheets.js";
 
 const FACTS_CACHE_KB = 8192;
-const NAMED_KINDS = ["location", "category", "product", "contact", "member"];
 
 /** Writes every sheet that is made from `source`, in one reading of its pages. */
 const writeFrom = async (spool, sheets, source, pages) => {
@@ -33,7 +32,8 @@ export const writeSheets = async (reader, spool) => {
         const sheets = sheetsOf(cellNumbers(businesses[0].currency), facts);
 
         for (const kind of NAMED_KINDS) {
-            for await (const page of reader.rows(kind)) page.forEach(facts.addRow);
+            for await (const page of reader.rows(kind))
+                page.forEach(row => facts.addRow(kind, row));
         }
         for await (const id of reader.reversedIds()) facts.addReversed(id);
 

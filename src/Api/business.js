@@ -29,6 +29,12 @@ export const getPlanUsage = async shop => ({
     locations: listLocations(shop, "free").filter(location => !location.archived),
 });
 
+/** Has `download({ url, headers })` fetch all the data, and once more if its token had expired. */
+export const downloadExport = ({ client, businessId }, download) =>
+    client.authorized(businessId, headers =>
+        download({ url: `${client.serverUrl}/export`, headers }),
+    );
+
 /** Signs every member out, this one included. The caller then wipes this device. */
 export const requestDeletion = shop =>
     shop.request({ method: "post", url: "/deletion-request", data: {} });

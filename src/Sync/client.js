@@ -68,10 +68,9 @@ export const createClient = ({ serverUrl, tokens, onSignedOut }) => {
         ...(businessId && { "X-Business-Id": businessId }),
     });
 
-    /** `config` is axios's, plus `businessId`. On a 401 it refreshes once and tries again. */
-    const request = async ({ businessId, headers, ...config }) => {
-        const attempt = held =>
-            send({ ...config, headers: { ...headers, ...headersOf(held, businessId) } });
+    /** Runs `call(headers)`. If that fails with a 401, it refreshes once and tries again. */
+    const authorized = async (businessId, call) => {
+        const attempt = held => call(headersOf(held, businessId));
         const held = await tokens.read();
         try {
             return await attempt(held);
@@ -85,9 +84,12 @@ export const createClient = ({ serverUrl, tokens, onSignedOut }) => {
     return {
         serverUrl,
         tokens,
-        request,
+        authorized,
+        /** `config` is axios's, plus `businessId`. */
+        request: ({ businessId, headers, ...config }) =>
+            authorized(businessId, own => send({ ...config, headers: { ...headers, ...own } })),
         /** For the routes that need no sign-in, where a 401 means wrong credentials. */
         send,
-        headers: async businessId => headersOf(await tokens.read(), businessId),
+        headers: async () => headersOf(await tokens.read()),
     };
 };

@@ -1,7 +1,11 @@
 // The native half of @dr.pogodin/react-native-fs, on a real temporary folder.
+import { once } from "node:events";
 import fs from "node:fs";
+import { get } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { text } from "node:stream/consumers";
+import { pipeline } from "node:stream/promises";
 
 export const sandbox = fs.mkdtempSync(join(tmpdir(), "shop-pos-phone-"));
 export const cache = join(sandbox, "Caches");
@@ -34,5 +38,13 @@ export const fileSystem = {
     stat: async path => ({ size: fs.statSync(path).size }),
     readFile: async path => fs.readFileSync(path, "base64"),
     writeFile: async (path, base64) => fs.writeFileSync(path, base64, "base64"),
-    appendFile: async (path, base64) => fs.appendFileSync(path, base64, "base64"),
+    // As on Android: a GET, whose reply is written as it comes if it is a success.
+    downloadFile: jest.fn(async ({ jobId, fromUrl, toFile, headers }) => {
+        const [response] = await once(get(fromUrl, { headers }), "response");
+        const { statusCode } = response;
+        if (statusCode >= 300) return { jobId, statusCode, body: await text(response) };
+        await pipeline(response, fs.createWriteStream(toFile));
+        return { jobId, statusCode, body: null };
+    }),
+    onDownloadResumable: jest.fn(() => ({ remove: () => {} })),
 };

@@ -1,32 +1,33 @@
-import { appendFile, writeFile } from "@dr.pogodin/react-native-fs";
+import { downloadFile } from "@dr.pogodin/react-native-fs";
 import { getUncompressedSize } from "react-native-zip-archive";
 import { noConnection, refusedDownload } from "../downloadFailure";
+import { removeIfPresent } from "./localFiles";
 
-const SLICE_BYTES = 1024 * 1024;
+const CONNECT_MS = 30_000;
+const SILENCE_MS = 5 * 60_000;
 
-const base64Of = blob =>
+/** Streams a GET to `toFile` in native code. A refusal is not written, and comes back as `body`. */
+const download = (fromUrl, headers, toFile) =>
     new Promise((resolve, reject) => {
-        const reader = new globalThis.FileReader();
-        reader.onload = () => resolve(reader.result.slice(reader.result.lastIndexOf(",") + 1));
-        reader.onerror = () => reject(reader.error);
-        reader.readAsDataURL(blob);
+        downloadFile({
+            fromUrl,
+            headers,
+            toFile,
+            cacheable: false,
+            connectionTimeout: CONNECT_MS,
+            readTimeout: SILENCE_MS,
+            // iOS never settles a broken download that it could resume.
+            resumable: reject,
+        }).promise.then(resolve, reject);
     });
 
-/**
- * The file library's own download can only GET. A Blob stays in native memory, and passes through
- * JavaScript one slice at a time.
- */
 export const downloadZip = async ({ url, headers }, path) => {
-    const lost = error => Promise.reject(noConnection(error));
-    const response = await fetch(url, { method: "POST", headers }).catch(lost);
-    if (!response.ok) throw refusedDownload(response.status, await response.text());
-
-    const zip = await response.blob();
-    await writeFile(path, "");
-    for (let start = 0; start < zip.size; start += SLICE_BYTES) {
-        const slice = zip.slice(start, Math.min(start + SLICE_BYTES, zip.size));
-        await appendFile(path, await base64Of(slice), "base64");
-    }
+    const lost = async error => {
+        await removeIfPresent(path);
+        throw noConnection(error);
+    };
+    const { statusCode, body } = await download(url, headers, path).catch(lost);
+    if (statusCode !== 200) throw refusedDownload(statusCode, body);
     // A ZIP's index comes last, so this fails on one cut short. An owner may delete the
     // business on the strength of this file.
     await getUncompressedSize(path).catch(lost);
