@@ -11,11 +11,19 @@ import { useMessages } from "./stores/messages";
 import { queryClient } from "./stores/queries";
 import { restoreSession, watchDevice } from "./stores/startUp";
 
-const App = () => {
-    // A phone hides what lies under a modal from screen readers by itself. A browser must be told.
+/** A phone hides what lies under a modal from screen readers by itself. A browser must be told. */
+const Beneath = ({ children }) => {
     const covered = useMessages(
         ({ layers, dialog }) => Platform.OS === "web" && (layers.length > 0 || dialog !== null),
     );
+    return (
+        <View aria-hidden={covered} style={styles.fill}>
+            {children}
+        </View>
+    );
+};
+
+const App = () => {
     useEffect(() => {
         restoreSession();
         return watchDevice();
@@ -26,11 +34,11 @@ const App = () => {
             <SafeAreaProvider>
                 <QueryClientProvider client={queryClient}>
                     <StatusBar barStyle="light-content" />
-                    <View aria-hidden={covered} style={styles.fill}>
+                    <Beneath>
                         <ErrorBoundary>
                             <Routes />
                         </ErrorBoundary>
-                    </View>
+                    </Beneath>
                     <Messages />
                 </QueryClientProvider>
             </SafeAreaProvider>

@@ -1,8 +1,8 @@
-import { AppRegistry } from "react-native";
-import App from "../src/App";
+import { startSpareWorker } from "../src/Device/browser/workers";
 
-AppRegistry.registerComponent("ShopPOS", () => App);
-AppRegistry.runApplication("ShopPOS", { rootTag: document.getElementById("root") });
+// SQLite starts on its own thread while the app's code loads on this one.
+startSpareWorker();
+import("./mount");
 
 // Browsers offer service workers on HTTPS and localhost only.
 if (import.meta.env.PROD) navigator.serviceWorker?.register("/serviceWorker.js");

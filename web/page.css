@@ -35,6 +35,17 @@ body,
     display: flex;
 }
 
+/*
+ * The stack gives a covered screen `display: none`. Its list would then measure every row as 0 high
+ * and draw them all, and the whole screen would be laid out again on the way back.
+ */
+@supports (content-visibility: hidden) {
+    #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        content-visibility: hidden;
+    }
+}
+
 /* The box around a field shows its focus. */
 input:focus,
 textarea:focus {

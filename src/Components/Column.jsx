@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { space } from "../Config/theme";
+import { gaps, itemAligns } from "./sharedStyles";
 
 const Column = ({ gap = "sm", align, grow, style, ...rest }) => (
-    <View style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} {...rest} />
+    <View style={[gaps[gap], itemAligns[align], grow && styles.grow, style]} {...rest} />
 );
 
 const styles = StyleSheet.create({ grow: { flex: 1 } });

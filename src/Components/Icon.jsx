@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons/static";
+import { memo } from "react";
 import { icons, inkOf } from "../Config/theme";
 
 /** Decoration only: the control around it carries the label. */
@@ -12,4 +13,4 @@ const Icon = ({ name, size = "lg", tone = "muted" }) => (
     />
 );
 
-export default Icon;
+export default memo(Icon);

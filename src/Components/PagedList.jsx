@@ -1,7 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { space } from "../Config/theme";
+import { sizes, space } from "../Config/theme";
 import Column from "./Column";
 import EmptyState from "./EmptyState";
 import ErrorState from "./ErrorState";
@@ -11,6 +12,8 @@ const Gap = () => <View style={styles.gap} />;
 const idOf = (item, index) => String(item.id ?? index);
 // A new search replaces the rows, so there is no position to keep.
 const NO_ANCHOR = { disabled: true };
+// Each batch of the first rows costs a layout, and a phone shows about this many.
+const ONE_BATCH = { initialDrawBatchSize: 8 };
 
 /** Shows the result of `usePagedQuery`, or plain `items`. */
 const PagedList = ({
@@ -25,6 +28,12 @@ const PagedList = ({
     ...rest
 }) => {
     const { t } = useTranslation();
+    const list = useRef(null);
+    const replacing = query?.isPlaceholderData;
+    useEffect(() => {
+        if (replacing && list.current.getAbsoluteLastScrollOffset() > 0)
+            list.current.scrollToTop({ animated: false });
+    }, [replacing]);
     const placeholder = () => {
         if (query?.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
         if (query?.isPending) return <Loading />;
@@ -32,6 +41,7 @@ const PagedList = ({
     };
     return (
         <FlashList
+            ref={list}
             data={query?.error ? [] : items}
             renderItem={({ item, index }) => renderItem(item, index)}
             keyExtractor={keyOf}
@@ -53,6 +63,8 @@ const PagedList = ({
             ListEmptyComponent={placeholder()}
             onEndReached={query?.loadMore}
             onEndReachedThreshold={1}
+            drawDistance={sizes.drawAhead}
+            overrideProps={ONE_BATCH}
             maintainVisibleContentPosition={NO_ANCHOR}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { space } from "../Config/theme";
+import { gaps, itemAligns } from "./sharedStyles";
 
 const Row = ({ gap = "sm", align = "center", spread, wrap, style, ...rest }) => (
     <View
         style={[
             styles.row,
-            { gap: space[gap], alignItems: align },
+            gaps[gap],
+            itemAligns[align],
             spread && styles.spread,
             wrap && styles.wrap,
             style,

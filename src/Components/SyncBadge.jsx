@@ -22,7 +22,7 @@ export const lookOf = ({ refused, pending, offline, syncing, lastError }) => {
 const SyncBadge = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { state, count, hue, icon } = lookOf(useSyncStatus());
+    const { state, count, hue, icon } = useSyncStatus(lookOf);
     const text = t(`sync.${state}`, { count });
     return (
         <Touchable

@@ -1,4 +1,5 @@
 import { wrap } from "comlink";
+import { takeWorker } from "./browser/workers";
 import { DeviceError } from "./DeviceError";
 import { requireKey } from "./sqlitePragmas";
 
@@ -27,9 +28,7 @@ export const openSqlite = async ({ name, key }) => {
     // Not awaited: Firefox asks the user, and the shop opens whatever the answer.
     navigator.storage.persist();
 
-    const worker = new Worker(new URL("./browser/sqliteWorker.js", import.meta.url), {
-        type: "module",
-    });
+    const { worker, failure } = takeWorker();
     const remote = wrap(worker);
     const stop = () => {
         worker.terminate();
@@ -38,7 +37,7 @@ export const openSqlite = async ({ name, key }) => {
 
     try {
         await new Promise((resolve, reject) => {
-            worker.onerror = event => reject(new Error(event.message ?? "SQLite did not load."));
+            failure.then(reject);
             remote
                 .open({ folder, key })
                 .then(resolve, error => remote.close().finally(() => reject(error)));

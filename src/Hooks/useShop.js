@@ -1,3 +1,4 @@
+import { useShallow } from "zustand/react/shallow";
 import { useSession } from "../stores/session";
 
 /** The open shop. The caller draws again when its business, member or locations change. */
@@ -6,7 +7,9 @@ export const useShop = () => {
     return useSession(session => session.shop);
 };
 
-export const useSyncStatus = () => useSession(session => session.status);
+/** The status changes several times in each sync, so `select` can narrow it to what is shown. */
+export const useSyncStatus = (select = status => status) =>
+    useSession(useShallow(session => select(session.status)));
 
 /** The location being worked at, or null for a member who has none. */
 export const useLocation = () => {

@@ -1,6 +1,11 @@
-import { useIsFocused } from "@react-navigation/native";
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useId, useMemo } from "react";
+import { useNavigation } from "@react-navigation/native";
+import {
+    keepPreviousData,
+    useInfiniteQuery,
+    useQuery,
+    useQueryClient,
+} from "@tanstack/react-query";
+import { useEffect, useId, useMemo } from "react";
 import { useShop } from "./useShop";
 
 // A function's name does not survive minification, so each gets a number.
@@ -14,10 +19,18 @@ const numberOf = read => {
 // A covered screen reads nothing until it is shown again. Its answer may be old by then, so each
 // caller has a key of its own, and no form starts from another screen's copy.
 const useReading = (read, args) => {
-    const focused = useIsFocused();
+    const id = useId();
+    const client = useQueryClient();
+    // Not useIsFocused, which would draw the whole screen again as it is covered and uncovered.
+    const navigation = useNavigation();
+    useEffect(() => {
+        const readAgain = () =>
+            client.invalidateQueries({ queryKey: [id], type: "active" }, { cancelRefetch: false });
+        return navigation.addListener("focus", readAgain);
+    }, [client, id, navigation]);
     return {
-        queryKey: [useId(), read ? numberOf(read) : 0, ...args],
-        enabled: focused && Boolean(read),
+        queryKey: [id, read ? numberOf(read) : 0, ...args],
+        enabled: () => Boolean(read) && navigation.isFocused(),
     };
 };
 

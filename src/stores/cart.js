@@ -140,11 +140,13 @@ export const openCart = async shop => {
             return action(...args);
         };
 
-    const record = async ({ locationId, tenders }) => {
+    const record = async ({ locationId, tenders, onSold }) => {
         const { head, lines } = get();
         const cart = { ...head, locationId, tenders, lines: [...lines.values()] };
         const sale = await sell(shop, cart, tx => carts.removeCart(tx, head.id));
         set(stateOf());
+        // In the same step, so that the till is not first drawn with an empty cart.
+        onSold?.(sale);
         return sale;
     };
 

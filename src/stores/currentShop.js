@@ -46,7 +46,8 @@ export const openCurrentShop = async businessId => {
             businessId,
         });
         stopListening = shop.subscribe(event => {
-            if (event.type === "change") refreshQueries();
+            // The pages of a first sync would keep the screen reading, so only its end counts.
+            if (event.type === (shop.historyReady ? "change" : "write")) refreshQueries();
             if (event.type === "change" || event.type === "status")
                 mirror(shop, name, event.status);
         });

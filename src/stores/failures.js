@@ -9,7 +9,7 @@ const PLAN_CODES = ["productLimit", "locationLimit", "locationReadOnly", "needsP
 
 export const isPlanRefusal = error => PLAN_CODES.includes(error.code);
 
-export const promptUpgrade = async reason => {
+const promptUpgrade = async reason => {
     const { t } = i18next;
     const title = t("upgrade.title");
     if (useSession.getState().shop.member.role !== "owner") {
@@ -30,6 +30,12 @@ export const promptUpgrade = async reason => {
         navigationRef.navigate("Plan");
     }
 };
+
+/** For a screen that has already said what Pro gives, so that the owner is not asked again. */
+export const offerUpgrade = reason =>
+    useSession.getState().shop.can("manageBusiness")
+        ? navigationRef.navigate("Plan")
+        : promptUpgrade(reason);
 
 export const showFailure = error => {
     if (!(error instanceof Refusal)) console.error(error);

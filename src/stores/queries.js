@@ -5,19 +5,23 @@ export const queryClient = new QueryClient({
     defaultOptions: { queries: { networkMode: "always", retry: false, gcTime: 0 } },
 });
 
+const outdated = new Set();
 let refreshing = false;
-let changed = false;
 
 /** Reads what is on screen again. Changes that arrive meanwhile share one further round. */
 export const refreshQueries = async () => {
-    changed = true;
+    for (const query of queryClient.getQueryCache().getAll()) outdated.add(query);
     if (refreshing) return;
     refreshing = true;
-    while (changed) {
-        changed = false;
+    while (outdated.size > 0) {
+        // A save often leads to another screen, and then the one that it leaves need not read.
+        await new Promise(resolve => setTimeout(resolve));
+        const round = new Set(outdated);
+        outdated.clear();
+        const filter = { predicate: query => round.has(query) };
         // A first read under way would be reused, though it may have missed the change.
-        await queryClient.cancelQueries();
-        await queryClient.invalidateQueries();
+        await queryClient.cancelQueries(filter);
+        await queryClient.invalidateQueries(filter);
     }
     refreshing = false;
 };

@@ -8,6 +8,8 @@ import { SQLITE_PRAGMAS } from "../sqlitePragmas";
 
 const CACHED_STATEMENTS = 200;
 
+const loading = loadWasm({ locateFile: () => wasmUrl });
+
 let sqlite;
 let files;
 let db;
@@ -50,7 +52,7 @@ const all = async (sql, params = []) => {
 };
 
 const open = async ({ folder, key }) => {
-    const wasm = await loadWasm({ locateFile: () => wasmUrl });
+    const wasm = await loading;
     sqlite = Factory(wasm);
     files = await AccessHandlePoolVFS.create(folder, wasm);
     sqlite.vfs_register(files, true);

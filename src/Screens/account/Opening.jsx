@@ -50,9 +50,9 @@ const FirstSync = ({ shop, status }) => {
 /** Stands between choosing a business and its Home. */
 const Opening = () => {
     const { t } = useTranslation();
-    const session = useSession();
-    if (session.failure) return <Failure {...session} />;
-    if (session.shop) return <FirstSync {...session} />;
+    const session = useSession(session => (session.failure || session.shop) && session);
+    if (session?.failure) return <Failure {...session} />;
+    if (session) return <FirstSync {...session} />;
     return (
         <AccountFrame title={t("appName")}>
             <Loading />

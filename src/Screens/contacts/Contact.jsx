@@ -12,13 +12,20 @@ import PurchaseCard from "./PurchaseCard";
 
 const LATEST = 3;
 
+const loadPage = async (shop, id) => {
+    const [account, history] = await Promise.all([
+        getStanding(shop, id),
+        listHistory(shop, { contactId: id, limit: LATEST }),
+    ]);
+    return { account, latest: history.items };
+};
+
 const Contact = ({ navigation, route }) => {
     const { id } = route.params;
     const { t } = useTranslation("contacts");
     const shop = useShop();
-    const standing = useShopQuery(getStanding, id);
-    const latest = useShopQuery(listHistory, { contactId: id, limit: LATEST }).data?.items ?? [];
-    const kind = standing.data?.kind;
+    const query = useShopQuery(loadPage, id);
+    const kind = query.data?.account.kind;
     const pay = () => navigation.navigate("Payment", { contactId: id });
     return (
         <Page
@@ -30,8 +37,8 @@ const Contact = ({ navigation, route }) => {
                 )
             }
         >
-            <Loaded query={standing}>
-                {account => (
+            <Loaded query={query}>
+                {({ account, latest }) => (
                     <>
                         <Notice hue="orange" text={account.archived && t("page.archived")} />
                         <Profile account={account} />

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, ListRow, Pill, Row } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
@@ -33,4 +34,4 @@ const ContactCard = ({ contact, opens = "Contact" }) => {
     );
 };
 
-export default ContactCard;
+export default memo(ContactCard);

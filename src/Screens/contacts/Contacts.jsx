@@ -96,7 +96,6 @@ const ContactList = ({ kind, firstFilter, navigate }) => {
             }
         >
             <PagedList
-                key={`${filter} ${sort}`}
                 query={contacts}
                 header={
                     !query && (

@@ -8,7 +8,7 @@ const Profile = ({ account }) => {
     const { t } = useTranslation("contacts");
     const shop = useShop();
     const format = useFormat();
-    const syncedAt = useSyncStatus()?.lastSyncedAt;
+    const syncedAt = useSyncStatus(status => status.lastSyncedAt);
     const { name, kind, overdue, creditLeft, remindedAt } = account;
     const { words, amount, tone } = balanceOf(shop, format, account);
     const summary = [account.person, format.phone(account.phone), account.area]

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, ListRow, Pill, Row } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
@@ -21,7 +22,7 @@ const PurchaseCard = ({ doc, account }) => {
     const isSale = doc.kind === "sale";
     const facts = [
         format.date(doc.date),
-        t("history.items", { count: doc.lines.length }),
+        t("history.items", { count: doc.lineCount }),
         doc.invoiceNumber && t("history.invoice", { number: doc.invoiceNumber }),
     ];
     return (
@@ -60,4 +61,4 @@ const PurchaseCard = ({ doc, account }) => {
     );
 };
 
-export default PurchaseCard;
+export default memo(PurchaseCard);

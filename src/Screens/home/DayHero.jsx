@@ -5,9 +5,6 @@ import { Column, Gradient, Icon, Row, Text, Touchable } from "../../Components";
 import { colors, gradients, radii, space } from "../../Config/theme";
 import { useFormat, useLocation, useShop } from "../../Hooks";
 
-// A longer amount would not fit a small phone at the largest size.
-const DISPLAY_CHARACTERS = 14;
-
 const DayHero = ({ day }) => {
     const { t } = useTranslation("home");
     const { navigate } = useNavigation();
@@ -35,10 +32,7 @@ const DayHero = ({ day }) => {
                 </Row>
                 <Row>
                     <Column grow>
-                        <Text
-                            variant={amount.length > DISPLAY_CHARACTERS ? "title" : "display"}
-                            tone="white"
-                        >
+                        <Text variant="display" tone="white">
                             {amount}
                         </Text>
                     </Column>

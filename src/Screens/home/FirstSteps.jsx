@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { getFirstSteps } from "../../Api/home";
 import { Card, ListRow, Notice } from "../../Components";
@@ -50,4 +51,4 @@ const FirstSteps = () => {
     );
 };
 
-export default FirstSteps;
+export default memo(FirstSteps);

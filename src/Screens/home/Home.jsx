@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { getOwnDay, getShopDay } from "../../Api/home";
-import { getStockAlerts } from "../../Api/inventory";
 import { ErrorState, LocationSwitcher, Notice, Page } from "../../Components";
 import { useLocation, useShop, useShopQuery } from "../../Hooks";
 import { dismissWaitingAlert, useWaitingAlert } from "../stock/useStockAlerts";
 import Balances from "./Balances";
 import DayHero from "./DayHero";
-import Figures from "./Figures";
 import FirstSteps from "./FirstSteps";
 import LatestSales from "./LatestSales";
+import MoneyTiles from "./MoneyTiles";
 import Shortcuts from "./Shortcuts";
+import StockTiles from "./StockTiles";
 import { useToday } from "./useToday";
 
 const Home = () => {
@@ -20,9 +20,7 @@ const Home = () => {
     const office = shop.can("seeReports");
     const known = shop.historyReady && location;
     const day = useShopQuery(known && (office ? getShopDay : getOwnDay), location?.id, today);
-    const alerts = useShopQuery(known && getStockAlerts, location?.id);
     const { text: alert } = useWaitingAlert();
-    const failed = [day, alerts].find(query => query.error);
 
     return (
         <Page
@@ -33,7 +31,7 @@ const Home = () => {
             <LocationSwitcher />
             <Notice hue="orange" text={!location && t("noLocation")} />
             <Notice text={!shop.historyReady && t("stillLoading")} />
-            {failed && <ErrorState error={failed.error} onRetry={failed.refetch} />}
+            {day.error && <ErrorState error={day.error} onRetry={day.refetch} />}
             {location && (
                 <>
                     <DayHero day={day.data} />
@@ -44,7 +42,8 @@ const Home = () => {
                         action={{ title: t("close"), onPress: dismissWaitingAlert }}
                     />
                     <FirstSteps />
-                    <Figures day={day.data} alerts={alerts.data} />
+                    {office && <MoneyTiles day={day.data} />}
+                    <StockTiles today={today} />
                     {office && day.data && <Balances day={day.data} />}
                     {day.data?.latest?.length > 0 && <LatestSales sales={day.data.latest} />}
                 </>

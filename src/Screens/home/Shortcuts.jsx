@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionTile, Grid } from "../../Components";
 import { useShop } from "../../Hooks";
@@ -66,4 +67,4 @@ const Shortcuts = () => {
     );
 };
 
-export default Shortcuts;
+export default memo(Shortcuts);

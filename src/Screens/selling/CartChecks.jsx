@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { getCartProducts } from "../../Api/carts";
 import { Notice, showFailure } from "../../Components";
@@ -52,4 +53,4 @@ const CartChecks = () => {
     );
 };
 
-export default CartChecks;
+export default memo(CartChecks);

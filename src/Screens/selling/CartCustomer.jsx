@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { getAccount } from "../../Api/contacts";
 import { Column, Notice, showFailure } from "../../Components";
@@ -47,4 +48,4 @@ const CartCustomer = ({ credit = 0, error }) => {
     );
 };
 
-export default CartCustomer;
+export default memo(CartCustomer);

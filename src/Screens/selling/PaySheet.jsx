@@ -6,9 +6,9 @@ import { METHODS } from "../../Rules/fields";
 import { settleTenders } from "../../Rules/sale";
 import CartChecks from "./CartChecks";
 import CartCustomer from "./CartCustomer";
+import LateButton from "./LateButton";
 import PayWays from "./PayWays";
 import { useCart, useCartFigures } from "./useCart";
-import { useSettled } from "./useSettled";
 
 const AMOUNTS = ["received", "deposit", ...METHODS];
 const BLANK = Object.fromEntries(AMOUNTS.map(name => [name, null]));
@@ -20,19 +20,17 @@ const PaySheet = ({ onSold, onClose }) => {
     const { business } = useShop();
     const location = useLocation();
     const { total } = useCartFigures();
-    const settled = useSettled();
     const form = useForm({
         guard: false,
         initial: { way: "cash", ...BLANK },
         types: Object.fromEntries(AMOUNTS.map(name => [name, "amount"])),
         aliases: { overpaidByCard: "card" },
-        onSubmit: async ({ way, ...typed }) =>
-            onSold(
-                await cart.checkOut({
-                    locationId: location.id,
-                    tenders: tendersFor(way, total, typed),
-                }),
-            ),
+        onSubmit: ({ way, ...typed }) =>
+            cart.checkOut({
+                locationId: location.id,
+                tenders: tendersFor(way, total, typed),
+                onSold,
+            }),
     });
     const { way, ...typed } = form.values;
     const { change, credit } = settleTenders(total, tendersFor(way, total, typed));
@@ -55,12 +53,11 @@ const PaySheet = ({ onSold, onClose }) => {
                     </Text>
                 </Row>
             )}
-            <Button
+            <LateButton
                 hue="green"
                 icon="check"
                 title={t("pay.confirm")}
                 busy={form.busy}
-                disabled={!settled}
                 onPress={form.submit}
             />
         </>

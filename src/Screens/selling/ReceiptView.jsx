@@ -6,9 +6,9 @@ import { shareImage } from "../../Device/share";
 import { useAction, useFormat, useShop } from "../../Hooks";
 import { describeReceipt, receiptPage } from "../../Paper/receipt";
 import { usePaper } from "../paper/usePaper";
+import LateButton from "./LateButton";
 import SaleActions from "./SaleActions";
 import Slip from "./Slip";
-import { useSettled } from "./useSettled";
 
 const ReceiptView = ({ doc, fresh }) => {
     const { t } = useTranslation("selling");
@@ -16,7 +16,6 @@ const ReceiptView = ({ doc, fresh }) => {
     const format = useFormat();
     const navigation = useNavigation();
     const paper = usePaper();
-    const settled = useSettled();
     const slip = useRef(null);
     const [printed, setPrinted] = useState(false);
 
@@ -78,10 +77,10 @@ const ReceiptView = ({ doc, fresh }) => {
                         />
                     </Row>
                     {shop.can("sell") && (
-                        <Button
+                        <LateButton
                             icon="plus"
                             title={t("receipt.newSale")}
-                            disabled={!settled}
+
                             onPress={() => navigation.popTo("Sell")}
                         />
                     )}

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { quoteReturn, returnGoods } from "../../Api/selling";
-import { Button, ChoiceField, LabelValue, Notice, Sheet, TextField } from "../../Components";
+import { ChoiceField, LabelValue, Notice, Sheet, TextField } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { useForm, useFormat, useLocation, useShop, useSteadyQuery } from "../../Hooks";
 import { METHODS } from "../../Rules/fields";
 import { newId } from "../../Rules/ids";
 import { methodsOf } from "../../Rules/sale";
-import { useSettled } from "./useSettled";
+import LateButton from "./LateButton";
 
 /** The second step of a return: what becomes of the goods and of the money. */
 const RefundSheet = ({ sale, lines, onDone, onClose }) => {
@@ -15,7 +15,6 @@ const RefundSheet = ({ sale, lines, onDone, onClose }) => {
     const shop = useShop();
     const format = useFormat();
     const location = useLocation();
-    const settled = useSettled();
     const [id] = useState(() => newId(shop.now()));
     const saleId = sale.id;
     const form = useForm({
@@ -57,10 +56,10 @@ const RefundSheet = ({ sale, lines, onDone, onClose }) => {
                     value={format.money(rest)}
                 />
             )}
-            <Button
+            <LateButton
                 title={t("returning.confirm")}
                 busy={form.busy}
-                disabled={!quote || !settled}
+                disabled={!quote}
                 onPress={form.submit}
             />
         </>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listShelf } from "../../Api/till";
 import { PagedList } from "../../Components";
@@ -19,7 +19,6 @@ const Shelf = ({ query, categoryId }) => {
     return (
         <>
             <PagedList
-                key={`${categoryId} ${Boolean(query)}`}
                 query={products}
                 header={!query && <CartCustomer />}
                 renderItem={product => <ShelfCard product={product} onEdit={setEditing} />}
@@ -38,4 +37,4 @@ const Shelf = ({ query, categoryId }) => {
     );
 };
 
-export default Shelf;
+export default memo(Shelf);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import {
@@ -65,4 +66,4 @@ const ShelfCard = ({ product, onEdit }) => {
 
 const styles = StyleSheet.create({ card: { padding: space.ms }, stock: { flexShrink: 1 } });
 
-export default ShelfCard;
+export default memo(ShelfCard);

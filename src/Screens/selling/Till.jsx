@@ -29,23 +29,32 @@ const Till = () => {
     const parked = useCartState(state => state.parked);
     const { scan, addByCode, unknown, setUnknown } = useScanning();
     const [query, setQuery] = useState("");
+    const [entered, setEntered] = useState("");
     const [categoryId, setCategoryId] = useState(null);
     const [scanning, setScanning] = useState(false);
     const [sheet, setSheet] = useState(null);
     const close = () => setSheet(null);
     useArrivals();
 
-    // The box empties at once, because a scanner may already be typing the next code.
-    const enter = async typed => {
+    const addTyped = async typed => {
         const text = typed.trim();
-        if (!text) return;
-        setQuery("");
         if (await addByCode(text)) return;
         const { items } = await listShelf(shop, { query: text, locationId: location.id });
         if (BARCODE.test(text)) setUnknown(text);
         else if (items.length === 1) await cart.add(items[0]);
         else setQuery(next => next || typed);
     };
+
+    // The box empties at once, because a scanner may already be typing the next code. The shelf
+    // keeps its rows until the line is in the cart, since drawing new ones would hold that up.
+    const enter = async typed => {
+        if (!typed.trim()) return;
+        setQuery("");
+        setEntered(query);
+        await addTyped(typed).catch(showFailure);
+        setEntered("");
+    };
+    const search = query || entered;
 
     // The camera may catch goods being bagged, which must not change the total being paid.
     const scanUnlessPaying = code => sheet !== "pay" && scan(code);
@@ -63,7 +72,7 @@ const Till = () => {
                 label={t("find")}
                 value={query}
                 onChange={setQuery}
-                onSubmitEditing={({ nativeEvent }) => enter(nativeEvent.text).catch(showFailure)}
+                onSubmitEditing={({ nativeEvent }) => enter(nativeEvent.text)}
                 submitBehavior="submit"
                 blurOnSubmit={false}
                 right={
@@ -75,7 +84,7 @@ const Till = () => {
                     />
                 }
             />
-            {categories.length > 0 && !query && (
+            {categories.length > 0 && !search && (
                 <Chips
                     label={t("category")}
                     value={categoryId}
@@ -117,7 +126,7 @@ const Till = () => {
             {scanning ? (
                 <CartLines />
             ) : (
-                <Shelf query={query} categoryId={query ? null : categoryId} />
+                <Shelf query={search} categoryId={search ? null : categoryId} />
             )}
             {sheet === "cart" && <CartSheet onCharge={() => setSheet("pay")} onClose={close} />}
             {sheet === "pay" && <PaySheet onSold={sold} onClose={close} />}

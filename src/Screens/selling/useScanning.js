@@ -1,15 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { findByScan } from "../../Api/products";
 import { showFailure, toast } from "../../Components";
-import { onHardwareKeys } from "../../Device/hardwareKeys";
 import { useLocation, useShop } from "../../Hooks";
 import { useCart } from "./useCart";
-
-// A scanner types a whole code and Enter far faster than a person does.
-const KEY_GAP_MS = 150;
-const SHORTEST_CODE = 3;
+import { useKeyboardScanner } from "./useKeyboardScanner";
 
 /** Puts scanned codes in the cart, from a keyboard-style scanner too. `unknown` is the last miss. */
 export const useScanning = () => {
@@ -17,7 +12,6 @@ export const useScanning = () => {
     const shop = useShop();
     const cart = useCart();
     const location = useLocation();
-    const focused = useIsFocused();
     const [unknown, setUnknown] = useState(null);
 
     const addByCode = async code => {
@@ -28,22 +22,7 @@ export const useScanning = () => {
     };
     const scan = code =>
         addByCode(code).then(found => setUnknown(before => (found ? before : code)), showFailure);
-    const scanned = useEffectEvent(scan);
-
-    useEffect(() => {
-        if (!focused) return undefined;
-        let typed = "";
-        let lastAt = 0;
-        return onHardwareKeys(({ key, at }) => {
-            if (at - lastAt > KEY_GAP_MS) typed = "";
-            lastAt = at;
-            if (key.length === 1) typed += key;
-            if (key !== "Enter" || typed.length < SHORTEST_CODE) return false;
-            scanned(typed);
-            typed = "";
-            return true;
-        });
-    }, [focused]);
+    useKeyboardScanner(scan);
 
     return { scan, addByCode, unknown, setUnknown };
 };

@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Grid, MetricTile } from "../../Components";
+import { useFormat, useLocation } from "../../Hooks";
+
+const MoneyTiles = ({ day }) => {
+    const { t } = useTranslation("home");
+    const { navigate } = useNavigation();
+    const format = useFormat();
+    const { id: locationId } = useLocation();
+    const figure = name => ({
+        label: t(name),
+        value: day ? format.money(day[name]) : t("waiting"),
+    });
+    return (
+        <Grid>
+            <MetricTile
+                icon="trending-up"
+                hue="green"
+                {...figure("grossProfit")}
+                onPress={() =>
+                    navigate("Reports", { report: "profit", preset: "today", locationId })
+                }
+            />
+            <MetricTile
+                icon="wallet-outline"
+                hue="blue"
+                {...figure("cashPosition")}
+                onPress={() => navigate("Money", { tab: "cash", locationId })}
+            />
+        </Grid>
+    );
+};
+
+export default MoneyTiles;

@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { getStockAlerts } from "../../Api/inventory";
+import { ErrorState, Grid, MetricTile } from "../../Components";
+import { useFormat, useLocation, useShop, useShopQuery } from "../../Hooks";
+
+const StockTiles = ({ today }) => {
+    const { t } = useTranslation("home");
+    const { navigate } = useNavigation();
+    const format = useFormat();
+    const { historyReady } = useShop();
+    const { data, error, refetch } = useShopQuery(
+        historyReady && getStockAlerts,
+        useLocation().id,
+        today,
+    );
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    const tile = filter => ({
+        label: t(filter),
+        value: data ? format.count(data[filter]) : t("waiting"),
+        onPress: () => navigate("Inventory", { filter }),
+    });
+    return (
+        <Grid>
+            <MetricTile icon="package-variant" hue="orange" {...tile("low")} />
+            <MetricTile icon="calendar-alert" hue="red" {...tile("expiring")} />
+        </Grid>
+    );
+};
+
+export default memo(StockTiles);

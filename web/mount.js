@@ -1,0 +1,5 @@
+import { AppRegistry } from "react-native";
+import App from "../src/App";
+
+AppRegistry.registerComponent("ShopPOS", () => App);
+AppRegistry.runApplication("ShopPOS", { rootTag: document.getElementById("root") });
