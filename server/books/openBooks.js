@@ -2,7 +2,8 @@ import { codesOf } from "../../src/Rules/codes.js";
 import { dayOf } from "../../src/Rules/dates.js";
 import { newId } from "../../src/Rules/ids.js";
 import { editRecord } from "../../src/Rules/operations/saving.js";
-import { applyEdit, derivedEdit, effectiveStamp } from "../../src/Rules/records.js";
+import { applyEdit, derivedEdit, effectiveStamp, standInFor } from "../../src/Rules/records.js";
+import { prepared } from "../storage/prepared.js";
 import { openCosting } from "./costing.js";
 import { openShelf } from "./shelf.js";
 
@@ -41,8 +42,7 @@ const createBooks = (shelf, costing, businessId, now) => {
         costsAt: costing.costsAt,
         valuations: costing.valuations,
         document: async id => (await shelf.findDocuments([id]))[0],
-        existing: async (kind, ids) =>
-            (await shelf.findRows(kind, ids)).flatMap(found => found?.id ?? []),
+        rowsById: async (kind, ids) => (await shelf.findRows(kind, ids)).filter(Boolean),
         async codeOwner(key, exceptId) {
             const id = await shelf.codeOwner(key);
             return id && id !== exceptId ? row("product", id) : null;
@@ -65,6 +65,10 @@ const createBooks = (shelf, costing, businessId, now) => {
                 if (doc.kind === "sale") await costing.noteUncosted(doc);
             }
             for (const edit of edits) await putEdit(edit);
+            const [first] = documents;
+            if (first.contactId && first.party && !(await row("contact", first.contactId))) {
+                await putEdit(standInFor(first));
+            }
         },
 
         /** Creates or edits a row on the server's own authority, and logs it for Activity. */
@@ -83,23 +87,29 @@ const createBooks = (shelf, costing, businessId, now) => {
     };
 };
 
+const counterRow = (trx, businessId) => trx.updateTable("businesses").where("id", "=", businessId);
+
+const lockCounters = prepared((trx, businessId) =>
+    counterRow(trx, businessId)
+        .set(eb => ({ version: eb.ref("version") }))
+        .returning(["version", "foldedVersion"]),
+);
+
+const saveCounters = prepared((trx, businessId, version, foldedVersion) =>
+    counterRow(trx, businessId).set({ version, foldedVersion }),
+);
+
 /**
  * Runs `work(books)` as the only writer of a business. Its counter row stays locked until the
  * commit, so versions become visible in order and a pull can never skip one.
  */
 export const changeBooks = async (store, trx, businessId, work) => {
-    const counterRow = () => trx.updateTable("businesses").where("id", "=", businessId);
-    const { version, foldedVersion } = await counterRow()
-        .set(eb => ({ version: eb.ref("version") }))
-        .returning(["version", "foldedVersion"])
-        .executeTakeFirstOrThrow();
+    const [{ version, foldedVersion }] = await lockCounters(trx, businessId);
     const shelf = openShelf({ trx, keys: await store.keysFor(businessId), businessId, version });
     const costing = openCosting(shelf, foldedVersion);
     const result = await work(createBooks(shelf, costing, businessId, Date.now()));
     await shelf.save();
-    await counterRow()
-        .set({ version: shelf.version, foldedVersion: costing.foldedVersion })
-        .execute();
+    await saveCounters(trx, businessId, shelf.version, costing.foldedVersion);
     return result;
 };
 

@@ -38,6 +38,8 @@ export const pull = async (store, member, cursor) => {
         return view && JSON.stringify(view);
     };
 
+    // A row that was edited after `version` was read has left its old place, so it is sent from its
+    // new one. The device would otherwise settle its own accepted edit against an older copy.
     const read = async (table, columns, from, textOf) => {
         const texts = [];
         let position = from;
@@ -47,7 +49,7 @@ export const pull = async (store, member, cursor) => {
                 .select(columns)
                 .where("businessId", "=", businessId)
                 .where("version", ">", position)
-                .where("version", "<=", version)
+                .$if(table === "documents", query => query.where("version", "<=", version))
                 .orderBy("version")
                 .limit(FETCH)
                 .execute();
@@ -57,7 +59,7 @@ export const pull = async (store, member, cursor) => {
                 if (text) texts.push(text);
                 room.records -= 1;
                 room.bytes -= stored.sealed.length;
-                position = stored.version;
+                position = Math.min(stored.version, version);
             }
             if (page.length < FETCH) position = version;
         }

@@ -1,29 +1,38 @@
+import { IN_LIST, list } from "../Database/connection.js";
 import { linkedDocuments } from "../Database/documents.js";
 import { bodyOf } from "../Database/rows.js";
 import { billStatus } from "../Rules/ledger.js";
+import { seesEverything } from "../Rules/visibility.js";
+
+export const IS_REVERSED = `EXISTS (SELECT 1 FROM links
+    WHERE targetId = documents.id AND links.kind IN ('void', 'reversal'))`;
 
 /** The columns that `withStatus` needs of the documents table. */
-export const STATUS_COLUMNS = `documents.body, outboxSeq,
-    EXISTS (SELECT 1 FROM links WHERE targetId = documents.id AND links.kind IN ('void', 'reversal')) AS reversed,
+export const STATUS_COLUMNS = `documents.body, outboxSeq, ${IS_REVERSED} AS reversed,
     (SELECT open FROM bills WHERE bills.id = documents.id AND accountId =
         (SELECT coalesce(rootId, contacts.id) FROM contacts WHERE contacts.id = documents.contactId)) AS open`;
 
 /**
- * A document with what has become of it: `reversed`, what is still `open` on it, `unsynced`, and for
- * a sale or delivery its `status`: paid, partPaid, unpaid, overdue or voided (null while loading).
+ * Gives a document what has become of it: `reversed`, what is still `open` on it, and for a sale or
+ * delivery its `status`: paid, partPaid, unpaid, overdue or voided (null while loading).
  */
-export const withStatus = shop => {
+export const statusAdder = shop => {
+    const { historyReady } = shop;
     const today = shop.today();
-    return stored => {
-        const doc = bodyOf(stored);
-        doc.reversed = stored.reversed === 1;
-        doc.open = stored.open ?? 0;
-        doc.unsynced = stored.outboxSeq !== null;
+    return (doc, { reversed, open }) => {
+        doc.reversed = reversed === 1;
+        doc.open = open ?? 0;
         if (doc.kind !== "sale" && doc.kind !== "delivery") return doc;
-        const known = shop.historyReady || doc.paid === doc.total;
+        const known = historyReady || doc.paid === doc.total;
         doc.status = doc.reversed ? "voided" : known ? billStatus(doc, today) : null;
         return doc;
     };
+};
+
+/** A whole document with its status, and whether it is `unsynced`. */
+export const withStatus = shop => {
+    const addStatus = statusAdder(shop);
+    return stored => addStatus({ ...bodyOf(stored), unsynced: stored.outboxSeq !== null }, stored);
 };
 
 /** Also has its `reversal` and its `returns`. It is `partial` if this member gets only its effects. */
@@ -36,4 +45,15 @@ export const getDocument = async (shop, id) => {
         reversal: linked.find(doc => doc.reverses) ?? null,
         returns: linked.filter(doc => doc.kind === "return"),
     };
+};
+
+/** The ledger `entries`, each marked `hidden` if this member gets only its document's effects. */
+export const markHidden = async (shop, entries) => {
+    if (seesEverything(shop.member)) return entries;
+    const partial = await shop.db.all(
+        `SELECT id FROM documents WHERE id ${IN_LIST} AND +kind = 'partial'`,
+        [list(entries.map(entry => entry.id))],
+    );
+    const hidden = new Set(partial.map(({ id }) => id));
+    return entries.map(entry => ({ ...entry, hidden: hidden.has(entry.id) }));
 };

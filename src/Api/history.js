@@ -2,7 +2,7 @@ import { contactIdsOf } from "../Database/accounts.js";
 import { NOT_REVERSED } from "../Database/documents.js";
 import { reaches } from "../Rules/roles.js";
 import { readAccount } from "./contacts.js";
-import { STATUS_COLUMNS, withStatus } from "./documents.js";
+import { IS_REVERSED, statusAdder } from "./documents.js";
 import { pagedSql, rangeOf } from "./paging.js";
 
 const KINDS = {
@@ -16,6 +16,7 @@ export const historyScope = async (shop, { contactId, ...period }) => {
     const ids = await contactIdsOf(shop.db, account.id);
     return {
         ...KINDS[account.kind],
+        accountId: account.id,
         sql: `contactId IN (${ids.map(() => "?")}) AND date BETWEEN ? AND ? AND kind = ?`,
         params: [...ids, ...rangeOf(period)],
     };
@@ -23,11 +24,22 @@ export const historyScope = async (shop, { contactId, ...period }) => {
 
 export const BY_CONTACT = "documents INDEXED BY documentsByContact";
 
-/** A page of `{ contactId, from, to }`'s sales or deliveries, newest first, voided ones included. */
+/**
+ * A page of `{ contactId, from, to }`'s sales or deliveries, newest first, voided ones included:
+ * `{ id, kind, number, date, total, lineCount, invoiceNumber, open, reversed, status }`.
+ */
 export const listHistory = async (shop, options) => {
-    const { sql, params, bought } = await historyScope(shop, options);
-    const query = `SELECT ${STATUS_COLUMNS} FROM ${BY_CONTACT} WHERE ${sql} ORDER BY date DESC, at DESC`;
-    return pagedSql(shop.db, options, query, [...params, bought], withStatus(shop));
+    const { sql, params, bought, accountId } = await historyScope(shop, options);
+    const query = `SELECT id, number, date, total, json_array_length(body, '$.lines') AS lineCount,
+            ${bought === "delivery" ? "body ->> 'invoiceNumber' AS invoiceNumber," : ""}
+            ${IS_REVERSED} AS reversed, open, due
+        FROM ${BY_CONTACT} LEFT JOIN (SELECT id, open, due FROM bills WHERE accountId = ?) USING (id)
+        WHERE ${sql} ORDER BY date DESC, at DESC`;
+    const addStatus = statusAdder(shop);
+    return pagedSql(shop.db, options, query, [accountId, ...params, bought], row => {
+        row.kind = bought;
+        return addStatus(row, row);
+    });
 };
 
 /** Their `count`, and their `total` less returns. Voids do not count. */

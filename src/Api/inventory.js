@@ -34,8 +34,8 @@ const expiringIds = async (shop, locationId) =>
 /** How many active `products` there are, and how many are `low` or `expiring` at a location. */
 export const getStockAlerts = async (shop, locationId = null) => {
     const { products, low } = await shop.db.get(
-        `SELECT count(*) AS products, coalesce(sum(${IS_LOW}), 0) AS low FROM products
-        WHERE archived = 0`,
+        `SELECT count(*) AS products, coalesce(sum(${IS_LOW}), 0) AS low
+        FROM products INDEXED BY productsToWatch WHERE archived = 0`,
         [locationId],
     );
     return { products, low, expiring: (await expiringIds(shop, locationId)).size };

@@ -10,7 +10,7 @@ export const worldOf = (tx, { member, business }) => ({
     business,
     row: (kind, id) => findRow(tx, kind, id),
     rows: kind => allRows(tx, kind),
-    existing: async (kind, ids) => [...(await findRows(tx, kind, ids)).keys()],
+    rowsById: async (kind, ids) => [...(await findRows(tx, kind, ids)).values()],
     document: id => findDocument(tx, id),
     linked: id => linkedDocuments(tx, id),
 

@@ -66,12 +66,13 @@ export const entriesOf = doc => {
     return ENTRIES[doc.kind]?.(doc).filter(posted => posted.amount !== 0) ?? [];
 };
 
-/** The ids under which rules look a record up: what it returns, clears, replaces or reverses. */
+/** The ids under which rules look a record up: what it fills, returns, clears, replaces or reverses. */
 export const linksOf = doc => {
     if (doc.reverses) return [doc.reverses];
     if (doc.partial) return doc.links ?? [];
     if (doc.kind === "return") return [doc.saleId];
     if (doc.kind === "supplierReturn") return doc.deliveryId ? [doc.deliveryId] : [];
+    if (doc.kind === "delivery") return doc.orderId ? [doc.orderId] : [];
     if (doc.kind === "opening") return [doc.contactId];
     return doc.kind === "writeOff" ? [...new Set(doc.settles.map(bill => bill.id))] : [];
 };

@@ -109,9 +109,29 @@ const DEFAULTS = {
 /** When a field was last set. Only fields edited since the row was made carry a stamp. */
 export const stampOf = (row, field) => row.stamps?.[field] ?? row.createdAt;
 
+/**
+ * The contact that a document names, for as long as the real one is refused or has not arrived, so
+ * that what they owe is listed on every device.
+ */
+export const standInFor = ({ contactId, contactName, number, party, at }) => ({
+    kind: "contact",
+    id: contactId,
+    patch: { kind: party, name: contactName ?? number, standIn: true },
+    at,
+});
+
+/** A row takes its stand-in's place, and keeps what people have changed on that meanwhile. */
+const replaceStandIn = (standIn, row) => {
+    const { stamps = {} } = standIn;
+    const edited = Object.fromEntries(Object.keys(stamps).map(field => [field, standIn[field]]));
+    return { ...row, ...edited, stamps, updatedAt: Math.max(row.updatedAt, standIn.updatedAt) };
+};
+
 /** Lays an edit over a row, field by field; the later stamp wins. Without a row it makes one. */
-export const applyEdit = (row, { kind, id, patch, at }) => {
+export const applyEdit = (row, edit) => {
+    const { kind, id, patch, at, isNew } = edit;
     if (!row) return { id, ...DEFAULTS[kind], ...patch, createdAt: at, updatedAt: at };
+    if (row.standIn && isNew) return replaceStandIn(row, applyEdit(null, edit));
     const next = { ...row, stamps: { ...row.stamps }, updatedAt: Math.max(row.updatedAt, at) };
     for (const [field, value] of Object.entries(patch)) {
         if (at < stampOf(row, field)) continue;

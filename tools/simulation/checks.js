@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { changeBooks } from "../../server/books/openBooks.js";
 import { COSTING } from "../../server/books/shelf.js";
 import { openReader } from "../../server/export/reading.js";
 import { getOwed, getStanding, getStatement } from "../../src/Api/ledger.js";
@@ -40,20 +41,27 @@ const snapshot = async (shop, queries) => {
     return tables;
 };
 
-const gather = async records => {
+const gather = async pages => {
     const all = [];
-    for await (const record of records) all.push(record);
+    for await (const page of pages) all.push(...page);
     return all;
 };
 
 /** The server's records, and the balances and levels that a plain replay of them gives. */
 export const readBooks = async (store, businessId) => {
-    const reader = await openReader(store, businessId);
+    // Asking for a valuation brings the server's own stock levels up to date.
+    await store.transaction(trx =>
+        changeBooks(store, trx, businessId, books => books.valuations([])),
+    );
+    const keys = await store.keysFor(businessId);
+    const { signal } = new AbortController();
+    const reader = openReader({ db: store.db, keys, businessId, signal });
     const documents = await gather(reader.documents());
     const contacts = await gather(reader.rows("contact"));
     const mergedInto = new Map(contacts.map(contact => [contact.id, contact.mergedInto]));
     const balances = new Map();
     for (const { contactId, amount } of documents.flatMap(entriesOf)) {
+        assert(mergedInto.has(contactId), "a ledger entry has no contact to be listed under");
         const id = rootOf(contactId, mergedInto);
         balances.set(id, (balances.get(id) ?? 0) + amount);
     }

@@ -26,6 +26,7 @@ const replaceOpening = async (world, id, payload, contact) => {
     const fresh = openingRecord(world, id, payload, contact, payload.opening);
     const all = [...(await p.standing(world, contact.id, "opening")), fresh];
     const outdated = all.sort((a, b) => a.at - b.at).slice(0, -1);
+    for (const old of outdated) await p.checkNotWrittenOff(world, old.id, "opening");
     return [fresh, ...outdated.map(old => p.reversalOf(world, old, payload, null))];
 };
 
@@ -66,7 +67,8 @@ export const importContacts = {
         const { party, at } = payload;
         // Imported ids derive from the contact itself, so a file imported on two devices meets here.
         const ids = payload.contacts.map(contact => contact.id);
-        const taken = new Set(await world.existing("contact", ids));
+        const known = await world.rowsById("contact", ids);
+        const taken = new Set(known.filter(row => !row.standIn).map(row => row.id));
         const fresh = payload.contacts.filter(({ id: own }) => !taken.has(own) && taken.add(own));
         const summary = { ...p.stampFrom(payload), party, count: fresh.length };
         const rows = fresh.map(contact => ({

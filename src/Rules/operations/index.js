@@ -35,7 +35,7 @@ export const OPERATIONS = {
  * edits to lay over rows.
  *
  * `world` is either side's view of the books: `isServer`, `now`, `member`, `business`, and the
- * async look-ups `row(kind, id)`, `rows(kind)`, `existing(kind, ids)`, `activeCount(kind)`,
+ * async look-ups `row(kind, id)`, `rows(kind)`, `rowsById(kind, ids)`, `activeCount(kind)`,
  * `codeOwner(key, exceptId)`, `document(id)`, `linked(id)`, `costsAt(productIds, at)`,
  * `valuations(productIds)` and `hasAmounts()`.
  */

@@ -78,6 +78,9 @@ export const standing = async (world, id, kind) =>
 export const noneStanding = async (world, id, kind) =>
     (await unreversed(world, id, kind)).length === 0;
 
+export const checkNotWrittenOff = async (world, billId, field) =>
+    insist(await noneStanding(world, billId, "writeOff"), "billWrittenOff", {}, field);
+
 export const record = (world, id, kind, fields) => ({
     id,
     kind,

@@ -36,14 +36,17 @@ export const receiveLines = async (world, lines, at) => {
     return { lines: received, edits: costEdits(valuations, at) };
 };
 
-const orderEdits = async (world, { orderId, lines }, sign, at) => {
-    const order = orderId && (await world.row("order", orderId));
-    if (!order) return [];
+export const receivedEdit = (order, lines, sign, at) => {
     const received = new Map(Object.entries(order.received));
     for (const { productId, qty } of lines) {
         received.set(productId, Math.max(0, (received.get(productId) ?? 0) + sign * qty));
     }
-    return [derivedEdit("order", orderId, { received: Object.fromEntries(received) }, at)];
+    return derivedEdit("order", order.id, { received: Object.fromEntries(received) }, at);
+};
+
+const orderEdits = async (world, { orderId, lines }, sign, at) => {
+    const order = orderId && (await world.row("order", orderId));
+    return order ? [receivedEdit(order, lines, sign, at)] : [];
 };
 
 export const undoDeliveryEdits = async (world, doc, at) => {
@@ -86,10 +89,10 @@ export const delivery = {
         const paid = tendered(payload.tenders);
         await p.permitAt(world, payload.locationId, { money: paid > 0 });
         await p.checkParty(world, payload.contactId, "supplier");
-        if (payload.orderId) {
-            const order = p.present(world, await world.row("order", payload.orderId));
-            p.permitReach(world, order.locationId);
-        }
+        const order = payload.orderId && (await world.row("order", payload.orderId));
+        // Money that was paid does not wait for its order, which counts the goods when it arrives.
+        if (payload.orderId && !(paid > 0 && world.isServer)) p.present(world, order);
+        if (order) p.permitReach(world, order.locationId);
         const total = totalOf(payload.lines);
         insist(paid <= total, "overpaidDelivery", {}, "paid");
         const { lines, edits } = await receiveLines(world, payload.lines, payload.at);

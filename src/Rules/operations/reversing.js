@@ -4,7 +4,6 @@ import { LIMITS } from "../limits.js";
 import { insist } from "../Refusal.js";
 import * as p from "./parts.js";
 import { undoDeliveryEdits } from "./purchasing.js";
-import { checkNotWrittenOff } from "./selling.js";
 
 /** The kinds of record that can be reversed, and the permission that it takes. */
 export const REVERSIBLE = {
@@ -27,7 +26,7 @@ export const reverse = {
         await p.permitAt(world, target.locationId, { money: true });
         insist(await p.noneStanding(world, target.id, "return"), "saleHasReturn");
         insist(await p.noneStanding(world, target.id, "supplierReturn"), "deliveryHasReturn");
-        await checkNotWrittenOff(world, target.id);
+        await p.checkNotWrittenOff(world, target.id);
         return {
             documents: [p.reversalOf(world, target, payload, payload.reason)],
             edits:

@@ -28,9 +28,10 @@ export const editOf = (world, kind, id, patch, at) => ({
 
 /**
  * The operation that creates or edits one kind of row. `check(world, next, current, payload)`
- * sees the row as it would become, and may return further records to write.
+ * sees the row as it would become, and may return further records to write. `catchUp(world, row)`
+ * returns the edits that a new row is owed by records that arrived before it.
  */
-export const saving = ({ kind, fields, required, extra, allow, check }) => ({
+export const saving = ({ kind, fields, required, extra, allow, check, catchUp }) => ({
     kind,
     schema: v.object({
         ...p.stamp,
@@ -44,7 +45,7 @@ export const saving = ({ kind, fields, required, extra, allow, check }) => ({
         allow(world, payload);
         const current = await world.row(kind, rowId);
         if (isNew) {
-            insist(!current, "invalid", { path: "rowId" });
+            insist(!current || current.standIn, "invalid", { path: "rowId" });
             for (const field of required) insist(patch[field] !== undefined, "required", {}, field);
         } else {
             p.present(world, current);
@@ -53,7 +54,8 @@ export const saving = ({ kind, fields, required, extra, allow, check }) => ({
         const row = applyEdit(current, edit);
         const further = (await check?.(world, row, current, payload, id)) ?? [];
         const logged = editRecord(world, id, payload, { kind, row, patch, isNew });
-        return { documents: [logged, ...further], edits: [edit] };
+        const owed = isNew && catchUp ? await catchUp(world, row) : [];
+        return { documents: [logged, ...further], edits: [edit, ...owed] };
     },
 });
 

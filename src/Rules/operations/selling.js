@@ -51,9 +51,6 @@ export const sale = {
     },
 };
 
-export const checkNotWrittenOff = async (world, billId) =>
-    insist(await p.noneStanding(world, billId, "writeOff"), "billWrittenOff");
-
 export const saleReturn = {
     schema: p.stockPayload({
         number: p.number,
@@ -73,7 +70,7 @@ export const saleReturn = {
         insist(sold.kind === "sale", "notReversible");
         p.permitReach(world, sold.locationId);
         insist(!(await p.isReversed(world, sold.id)), "saleVoided");
-        await checkNotWrittenOff(world, sold.id);
+        await p.checkNotWrittenOff(world, sold.id);
 
         const earlier = await p.standing(world, sold.id, "return");
         const priced = priceReturn(sold, earlier, payload.lines);

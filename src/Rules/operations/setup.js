@@ -3,6 +3,7 @@ import { FREE_LIMITS, isPro } from "../plans.js";
 import * as records from "../records.js";
 import { insist } from "../Refusal.js";
 import * as p from "./parts.js";
+import { receivedEdit } from "./purchasing.js";
 import { allowing, saving } from "./saving.js";
 
 const becomesActive = (next, current) => !next.archived && (!current || current.archived);
@@ -74,6 +75,10 @@ export const saveOrder = saving({
     async check(world, next, current) {
         await checkLocations(world, next, current);
         await p.checkParty(world, next.supplierId, "supplier");
+    },
+    async catchUp(world, order) {
+        const lines = (await p.standing(world, order.id, "delivery")).flatMap(doc => doc.lines);
+        return lines.length > 0 ? [receivedEdit(order, lines, 1, order.createdAt)] : [];
     },
 });
 

@@ -1,0 +1,149 @@
+import { pull } from "../../server/books/pull.js";
+import { saveBusiness } from "../../src/Api/business.js";
+import { addContacts, getAccount, saveContact, searchContacts } from "../../src/Api/contacts.js";
+import { receiveGoods } from "../../src/Api/deliveries.js";
+import { getOwed } from "../../src/Api/ledger.js";
+import { saveOrder } from "../../src/Api/orders.js";
+import { listOutbox, retryRefused } from "../../src/Api/outbox.js";
+import { reverse, writeOff } from "../../src/Api/payments.js";
+import { saveProduct } from "../../src/Api/products.js";
+import { getOrder } from "../../src/Api/purchases.js";
+import { getCashPosition } from "../../src/Api/reports.js";
+import { changeMember, listMembers, setPlan } from "../../src/Api/team.js";
+import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
+
+const context = withServer();
+
+const statesOf = async shop => (await listOutbox(shop)).items.map(item => item.state);
+
+describe("a debt whose customer was refused", () => {
+    test("is listed on every device, and meets its customer when they are let in", async () => {
+        const team = await context.open();
+        const { owner } = team;
+        const cashier = await team.addMember("cashier");
+        const product = await addProduct(owner);
+        await saveBusiness(owner, { cashiersKeepBook: true });
+        await team.syncAll();
+        await saveBusiness(owner, { cashiersKeepBook: false });
+        await team.syncAll([owner]);
+        const customer = await addCustomer(cashier, { phone: "+14155550100", area: "North" });
+        await sellUnits(cashier, product, 2, { customer });
+        await team.syncAll();
+
+        expect(await statesOf(cashier)).toEqual(["refused"]);
+        expect(await getAccount(cashier, customer.id)).toMatchObject({ area: "North" });
+        expect(await getAccount(owner, customer.id)).toMatchObject({
+            name: "Hill Kiosk",
+            balance: 200,
+        });
+        expect((await getOwed(owner, "customer")).owed).toBe(200);
+
+        await saveContact(owner, { id: customer.id, area: "Hill" });
+        await saveBusiness(owner, { cashiersKeepBook: true });
+        await team.syncAll();
+        await retryRefused(cashier);
+        await team.syncAll();
+        expect(await statesOf(cashier)).toEqual([]);
+        for (const shop of team.devices) {
+            const account = await getAccount(shop, customer.id);
+            expect(account).toMatchObject({ phone: "+14155550100", area: "Hill", balance: 200 });
+            expect(account.standIn).toBeUndefined();
+        }
+    });
+
+    test("keeps the opening balance of an import that arrives after it", async () => {
+        const team = await context.open();
+        const { owner } = team;
+        const manager = await team.addMember("manager");
+        const product = await addProduct(owner);
+        await team.syncAll();
+        const { id } = (await listMembers(owner)).find(one => one.role === "manager");
+        await addContacts(manager, { kind: "customer", contacts: [{ name: "Bo", opening: 500 }] });
+        const [customer] = (await searchContacts(manager, { kind: "customer" })).items;
+        await sellUnits(manager, product, 1, { customer });
+
+        for (const [role, balance] of [
+            ["cashier", 100],
+            ["manager", 600],
+        ]) {
+            await changeMember(owner, { id, role });
+            await team.syncAll();
+            expect((await getAccount(owner, customer.id)).balance).toBe(balance);
+        }
+    });
+});
+
+test("a paid delivery does not wait for a refused order, which counts it on arriving", async () => {
+    const team = await context.open({ business: { locations: ["Main", "Branch"] } });
+    const { owner } = team;
+    const manager = await team.addMember("manager", ["Branch"]);
+    const product = await addProduct(owner);
+    const supplier = await saveContact(owner, { kind: "supplier", name: "Mill" });
+    await team.syncAll();
+    await setPlan(owner, "free");
+    const goods = units => ({
+        ...{ locationId: here(manager), supplierId: supplier.id },
+        lines: [{ productId: product.id, qty: units * 1000 }],
+    });
+    const order = await saveOrder(manager, goods(10));
+    await receiveGoods(manager, { ...goods(4), orderId: order.id, tenders: { cash: 200 } });
+    await team.syncAll();
+    expect(await statesOf(manager)).toEqual(["refused"]);
+    expect((await getCashPosition(owner)).paymentsOut).toBe(200);
+
+    await setPlan(owner, "pro");
+    await retryRefused(manager);
+    await team.syncAll();
+    for (const shop of team.devices) {
+        expect(await getOrder(shop, order.id)).toMatchObject({
+            status: "partial",
+            received: { [product.id]: 4000 },
+        });
+    }
+});
+
+test("an opening balance that was written off changes only once that is reversed", async () => {
+    const team = await context.open();
+    const { owner } = team;
+    const manager = await team.addMember("manager");
+    const { id } = await addCustomer(owner, { opening: 500 });
+    await team.syncAll();
+    const given = await writeOff(owner, { contactId: id, locationId: here(owner), amount: 500 });
+    await expect(saveContact(owner, { id, opening: 100 })).rejects.toMatchObject({
+        code: "billWrittenOff",
+        field: "opening",
+    });
+    await saveContact(manager, { id, opening: 100 });
+    await team.syncAll([owner, manager]);
+    expect(await statesOf(manager)).toEqual(["refused"]);
+    expect((await getAccount(owner, id)).balance).toBe(0);
+
+    await reverse(owner, { targetId: given.id, reason: "Wrong amount" });
+    await team.syncAll();
+    await retryRefused(manager);
+    await team.syncAll();
+    expect((await getAccount(owner, id)).balance).toBe(100);
+});
+
+test("a pull carries a row that is edited again while its page is being read", async () => {
+    const team = await context.open();
+    const { owner, businessId } = team;
+    const { id } = await addProduct(owner);
+    await team.syncAll();
+
+    const { store } = context.server.app;
+    const member = { ...owner.member, businessId };
+    const { version } = JSON.parse(await pull(store, member));
+    await saveProduct(owner, { id, price: 175 });
+    await team.syncAll();
+
+    // The pull's first query reads the business's version, here as it was before the edit.
+    const results = [{ rows: [{ version }] }];
+    const db = store.db.withPlugin({
+        transformQuery: ({ node }) => node,
+        transformResult: async ({ result }) => results.pop() ?? result,
+    });
+    const page = JSON.parse(await pull({ ...store, db }, member));
+    expect(page).toMatchObject({ version, more: false });
+    expect(page.rows.find(({ row }) => row.id === id).row.price).toBe(175);
+});
