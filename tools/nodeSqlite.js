@@ -15,7 +15,8 @@ export const openNodeSqlite = async ({ path, key }) => {
         close: async () => void db.close(),
         async destroy() {
             db.close();
-            for (const suffix of ["", "-wal", "-shm"]) rmSync(path + suffix, { force: true });
+            for (const suffix of ["", "-wal", "-shm", "-journal"])
+                rmSync(path + suffix, { force: true });
         },
     };
 };

@@ -1,4 +1,4 @@
-import { IN_LIST, list } from "../Database/connection.js";
+import { IN_LIST, LIMIT, list } from "../Database/connection.js";
 import { ALL_TIME } from "../Rules/dates.js";
 
 export const PAGE = 30;
@@ -15,7 +15,7 @@ export const paged = async ({ offset = 0, limit = PAGE }, fetch, toItem = row =>
 export const pagedSql = (db, options, sql, params, toItem) =>
     paged(
         options,
-        ({ offset, limit }) => db.all(`${sql} LIMIT ? OFFSET ?`, [...params, limit, offset]),
+        ({ offset, limit }) => db.all(`${sql} ${LIMIT} OFFSET ?`, [...params, limit, offset]),
         toItem,
     );
 

@@ -1,5 +1,5 @@
 import { contactIdsOf } from "../Database/accounts.js";
-import { IN_LIST, list } from "../Database/connection.js";
+import { IN_LIST, LIMIT, list } from "../Database/connection.js";
 import { NOT_REVERSED } from "../Database/documents.js";
 import { bodyOf } from "../Database/rows.js";
 import { addDays } from "../Rules/dates.js";
@@ -20,10 +20,10 @@ export const listBestSellers = async (shop, locationId) => {
             SELECT productId AS soldId, -sum(sign(qty)) AS times FROM (
                 SELECT productId, qty FROM movements
                 WHERE date >= ? AND locationId = ? AND type IN ('sale', 'void') AND qty <> 0
-                ORDER BY date DESC, documentId DESC LIMIT ?
+                ORDER BY date DESC, documentId DESC ${LIMIT}
             ) GROUP BY productId
         ) CROSS JOIN products ON id = soldId
-        WHERE archived = 0 AND times > 0 ORDER BY times DESC, sortName LIMIT ?`,
+        WHERE archived = 0 AND times > 0 ORDER BY times DESC, sortName ${LIMIT}`,
         [locationId, addDays(shop.today(), -days), locationId, lines, count],
     );
     return rows.map(row => ({ ...stockedProduct(row), bestSeller: true }));
@@ -43,7 +43,7 @@ export const getLastPrice = async (shop, { customerId, productId }) => {
     const { sql, params } = await historyScope(shop, { contactId: customerId });
     const stored = await shop.db.get(
         `SELECT body FROM documents WHERE key IN (
-            SELECT key FROM ${BY_CONTACT} WHERE ${sql} ORDER BY date DESC, at DESC LIMIT ?
+            SELECT key FROM ${BY_CONTACT} WHERE ${sql} ORDER BY date DESC, at DESC ${LIMIT}
         ) AND instr(body, ?) AND ${NOT_REVERSED} ORDER BY date DESC, at DESC LIMIT 1`,
         [...params, "sale", SALES_FOR_LAST_PRICE, `"productId":${JSON.stringify(productId)}`],
     );

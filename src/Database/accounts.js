@@ -6,7 +6,7 @@ import { groupBy } from "./groupBy.js";
 // An account is a contact together with those merged into it, which point at it by `rootId`.
 // Its balance, oldest due date and open bills are caches of its entries.
 
-export const ACCOUNTS_AT_ONCE = 2000;
+const ACCOUNTS_AT_ONCE = 2000;
 
 const oldestFirst = (a, b) => {
     if (a.date !== b.date) return a.date < b.date ? -1 : 1;

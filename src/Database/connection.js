@@ -1,7 +1,11 @@
 const MAX_ROWS = 128;
+const IDLE_MS = 3;
 
 /** SQL for "is one of these", which takes the whole list as a single JSON parameter. */
 export const IN_LIST = "IN (SELECT value FROM json_each(?))";
+
+/** SQLite compiles a statement again at every run if its limit is a bare parameter. */
+export const LIMIT = "LIMIT +?";
 
 export const list = values => JSON.stringify([...values]);
 
@@ -56,6 +60,15 @@ export const connect = driver => {
                 committed?.();
                 return result;
             }),
+
+        /** Resolves once nothing has used the connection for a moment. */
+        async whenIdle() {
+            for (let last = null; last !== queue;) {
+                last = queue;
+                await last;
+                await new Promise(resolve => setTimeout(resolve, IDLE_MS));
+            }
+        },
 
         close: () => inTurn(() => driver.close()),
     };

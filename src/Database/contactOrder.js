@@ -1,3 +1,5 @@
+import { LIMIT } from "./connection.js";
+
 const DEBTORS = ["all", "owing", "overdue", "withBills"];
 
 const run = (index, condition, order, filters) => ({ index, condition, order, filters });
@@ -27,7 +29,7 @@ export const sortedContacts =
         for (const { index, condition, order, filters } of RUNS[sort]) {
             if (!filters.includes(filter) || rows.length === limit) continue;
             const from = `FROM contacts INDEXED BY ${index} WHERE ${where} AND ${condition}`;
-            const sql = `SELECT ${columns} ${from} ORDER BY ${order} LIMIT ? OFFSET ?`;
+            const sql = `SELECT ${columns} ${from} ORDER BY ${order} ${LIMIT} OFFSET ?`;
             const found = await db.all(sql, [...params, limit - rows.length, skip]);
             rows.push(...found);
             if (found.length > 0) skip = 0;

@@ -1,6 +1,6 @@
 import { DAY_MS } from "../Rules/dates.js";
 import { LIMITS } from "../Rules/limits.js";
-import { IN_LIST, list } from "./connection.js";
+import { IN_LIST, LIMIT, list } from "./connection.js";
 import { putLocalDocuments, removeDocuments } from "./documents.js";
 import { refreshEdited } from "./rows.js";
 
@@ -107,7 +107,7 @@ export const settleAccepted = async (change, version, now) => {
     const seqs = done.map(item => item.seq);
     await withdraw(change, seqs);
     await tx.run(`UPDATE outbox SET state = 'settled' WHERE seq ${IN_LIST}`, [list(seqs)]);
-    const oldest = "SELECT seq FROM outbox WHERE state = 'settled' ORDER BY seq LIMIT ?";
+    const oldest = `SELECT seq FROM outbox WHERE state = 'settled' ORDER BY seq ${LIMIT}`;
     await tx.run(`DELETE FROM outbox WHERE seq IN (${oldest}) AND acceptedAt < ?`, [
         2 * seqs.length,
         now - KEEP_MS,

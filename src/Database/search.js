@@ -1,4 +1,5 @@
 import { wordsOf } from "../Rules/search.js";
+import { LIMIT } from "./connection.js";
 
 const MOST_WORDS = 12;
 
@@ -37,7 +38,7 @@ export const searchPage = async (db, search, { offset, limit }) => {
     const select = (from, condition, values, order, skip, count) =>
         db.all(
             `SELECT ${columns} FROM ${from} WHERE ${[where, ...condition].join(" AND ")}
-            ${order ? `ORDER BY ${order}` : ""} LIMIT ? OFFSET ?`,
+            ${order ? `ORDER BY ${order}` : ""} ${LIMIT} OFFSET ?`,
             [...params, ...values, count, skip],
         );
     if (terms.length === 0) return select(table, [], [], orderBy ?? "sortName", offset, limit);

@@ -2,6 +2,7 @@
 export const SQLITE_PRAGMAS = [
     "PRAGMA journal_mode = WAL",
     "PRAGMA synchronous = FULL",
+    "PRAGMA wal_autocheckpoint = 4000",
     "PRAGMA cache_size = -32000",
     "PRAGMA temp_store = MEMORY",
 ];

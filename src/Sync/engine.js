@@ -1,9 +1,11 @@
+import { emptyLog } from "../Database/journal.js";
 import { sendPhotos } from "./photos.js";
 import { pull } from "./pull.js";
 import { push } from "./push.js";
 
 const AFTER_WRITE_MS = 400;
 const INTERVAL_MS = 30_000;
+const LULL_MS = 20_000;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 120_000;
 
@@ -31,6 +33,7 @@ export const createSync = ({ store, request, storage, cursorKey, clock, emit }) 
     let timer = null;
     let started = false;
     let failures = 0;
+    let lastWriteAt = 0;
 
     const report = update => {
         state = { ...state, ...update };
@@ -72,6 +75,8 @@ export const createSync = ({ store, request, storage, cursorKey, clock, emit }) 
             const wait = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
             schedule(wait * (0.5 + Math.random() / 2));
         }
+        // If this fails, as on a full disk, the log keeps its pages and nothing is lost.
+        if (clock() - lastWriteAt > LULL_MS) await emptyLog(store.db).catch(() => {});
     };
 
     const sync = {
@@ -101,6 +106,7 @@ export const createSync = ({ store, request, storage, cursorKey, clock, emit }) 
 
         /** A write goes out soon, unless the last try failed: then it waits for the retry. */
         afterWrite() {
+            lastWriteAt = clock();
             report();
             if (failures > 0) return;
             if (started && state.syncing) sync.run();

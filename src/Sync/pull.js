@@ -1,15 +1,13 @@
-import { ACCOUNTS_AT_ONCE, activeContactIds, refreshAccounts } from "../Database/accounts.js";
+import { activeContactIds, refreshAccounts } from "../Database/accounts.js";
 import { putPulledDocuments } from "../Database/documents.js";
+import { whileFilling } from "../Database/journal.js";
 import { requeue, settleAccepted } from "../Database/outbox.js";
 import { forgetPulled } from "../Database/rebuild.js";
 import { putPulledRows } from "../Database/rows.js";
 import { newId } from "../Rules/ids.js";
 import { lastMoved } from "../Rules/movements.js";
 import { insist } from "../Rules/Refusal.js";
-
-const USUAL_LOG_PAGES = 1000;
-const FIRST_SYNC_LOG_PAGES = 16_000;
-const REQUEST_LEAVES_MS = 3;
+import { slicerFor } from "./slices.js";
 
 const readCursor = async ({ storage, cursorKey, store }) => {
     const saved = JSON.parse(await storage.getItem(cursorKey));
@@ -43,42 +41,37 @@ const startAgain = async (change, { epoch, scope, member }) => {
     await requeue(change, "state = 'refused' AND lastError ->> 'status' = 403");
 };
 
-const applyPage = async (change, page) => {
+/** Writes the records from `start` to `end` of a page, whose rows come before its documents. */
+const applySlice = async (change, page, start, end) => {
     const { meta } = change;
-    await putPulledRows(change, page.rows);
-    await putPulledDocuments(change, page.documents);
-    meta.lastMoved = lastMoved(page.documents, meta.lastMoved);
+    const { rows } = page;
+    const documents = page.documents.slice(...[start, end].map(n => Math.max(0, n - rows.length)));
+    await putPulledRows(change, rows.slice(start, end));
+    await putPulledDocuments(change, documents);
+    meta.lastMoved = lastMoved(documents, meta.lastMoved);
+    if (end < rows.length + page.documents.length) {
+        change.quiet = !meta.historyReady;
+        return;
+    }
     const settled = !page.more && (await settleAccepted(change, page.version, page.now));
     if (!page.moreRows) meta.rowsReady = true;
-    change.quiet = !settled && page.rows.length + page.documents.length === 0;
+    change.quiet = !settled && end === 0;
 };
 
-/** A first sync rewrites the same index pages again and again, so it lets SQLite's log grow. */
-const setLogPages = ({ db }, pages) => db.all(`PRAGMA wal_autocheckpoint = ${pages}`);
-
-/** Works out the accounts in short transactions, between which the till can sell. */
 const finishFirstSync = async store => {
     const ids = await activeContactIds(store.db);
-    for (let start = 0; start < ids.length; start += ACCOUNTS_AT_ONCE) {
-        await store.change(change => {
-            change.quiet = true;
-            return refreshAccounts(change.tx, ids.slice(start, start + ACCOUNTS_AT_ONCE));
-        });
-    }
-    await setLogPages(store, USUAL_LOG_PAGES);
+    await slicerFor(store)(ids.length, (change, start, end) => {
+        change.quiet = true;
+        return refreshAccounts(change.tx, ids.slice(start, end));
+    });
     await store.change(({ meta }) => (meta.historyReady = true));
 };
 
-/**
- * Pulls until this device has everything, and returns the server's time. Returns null when the
- * outbox has been refilled and must be pushed first.
- */
-export const pull = async link => {
+/** Writes `page` and those after it. Returns what `pull` does. */
+const takePages = async (link, firstPage, firstCursor) => {
     const { store } = link;
-    let cursor = await readCursor(link);
-    let coming = fetchPage(link, cursor);
-    for (;;) {
-        const page = await coming;
+    const inSlices = slicerFor(store);
+    for (let page = firstPage, cursor = firstCursor; ;) {
         const { epoch, scope } = store.meta;
         if (epoch !== undefined && page.epoch !== epoch) {
             await store.change(change => resendAccepted(change, page));
@@ -88,18 +81,29 @@ export const pull = async link => {
             await store.change(change => startAgain(change, page));
             if (epoch !== undefined) return null;
         }
-        if (page.more) {
-            // The next page travels while this one is written. Its failure is met by the await above.
-            coming = fetchPage(link, page.cursor);
-            coming.catch(() => {});
-            await new Promise(resolve => setTimeout(resolve, REQUEST_LEAVES_MS));
-            if (!store.meta.historyReady) await setLogPages(store, FIRST_SYNC_LOG_PAGES);
-        }
-        await store.change(change => applyPage(change, page));
+        // The next page travels while this one is written. Its failure is met by the await below.
+        const coming = page.more ? fetchPage(link, page.cursor) : null;
+        coming?.catch(() => {});
+        await inSlices(page.rows.length + page.documents.length, (change, start, end) =>
+            applySlice(change, page, start, end),
+        );
         if (page.cursor !== cursor) await saveCursor(link, page.cursor);
         cursor = page.cursor;
         if (!page.more && !store.meta.historyReady) await finishFirstSync(store);
         link.report({ progress: store.meta.historyReady ? null : page.progress });
         if (!page.more) return page.now;
+        page = await coming;
     }
+};
+
+/**
+ * Pulls until this device has everything, and returns the server's time. Returns null when the
+ * outbox has been refilled and must be pushed first.
+ */
+export const pull = async link => {
+    const { db, meta } = link.store;
+    const cursor = await readCursor(link);
+    const page = await fetchPage(link, cursor);
+    const take = () => takePages(link, page, cursor);
+    return page.more && !meta.historyReady ? whileFilling(db, take) : take();
 };

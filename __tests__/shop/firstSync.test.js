@@ -1,0 +1,104 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { jest } from "@jest/globals";
+import { getAccount } from "../../src/Api/contacts.js";
+import { LIMITS } from "../../src/Rules/limits.js";
+import { openNodeDevice, syncOrThrow } from "../../tools/nodeDevice.js";
+import { checkCaches } from "../../tools/simulation/checks.js";
+import { pushItems, saleItem } from "../support/payloads.js";
+import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
+
+const context = withServer();
+const BATCHES = Math.ceil((2 * LIMITS.pullRecords) / LIMITS.pushItems);
+const SALES = BATCHES * LIMITS.pushItems;
+const folder = mkdtempSync(path.join(tmpdir(), "shop-pos-"));
+let team, product, customer, shop;
+
+beforeAll(async () => {
+    team = await context.open();
+    product = await addProduct(team.owner);
+    customer = await addCustomer(team.owner);
+    await team.syncAll();
+    const fields = { locationId: here(team.owner), contactId: customer.id };
+    for (let n = 0; n < BATCHES; n++) {
+        await pushItems(
+            team.owner,
+            Array.from({ length: LIMITS.pushItems }, () => saleItem(product.id, fields)),
+        );
+    }
+});
+
+afterEach(async () => {
+    jest.restoreAllMocks();
+    context.server.switches.offline = false;
+    await shop.close();
+});
+
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const newDevice = name => {
+    const { client, userId, businessId } = team.owner;
+    return openNodeDevice({ client, userId, businessId, path: path.join(folder, name) });
+};
+
+const balance = async () => (await getAccount(shop, customer.id)).balance;
+const journalMode = async () => (await shop.db.get("PRAGMA journal_mode")).journal_mode;
+
+test("a slow device writes few records at a time, and lets a run of queries through between", async () => {
+    shop = await newDevice("slow.db");
+    const { now } = Date;
+    let lost = 0;
+    jest.spyOn(Date, "now").mockImplementation(() => now() + lost);
+    const stored = async () => (await shop.db.get("SELECT count(*) AS n FROM documents")).n;
+    const runs = [];
+    const { change } = shop.store;
+    shop.store.change = async (...args) => {
+        const result = await change(...args);
+        lost += 2000;
+        runs.push((async () => [await stored(), await stored(), await stored()])());
+        return result;
+    };
+    await syncOrThrow(shop);
+
+    const seen = await Promise.all(runs);
+    expect(seen.filter(run => new Set(run).size > 1)).toEqual([]);
+    const steps = seen.slice(1).map(([count], n) => count - seen[n][0]);
+    expect(steps.filter(step => step > 100)).toHaveLength(1);
+    expect(await balance()).toBe(SALES * 100);
+    await checkCaches(shop);
+});
+
+test("a first sync that is cut off leaves the usual journal, and carries on later", async () => {
+    shop = await newDevice("cut.db");
+    let during;
+    const stop = shop.subscribe(() => {
+        if (!shop.ready) return;
+        during ??= journalMode();
+        context.server.switches.offline = true;
+    });
+    await shop.sync.run();
+    stop();
+    expect([shop.historyReady, await during, await journalMode()]).toEqual([
+        false,
+        "truncate",
+        "wal",
+    ]);
+    context.server.switches.offline = false;
+    await syncOrThrow(shop);
+    expect(await balance()).toBe(SALES * 100);
+});
+
+test("a new device sells during its first sync, without balances, and ends with the right figures", async () => {
+    shop = await newDevice("selling.db");
+    let early;
+    shop.subscribe(() => {
+        if (shop.ready && !shop.historyReady) early ??= sellUnits(shop, product, 1, { customer });
+    });
+    await syncOrThrow(shop);
+    expect(await early).toMatchObject({
+        number: `${shop.store.meta.prefix}-0001`,
+        balanceBefore: undefined,
+    });
+    expect(await balance()).toBe((SALES + 1) * 100);
+});

@@ -1,0 +1,15 @@
+/**
+ * Runs `work` with a rollback journal in place of the write-ahead log. Commits are as durable, and
+ * each new page is encrypted and written once instead of twice, which suits filling an empty file.
+ */
+export const whileFilling = async (db, work) => {
+    await db.all("PRAGMA journal_mode = TRUNCATE");
+    try {
+        return await work();
+    } finally {
+        await db.all("PRAGMA journal_mode = WAL");
+    }
+};
+
+/** Moves the log into the file now, so that no sale's commit has to when the log is full. */
+export const emptyLog = db => db.all("PRAGMA wal_checkpoint(PASSIVE)");
