@@ -2,6 +2,7 @@ import * as v from "valibot";
 import * as f from "../../src/Rules/fields.js";
 import { runOperation } from "../../src/Rules/operations/index.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
+import { prepared } from "../storage/prepared.js";
 import { changeBooks } from "./openBooks.js";
 import { inChunks, MOST_BYTES_HELD, replacing } from "./shelf.js";
 
@@ -9,11 +10,18 @@ const envelope = v.object({ id: f.recordId, revision: v.optional(f.counter) });
 
 const ACCEPTED = { status: "accepted" };
 
+const refusalsAmong = prepared((trx, businessId, ids) =>
+    trx
+        .selectFrom("refusals")
+        .selectAll()
+        .where("businessId", "=", businessId)
+        .where("id", "in", ids),
+);
+
 const storedRefusals = async (trx, businessId, ids) => {
     const found = new Map();
     await inChunks(ids, async chunk => {
-        const query = trx.selectFrom("refusals").selectAll().where("businessId", "=", businessId);
-        for (const row of await query.where("id", "in", chunk).execute()) found.set(row.id, row);
+        for (const row of await refusalsAmong(trx, businessId, chunk)) found.set(row.id, row);
     });
     return found;
 };
@@ -57,7 +65,7 @@ class ItemFault extends Error {
  * answer while a retry, which has a new revision, is judged afresh.
  */
 const pushExcept = (store, member, items, faulty) =>
-    store.transaction(async trx => {
+    store.busyTransaction(async trx => {
         const { businessId } = member;
         const keys = await store.keysFor(businessId);
         const wellFormed = new Set(items.filter(item => v.is(envelope, item)));

@@ -1,5 +1,6 @@
 import { linksOf } from "../../src/Rules/entries.js";
 import { insist } from "../../src/Rules/Refusal.js";
+import { prepared } from "../storage/prepared.js";
 
 const CHUNK = 250;
 
@@ -17,6 +18,29 @@ export const COSTING = "costing";
 
 const isActive = row => Boolean(row) && !row.archived;
 
+const among = (trx, table, businessId, ids) =>
+    trx.selectFrom(table).select("id").where("businessId", "=", businessId).where("id", "in", ids);
+
+const rowsAmong = prepared((trx, businessId, kind, ids) =>
+    among(trx, "rows", businessId, ids).select("sealed").where("kind", "=", kind),
+);
+
+const documentsAmong = prepared((trx, businessId, ids) =>
+    among(trx, "documents", businessId, ids).select("sealed"),
+);
+
+const documentIdsAmong = prepared((trx, businessId, ids) =>
+    among(trx, "documents", businessId, ids),
+);
+
+const insertDocuments = prepared((trx, businessId, tuples) =>
+    trx
+        .insertInto("documents")
+        .values(
+            tuples.map(([version, id, at, sealed]) => ({ businessId, version, id, at, sealed })),
+        ),
+);
+
 /**
  * One business's stored records during one transaction. Reads are cached and writes are held until
  * `save`, so a whole batch costs a few statements and every read sees the writes before it.
@@ -33,10 +57,10 @@ export const openShelf = ({ trx, keys, businessId, version }) => {
     const seal = record => keys.seal(JSON.stringify(record));
     const rowsOf = kind => rows.get(kind) ?? rows.set(kind, new Map()).get(kind);
 
-    const load = async (cache, ids, query) => {
+    const load = async (cache, ids, find) => {
         const missing = ids.filter(id => !cache.has(id));
         await inChunks([...new Set(missing)], async chunk => {
-            const found = await query().select(["id", "sealed"]).where("id", "in", chunk).execute();
+            const found = await find(chunk);
             if (cache === documents) {
                 for (const stored of found) shelf.bytesHeld += stored.sealed.length;
                 insist(shelf.bytesHeld <= MOST_BYTES_HELD, "tooManyRecords");
@@ -69,7 +93,7 @@ export const openShelf = ({ trx, keys, businessId, version }) => {
         bytesHeld: 0,
 
         findRows: (kind, ids) =>
-            load(rowsOf(kind), ids, () => from("rows").where("kind", "=", kind)),
+            load(rowsOf(kind), ids, chunk => rowsAmong(trx, businessId, kind, chunk)),
 
         async allRows(kind) {
             const cache = rowsOf(kind);
@@ -100,17 +124,13 @@ export const openShelf = ({ trx, keys, businessId, version }) => {
             changed.rows.set(`${kind} ${row.id}`, { kind, row, version: rowVersion });
         },
 
-        findDocuments: ids => load(documents, ids, () => from("documents")),
+        findDocuments: ids => load(documents, ids, chunk => documentsAmong(trx, businessId, chunk)),
 
         /** Which of these documents are stored, without opening them. */
         async storedAmong(ids) {
             const stored = new Set();
             await inChunks(ids, async chunk => {
-                const found = await from("documents")
-                    .select("id")
-                    .where("id", "in", chunk)
-                    .execute();
-                for (const { id } of found) stored.add(id);
+                for (const { id } of await documentIdsAmong(trx, businessId, chunk)) stored.add(id);
             });
             for (const id of ids)
                 if (!stored.has(id) && !documents.has(id)) documents.set(id, null);
@@ -177,12 +197,15 @@ export const openShelf = ({ trx, keys, businessId, version }) => {
 
         async save() {
             await remove("documents", "id", changed.replaced);
-            await insert(
-                "documents",
-                changed.documents.map(({ doc, version: own }) => {
-                    return { businessId, version: own, id: doc.id, at: doc.at, sealed: seal(doc) };
-                }),
-            );
+            await inChunks(changed.documents, chunk => {
+                const tuples = chunk.map(({ doc, version: own }) => [
+                    own,
+                    doc.id,
+                    doc.at,
+                    seal(doc),
+                ]);
+                return insertDocuments(trx, businessId, tuples);
+            });
             await insert("links", changed.links);
             await insert(
                 "rows",

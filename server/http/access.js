@@ -2,6 +2,15 @@ import jwt from "@fastify/jwt";
 import { insist, Refusal } from "../../src/Rules/Refusal.js";
 import { can } from "../../src/Rules/roles.js";
 import { findSession, readAccessToken, signedOut } from "../accounts/sessions.js";
+import { prepared } from "../storage/prepared.js";
+
+const membershipsOfSession = prepared((db, sessionId) =>
+    db
+        .selectFrom("sessions")
+        .leftJoin("memberships", "memberships.userId", "sessions.userId")
+        .select(["businessId", "role", "locationIds", "status"])
+        .where("sessions.id", "=", sessionId),
+);
 
 const chooseMembership = (memberships, businessId) => {
     const candidates = memberships.filter(row => !businessId || row.businessId === businessId);
@@ -39,12 +48,7 @@ export const addAccessControl = async app => {
 
     app.decorate("requireMember", async request => {
         const { sessionId, userId } = claimsOf(request);
-        const memberships = await db
-            .selectFrom("sessions")
-            .leftJoin("memberships", "memberships.userId", "sessions.userId")
-            .select(["businessId", "role", "locationIds", "status"])
-            .where("sessions.id", "=", sessionId)
-            .execute();
+        const memberships = await membershipsOfSession(db, sessionId);
         if (memberships.length === 0) throw signedOut();
         const chosen = chooseMembership(memberships, request.headers["x-business-id"]);
         const { businessId, role, locationIds } = chosen;

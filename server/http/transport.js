@@ -1,7 +1,7 @@
 import { constants } from "node:zlib";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
+import helmet from "helmet";
 import { Refusal } from "../../src/Rules/Refusal.js";
 
 const SELF = "'self'";
@@ -26,10 +26,14 @@ const CONTENT_POLICY = {
 
 /** Security headers, CORS and compression for every route. */
 export const addTransportRules = async (app, { tls, trustProxy }) => {
-    await app.register(helmet, {
+    // Made once: Fastify's own plugin for it works the policy out again for every request.
+    const addSecurityHeaders = helmet({
         contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
         strictTransportSecurity: Boolean(tls || trustProxy) && { includeSubDomains: false },
     });
+    app.addHook("onRequest", (request, reply, done) =>
+        addSecurityHeaders(request.raw, reply.raw, done),
+    );
 
     // Any origin may call, because only a bearer token grants anything and there are no cookies.
     await app.register(cors, {

@@ -4,6 +4,7 @@ import { migrate } from "./migrate.js";
 import { postgresBackend } from "./postgres.js";
 import { createKeys, deriveKey, fingerprintOf } from "./sealing.js";
 import { readSetting } from "./settings.js";
+import { sharedCommits } from "./sharedCommits.js";
 import { sqliteBackend } from "./sqlite.js";
 
 export const backendOf = settings =>
@@ -39,13 +40,17 @@ export const openStore = async settings => {
         memoMethod: businessId => createKeys(masterKey, `business ${businessId}`),
     });
 
+    const transaction = work => db.transaction().execute(work);
+
     return {
         db,
         dialect,
         accountKeys: createKeys(masterKey, "accounts"),
         tokenSecret: deriveKey(masterKey, "tokens"),
         keysFor: async businessId => businessKeys.memo(businessId),
-        transaction: work => db.transaction().execute(work),
+        transaction,
+        /** For the writes that come in crowds. PostgreSQL shares its flushes by itself. */
+        busyTransaction: dialect === "sqlite" ? sharedCommits(db) : transaction,
         /** Reads that all see the same moment. */
         snapshot: work => snapshotOn(db, work),
         /** The same on a connection of its own, which holds up no request and leaves the cache alone. */

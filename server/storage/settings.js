@@ -1,7 +1,10 @@
-export const readSetting = async (db, name) => {
-    const setting = db.selectFrom("settings").select("value").where("name", "=", name);
-    return (await setting.executeTakeFirst())?.value;
-};
+import { prepared } from "./prepared.js";
+
+const settingsNamed = prepared((db, name) =>
+    db.selectFrom("settings").select("value").where("name", "=", name),
+);
+
+export const readSetting = async (db, name) => (await settingsNamed(db, name))[0]?.value;
 
 export const writeSetting = (db, name, value) =>
     db
