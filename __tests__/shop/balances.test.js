@@ -11,6 +11,7 @@ import { returnGoods } from "../../src/Api/selling.js";
 import { sum } from "../../src/Rules/arithmetic.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 import { syncOrThrow } from "../../tools/nodeDevice.js";
+import { checkCaches } from "../../tools/simulation/checks.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();
@@ -102,6 +103,7 @@ test("any order of entries and syncs gives one balance everywhere", async () => 
                     if (!(error instanceof Refusal)) throw error;
                 }
                 await booksOn(shop);
+                await checkCaches(shop);
             }
 
             await team.syncAll();
@@ -115,6 +117,24 @@ test("any order of entries and syncs gives one balance everywhere", async () => 
         },
     );
     await fc.assert(property, { seed: 20_260_302, numRuns: 25 });
+});
+
+test("a payment settles the oldest bills, however many it reaches", async () => {
+    const { owner: shop } = await context.open();
+    const product = await addProduct(shop);
+    const customer = await addCustomer(shop);
+    for (let n = 0; n < 205; n++) await sellUnits(shop, product, 1, { customer });
+    for (const [amount, count, firstOpen] of [
+        [9850, 107, 50],
+        [10_100, 6, 50],
+        [900, 0, undefined],
+    ]) {
+        await recordPayment(shop, { contactId: customer.id, locationId: here(shop), amount });
+        const bills = await listOpenBills(shop, customer.id);
+        expect([bills.length, bills[0]?.open]).toEqual([count, firstOpen]);
+        await checkCaches(shop);
+    }
+    expect((await getStanding(shop, customer.id)).balance).toBe(-350);
 });
 
 test("after an unmerge, a payment stays with the bills that it names", async () => {

@@ -1,5 +1,6 @@
 import { sum } from "../Rules/arithmetic.js";
 import { openBills, rootOf } from "../Rules/ledger.js";
+import { postDirectly, replaceBills } from "./bills.js";
 import { IN_LIST, list } from "./connection.js";
 import { groupBy } from "./groupBy.js";
 
@@ -19,16 +20,6 @@ export const contactIdsOf = async (db, accountId) => {
     return [accountId, ...merged.map(contact => contact.id)];
 };
 
-const insertBills = (tx, bills) =>
-    tx.runValues(
-        "INSERT INTO bills",
-        bills.map(
-            ({ accountId, id, contactId, party, kind, number, date, at, due, amount, open }) => {
-                return [accountId, id, contactId, party, kind, number, date, at, due, amount, open];
-            },
-        ),
-    );
-
 const recompute = async (tx, ids) => {
     const rows = await tx.all(
         `SELECT coalesce(rootId, contacts.id) AS accountId, contacts.kind AS party, entries.*
@@ -45,8 +36,7 @@ const recompute = async (tx, ids) => {
         const oldestDue = open.reduce((min, { due }) => (min && min < due ? min : due), null);
         return [id, sum(entries, entry => entry.amount), oldestDue];
     });
-    await tx.run(`DELETE FROM bills WHERE accountId ${IN_LIST}`, [list(ids)]);
-    await insertBills(tx, bills);
+    await replaceBills(tx, ids, bills);
     await tx.run(
         `UPDATE contacts SET balance = 0, oldestDue = NULL WHERE id ${IN_LIST} AND balance <> 0`,
         [list(ids.filter(id => !accounts.has(id)))],
@@ -78,27 +68,6 @@ const followMerges = async tx => {
     return moved;
 };
 
-/**
- * A new bill that is the latest entry of an account with no credit left changes no other bill. The
- * till's usual case therefore costs the same however long the customer's history is.
- */
-const appendBill = async (tx, entry) => {
-    const account = await tx.get(
-        `SELECT kind FROM contacts WHERE id = ? AND rootId IS NULL AND balance >= 0
-            AND NOT EXISTS (SELECT 1 FROM contacts WHERE rootId = ?)
-            AND NOT EXISTS (SELECT 1 FROM entries WHERE contactId = ? AND (date, at, id) > (?, ?, ?))`,
-        [entry.contactId, entry.contactId, entry.contactId, entry.date, entry.at, entry.id],
-    );
-    if (!account) return false;
-    const { contactId, amount, due } = entry;
-    await insertBills(tx, [{ ...entry, accountId: contactId, party: account.kind, open: amount }]);
-    await tx.run(
-        "UPDATE contacts SET balance = balance + ?, oldestDue = min(coalesce(oldestDue, ?), ?) WHERE id = ?",
-        [amount, due, due, contactId],
-    );
-    return true;
-};
-
 /** Every contact whose account may hold something. */
 export const activeContactIds = async db =>
     (
@@ -126,8 +95,7 @@ export const settleAccounts = async change => {
     // The pages of a first sync leave their accounts to be worked out once, at its end.
     const { historyReady } = change.meta;
     if (!historyReady && !change.isLocal) return;
-    const [entry] = entries;
     const lone = historyReady && change.isLocal && entries.length === 1 && accounts.size === 0;
-    if (lone && entry.amount > 0 && !entry.reverses && (await appendBill(tx, entry))) return;
+    if (lone && (await postDirectly(tx, entries[0]))) return;
     await refreshAccounts(tx, [...new Set([...accounts, ...entries.map(one => one.contactId)])]);
 };
