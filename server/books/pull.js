@@ -1,4 +1,4 @@
-import { LIMITS } from "../../src/Rules/limits.js";
+import { PULL_PAGE } from "../../src/Rules/limits.js";
 import { scopeOf } from "../../src/Rules/roles.js";
 import { documentFor, rowFor, seesEverything } from "../../src/Rules/visibility.js";
 
@@ -17,7 +17,7 @@ const positionsOf = (cursor, epoch, scope) => {
  * One page of what a member's device lacks, as JSON text. Editable rows come before history, so that
  * a new device can sell while the rest loads. An owner's records are passed on without being parsed.
  */
-export const pull = async (store, member, cursor) => {
+export const pull = async (store, member, cursor, limit = PULL_PAGE.usual) => {
     const { db } = store;
     const { businessId, userId, role, locationIds } = member;
     const keys = await store.keysFor(businessId);
@@ -29,7 +29,8 @@ export const pull = async (store, member, cursor) => {
         .where("id", "=", businessId)
         .executeTakeFirstOrThrow();
 
-    const room = { records: LIMITS.pullRecords, bytes: LIMITS.pullBytes };
+    const records = Math.min(Number(limit), PULL_PAGE.most);
+    const room = { records, bytes: records * PULL_PAGE.bytesEach };
 
     const visible = (stored, project) => {
         const text = keys.unseal(stored.sealed);
@@ -54,7 +55,7 @@ export const pull = async (store, member, cursor) => {
                 .limit(FETCH)
                 .execute();
             for (const stored of page) {
-                if (room.bytes <= 0) return { texts, position };
+                if (room.records <= 0 || room.bytes <= 0) return { texts, position };
                 const text = textOf(stored);
                 if (text) texts.push(text);
                 room.records -= 1;

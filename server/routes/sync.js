@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import * as f from "../../src/Rules/fields.js";
-import { LIMITS } from "../../src/Rules/limits.js";
+import { LIMITS, PULL_PAGE } from "../../src/Rules/limits.js";
 import { claimDevicePrefix } from "../books/devicePrefix.js";
 import { CURSOR, pull } from "../books/pull.js";
 import { push } from "../books/push.js";
@@ -13,7 +13,16 @@ const batch = v.object({
     ),
 });
 
-const position = v.object({ since: v.optional(v.pipe(v.string(), v.regex(CURSOR))) });
+const position = v.object({
+    since: v.optional(v.pipe(v.string(), v.regex(CURSOR))),
+    limit: v.optional(
+        v.pipe(
+            v.string(),
+            v.regex(/^[1-9]\d{0,8}$/),
+            v.description(`Records in the page: ${PULL_PAGE.usual}, or up to ${PULL_PAGE.most}`),
+        ),
+    ),
+});
 
 export default async function syncRoutes(app) {
     const { store, requireMember: onRequest } = app;
@@ -54,7 +63,7 @@ export default async function syncRoutes(app) {
             onRequest,
         },
         async ({ member, query }, reply) => {
-            const page = await pull(store, member, query.since);
+            const page = await pull(store, member, query.since, query.limit);
             return reply.type("application/json; charset=utf-8").send(page);
         },
     );

@@ -13,6 +13,7 @@ export const LIMITS = {
     importChunk: 500,
     pushItems: 1000,
     pushCharacters: 1_000_000,
-    pullRecords: 2500,
-    pullBytes: 3_000_000,
 };
+
+/** Records in a page of a pull. Large records fill a page sooner, at `bytesEach` on average. */
+export const PULL_PAGE = { fewest: 50, usual: 2500, most: 8000, bytesEach: 1200 };

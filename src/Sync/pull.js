@@ -5,6 +5,7 @@ import { requeue, settleAccepted } from "../Database/outbox.js";
 import { forgetPulled } from "../Database/rebuild.js";
 import { putPulledRows } from "../Database/rows.js";
 import { newId } from "../Rules/ids.js";
+import { PULL_PAGE } from "../Rules/limits.js";
 import { lastMoved } from "../Rules/movements.js";
 import { insist } from "../Rules/Refusal.js";
 import { slicerFor } from "./slices.js";
@@ -18,9 +19,16 @@ const readCursor = async ({ storage, cursorKey, store }) => {
 const saveCursor = ({ storage, cursorKey, store }, cursor) =>
     storage.setItem(cursorKey, JSON.stringify({ generation: store.meta.generation, cursor }));
 
-const fetchPage = async ({ request }, since) => {
-    const page = await request({ url: "/sync/pull", params: { since } });
+/**
+ * A failure shrinks the next page, in case a slow link cannot carry so much in time. Pages grow past
+ * the usual size on a device that can write more records than that `atOnce`.
+ */
+const fetchPage = async (link, since, atOnce = 0) => {
+    const limit = link.pageRecords ?? PULL_PAGE.usual;
+    link.pageRecords = Math.max(PULL_PAGE.fewest, Math.ceil(limit / 4));
+    const page = await link.request({ url: "/sync/pull", params: { since, limit } });
     insist(typeof page.cursor === "string", "serverFault");
+    link.pageRecords = Math.min(2 * limit, Math.max(PULL_PAGE.usual, atOnce), PULL_PAGE.most);
     return page;
 };
 
@@ -60,7 +68,7 @@ const applySlice = async (change, page, start, end) => {
 
 const finishFirstSync = async store => {
     const ids = await activeContactIds(store.db);
-    await slicerFor(store)(ids.length, (change, start, end) => {
+    await slicerFor(store).write(ids.length, (change, start, end) => {
         change.quiet = true;
         return refreshAccounts(change.tx, ids.slice(start, end));
     });
@@ -70,7 +78,7 @@ const finishFirstSync = async store => {
 /** Writes `page` and those after it. Returns what `pull` does. */
 const takePages = async (link, firstPage, firstCursor) => {
     const { store } = link;
-    const inSlices = slicerFor(store);
+    const slicer = slicerFor(store);
     for (let page = firstPage, cursor = firstCursor; ;) {
         const { epoch, scope } = store.meta;
         if (epoch !== undefined && page.epoch !== epoch) {
@@ -82,9 +90,9 @@ const takePages = async (link, firstPage, firstCursor) => {
             if (epoch !== undefined) return null;
         }
         // The next page travels while this one is written. Its failure is met by the await below.
-        const coming = page.more ? fetchPage(link, page.cursor) : null;
+        const coming = page.more ? fetchPage(link, page.cursor, slicer.size) : null;
         coming?.catch(() => {});
-        await inSlices(page.rows.length + page.documents.length, (change, start, end) =>
+        await slicer.write(page.rows.length + page.documents.length, (change, start, end) =>
             applySlice(change, page, start, end),
         );
         if (page.cursor !== cursor) await saveCursor(link, page.cursor);
