@@ -1,8 +1,10 @@
-import { getAccount, saveContact } from "../../src/Api/contacts.js";
+import { getAccount, getOpening, saveContact, searchContacts } from "../../src/Api/contacts.js";
 import { receiveGoods } from "../../src/Api/deliveries.js";
 import { listOpenBills } from "../../src/Api/ledger.js";
 import { button, fill, goTo, look, see, setUpApp, synced, tap } from "../support/browser.js";
+import { workbookOf } from "../support/importing.js";
 import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
+import { choose, sheet } from "../support/till.js";
 
 const app = setUpApp();
 
@@ -25,7 +27,32 @@ const withDebtor = async (units, fields) => {
     const customer = await addCustomer(team.owner, fields);
     const sales = [];
     for (const count of units) sales.push(await sellUnits(team.owner, rice, count, { customer }));
-    return { team, shop: team.owner, customer, sales };
+    return { team, shop: team.owner, rice, customer, sales };
+};
+
+const importFile = async (page, content, name = "book.csv") => {
+    const [chooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        tap(page, "Choose a file"),
+    ]);
+    await chooser.setFiles({ name, mimeType: "", buffer: Buffer.from(content) });
+};
+
+const openImport = async shop => {
+    const page = await app.signIn(shop);
+    await goTo(page, "Customers");
+    await tap(page, "Import from a file");
+    return page;
+};
+
+const openingsOf = async (page, shop) => {
+    await see(page, /^\d+ imported$/);
+    await synced(page);
+    await shop.sync.run();
+    const { items } = await searchContacts(shop, { kind: "customer" });
+    return Promise.all(
+        items.map(async ({ id, name }) => ({ name, ...(await getOpening(shop, id)) })),
+    );
 };
 
 test("a payment in full takes three taps from the contact's page", async () => {
@@ -149,18 +176,11 @@ test("the ageing overview leads to an archived debtor, who can be reminded", asy
 test("an import shows its faulty rows, and a second one adds nothing", async () => {
     const page = await app.signIn((await app.seed()).owner);
     const csv = "Name,Phone,Balance\nAda,2025550123,12.50\nBola,,(3.00)\n,2025550199,4.00\n";
-    const choose = async () => {
-        const chooser = page.waitForEvent("filechooser");
-        await tap(page, "Choose a file");
-        await (
-            await chooser
-        ).setFiles({ name: "book.csv", mimeType: "text/csv", buffer: Buffer.from(csv) });
-    };
     await goTo(page, "Customers");
     await see(page, "No customers yet");
     await look(page, "contacts empty");
     await tap(page, "Import from a file");
-    await choose();
+    await importFile(page, csv);
     await see(page, "Faulty (1)");
     await look(page, "contacts import");
     await tap(page, /^Columns/);
@@ -170,9 +190,107 @@ test("an import shows its faulty rows, and a second one adds nothing", async () 
     await button(page, /^Bola.*3\.00.*In credit/).waitFor();
     await tap(page, "More");
     await tap(page, "Import from a file");
-    await choose();
+    await importFile(page, csv);
     await see(page, "Already there (2)");
     expect(await button(page, "Import 0").isDisabled()).toBe(true);
+});
+
+test("an import waits for its questions about decimals and dates, and follows the answers", async () => {
+    const { owner } = await app.seed();
+    const page = await openImport(owner);
+    await importFile(page, "Name;Balance;Balance date\nAda;1.250;03/04/2020\nBola;7;05/06/2020\n");
+    await choose(page, "1.234,50");
+    await see(page, /^"?“?03\/04\/2020.*Answer the question/);
+    expect(await button(page, /^Import \d/).isDisabled()).toBe(true);
+    await look(page, "contacts import questions");
+    await choose(page, "12/31/2026");
+    await see(page, "$1,257.00");
+    await choose(page, "31/12/2026");
+    await tap(page, "Import 2");
+    expect(await openingsOf(page, owner)).toMatchObject([
+        { name: "Ada", amount: 125_000, date: "2020-04-03" },
+        { name: "Bola", amount: 700, date: "2020-06-05" },
+    ]);
+});
+
+test("an import takes another sheet, with no headings and columns named by hand", async () => {
+    const { owner } = await app.seed();
+    const page = await openImport(owner);
+    const sheets = [
+        { name: "Staff", rows: [["Name"], ["Chidi"]] },
+        {
+            name: "Debts",
+            rows: [
+                ["Ada", 12.5],
+                ["Bola", 3],
+            ],
+        },
+    ];
+    await importFile(page, workbookOf(sheets), "book.xlsx");
+    const pick = async (field, option) => {
+        await tap(page, field);
+        await sheet(page).getByText(option, { exact: true }).click();
+    };
+    await pick("Sheet", "Debts");
+    await tap(page, /^Columns/);
+    await pick("Column 1", "Name");
+    await pick("Column 2", "Opening balance");
+    await tap(page, "Apply");
+    await tap(page, "Import 2");
+    expect(await openingsOf(page, owner)).toMatchObject([
+        { name: "Ada", amount: 1250 },
+        { name: "Bola", amount: 300 },
+    ]);
+});
+
+test("a second tap on Record payment does not save the payment that appears under it", async () => {
+    const { shop, customer } = await withDebtor([200]);
+    const page = await open(shop, "Customers", "Hill Kiosk");
+    await see(page.getByTestId("balance"), "$200.00");
+    await page.evaluate(() => {
+        const watcher = new MutationObserver(() => {
+            const save = document.querySelector('[aria-label="Save payment"]');
+            if (!save) return;
+            watcher.disconnect();
+            save.click();
+        });
+        watcher.observe(document.body, { childList: true, subtree: true });
+    });
+    await tap(page, "Record payment");
+    await fill(page, "Amount", "50");
+    await tap(page, "Save payment");
+    await see(page, "Payment received");
+    expect(await balanceAfterSync(page, shop, customer)).toBe(15000);
+});
+
+test("a list keeps its place while it is covered, and starts from the top for a new search", async () => {
+    const { owner } = await app.seed();
+    for (let n = 10; n < 70; n++) await addCustomer(owner, { name: `Kiosk ${n}` });
+    const page = await app.signIn(owner);
+    await goTo(page, "Customers");
+    const first = button(page, /^Kiosk 10/);
+    await first.hover();
+    await page.mouse.wheel(0, 1600);
+    await tap(page, /^Kiosk 30/);
+    await see(page, "Details");
+    await tap(page, "Back");
+    await button(page, /^Kiosk 30/).waitFor();
+    expect(await first.count()).toBe(0);
+    await page.getByRole("searchbox").fill("Kiosk");
+    await first.waitFor();
+});
+
+test("a cashier can open their own lines of a statement, and no others", async () => {
+    const { team, customer, rice, sales } = await withDebtor([10]);
+    await team.syncAll();
+    const cashier = await team.addMember("cashier");
+    const own = await sellUnits(cashier, rice, 2, { customer });
+    const page = await open(cashier, "Customers", "Hill Kiosk");
+    await tap(page, "Statement");
+    await see(page, `Sale ${sales[0].number}`);
+    expect(await button(page, new RegExp(`^Sale ${sales[0].number}`)).count()).toBe(0);
+    await tap(page, new RegExp(`^Sale ${own.number}`));
+    await see(page, "COPY");
 });
 
 test("a cashier sees the whole balance, is told that history is partial, and cannot edit", async () => {

@@ -17,7 +17,7 @@ const ActionTile = ({ icon, label, hue = "blue", solid, ...rest }) => {
             {...rest}
         >
             <Icon name={icon} size={solid ? "lg" : "xl"} tone={tone} />
-            <Text variant="tag" tone={tone} align="center">
+            <Text figure variant="tag" tone={tone} align="center">
                 {label}
             </Text>
         </Touchable>

@@ -3,7 +3,8 @@ import { StyleSheet, Text } from "react-native";
 
 const shrinkToFit = (node, fontSize) => {
     if (!node) return;
-    node.style.fontSize = `${fontSize}px`;
+    // Writing a size where none was written would have the page laid out again for every figure.
+    if (node.style.fontSize) node.style.fontSize = `${fontSize}px`;
     const { clientWidth, scrollWidth } = node;
     // Both widths are rounded, so a pixel is kept in hand.
     if (scrollWidth > clientWidth)

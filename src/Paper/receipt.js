@@ -1,6 +1,7 @@
 import { sum } from "../Rules/arithmetic.js";
 import { METHODS } from "../Rules/fields.js";
 import { lineAmount } from "../Rules/sale.js";
+import { balanceText } from "./entries.js";
 
 // `words` is `{ t, format }`, with `t` for the selling texts.
 
@@ -26,8 +27,7 @@ export const breakdownOf = (sale, { t, format }) => {
 
 /** From the balance that the sale recorded, so that a reprint shows the same figures. */
 const accountOf = ({ balanceBefore, total, paid, due }, { t, format }) => {
-    const balance = amount =>
-        amount < 0 ? t("receipt.inCredit", { amount: format.money(-amount) }) : amount;
+    const balance = amount => balanceText(amount, format);
     const known = Number.isInteger(balanceBefore);
     return [
         known && [t("receipt.previous"), balance(balanceBefore)],
@@ -83,7 +83,7 @@ export const describeReceipt = (doc, { copy, location, ...words }) => {
         facts: rowsOf(format, [
             [t("receipt.number"), doc.number],
             [t("date"), format.dateTime(doc.at)],
-            location && [t("location"), location.name],
+            location && [t("location"), location],
             doc.contactName && [t("customer.label"), doc.contactName],
             !isSale && [t("receipt.against"), doc.saleNumber],
             !isSale && !doc.restock && [t("receipt.goods"), t("returning.damaged")],

@@ -1,27 +1,4 @@
-import i18next from "../Config/i18n.js";
-import { usualDirection } from "../Rules/ledger.js";
-
-const t = (key, values) => i18next.t(`contacts:${key}`, values);
-
-/** "Sale A-12", "Payment A-P3": a ledger entry of a customer or supplier, in words. */
-export const entryName = ({ kind, number, amount }, party) => {
-    const name = t(`entries.${kind === "payment" && amount > 0 ? `${party}Refund` : kind}`);
-    return [name, number].filter(Boolean).join(" ");
-};
-
-/** The same for a statement's lines, where a reversal names what it undoes. */
-export const lineNamer = ({ lines, account }) => {
-    const byId = new Map(lines.map(line => [line.id, line]));
-    return line => {
-        const undone = byId.get(line.reverses);
-        if (!undone) return entryName(line, account.kind);
-        return t(`entries.${line.kind}Of`, { entry: entryName(undone, account.kind) });
-    };
-};
-
-// The contact reads the paper too, so "you" would be unclear on it.
-const balanceText = (amount, format) =>
-    amount < 0 ? t("paper.inCredit", { amount: format.money(-amount) }) : format.money(amount);
+import { balanceText, lineNamer, t } from "./entries.js";
 
 export const statementContent = ({ statement, standing, period, today }, format) => {
     const { account, opening, lines, closing } = statement;
@@ -78,47 +55,6 @@ export const statementContent = ({ statement, standing, period, today }, format)
                           value: format.money(amount),
                       })),
                   ]
-                : [],
-    };
-};
-
-/** The receipt of a payment or a write-off, with the `bills` that it names. */
-export const paymentContent = (doc, bills, format) => {
-    const isPayment = doc.kind === "payment";
-    const title = t(`receipt.${isPayment ? doc.direction : "writeOff"}`);
-    const change = doc.direction === usualDirection(doc.party) ? -doc.amount : doc.amount;
-    const balances = { before: doc.balanceBefore, after: doc.balanceBefore + change };
-    return {
-        name: `${title} ${doc.number}`,
-        title,
-        mark: doc.reversed && t("status.reversed"),
-        facts: [
-            { label: t("receipt.number"), value: doc.number },
-            { label: t("date"), value: format.date(doc.date) },
-            doc.party && { label: t(`${doc.party}.one`), value: doc.contactName },
-            isPayment && { label: t("payment.method"), value: t(`methods.${doc.method}`) },
-            { label: t("payment.reference"), value: doc.reference },
-            { label: t("reason"), value: doc.reason },
-        ].filter(fact => fact?.value),
-        table: {
-            columns: [
-                { label: t("receipt.bill") },
-                { label: t("date"), tight: true },
-                { label: t("payment.amount"), figure: true },
-            ],
-            rows: bills.map(bill => [
-                entryName(bill, doc.party),
-                format.date(bill.date),
-                format.money(bill.amount),
-            ]),
-        },
-        totals: [{ label: t("payment.amount"), value: format.money(doc.amount), strong: true }],
-        summary:
-            Number.isInteger(doc.balanceBefore) && !doc.reversed
-                ? Object.entries(balances).map(([key, amount]) => ({
-                      label: t(`receipt.${key}`),
-                      value: balanceText(amount, format),
-                  }))
                 : [],
     };
 };

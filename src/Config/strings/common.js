@@ -38,6 +38,14 @@ export default {
     crashedHint: "Everything that you saved is still on this device.",
     roles: { owner: "Owner", manager: "Manager", cashier: "Cashier", accountant: "Accountant" },
     methods: { cash: "Cash", card: "Card", transfer: "Transfer", credit: "Credit" },
+    billStatus: {
+        paid: "Paid",
+        partPaid: "Part-paid",
+        unpaid: "Unpaid",
+        overdue: "Overdue",
+        voided: "Voided",
+        reversed: "Reversed",
+    },
     balance: {
         owesYou: "Owes you",
         youOwe: "You owe",
@@ -76,6 +84,7 @@ export default {
     },
     notices: {
         demo: "Demo shop. Everything here is made up.",
+        readOnly: "{{location}} is read-only on the free plan.",
         offline: "No connection. Your work is saved on this device.",
         clock: "This device's clock is wrong. Set it, so that entries get the right date.",
         history: "Loading your history: {{percent}}%",
@@ -83,7 +92,7 @@ export default {
     upgrade: {
         title: "Upgrade to Pro",
         seePlans: "See plans",
-        askOwner: "{{reason}} Ask the owner to upgrade.",
+        askOwner: "{{reason}} Only the owner can change the plan.",
         notNow: "Not now",
     },
     signOutDialog: {

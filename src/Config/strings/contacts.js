@@ -133,14 +133,6 @@ export default {
             4: "Over 90 days late",
         },
     },
-    status: {
-        paid: "Paid",
-        partPaid: "Part-paid",
-        unpaid: "Unpaid",
-        overdue: "Overdue",
-        voided: "Voided",
-        reversed: "Reversed",
-    },
     history: {
         title: "History",
         payments: "Payments",
@@ -214,7 +206,6 @@ export default {
         opening: "Brought forward",
         closing: "Closing balance",
         none: "Nothing in this period",
-        share: "Share PDF",
     },
     paper: {
         inCredit: "{{amount}} in credit",

@@ -44,7 +44,6 @@ export default {
     },
     delivery: {
         kinds: { delivery: "Delivery", supplierReturn: "Goods sent back" },
-        status: { paid: "Paid", partPaid: "Part paid", unpaid: "Unpaid", overdue: "Overdue" },
         noSupplier: "No supplier",
         invoice: "Invoice {{number}}",
         paidBy: "Paid on the spot ({{method}})",

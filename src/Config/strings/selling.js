@@ -1,6 +1,7 @@
 export default {
     title: "Sell",
     find: "Search or scan products",
+    findShort: "Search or scan",
     category: "Category",
     addHint: "Adds one to the cart",
     addProduct: "Add product",
@@ -110,7 +111,6 @@ export default {
         thisBill: "This bill",
         paid: "Paid",
         newBalance: "New balance",
-        inCredit: "{{amount}} in credit",
         due: "Due",
         refunded: "Paid back ({{method}})",
         offAccount: "Taken off the account",
@@ -118,11 +118,8 @@ export default {
         done: "Sale complete",
         giveChange: "Change to give",
         newSale: "New sale",
-        pdf: "PDF",
         image: "Image",
-        sharePdf: "Share as PDF",
         shareImage: "Share as image",
-        paper: "Paper size",
         sellAgain: "Sell again",
         openCustomer: "Customer: {{name}}",
         returns: "Returns",
@@ -164,7 +161,7 @@ export default {
     sales: {
         title: "Sales",
         own: "Your sales today",
-        search: "Sale number or customer",
+        search: "Number or customer",
         allDates: "Searching all dates",
         empty: "No sales in this period",
         emptyHint: "Choose other dates, or make a sale.",
@@ -172,5 +169,4 @@ export default {
         unsynced: "Not synced yet",
         loading: "Past sales are still loading.",
     },
-    status: { partPaid: "Part-paid", unpaid: "Unpaid", overdue: "Overdue", voided: "Voided" },
 };

@@ -1,9 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { markHidden } from "../../Api/documents";
 import { listAccountPayments } from "../../Api/history";
 import { PagedList, TransactionCard } from "../../Components";
 import { useFormat, usePagedQuery } from "../../Hooks";
-import { entryName } from "../../Paper/statement";
+import { entryName } from "../../Paper/entries";
+
+const loadPayments = async (shop, scope) => {
+    const page = await listAccountPayments(shop, scope);
+    return { ...page, items: await markHidden(shop, page.items) };
+};
 
 const AccountPayments = ({ account, scope }) => {
     const { t } = useTranslation("contacts");
@@ -11,7 +17,7 @@ const AccountPayments = ({ account, scope }) => {
     const format = useFormat();
     return (
         <PagedList
-            query={usePagedQuery(listAccountPayments, scope)}
+            query={usePagedQuery(loadPayments, scope)}
             empty={{
                 icon: "cash",
                 title: t("history.noPayments"),
@@ -30,8 +36,12 @@ const AccountPayments = ({ account, scope }) => {
                         .join(" · ")}
                     value={format.money(Math.abs(entry.amount))}
                     valueTone={entry.reversed ? "muted" : "blue"}
-                    pills={[entry.reversed && { text: t("status.reversed"), hue: "grey" }]}
-                    onPress={() => navigate("PaymentReceipt", { id: entry.id })}
+                    pills={[entry.reversed && { text: t("billStatus.reversed"), hue: "grey" }]}
+                    onPress={
+                        entry.hidden
+                            ? undefined
+                            : () => navigate("PaymentReceipt", { id: entry.id })
+                    }
                 />
             )}
         />

@@ -22,7 +22,7 @@ const Ageing = ({ route }) => {
                 query={contacts}
                 header={
                     <>
-                        <OwedHero kind={kind} totals={totals} />
+                        <OwedHero kind={kind} />
                         {totals?.owed > 0 && (
                             <>
                                 <Card title={t("ageing.title")}>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { PAGE } from "../../Api/paging";
 import { Button, Card, CheckRow, Text } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
-import { entryName } from "../../Paper/statement";
+import { entryName } from "../../Paper/entries";
 
 const BillTicks = ({ bills, ticked, onChange }) => {
     const { t } = useTranslation("contacts");

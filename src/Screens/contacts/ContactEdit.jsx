@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { getContact, getOpening } from "../../Api/contacts";
-import { Loaded, Page } from "../../Components";
+import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import ContactForm from "./ContactForm";
 
@@ -14,11 +14,10 @@ const ContactEdit = ({ route }) => {
     const { t } = useTranslation("contacts");
     const query = useShopQuery(id && loadForm, id);
     if (!id) return <ContactForm contact={{ kind }} />;
-    if (query.data) return <ContactForm {...query.data} />;
     return (
-        <Page title={t("edit")}>
-            <Loaded query={query} />
-        </Page>
+        <LoadedPage title={t("edit")} query={query}>
+            {data => <ContactForm {...data} />}
+        </LoadedPage>
     );
 };
 

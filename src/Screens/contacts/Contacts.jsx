@@ -1,34 +1,22 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { searchContacts } from "../../Api/contacts";
-import { getOwed } from "../../Api/ledger";
-import {
-    Button,
-    Chips,
-    OptionSheet,
-    Page,
-    PagedList,
-    SearchBox,
-    Touchable,
-} from "../../Components";
-import { usePagedQuery, useShop, useShopQuery } from "../../Hooks";
-import ContactCard from "./ContactCard";
+import { Button, Chips, OptionSheet, Page, SearchBox } from "../../Components";
+import { useShop } from "../../Hooks";
+import ContactList from "./ContactList";
 import { mayAdd } from "./describeContact";
-import OwedHero from "./OwedHero";
 
 const SORTS = ["name", "balance", "overdue"];
 const FIRST_SORT = { owing: "balance", overdue: "overdue" };
 
-const ContactList = ({ kind, firstFilter, navigate }) => {
+const Contacts = ({ navigation: { navigate }, route }) => {
+    const { kind } = route.params;
     const { t } = useTranslation("contacts");
     const shop = useShop();
     const [query, setQuery] = useState("");
-    const [filter, setFilter] = useState(firstFilter);
+    const [filter, setFilter] = useState(route.params.filter ?? "all");
     const [chosenSort, setSort] = useState(null);
     const [sheet, setSheet] = useState(null);
     const sort = chosenSort ?? FIRST_SORT[filter] ?? "name";
-    const contacts = usePagedQuery(searchContacts, { kind, query, filter, sort });
-    const { data: totals } = useShopQuery(getOwed, kind);
 
     const edits = shop.can("editContacts");
     const filters = {
@@ -38,29 +26,16 @@ const ContactList = ({ kind, firstFilter, navigate }) => {
         inCredit: "list.inCredit",
         archived: "list.archived",
     };
+    const ageing = { value: "Ageing", label: t(`${kind}.ageing`), icon: "clock-alert-outline" };
     const tools = [
-        { value: "Ageing", label: t(`${kind}.ageing`), icon: "clock-alert-outline" },
-        edits && { value: "ContactImport", label: t("import.title"), icon: "file-import-outline" },
-        edits && {
+        ageing,
+        { value: "ContactImport", label: t("import.title"), icon: "file-import-outline" },
+        {
             value: "Duplicates",
             label: t("merge.find"),
             icon: "account-multiple-check-outline",
         },
-    ].filter(Boolean);
-    const importing = {
-        title: t("import.title"),
-        kind: "outline",
-        onPress: () => navigate("ContactImport", { kind }),
-    };
-    const empty =
-        filter === "all"
-            ? {
-                  icon: "account-group-outline",
-                  title: t(`${kind}.none`),
-                  hint: edits ? t(`${kind}.noneHint`) : undefined,
-                  action: edits ? importing : undefined,
-              }
-            : { title: t("list.noneFiltered"), hint: t("list.noneFilteredHint") };
+    ];
     const close = () => setSheet(null);
 
     return (
@@ -69,7 +44,13 @@ const ContactList = ({ kind, firstFilter, navigate }) => {
             title={t(`${kind}.many`)}
             actions={[
                 { icon: "sort", label: t("list.sort"), onPress: () => setSheet("sort") },
-                { icon: "dots-vertical", label: t("more"), onPress: () => setSheet("more") },
+                edits
+                    ? { icon: "dots-vertical", label: t("more"), onPress: () => setSheet("more") }
+                    : {
+                          icon: ageing.icon,
+                          label: ageing.label,
+                          onPress: () => navigate("Ageing", { kind }),
+                      },
             ]}
             top={
                 <>
@@ -95,18 +76,7 @@ const ContactList = ({ kind, firstFilter, navigate }) => {
                 )
             }
         >
-            <PagedList
-                query={contacts}
-                header={
-                    !query && (
-                        <Touchable onPress={() => navigate("Ageing", { kind })}>
-                            <OwedHero kind={kind} totals={totals} />
-                        </Touchable>
-                    )
-                }
-                empty={!query && empty}
-                renderItem={contact => <ContactCard contact={contact} />}
-            />
+            <ContactList kind={kind} query={query} filter={filter} sort={sort} />
             <OptionSheet
                 visible={sheet === "sort"}
                 title={t("list.sort")}
@@ -125,19 +95,5 @@ const ContactList = ({ kind, firstFilter, navigate }) => {
         </Page>
     );
 };
-
-const Contacts = ({
-    navigation,
-    route: {
-        params: { kind, filter = "all" },
-    },
-}) => (
-    <ContactList
-        key={`${kind} ${filter}`}
-        kind={kind}
-        firstFilter={filter}
-        navigate={navigation.navigate}
-    />
-);
 
 export default Contacts;

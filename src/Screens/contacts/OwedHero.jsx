@@ -1,10 +1,13 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { getOwed } from "../../Api/ledger";
 import { Hero, Notice } from "../../Components";
-import { useFormat, useShop } from "../../Hooks";
+import { useFormat, useShop, useShopQuery } from "../../Hooks";
 
-const OwedHero = ({ kind, totals }) => {
+const OwedHero = ({ kind }) => {
     const { t } = useTranslation("contacts");
     const format = useFormat();
+    const { data: totals } = useShopQuery(getOwed, kind);
     if (!useShop().historyReady) return <Notice text={t("stillLoading")} />;
     const figure = (label, amount) => ({ label, value: totals ? format.money(amount) : "…" });
     return (
@@ -17,4 +20,4 @@ const OwedHero = ({ kind, totals }) => {
     );
 };
 
-export default OwedHero;
+export default memo(OwedHero);

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { getAccount } from "../../Api/contacts";
 import { listOpenBills } from "../../Api/ledger";
-import { Loaded, Page } from "../../Components";
+import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import PaymentForm from "./PaymentForm";
 
@@ -13,11 +13,10 @@ const loadAccount = async (shop, id) => ({
 const Payment = ({ route }) => {
     const { t } = useTranslation("contacts");
     const query = useShopQuery(loadAccount, route.params.contactId);
-    if (query.data) return <PaymentForm {...query.data} />;
     return (
-        <Page title={t("payment.title")}>
-            <Loaded query={query} />
-        </Page>
+        <LoadedPage title={t("payment.title")} query={query}>
+            {data => <PaymentForm {...data} />}
+        </LoadedPage>
     );
 };
 

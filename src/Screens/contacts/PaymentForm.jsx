@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { recordPayment, writeOff } from "../../Api/payments";
 import {
     AmountField,
-    Button,
     ChoiceField,
     DateField,
     LabelValue,
+    LateButton,
     Notice,
     Page,
     Tabs,
@@ -108,7 +108,7 @@ const PaymentForm = ({ account, bills }) => {
                 )
             }
             footer={
-                <Button
+                <LateButton
                     title={t(type === "writeOff" ? "payment.writeOff" : "payment.save")}
                     hue={type === "writeOff" ? "red" : "blue"}
                     disabled={!location}

@@ -2,16 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, ListRow, Pill, Row } from "../../Components";
+import { statusPill } from "../../Config/statusPill";
 import { useFormat, useShop } from "../../Hooks";
-import { entryName } from "../../Paper/statement";
-
-const STATUS_HUES = {
-    paid: "green",
-    partPaid: "orange",
-    unpaid: "orange",
-    overdue: "red",
-    voided: "grey",
-};
+import { entryName } from "../../Paper/entries";
 
 const PurchaseCard = ({ doc, account }) => {
     const { id, number, status, open, total } = doc;
@@ -38,12 +31,7 @@ const PurchaseCard = ({ doc, account }) => {
                 onPress={() => navigate(isSale ? "Receipt" : "Delivery", { id })}
             />
             <Row spread wrap>
-                {status && (
-                    <Pill
-                        hue={STATUS_HUES[status]}
-                        text={t(`status.${doc.reversed && !isSale ? "reversed" : status}`)}
-                    />
-                )}
+                {status && <Pill {...statusPill(doc)} />}
                 {isSale && !account.archived && shop.can("sell") && (
                     <Button
                         small

@@ -20,7 +20,7 @@ const Home = () => {
     const office = shop.can("seeReports");
     const known = shop.historyReady && location;
     const day = useShopQuery(known && (office ? getShopDay : getOwnDay), location?.id, today);
-    const { text: alert } = useWaitingAlert();
+    const alert = useWaitingAlert(waiting => waiting.text);
 
     return (
         <Page

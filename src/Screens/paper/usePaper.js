@@ -10,7 +10,7 @@ import { page } from "../../Paper/page";
 import { PAGE_HEIGHT_MM, PAPER_SIZES } from "../../Paper/styles";
 
 // The printer belongs to the device, so its paper outlives a sign-out.
-const useChoice = create(
+export const usePaperChoice = create(
     persist(() => ({ size: "80" }), {
         name: "paper",
         storage: createJSONStorage(() => AsyncStorage),
@@ -25,7 +25,7 @@ export const usePaper = fixedSize => {
     const { t } = useTranslation("paper");
     const { business } = useShop();
     const format = useFormat();
-    const chosen = useChoice(choice => choice.size);
+    const chosen = usePaperChoice(choice => choice.size);
     const size = fixedSize ?? chosen;
 
     const letterhead = {
@@ -60,12 +60,5 @@ export const usePaper = fixedSize => {
         }
     }, explain);
 
-    return {
-        print: printing.run,
-        share: sharing.run,
-        busy: printing.busy || sharing.busy,
-        size,
-        setSize: next => useChoice.setState({ size: next }),
-        sizes: Object.keys(PAPER_SIZES).map(value => ({ value, label: t(`sizes.${value}`) })),
-    };
+    return { print: printing.run, share: sharing.run, busy: printing.busy || sharing.busy };
 };

@@ -1,15 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
+import { statusPill } from "../../Config/statusPill";
 import { useFormat } from "../../Hooks";
-
-const HUES = { paid: "green", partPaid: "orange", unpaid: "orange", overdue: "red" };
 
 /** A delivery or a return to a supplier. */
 const DeliveryCard = ({ doc, onPress }) => {
     const { t } = useTranslation("purchasing");
     const format = useFormat();
-    const { kind, number, at, total, contactId, contactName, status, reversed, invoiceNumber } =
-        doc;
+    const { kind, number, at, total, contactId, contactName, reversed, invoiceNumber } = doc;
     return (
         <TransactionCard
             icon={kind === "delivery" ? "truck-check-outline" : "keyboard-return"}
@@ -19,8 +17,7 @@ const DeliveryCard = ({ doc, onPress }) => {
             value={format.money(total)}
             pills={[
                 reversed && { text: t("delivery.reversed"), hue: "red" },
-                contactId &&
-                    HUES[status] && { text: t(`delivery.status.${status}`), hue: HUES[status] },
+                contactId && !reversed && statusPill(doc),
                 invoiceNumber && {
                     text: t("delivery.invoice", { number: invoiceNumber }),
                     hue: "grey",

@@ -1,6 +1,6 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Column, PagedList, Row, Text } from "../../Components";
+import { Beside, Card, PagedList, Text } from "../../Components";
 import LineControls from "./LineControls";
 import LineSheet from "./LineSheet";
 import UnitPrice from "./UnitPrice";
@@ -11,14 +11,11 @@ const CartLine = ({ productId, onEdit }) => {
     if (!line) return null;
     return (
         <Card>
-            <Row align="flex-start">
-                <Column grow>
-                    <Text variant="name" lines={2}>
-                        {line.name}
-                    </Text>
-                </Column>
-                <UnitPrice {...line} />
-            </Row>
+            <Beside align="flex-start" figure={<UnitPrice {...line} />}>
+                <Text variant="name" lines={3}>
+                    {line.name}
+                </Text>
+            </Beside>
             <LineControls line={line} onEdit={onEdit} />
         </Card>
     );

@@ -64,7 +64,7 @@ const LineSheet = ({ productId, onClose }) => {
                 </Row>
             }
         >
-            <Row align="flex-start">
+            <Row wrap align="flex-start">
                 <QuantityField
                     grow
                     autoFocus

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { AmountField, Button, Row, Sheet, Text } from "../../Components";
+import { AmountField, Button, LateButton, Row, Sheet, Text } from "../../Components";
 import { useForm, useFormat, useLocation, useShop } from "../../Hooks";
 import { quickCash, tendersFor } from "../../Rules/cart";
 import { METHODS } from "../../Rules/fields";
 import { settleTenders } from "../../Rules/sale";
 import CartChecks from "./CartChecks";
 import CartCustomer from "./CartCustomer";
-import LateButton from "./LateButton";
 import PayWays from "./PayWays";
 import { useCart, useCartFigures } from "./useCart";
 

@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Chips, Hero, Notice, Page, Row } from "../../Components";
+import { Button, Hero, LateButton, Notice, Page } from "../../Components";
 import { shareImage } from "../../Device/share";
-import { useAction, useFormat, useShop } from "../../Hooks";
+import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
 import { describeReceipt, receiptPage } from "../../Paper/receipt";
+import PaperButtons from "../paper/PaperButtons";
+import PaperSize from "../paper/PaperSize";
 import { usePaper } from "../paper/usePaper";
-import LateButton from "./LateButton";
 import SaleActions from "./SaleActions";
 import Slip from "./Slip";
 
@@ -19,18 +20,13 @@ const ReceiptView = ({ doc, fresh }) => {
     const slip = useRef(null);
     const [printed, setPrinted] = useState(false);
 
-    const location =
-        shop.allLocations.length > 1 && shop.allLocations.find(({ id }) => id === doc.locationId);
+    const location = useLocationName(doc.locationId);
     const receipt = describeReceipt(doc, { t, format, location, copy: !fresh || printed });
     const name = `${receipt.title} ${doc.number}`;
     const content = () => ({
         ...receiptPage(receipt, { t, footer: shop.business.receiptFooter }),
         name,
     });
-    const print = async () => {
-        await paper.print(content());
-        setPrinted(true);
-    };
     const image = useAction(() => shareImage({ viewRef: slip, name }));
 
     const handOver = [
@@ -39,32 +35,20 @@ const ReceiptView = ({ doc, fresh }) => {
         doc.kind === "sale" && { label: t("receipt.done"), value: format.money(doc.total) },
     ].find(Boolean);
 
+    // An earlier sale is opened in order to act on it, and its lines may run to many screens.
+    const actions = doc.kind === "sale" && <SaleActions sale={doc} />;
+
     return (
         <Page
             title={receipt.title}
             subtitle={doc.number}
             footer={
                 <>
-                    <Row>
-                        <Button
-                            grow
-                            small
-                            kind="tint"
-                            icon="printer"
-                            title={t("print")}
-                            disabled={paper.busy}
-                            onPress={print}
-                        />
-                        <Button
-                            grow
-                            small
-                            kind="tint"
-                            icon="file-pdf-box"
-                            title={t("receipt.pdf")}
-                            label={t("receipt.sharePdf")}
-                            disabled={paper.busy}
-                            onPress={() => paper.share(content())}
-                        />
+                    <PaperButtons
+                        paper={paper}
+                        content={content}
+                        onPrinted={() => setPrinted(true)}
+                    >
                         <Button
                             grow
                             small
@@ -75,7 +59,7 @@ const ReceiptView = ({ doc, fresh }) => {
                             busy={image.busy}
                             onPress={image.run}
                         />
-                    </Row>
+                    </PaperButtons>
                     {shop.can("sell") && (
                         <LateButton
                             icon="plus"
@@ -92,18 +76,13 @@ const ReceiptView = ({ doc, fresh }) => {
                 <Notice
                     hue="red"
                     title={t("receipt.voided", { date: format.dateTime(doc.reversal.at) })}
-                    text={doc.reversal.reason ?? t("status.voided")}
+                    text={doc.reversal.reason ?? t("billStatus.voided")}
                 />
             )}
+            {!fresh && actions}
             <Slip ref={slip} receipt={receipt} />
-            <Chips
-                wrap
-                label={t("receipt.paper")}
-                options={paper.sizes}
-                value={paper.size}
-                onChange={paper.setSize}
-            />
-            {doc.kind === "sale" && <SaleActions sale={doc} />}
+            <PaperSize />
+            {fresh && actions}
         </Page>
     );
 };

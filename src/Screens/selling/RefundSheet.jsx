@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { quoteReturn, returnGoods } from "../../Api/selling";
-import { ChoiceField, LabelValue, Notice, Sheet, TextField } from "../../Components";
+import { ChoiceField, LabelValue, LateButton, Notice, Sheet, TextField } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { useForm, useFormat, useLocation, useShop, useSteadyQuery } from "../../Hooks";
 import { METHODS } from "../../Rules/fields";
 import { newId } from "../../Rules/ids";
 import { methodsOf } from "../../Rules/sale";
-import LateButton from "./LateButton";
 
 /** The second step of a return: what becomes of the goods and of the money. */
 const RefundSheet = ({ sale, lines, onDone, onClose }) => {

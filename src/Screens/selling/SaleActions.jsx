@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Grid, ListRow, Sheet, Text } from "../../Components";
+import { StyleSheet } from "react-native";
+import { Button, Card, ListRow, Row, Sheet, Text } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
 import { remainingQuantities } from "../../Rules/returns";
 import { useVoid } from "./useVoid";
@@ -53,11 +54,11 @@ const SaleActions = ({ sale }) => {
 
     return (
         <>
-            <Grid>
+            <Row wrap align="stretch">
                 {buttons.map(button => (
-                    <Button key={button.title} small kind="tint" {...button} />
+                    <Button key={button.title} small kind="tint" style={styles.half} {...button} />
                 ))}
-            </Grid>
+            </Row>
             {returns.length > 0 && (
                 <Card title={t("receipt.returns")}>
                     {returns.map(({ id, number, at, total }) => (
@@ -91,5 +92,7 @@ const SaleActions = ({ sale }) => {
         </>
     );
 };
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: "40%" } });
 
 export default SaleActions;

@@ -2,8 +2,8 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import {
+    Beside,
     Card,
-    Column,
     Icon,
     Row,
     showFailure,
@@ -35,8 +35,16 @@ const ShelfCard = ({ product, onEdit }) => {
                 onPress={() => cart.add(product).catch(showFailure)}
             >
                 <Row>
-                    <Column grow gap="xxs">
-                        <Text variant="name" lines={2}>
+                    <Beside
+                        style={styles.fill}
+                        figure={
+                            <UnitPrice
+                                unitPrice={line?.unitPrice ?? product.price}
+                                listPrice={line?.listPrice}
+                            />
+                        }
+                    >
+                        <Text variant="name" lines={3}>
                             {product.name}
                         </Text>
                         <Row gap="xs">
@@ -45,17 +53,13 @@ const ShelfCard = ({ product, onEdit }) => {
                                 <Text
                                     variant="caption"
                                     tone={product.qty > 0 ? "muted" : "red"}
-                                    style={styles.stock}
+                                    style={styles.fill}
                                 >
                                     {stock}
                                 </Text>
                             )}
                         </Row>
-                    </Column>
-                    <UnitPrice
-                        unitPrice={line?.unitPrice ?? product.price}
-                        listPrice={line?.listPrice}
-                    />
+                    </Beside>
                     {!line && <TintedIcon icon="plus" hue="green" />}
                 </Row>
             </Touchable>
@@ -64,6 +68,6 @@ const ShelfCard = ({ product, onEdit }) => {
     );
 };
 
-const styles = StyleSheet.create({ card: { padding: space.ms }, stock: { flexShrink: 1 } });
+const styles = StyleSheet.create({ card: { padding: space.ms }, fill: { flex: 1 } });
 
 export default memo(ShelfCard);

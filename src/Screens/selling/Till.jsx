@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listCategories } from "../../Api/products";
-import { listShelf } from "../../Api/till";
-import { Chips, IconButton, Page, SearchBox, showFailure } from "../../Components";
+import { Chips, IconButton, Page, SearchBox } from "../../Components";
 import { useLocation, useShop, useShopQuery } from "../../Hooks";
 import CartBar from "./CartBar";
 import CartLines from "./CartLines";
@@ -14,47 +13,24 @@ import Scanner from "./Scanner";
 import Shelf from "./Shelf";
 import UnknownCode from "./UnknownCode";
 import { useArrivals } from "./useArrivals";
-import { useCart, useCartState } from "./useCart";
+import { useCartState } from "./useCart";
 import { useScanning } from "./useScanning";
-
-const BARCODE = /^\d{6,}$/;
+import { useSearchBox } from "./useSearchBox";
 
 const Till = () => {
     const { t } = useTranslation("selling");
     const shop = useShop();
-    const cart = useCart();
     const location = useLocation();
     const navigation = useNavigation();
     const categories = useShopQuery(listCategories).data ?? [];
     const parked = useCartState(state => state.parked);
     const { scan, addByCode, unknown, setUnknown } = useScanning();
-    const [query, setQuery] = useState("");
-    const [entered, setEntered] = useState("");
+    const { query, setQuery, search, enter } = useSearchBox({ addByCode, setUnknown });
     const [categoryId, setCategoryId] = useState(null);
     const [scanning, setScanning] = useState(false);
     const [sheet, setSheet] = useState(null);
     const close = () => setSheet(null);
     useArrivals();
-
-    const addTyped = async typed => {
-        const text = typed.trim();
-        if (await addByCode(text)) return;
-        const { items } = await listShelf(shop, { query: text, locationId: location.id });
-        if (BARCODE.test(text)) setUnknown(text);
-        else if (items.length === 1) await cart.add(items[0]);
-        else setQuery(next => next || typed);
-    };
-
-    // The box empties at once, because a scanner may already be typing the next code. The shelf
-    // keeps its rows until the line is in the cart, since drawing new ones would hold that up.
-    const enter = async typed => {
-        if (!typed.trim()) return;
-        setQuery("");
-        setEntered(query);
-        await addTyped(typed).catch(showFailure);
-        setEntered("");
-    };
-    const search = query || entered;
 
     // The camera may catch goods being bagged, which must not change the total being paid.
     const scanUnlessPaying = code => sheet !== "pay" && scan(code);
@@ -70,6 +46,7 @@ const Till = () => {
         <>
             <SearchBox
                 label={t("find")}
+                placeholder={t("findShort")}
                 value={query}
                 onChange={setQuery}
                 onSubmitEditing={({ nativeEvent }) => enter(nativeEvent.text)}

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { Button } from "../../Components";
+import Button from "./Button";
 
 const DOUBLE_TAP_MS = 350;
 

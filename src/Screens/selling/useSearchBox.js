@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { listShelf } from "../../Api/till";
+import { showFailure } from "../../Components";
+import { useLocation, useShop } from "../../Hooks";
+import { useCart } from "./useCart";
+
+const BARCODE = /^\d{6,}$/;
+
+/** The box's `query`, and the `search` that the shelf shows. `enter` adds a code or a sole match. */
+export const useSearchBox = ({ addByCode, setUnknown }) => {
+    const shop = useShop();
+    const cart = useCart();
+    const location = useLocation();
+    const [query, setQuery] = useState("");
+    const [entered, setEntered] = useState("");
+
+    const addTyped = async typed => {
+        const text = typed.trim();
+        if (await addByCode(text)) return;
+        const { items } = await listShelf(shop, { query: text, locationId: location.id });
+        if (BARCODE.test(text)) setUnknown(text);
+        else if (items.length === 1) await cart.add(items[0]);
+        else setQuery(next => next || typed);
+    };
+
+    // The box empties at once, because a scanner may already be typing the next code. The shelf
+    // keeps its rows until the line is in the cart, since drawing new ones would hold that up.
+    const enter = async typed => {
+        if (!typed.trim()) return;
+        setQuery("");
+        setEntered(query);
+        await addTyped(typed).catch(showFailure);
+        setEntered("");
+    };
+
+    return { query, setQuery, search: query || entered, enter };
+};
