@@ -4,8 +4,9 @@ import { bodyOf } from "../Database/rows.js";
 import { billStatus } from "../Rules/ledger.js";
 import { seesEverything } from "../Rules/visibility.js";
 
+// The plus makes SQLite look the target up once, instead of once for each kind.
 export const IS_REVERSED = `EXISTS (SELECT 1 FROM links
-    WHERE targetId = documents.id AND links.kind IN ('void', 'reversal'))`;
+    WHERE targetId = documents.id AND +links.kind IN ('void', 'reversal'))`;
 
 /** The columns that `withStatus` needs of the documents table. */
 export const STATUS_COLUMNS = `documents.body, outboxSeq, ${IS_REVERSED} AS reversed,

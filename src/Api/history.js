@@ -1,7 +1,6 @@
-import { contactIdsOf } from "../Database/accounts.js";
+import { accountOf } from "../Database/accounts.js";
 import { NOT_REVERSED } from "../Database/documents.js";
 import { reaches } from "../Rules/roles.js";
-import { readAccount } from "./contacts.js";
 import { IS_REVERSED, statusAdder } from "./documents.js";
 import { pagedSql, rangeOf } from "./paging.js";
 
@@ -12,11 +11,10 @@ const KINDS = {
 
 /** The SQL condition for an account's documents of one kind in a period; the kind is bound last. */
 export const historyScope = async (shop, { contactId, ...period }) => {
-    const account = await readAccount(shop.db, contactId);
-    const ids = await contactIdsOf(shop.db, account.id);
+    const { id: accountId, kind, contactIds: ids } = await accountOf(shop.db, contactId);
     return {
-        ...KINDS[account.kind],
-        accountId: account.id,
+        ...KINDS[kind],
+        accountId,
         sql: `contactId IN (${ids.map(() => "?")}) AND date BETWEEN ? AND ? AND kind = ?`,
         params: [...ids, ...rangeOf(period)],
     };
@@ -54,8 +52,7 @@ export const getHistoryTotals = async (shop, options) => {
 
 /** A page of an account's payments and write-offs, newest first, as ledger entries with a `method`. */
 export const listAccountPayments = async (shop, options) => {
-    const account = await readAccount(shop.db, options.contactId);
-    const ids = await contactIdsOf(shop.db, account.id);
+    const { contactIds: ids } = await accountOf(shop.db, options.contactId);
     const sql = `SELECT id, kind, number, date, sum(amount) AS amount,
             (SELECT body ->> 'method' FROM documents WHERE documents.id = entries.id) AS method,
             EXISTS (SELECT 1 FROM links WHERE targetId = entries.id AND links.kind = 'reversal') AS reversed

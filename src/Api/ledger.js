@@ -1,4 +1,4 @@
-import { contactIdsOf } from "../Database/accounts.js";
+import { accountOf } from "../Database/accounts.js";
 import { IN_LIST, list } from "../Database/connection.js";
 import { sum } from "../Rules/arithmetic.js";
 import { ageing, overdueOf } from "../Rules/ledger.js";
@@ -36,7 +36,7 @@ export const getOwed = async (shop, kind) =>
 /** Every entry of a period with the running `balance`, between its `opening` and `closing`. */
 export const getStatement = async (shop, contactId, period = {}) => {
     const account = await readAccount(shop.db, contactId);
-    const ids = list(await contactIdsOf(shop.db, account.id));
+    const ids = list((await accountOf(shop.db, account.id)).contactIds);
     const [from, to] = rangeOf(period);
     // One query, so that the opening balance and the lines come from the same moment.
     const [before, ...entries] = await shop.db.all(

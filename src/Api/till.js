@@ -1,4 +1,4 @@
-import { contactIdsOf } from "../Database/accounts.js";
+import { accountOf } from "../Database/accounts.js";
 import { IN_LIST, LIMIT, list } from "../Database/connection.js";
 import { NOT_REVERSED } from "../Database/documents.js";
 import { bodyOf } from "../Database/rows.js";
@@ -67,7 +67,7 @@ const matching = async (shop, query) => {
     const ids = [];
     for (const filter of ["all", "archived"]) {
         const { items } = await searchContacts(shop, { kind: "customer", query, filter });
-        for (const { id } of items) ids.push(...(await contactIdsOf(shop.db, id)));
+        for (const { id } of items) ids.push(...(await accountOf(shop.db, id)).contactIds);
     }
     return {
         // A short number is inside many phone numbers, so it means a sale and not a customer.

@@ -1,5 +1,6 @@
 import { sum } from "../Rules/arithmetic.js";
 import { openBills, rootOf } from "../Rules/ledger.js";
+import { insist } from "../Rules/Refusal.js";
 import { postDirectly, replaceBills } from "./bills.js";
 import { IN_LIST, list } from "./connection.js";
 import { groupBy } from "./groupBy.js";
@@ -14,10 +15,18 @@ const oldestFirst = (a, b) => {
     return a.at - b.at || (a.id < b.id ? -1 : 1);
 };
 
-/** The account's own id first. */
-export const contactIdsOf = async (db, accountId) => {
-    const merged = await db.all("SELECT id FROM contacts WHERE rootId = ?", [accountId]);
-    return [accountId, ...merged.map(contact => contact.id)];
+/** The `id` and `kind` of the account that a contact belongs to, and the `contactIds` in it. */
+export const accountOf = async (db, contactId) => {
+    const found = await db.get(
+        `SELECT root.id, root.kind,
+            (SELECT json_group_array(id) FROM contacts WHERE rootId = root.id) AS merged
+        FROM contacts AS own CROSS JOIN contacts AS root
+            ON root.id = coalesce((SELECT id FROM contacts WHERE id = own.rootId), own.id)
+        WHERE own.id = ?`,
+        [contactId ?? null],
+    );
+    insist(found, "notFound");
+    return { id: found.id, kind: found.kind, contactIds: [found.id, ...JSON.parse(found.merged)] };
 };
 
 const recompute = async (tx, ids) => {

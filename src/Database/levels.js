@@ -20,29 +20,39 @@ const groupByPlace = items => groupBy(items, placeOf);
 const countsSince = async (tx, at) =>
     groupByPlace(await tx.all("SELECT * FROM counts WHERE at >= ? ORDER BY at, documentId", [at]));
 
-/** Adds signed quantities to levels and lots, through any count that was made after them. */
-const shift = async (change, moves) => {
+/** Adds quantities up by location and then by product, as rows of the levels table. */
+const levelSums = () => {
+    const locations = new Map();
+    return {
+        add({ productId, locationId }, qty) {
+            if (!locations.has(locationId)) locations.set(locationId, new Map());
+            const products = locations.get(locationId);
+            const row = products.get(productId);
+            if (row) row[2] += qty;
+            else products.set(productId, [productId, locationId, qty]);
+        },
+        rows: () => [...locations.values()].flatMap(products => [...products.values()]),
+    };
+};
+
+/** Adds moves, times `sign`, to levels and lots, through any count that was made after them. */
+const shift = async (change, moves, sign) => {
     if (moves.length === 0) return;
     const { tx } = change;
     const counts = await countsSince(tx, earliest(moves));
-    const levels = new Map();
-    const lots = new Map();
+    const levels = levelSums();
+    const lots = [];
     const drifted = new Set();
-    const add = (sums, key, columns, qty) => {
-        if (sums.has(key)) sums.get(key)[columns.length] += qty;
-        else sums.set(key, [...columns, qty]);
-    };
     for (const move of moves) {
-        const { productId, locationId } = move;
-        const place = placeOf(move);
-        const addToLot = (expiry, qty) =>
-            expiry && add(lots, place + expiry, [productId, locationId, expiry], qty);
-        addToLot(move.expiry, move.qty);
-        const count = counts.get(place)?.find(later => !comesAfter(move, later));
-        add(levels, place, [productId, locationId], count ? 0 : move.qty);
+        const { productId, locationId, expiry } = move;
+        const qty = sign * move.qty;
+        if (expiry) lots.push([productId, locationId, expiry, qty]);
+        const later = counts.size > 0 ? counts.get(placeOf(move)) : null;
+        const count = later?.find(one => !comesAfter(move, one));
+        levels.add(move, count ? 0 : qty);
         if (!count) continue;
-        count.drift -= move.qty;
-        addToLot(count.expiry, -move.qty);
+        count.drift -= qty;
+        if (count.expiry) lots.push([productId, locationId, count.expiry, -qty]);
         drifted.add(count);
     }
     for (const count of drifted) {
@@ -51,11 +61,10 @@ const shift = async (change, moves) => {
             ...keyOf(count),
         ]);
     }
-    await tx.runValues("INSERT INTO levels", [...levels.values()], ADD_QTY);
-    await tx.runValues("INSERT INTO lots", [...lots.values()], ADD_QTY);
-    for (const [place, [productId, locationId, qty]] of levels) {
-        add(change.levels, place, [productId, locationId], qty);
-    }
+    const rows = levels.rows();
+    await tx.runValues("INSERT INTO levels", rows, ADD_QTY);
+    await tx.runValues("INSERT INTO lots", lots, ADD_QTY);
+    change.levels.push(rows);
 };
 
 /** Each item's level at its own moment: today's level, less all that has happened since. */
@@ -86,7 +95,7 @@ const addCounts = async (change, doc) => {
     if (counts.length === 0) return;
     const before = await levelsAt(change.tx, counts[0].locationId, counts);
     const drifts = counts.map((count, n) => ({ ...count, qty: count.counted - before[n] }));
-    await shift(change, drifts);
+    await shift(change, drifts, 1);
     await change.tx.runValues(
         "INSERT INTO counts",
         drifts.map(count => [
@@ -105,36 +114,33 @@ const removeCounts = async (change, doc) => {
         const key = keyOf({ ...count, documentId: doc.id });
         const stored = await change.tx.get(`SELECT * FROM counts WHERE ${COUNT_KEY}`, key);
         await change.tx.run(`DELETE FROM counts WHERE ${COUNT_KEY}`, key);
-        drifts.push({ ...stored, qty: -stored.drift });
+        drifts.push({ ...stored, qty: stored.drift });
     }
-    await shift(change, drifts);
+    await shift(change, drifts, -1);
 };
 
 /** Posts (sign 1) or takes back (sign -1) the stock effects of documents. */
 export const postStock = async (change, docs, sign) => {
     const rows = [];
     const moves = [];
-    for (const { id, movements } of docs.map(doc => ({
-        id: doc.id,
-        movements: movementsOf(doc),
-    }))) {
-        movements.forEach((movement, n) => {
+    for (const doc of docs) {
+        movementsOf(doc).forEach((movement, n) => {
             const { date, at, type, productId, locationId, qty, expiry } = movement;
             const { sold = 0, revenue = 0, cost = 0 } = movement;
-            rows.push([date, id, n, at, type, productId, locationId, qty, sold, revenue, cost]);
-            moves.push({ productId, locationId, at, documentId: id, expiry, qty: sign * qty });
+            rows.push([date, doc.id, n, at, type, productId, locationId, qty, sold, revenue, cost]);
+            moves.push({ productId, locationId, at, documentId: doc.id, expiry, qty });
         });
     }
     const counts = docs.filter(doc => doc.kind === "count");
     if (sign > 0) {
         await change.tx.runValues("INSERT INTO movements", rows);
-        await shift(change, moves);
+        await shift(change, moves, sign);
         for (const doc of counts) await addCounts(change, doc);
     } else {
         for (const doc of counts) await removeCounts(change, doc);
         const sql = "DELETE FROM movements WHERE date = ? AND documentId = ? AND n = ?";
         for (const row of rows) await change.tx.run(sql, row.slice(0, 3));
-        await shift(change, moves);
+        await shift(change, moves, sign);
     }
 };
 

@@ -31,8 +31,8 @@ export const rebuildCaches = async change => {
     ) {
         await post(change, page.map(bodyOf));
         change.entries.length = 0;
+        change.levels.length = 0;
     }
-    change.levels.clear();
     await refreshAccounts(tx, await activeContactIds(tx));
 };
 

@@ -1,9 +1,11 @@
+import { sum } from "../Rules/arithmetic.js";
 import { newId } from "../Rules/ids.js";
 import { oldestFirst } from "../Rules/plans.js";
 import { reaches } from "../Rules/roles.js";
 import { fellLow } from "../Rules/stock.js";
 import { settleAccounts } from "./accounts.js";
 import { connect, IN_LIST, list } from "./connection.js";
+import { groupBy } from "./groupBy.js";
 import { readMeta, writeMeta } from "./meta.js";
 import { migrate } from "./migrations.js";
 import { countItems } from "./outbox.js";
@@ -16,20 +18,19 @@ const readSetup = async db => ({
 
 /** Compares each level before and after the whole change, so an alert fires once per crossing. */
 const lowStockAlerts = async ({ tx, levels, meta }) => {
-    const fallen = [...levels.values()].filter(
-        ([, at, qty]) => qty < 0 && reaches(meta.member, at),
-    );
+    const shifts = levels.flat().filter(([, locationId]) => reaches(meta.member, locationId));
+    const fallen = shifts.filter(([, , qty]) => qty < 0);
     if (fallen.length === 0) return [];
+    const byPlace = groupBy(shifts, ([productId, locationId]) => `${productId} ${locationId}`);
     const low = await tx.all(
         `SELECT productId, locationId, qty, body FROM levels CROSS JOIN products ON id = productId
         WHERE productId ${IN_LIST} AND qty <= reorderLevel AND archived = 0`,
         [list(fallen.map(([productId]) => productId))],
     );
     return low.flatMap(({ productId, locationId, qty, body }) => {
-        const moved = levels.get(`${productId} ${locationId}`)?.[2] ?? 0;
+        const moved = sum(byPlace.get(`${productId} ${locationId}`) ?? [], ([, , by]) => by);
         const product = bodyOf({ body });
-        const crossed =
-            reaches(meta.member, locationId) && fellLow(qty - moved, qty, product.reorderLevel);
+        const crossed = fellLow(qty - moved, qty, product.reorderLevel);
         return crossed ? [{ type: "lowStock", product, locationId, qty }] : [];
     });
 };
@@ -65,7 +66,7 @@ export const openStore = async (driver, emit) => {
                 entries: [],
                 accounts: new Set(),
                 merges: new Set(),
-                levels: new Map(),
+                levels: [],
             };
             const result = await work(change);
             await settleAccounts(change);
