@@ -104,7 +104,7 @@ export const searchContacts = (shop, options) => {
 
 export const contactKeys = (shop, kind) =>
     shop.db.all(
-        "SELECT body ->> 'name' AS name, body ->> 'phone' AS phone FROM contacts WHERE kind = ?",
+        "SELECT body ->> 'name' AS name, body ->> 'phone' AS phone FROM contacts NOT INDEXED WHERE kind = ?",
         [kind],
     );
 
