@@ -76,7 +76,7 @@ test("the free plan offers Pro for three reports and for CSV", async () => {
     }
     await expectAccessible(page);
     await tap(page, "Upgrade to Pro");
-    await tap(page, "Not now");
+    await see(page, /takes no payment/);
 });
 
 test("Activity shows a cashier's price override, and the free plan's limit", async () => {

@@ -1,29 +1,25 @@
 import { readFileSync } from "node:fs";
 import { strFromU8, unzipSync } from "fflate";
-import { findBySku } from "../../src/Api/products.js";
+import { findBySku, searchProducts } from "../../src/Api/products.js";
+import { getCashPosition } from "../../src/Api/reports.js";
+import { returnGoods } from "../../src/Api/selling.js";
 import {
     button,
-    expectAccessible,
     fill,
     goOffline,
     goOnline,
     goTo,
-    screenshot,
+    look,
     see,
     setUpApp,
     synced,
     tap,
 } from "../support/browser.js";
 import { logIn } from "../support/people.js";
-import { addCustomer, addProduct } from "../support/shop.js";
+import { addCustomer, addProduct, sellUnits } from "../support/shop.js";
+import { confirmSale, ringUp, sheet } from "../support/till.js";
 
 const app = setUpApp();
-
-const dialog = page => page.getByRole("alertdialog").or(page.getByRole("dialog")).last();
-const look = async (page, name) => {
-    await screenshot(page, name);
-    await expectAccessible(page);
-};
 
 const storedBytes = page =>
     page.evaluate(async () => {
@@ -111,13 +107,76 @@ test("a product refused for its SKU is fixed and sent, and another is discarded"
     await see(page, `Tried ${Number(tries) + 1} times`);
     await tap(page, "Discard");
     await look(page, "sync-discard");
-    await tap(dialog(page), "Discard");
+    await tap(sheet(page), "Discard");
     await see(page, "Everything is synced");
     await see(page, "Nothing waiting");
     await look(page, "sync-empty");
     await team.syncAll();
     expect((await findBySku(team.owner, "TEA-2")).name).toMatch(/^Black tea/);
     expect((await findBySku(team.owner, "MILK")).name).toBe("Other MILK");
+});
+
+test("a refused product that has been sold is saved as archived, and its sale stands", async () => {
+    const team = await app.seed();
+    const page = await app.signIn(team.owner);
+    await goOffline(page);
+    await addProduct(team.owner, { name: "Green tea", sku: "TEA" });
+    await team.syncAll();
+    await tap(page, "Add product");
+    await fill(page, "Name", "Black tea");
+    await fill(page, "Selling price", "3");
+    await fill(page, "SKU", "TEA");
+    await tap(page, "Save");
+    await tap(page, "Done");
+    await goTo(page, "Sell");
+    await ringUp(page, "Black tea");
+    await tap(page, "Charge $3.00");
+    await confirmSale(page);
+
+    await goOnline(page);
+    await tap(page, /^Sync status: .*refused/);
+    await tap(page, "Discard");
+    await tap(sheet(page), "Discard");
+    await see(page, /^Other records use Black tea/);
+    await tap(page, "Save as archived");
+    await tap(sheet(page), "Save as archived");
+    await see(page, "Everything is synced");
+    await team.syncAll();
+    const { items } = await searchProducts(team.owner, { archived: true });
+    expect(items).toMatchObject([{ name: "Black tea" }]);
+    expect((await findBySku(team.owner, "TEA")).name).toBe("Green tea");
+    expect((await getCashPosition(team.owner, {})).cashSales).toBe(300);
+});
+
+test("a void that lost to a return is booked as a payment out", async () => {
+    const team = await app.seed();
+    const sale = await sellUnits(team.owner, await addProduct(team.owner), 3);
+    const page = await app.signIn(team.owner);
+    await goOffline(page);
+    await returnGoods(team.owner, {
+        saleId: sale.id,
+        locationId: sale.locationId,
+        lines: [{ line: 0, qty: 1000 }],
+    });
+    await team.syncAll();
+    await goTo(page, "Sales");
+    await tap(page, new RegExp(sale.number));
+    await tap(page, /^Void/);
+    await fill(page, "Reason", "Rung up twice");
+    await tap(sheet(page), /^Void/);
+
+    await goOnline(page);
+    await tap(page, /^Sync status: .*refused/);
+    await look(page, "sync-clash");
+    await tap(page, "Book as a payment out");
+    await see(page, "Book $3.00 as a payment out?");
+    await tap(sheet(page), "Book as a payment out");
+    await see(page, "Everything is synced");
+    await team.syncAll();
+    expect(await getCashPosition(team.owner, {})).toMatchObject({
+        cashSales: 200,
+        paymentsOut: 300,
+    });
 });
 
 test("the export holds what was entered just before it", async () => {

@@ -1,27 +1,26 @@
-import { listMembers } from "../../src/Api/team.js";
+import { acceptInvite, register } from "../../src/Api/account.js";
+import { saveLocation } from "../../src/Api/business.js";
+import { inviteMember, listMembers, setPlan } from "../../src/Api/team.js";
+import { nodeClient } from "../../tools/nodeDevice.js";
 import {
     atHome,
     button,
-    expectAccessible,
     fill,
     goOffline,
     goTo,
-    screenshot,
+    look,
     see,
     setUpApp,
     tap,
 } from "../support/browser.js";
 import { PASSWORD } from "../support/server.js";
+import { addProduct } from "../support/shop.js";
+import { sheet } from "../support/till.js";
 
 const SUPPORT = "help@example.com";
 const app = setUpApp({ server: { supportContact: SUPPORT } });
 
 const ANNEX = "Annex by the old railway station, second floor";
-const dialog = page => page.getByRole("alertdialog").or(page.getByRole("dialog")).last();
-const look = async (page, name) => {
-    await screenshot(page, name);
-    await expectAccessible(page);
-};
 
 test("an invite shared by hand makes a member, who is then promoted and removed", async () => {
     const email = "adaeze.okonkwo.fernandez@a-long-company-name.example.com";
@@ -81,10 +80,53 @@ test("an invite shared by hand makes a member, who is then promoted and removed"
 
     await tap(page, /adaeze/);
     await tap(page, "Remove from team");
-    await tap(dialog(page), "Remove from team");
+    await tap(sheet(page), "Remove from team");
     await see(page, "Removed from the team");
     await staff.reload();
     await see(staff, "You are no longer on that business's team.");
+});
+
+test("a new link replaces an invite's old one, and withdrawing it stops both", async () => {
+    const team = await app.seed();
+    const email = "late@example.com";
+    const invite = { email, role: "cashier", locationIds: [team.locationId("Main")] };
+    const first = await inviteMember(team.owner, invite);
+    const client = nodeClient(app.server.url);
+    await register(client, { email, password: PASSWORD });
+    const expectDead = token =>
+        expect(acceptInvite(client, { token })).rejects.toMatchObject({ code: "inviteExpired" });
+
+    const page = await app.signIn(team.owner);
+    await goTo(page, "Team");
+    await tap(page, /late@/);
+    await tap(page, "Send a new link");
+    const [, token] = (await page.getByText(/^http.*invite#/).textContent()).split("#");
+    expect(token).not.toBe(first.token);
+    await expectDead(first.token);
+    await tap(page, "Done");
+
+    await tap(page, /late@/);
+    await tap(page, "Withdraw invite");
+    await tap(sheet(page), "Withdraw invite");
+    await see(page, "Invite withdrawn");
+    await button(page, /late@/).waitFor({ state: "detached" });
+    await expectDead(token);
+});
+
+test("a member is told of a read-only location before any typing, and of having none", async () => {
+    const team = await app.seed({ locations: ["Main", "Annex"] });
+    await addProduct(team.owner);
+    const manager = await team.addMember("manager", ["Annex"]);
+    await setPlan(team.owner, "free");
+    const page = await app.signIn(manager);
+    await goTo(page, "Inventory");
+    await see(page, "Annex is read-only on the free plan.");
+
+    await saveLocation(team.owner, { id: team.locationId("Annex"), archived: true });
+    await team.syncAll();
+    await page.reload();
+    await goTo(page, "Inventory");
+    await see(page, "You have no location");
 });
 
 test("an upgrade allows a second location, and a downgrade makes it read-only", async () => {
@@ -114,7 +156,7 @@ test("an upgrade allows a second location, and a downgrade makes it read-only", 
     await tap(page, "Move to Free");
     await see(page, /second floor becomes read-only/);
     await look(page, "plan-downgrade");
-    await tap(dialog(page), "Move to Free");
+    await tap(sheet(page), "Move to Free");
     await see(page, "You are on the free plan");
     await tap(page, "Back");
     await tap(page, /Locations/);
@@ -127,7 +169,7 @@ test("an upgrade allows a second location, and a downgrade makes it read-only", 
 
     await tap(page, /Annex/);
     await tap(page, "Archive");
-    await tap(dialog(page), "Archive");
+    await tap(sheet(page), "Archive");
     await see(page, "Archived");
     await tap(page, /Annex/);
     await tap(page, "Restore");

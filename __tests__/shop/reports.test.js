@@ -210,3 +210,10 @@ test.each([
         bars: amounts.map(amount => ({ amount })),
     });
 });
+
+test("the chart leaves out days that are not in its period", () => {
+    const days = ["2027-02-01", "2027-01-02", "2026-12-31"].map(period => ({ period, sales: 5 }));
+    const { bars } = salesBars(days, { from: "2027-01-01", to: "2027-01-02" });
+    expect(bars.map(bar => bar.amount)).toEqual([0, 5]);
+    expect(salesBars(days, { from: "2010-01-01", to: "2020-01-01" }).bars).toHaveLength(11);
+});

@@ -1,12 +1,23 @@
+import { useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { colors, radii, space, strokes } from "../Config/theme";
+import { colors, radii, sizes, space, strokes } from "../Config/theme";
 import Icon from "./Icon";
 import Row from "./Row";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-/** One choice among a few. The row scrolls sideways, unless it may `wrap`. */
+/** One choice among a few. The row scrolls sideways to the chosen one, unless it may `wrap`. */
 const Chips = ({ label, options, value, onChange, wrap }) => {
+    const scroller = useRef(null);
+    const chosenChip = useRef(null);
+    const position = options.findIndex(option => option.value === value);
+    useEffect(() => {
+        if (wrap || position < 1) return;
+        chosenChip.current.measureLayout(scroller.current.getInnerViewRef(), x =>
+            scroller.current?.scrollTo({ x: Math.max(x - sizes.emblem, 0) }),
+        );
+    }, [wrap, position]);
+
     const chips = (
         <Row role="radiogroup" aria-label={label} wrap={wrap} style={styles.group}>
             {options.map(option => {
@@ -19,6 +30,7 @@ const Chips = ({ label, options, value, onChange, wrap }) => {
                         label={option.label}
                         aria-checked={chosen}
                         onPress={() => onChange(option.value)}
+                        ref={chosen ? chosenChip : null}
                         style={styles.target}
                     >
                         <Row gap="xs" style={[styles.chip, chosen && styles.chosen]}>
@@ -36,6 +48,7 @@ const Chips = ({ label, options, value, onChange, wrap }) => {
     return (
         <View style={styles.bleed}>
             <ScrollView
+                ref={scroller}
                 horizontal
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="handled"
@@ -51,7 +64,7 @@ const styles = StyleSheet.create({
     bleed: { marginHorizontal: -space.md },
     gutter: { paddingHorizontal: space.md },
     group: { rowGap: 0 },
-    target: { justifyContent: "center", maxWidth: "100%" },
+    target: { justifyContent: "center", maxWidth: "100%", paddingVertical: space.xxs },
     chip: {
         paddingHorizontal: space.ms,
         paddingVertical: space.sm,

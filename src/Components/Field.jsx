@@ -1,34 +1,44 @@
+import { useContext, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { colors, hues, radii, sizes, space, strokes } from "../Config/theme";
 import Column from "./Column";
+import { Reveal } from "./Scroller";
 import Text from "./Text";
 
 /** The label above any input, and its hint or error beneath. */
-const Field = ({ label, hideLabel, required, hint, error, grow, children }) => (
-    <Column gap="xs" grow={grow}>
-        {!hideLabel && (
-            <Text variant="label">
-                {label}
-                {required && (
-                    <Text aria-hidden tone="pink">
-                        {" *"}
-                    </Text>
-                )}
-            </Text>
-        )}
-        {children}
-        {Boolean(error) && (
-            <Text role="alert" variant="tag" tone="pink">
-                {error}
-            </Text>
-        )}
-        {Boolean(hint) && !error && (
-            <Text variant="caption" tone="muted">
-                {hint}
-            </Text>
-        )}
-    </Column>
-);
+const Field = ({ label, hideLabel, required, hint, error, grow, minWidth, children }) => {
+    const frame = useRef(null);
+    const reveal = useContext(Reveal);
+    const invalid = Boolean(error);
+    useEffect(() => {
+        if (invalid) reveal?.(frame.current);
+    }, [invalid, reveal]);
+    return (
+        <Column ref={frame} gap="xs" grow={grow} style={{ minWidth }}>
+            {!hideLabel && (
+                <Text variant="label">
+                    {label}
+                    {required && (
+                        <Text aria-hidden tone="pink">
+                            {" *"}
+                        </Text>
+                    )}
+                </Text>
+            )}
+            {children}
+            {invalid && (
+                <Text role="alert" variant="tag" tone="pink">
+                    {error}
+                </Text>
+            )}
+            {Boolean(hint) && !error && (
+                <Text variant="caption" tone="muted">
+                    {hint}
+                </Text>
+            )}
+        </Column>
+    );
+};
 
 export const fieldStyles = StyleSheet.create({
     box: {

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     },
     // Centres the title against the actions, and is the first to give way to a long one.
     counterweight: { flexShrink: 10000 },
-    titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
+    titles: { flexGrow: 1, flexShrink: 1, padding: space.xs },
 });
 
 export default Header;

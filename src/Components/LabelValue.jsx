@@ -1,12 +1,18 @@
+import { StyleSheet } from "react-native";
 import Beside from "./Beside";
 import Text from "./Text";
 
 const LabelValue = ({ label, value, tone, strong }) => (
     <Beside
-        share="33%"
         align="flex-start"
         figure={
-            <Text figure variant={strong ? "amount" : "label"} tone={tone} align="right">
+            <Text
+                figure
+                variant={strong ? "amount" : "label"}
+                tone={tone}
+                align="right"
+                style={styles.value}
+            >
                 {value}
             </Text>
         }
@@ -16,5 +22,8 @@ const LabelValue = ({ label, value, tone, strong }) => (
         </Text>
     </Beside>
 );
+
+// A long email address or reference has no space to wrap at.
+const styles = StyleSheet.create({ value: { maxWidth: "100%" } });
 
 export default LabelValue;

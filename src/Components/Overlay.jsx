@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import { colors } from "../Config/theme";
 import Layer from "./Layer";
+import { Reveal } from "./Scroller";
 
 /** A scrim over the whole app. A tap on it, Android's back button and Escape all close it. */
 const Overlay = ({ label, covered, onClose, style, children }) => {
@@ -23,7 +24,7 @@ const Overlay = ({ label, covered, onClose, style, children }) => {
                     onPress={onClose}
                     style={StyleSheet.absoluteFill}
                 />
-                {children}
+                <Reveal value={null}>{children}</Reveal>
             </KeyboardAvoidingView>
         </Layer>
     );

@@ -1,17 +1,24 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useRoute } from "@react-navigation/native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, column, space } from "../Config/theme";
+import { colors, column, sizes, space } from "../Config/theme";
 import Footer from "./Footer";
 import Header from "./Header";
+import Scroller from "./Scroller";
 import StatusStrips from "./StatusStrips";
 import Toast from "./Toast";
 
 /** The frame of every screen in a shop. `top` and `footer` stay put while the rest scrolls. */
 const Page = ({ top, footer, form, scroll = true, children, ...header }) => {
+    const { name } = useRoute();
     const insets = useSafeAreaInsets();
     const sides = { paddingLeft: insets.left, paddingRight: insets.right };
     return (
-        <KeyboardAvoidingView behavior="padding" style={[styles.page, form && styles.form]}>
+        <KeyboardAvoidingView
+            testID={`screen ${name}`}
+            behavior="padding"
+            style={[styles.page, form && styles.form]}
+        >
             <View style={[styles.bar, sides, { paddingTop: insets.top }]}>
                 <Header {...header} />
             </View>
@@ -19,13 +26,12 @@ const Page = ({ top, footer, form, scroll = true, children, ...header }) => {
             <View style={[styles.fill, sides]}>
                 {top && <View style={styles.top}>{top}</View>}
                 {scroll ? (
-                    <ScrollView
-                        tabIndex={0}
-                        keyboardShouldPersistTaps="handled"
+                    <Scroller
+                        form={form}
                         contentContainerStyle={[styles.content, form && styles.fields]}
                     >
                         {children}
-                    </ScrollView>
+                    </Scroller>
                 ) : (
                     <View style={[styles.fill, column]}>{children}</View>
                 )}
@@ -49,7 +55,8 @@ const styles = StyleSheet.create({
         gap: space.sm,
     },
     content: { ...column, padding: space.md, paddingBottom: space.lg, gap: space.ms },
-    fields: { gap: space.md },
+    // The last field can scroll clear of a toast.
+    fields: { gap: space.md, paddingBottom: sizes.emblem },
 });
 
 export default Page;

@@ -32,7 +32,11 @@ const PickerField = ({ text, detail, placeholder, icon, onPress, onClear, disabl
                 >
                     {icon && <Icon name={icon} size="md" tone={text ? "blue" : "muted"} />}
                     <View style={styles.words}>
-                        <Text variant="large" tone={text ? "text" : "muted"} lines={1}>
+                        <Text
+                            variant="large"
+                            tone={text ? "text" : "muted"}
+                            lines={field.hideLabel ? 1 : 3}
+                        >
                             {shown}
                         </Text>
                         {Boolean(detail) && (

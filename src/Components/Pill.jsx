@@ -9,7 +9,7 @@ const Pill = ({ text, hue = "grey", icon, solid }) => {
     return (
         <Row gap="xs" style={[styles.pill, { backgroundColor: hues[hue][solid ? "ink" : "tint"] }]}>
             {icon && <Icon name={icon} size="sm" tone={tone} />}
-            <Text variant="tag" tone={tone} lines={1} style={styles.text}>
+            <Text variant="tag" tone={tone} lines={2} style={styles.text}>
                 {text}
             </Text>
         </Row>
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
         maxWidth: "100%",
         paddingHorizontal: space.sm,
         paddingVertical: space.xxs,
-        borderRadius: radii.pill,
+        borderRadius: radii.md,
     },
     text: { flexShrink: 1 },
 });

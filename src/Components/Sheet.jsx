@@ -1,6 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useId, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, Easing, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, durations, radii, sizes, space } from "../Config/theme";
 import { openLayer, useMessages } from "../stores/messages";
@@ -9,6 +10,7 @@ import IconButton from "./IconButton";
 import Messages from "./Messages";
 import Overlay from "./Overlay";
 import Row from "./Row";
+import Scroller from "./Scroller";
 import Text from "./Text";
 import Toast from "./Toast";
 
@@ -52,13 +54,7 @@ const OpenSheet = ({ title, onClose, footer, scroll = true, children }) => {
                     <IconButton tinted icon="close" label={t("close")} onPress={onClose} />
                 </Row>
                 {scroll ? (
-                    <ScrollView
-                        tabIndex={0}
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={styles.body}
-                    >
-                        {children}
-                    </ScrollView>
+                    <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
                 ) : (
                     <View style={styles.fill}>{children}</View>
                 )}
@@ -70,8 +66,9 @@ const OpenSheet = ({ title, onClose, footer, scroll = true, children }) => {
     );
 };
 
-/** Its content is mounted afresh each time it opens. */
-const Sheet = ({ visible = true, ...sheet }) => (visible ? <OpenSheet {...sheet} /> : null);
+/** Its content is mounted afresh each time it opens. It steps aside for a screen pushed over its own. */
+const Sheet = ({ visible = true, ...sheet }) =>
+    useIsFocused() && visible ? <OpenSheet {...sheet} /> : null;
 
 const styles = StyleSheet.create({
     dock: { justifyContent: "flex-end" },

@@ -22,7 +22,6 @@ const StatusStrips = () => {
     const here = useLocation();
     const strips = [
         demo && { name: "demo", hue: "purple" },
-        !here && { name: "nowhere", hue: "orange" },
         here && !isWritable(business, allLocations, here.id) && { name: "readOnly", hue: "orange" },
         offline && { name: "offline", hue: "grey" },
         wrongClock && { name: "clock", hue: "orange" },

@@ -31,6 +31,7 @@ const Tabs = ({ label, options, value, onChange }) => (
 const styles = StyleSheet.create({
     track: {
         flexDirection: "row",
+        flexWrap: "wrap",
         padding: space.xxs,
         borderRadius: radii.md,
         backgroundColor: colors.divider,

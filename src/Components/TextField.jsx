@@ -22,6 +22,7 @@ const TextField = ({
     hint,
     error,
     grow,
+    minWidth,
     value,
     onChange,
     kind,
@@ -42,7 +43,7 @@ const TextField = ({
         listener?.(event);
     };
     return (
-        <Field {...{ label, hideLabel, required, hint, error, grow }}>
+        <Field {...{ label, hideLabel, required, hint, error, grow, minWidth }}>
             <View
                 style={[
                     fieldStyles.box,

@@ -35,7 +35,6 @@ export { default as Page } from "./Page";
 export { default as PagedList } from "./PagedList";
 export { default as PasswordField } from "./PasswordField";
 export { default as PickerField } from "./PickerField";
-export { default as PickerRow } from "./PickerRow";
 export { default as PickerSheet } from "./PickerSheet";
 export { default as Pill } from "./Pill";
 export { default as ProgressBar } from "./ProgressBar";

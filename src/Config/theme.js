@@ -1,7 +1,6 @@
 export const colors = {
     primary: "#1976D2",
     primaryDeep: "#1565C0",
-    highlight: "#FFF3C4",
     surface: "#FFFFFF",
     background: "#F5F5F5",
     wash: "#FAFAFA",
@@ -44,7 +43,7 @@ export const gradients = {
 
 export const space = { xxs: 2, xs: 4, sm: 8, ms: 12, md: 16, lg: 24, xl: 32, xxl: 48 };
 export const radii = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, pill: 999 };
-export const strokes = { thin: 1, medium: 1.5, thick: 2, stripe: 5 };
+export const strokes = { thin: 1, medium: 1.5, stripe: 5 };
 export const icons = { sm: 16, md: 20, lg: 24, xl: 32, xxl: 48 };
 export const sizes = {
     target: 44,

@@ -1,15 +1,19 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { errorText } from "../Config/errorText";
 import i18next from "../Config/i18n";
 import { Refusal } from "../Rules/Refusal";
 import { isPlanRefusal } from "../stores/failures";
-import { dismissToast, toast } from "../stores/messages";
+import { dismissToast, toast, useMessages } from "../stores/messages";
 import { useAction } from "./useAction";
 import { useFormat } from "./useFormat";
 import { useLeaveGuard } from "./useLeaveGuard";
 
-// Past this many fields, the one at fault may have scrolled out of sight.
+// Past this many fields, an error beside one of them is easily missed.
 const FIELDS_IN_VIEW = 4;
+
+const dismissError = () => {
+    if (useMessages.getState().toast?.text === i18next.t("checkForm")) dismissToast();
+};
 
 const codecsOf = format => ({
     amount: { write: format.amountText, read: format.parseAmount },
@@ -48,6 +52,10 @@ export const useForm = ({ initial, types = {}, aliases = {}, guard = true, onSub
     const dirty = Object.keys(typed).some(name => (typed[name] ?? "") !== (saved[name] ?? ""));
     useLeaveGuard(guard && dirty, () => saving.current);
 
+    // The message about a field goes when the field is mended, or the form is left.
+    const faulty = Object.values(errors).some(Boolean);
+    useEffect(() => (faulty ? dismissError : undefined), [faulty]);
+
     let unreadable = null;
     const values = mapValues(typed, (value, name) => {
         if (!types[name]) return value;
@@ -64,7 +72,6 @@ export const useForm = ({ initial, types = {}, aliases = {}, guard = true, onSub
     );
 
     const change = changes => {
-        if (Object.keys(changes).some(name => errors[name])) dismissToast();
         setTyped(before => ({ ...before, ...changes }));
         setErrors(before => mapValues(before, (error, name) => (name in changes ? null : error)));
     };

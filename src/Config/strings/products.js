@@ -4,7 +4,7 @@ export default {
     addProduct: "Add product",
     newProduct: "New product",
     editProduct: "Edit product",
-    searchLabel: "Search name, SKU or barcode",
+    searchLabel: "Name, SKU or barcode",
     archived: "Archived",
     inStock: "Stock: {{quantity}}",
     costIs: "Cost {{amount}}",

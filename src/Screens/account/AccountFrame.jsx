@@ -1,3 +1,4 @@
+import { useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
@@ -8,9 +9,10 @@ import { colors, gradients, radii, shadows, sizes, space } from "../../Config/th
 /** The white card on blue that holds every screen before a shop is open. */
 const AccountFrame = ({ icon = "storefront-outline", hue, title, hint, children }) => {
     const { t } = useTranslation("account");
+    const { name } = useRoute();
     return (
         <Gradient colors={gradients.welcome} style={styles.fill}>
-            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <KeyboardAvoidingView testID={`screen ${name}`} behavior="padding" style={styles.fill}>
                 <SafeAreaView style={styles.fill}>
                     <ScrollView
                         keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ACTIVITY_GROUPS, listActivity } from "../../Api/activity";
-import { Chips, Notice, Page, PagedList, promptUpgrade } from "../../Components";
+import { Chips, Notice, offerUpgrade, Page, PagedList } from "../../Components";
 import { usePagedQuery, useShop } from "../../Hooks";
 import { FREE_LIMITS, isPro } from "../../Rules/plans";
 import ActivityCard from "./ActivityCard";
@@ -40,7 +40,7 @@ const Activity = () => {
                             text={limit}
                             action={{
                                 title: t("upgrade.title"),
-                                onPress: () => promptUpgrade(limit),
+                                onPress: () => offerUpgrade(limit),
                             }}
                         />
                     )

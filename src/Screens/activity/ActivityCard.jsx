@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Card, Column, Pill, Row, Text, TintedIcon } from "../../Components";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
 import { describe } from "./describe";
@@ -25,7 +26,9 @@ const ActivityCard = ({ doc }) => {
                 <TintedIcon icon={icon} hue={hue} />
                 <Column grow gap="xxs">
                     <Row spread wrap gap="xs">
-                        <Text variant="strong">{title}</Text>
+                        <Text variant="strong" style={styles.title}>
+                            {title}
+                        </Text>
                         {Boolean(amount) && (
                             <Text figure variant="strong" tone={hue}>
                                 {amount}
@@ -55,5 +58,7 @@ const ActivityCard = ({ doc }) => {
         </Card>
     );
 };
+
+const styles = StyleSheet.create({ title: { maxWidth: "100%" } });
 
 export default ActivityCard;

@@ -1,9 +1,10 @@
+import { atLocation } from "../stock/atLocation";
 import ExpenseEdit from "./ExpenseEdit";
 import Money from "./Money";
 import PaymentEntry from "./PaymentEntry";
 
 export default [
     { name: "Money", component: Money, permission: "recordMoney" },
-    { name: "ExpenseEdit", component: ExpenseEdit, permission: "recordMoney" },
-    { name: "PaymentEntry", component: PaymentEntry, permission: "recordMoney" },
+    { name: "ExpenseEdit", component: atLocation(ExpenseEdit), permission: "recordMoney" },
+    { name: "PaymentEntry", component: atLocation(PaymentEntry), permission: "recordMoney" },
 ];

@@ -11,7 +11,7 @@ export const useMoneyForm = ({ initial, required = [], preferredLocationId, onSu
             amount: null,
             method: "cash",
             date: shop.today(),
-            locationId: location?.id,
+            locationId: location.id,
             ...initial,
         },
         types: { amount: "amount" },

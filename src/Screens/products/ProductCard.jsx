@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Amount, Beside, Card, Column, Pill, Row, Text, TintedIcon } from "../../Components";
 import { radii, sizes } from "../../Config/theme";
-import { useFormat, useShop } from "../../Hooks";
+import { useFormat, useLocation, useShop } from "../../Hooks";
 import { levelLook } from "../stock/levelLook";
 import Photo from "./Photo";
 
@@ -10,6 +10,7 @@ const ProductCard = ({ product, onPress }) => {
     const { t } = useTranslation("products");
     const shop = useShop();
     const format = useFormat();
+    const location = useLocation();
     const stock = shop.historyReady
         ? {
               hue: levelLook(product).hue,
@@ -42,7 +43,7 @@ const ProductCard = ({ product, onPress }) => {
                         <Text variant="caption" tone="muted" style={styles.facts}>
                             {facts.filter(Boolean).join(" · ")}
                         </Text>
-                        <Pill {...stock} />
+                        {location && <Pill {...stock} />}
                     </Row>
                 </Column>
             </Row>

@@ -21,7 +21,7 @@ const ProductFields = ({ form }) => {
     return (
         <>
             <TextField required kind="name" {...field("name")} />
-            <Row align="flex-start" gap="ms">
+            <Row wrap align="flex-start" gap="ms">
                 <AmountField grow required {...field("price")} />
                 <AmountField grow {...field("cost")} />
             </Row>

@@ -9,7 +9,7 @@ const Deliveries = ({ navigation }) => {
     const { t } = useTranslation("purchasing");
     const shop = useShop();
     const [kind, setKind] = useState("delivery");
-    const query = usePagedQuery(listDeliveries, { kind, locationId: useLocation()?.id ?? null });
+    const query = usePagedQuery(listDeliveries, { kind, locationId: useLocation().id });
     const options = ["delivery", "supplierReturn"].map(value => ({
         value,
         label: t(`deliveries.${value}.label`),

@@ -29,7 +29,7 @@ const LineCard = ({ line, errors, dated, onChange, onRemove }) => {
         <Card role="group" aria-label={line.name}>
             <Row>
                 <Column grow gap="xxs">
-                    <Text variant="name" lines={2}>
+                    <Text variant="name" lines={3}>
                         {line.name}
                     </Text>
                     {Boolean(line.note) && (
@@ -45,7 +45,7 @@ const LineCard = ({ line, errors, dated, onChange, onRemove }) => {
                     onPress={onRemove}
                 />
             </Row>
-            <Row align="flex-start" gap="ms">
+            <Row wrap align="flex-start" gap="ms">
                 <QuantityField grow unit={line.unit} {...field("qty")} />
                 <AmountField grow {...field("unitCost")} />
             </Row>

@@ -27,7 +27,7 @@ const OrderForm = ({ order }) => {
             withLines(values.lines, async lines => {
                 const fields = order
                     ? { ...form.changed, id: order.id }
-                    : { ...values, locationId: here?.id };
+                    : { ...values, locationId: here.id };
                 const saved = await saveOrder(shop, { ...fields, ...(fields.lines && { lines }) });
                 if (order) navigation.goBack();
                 else navigation.replace("Order", { id: saved.id });

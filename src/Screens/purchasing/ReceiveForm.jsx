@@ -74,7 +74,7 @@ const ReceiveForm = ({ product, order, supplierId: givenSupplierId = null }) => 
     });
     const { supplierId, orderId, orderLocationId, invoiceNumber, lines } = form.values;
     const withLines = useLines({ optional: Boolean(orderId) });
-    const locationId = orderId ? orderLocationId : here?.id;
+    const locationId = orderId ? orderLocationId : here.id;
     const total = totalSoFar(format, lines);
     const twin = useShopQuery(
         supplierId && invoiceNumber.trim() && !form.busy && findInvoice,

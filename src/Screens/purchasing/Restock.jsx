@@ -9,7 +9,7 @@ import RestockCard from "./RestockCard";
 const Restock = ({ navigation }) => {
     const { t } = useTranslation("purchasing");
     const shop = useShop();
-    const locationId = useLocation()?.id ?? null;
+    const locationId = useLocation().id;
     const query = useShopQuery(shop.historyReady && getRestock, locationId);
     const { groups = [], covered = 0 } = query.data ?? {};
     const [unassigned, setUnassigned] = useState(null);

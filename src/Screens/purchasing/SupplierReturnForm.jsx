@@ -18,7 +18,7 @@ const SupplierReturnForm = ({ supplierId, delivery }) => {
     const here = useLocation();
     const [id] = useState(() => newId(shop.now()));
     const withLines = useLines({ optional: Boolean(delivery) });
-    const locationId = delivery?.locationId ?? here?.id;
+    const locationId = delivery?.locationId ?? here.id;
     const upTo = line => ({
         qty: null,
         note: t("sendBack.upTo", { quantity: format.quantity(line.qty) }),

@@ -1,3 +1,4 @@
+import { atLocation } from "../stock/atLocation";
 import Deliveries from "./Deliveries";
 import Delivery from "./Delivery";
 import Order from "./Order";
@@ -10,12 +11,12 @@ import SupplierReturn from "./SupplierReturn";
 const permission = "manageStock";
 
 export default [
-    { name: "Deliveries", component: Deliveries, permission: "seeSuppliers" },
+    { name: "Deliveries", component: atLocation(Deliveries), permission: "seeSuppliers" },
     { name: "Delivery", component: Delivery, permission: "seeSuppliers" },
-    { name: "Receive", component: Receive, permission },
-    { name: "SupplierReturn", component: SupplierReturn, permission },
+    { name: "Receive", component: atLocation(Receive), permission },
+    { name: "SupplierReturn", component: atLocation(SupplierReturn), permission },
     { name: "Orders", component: Orders, permission },
     { name: "Order", component: Order, permission },
-    { name: "OrderEdit", component: OrderEdit, permission },
-    { name: "Restock", component: Restock, permission },
+    { name: "OrderEdit", component: atLocation(OrderEdit), permission },
+    { name: "Restock", component: atLocation(Restock), permission },
 ];

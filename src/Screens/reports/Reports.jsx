@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { reportCsv } from "../../Api/reportCsv";
-import { Chips, EmptyState, Loaded, PagedList, promptUpgrade } from "../../Components";
+import { Chips, EmptyState, Loaded, offerUpgrade, PagedList } from "../../Components";
 import { shareFile } from "../../Device/share";
 import { useAction, useFormat, useShop, useShopQuery } from "../../Hooks";
 import { isPro } from "../../Rules/plans";
@@ -100,7 +100,7 @@ const Reports = ({ navigation, route: { params } }) => {
                     hint={t(`${name}.pitch`)}
                     action={{
                         title: t("upgrade.title"),
-                        onPress: () => promptUpgrade(t("proGives")),
+                        onPress: () => offerUpgrade(t("proGives")),
                     }}
                 />
             ) : (

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Card, Column, QuantityField, Row, Text } from "../../Components";
+import { View } from "react-native";
+import { Beside, Card, QuantityField, Row, scaled, Text } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { sizes } from "../../Config/theme";
 import { useFormat } from "../../Hooks";
@@ -12,35 +12,34 @@ const CountRow = ({ product, figure, onType }) => {
     const format = useFormat();
     const { counted, error } = figure ? readFigure(figure.text, format) : {};
     const expected = figure?.expected ?? product.qty;
+    const field = (
+        <View style={{ width: scaled(sizes.photo) }}>
+            <QuantityField
+                key={product.id}
+                hideLabel
+                label={t("count.of", { name: product.name })}
+                placeholder={t("count.counted")}
+                value={figure?.text}
+                onChange={text => onType(product, text)}
+            />
+        </View>
+    );
     return (
         <Card>
-            <Row gap="ms">
-                <Column grow gap="xs">
-                    <Text variant="strong" lines={2}>
-                        {product.name}
+            <Beside figure={field}>
+                <Text variant="strong" lines={3}>
+                    {product.name}
+                </Text>
+                <Row wrap gap="xs">
+                    <Text variant="caption" tone="muted">
+                        {t("count.system", {
+                            quantity: format.quantity(expected, product.unit),
+                        })}
                     </Text>
-                    <Row wrap gap="xs">
-                        <Text variant="caption" tone="muted">
-                            {t("count.system", {
-                                quantity: format.quantity(expected, product.unit),
-                            })}
-                        </Text>
-                        {counted !== undefined && (
-                            <Difference counted={counted} expected={expected} />
-                        )}
-                    </Row>
-                </Column>
-                <View style={styles.figure}>
-                    <QuantityField
-                        key={product.id}
-                        hideLabel
-                        label={t("count.of", { name: product.name })}
-                        placeholder={t("count.counted")}
-                        value={figure?.text}
-                        onChange={text => onType(product, text)}
-                    />
-                </View>
-            </Row>
+                    {counted !== undefined && <Difference counted={counted} expected={expected} />}
+                </Row>
+            </Beside>
+
             {error && (
                 <Text role="alert" variant="caption" tone="red">
                     {errorText(error)}
@@ -49,7 +48,5 @@ const CountRow = ({ product, figure, onType }) => {
         </Card>
     );
 };
-
-const styles = StyleSheet.create({ figure: { width: sizes.photo } });
 
 export default CountRow;

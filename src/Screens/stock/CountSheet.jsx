@@ -94,6 +94,13 @@ const CountSheet = ({ locationId, kept }) => {
             <PagedList
                 query={query}
                 extraData={figures}
+                empty={
+                    !text && {
+                        icon: "tag-outline",
+                        title: t("products:noneHere.title"),
+                        hint: t("products:noneHere.hint"),
+                    }
+                }
                 header={
                     <>
                         <LocationSwitcher />

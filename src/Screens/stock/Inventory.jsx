@@ -19,7 +19,7 @@ const Inventory = ({ navigation, route }) => {
     const { t } = useTranslation("stock");
     const shop = useShop();
     const format = useFormat();
-    const locationId = useLocation()?.id ?? null;
+    const locationId = useLocation().id;
     const [filter, setFilter] = useState(route.params?.filter ?? "all");
     const [text, setText] = useState("");
     const query = usePagedQuery(searchInventory, { filter, locationId, query: text });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Beside, Card, Icon, Pill, Row, Text, Touchable } from "../../Components";
+import { Beside, Card, Icon, Pill, Row, scaled, Text, Touchable } from "../../Components";
 import { hues, radii, sizes, space } from "../../Config/theme";
 import { useFormat, useShop } from "../../Hooks";
 import BatchRow from "./BatchRow";
@@ -18,6 +18,8 @@ const MOVES = [
         { key: "convert", screen: "Convert", icon: "package-variant", hue: "purple" },
     ],
 ];
+
+const PAIR_WIDTH = 3 * sizes.target;
 
 const InventoryCard = ({ product }) => {
     const { t } = useTranslation("stock");
@@ -67,7 +69,11 @@ const InventoryCard = ({ product }) => {
             {shop.can("manageStock") && (
                 <Row wrap gap="xs">
                     {MOVES.map(pair => (
-                        <Row key={pair[0].key} gap="xs" style={styles.pair}>
+                        <Row
+                            key={pair[0].key}
+                            gap="xs"
+                            style={[styles.pair, { minWidth: scaled(PAIR_WIDTH) }]}
+                        >
                             {pair.map(renderMove)}
                         </Row>
                     ))}
@@ -78,13 +84,13 @@ const InventoryCard = ({ product }) => {
 };
 
 const styles = StyleSheet.create({
-    pair: { flexGrow: 1 },
+    pair: { flex: 1 },
     move: {
-        flexGrow: 1,
+        flex: 1,
         minHeight: sizes.control,
         alignItems: "center",
         justifyContent: "center",
-        padding: space.xs,
+        paddingVertical: space.xs,
         borderRadius: radii.sm,
     },
 });

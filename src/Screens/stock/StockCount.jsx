@@ -7,7 +7,7 @@ import CountSheet from "./CountSheet";
 const StockCount = () => {
     const { t } = useTranslation("stock");
     const { historyReady } = useShop();
-    const locationId = useLocation()?.id;
+    const locationId = useLocation().id;
     const query = useShopQuery(historyReady && readCount, locationId);
     return (
         <LoadedPage query={query} title={t("count.title")}>

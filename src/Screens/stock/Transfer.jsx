@@ -13,7 +13,7 @@ const Transfer = ({ navigation }) => {
     const shop = useShop();
     const here = useLocation();
     const active = shop.allLocations.filter(location => !location.archived);
-    const others = active.filter(location => location.id !== here?.id);
+    const others = active.filter(location => location.id !== here.id);
     const nameOf = id => active.find(location => location.id === id)?.name;
     const { form, product } = useMoveForm({
         initial: { toLocationId: others.length === 1 ? others[0].id : null },

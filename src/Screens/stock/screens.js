@@ -1,4 +1,5 @@
 import Adjust from "./Adjust";
+import { atLocation } from "./atLocation";
 import Convert from "./Convert";
 import Inventory from "./Inventory";
 import StockCount from "./StockCount";
@@ -7,9 +8,9 @@ import Transfer from "./Transfer";
 const permission = "manageStock";
 
 export default [
-    { name: "Inventory", component: Inventory },
-    { name: "Adjust", component: Adjust, permission },
-    { name: "Transfer", component: Transfer, permission },
-    { name: "Convert", component: Convert, permission },
-    { name: "StockCount", component: StockCount, permission },
+    { name: "Inventory", component: atLocation(Inventory) },
+    { name: "Adjust", component: atLocation(Adjust), permission },
+    { name: "Transfer", component: atLocation(Transfer), permission },
+    { name: "Convert", component: atLocation(Convert), permission },
+    { name: "StockCount", component: atLocation(StockCount), permission },
 ];

@@ -15,7 +15,7 @@ export const useMoveForm = ({ initial, types, move, done }) => {
     const { productId = null } = useRoute().params ?? {};
     const [id] = useState(() => newId(shop.now()));
     const form = useForm({
-        initial: { productId, locationId: useLocation()?.id, qty: null, ...initial },
+        initial: { productId, locationId: useLocation().id, qty: null, ...initial },
         types: { qty: "quantity", ...types },
         onSubmit: async values => {
             toast(done(await move(shop, { ...values, id })));

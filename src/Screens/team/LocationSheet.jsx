@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { saveLocation } from "../../Api/business";
 import { Button, confirm, Row, Sheet, TextField } from "../../Components";
 import { useForm, useLocation, useShop } from "../../Hooks";
-import { isPlanRefusal } from "../../stores/failures";
 import { chooseLocation } from "../../stores/session";
 
 /** Adds a location, or renames, archives, restores or switches to the given one. */
@@ -22,11 +21,7 @@ const LocationSheet = ({ location: { id, name = "", archived }, onClose }) => {
         guard: false,
         onSubmit: async (values, { workHere, ...changes } = {}) => {
             if (changes.archived && !(await mayArchive())) return false;
-            await saveLocation(shop, { id, ...values, ...changes }).catch(error => {
-                // The upgrade prompt may lead to another screen, which this sheet would cover.
-                if (isPlanRefusal(error)) onClose();
-                throw error;
-            });
+            await saveLocation(shop, { id, ...values, ...changes });
             if (workHere) await chooseLocation(id);
             return onClose();
         },
