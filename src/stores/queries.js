@@ -1,4 +1,7 @@
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
+
+// The default is a timer, which lets a frame go by between an answer and its drawing.
+notifyManager.setScheduler(queueMicrotask);
 
 // The data is on the device: it needs no network, and is read again rather than kept.
 export const queryClient = new QueryClient({

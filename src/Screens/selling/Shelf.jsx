@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listShelf } from "../../Api/till";
 import { PagedList } from "../../Components";
@@ -13,13 +13,16 @@ const Shelf = ({ query, categoryId }) => {
     const navigation = useNavigation();
     const mayAdd = useShop().can("manageProducts");
     const products = usePagedQuery(listShelf, { query, categoryId, locationId: useLocation().id });
+    // New rows are drawn in the background, so that the next key or scan does not wait for them.
+    const items = useDeferredValue(products.items);
     const [editing, setEditing] = useState(null);
     const bare = !query && !categoryId;
     const bareHint = mayAdd ? "firstProductHint" : "noProductsHint";
     return (
         <>
             <PagedList
-                query={products}
+                query={{ ...products, isPending: products.isPending || items !== products.items }}
+                items={items}
                 header={!query && <CartCustomer />}
                 renderItem={product => <ShelfCard product={product} onEdit={setEditing} />}
                 empty={{
