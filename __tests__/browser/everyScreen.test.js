@@ -31,9 +31,9 @@ const spoiltAmounts = () => {
             range.setStart(node, index);
             range.setEnd(node, index + amount.length);
             const pieces = [...range.getClientRects()];
-            const sides = [document.body, node.parentElement].map(one =>
-                one.getBoundingClientRect(),
-            );
+            const text = node.parentElement;
+            const frames = [document.body, text, text.closest("button") ?? text];
+            const sides = frames.map(frame => frame.getBoundingClientRect());
             const isWhole = pieces.every(
                 ({ top, left, right }) =>
                     Math.abs(top - pieces[0].top) < 8 &&
@@ -126,7 +126,11 @@ test("every screen passes axe, and keeps its amounts whole when enlarged", async
     const inspect = async name => {
         const screen = page.getByTestId(`screen ${name}`).filter({ visible: true });
         await screen.waitFor();
-        if (name !== "Opening") await screen.getByText(/^Loading/).waitFor({ state: "hidden" });
+        if (name !== "Opening")
+            await screen
+                .getByText(/^Loading/)
+                .first()
+                .waitFor({ state: "hidden" });
         await look(page, `screen ${seen.push(name)} ${name}`);
         expect({ name, spoilt: await page.evaluate(spoiltAmounts) }).toEqual({ name, spoilt: [] });
     };

@@ -138,7 +138,7 @@ export default {
             action: "Discard",
             title: "Discard this for good?",
             message:
-                "{{what}} is removed from this device, with its effect on stock, cash and balances. It never reaches the books.",
+                "“{{what}}” is removed from this device, with its effect on stock, cash and balances. It never reaches the books.",
         },
         archive: {
             action: "Save as archived",

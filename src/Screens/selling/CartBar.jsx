@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Button, Row } from "../../Components";
 import { useFormat } from "../../Hooks";
 import { useCartFigures, useCartState } from "./useCart";
@@ -9,7 +10,7 @@ const CartBar = ({ onReview, onCharge }) => {
     const { total } = useCartFigures();
     const count = useCartState(state => state.ids.length);
     return (
-        <Row>
+        <Row wrap>
             {onReview && (
                 <Button
                     kind="tint"
@@ -20,13 +21,16 @@ const CartBar = ({ onReview, onCharge }) => {
                 />
             )}
             <Button
-                grow
                 title={t("charge", { total: format.money(total) })}
                 disabled={count === 0}
                 onPress={onCharge}
+                style={styles.charge}
             />
         </Row>
     );
 };
+
+// A total too long to fit beside the cart takes a line of its own.
+const styles = StyleSheet.create({ charge: { flexGrow: 1, maxWidth: "100%" } });
 
 export default CartBar;
