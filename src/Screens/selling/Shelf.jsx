@@ -14,14 +14,15 @@ const Shelf = ({ query, categoryId }) => {
     const mayAdd = useShop().can("manageProducts");
     const products = usePagedQuery(listShelf, { query, categoryId, locationId: useLocation().id });
     // New rows are drawn in the background, so that the next key or scan does not wait for them.
-    const items = useDeferredValue(products.items);
+    const earlier = useDeferredValue(products.items);
+    const items = earlier.length > 0 ? earlier : products.items;
     const [editing, setEditing] = useState(null);
     const bare = !query && !categoryId;
     const bareHint = mayAdd ? "firstProductHint" : "noProductsHint";
     return (
         <>
             <PagedList
-                query={{ ...products, isPending: products.isPending || items !== products.items }}
+                query={products}
                 items={items}
                 header={!query && <CartCustomer />}
                 renderItem={product => <ShelfCard product={product} onEdit={setEditing} />}
