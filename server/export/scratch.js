@@ -30,3 +30,12 @@ export const openScratch = cacheKb => {
         },
     };
 };
+
+export const withScratch = async (cacheKb, work) => {
+    const { db, close } = openScratch(cacheKb);
+    try {
+        return await work(db);
+    } finally {
+        close();
+    }
+};

@@ -1,10 +1,11 @@
 import { cellNumbers, csvLines } from "../../src/Rules/spreadsheet.js";
 import { NAMED_KINDS, openFacts } from "./facts.js";
 import { openLevels } from "./levels.js";
-import { openScratch } from "./scratch.js";
+import { withScratch } from "./scratch.js";
 import { linesOf, sheetsOf } from "./sheets.js";
 
-const FACTS_CACHE_KB = 8192;
+const FACTS_CACHE_KB = 16 * 1024;
+const LEVELS_CACHE_KB = 4 * 1024;
 
 /** Writes every sheet that is made from `source`, in one reading of its pages. */
 const writeFrom = async (spool, sheets, source, pages) => {
@@ -22,34 +23,33 @@ const writeFrom = async (spool, sheets, source, pages) => {
     for (const [name] of own) spool.end(name);
 };
 
-/** Fills the spool with the CSV files. */
-export const writeSheets = async (reader, spool) => {
-    const scratch = openScratch(FACTS_CACHE_KB);
-    try {
-        const facts = openFacts(scratch.db);
-        const levels = openLevels(scratch.db);
-        const { value: businesses } = await reader.rows("business").next();
-        const sheets = sheetsOf(cellNumbers(businesses[0].currency), facts);
+const writeAll = async (reader, spool, facts, levels) => {
+    const { value: businesses } = await reader.rows("business").next();
+    const sheets = sheetsOf(cellNumbers(businesses[0].currency), facts);
 
-        for (const kind of NAMED_KINDS) {
-            for await (const page of reader.rows(kind))
-                page.forEach(row => facts.addRow(kind, row));
-        }
-        for await (const id of reader.reversedIds()) facts.addReversed(id);
+    for (const kind of NAMED_KINDS) {
+        for await (const page of reader.rows(kind)) page.forEach(row => facts.addRow(kind, row));
+    }
+    for await (const id of reader.reversedIds()) facts.addReversed(id);
 
-        async function* documents() {
-            for await (const page of reader.documents()) {
-                page.forEach(facts.addDocument);
-                levels.addDocuments(page);
-                yield page;
-            }
+    async function* documents() {
+        for await (const page of reader.documents()) {
+            page.forEach(facts.addDocument);
+            levels.addDocuments(page);
+            yield page;
         }
-        const pagesOf = source =>
-            ({ documents, levels: levels.pages })[source]?.() ?? reader.rows(source);
-        for (const source of new Set(Object.values(sheets).map(sheet => sheet.source))) {
-            await writeFrom(spool, sheets, source, pagesOf(source));
-        }
-    } finally {
-        scratch.close();
+    }
+    const pagesOf = source =>
+        ({ documents, levels: levels.pages })[source]?.() ?? reader.rows(source);
+    for (const source of new Set(Object.values(sheets).map(sheet => sheet.source))) {
+        await writeFrom(spool, sheets, source, pagesOf(source));
     }
 };
+
+/** Fills the spool with the CSV files. Movements are kept apart, or they would push names out. */
+export const writeSheets = (reader, spool) =>
+    withScratch(FACTS_CACHE_KB, forFacts =>
+        withScratch(LEVELS_CACHE_KB, forLevels =>
+            writeAll(reader, spool, openFacts(forFacts), openLevels(forLevels)),
+        ),
+    );
