@@ -1,5 +1,5 @@
 import { act, render, screen } from "@testing-library/react-native";
-import { Modal, Text } from "react-native";
+import { Modal, Text, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import Layer from "../../src/Components/Layer";
 
@@ -20,10 +20,10 @@ const layer = (name, inner) => (
 );
 
 test("a layer that replaces another is presented only after that one has gone", async () => {
-    render(layer("Cart"));
+    render(<View>{layer("Cart")}</View>);
     await wait(0);
     expect(screen.queryByText("Cart")).not.toBeNull();
-    screen.rerender(layer("Pay"));
+    screen.rerender(<View>{layer("Pay")}</View>);
     await wait(0);
     expect(screen.queryByText("Pay")).toBeNull();
     await wait();
