@@ -53,7 +53,6 @@ export const openCurrentShop = async businessId => {
         });
         mirror(shop, name);
         shop.sync.start();
-        shop.sync.run();
     } catch (failure) {
         useSession.setState({ failure });
         await driver?.close();

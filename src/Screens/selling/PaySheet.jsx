@@ -7,7 +7,7 @@ import { settleTenders } from "../../Rules/sale";
 import CartChecks from "./CartChecks";
 import CartCustomer from "./CartCustomer";
 import PayWays from "./PayWays";
-import { useCart, useCartFigures } from "./useCart";
+import { useCart, useCartFigures, useCartState } from "./useCart";
 
 const AMOUNTS = ["received", "deposit", ...METHODS];
 const BLANK = Object.fromEntries(AMOUNTS.map(name => [name, null]));
@@ -19,6 +19,7 @@ const PaySheet = ({ onSold, onClose }) => {
     const { business } = useShop();
     const location = useLocation();
     const { total } = useCartFigures();
+    const customerId = useCartState(state => state.head.customerId);
     const form = useForm({
         guard: false,
         initial: { way: "cash", ...BLANK },
@@ -52,7 +53,9 @@ const PaySheet = ({ onSold, onClose }) => {
                     </Text>
                 </Row>
             )}
+            {/* It is under the finger again when the customer picker closes. */}
             <LateButton
+                key={customerId}
                 hue="green"
                 icon="check"
                 title={t("pay.confirm")}
