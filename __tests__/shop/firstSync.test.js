@@ -1,9 +1,9 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { jest } from "@jest/globals";
 import { getAccount } from "../../src/Api/contacts.js";
 import { LIMITS, PULL_PAGE } from "../../src/Rules/limits.js";
+import { STEP } from "../../src/Sync/longChange.js";
 import { openNodeDevice, syncOrThrow } from "../../tools/nodeDevice.js";
 import { checkCaches } from "../../tools/simulation/checks.js";
 import { pushItems, saleItem } from "../support/payloads.js";
@@ -16,7 +16,7 @@ const context = withServer({
             if (body?.length > largestReply) request.socket.destroy();
         }),
 });
-const BATCHES = Math.ceil((2 * PULL_PAGE.usual) / LIMITS.pushItems);
+const BATCHES = Math.ceil((3 * PULL_PAGE.most) / LIMITS.pushItems);
 const SALES = BATCHES * LIMITS.pushItems;
 const folder = mkdtempSync(path.join(tmpdir(), "shop-pos-"));
 let team, product, customer, shop;
@@ -36,7 +36,6 @@ beforeAll(async () => {
 });
 
 afterEach(async () => {
-    jest.restoreAllMocks();
     largestReply = Infinity;
     context.server.switches.offline = false;
     await shop.close();
@@ -52,17 +51,13 @@ const newDevice = name => {
 const balance = async () => (await getAccount(shop, customer.id)).balance;
 const journalMode = async () => (await shop.db.get("PRAGMA journal_mode")).journal_mode;
 
-test("a slow device writes few records at a time, and lets a run of queries through between", async () => {
-    shop = await newDevice("slow.db");
-    const { now } = Date;
-    let lost = 0;
-    jest.spyOn(Date, "now").mockImplementation(() => now() + lost);
+test("a screen's run of queries waits for one step of a sync, and is not split by the next", async () => {
+    shop = await newDevice("busy.db");
     const stored = async () => (await shop.db.get("SELECT count(*) AS n FROM documents")).n;
     const runs = [];
     const { change } = shop.store;
-    shop.store.change = async (...args) => {
-        const result = await change(...args);
-        lost += 2000;
+    shop.store.change = (...args) => {
+        const result = change(...args);
         runs.push((async () => [await stored(), await stored(), await stored()])());
         return result;
     };
@@ -70,8 +65,18 @@ test("a slow device writes few records at a time, and lets a run of queries thro
 
     const seen = await Promise.all(runs);
     expect(seen.filter(run => new Set(run).size > 1)).toEqual([]);
-    const steps = seen.slice(1).map(([count], n) => count - seen[n][0]);
-    expect(steps.filter(step => step > 150)).toHaveLength(1);
+    expect(Math.max(...seen.slice(1).map(([count], n) => count - seen[n][0]))).toBe(STEP);
+    expect(await balance()).toBe(SALES * 100);
+    await checkCaches(shop);
+});
+
+test("a transaction that fails after several pages is done again from its first", async () => {
+    shop = await newDevice("full.db");
+    await shop.db.run(`CREATE TEMP TRIGGER failing BEFORE INSERT ON documents
+        WHEN (SELECT max(key) FROM documents) > ${SALES - 10} BEGIN SELECT raise(ABORT, 'full'); END`);
+    await expect(syncOrThrow(shop)).rejects.toMatchObject({ message: "full" });
+    await shop.db.run("DROP TRIGGER failing");
+    await syncOrThrow(shop);
     expect(await balance()).toBe(SALES * 100);
     await checkCaches(shop);
 });
@@ -101,7 +106,7 @@ test("a link that cannot carry a whole page gets through in smaller ones", async
     largestReply = 200_000;
     await shop.sync.run();
     expect(shop.sync.status.offline).toBe(true);
-    for (let tries = 0; tries < 30 && !shop.historyReady; tries++) await shop.sync.run();
+    for (let tries = 0; tries < 50 && !shop.historyReady; tries++) await shop.sync.run();
     expect(await balance()).toBe(SALES * 100);
 });
 

@@ -17,7 +17,7 @@ const positionsOf = (cursor, epoch, scope) => {
  * One page of what a member's device lacks, as JSON text. Editable rows come before history, so that
  * a new device can sell while the rest loads. An owner's records are passed on without being parsed.
  */
-export const pull = async (store, member, cursor, limit = PULL_PAGE.usual) => {
+export const pull = async (store, member, cursor, limit = PULL_PAGE.most) => {
     const { db } = store;
     const { businessId, userId, role, locationIds } = member;
     const keys = await store.keysFor(businessId);

@@ -19,7 +19,7 @@ const position = v.object({
         v.pipe(
             v.string(),
             v.regex(/^[1-9]\d{0,8}$/),
-            v.description(`Records in the page: ${PULL_PAGE.usual}, or up to ${PULL_PAGE.most}`),
+            v.description(`Records in the page, if fewer than ${PULL_PAGE.most}`),
         ),
     ),
 });

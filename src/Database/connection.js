@@ -9,6 +9,9 @@ export const LIMIT = "LIMIT +?";
 
 export const list = values => JSON.stringify([...values]);
 
+const valuesSql = (head, width, size, tail) =>
+    `${head} VALUES ${Array(size).fill(`(${Array(width).fill("?")})`)} ${tail}`;
+
 const statementsOn = driver => ({
     all: (sql, params) => driver.all(sql, params),
     run: (sql, params) => driver.run(sql, params),
@@ -16,13 +19,11 @@ const statementsOn = driver => ({
 
     /** Runs `head VALUES (…), (…) tail`. Sizes are powers of two, so few statements are prepared. */
     async runValues(head, rows, tail = "") {
-        if (rows.length === 0) return;
-        const tuple = `(${rows[0].map(() => "?")})`;
-        for (let start = 0, size = MAX_ROWS; start < rows.length; start += size) {
-            while (size > rows.length - start) size /= 2;
-            const params = [];
-            for (let n = start; n < start + size; n++) params.push(...rows[n]);
-            await driver.run(`${head} VALUES ${Array(size).fill(tuple)} ${tail}`, params);
+        let [size, sql] = [MAX_ROWS, null];
+        for (let start = 0; start < rows.length; start += size) {
+            for (; size > rows.length - start; size /= 2) sql = null;
+            sql ??= valuesSql(head, rows[0].length, size, tail);
+            await driver.run(sql, [].concat(...rows.slice(start, start + size)));
         }
     },
 });
@@ -34,8 +35,13 @@ const statementsOn = driver => ({
 export const connect = driver => {
     const tx = statementsOn(driver);
     let queue = Promise.resolve();
+    let waiting = 0;
     const inTurn = work => {
-        const result = queue.then(work);
+        waiting += 1;
+        const result = queue.then(() => {
+            waiting -= 1;
+            return work();
+        });
         queue = result.catch(() => {});
         return result;
     };
@@ -60,6 +66,9 @@ export const connect = driver => {
                 committed?.();
                 return result;
             }),
+
+        /** Whether any work is waiting for its turn. */
+        isWanted: () => waiting > 0,
 
         /** Resolves once nothing has used the connection for a moment. */
         async whenIdle() {

@@ -7,7 +7,7 @@ import { groupBy } from "./groupBy.js";
 // A level is the sum of its movements and of its counts' drifts. A count fixes the level at its
 // moment, so a movement that turns up before a count changes that count's drift instead of the level.
 
-const placeOf = item => `${item.productId} ${item.locationId}`;
+export const placeOf = item => `${item.productId} ${item.locationId}`;
 
 const ADD_QTY = "ON CONFLICT DO UPDATE SET qty = qty + excluded.qty";
 const COUNT_KEY = "productId = ? AND locationId = ? AND at = ? AND documentId = ?";
@@ -20,18 +20,37 @@ const groupByPlace = items => groupBy(items, placeOf);
 const countsSince = async (tx, at) =>
     groupByPlace(await tx.all("SELECT * FROM counts WHERE at >= ? ORDER BY at, documentId", [at]));
 
-/** Adds quantities up by location and then by product, as rows of the levels table. */
-const levelSums = () => {
+/**
+ * What one transaction does to levels. A long one moves the same products again and again, so their
+ * sums are written by `save`, which must come before any level is read.
+ */
+export const levelShifts = tx => {
     const locations = new Map();
+    const all = () => [...locations.values()].flatMap(products => [...products.values()]);
     return {
+        /** `{ productId, locationId, qty }`, with the sum of the whole transaction. */
+        all,
+
         add({ productId, locationId }, qty) {
             if (!locations.has(locationId)) locations.set(locationId, new Map());
             const products = locations.get(locationId);
-            const row = products.get(productId);
-            if (row) row[2] += qty;
-            else products.set(productId, [productId, locationId, qty]);
+            const shifted = products.get(productId);
+            if (shifted) shifted.qty += qty;
+            else products.set(productId, { productId, locationId, qty, saved: null });
         },
-        rows: () => [...locations.values()].flatMap(products => [...products.values()]),
+
+        save() {
+            const unsaved = all().filter(({ qty, saved }) => qty !== saved);
+            const rows = unsaved.map(one => [
+                one.productId,
+                one.locationId,
+                one.qty - (one.saved ?? 0),
+            ]);
+            for (const one of unsaved) one.saved = one.qty;
+            return tx.runValues("INSERT INTO levels", rows, ADD_QTY);
+        },
+
+        forget: () => locations.clear(),
     };
 };
 
@@ -40,7 +59,6 @@ const shift = async (change, moves, sign) => {
     if (moves.length === 0) return;
     const { tx } = change;
     const counts = await countsSince(tx, earliest(moves));
-    const levels = levelSums();
     const lots = [];
     const drifted = new Set();
     for (const move of moves) {
@@ -49,7 +67,7 @@ const shift = async (change, moves, sign) => {
         if (expiry) lots.push([productId, locationId, expiry, qty]);
         const later = counts.size > 0 ? counts.get(placeOf(move)) : null;
         const count = later?.find(one => !comesAfter(move, one));
-        levels.add(move, count ? 0 : qty);
+        change.levels.add(move, count ? 0 : qty);
         if (!count) continue;
         count.drift -= qty;
         if (count.expiry) lots.push([productId, locationId, count.expiry, -qty]);
@@ -61,10 +79,7 @@ const shift = async (change, moves, sign) => {
             ...keyOf(count),
         ]);
     }
-    const rows = levels.rows();
-    await tx.runValues("INSERT INTO levels", rows, ADD_QTY);
     await tx.runValues("INSERT INTO lots", lots, ADD_QTY);
-    change.levels.push(rows);
 };
 
 /** Each item's level at its own moment: today's level, less all that has happened since. */
@@ -93,6 +108,7 @@ export const levelsAt = async (db, locationId, items) => {
 const addCounts = async (change, doc) => {
     const counts = countsOf(doc).map(count => ({ ...count, documentId: doc.id }));
     if (counts.length === 0) return;
+    await change.levels.save();
     const before = await levelsAt(change.tx, counts[0].locationId, counts);
     const drifts = counts.map((count, n) => ({ ...count, qty: count.counted - before[n] }));
     await shift(change, drifts, 1);

@@ -31,8 +31,10 @@ export const rebuildCaches = async change => {
     ) {
         await post(change, page.map(bodyOf));
         change.entries.length = 0;
-        change.levels.length = 0;
     }
+    // Nothing has moved, so nothing is announced as low.
+    await change.levels.save();
+    change.levels.forget();
     await refreshAccounts(tx, await activeContactIds(tx));
 };
 

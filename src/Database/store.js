@@ -1,11 +1,10 @@
-import { sum } from "../Rules/arithmetic.js";
 import { newId } from "../Rules/ids.js";
 import { oldestFirst } from "../Rules/plans.js";
 import { reaches } from "../Rules/roles.js";
 import { fellLow } from "../Rules/stock.js";
 import { settleAccounts } from "./accounts.js";
 import { connect, IN_LIST, list } from "./connection.js";
-import { groupBy } from "./groupBy.js";
+import { levelShifts, placeOf } from "./levels.js";
 import { readMeta, writeMeta } from "./meta.js";
 import { migrate } from "./migrations.js";
 import { countItems } from "./outbox.js";
@@ -18,17 +17,16 @@ const readSetup = async db => ({
 
 /** Compares each level before and after the whole change, so an alert fires once per crossing. */
 const lowStockAlerts = async ({ tx, levels, meta }) => {
-    const shifts = levels.flat().filter(([, locationId]) => reaches(meta.member, locationId));
-    const fallen = shifts.filter(([, , qty]) => qty < 0);
+    const fallen = levels.all().filter(one => one.qty < 0 && reaches(meta.member, one.locationId));
     if (fallen.length === 0) return [];
-    const byPlace = groupBy(shifts, ([productId, locationId]) => `${productId} ${locationId}`);
+    const falls = new Map(fallen.map(one => [placeOf(one), one.qty]));
     const low = await tx.all(
         `SELECT productId, locationId, qty, body FROM levels CROSS JOIN products ON id = productId
         WHERE productId ${IN_LIST} AND qty <= reorderLevel AND archived = 0`,
-        [list(fallen.map(([productId]) => productId))],
+        [list(fallen.map(one => one.productId))],
     );
     return low.flatMap(({ productId, locationId, qty, body }) => {
-        const moved = sum(byPlace.get(`${productId} ${locationId}`) ?? [], ([, , by]) => by);
+        const moved = falls.get(placeOf({ productId, locationId })) ?? 0;
         const product = bodyOf({ body });
         const crossed = fellLow(qty - moved, qty, product.reorderLevel);
         return crossed ? [{ type: "lowStock", product, locationId, qty }] : [];
@@ -66,9 +64,10 @@ export const openStore = async (driver, emit) => {
                 entries: [],
                 accounts: new Set(),
                 merges: new Set(),
-                levels: [],
+                levels: levelShifts(tx),
             };
             const result = await work(change);
+            await change.levels.save();
             await settleAccounts(change);
             const { meta, counts, kinds } = change;
             const altered = Object.entries(meta).filter(

@@ -16,4 +16,4 @@ export const LIMITS = {
 };
 
 /** Records in a page of a pull. Large records fill a page sooner, at `bytesEach` on average. */
-export const PULL_PAGE = { fewest: 50, usual: 2500, most: 8000, bytesEach: 1200 };
+export const PULL_PAGE = { fewest: 50, most: 2500, bytesEach: 1200 };

@@ -5,10 +5,9 @@ import { requeue, settleAccepted } from "../Database/outbox.js";
 import { forgetPulled } from "../Database/rebuild.js";
 import { putPulledRows } from "../Database/rows.js";
 import { newId } from "../Rules/ids.js";
-import { PULL_PAGE } from "../Rules/limits.js";
 import { lastMoved } from "../Rules/movements.js";
-import { insist } from "../Rules/Refusal.js";
-import { slicerFor } from "./slices.js";
+import { longChange, STEP } from "./longChange.js";
+import { openPages } from "./pages.js";
 
 const readCursor = async ({ storage, cursorKey, store }) => {
     const saved = JSON.parse(await storage.getItem(cursorKey));
@@ -18,19 +17,6 @@ const readCursor = async ({ storage, cursorKey, store }) => {
 // Saved after its page has committed: a crash in between only repeats a page, which is harmless.
 const saveCursor = ({ storage, cursorKey, store }, cursor) =>
     storage.setItem(cursorKey, JSON.stringify({ generation: store.meta.generation, cursor }));
-
-/**
- * A failure shrinks the next page, in case a slow link cannot carry so much in time. Pages grow past
- * the usual size on a device that can write more records than that `atOnce`.
- */
-const fetchPage = async (link, since, atOnce = 0) => {
-    const limit = link.pageRecords ?? PULL_PAGE.usual;
-    link.pageRecords = Math.max(PULL_PAGE.fewest, Math.ceil(limit / 4));
-    const page = await link.request({ url: "/sync/pull", params: { since, limit } });
-    insist(typeof page.cursor === "string", "serverFault");
-    link.pageRecords = Math.min(2 * limit, Math.max(PULL_PAGE.usual, atOnce), PULL_PAGE.most);
-    return page;
-};
 
 /** The server has been restored from a backup, and may have lost what it once accepted. */
 const resendAccepted = (change, { epoch }) => {
@@ -49,37 +35,50 @@ const startAgain = async (change, { epoch, scope, member }) => {
     await requeue(change, "state = 'refused' AND lastError ->> 'status' = 403");
 };
 
-/** Writes the records from `start` to `end` of a page, whose rows come before its documents. */
-const applySlice = async (change, page, start, end) => {
-    const { meta } = change;
-    const { rows } = page;
-    const documents = page.documents.slice(...[start, end].map(n => Math.max(0, n - rows.length)));
-    await putPulledRows(change, rows.slice(start, end));
+const writeRecords = async (change, { rows, documents }) => {
+    await putPulledRows(change, rows);
     await putPulledDocuments(change, documents);
-    meta.lastMoved = lastMoved(documents, meta.lastMoved);
-    if (end < rows.length + page.documents.length) {
-        change.quiet = !meta.historyReady;
-        return;
-    }
-    const settled = !page.more && (await settleAccepted(change, page.version, page.now));
-    if (!page.moreRows) meta.rowsReady = true;
-    change.quiet = !settled && end === 0;
+    change.meta.lastMoved = lastMoved(documents, change.meta.lastMoved);
+    return rows.length + documents.length > 0;
+};
+
+/** Writes as much as suits one transaction. Returns the last page that it finished, if any. */
+const writeSome = async (store, pages) => {
+    let finished = null;
+    let altered = false;
+    await longChange(store, async change => {
+        const { meta } = change;
+        if (await writeRecords(change, pages.take(STEP))) altered = true;
+        change.quiet = !altered;
+        if (!pages.isRead()) return true;
+        finished = pages.current;
+        const { more, moreRows, version, now } = finished;
+        const opensTill = !moreRows && !meta.rowsReady;
+        if (opensTill) meta.rowsReady = true;
+        if (!more && (await settleAccepted(change, version, now))) change.quiet = false;
+        if (!more || opensTill || !(await pages.followsSoon())) return false;
+        await pages.turn();
+        return true;
+    });
+    return finished;
 };
 
 const finishFirstSync = async store => {
     const ids = await activeContactIds(store.db);
-    await slicerFor(store).write(ids.length, (change, start, end) => {
-        change.quiet = true;
-        return refreshAccounts(change.tx, ids.slice(start, end));
-    });
+    while (ids.length > 0) {
+        await longChange(store, async change => {
+            change.quiet = true;
+            await refreshAccounts(change.tx, ids.splice(-STEP));
+            return ids.length > 0;
+        });
+    }
     await store.change(({ meta }) => (meta.historyReady = true));
 };
 
-/** Writes `page` and those after it. Returns what `pull` does. */
-const takePages = async (link, firstPage, firstCursor) => {
+const writeAll = async (link, pages, cursor) => {
     const { store } = link;
-    const slicer = slicerFor(store);
-    for (let page = firstPage, cursor = firstCursor; ;) {
+    for (;;) {
+        const page = pages.current;
         const { epoch, scope } = store.meta;
         if (epoch !== undefined && page.epoch !== epoch) {
             await store.change(change => resendAccepted(change, page));
@@ -89,18 +88,13 @@ const takePages = async (link, firstPage, firstCursor) => {
             await store.change(change => startAgain(change, page));
             if (epoch !== undefined) return null;
         }
-        // The next page travels while this one is written. Its failure is met by the await below.
-        const coming = page.more ? fetchPage(link, page.cursor, slicer.size) : null;
-        coming?.catch(() => {});
-        await slicer.write(page.rows.length + page.documents.length, (change, start, end) =>
-            applySlice(change, page, start, end),
-        );
-        if (page.cursor !== cursor) await saveCursor(link, page.cursor);
-        cursor = page.cursor;
-        if (!page.more && !store.meta.historyReady) await finishFirstSync(store);
-        link.report({ progress: store.meta.historyReady ? null : page.progress });
-        if (!page.more) return page.now;
-        page = await coming;
+        const finished = await writeSome(store, pages);
+        if (!finished) continue;
+        if (finished.cursor !== cursor) await saveCursor(link, finished.cursor);
+        if (!finished.more && !store.meta.historyReady) await finishFirstSync(store);
+        link.report({ progress: store.meta.historyReady ? null : finished.progress });
+        if (!finished.more) return finished.now;
+        if (finished === pages.current) await pages.turn();
     }
 };
 
@@ -111,7 +105,7 @@ const takePages = async (link, firstPage, firstCursor) => {
 export const pull = async link => {
     const { db, meta } = link.store;
     const cursor = await readCursor(link);
-    const page = await fetchPage(link, cursor);
-    const take = () => takePages(link, page, cursor);
-    return page.more && !meta.historyReady ? whileFilling(db, take) : take();
+    const pages = await openPages(link, cursor);
+    const write = () => writeAll(link, pages, cursor);
+    return pages.current.more && !meta.historyReady ? whileFilling(db, write) : write();
 };

@@ -1,0 +1,17 @@
+const LONGEST_MS = 2000;
+
+/** How many records or accounts one step takes. The till waits for no more than one step and a commit. */
+export const STEP = 256;
+
+/**
+ * Runs `step(change)` in one transaction until it returns false, a screen wants the database, or
+ * time is up. Each commit rewrites index pages all over the file, so few commits are much quicker.
+ */
+export const longChange = async (store, step) => {
+    await store.db.whenIdle();
+    const until = Date.now() + LONGEST_MS;
+    await store.change(async change => {
+        let goesOn = true;
+        while (goesOn) goesOn = (await step(change)) && !store.db.isWanted() && Date.now() < until;
+    });
+};

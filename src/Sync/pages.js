@@ -1,0 +1,56 @@
+import { PULL_PAGE } from "../Rules/limits.js";
+import { insist } from "../Rules/Refusal.js";
+
+const REQUEST_LEAVES_MS = 3;
+const SOON_MS = 100;
+
+const sleep = ms => new Promise(resolve => setTimeout(resolve, ms));
+
+/** A failure shrinks the next page, in case a slow link cannot carry so much in time. */
+const fetchPage = async (link, since) => {
+    const limit = link.pageRecords ?? PULL_PAGE.most;
+    link.pageRecords = Math.max(PULL_PAGE.fewest, Math.ceil(limit / 4));
+    const page = await link.request({ url: "/sync/pull", params: { since, limit } });
+    insist(typeof page.cursor === "string", "serverFault");
+    link.pageRecords = Math.min(2 * limit, PULL_PAGE.most);
+    return page;
+};
+
+/** The pages after a cursor, a few records at a time. The next page travels while this one is read. */
+export const openPages = async (link, cursor) => {
+    let coming = fetchPage(link, cursor);
+    let taken;
+
+    const pages = {
+        current: null,
+
+        isRead: () => taken >= pages.current.rows.length + pages.current.documents.length,
+
+        /** The next `count` of this page's records. Its rows come before its documents. */
+        take(count) {
+            const { rows, documents } = pages.current;
+            const range = [taken, (taken += count)];
+            return {
+                rows: rows.slice(...range),
+                documents: documents.slice(...range.map(n => Math.max(0, n - rows.length))),
+            };
+        },
+
+        /** Whether the next page is here, or nearly, and is of the same epoch and scope. */
+        async followsSoon() {
+            const next = await Promise.race([coming.catch(() => null), sleep(SOON_MS)]);
+            return next?.epoch === pages.current.epoch && next.scope === pages.current.scope;
+        },
+
+        async turn() {
+            [pages.current, taken] = [await coming, 0];
+            if (!pages.current.more) return;
+            coming = fetchPage(link, pages.current.cursor);
+            // Its failure is met at the next turn.
+            coming.catch(() => {});
+            await sleep(REQUEST_LEAVES_MS);
+        },
+    };
+    await pages.turn();
+    return pages;
+};
