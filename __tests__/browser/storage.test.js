@@ -1,4 +1,5 @@
 import { join } from "node:path";
+import { whileFilling } from "../../src/Database/journal.js";
 import { filesHolding } from "../support/filesHolding.js";
 import { sqliteContract } from "../support/sqliteContract.js";
 import { startAdapterSite } from "./adapterPage/adapterSite.js";
@@ -25,7 +26,10 @@ const openSqlite = async (options, tab = page) => {
         method =>
         (...args) =>
             db.evaluate((db, [method, args]) => db[method](...args), [method, args]);
-    return Object.fromEntries(["all", "run", "close", "destroy"].map(name => [name, remote(name)]));
+    return {
+        ...Object.fromEntries(["all", "run", "close", "destroy"].map(name => [name, remote(name)])),
+        hasRollbackJournal: await db.evaluate(db => db.hasRollbackJournal),
+    };
 };
 
 beforeAll(async () => {
@@ -54,21 +58,40 @@ test("a second tab is told so, and opens once the first has gone", async () => {
     expect(await (await openSqlite(options)).all("SELECT n FROM t")).toEqual([{ n: 1 }]);
 });
 
-test("reloading in mid-transaction keeps every commit and no half of one", async () => {
+test("reloading in mid-transaction keeps every commit and no half of one, in a first sync too", async () => {
     const options = { name: "reloads", key: "key" };
     await (await openSqlite(options)).run("CREATE TABLE t (kind, padding)");
     for (let round = 1; round <= 5; round++) {
         await page.reload();
         const db = await openSqlite(options);
-        await db.run("INSERT INTO t VALUES ('committed', NULL)");
-        expect(await db.all("SELECT kind, count(*) AS n FROM t GROUP BY kind")).toEqual([
-            { kind: "committed", n: round },
-        ]);
-        // A small cache makes the unfinished transaction reach the file.
-        await db.run("PRAGMA cache_size = 10");
-        await db.run("BEGIN IMMEDIATE");
-        await db.run("INSERT INTO t VALUES ('unfinished', randomblob(500000))");
+        await new Promise((leftUnfinished, reject) => {
+            whileFilling(db, async () => {
+                await db.run("INSERT INTO t VALUES ('committed', randomblob(3000))");
+                expect(await db.all("SELECT kind, count(*) AS n FROM t GROUP BY kind")).toEqual([
+                    { kind: "committed", n: round },
+                ]);
+                // A small cache makes the unfinished transaction reach the file.
+                await db.run("PRAGMA cache_size = 10");
+                await db.run("BEGIN IMMEDIATE");
+                await db.run("UPDATE t SET kind = 'unfinished'");
+                await db.run("INSERT INTO t VALUES ('unfinished', randomblob(500000))");
+                await new Promise(leftUnfinished);
+            }).catch(reject);
+        });
     }
+});
+
+test("reloading while SQLite is busy waits for it to let go of the file", async () => {
+    const options = { name: "busy", key: "key" };
+    await page.evaluate(async options => {
+        const db = await window.device.openSqlite(options);
+        await db.run("CREATE TABLE t AS SELECT 1 AS n");
+        db.all(
+            "WITH RECURSIVE endless AS (SELECT 1 UNION ALL SELECT 1 FROM endless) SELECT count(*) FROM endless",
+        );
+    }, options);
+    await page.reload();
+    expect(await (await openSqlite(options)).all("SELECT n FROM t")).toEqual([{ n: 1 }]);
 });
 
 test("data and secrets outlive the browser, and none is on disk as plain text", async () => {

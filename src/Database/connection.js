@@ -46,6 +46,8 @@ export const connect = driver => {
         return result;
     };
     return {
+        hasRollbackJournal: driver.hasRollbackJournal,
+
         all: (sql, params) => inTurn(() => tx.all(sql, params)),
         get: (sql, params) => inTurn(() => tx.get(sql, params)),
         run: (sql, params) => inTurn(() => tx.run(sql, params)),

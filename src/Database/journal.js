@@ -1,8 +1,9 @@
 /**
- * Runs `work` with a rollback journal in place of the write-ahead log. Commits are as durable, and
- * each new page is encrypted and written once instead of twice, which suits filling an empty file.
+ * Runs `work` with a rollback journal in place of the write-ahead log, if the driver has one. Commits
+ * are as durable, and each new page is written once instead of twice, which suits filling a file.
  */
 export const whileFilling = async (db, work) => {
+    if (!db.hasRollbackJournal) return work();
     await db.all("PRAGMA journal_mode = TRUNCATE");
     try {
         return await work();
@@ -11,5 +12,5 @@ export const whileFilling = async (db, work) => {
     }
 };
 
-/** Moves the log into the file now, so that no sale's commit has to when the log is full. */
-export const emptyLog = db => db.all("PRAGMA wal_checkpoint(PASSIVE)");
+/** Moves the log into the file now, so that neither a sale's commit nor the next opening has to. */
+export const emptyLog = db => db.all("PRAGMA wal_checkpoint(TRUNCATE)");

@@ -55,6 +55,8 @@ export const openSqlite = async ({ name, key }) => {
     };
 
     return {
+        // With sectors as large as a page, as here, this SQLite cannot play an encrypted one back.
+        hasRollbackJournal: false,
         all: whileOpen("all"),
         run: whileOpen("run"),
         close,

@@ -33,7 +33,7 @@ export const createSync = ({ store, request, storage, cursorKey, clock, emit }) 
     let timer = null;
     let started = false;
     let failures = 0;
-    let lastWriteAt = 0;
+    let lastWriteAt = clock();
 
     const report = update => {
         state = { ...state, ...update };

@@ -51,7 +51,13 @@ const all = async (sql, params = []) => {
     }
 };
 
+// A busy worker outlives its page by a moment and keeps the files open, so each worker holds this
+// lock until it ends, and the next one waits for it.
+const waitForFiles = folder =>
+    new Promise(held => navigator.locks.request(`${folder} files`, () => new Promise(held)));
+
 const open = async ({ folder, key }) => {
+    await waitForFiles(folder);
     const wasm = await loading;
     sqlite = Factory(wasm);
     files = await AccessHandlePoolVFS.create(folder, wasm);
