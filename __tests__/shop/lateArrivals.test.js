@@ -10,6 +10,7 @@ import { saveProduct } from "../../src/Api/products.js";
 import { getOrder } from "../../src/Api/purchases.js";
 import { getCashPosition } from "../../src/Api/reports.js";
 import { changeMember, listMembers, setPlan } from "../../src/Api/team.js";
+import { applyEdit, standInFor } from "../../src/Rules/records.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();
@@ -51,7 +52,10 @@ describe("a debt whose customer was refused", () => {
         }
     });
 
-    test("keeps the opening balance of an import that arrives after it", async () => {
+    test.each([
+        ["keeps the opening balance of an import that arrives after it", undefined, 600],
+        ["keeps only the later opening balance, if it was given one meanwhile", 450, 550],
+    ])("%s", async (_, opening, balance) => {
         const team = await context.open();
         const { owner } = team;
         const manager = await team.addMember("manager");
@@ -61,15 +65,32 @@ describe("a debt whose customer was refused", () => {
         await addContacts(manager, { kind: "customer", contacts: [{ name: "Bo", opening: 500 }] });
         const [customer] = (await searchContacts(manager, { kind: "customer" })).items;
         await sellUnits(manager, product, 1, { customer });
+        await changeMember(owner, { id, role: "cashier" });
+        await team.syncAll();
+        expect((await getAccount(owner, customer.id)).balance).toBe(100);
 
-        for (const [role, balance] of [
-            ["cashier", 100],
-            ["manager", 600],
-        ]) {
-            await changeMember(owner, { id, role });
-            await team.syncAll();
-            expect((await getAccount(owner, customer.id)).balance).toBe(balance);
+        await saveContact(owner, { id: customer.id, opening });
+        await changeMember(owner, { id, role: "manager" });
+        await team.syncAll();
+        for (const shop of team.devices) {
+            expect((await getAccount(shop, customer.id)).balance).toBe(balance);
         }
+    });
+
+    test("takes an edit that was made before the sale, and keeps it under the real contact", () => {
+        const edit = (patch, at, isNew) => ({ kind: "contact", id: "c", patch, at, isNew });
+        const sale = { contactId: "c", contactName: "Bo", party: "customer", at: 30 };
+        const edits = [
+            standInFor(sale),
+            edit({ creditLimit: 900, mergedInto: "d" }, 20),
+            edit({ name: "Bo", kind: "customer", creditLimit: 100, area: "North" }, 10, true),
+        ];
+        expect(edits.reduce(applyEdit, null)).toMatchObject({
+            creditLimit: 900,
+            mergedInto: "d",
+            area: "North",
+            createdAt: 10,
+        });
     });
 });
 
@@ -90,6 +111,7 @@ test("a paid delivery does not wait for a refused order, which counts it on arri
     await team.syncAll();
     expect(await statesOf(manager)).toEqual(["refused"]);
     expect((await getCashPosition(owner)).paymentsOut).toBe(200);
+    expect((await getOrder(manager, order.id)).received).toEqual({ [product.id]: 4000 });
 
     await setPlan(owner, "pro");
     await retryRefused(manager);
@@ -99,6 +121,7 @@ test("a paid delivery does not wait for a refused order, which counts it on arri
             status: "partial",
             received: { [product.id]: 4000 },
         });
+        expect(await shop.db.all("SELECT * FROM edits")).toEqual([]);
     }
 });
 

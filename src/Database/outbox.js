@@ -37,18 +37,21 @@ export const enqueue = async (change, { id, op }, { payload, documents, edits })
     change.counts.pending += 1;
 };
 
-/** Takes away what items wrote here and the server has not confirmed. */
-const withdraw = async (change, seqs) => {
-    const { tx } = change;
-    const mine = [`outboxSeq ${IN_LIST}`, [list(seqs)]];
-    await removeDocuments(
-        change,
-        await tx.all(`SELECT id, body FROM documents WHERE ${mine[0]}`, mine[1]),
-    );
-    const edits = await tx.all(`SELECT kind, id FROM edits WHERE ${mine[0]}`, mine[1]);
-    await tx.run(`DELETE FROM edits WHERE ${mine[0]}`, mine[1]);
+/** Takes away the documents that items wrote here and the server has not confirmed. */
+const withdrawDocuments = async (change, seqs) => {
+    const sql = `SELECT id, body FROM documents WHERE outboxSeq ${IN_LIST}`;
+    await removeDocuments(change, await change.tx.all(sql, [list(seqs)]));
+};
+
+const withdrawEdits = async (change, where, params) => {
+    const edits = await change.tx.all(`SELECT kind, id FROM edits WHERE ${where}`, params);
+    await change.tx.run(`DELETE FROM edits WHERE ${where}`, params);
     await refreshEdited(change, edits);
 };
+
+// What a delivery brought stays on its order for as long as the server has no copy of that order.
+const OUTDATED_EDITS = `outboxSeq NOT IN (SELECT seq FROM outbox WHERE ${UNACCEPTED} OR state = 'accepted')
+    AND NOT EXISTS (SELECT 1 FROM orders WHERE orders.id = edits.id AND base = 'null')`;
 
 export const countItems = db =>
     db.get(`SELECT (SELECT count(*) FROM outbox WHERE ${UNSENT}) AS pending,
@@ -105,8 +108,9 @@ export const settleAccepted = async (change, version, now) => {
     ]);
     if (done.length === 0) return false;
     const seqs = done.map(item => item.seq);
-    await withdraw(change, seqs);
     await tx.run(`UPDATE outbox SET state = 'settled' WHERE seq ${IN_LIST}`, [list(seqs)]);
+    await withdrawDocuments(change, seqs);
+    await withdrawEdits(change, OUTDATED_EDITS);
     const oldest = `SELECT seq FROM outbox WHERE state = 'settled' ORDER BY seq ${LIMIT}`;
     await tx.run(`DELETE FROM outbox WHERE seq IN (${oldest}) AND acceptedAt < ?`, [
         2 * seqs.length,
@@ -125,7 +129,8 @@ export const requeue = async (change, where, params = []) => {
 };
 
 export const dropItem = async (change, seq) => {
-    await withdraw(change, [seq]);
+    await withdrawDocuments(change, [seq]);
+    await withdrawEdits(change, "outboxSeq = ?", [seq]);
     await change.tx.run("DELETE FROM outbox WHERE seq = ?", [seq]);
     await recount(change);
 };

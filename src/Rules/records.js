@@ -106,8 +106,8 @@ const DEFAULTS = {
     expense: { method: "cash" },
 };
 
-/** When a field was last set. Only fields edited since the row was made carry a stamp. */
-export const stampOf = (row, field) => row.stamps?.[field] ?? row.createdAt;
+/** When a field was last set. Only edited fields carry a stamp, and any edit beats a stand-in. */
+export const stampOf = (row, field) => row.stamps?.[field] ?? (row.standIn ? 0 : row.createdAt);
 
 /**
  * The contact that a document names, for as long as the real one is refused or has not arrived, so

@@ -75,11 +75,16 @@ export const importContacts = {
             ...contact,
             patch: { ...contact.patch, kind: party },
         }));
-        const openings = rows
-            .filter(row => row.opening)
-            .map(row =>
-                openingRecord(world, row.id, payload, { ...row.patch, id: row.id }, row.opening),
-            );
+        const standIns = new Set(known.map(row => row.id));
+        const openings = [];
+        for (const { id: own, patch, opening: balance } of rows.filter(row => row.opening)) {
+            const contact = { ...patch, id: own };
+            const stamped = { ...p.stampFrom(payload), opening: balance };
+            // Someone may have given the stand-in an opening balance meanwhile.
+            if (standIns.has(own))
+                openings.push(...(await replaceOpening(world, own, stamped, contact)));
+            else openings.push(openingRecord(world, own, payload, contact, balance));
+        }
         return {
             documents: [p.record(world, id, "import", summary), ...openings],
             edits: rows.map(row => ({
