@@ -10,10 +10,12 @@ import { pushItems, saleItem } from "../support/payloads.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 let largestReply = Infinity;
+let spoil = null;
 const context = withServer({
     prepare: app =>
         app.addHook("onSend", async (request, _reply, body) => {
             if (body?.length > largestReply) request.socket.destroy();
+            return spoil && request.url.startsWith("/sync/pull") ? spoil(body) : body;
         }),
 });
 const BATCHES = Math.ceil((3 * PULL_PAGE.most) / LIMITS.pushItems);
@@ -37,6 +39,7 @@ beforeAll(async () => {
 
 afterEach(async () => {
     largestReply = Infinity;
+    spoil = null;
     context.server.switches.offline = false;
     await shop.close();
 });
@@ -107,6 +110,18 @@ test("a link that cannot carry a whole page gets through in smaller ones", async
     await shop.sync.run();
     expect(shop.sync.status.offline).toBe(true);
     for (let tries = 0; tries < 50 && !shop.historyReady; tries++) await shop.sync.run();
+    expect(await balance()).toBe(SALES * 100);
+});
+
+test.each([
+    ["cut off after a record", page => page.slice(0, page.lastIndexOf("\n,"))],
+    ["laid out again by a proxy", page => JSON.stringify(JSON.parse(page))],
+])("a page that was %s is fetched again, and nothing is skipped", async (name, change) => {
+    shop = await newDevice(`${name}.db`);
+    spoil = change;
+    await expect(syncOrThrow(shop)).rejects.toMatchObject({ code: "serverFault" });
+    spoil = null;
+    await syncOrThrow(shop);
     expect(await balance()).toBe(SALES * 100);
 });
 

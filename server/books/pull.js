@@ -1,4 +1,5 @@
 import { PULL_PAGE } from "../../src/Rules/limits.js";
+import { writePage } from "../../src/Rules/pullPage.js";
 import { scopeOf } from "../../src/Rules/roles.js";
 import { documentFor, rowFor, seesEverything } from "../../src/Rules/visibility.js";
 
@@ -76,7 +77,7 @@ export const pull = async (store, member, cursor, limit = PULL_PAGE.most) => {
         visible(stored, doc => documentFor(member, doc)),
     );
 
-    const header = JSON.stringify({
+    return writePage({
         cursor: [epoch, scope, rows.position, documents.position].join("."),
         more: rows.position < version || documents.position < version,
         moreRows: rows.position < version,
@@ -86,6 +87,7 @@ export const pull = async (store, member, cursor, limit = PULL_PAGE.most) => {
         version,
         now: Date.now(),
         member: { userId, role, locationIds },
+        rows: rows.texts,
+        documents: documents.texts,
     });
-    return `${header.slice(0, -1)},"rows":[${rows.texts}],"documents":[${documents.texts}]}`;
 };

@@ -81,7 +81,8 @@ const followMerges = async tx => {
 export const activeContactIds = async db =>
     (
         await db.all(
-            "SELECT contactId FROM entries UNION SELECT id FROM contacts WHERE balance <> 0",
+            `SELECT contactId FROM entries
+            UNION SELECT id FROM contacts INDEXED BY contactsByBalance WHERE balance <> 0`,
         )
     ).map(row => row.contactId);
 

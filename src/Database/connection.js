@@ -9,8 +9,10 @@ export const LIMIT = "LIMIT +?";
 
 export const list = values => JSON.stringify([...values]);
 
-const valuesSql = (head, width, size, tail) =>
-    `${head} VALUES ${Array(size).fill(`(${Array(width).fill("?")})`)} ${tail}`;
+const valuesSql = (head, width, size, tail) => {
+    const row = `(?${",?".repeat(width - 1)})`;
+    return `${head} VALUES ${row}${`,${row}`.repeat(size - 1)} ${tail}`;
+};
 
 const statementsOn = driver => ({
     all: (sql, params) => driver.all(sql, params),

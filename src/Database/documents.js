@@ -80,7 +80,7 @@ export const removeDocuments = async (change, stored) => {
     await change.tx.run(`DELETE FROM documents WHERE id ${IN_LIST}`, [list(stored.map(s => s.id))]);
 };
 
-const insert = async (change, docs, outboxSeq) => {
+const insert = async (change, docs, outboxSeq, textOf = JSON.stringify) => {
     await change.tx.runValues(
         `INSERT INTO documents
             (id, kind, date, at, locationId, contactId, userId, number, total, outboxSeq, body)`,
@@ -95,43 +95,36 @@ const insert = async (change, docs, outboxSeq) => {
             doc.number ?? null,
             doc.total ?? doc.amount ?? null,
             outboxSeq,
-            JSON.stringify(doc),
+            textOf(doc),
         ]),
     );
     await post(change, docs);
 };
 
-const storedCopies = async (tx, docs) => {
-    const sql = `SELECT id, outboxSeq, body FROM documents WHERE id ${IN_LIST}`;
-    const found = await tx.all(sql, [list(docs.map(doc => doc.id))]);
-    return new Map(found.map(stored => [stored.id, stored]));
-};
+const storedCopies = (tx, docs) =>
+    tx.all(`SELECT id, body FROM documents WHERE id ${IN_LIST}`, [list(docs.map(doc => doc.id))]);
 
 /** Writes an action's own documents. One that is already here stays as it is. */
 export const putLocalDocuments = async (change, docs, outboxSeq) => {
     const copies = await storedCopies(change.tx, docs);
-    const fresh = docs.filter(doc => !copies.has(doc.id));
+    const fresh = docs.filter(doc => !copies.some(({ id }) => id === doc.id));
     await insert(change, fresh, outboxSeq);
 };
 
-/** The server's copy replaces this device's. Usually they are the same, and only the tag goes. */
-export const putPulledDocuments = async (change, docs) => {
+/**
+ * `texts` holds each document's JSON. The server's copy replaces this device's: usually they are the
+ * same, and only the tag goes.
+ */
+export const putPulledDocuments = async (change, docs, texts) => {
     if (docs.length === 0) return;
+    const fresh = new Map(docs.map((doc, n) => [doc.id, texts[n]]));
     const copies = await storedCopies(change.tx, docs);
-    const same = new Set();
-    for (const doc of docs) {
-        if (copies.has(doc.id) && copies.get(doc.id).body === JSON.stringify(doc)) same.add(doc.id);
-    }
+    const same = copies.filter(({ id, body }) => body === fresh.get(id)).map(({ id }) => id);
+    for (const id of same) fresh.delete(id);
+    const isFresh = ({ id }) => fresh.has(id);
     await change.tx.run(`UPDATE documents SET outboxSeq = NULL WHERE id ${IN_LIST}`, [list(same)]);
-    await removeDocuments(
-        change,
-        [...copies.values()].filter(stored => !same.has(stored.id)),
-    );
-    await insert(
-        change,
-        docs.filter(doc => !same.has(doc.id)),
-        null,
-    );
+    await removeDocuments(change, copies.filter(isFresh));
+    await insert(change, docs.filter(isFresh), null, doc => fresh.get(doc.id));
 };
 
 export const findDocument = async (db, id) => {

@@ -56,7 +56,8 @@ const undo = doc =>
         return [goods, { ...back, ...money, qty: 0, expiry: null }];
     });
 
-const eachLine = moveLine => doc => doc.lines.flatMap(line => moveLine(doc, line));
+// Not flatMap, which is much slower, and a first sync runs this for every sale.
+const eachLine = moveLine => doc => [].concat(...doc.lines.map(line => moveLine(doc, line)));
 
 const MOVEMENTS = {
     sale: eachLine((doc, line) =>

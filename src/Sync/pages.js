@@ -1,17 +1,27 @@
+import axios from "axios";
 import { PULL_PAGE } from "../Rules/limits.js";
+import { readPage } from "../Rules/pullPage.js";
 import { insist } from "../Rules/Refusal.js";
 
-const REQUEST_LEAVES_MS = 3;
 const SOON_MS = 100;
 
 const sleep = ms => new Promise(resolve => setTimeout(resolve, ms));
+
+const transformResponse = [
+    (text, _headers, status) => (status < 300 ? readPage(text) : text),
+    ...axios.defaults.transformResponse,
+];
 
 /** A failure shrinks the next page, in case a slow link cannot carry so much in time. */
 const fetchPage = async (link, since) => {
     const limit = link.pageRecords ?? PULL_PAGE.most;
     link.pageRecords = Math.max(PULL_PAGE.fewest, Math.ceil(limit / 4));
-    const page = await link.request({ url: "/sync/pull", params: { since, limit } });
-    insist(typeof page.cursor === "string", "serverFault");
+    const page = await link.request({
+        url: "/sync/pull",
+        params: { since, limit },
+        transformResponse,
+    });
+    insist(page, "serverFault");
     link.pageRecords = Math.min(2 * limit, PULL_PAGE.most);
     return page;
 };
@@ -26,7 +36,7 @@ export const openPages = async (link, cursor) => {
 
         isRead: () => taken >= pages.current.rows.length + pages.current.documents.length,
 
-        /** The next `count` of this page's records. Its rows come before its documents. */
+        /** The next `count` of this page's records, as JSON texts. Its rows come before its documents. */
         take(count) {
             const { rows, documents } = pages.current;
             const range = [taken, (taken += count)];
@@ -48,7 +58,8 @@ export const openPages = async (link, cursor) => {
             coming = fetchPage(link, pages.current.cursor);
             // Its failure is met at the next turn.
             coming.catch(() => {});
-            await sleep(REQUEST_LEAVES_MS);
+            // Lets the request leave.
+            await sleep(0);
         },
     };
     await pages.turn();

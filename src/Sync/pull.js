@@ -36,9 +36,11 @@ const startAgain = async (change, { epoch, scope, member }) => {
 };
 
 const writeRecords = async (change, { rows, documents }) => {
-    await putPulledRows(change, rows);
-    await putPulledDocuments(change, documents);
-    change.meta.lastMoved = lastMoved(documents, change.meta.lastMoved);
+    const parsed = texts => texts.map(text => JSON.parse(text));
+    const docs = parsed(documents);
+    await putPulledRows(change, parsed(rows));
+    await putPulledDocuments(change, docs, documents);
+    change.meta.lastMoved = lastMoved(docs, change.meta.lastMoved);
     return rows.length + documents.length > 0;
 };
 
