@@ -1,5 +1,6 @@
 import { accountOf } from "../Database/accounts.js";
 import { NOT_REVERSED } from "../Database/documents.js";
+import { bodyOf } from "../Database/rows.js";
 import { reaches } from "../Rules/roles.js";
 import { IS_REVERSED, statusAdder } from "./documents.js";
 import { pagedSql, rangeOf } from "./paging.js";
@@ -28,15 +29,17 @@ export const BY_CONTACT = "documents INDEXED BY documentsByContact";
  */
 export const listHistory = async (shop, options) => {
     const { sql, params, bought, accountId } = await historyScope(shop, options);
-    const query = `SELECT id, number, date, total, json_array_length(body, '$.lines') AS lineCount,
-            ${bought === "delivery" ? "body ->> 'invoiceNumber' AS invoiceNumber," : ""}
-            ${IS_REVERSED} AS reversed, open, due
+    // Each column of each row costs a driver more than the search does, so a row comes as one.
+    const query = `SELECT json_array(id, number, date, total, json_array_length(body, '$.lines'), open,
+            due, ${IS_REVERSED}${bought === "delivery" ? ", body ->> 'invoiceNumber'" : ""}) AS body
         FROM ${BY_CONTACT} LEFT JOIN (SELECT id, open, due FROM bills WHERE accountId = ?) USING (id)
         WHERE ${sql} ORDER BY date DESC, at DESC`;
     const addStatus = statusAdder(shop);
     return pagedSql(shop.db, options, query, [accountId, ...params, bought], row => {
-        row.kind = bought;
-        return addStatus(row, row);
+        const [id, number, date, total, lineCount, open, due, reversed, invoiceNumber] =
+            bodyOf(row);
+        const doc = { id, kind: bought, number, date, total, lineCount, due, invoiceNumber };
+        return addStatus(doc, { reversed, open });
     });
 };
 
