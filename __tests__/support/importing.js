@@ -3,7 +3,7 @@ import { readFile } from "../../src/Rules/importing/file.js";
 import { previewRows } from "../../src/Rules/importing/preview.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 
-export const finish = steps => {
+const finish = steps => {
     for (;;) {
         const { done, value } = steps.next();
         if (done) return value;

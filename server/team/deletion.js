@@ -2,7 +2,7 @@ import { DAY } from "../durations.js";
 import { BUSINESS_TABLES } from "../storage/tables.js";
 
 /** Long enough for every request that was under way to have ended. */
-export const PURGE_DELAY = DAY;
+const PURGE_DELAY = DAY;
 
 /**
  * Closes a business at once. Each membership stays as a marker that outlives the purge, so that

@@ -13,7 +13,7 @@ const BEST_SELLERS = { count: 8, days: 30, lines: 1000 };
 const SALES_FOR_LAST_PRICE = 200;
 
 /** The products most often on the latest lines sold here, so older history is never read. */
-export const listBestSellers = async (shop, locationId) => {
+const listBestSellers = async (shop, locationId) => {
     const { count, days, lines } = BEST_SELLERS;
     const rows = await shop.db.all(
         `SELECT ${WITH_LEVEL} FROM (

@@ -10,7 +10,7 @@ import { refreshEdited } from "./rows.js";
 
 const KEEP_MS = 30 * DAY_MS;
 
-export const UNSENT = "state IN ('pending', 'waiting')";
+const UNSENT = "state IN ('pending', 'waiting')";
 export const UNACCEPTED = "state IN ('pending', 'waiting', 'refused')";
 
 /** Tells one try of an item from another, so that the server knows a retry from a repeat. */

@@ -93,7 +93,7 @@ const reindex = async (tx, kind, changes) => {
  * Works rows out again. `pulled` maps ids to new server copies (null for none); the others keep
  * the copy that they have.
  */
-export const refreshRows = async (change, kind, ids, pulled = new Map()) => {
+const refreshRows = async (change, kind, ids, pulled = new Map()) => {
     const { tx } = change;
     const { table, index, columns: columnsOf } = KINDS[kind];
     const stored = await tx.all(`SELECT * FROM ${table} WHERE id ${IN_LIST}`, [list(ids)]);

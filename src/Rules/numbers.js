@@ -32,7 +32,7 @@ const quantityFormat = cached(
 );
 
 /** "." or ",". Found from a formatted number, since iOS has no formatToParts. */
-export const decimalMarkOf = cached(locale =>
+const decimalMarkOf = cached(locale =>
     quantityFormat(locale).format(1.5).includes(",") ? "," : ".",
 );
 

@@ -107,7 +107,7 @@ const DEFAULTS = {
 };
 
 /** When a field was last set. Only edited fields carry a stamp, and any edit beats a stand-in. */
-export const stampOf = (row, field) => row.stamps?.[field] ?? (row.standIn ? 0 : row.createdAt);
+const stampOf = (row, field) => row.stamps?.[field] ?? (row.standIn ? 0 : row.createdAt);
 
 /**
  * The contact that a document names, for as long as the real one is refused or has not arrived, so
