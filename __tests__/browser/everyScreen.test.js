@@ -1,8 +1,11 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { requestMagicLink } from "../../src/Api/account.js";
+import { STAFF_ROLES } from "../../src/Rules/accounts.js";
 import { nodeClient } from "../../tools/nodeDevice.js";
-import { button, fill, goTo, look, setUpApp, synced, tap } from "../support/browser.js";
+import { button, fill, goTo, look, screenshot, setUpApp, synced, tap } from "../support/browser.js";
 import { crowd, CROWDED } from "../support/crowdedShop.js";
+import { sellUnits } from "../support/shop.js";
+import { tour } from "./tour.js";
 
 const app = setUpApp();
 
@@ -45,77 +48,25 @@ const spoiltAmounts = () => {
     return spoilt;
 };
 
-const BACK = "Back";
-const tab = name => ({ role: "tab", name });
-const chip = name => ({ role: "radio", name });
-const REPORTS = ["Profit and loss", "Top products", "Slow movers", "Tax", "Branch comparison"];
+// A missing string shows as its key, and a missing value as one of the others.
+const RAW_TEXT = /^[a-z]\w*([.:]\w+)+$|\{\{|\b(undefined|null|NaN)\b|went wrong|did not load/m;
 
-/** From each entry of the drawer: what to tap, and the screen that it must lead to, if any. */
-const TOURS = {
-    Sell: ["Sell", [/Industrial/, "Sell"], [/^Charge/, "Sell"]],
-    Sales: ["Sales", [/Chukwuemeka/, "Receipt"], [/^Return/, "SaleReturn"]],
-    Customers: [
-        "Contacts",
-        ["More"],
-        ["Import from a file", "ContactImport"],
-        [BACK],
-        ["More"],
-        ["Find duplicates", "Duplicates"],
-        [BACK],
-        ["More"],
-        ["Whom to chase", "Ageing"],
-        [/^Chukwuemeka/, "Contact"],
-        ["Record payment", "Payment"],
-        [BACK],
-        ["Edit", "ContactEdit"],
-        [BACK],
-        ["Merge", "ContactMerge"],
-        [BACK],
-        ["History", "ContactHistory"],
-        [BACK],
-        ["Statement", "Statement"],
-        [/^Payment /, "PaymentReceipt"],
-    ],
-    Suppliers: ["Contacts", [/^West African/, "Contact"]],
-    Products: ["Products", ["Categories", "Categories"], [BACK], [/Industrial/, "ProductEdit"]],
-    Inventory: [
-        "Inventory",
-        ...["Receive", "Adjust", "Transfer", "Convert"].flatMap(move => [
-            [new RegExp(`^${move}.*Industrial`), move],
-            [BACK],
-        ]),
-        ["Stock count", "StockCount"],
-        [BACK],
-        ["Restock", "Restock"],
-        [BACK],
-        ["Deliveries", "Deliveries"],
-        [/West African/, "Delivery"],
-        ["Send goods back", "SupplierReturn"],
-    ],
-    "Purchase orders": ["Orders", [/West African/, "Order"], ["Edit order", "OrderEdit"]],
-    Money: [
-        "Money",
-        [/Clearing/, "ExpenseEdit"],
-        [BACK],
-        [tab("Cash position"), "Money"],
-        [tab("Payments"), "Money"],
-        ["Record payment", "PaymentEntry"],
-    ],
-    Reports: ["Reports", ...REPORTS.map(name => [chip(name), "Reports"])],
-    Activity: ["Activity"],
-    Team: ["Team", ["Invite someone", "MemberEdit"]],
-    Settings: [
-        "Settings",
-        [/^Business details/, "BusinessDetails"],
-        [BACK],
-        [/^Locations/, "Locations"],
-        [BACK],
-        [/^Plan/, "Plan"],
-        [BACK],
-        [/^Delete business/, "DeleteBusiness"],
-        ["Sync status", "SyncStatus"],
-    ],
+/** Waits for a screen and its data, checks what it says, and gives that text. */
+const read = async (page, name) => {
+    const screen = page.getByTestId(`screen ${name}`).filter({ visible: true });
+    await screen.waitFor();
+    if (name !== "Opening")
+        await screen
+            .getByText(/^Loading/)
+            .first()
+            .waitFor({ state: "hidden" });
+    const text = await screen.innerText();
+    expect(text).not.toMatch(RAW_TEXT);
+    return text;
 };
+
+const expectWholeAmounts = async (page, name) =>
+    expect({ name, spoilt: await page.evaluate(spoiltAmounts) }).toEqual({ name, spoilt: [] });
 
 test("every screen passes axe, and keeps its amounts whole when enlarged", async () => {
     const { owner } = await app.seed(CROWDED);
@@ -124,15 +75,9 @@ test("every screen passes axe, and keeps its amounts whole when enlarged", async
     const page = await app.open(ENLARGED);
     const seen = [];
     const inspect = async name => {
-        const screen = page.getByTestId(`screen ${name}`).filter({ visible: true });
-        await screen.waitFor();
-        if (name !== "Opening")
-            await screen
-                .getByText(/^Loading/)
-                .first()
-                .waitFor({ state: "hidden" });
+        await read(page, name);
         await look(page, `screen ${seen.push(name)} ${name}`);
-        expect({ name, spoilt: await page.evaluate(spoiltAmounts) }).toEqual({ name, spoilt: [] });
+        await expectWholeAmounts(page, name);
     };
 
     await inspect("Welcome");
@@ -155,23 +100,30 @@ test("every screen passes axe, and keeps its amounts whole when enlarged", async
     app.server.switches.refusal = null;
     await page.reload();
     await synced(page);
-    await inspect("Home");
-
-    for (const [entry, [first, ...steps]] of Object.entries(TOURS)) {
-        await goTo(page, entry);
-        await inspect(first);
-        for (const [control, leadsTo] of steps) {
-            const target = control.role
-                ? page.getByRole(control.role, { name: control.name, exact: true })
-                : button(page, control);
-            await target.first().click();
-            if (leadsTo) await inspect(leadsTo);
-        }
-        await page.reload();
-    }
+    await tour(page, "owner", inspect);
     await goTo(page, "Settings");
     await tap(page, /^Switch business/);
     await inspect("Businesses");
 
     expect(new Set(seen)).toEqual(new Set(routeNames()));
 }, 300_000);
+
+test.each(STAFF_ROLES)(
+    "the %s is offered their own screens, and each of them opens",
+    async role => {
+        const team = await app.seed(CROWDED);
+        const { generator, customer } = await crowd(team.owner);
+        await team.syncAll();
+        const member = await team.addMember(role);
+        if (role === "cashier") await sellUnits(member, generator, 1, { customer });
+        const page = await app.signIn(member);
+        const texts = [];
+
+        await tour(page, role, async name => {
+            await screenshot(page, `${role} ${texts.push(await read(page, name))} ${name}`);
+            await expectWholeAmounts(page, name);
+        });
+
+        expect(texts.some(text => /cost|profit|987,654,321/i.test(text))).toBe(role !== "cashier");
+    },
+);

@@ -67,4 +67,5 @@ export const crowd = async shop => {
         amount: 456_789_012_300,
         note: "Apapa terminal, three containers held over the long weekend",
     });
+    return { generator, customer };
 };
