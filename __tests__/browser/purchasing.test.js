@@ -36,10 +36,10 @@ const chooseMill = async page => {
     await pickFromSheet(page, "Valley Mill");
 };
 
-const openDelivery = async page => {
+const openDelivery = async (page, name = "Valley Mill") => {
     await goTo(page, "Inventory");
     await tap(page, "Deliveries");
-    await page.getByRole("button", { name: "Valley Mill" }).click();
+    await page.getByRole("button", { name }).click();
 };
 
 const question = page => page.getByRole("alertdialog").or(page.getByRole("dialog")).last();
@@ -191,4 +191,15 @@ test("a low product becomes a draft order for its last supplier", async () => {
     await see(page, "1 × $0.50");
     await tap(page, "Back");
     await see(page, "2 low products are already on order.");
+});
+
+test("a payment made from a delivery settles that bill, and not an older one", async () => {
+    const { owner, mill, expectBalance } = await seed();
+    await addStocked(owner, 100, {}, { supplierId: mill.id });
+    await addStocked(owner, 10, { name: "Salt" }, { supplierId: mill.id });
+    const page = await app.signIn(owner);
+    await openDelivery(page, "$5.00");
+    for (const name of ["Record payment", "Save payment", "Done"]) await tap(page, name);
+    await see(page, "Paid");
+    await expectBalance(5000);
 });

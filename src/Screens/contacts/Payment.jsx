@@ -10,12 +10,14 @@ const loadAccount = async (shop, id) => ({
     bills: await listOpenBills(shop, id),
 });
 
+/** A payment on an account. With a `billId`, it starts as the payment of that bill. */
 const Payment = ({ route }) => {
     const { t } = useTranslation("contacts");
-    const query = useShopQuery(loadAccount, route.params.contactId);
+    const { contactId, billId } = route.params;
+    const query = useShopQuery(loadAccount, contactId);
     return (
         <LoadedPage title={t("payment.title")} query={query}>
-            {data => <PaymentForm {...data} />}
+            {data => <PaymentForm {...data} billId={billId} />}
         </LoadedPage>
     );
 };

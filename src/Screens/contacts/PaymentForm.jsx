@@ -24,7 +24,7 @@ import { balanceOf } from "./describeContact";
 
 const OPPOSITE = { in: "out", out: "in" };
 
-const PaymentForm = ({ account, bills }) => {
+const PaymentForm = ({ account, bills, billId }) => {
     const { kind, balance } = account;
     const { t } = useTranslation("contacts");
     const navigation = useNavigation();
@@ -33,11 +33,22 @@ const PaymentForm = ({ account, bills }) => {
     const format = useFormat();
     const [{ id, today }] = useState(() => ({ id: newId(shop.now()), today: shop.today() }));
     const [type, setType] = useState("pay");
-    const [billIds, setBillIds] = useState([]);
+    const [billIds, setBillIds] = useState(billId ? [billId] : []);
 
     const inFull = of => Math.max(0, of === "refund" ? -balance : balance) || null;
+    const openOn = ids =>
+        sum(
+            bills.filter(bill => ids.includes(bill.id)),
+            bill => bill.open,
+        ) || inFull(type);
     const form = useForm({
-        initial: { amount: inFull("pay"), method: "cash", date: today, reference: "", reason: "" },
+        initial: {
+            amount: openOn(billIds),
+            method: "cash",
+            date: today,
+            reference: "",
+            reason: "",
+        },
         types: { amount: "amount" },
         onSubmit: async ({ amount, method, date, reference, reason }) => {
             insist(amount !== null, "required", {}, "amount");
@@ -58,11 +69,6 @@ const PaymentForm = ({ account, bills }) => {
         },
     });
 
-    const openOn = ids =>
-        sum(
-            bills.filter(bill => ids.includes(bill.id)),
-            bill => bill.open,
-        ) || inFull(type);
     const tick = ids => {
         // An amount that was typed is the money in hand, and ticking only says where it goes.
         if (form.values.amount === openOn(billIds)) form.set({ amount: openOn(ids) });

@@ -146,7 +146,7 @@ const DeliveryView = ({ doc }) => {
                         hue="green"
                         icon="cash"
                         title={t("delivery.pay")}
-                        onPress={() => navigate("Payment", { contactId })}
+                        onPress={() => navigate("Payment", { contactId, billId: id })}
                     />
                 )}
             </LinesCard>
