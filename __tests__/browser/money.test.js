@@ -1,4 +1,5 @@
-import { listExpenses } from "../../src/Api/expenses.js";
+import { saveLocation } from "../../src/Api/business.js";
+import { listExpenses, saveExpense } from "../../src/Api/expenses.js";
 import { expectAccessible, fill, goTo, see, setUpApp, synced, tap } from "../support/browser.js";
 import { addCustomer, addProduct, sellUnits } from "../support/shop.js";
 
@@ -70,4 +71,15 @@ test("an accountant records drawings, and reaches a customer's own payment scree
     await page.getByRole("dialog").getByText("Hill Kiosk").click();
     await card(page, "From a customer").waitFor({ state: "detached" });
     await see(page, "Hill Kiosk");
+});
+
+test("an expense at an archived location still names it", async () => {
+    const team = await app.seed({ locations: ["Main", "Annex", "Depot"] });
+    const locationId = team.locationId("Annex");
+    await saveExpense(team.owner, { locationId, category: "Rent", amount: 500 });
+    await saveLocation(team.owner, { id: locationId, archived: true });
+    const page = await app.signIn(team.owner);
+    await goTo(page, "Money");
+    await card(page, /^Rent/).click();
+    await card(page, "Location: Annex").waitFor();
 });

@@ -1,6 +1,8 @@
 import { jest } from "@jest/globals";
+import { saveLocation } from "../../src/Api/business.js";
 import { getAccount, saveContact } from "../../src/Api/contacts.js";
 import { receiveGoods } from "../../src/Api/deliveries.js";
+import { saveOrder } from "../../src/Api/orders.js";
 import { listOrders } from "../../src/Api/purchases.js";
 import { button, fill, goTo, look, see, setUpApp, tap } from "../support/browser.js";
 import { addProduct, here, sellUnits } from "../support/shop.js";
@@ -16,8 +18,8 @@ import { choose } from "../support/till.js";
 jest.setTimeout(90_000);
 const app = setUpApp();
 
-const seed = async () => {
-    const team = await app.seed();
+const seed = async business => {
+    const team = await app.seed(business);
     const { owner } = team;
     const mill = await saveContact(owner, { kind: "supplier", name: "Valley Mill" });
     const expectBalance = balance =>
@@ -202,4 +204,23 @@ test("a payment made from a delivery settles that bill, and not an older one", a
     for (const name of ["Record payment", "Save payment", "Done"]) await tap(page, name);
     await see(page, "Paid");
     await expectBalance(5000);
+});
+
+test("an archived location's order arrives, and its delivery goes back, at an open one", async () => {
+    const { team, owner, mill } = await seed({ locations: ["Main", "Annex"] });
+    const bought = { supplierId: mill.id, locationId: team.locationId("Annex") };
+    const rice = await addStocked(owner, 2, {}, bought);
+    await saveOrder(owner, { ...bought, lines: [{ productId: rice.id, qty: 10_000 }] });
+    await saveLocation(owner, { id: bought.locationId, archived: true });
+    const page = await app.signIn(owner);
+    await goTo(page, "Purchase orders");
+    for (const name of [/Valley Mill/, "Receive", "Receive stock"]) await tap(page, name);
+    await expectProduct(owner, rice, { qty: 10_000 });
+
+    await page.reload();
+    await goTo(page, "Suppliers");
+    for (const name of [/^Valley Mill/, /^Delivery A-/, "Send goods back"]) await tap(page, name);
+    await fill(page, "Quantity", "2");
+    await tap(page, "Send goods back");
+    await expectProduct(owner, rice, { qty: 8000 });
 });

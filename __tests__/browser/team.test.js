@@ -14,7 +14,7 @@ import {
     tap,
 } from "../support/browser.js";
 import { PASSWORD } from "../support/server.js";
-import { addProduct } from "../support/shop.js";
+import { addProduct, sellUnits } from "../support/shop.js";
 import { sheet } from "../support/till.js";
 
 const SUPPORT = "help@example.com";
@@ -115,7 +115,10 @@ test("a new link replaces an invite's old one, and withdrawing it stops both", a
 
 test("a member is told of a read-only location before any typing, and of having none", async () => {
     const team = await app.seed({ locations: ["Main", "Annex"] });
-    await addProduct(team.owner);
+    await sellUnits(team.owner, await addProduct(team.owner), 1, {
+        locationId: team.locationId("Annex"),
+    });
+    await team.syncAll();
     const manager = await team.addMember("manager", ["Annex"]);
     await setPlan(team.owner, "free");
     const page = await app.signIn(manager);
@@ -126,6 +129,11 @@ test("a member is told of a read-only location before any typing, and of having 
     await team.syncAll();
     await page.reload();
     await goTo(page, "Inventory");
+    await see(page, "You have no location");
+    await tap(page, "Back");
+    await goTo(page, "Sales");
+    await tap(page, /A-0001/);
+    await tap(page, "Return goods");
     await see(page, "You have no location");
 });
 

@@ -11,11 +11,15 @@ export const useShop = () => {
 export const useSyncStatus = (select = status => status) =>
     useSession(useShallow(session => select(session.status)));
 
-/** The location being worked at, or null for a member who has none. */
-export const useLocation = () => {
+/**
+ * The location being worked at, or null for a member who has none. A `preferredId` comes first,
+ * unless that location has been archived.
+ */
+export const useLocation = preferredId => {
     const { locations } = useShop();
     const chosenId = useSession(session => session.locationId);
-    return locations.find(({ id }) => id === chosenId) ?? locations[0] ?? null;
+    const find = wanted => locations.find(({ id }) => id === wanted);
+    return find(preferredId) ?? find(chosenId) ?? locations[0] ?? null;
 };
 
 /** A location's name, in a business that has several to tell apart. */

@@ -184,7 +184,6 @@ export default {
         after: "Afterwards",
         writeOffHint: "Clears a debt that will not be paid. No money moves.",
         advance: "{{amount}} more than is owed. It stays as credit for later bills.",
-        noLocation: "You have no location to record this at. Ask the owner to give you one.",
     },
     receipt: {
         in: "Payment received",

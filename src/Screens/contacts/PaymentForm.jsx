@@ -117,13 +117,11 @@ const PaymentForm = ({ account, bills, billId }) => {
                 <LateButton
                     title={t(type === "writeOff" ? "payment.writeOff" : "payment.save")}
                     hue={type === "writeOff" ? "red" : "blue"}
-                    disabled={!location}
                     busy={form.busy}
                     onPress={form.submit}
                 />
             }
         >
-            <Notice hue="red" text={!location && t("payment.noLocation")} />
             <LabelValue strong label={now.words} value={now.amount} tone={now.tone} />
             <AmountField
                 required

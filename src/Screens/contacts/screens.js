@@ -1,3 +1,4 @@
+import { atLocation } from "../stock/atLocation";
 import Ageing from "./Ageing";
 import Contact from "./Contact";
 import ContactEdit from "./ContactEdit";
@@ -17,7 +18,7 @@ export default [
     { name: "Statement", component: Statement },
     { name: "Ageing", component: Ageing },
     { name: "PaymentReceipt", component: PaymentReceipt },
-    { name: "Payment", component: Payment, permission: "takePayments" },
+    { name: "Payment", component: atLocation(Payment), permission: "takePayments" },
     { name: "ContactEdit", component: ContactEdit, permission: "addCustomers" },
     { name: "ContactImport", component: ContactImport, permission: "editContacts" },
     { name: "ContactMerge", component: ContactMerge, permission: "editContacts" },

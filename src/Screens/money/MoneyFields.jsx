@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { AmountField, ChoiceField, DateField, SelectField } from "../../Components";
-import { useShop } from "../../Hooks";
+import { useLocationName, useShop } from "../../Hooks";
 import { METHODS } from "../../Rules/fields";
 
 /** What expenses and payments have in common: how much, how, when and where. */
@@ -8,6 +8,8 @@ const MoneyFields = ({ fields }) => {
     const { t } = useTranslation("money");
     const shop = useShop();
     const { amount, method, date, locationId } = fields;
+    // An expense may be at an archived location, which is no longer among the choices.
+    const place = useLocationName(locationId?.value);
     return (
         <>
             <AmountField required label={t("amount")} {...amount} />
@@ -20,6 +22,7 @@ const MoneyFields = ({ fields }) => {
             {locationId && (
                 <SelectField
                     label={t("location")}
+                    text={place}
                     options={shop.locations.map(({ id, name }) => ({ value: id, label: name }))}
                     {...locationId}
                 />

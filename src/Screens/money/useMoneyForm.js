@@ -4,8 +4,7 @@ import { insist } from "../../Rules/Refusal";
 /** A form for an expense or a payment. Its `moneyFields` go to MoneyFields. */
 export const useMoneyForm = ({ initial, required = [], preferredLocationId, onSubmit }) => {
     const shop = useShop();
-    const here = useLocation();
-    const location = shop.locations.find(({ id }) => id === preferredLocationId) ?? here;
+    const location = useLocation(preferredLocationId);
     const form = useForm({
         initial: {
             amount: null,

@@ -30,7 +30,6 @@ const ReceiveForm = ({ product, order, supplierId: givenSupplierId = null }) => 
     const shop = useShop();
     const format = useFormat();
     const navigation = useNavigation();
-    const here = useLocation();
     const [id] = useState(() => newId(shop.now()));
 
     const fromOrder = linked => ({
@@ -74,7 +73,7 @@ const ReceiveForm = ({ product, order, supplierId: givenSupplierId = null }) => 
     });
     const { supplierId, orderId, orderLocationId, invoiceNumber, lines } = form.values;
     const withLines = useLines({ optional: Boolean(orderId) });
-    const locationId = orderId ? orderLocationId : here.id;
+    const locationId = useLocation(orderId && orderLocationId).id;
     const total = totalSoFar(format, lines);
     const twin = useShopQuery(
         supplierId && invoiceNumber.trim() && !form.busy && findInvoice,

@@ -15,10 +15,9 @@ const SupplierReturnForm = ({ supplierId, delivery }) => {
     const shop = useShop();
     const format = useFormat();
     const navigation = useNavigation();
-    const here = useLocation();
     const [id] = useState(() => newId(shop.now()));
     const withLines = useLines({ optional: Boolean(delivery) });
-    const locationId = delivery?.locationId ?? here.id;
+    const locationId = useLocation(delivery?.locationId).id;
     const upTo = line => ({
         qty: null,
         note: t("sendBack.upTo", { quantity: format.quantity(line.qty) }),
@@ -54,7 +53,7 @@ const SupplierReturnForm = ({ supplierId, delivery }) => {
         <Page
             form
             title={t("sendBack.title")}
-            subtitle={useLocationName(delivery?.locationId)}
+            subtitle={useLocationName(delivery && locationId)}
             footer={<LinesFooter form={form} title={t("sendBack.title")} />}
         >
             {!delivery && <LocationSwitcher />}

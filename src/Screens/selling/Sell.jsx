@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { EmptyState, Loaded, Page } from "../../Components";
-import { useLocation, useShop } from "../../Hooks";
+import { LoadedPage } from "../../Components";
+import { useShop } from "../../Hooks";
 import { openCart } from "../../stores/cart";
 import Till from "./Till";
 import { CartContext } from "./useCart";
@@ -20,32 +20,20 @@ const cartOf = shop => {
 const Sell = () => {
     const { t } = useTranslation("selling");
     const shop = useShop();
-    const location = useLocation();
     const query = useQuery({
         queryKey: ["cart"],
         queryFn: () => cartOf(shop),
         structuralSharing: false,
     });
 
-    if (query.data && location) {
-        return (
-            <CartContext value={query.data}>
-                <Till />
-            </CartContext>
-        );
-    }
     return (
-        <Page title={t("title")}>
-            <Loaded query={query}>
-                {() => (
-                    <EmptyState
-                        icon="store-off-outline"
-                        title={t("noLocation")}
-                        hint={t("noLocationHint")}
-                    />
-                )}
-            </Loaded>
-        </Page>
+        <LoadedPage title={t("title")} query={query}>
+            {cart => (
+                <CartContext value={cart}>
+                    <Till />
+                </CartContext>
+            )}
+        </LoadedPage>
     );
 };
 

@@ -1,11 +1,12 @@
+import { atLocation } from "../stock/atLocation";
 import Receipt from "./Receipt";
 import SaleReturn from "./SaleReturn";
 import Sales from "./Sales";
 import Sell from "./Sell";
 
 export default [
-    { name: "Sell", component: Sell, permission: "sell" },
+    { name: "Sell", component: atLocation(Sell), permission: "sell" },
     { name: "Receipt", component: Receipt },
     { name: "Sales", component: Sales },
-    { name: "SaleReturn", component: SaleReturn, permission: "refund" },
+    { name: "SaleReturn", component: atLocation(SaleReturn), permission: "refund" },
 ];
