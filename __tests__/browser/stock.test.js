@@ -18,39 +18,44 @@ const openInventory = async device => {
 const documentOf = async (shop, kind) =>
     bodyOf(await shop.db.get("SELECT body FROM documents WHERE kind = ?", [kind]));
 
+const sellOneOf = async (page, ...names) => {
+    for (const name of names) await ringUp(page, name);
+    await tap(page, /^Charge/);
+    await confirmSale(page);
+};
+
 test("a low-stock alert appears once, when the level is crossed", async () => {
     const { owner } = await app.seed();
     await addStocked(owner, 6, { reorderLevel: 5000 });
     await addStocked(owner, 1, { name: "Salt" });
     const page = await openTill(app, owner, { permissions: ["notifications"] });
-    const sellOneOf = async (...names) => {
-        for (const name of names) await ringUp(page, name);
-        await tap(page, /^Charge/);
-        await confirmSale(page);
-    };
-    await sellOneOf("Rice");
+    await sellOneOf(page, "Rice");
     await see(page, "Low stock: Rice is down to 5");
     await tap(page, "New sale");
     // Alerts of one sale come together, so Salt's shows that Rice raised no second one.
-    await sellOneOf("Rice", "Salt");
+    await sellOneOf(page, "Rice", "Salt");
     await see(page, "Low stock: Salt is down to 0");
 });
 
-test("with notifications refused, an alert shows on Home only", async () => {
+test("with notifications refused, alerts wait on Home only, until they are closed", async () => {
     const { owner } = await app.seed();
     await addStocked(owner, 6, { reorderLevel: 5000 });
+    await addStocked(owner, 1, { name: "Salt" });
     const page = await openTill(app, owner, { permissions: [] });
-    await ringUp(page, "Rice");
-    await tap(page, /^Charge/);
-    await confirmSale(page);
-    const alert = page.getByText("Low stock: Rice is down to 5");
-    await alert.waitFor({ state: "attached" });
-    expect(await alert.isVisible()).toBe(false);
-    await tap(page, "New sale");
+    for (const name of ["Rice", "Salt"]) {
+        await sellOneOf(page, name);
+        const alert = page.getByText(`Low stock: ${name}`);
+        await alert.waitFor({ state: "attached" });
+        expect(await alert.isVisible()).toBe(false);
+        await tap(page, "New sale");
+    }
     await tap(page, "Back");
-    await see(page, "Low stock: Rice is down to 5");
+    const both = /^Low stock: Salt is down to 0\sLow stock: Rice is down to 5$/;
+    await see(page, both);
+    await page.reload();
+    await see(page, both);
     await tap(page, "Close");
-    await alert.waitFor({ state: "detached" });
+    await page.getByText(both).waitFor({ state: "detached" });
 });
 
 test("a sale takes from the batch that expires first, which is listed as expiring", async () => {
@@ -73,9 +78,7 @@ test("a sale takes from the batch that expires first, which is listed as expirin
     await tap(page, "Back");
     await see(page, /^Expiring stock: Milk \(5\) expires on/);
     await goTo(page, "Sell");
-    await ringUp(page, "Milk");
-    await tap(page, /^Charge/);
-    await confirmSale(page);
+    await sellOneOf(page, "Milk");
     await expectProduct(owner, milk, {
         batches: [
             { expiry: soon, qty: 4000 },

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { getOwnDay, getShopDay } from "../../Api/home";
 import { ErrorState, LocationSwitcher, Notice, Page } from "../../Components";
 import { useLocation, useShop, useShopQuery } from "../../Hooks";
-import { dismissWaitingAlert, useWaitingAlert } from "../stock/useStockAlerts";
 import Balances from "./Balances";
 import DayHero from "./DayHero";
 import FirstSteps from "./FirstSteps";
@@ -11,6 +10,7 @@ import MoneyTiles from "./MoneyTiles";
 import Shortcuts from "./Shortcuts";
 import StockTiles from "./StockTiles";
 import { useToday } from "./useToday";
+import WaitingAlerts from "./WaitingAlerts";
 
 const Home = () => {
     const { t } = useTranslation("home");
@@ -20,7 +20,6 @@ const Home = () => {
     const office = shop.can("seeReports");
     const known = shop.historyReady && location;
     const day = useShopQuery(known && (office ? getShopDay : getOwnDay), location?.id, today);
-    const alert = useWaitingAlert(waiting => waiting.text);
 
     return (
         <Page
@@ -36,11 +35,7 @@ const Home = () => {
                 <>
                     <DayHero day={day.data} />
                     <Shortcuts />
-                    <Notice
-                        hue="orange"
-                        text={alert}
-                        action={{ title: t("close"), onPress: dismissWaitingAlert }}
-                    />
+                    <WaitingAlerts />
                     <FirstSteps />
                     {office && <MoneyTiles day={day.data} />}
                     <StockTiles today={today} />

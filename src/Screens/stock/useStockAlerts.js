@@ -1,5 +1,4 @@
 import { useEffect } from "react";
-import { create } from "zustand";
 import { watchStock } from "../../Api/stockAlerts";
 import { toast } from "../../Components";
 import { formatFor } from "../../Config/format";
@@ -7,12 +6,9 @@ import i18next from "../../Config/i18n";
 import { askToNotify, notify } from "../../Device/alerts";
 import { useShop } from "../../Hooks";
 import { isExpired } from "../../Rules/stock";
+import { dismissAlerts, hideAlerts, holdAlerts, recallAlerts } from "./waitingAlerts";
 
 const NAMED = 2;
-
-export const useWaitingAlert = create(() => ({ text: null }));
-
-export const dismissWaitingAlert = () => useWaitingAlert.setState({ text: null });
 
 const wordsOf = (shop, kind, items) => {
     const t = (key, values) => i18next.t(`stock:alerts.${key}`, values);
@@ -43,14 +39,14 @@ const announce = async (shop, found) => {
     const alerts = Object.entries(found)
         .filter(([, items]) => items.length > 0)
         .map(([kind, items]) => wordsOf(shop, kind, items));
-    const text = alerts
-        .map(({ title, body }) => i18next.t("labelled", { label: title, value: body }))
-        .join("\n");
-    // It waits on Home until notifications are allowed, which may be never.
-    useWaitingAlert.setState({ text });
+    const texts = alerts.map(({ title, body }) =>
+        i18next.t("labelled", { label: title, value: body }),
+    );
+    // They wait on Home until notifications are allowed, which may be never.
+    await holdAlerts(shop, texts);
     if (!(await askToNotify())) return;
-    dismissWaitingAlert();
-    toast(text);
+    toast(texts.join("\n"));
+    await dismissAlerts(shop, texts);
     for (const alert of alerts) await notify(alert);
 };
 
@@ -59,11 +55,15 @@ export const useStockAlerts = () => {
     const shop = useShop();
     const wanted = shop.can("sell");
     useEffect(() => {
-        dismissWaitingAlert();
         if (!wanted) return undefined;
-        return watchStock(shop, {
+        recallAlerts(shop).catch(console.error);
+        const stop = watchStock(shop, {
             raise: found => announce(shop, found).catch(console.error),
             onError: console.error,
         });
+        return () => {
+            stop();
+            hideAlerts();
+        };
     }, [shop, wanted]);
 };
