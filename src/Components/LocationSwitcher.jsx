@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { namedOptions } from "../Config/options";
 import { useLocation, useShop } from "../Hooks/useShop";
 import { chooseLocation } from "../stores/session";
 import SelectField from "./SelectField";
@@ -14,7 +15,7 @@ const LocationSwitcher = () => {
             hideLabel
             icon="store-marker-outline"
             label={t("location")}
-            options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+            options={namedOptions(locations)}
             value={current.id}
             onChange={chooseLocation}
         />

@@ -1,7 +1,6 @@
 import Card from "./Card";
 import ListRow from "./ListRow";
-import Pill from "./Pill";
-import Row from "./Row";
+import Pills from "./Pills";
 
 const TransactionCard = ({
     icon = "receipt-text-outline",
@@ -10,21 +9,12 @@ const TransactionCard = ({
     onPress,
     children,
     ...row
-}) => {
-    const shown = pills.filter(Boolean);
-    return (
-        <Card onPress={onPress}>
-            <ListRow icon={icon} valueTone={valueTone} chevron={Boolean(onPress)} {...row} />
-            {shown.length > 0 && (
-                <Row wrap gap="xs">
-                    {shown.map(pill => (
-                        <Pill key={pill.text} {...pill} />
-                    ))}
-                </Row>
-            )}
-            {children}
-        </Card>
-    );
-};
+}) => (
+    <Card onPress={onPress}>
+        <ListRow icon={icon} valueTone={valueTone} chevron={Boolean(onPress)} {...row} />
+        <Pills pills={pills} />
+        {children}
+    </Card>
+);
 
 export default TransactionCard;

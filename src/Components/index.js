@@ -37,6 +37,7 @@ export { default as PasswordField } from "./PasswordField";
 export { default as PickerField } from "./PickerField";
 export { default as PickerSheet } from "./PickerSheet";
 export { default as Pill } from "./Pill";
+export { default as Pills } from "./Pills";
 export { default as ProgressBar } from "./ProgressBar";
 export { default as QuantityField } from "./QuantityField";
 export { default as Row } from "./Row";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Card, Column, Pill, Row, Text, TintedIcon } from "../../Components";
+import { Card, Column, Pills, Row, Text, TintedIcon } from "../../Components";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
 import { describe } from "./describe";
 
@@ -19,7 +19,7 @@ const ActivityCard = ({ doc }) => {
     const pills = [
         ...flags.map(text => ({ text, hue: "orange" })),
         doc.unsynced && { text: t("unsynced"), hue: "grey" },
-    ].filter(Boolean);
+    ];
     return (
         <Card onPress={canOpen ? () => navigation.navigate(screen, { id }) : undefined}>
             <Row gap="ms" align="flex-start">
@@ -46,13 +46,7 @@ const ActivityCard = ({ doc }) => {
                     <Text variant="caption" tone="muted">
                         {[format.dateTime(doc.at), location].filter(Boolean).join(" · ")}
                     </Text>
-                    {pills.length > 0 && (
-                        <Row wrap gap="xs">
-                            {pills.map(pill => (
-                                <Pill key={pill.text} {...pill} />
-                            ))}
-                        </Row>
-                    )}
+                    <Pills pills={pills} />
                 </Column>
             </Row>
         </Card>

@@ -13,9 +13,9 @@ import {
     Tabs,
     TextField,
 } from "../../Components";
+import { methodOptions } from "../../Config/options";
 import { useForm, useFormat, useLocation, useShop } from "../../Hooks";
 import { sum } from "../../Rules/arithmetic";
-import { METHODS } from "../../Rules/fields";
 import { newId } from "../../Rules/ids";
 import { usualDirection } from "../../Rules/ledger";
 import { insist } from "../../Rules/Refusal";
@@ -137,7 +137,7 @@ const PaymentForm = ({ account, bills, billId }) => {
                 <>
                     <ChoiceField
                         label={t("payment.method")}
-                        options={METHODS.map(value => ({ value, label: t(`methods.${value}`) }))}
+                        options={methodOptions()}
                         {...form.field("method")}
                     />
                     <DateField label={t("date")} max={shop.today()} {...form.field("date")} />

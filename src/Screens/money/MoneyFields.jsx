@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { AmountField, ChoiceField, DateField, SelectField } from "../../Components";
+import { methodOptions, namedOptions } from "../../Config/options";
 import { useLocationName, useShop } from "../../Hooks";
-import { METHODS } from "../../Rules/fields";
 
 /** What expenses and payments have in common: how much, how, when and where. */
 const MoneyFields = ({ fields }) => {
@@ -13,17 +13,13 @@ const MoneyFields = ({ fields }) => {
     return (
         <>
             <AmountField required label={t("amount")} {...amount} />
-            <ChoiceField
-                label={t("method")}
-                options={METHODS.map(value => ({ value, label: t(`methods.${value}`) }))}
-                {...method}
-            />
+            <ChoiceField label={t("method")} options={methodOptions()} {...method} />
             <DateField required label={t("date")} max={shop.today()} {...date} />
             {locationId && (
                 <SelectField
                     label={t("location")}
                     text={place}
-                    options={shop.locations.map(({ id, name }) => ({ value: id, label: name }))}
+                    options={namedOptions(shop.locations)}
                     {...locationId}
                 />
             )}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { listCategories } from "../../Api/products";
 import { Chips } from "../../Components";
+import { namedOptions } from "../../Config/options";
 import { useShopQuery } from "../../Hooks";
 
 export const ALL = "all";
@@ -9,11 +10,7 @@ export const ALL = "all";
 const CategoryChips = ({ extra = [], value, onChange }) => {
     const { t } = useTranslation("products");
     const categories = useShopQuery(listCategories).data ?? [];
-    const options = [
-        { value: ALL, label: t("all") },
-        ...categories.map(({ id, name }) => ({ value: id, label: name })),
-        ...extra,
-    ];
+    const options = [{ value: ALL, label: t("all") }, ...namedOptions(categories), ...extra];
     return options.length > 1 ? (
         <Chips label={t("fields.category")} options={options} value={value} onChange={onChange} />
     ) : null;

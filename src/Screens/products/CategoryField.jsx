@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listCategories } from "../../Api/products";
 import { IconButton, Row, SelectField } from "../../Components";
+import { namedOptions } from "../../Config/options";
 import { useShopQuery } from "../../Hooks";
 import CategorySheet from "./CategorySheet";
 
@@ -9,10 +10,7 @@ const CategoryField = ({ value, onChange, error }) => {
     const { t } = useTranslation("products");
     const categories = useShopQuery(listCategories).data ?? [];
     const [adding, setAdding] = useState(false);
-    const options = [
-        { value: null, label: t("categories.none") },
-        ...categories.map(({ id, name }) => ({ value: id, label: name })),
-    ];
+    const options = [{ value: null, label: t("categories.none") }, ...namedOptions(categories)];
     return (
         <Row align="flex-end">
             <SelectField

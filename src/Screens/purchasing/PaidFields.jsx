@@ -1,19 +1,21 @@
 import { useTranslation } from "react-i18next";
 import { AmountField, ChoiceField } from "../../Components";
-import { METHODS } from "../../Rules/fields";
+import { methodOptions } from "../../Config/options";
 
 export const paidOf = ({ paying, paid }, total) => ({ nothing: 0, part: paid, all: total })[paying];
 
 const PaidFields = ({ form }) => {
     const { t } = useTranslation("purchasing");
     const { paying, supplierId } = form.values;
-    const optionsOf = (group, values) =>
-        values.map(value => ({ value, label: t(`${group}.${value}`) }));
+    const shares = ["nothing", "part", "all"].map(value => ({
+        value,
+        label: t(`receive.paying.${value}`),
+    }));
     return (
         <>
             <ChoiceField
                 label={t("receive.paidNow")}
-                options={optionsOf("receive.paying", ["nothing", "part", "all"])}
+                options={shares}
                 hint={supplierId ? undefined : t("receive.noSupplierHint")}
                 {...form.field("paying")}
             />
@@ -23,7 +25,7 @@ const PaidFields = ({ form }) => {
             {paying !== "nothing" && (
                 <ChoiceField
                     label={t("receive.method")}
-                    options={optionsOf("methods", METHODS)}
+                    options={methodOptions()}
                     {...form.field("method")}
                 />
             )}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DateRange, Loading, OptionSheet, Page } from "../../Components";
+import { namedOptions } from "../../Config/options";
 import { useShop } from "../../Hooks";
 import { reaches } from "../../Rules/roles";
 
@@ -21,7 +22,7 @@ const FilteredPage = ({ filter, allowAll, top, action, children, ...page }) => {
                 locations.length < shop.allLocations.length ? "yourLocations" : "allLocations",
             ),
         },
-        ...locations.map(({ id, name }) => ({ value: id, label: name })),
+        ...namedOptions(locations),
     ];
     const chosen = filter.locationId ?? EVERYWHERE;
     return (

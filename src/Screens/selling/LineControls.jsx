@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Icon, IconButton, Pill, Row, showFailure, Text, Touchable } from "../../Components";
+import { Icon, IconButton, Pills, Row, showFailure, Text, Touchable } from "../../Components";
 import { colors, radii, sizes, space, strokes } from "../../Config/theme";
 import { useFormat, useShop } from "../../Hooks";
 import { lineWarnings, ONE } from "../../Rules/cart";
@@ -45,7 +45,7 @@ const LineControls = ({ line, onEdit }) => {
             icon: "alert-outline",
             text: t(`warning.${warning}`),
         })),
-    ].filter(Boolean);
+    ];
 
     return (
         <>
@@ -84,13 +84,7 @@ const LineControls = ({ line, onEdit }) => {
                     <Icon name="pencil-outline" size="md" tone="blue" />
                 </Touchable>
             </Row>
-            {pills.length > 0 && (
-                <Row wrap gap="xs">
-                    {pills.map(pill => (
-                        <Pill key={pill.text} {...pill} />
-                    ))}
-                </Row>
-            )}
+            <Pills pills={pills} />
         </>
     );
 };

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { quoteReturn, returnGoods } from "../../Api/selling";
 import { ChoiceField, LabelValue, LateButton, Notice, Sheet, TextField } from "../../Components";
 import { errorText } from "../../Config/errorText";
+import { methodOptions } from "../../Config/options";
 import { useForm, useFormat, useLocation, useShop, useSteadyQuery } from "../../Hooks";
-import { METHODS } from "../../Rules/fields";
 import { newId } from "../../Rules/ids";
 import { methodsOf } from "../../Rules/sale";
 
@@ -37,7 +37,7 @@ const RefundSheet = ({ sale, lines, onDone, onClose }) => {
     });
     const rest = quote ? quote.total - quote.clears : 0;
     const methods = [
-        ...METHODS.map(value => ({ value, label: t(`methods.${value}`) })),
+        ...methodOptions(),
         ...(sale.contactId ? [{ value: "account", label: t("returning.account") }] : []),
     ];
 

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listCategories } from "../../Api/products";
 import { Chips, IconButton, Page, SearchBox } from "../../Components";
+import { namedOptions } from "../../Config/options";
 import { useLocation, useShop, useShopQuery } from "../../Hooks";
 import CartBar from "./CartBar";
 import CartLines from "./CartLines";
@@ -66,10 +67,7 @@ const Till = () => {
                     label={t("category")}
                     value={categoryId}
                     onChange={setCategoryId}
-                    options={[
-                        { value: null, label: t("all") },
-                        ...categories.map(({ id, name }) => ({ value: id, label: name })),
-                    ]}
+                    options={[{ value: null, label: t("all") }, ...namedOptions(categories)]}
                 />
             )}
         </>

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { transferStock } from "../../Api/stock";
 import { Button, EmptyState, Page, QuantityField, SelectField } from "../../Components";
+import { namedOptions } from "../../Config/options";
 import { useLocation, useShop } from "../../Hooks";
 import ProductField from "../products/ProductField";
 import LevelChange from "./LevelChange";
 import { useMoveForm, useStockedProduct } from "./useMoveForm";
-
-const optionsOf = locations => locations.map(({ id, name }) => ({ value: id, label: name }));
 
 const Transfer = ({ navigation }) => {
     const { t } = useTranslation("stock");
@@ -59,13 +58,13 @@ const Transfer = ({ navigation }) => {
             <SelectField
                 required
                 label={t("transfer.from")}
-                options={optionsOf(shop.locations)}
+                options={namedOptions(shop.locations)}
                 {...form.field("locationId")}
             />
             <SelectField
                 required
                 label={t("transfer.to")}
-                options={optionsOf(active)}
+                options={namedOptions(active)}
                 {...form.field("toLocationId")}
             />
             <QuantityField
