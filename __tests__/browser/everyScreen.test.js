@@ -48,6 +48,22 @@ const spoiltAmounts = () => {
     return spoilt;
 };
 
+/** Runs in the page: words that spill out of their button, and names that lose their last lines. */
+const spoiltWords = () =>
+    [...document.querySelectorAll("[dir=auto]:not([aria-hidden])")]
+        .filter(text => {
+            const { webkitLineClamp, fontSize } = getComputedStyle(text);
+            const isName = webkitLineClamp !== "none" && parseFloat(fontSize) > 12;
+            const { left, right } = text.getBoundingClientRect();
+            const frame = (text.closest("button") ?? text).getBoundingClientRect();
+            return (
+                (isName && text.scrollHeight > text.clientHeight + 4) ||
+                left < frame.left ||
+                right > frame.right
+            );
+        })
+        .map(text => text.textContent);
+
 // A missing string shows as its key, and a missing value as one of the others.
 const RAW_TEXT = /^[a-z]\w*([.:]\w+)+$|\{\{|\b(undefined|null|NaN)\b|went wrong|did not load/m;
 
@@ -65,10 +81,12 @@ const read = async (page, name) => {
     return text;
 };
 
-const expectWholeAmounts = async (page, name) =>
-    expect({ name, spoilt: await page.evaluate(spoiltAmounts) }).toEqual({ name, spoilt: [] });
+const expectWhole = async (page, name) => {
+    const spoilt = [...(await page.evaluate(spoiltAmounts)), ...(await page.evaluate(spoiltWords))];
+    expect({ name, spoilt }).toEqual({ name, spoilt: [] });
+};
 
-test("every screen passes axe, and keeps its amounts whole when enlarged", async () => {
+test("every screen passes axe, and keeps its names and amounts whole when enlarged", async () => {
     const { owner } = await app.seed(CROWDED);
     await crowd(owner);
     await owner.sync.run();
@@ -77,7 +95,7 @@ test("every screen passes axe, and keeps its amounts whole when enlarged", async
     const inspect = async name => {
         await read(page, name);
         await look(page, `screen ${seen.push(name)} ${name}`);
-        await expectWholeAmounts(page, name);
+        await expectWhole(page, name);
     };
 
     await inspect("Welcome");
@@ -121,7 +139,7 @@ test.each(STAFF_ROLES)(
 
         await tour(page, role, async name => {
             await screenshot(page, `${role} ${texts.push(await read(page, name))} ${name}`);
-            await expectWholeAmounts(page, name);
+            await expectWhole(page, name);
         });
 
         expect(texts.some(text => /cost|profit|987,654,321/i.test(text))).toBe(role !== "cashier");

@@ -35,7 +35,8 @@ const Button = ({
                 LOOKS[kind](hues[hue]),
                 small && styles.small,
                 pill && styles.pill,
-                grow && { flex: Number(grow) },
+                // Grown from its own width, so that a long title takes room from a short one beside it.
+                grow && { flexGrow: Number(grow), flexShrink: 1 },
                 style,
             ]}
             {...rest}

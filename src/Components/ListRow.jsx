@@ -41,9 +41,7 @@ const ListRow = ({
                 <TintedIcon icon={icon} name={title} hue={hue} gradient={gradient} />
             )}
             <Beside figure={figure} style={styles.middle}>
-                <Text variant="strong" lines={3}>
-                    {title}
-                </Text>
+                <Text variant="strong">{title}</Text>
                 {Boolean(subtitle) && (
                     <Text variant="caption" tone="muted" lines={5}>
                         {subtitle}

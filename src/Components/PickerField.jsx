@@ -35,7 +35,7 @@ const PickerField = ({ text, detail, placeholder, icon, onPress, onClear, disabl
                         <Text
                             variant="large"
                             tone={text ? "text" : "muted"}
-                            lines={field.hideLabel ? 1 : 3}
+                            lines={field.hideLabel ? 1 : undefined}
                         >
                             {shown}
                         </Text>

@@ -6,7 +6,7 @@ const PaperButtons = ({ paper, content, disabled, onPrinted, children }) => {
     const { t } = useTranslation("paper");
     const look = { grow: true, small: true, kind: "tint", disabled: disabled || paper.busy };
     return (
-        <Row>
+        <Row wrap>
             <Button
                 {...look}
                 icon="printer-outline"

@@ -35,9 +35,7 @@ const ProductCard = ({ product, onPress }) => {
                         align="flex-start"
                         figure={<Amount value={product.price} variant="strong" tone="green" />}
                     >
-                        <Text variant="strong" lines={3}>
-                            {product.name}
-                        </Text>
+                        <Text variant="strong">{product.name}</Text>
                     </Beside>
                     <Row wrap spread gap="xs">
                         <Text variant="caption" tone="muted" style={styles.facts}>

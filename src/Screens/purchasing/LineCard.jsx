@@ -29,9 +29,7 @@ const LineCard = ({ line, errors, dated, onChange, onRemove }) => {
         <Card role="group" aria-label={line.name}>
             <Row>
                 <Column grow gap="xxs">
-                    <Text variant="name" lines={3}>
-                        {line.name}
-                    </Text>
+                    <Text variant="name">{line.name}</Text>
                     {Boolean(line.note) && (
                         <Text variant="caption" tone="muted">
                             {line.note}

@@ -12,9 +12,7 @@ const CartLine = ({ productId, onEdit }) => {
     return (
         <Card>
             <Beside align="flex-start" figure={<UnitPrice {...line} />}>
-                <Text variant="name" lines={3}>
-                    {line.name}
-                </Text>
+                <Text variant="name">{line.name}</Text>
             </Beside>
             <LineControls line={line} onEdit={onEdit} />
         </Card>

@@ -44,9 +44,7 @@ const ShelfCard = ({ product, onEdit }) => {
                             />
                         }
                     >
-                        <Text variant="name" lines={3}>
-                            {product.name}
-                        </Text>
+                        <Text variant="name">{product.name}</Text>
                         <Row gap="xs">
                             {product.bestSeller && <Icon name="star" size="sm" tone="orange" />}
                             {historyReady && (

@@ -27,9 +27,7 @@ const CountRow = ({ product, figure, onType }) => {
     return (
         <Card>
             <Beside figure={field}>
-                <Text variant="strong" lines={3}>
-                    {product.name}
-                </Text>
+                <Text variant="strong">{product.name}</Text>
                 <Row wrap gap="xs">
                     <Text variant="caption" tone="muted">
                         {t("count.system", {

@@ -52,9 +52,7 @@ const InventoryCard = ({ product }) => {
     return (
         <Card role="group" aria-label={name}>
             <Beside align="flex-start" figure={level}>
-                <Text variant="strong" lines={3}>
-                    {name}
-                </Text>
+                <Text variant="strong">{name}</Text>
                 <Text variant="caption" tone="muted">
                     {reorderLevel > 0
                         ? t("skuAndLevel", { sku, quantity: format.quantity(reorderLevel) })
