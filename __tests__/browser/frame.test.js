@@ -62,3 +62,23 @@ test("a form moves to its faulty field, and its toast covers neither that nor th
     await fill(page, "Amount paid", "1");
     expect(await alert("Not saved").count()).toBe(0);
 });
+
+test("a form opens with the cursor in the field that must be typed first", async () => {
+    const { owner } = await app.seed({ locations: ["Main", "Annex"] });
+    await addProduct(owner);
+    const page = await app.signIn(owner);
+    for (const [entry, control, field] of [
+        ["Products", "Add product", "Name"],
+        ["Team", "Invite someone", "Email"],
+        ["Inventory", "Receive Rice", "Quantity"],
+        ["Inventory", "Adjust Rice", "Quantity"],
+        ["Inventory", "Transfer Rice", "Quantity"],
+        ["Inventory", "Convert Rice", "Quantity used"],
+    ]) {
+        await goTo(page, entry);
+        await tap(page, control);
+        await page.locator(`[aria-label="${field}"]:focus`).waitFor();
+        await tap(page, "Back");
+        await tap(page, "Back");
+    }
+});

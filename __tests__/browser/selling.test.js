@@ -285,11 +285,12 @@ test.each([
     },
 );
 
-test("an empty shelf tells its owner to add a product", async () => {
+test("an empty shelf tells its owner to add a product, which takes the name sought", async () => {
     const page = await openTill(app, (await app.seed()).owner);
     await see(page, /^Add one with a name and a price/);
+    await page.getByRole("searchbox").fill("Rice");
+    await see(page, "Nothing found");
     await tap(page, "Add product");
-    await fill(page, "Name", "Rice");
     await fill(page, "Selling price", "2");
     await tap(page, "Save");
     await button(page, "Charge $2.00").waitFor();

@@ -5,10 +5,10 @@ import { Button, EmptyState, LoadedPage, Page } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import ProductForm from "./ProductForm";
 
-/** With `addToCart`, or a screen's name in `addTo`, a new product goes back there as `addProductId`. */
+/** With a screen's name in `addTo`, a new product goes back there as `addProductId`. */
 const ProductEdit = ({ navigation, route }) => {
     const { t } = useTranslation("products");
-    const { id, name, barcode, addToCart, addTo = addToCart && "Sell" } = route.params ?? {};
+    const { id, name, barcode, addTo } = route.params ?? {};
     const query = useShopQuery(id && getProduct, id);
     const [added, setAdded] = useState(null);
 

@@ -20,7 +20,7 @@ const ProductFields = ({ form }) => {
     const field = name => ({ label: t(`fields.${name}`), ...form.field(name) });
     return (
         <>
-            <TextField required kind="name" {...field("name")} />
+            <TextField required autoFocus={!form.values.name} kind="name" {...field("name")} />
             <Row wrap align="flex-start" gap="ms">
                 <AmountField grow required {...field("price")} />
                 <AmountField grow {...field("cost")} />

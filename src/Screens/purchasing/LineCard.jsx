@@ -14,7 +14,7 @@ import { useFormat, useShop } from "../../Hooks";
 import { isExpired } from "../../Rules/stock";
 import { amountSoFar } from "./useLines";
 
-const LineCard = ({ line, errors, dated, onChange, onRemove }) => {
+const LineCard = ({ line, errors, dated, autoFocus, onChange, onRemove }) => {
     const { t } = useTranslation("purchasing");
     const format = useFormat();
     const today = useShop().today();
@@ -44,7 +44,7 @@ const LineCard = ({ line, errors, dated, onChange, onRemove }) => {
                 />
             </Row>
             <Row wrap align="flex-start" gap="ms">
-                <QuantityField grow unit={line.unit} {...field("qty")} />
+                <QuantityField grow autoFocus={autoFocus} unit={line.unit} {...field("qty")} />
                 <AmountField grow {...field("unitCost")} />
             </Row>
             {dated && Boolean(line.tracksExpiry || errors.expiry || line.expiry) && (

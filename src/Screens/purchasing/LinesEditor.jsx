@@ -60,6 +60,7 @@ const LinesEditor = ({ form, dated = false, closed = false }) => {
                     key={line.key}
                     line={line}
                     dated={dated}
+                    autoFocus={lines.length === 1 && !line.qty}
                     errors={Object.fromEntries(
                         FIELDS.map(name => [name, form.field(`lines.${index}.${name}`).error]),
                     )}

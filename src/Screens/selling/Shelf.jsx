@@ -7,6 +7,7 @@ import { useLocation, usePagedQuery, useShop } from "../../Hooks";
 import CartCustomer from "./CartCustomer";
 import LineSheet from "./LineSheet";
 import ShelfCard from "./ShelfCard";
+import { BARCODE } from "./useSearchBox";
 
 const Shelf = ({ query, categoryId }) => {
     const { t } = useTranslation("selling");
@@ -19,6 +20,7 @@ const Shelf = ({ query, categoryId }) => {
     const [editing, setEditing] = useState(null);
     const bare = !query && !categoryId;
     const bareHint = mayAdd ? "firstProductHint" : "noProductsHint";
+    const sought = { [BARCODE.test(query) ? "barcode" : "name"]: query.trim() };
     return (
         <>
             <PagedList
@@ -32,7 +34,8 @@ const Shelf = ({ query, categoryId }) => {
                     hint: t(bare ? bareHint : "noMatchesHint"),
                     action: mayAdd && {
                         title: t("addProduct"),
-                        onPress: () => navigation.navigate("ProductEdit", { addToCart: true }),
+                        onPress: () =>
+                            navigation.navigate("ProductEdit", { ...sought, addTo: "Sell" }),
                     },
                 }}
             />

@@ -9,7 +9,7 @@ const UnknownCode = ({ code, onClose }) => {
     const navigation = useNavigation();
     const add = () => {
         onClose();
-        navigation.navigate("ProductEdit", { barcode: code, addToCart: true });
+        navigation.navigate("ProductEdit", { barcode: code, addTo: "Sell" });
     };
     return (
         <Row gap="xxs" align="flex-start">

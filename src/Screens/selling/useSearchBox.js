@@ -4,7 +4,7 @@ import { showFailure } from "../../Components";
 import { useLocation, useShop } from "../../Hooks";
 import { useCart } from "./useCart";
 
-const BARCODE = /^\d{6,}$/;
+export const BARCODE = /^\d{6,}$/;
 
 /** The box's `query`, and the `search` that the shelf shows. `enter` adds a code or a sole match. */
 export const useSearchBox = ({ addByCode, setUnknown }) => {

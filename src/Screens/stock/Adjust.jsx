@@ -40,6 +40,7 @@ const Adjust = () => {
             />
             <QuantityField
                 required
+                autoFocus
                 label={t("quantity")}
                 unit={product?.unit}
                 {...form.field("qty")}

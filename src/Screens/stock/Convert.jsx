@@ -37,6 +37,7 @@ const Convert = () => {
             />
             <QuantityField
                 required
+                autoFocus
                 label={t("convert.used")}
                 unit={product?.unit}
                 {...form.field("qty")}

@@ -69,6 +69,7 @@ const Transfer = ({ navigation }) => {
             />
             <QuantityField
                 required
+                autoFocus
                 label={t("quantity")}
                 unit={product?.unit}
                 {...form.field("qty")}

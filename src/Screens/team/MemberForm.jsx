@@ -71,6 +71,7 @@ const MemberForm = ({ member, onInvited }) => {
             <TextField
                 kind="email"
                 required={!member}
+                autoFocus={!member}
                 disabled={Boolean(member)}
                 label={t("email")}
                 {...form.field("email")}
