@@ -7,6 +7,7 @@ import {
     button,
     fill,
     goOffline,
+    goOnline,
     goTo,
     look,
     see,
@@ -185,4 +186,37 @@ test("an upgrade allows a second location, and a downgrade makes it read-only", 
     await goOffline(page);
     await tap(page, "Upgrade to Pro");
     await see(page, "Changing the plan needs a connection.");
+});
+
+test("a location is renamed, and Activity says so", async () => {
+    const page = await app.signIn((await app.seed()).owner);
+    await goTo(page, "Settings");
+    await tap(page, /Locations/);
+    await tap(page, /^Main/);
+    await fill(page, "Location name", "Depot");
+    await tap(page, "Save");
+    await button(page, /Depot.*Working here/).waitFor();
+    await page.reload();
+    await goTo(page, "Activity");
+    await see(page, "Renamed a location to Depot");
+});
+
+test("a location refused after a downgrade is saved as archived", async () => {
+    const team = await app.seed();
+    const page = await app.signIn(team.owner);
+    await goOffline(page);
+    await setPlan(team.owner, "free");
+    await goTo(page, "Settings");
+    await tap(page, /Locations/);
+    await tap(page, "Add location");
+    await fill(page, "Location name", "Depot");
+    await tap(page, "Save");
+    await goOnline(page);
+    await tap(page, /^Sync status: .*refused/);
+    await tap(page, "Save as archived");
+    await see(page, /are kept\. You can restore it later\.$/);
+    await tap(sheet(page), "Save as archived");
+    await see(page, "Everything is synced");
+    await team.syncAll();
+    expect(team.owner.allLocations[1]).toMatchObject({ name: "Depot", archived: true });
 });

@@ -62,6 +62,7 @@ export default {
     edit: {
         added: "Added {{thing}} {{name}}",
         changed: "Changed {{thing}} {{name}}",
+        renamed: "Renamed a {{thing}} to {{name}}",
         archived: "Archived {{thing}} {{name}}",
         restored: "Restored {{thing}} {{name}}",
         removed: "Removed {{thing}} {{name}}",

@@ -164,7 +164,7 @@ export default {
         search: "Number or customer",
         allDates: "Searching all dates",
         empty: "No sales in this period",
-        emptyHint: "Choose other dates, or make a sale.",
+        emptyHint: "Choose other dates to see earlier sales.",
         emptyOwn: "You have made no sales today",
         unsynced: "Not synced yet",
         loading: "Past sales are still loading.",

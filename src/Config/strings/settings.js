@@ -144,7 +144,8 @@ export default {
             action: "Save as archived",
             title: "Save it as archived?",
             message:
-                "It leaves your lists, and the records that use it are kept. A SKU or barcode that another product has is given up. You can restore it later.",
+                "It leaves your lists, and the records that use it are kept. You can restore it later.",
+            codes: "A SKU or barcode that another product has is given up.",
         },
         payOut: {
             action: "Book as a payment out",

@@ -35,6 +35,7 @@ const verbOf = ({ entity, isNew, name, by, patch = {} }) => {
     if (isNew) return "added";
     if (patch.archived) return entity === "expense" ? "removed" : "archived";
     if (patch.archived === false) return "restored";
+    if (Object.keys(patch).join() === "name") return "renamed";
     if (patch.remindedAt) return "reminded";
     if (patch.status && patch.status !== "draft") return patch.status;
     return patch.plan ?? "changed";

@@ -51,7 +51,10 @@ const OutboxActions = ({ item: { seq, error, remedies, payload, document }, titl
                   id: payload.rowId,
                   kind: document?.party,
               }),
-        remedies.archive && asking("archive", saveAsArchived),
+        remedies.archive &&
+            asking("archive", saveAsArchived, {
+                further: remedies.edit === "product" && t("sync.archive.codes"),
+            }),
         remedies.payOut > 0 &&
             asking("payOut", bookAsPaymentOut, {
                 further: customer && t("sync.payOut.owed", { name: customer }),
