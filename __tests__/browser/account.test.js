@@ -114,6 +114,9 @@ test("a refused refresh returns to Welcome, and the waiting item is sent after s
     await fill(page, "Selling price", "80");
     await tap(page, "Save");
     await button(page, "Sync status: 1 pending").waitFor();
+    for (const name of ["Done", "Open menu", "Sign out"]) await tap(page, name);
+    await see(page, /^1 item has not reached the server/);
+    await tap(page, "Cancel");
 
     app.server.switches.refusal = { status: 401, code: "signedOut", message: "Signed out" };
     try {

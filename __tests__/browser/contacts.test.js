@@ -334,3 +334,12 @@ test("an opening balance is added by an edit, part is written off, and a duplica
     await button(page, /^Zed Stores/).waitFor();
     await look(page, "contacts duplicates");
 });
+
+test("an import asks which of two columns is the balance", async () => {
+    const { owner } = await app.seed();
+    const page = await openImport(owner);
+    await importFile(page, "Name,Closing balance,Current balance\nAda,10,25\n");
+    await choose(page, "Current balance");
+    await tap(page, "Import 1");
+    expect(await openingsOf(page, owner)).toMatchObject([{ name: "Ada", amount: 2500 }]);
+});

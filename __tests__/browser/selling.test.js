@@ -314,3 +314,21 @@ test("a browser that cannot print points to sharing the image", async () => {
     await tap(page, "Print");
     await see(page, /^This browser cannot print/);
 });
+
+test("200 sold on credit is owed, and a payment of 200 settles it", async () => {
+    const { owner } = await app.seed();
+    await addProduct(owner, { price: 20_000 });
+    await addCustomer(owner);
+    const page = await openTill(app, owner);
+    await pickCustomer(page, page, "Hill Kiosk");
+    await ringUp(page, "Rice");
+    await tap(page, "Charge $200.00");
+    await choose(page, "Credit");
+    await confirmSale(page);
+    await tap(page, "Customer: Hill Kiosk");
+    const balance = page.getByTestId("balance");
+    await see(balance, "Owes you");
+    await see(balance, "$200.00");
+    for (const name of ["Record payment", "Save payment", "Done"]) await tap(page, name);
+    await see(balance, "Settled");
+});
