@@ -2,15 +2,22 @@ import { readdirSync, readFileSync } from "node:fs";
 import { requestMagicLink } from "../../src/Api/account.js";
 import { STAFF_ROLES } from "../../src/Rules/accounts.js";
 import { nodeClient } from "../../tools/nodeDevice.js";
-import { button, fill, goTo, look, screenshot, setUpApp, synced, tap } from "../support/browser.js";
+import {
+    button,
+    ENLARGED,
+    fill,
+    goTo,
+    look,
+    screenshot,
+    setUpApp,
+    synced,
+    tap,
+} from "../support/browser.js";
 import { crowd, CROWDED } from "../support/crowdedShop.js";
 import { sellUnits } from "../support/shop.js";
 import { tour } from "./tour.js";
 
 const app = setUpApp();
-
-// What is left of a small phone's width when its browser enlarges everything 1.4 times.
-const ENLARGED = { viewport: { width: 257, height: 740 } };
 
 /** Routes are declared beside JSX, which Node cannot import, so their names are read as text. */
 const routeNames = () => {

@@ -1,4 +1,4 @@
-import { atHome, fill, goTo, see, setUpApp, tap } from "../support/browser.js";
+import { atHome, ENLARGED, fill, goOffline, goTo, see, setUpApp, tap } from "../support/browser.js";
 import { addProduct } from "../support/shop.js";
 
 const app = setUpApp();
@@ -81,4 +81,17 @@ test("a form opens with the cursor in the field that must be typed first", async
         await tap(page, "Back");
         await tap(page, "Back");
     }
+});
+
+test("with large text, a title stays whole beside the offline badge and two icons", async () => {
+    const page = await app.signIn((await app.seed()).owner, ENLARGED);
+    await goOffline(page);
+    await goTo(page, "Customers");
+    await see(page, "Offline");
+    const title = page.getByRole("heading", { name: "Customers" });
+    const { spill, lines } = await title.evaluate(text => ({
+        spill: text.scrollWidth - text.clientWidth,
+        lines: text.clientHeight / parseFloat(getComputedStyle(text).lineHeight),
+    }));
+    expect({ spill, lines }).toEqual({ spill: 0, lines: 1 });
 });

@@ -11,6 +11,8 @@ const PHONE = {
     locale: "en-US",
     timezoneId: "America/New_York",
 };
+// What is left of a small phone's width when its browser enlarges everything 1.4 times.
+export const ENLARGED = { viewport: { width: 257, height: 740 } };
 const WAIT_MS = 20_000;
 const QUIET = ["--disable-gpu", "--disable-quic", "--disable-background-networking"];
 

@@ -1,8 +1,9 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { column, sizes, space } from "../Config/theme";
 import IconButton from "./IconButton";
+import { scaled } from "./scaled";
 import SyncBadge from "./SyncBadge";
 import Text from "./Text";
 
@@ -10,10 +11,32 @@ const Header = ({ title, subtitle, menu, actions = [], onBack }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const shown = actions.filter(Boolean);
+    const room = useWindowDimensions().width - (shown.length + 1) * sizes.target;
+    // Room is kept for the badge's words, so that the page does not jump when they appear.
+    const stacked = shown.length > 0 && room < scaled(sizes.titleAndBadge);
     // Beside three icons, a centred title would have no room.
-    const align = menu || shown.length > 1 ? "left" : "center";
+    const align = menu || stacked || shown.length > 1 ? "left" : "center";
+    const titles = (
+        <View style={[styles.titles, stacked && styles.ownLine]}>
+            <Text
+                role="heading"
+                variant="name"
+                tone="white"
+                align={align}
+                lines={menu || subtitle ? 1 : 2}
+            >
+                {title}
+            </Text>
+            {Boolean(subtitle) && (
+                <Text variant="caption" tone="white" align={align} lines={1}>
+                    {subtitle}
+                </Text>
+            )}
+        </View>
+    );
+
     return (
-        <View style={styles.header}>
+        <View style={[styles.header, stacked && styles.stacked]}>
             {menu ? (
                 <IconButton
                     icon="menu"
@@ -32,20 +55,12 @@ const Header = ({ title, subtitle, menu, actions = [], onBack }) => {
             {align === "center" && (
                 <View style={[styles.counterweight, { width: shown.length * sizes.target }]} />
             )}
-            <View style={styles.titles}>
-                <Text role="heading" variant="name" tone="white" align={align} lines={1}>
-                    {title}
-                </Text>
-                {Boolean(subtitle) && (
-                    <Text variant="caption" tone="white" align={align} lines={1}>
-                        {subtitle}
-                    </Text>
-                )}
-            </View>
+            {stacked ? <View style={styles.titles} /> : titles}
             <SyncBadge />
             {shown.map(action => (
                 <IconButton key={action.icon} tone="white" {...action} />
             ))}
+            {stacked && titles}
         </View>
     );
 };
@@ -61,6 +76,8 @@ const styles = StyleSheet.create({
     // Centres the title against the actions, and is the first to give way to a long one.
     counterweight: { flexShrink: 10000 },
     titles: { flexGrow: 1, flexShrink: 1, padding: space.xs },
+    stacked: { flexWrap: "wrap" },
+    ownLine: { width: "100%", paddingHorizontal: space.sm },
 });
 
 export default Header;
