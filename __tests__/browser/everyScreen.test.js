@@ -49,7 +49,11 @@ const spoiltAmounts = () => {
                     Math.abs(top - pieces[0].top) < 8 &&
                     sides.every(side => left >= side.left - 1 && right <= side.right + 1),
             );
-            if (!isWhole) spoilt.push(node.data);
+            // A fraction of a pixel too much is enough for an ellipsis to take the last digits.
+            const isElided =
+                getComputedStyle(text).textOverflow === "ellipsis" &&
+                pieces.some(({ right }) => right > sides[1].right + 0.02);
+            if (!isWhole || isElided) spoilt.push(node.data);
         }
     }
     return spoilt;

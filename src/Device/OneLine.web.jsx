@@ -27,6 +27,7 @@ const OneLine = ({ style, ...rest }) => {
     );
 };
 
-const styles = StyleSheet.create({ line: { flexShrink: 0 } });
+// Rounded widths hide a fraction of a pixel too much, for which an ellipsis would drop digits.
+const styles = StyleSheet.create({ line: { flexShrink: 0, textOverflow: "clip" } });
 
 export default OneLine;
