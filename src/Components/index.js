@@ -1,6 +1,7 @@
 export { default as ActionTile } from "./ActionTile";
 export { default as Amount } from "./Amount";
 export { default as AmountField } from "./AmountField";
+export { atLocation } from "./atLocation";
 export { default as Beside } from "./Beside";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";

@@ -17,6 +17,8 @@ export default {
     labelled: "{{label}}: {{value}}",
     loading: "Loading…",
     location: "Location",
+    noLocation: "You have no location",
+    noLocationHint: "Ask the owner to assign you to one.",
     noMatches: "Nothing found",
     noMatchesHint: "Check the spelling, or try fewer words.",
     note: "Note",

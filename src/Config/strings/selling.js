@@ -10,8 +10,6 @@ export default {
     noProducts: "No products yet",
     noProductsHint: "Products appear here once an owner or a manager has added them.",
     firstProductHint: "Add one with a name and a price, and it goes straight into the cart.",
-    noLocation: "You have no location",
-    noLocationHint: "Ask the owner to assign you to one.",
     walkIn: "Walk-in customer",
     lineCount_one: "{{count}} product",
     lineCount_other: "{{count}} products",

@@ -1,4 +1,4 @@
-import { atLocation } from "../stock/atLocation";
+import { atLocation } from "../../Components";
 import Ageing from "./Ageing";
 import Contact from "./Contact";
 import ContactEdit from "./ContactEdit";

@@ -1,4 +1,4 @@
-import { atLocation } from "../stock/atLocation";
+import { atLocation } from "../../Components";
 import ExpenseEdit from "./ExpenseEdit";
 import Money from "./Money";
 import PaymentEntry from "./PaymentEntry";

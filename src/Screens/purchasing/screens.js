@@ -1,4 +1,4 @@
-import { atLocation } from "../stock/atLocation";
+import { atLocation } from "../../Components";
 import Deliveries from "./Deliveries";
 import Delivery from "./Delivery";
 import Order from "./Order";

@@ -1,4 +1,4 @@
-import { atLocation } from "../stock/atLocation";
+import { atLocation } from "../../Components";
 import Receipt from "./Receipt";
 import SaleReturn from "./SaleReturn";
 import Sales from "./Sales";

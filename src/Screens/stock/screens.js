@@ -1,5 +1,5 @@
+import { atLocation } from "../../Components";
 import Adjust from "./Adjust";
-import { atLocation } from "./atLocation";
 import Convert from "./Convert";
 import Inventory from "./Inventory";
 import StockCount from "./StockCount";

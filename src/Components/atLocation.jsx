@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { EmptyState, Page } from "../../Components";
-import { useLocation } from "../../Hooks";
+import { useLocation } from "../Hooks/useShop";
+import EmptyState from "./EmptyState";
+import Page from "./Page";
 
 /** A screen that is of no use to a member whose locations have all been archived. */
 export const atLocation = Screen => {
     const AtLocation = props => {
-        const { t } = useTranslation("selling");
+        const { t } = useTranslation();
         if (useLocation()) return <Screen {...props} />;
         return (
             <Page title={t("location")}>
