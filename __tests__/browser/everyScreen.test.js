@@ -75,6 +75,19 @@ const spoiltWords = () =>
         })
         .map(text => text.textContent);
 
+/** Runs in the page: texts whose first word is broken over two lines. */
+const brokenWords = () =>
+    [...document.querySelectorAll("[dir=auto]")]
+        .filter(({ firstChild: node }) => {
+            const [word] = /^\p{L}+(?= )/u.exec(node?.data ?? "") ?? [];
+            if (!word) return false;
+            const range = new Range();
+            range.setStart(node, 0);
+            range.setEnd(node, word.length);
+            return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+        })
+        .map(text => text.textContent);
+
 // A missing string shows as its key, and a missing value as one of the others.
 const RAW_TEXT = /^[a-z]\w*([.:]\w+)+$|\{\{|\b(undefined|null|NaN)\b|went wrong|did not load/m;
 
@@ -93,7 +106,8 @@ const read = async (page, name) => {
 };
 
 const expectWhole = async (page, name) => {
-    const spoilt = [...(await page.evaluate(spoiltAmounts)), ...(await page.evaluate(spoiltWords))];
+    const checks = [spoiltAmounts, spoiltWords, brokenWords];
+    const spoilt = (await Promise.all(checks.map(check => page.evaluate(check)))).flat();
     expect({ name, spoilt }).toEqual({ name, spoilt: [] });
 };
 

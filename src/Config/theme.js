@@ -53,6 +53,7 @@ export const sizes = {
     emblem: 80,
     words: 112,
     photo: 120,
+    headingWords: 160,
     titleAndBadge: 200,
     drawAhead: 250,
     longestField: 220,

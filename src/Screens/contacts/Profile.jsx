@@ -1,5 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Card, Column, Divider, LabelValue, Row, Text, TintedIcon } from "../../Components";
+import { scaled } from "../../Components/scaled";
+import { sizes } from "../../Config/theme";
 import { useFormat, useShop, useSyncStatus } from "../../Hooks";
 import AgeingBar from "./AgeingBar";
 import { balanceOf, HUES } from "./describeContact";
@@ -16,9 +19,9 @@ const Profile = ({ account }) => {
         .join(" · ");
     return (
         <Card>
-            <Row gap="ms">
+            <Row wrap gap="ms">
                 <TintedIcon name={name} hue={HUES[kind]} />
-                <Column grow gap="xxs">
+                <Column gap="xxs" style={[styles.words, { flexBasis: scaled(sizes.headingWords) }]}>
                     <Text variant="heading">{name}</Text>
                     {Boolean(summary) && <Text tone="muted">{summary}</Text>}
                 </Column>
@@ -63,5 +66,7 @@ const Profile = ({ account }) => {
         </Card>
     );
 };
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1 } });
 
 export default Profile;
