@@ -4,6 +4,7 @@ import { getAccount, saveContact } from "../../src/Api/contacts.js";
 import { receiveGoods } from "../../src/Api/deliveries.js";
 import { saveOrder } from "../../src/Api/orders.js";
 import { listOrders } from "../../src/Api/purchases.js";
+import { submitCount } from "../../src/Api/stock.js";
 import { button, fill, goTo, look, see, setUpApp, tap } from "../support/browser.js";
 import { addProduct, here, sellUnits } from "../support/shop.js";
 import {
@@ -89,6 +90,26 @@ test("a delivery raises the supplier's balance, and its payment outlives a rever
     await look(page, "delivery-reversed");
     await expectBalance(-3000);
     await expectProduct(owner, rice, { qty: 0, cost: 50 });
+});
+
+test("reversing a delivery warns only if its goods have been counted since", async () => {
+    const { owner, mill } = await seed();
+    const { id: productId } = await addProduct(owner);
+    const locationId = here(owner);
+    const count = () => submitCount(owner, { locationId, lines: [{ productId, counted: 1000 }] });
+    const askedOnReversing = async () => {
+        const page = await app.signIn(owner);
+        await openDelivery(page);
+        await tap(page, "Reverse");
+        await look(page, "delivery-reversing");
+        return question(page).innerText();
+    };
+    await count();
+    const lines = [{ productId, qty: 10_000 }];
+    await receiveGoods(owner, { locationId, supplierId: mill.id, invoiceNumber: "INV-7", lines });
+    expect(await askedOnReversing()).not.toMatch("count them again");
+    await count();
+    expect(await askedOnReversing()).toMatch("count them again");
 });
 
 test("part of a delivery goes back, and an accountant can only read it", async () => {

@@ -19,7 +19,18 @@ const productsOf = async (shop, lines) =>
         ),
     );
 
-/** A delivery or a return to a supplier, with its `products` by id and what was `sentBack` of it. */
+const isCountedSince = async (db, { lines, locationId, at }) =>
+    Boolean(
+        await db.get(
+            `SELECT 1 FROM counts WHERE productId ${IN_LIST} AND locationId = ? AND at > ? LIMIT 1`,
+            [list(lines.map(line => line.productId)), locationId, at],
+        ),
+    );
+
+/**
+ * A delivery or a return to a supplier, with its `products` by id, what was `sentBack` of it, and
+ * whether any of its goods have been `countedSince`.
+ */
 export const getDelivery = async (shop, id) => {
     const doc = await getDocument(shop, id);
     if (!doc || doc.partial) return null;
@@ -27,6 +38,7 @@ export const getDelivery = async (shop, id) => {
     return {
         ...doc,
         sentBack,
+        countedSince: await isCountedSince(shop.db, doc),
         left: doc.kind === "delivery" ? leftToSendBack(doc, sentBack) : [],
         products: await productsOf(shop, doc.lines),
     };

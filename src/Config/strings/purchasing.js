@@ -59,6 +59,8 @@ export default {
             noSupplier: "Its goods leave your stock.",
             supplierReturn: "Its goods come back into your stock, and you owe for them again.",
         },
+        countedSince:
+            "A stock count since then may have corrected these goods already, so count them again afterwards.",
         paymentStays:
             "The {{amount}} paid on the spot stays as your credit with {{name}}. If it was never paid, reverse that payment too.",
         cashStays:

@@ -41,6 +41,7 @@ const DeliveryView = ({ doc }) => {
             title: t("delivery.reverseTitle", { number: doc.number }),
             message: sentences(
                 t(`delivery.reverseMessage.${contactId ? kind : "noSupplier"}`),
+                doc.countedSince && t("delivery.countedSince"),
                 paymentStays,
             ),
             confirmLabel: t("delivery.reverse"),
