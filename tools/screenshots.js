@@ -28,10 +28,8 @@ try {
     await page.goto(server.url);
     await button(/Owner/).click();
     await button("Sync status: Synced").waitFor();
-    // Reloading clears the stock alert of a first sign-in.
-    await page.waitForTimeout(3000);
-    await page.reload();
-    await button("Sync status: Synced").waitFor();
+    // A first sign-in raises a stock alert.
+    await button(/^Close$/).click();
     await save("home");
 
     await goTo(/^Sell/);
