@@ -1,3 +1,4 @@
+import { toByteArray } from "base64-js";
 import { captureRef } from "react-native-view-shot";
 import { noConnection, refusedDownload } from "./downloadFailure";
 import { safeFileName } from "./fileRules";
@@ -33,7 +34,7 @@ export const sharePdf = async ({ html, name }) => {
 
 export const shareImage = async ({ viewRef, name }) => {
     const base64 = await captureRef(viewRef, { format: "png", result: "base64" });
-    const bytes = Uint8Array.from(atob(base64), character => character.charCodeAt(0));
+    const bytes = toByteArray(base64);
     return offerFile(new File([bytes], safeFileName(name, ".png"), { type: "image/png" }));
 };
 

@@ -1,4 +1,4 @@
-const ENTITIES = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;", "'": "&#39;" };
+import escapeHtml from "escape-html";
 
 class Markup {
     constructor(text) {
@@ -14,7 +14,7 @@ const written = value => {
     if (value instanceof Markup) return value.text;
     if (Array.isArray(value)) return value.map(written).join("");
     if (value === null || value === undefined || value === false) return "";
-    return String(value).replace(/[&<>"']/g, character => ENTITIES[character]);
+    return escapeHtml(value);
 };
 
 /** Escapes every value but its own results. Lists are joined; null and false write nothing. */

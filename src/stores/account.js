@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import * as api from "../Api/account";
 import i18next from "../Config/i18n";
 import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
@@ -19,12 +20,7 @@ export const tokens = {
 const NO_TOKENS = { read: async () => null, write: async () => {} };
 
 // Opening, closing and wiping a database never overlap.
-let lastTurn = Promise.resolve();
-const inTurn = step => {
-    const turn = lastTurn.then(step);
-    lastTurn = turn.catch(() => {});
-    return turn;
-};
+const inTurn = pLimit(1);
 
 const NO_BUSINESS = { businessId: null, locationId: null, account: null };
 

@@ -4,6 +4,7 @@ import wasmUrl from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm?url";
 import { AccessHandlePoolVFS } from "@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js";
 import { expose } from "comlink";
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import { SQLITE_PRAGMAS } from "../sqlitePragmas";
 
 const CACHED_STATEMENTS = 200;
@@ -77,18 +78,11 @@ const close = async () => {
 };
 
 // Stepping is asynchronous, so two calls would otherwise share one cached statement.
-let last = Promise.resolve();
-const inTurn =
-    task =>
-    (...args) => {
-        const result = last.then(() => task(...args));
-        last = result.catch(() => {});
-        return result;
-    };
+const inTurn = pLimit(1);
 
 expose({
-    open: inTurn(open),
-    all: inTurn(all),
-    run: inTurn(async (sql, params) => void (await all(sql, params))),
-    close: inTurn(close),
+    open: options => inTurn(open, options),
+    all: (sql, params) => inTurn(all, sql, params),
+    run: async (sql, params) => void (await inTurn(all, sql, params)),
+    close: () => inTurn(close),
 });

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { findByScan, getProduct } from "../../Api/products";
 import { Button, Column, Row, showFailure, Text, toast } from "../../Components";
@@ -44,13 +44,10 @@ const LinesEditor = ({ form, dated = false, closed = false }) => {
     };
 
     const createdId = route.params?.addProductId;
-    const latestAdd = useRef(add);
-    useEffect(() => {
-        latestAdd.current = add;
-    });
+    const addCreated = useEffectEvent(add);
     useEffect(() => {
         if (createdId)
-            getProduct(shop, createdId).then(product => latestAdd.current(product), showFailure);
+            getProduct(shop, createdId).then(product => addCreated(product), showFailure);
     }, [shop, createdId]);
 
     return (
