@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../Config/theme";
+import { fold, wordsOf } from "../Rules/search";
 import Divider from "./Divider";
 import PagedList from "./PagedList";
 import PickerRow from "./PickerRow";
@@ -9,17 +10,11 @@ import Sheet from "./Sheet";
 
 const MOST_WITHOUT_SEARCH = 8;
 
-const plain = text =>
-    text
-        .normalize("NFD")
-        .replace(/[\u0300-\u036f]/g, "")
-        .toLowerCase();
-
 const SearchableOptions = ({ options, renderOption }) => {
     const [text, setText] = useState("");
-    const words = plain(text).split(/\s+/);
+    const words = wordsOf(text);
     const matches = options.filter(({ label, hint = "", keywords = "" }) =>
-        words.every(word => plain(`${label} ${hint} ${keywords}`).includes(word)),
+        words.every(word => fold(`${label} ${hint} ${keywords}`).includes(word)),
     );
     return (
         <>
