@@ -14,9 +14,8 @@ import {
     TextField,
 } from "../../Components";
 import { methodOptions } from "../../Config/options";
-import { useForm, useFormat, useLocation, useShop } from "../../Hooks";
+import { useForm, useFormat, useLocation, useRecordId, useShop } from "../../Hooks";
 import { sum } from "../../Rules/arithmetic";
-import { newId } from "../../Rules/ids";
 import { usualDirection } from "../../Rules/ledger";
 import { insist } from "../../Rules/Refusal";
 import BillTicks from "./BillTicks";
@@ -31,7 +30,8 @@ const PaymentForm = ({ account, bills, billId }) => {
     const shop = useShop();
     const location = useLocation();
     const format = useFormat();
-    const [{ id, today }] = useState(() => ({ id: newId(shop.now()), today: shop.today() }));
+    const id = useRecordId();
+    const [today] = useState(() => shop.today());
     const [type, setType] = useState("pay");
     const [billIds, setBillIds] = useState(billId ? [billId] : []);
 

@@ -13,8 +13,7 @@ import {
     TextField,
     toast,
 } from "../../Components";
-import { useShop } from "../../Hooks";
-import { newId } from "../../Rules/ids";
+import { useRecordId, useShop } from "../../Hooks";
 import ContactPicker from "../contacts/ContactPicker";
 import MoneyFields from "./MoneyFields";
 import { useMoneyForm } from "./useMoneyForm";
@@ -23,7 +22,7 @@ import { useMoneyForm } from "./useMoneyForm";
 const PaymentEntry = ({ navigation, route }) => {
     const { t } = useTranslation("money", { keyPrefix: "payments" });
     const shop = useShop();
-    const [id] = useState(() => newId(shop.now()));
+    const id = useRecordId();
     const [picking, setPicking] = useState(null);
     const form = useMoneyForm({
         initial: { direction: "in", reference: "" },

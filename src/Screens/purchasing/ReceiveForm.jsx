@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { receiveGoods } from "../../Api/deliveries";
 import { findInvoice, getOrder } from "../../Api/purchases";
@@ -10,11 +9,11 @@ import {
     useFormat,
     useLocation,
     useLocationName,
+    useRecordId,
     useShop,
     useShopQuery,
 } from "../../Hooks";
 import { METHODS } from "../../Rules/fields";
-import { newId } from "../../Rules/ids";
 import { outstandingLines } from "../../Rules/purchasing";
 import { insist } from "../../Rules/Refusal";
 import ContactField from "../contacts/ContactField";
@@ -30,7 +29,7 @@ const ReceiveForm = ({ product, order, supplierId: givenSupplierId = null }) => 
     const shop = useShop();
     const format = useFormat();
     const navigation = useNavigation();
-    const [id] = useState(() => newId(shop.now()));
+    const id = useRecordId();
 
     const fromOrder = linked => ({
         orderId: linked.id,
@@ -43,14 +42,12 @@ const ReceiveForm = ({ product, order, supplierId: givenSupplierId = null }) => 
 
     const form = useForm({
         initial: {
-            ...{
-                supplierId: givenSupplierId,
-                orderId: null,
-                invoiceNumber: "",
-                paying: "nothing",
-                paid: null,
-                method: "cash",
-            },
+            supplierId: givenSupplierId,
+            orderId: null,
+            invoiceNumber: "",
+            paying: "nothing",
+            paid: null,
+            method: "cash",
             lines: product ? [typedLine(format, product)] : [],
             ...(order && fromOrder(order)),
         },

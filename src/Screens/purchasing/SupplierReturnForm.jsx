@@ -1,10 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { returnToSupplier } from "../../Api/deliveries";
 import { LocationSwitcher, Notice, Page, TextField, toast } from "../../Components";
-import { useForm, useFormat, useLocation, useLocationName, useShop } from "../../Hooks";
-import { newId } from "../../Rules/ids";
+import {
+    useForm,
+    useFormat,
+    useLocation,
+    useLocationName,
+    useRecordId,
+    useShop,
+} from "../../Hooks";
 import BalanceAfter from "./BalanceAfter";
 import LinesEditor from "./LinesEditor";
 import LinesFooter from "./LinesFooter";
@@ -15,7 +20,7 @@ const SupplierReturnForm = ({ supplierId, delivery }) => {
     const shop = useShop();
     const format = useFormat();
     const navigation = useNavigation();
-    const [id] = useState(() => newId(shop.now()));
+    const id = useRecordId();
     const withLines = useLines({ optional: Boolean(delivery) });
     const locationId = useLocation(delivery?.locationId).id;
     const upTo = line => ({

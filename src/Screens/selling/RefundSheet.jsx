@@ -1,11 +1,9 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { quoteReturn, returnGoods } from "../../Api/selling";
 import { ChoiceField, LabelValue, LateButton, Notice, Sheet, TextField } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { methodOptions } from "../../Config/options";
-import { useForm, useFormat, useLocation, useShop, useSteadyQuery } from "../../Hooks";
-import { newId } from "../../Rules/ids";
+import { useForm, useFormat, useLocation, useRecordId, useShop, useSteadyQuery } from "../../Hooks";
 import { methodsOf } from "../../Rules/sale";
 
 /** The second step of a return: what becomes of the goods and of the money. */
@@ -14,7 +12,7 @@ const RefundSheet = ({ sale, lines, onDone, onClose }) => {
     const shop = useShop();
     const format = useFormat();
     const location = useLocation();
-    const [id] = useState(() => newId(shop.now()));
+    const id = useRecordId();
     const saleId = sale.id;
     const form = useForm({
         guard: false,

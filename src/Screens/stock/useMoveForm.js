@@ -1,9 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useState } from "react";
 import { getProduct } from "../../Api/products";
 import { toast } from "../../Components";
-import { useForm, useLocation, useShop, useShopQuery } from "../../Hooks";
-import { newId } from "../../Rules/ids";
+import { useForm, useLocation, useRecordId, useShop, useShopQuery } from "../../Hooks";
 
 export const useStockedProduct = (id, locationId) =>
     useShopQuery(id && getProduct, id, locationId).data;
@@ -13,7 +11,7 @@ export const useMoveForm = ({ initial, types, move, done }) => {
     const shop = useShop();
     const navigation = useNavigation();
     const { productId = null } = useRoute().params ?? {};
-    const [id] = useState(() => newId(shop.now()));
+    const id = useRecordId();
     const form = useForm({
         initial: { productId, locationId: useLocation().id, qty: null, ...initial },
         types: { qty: "quantity", ...types },
