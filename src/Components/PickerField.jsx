@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { spoken } from "../Config/spoken";
+import { spoken } from "../Config/phrases";
 import { colors, hues, radii, space } from "../Config/theme";
 import Field, { fieldStyles } from "./Field";
 import Icon from "./Icon";

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { spoken } from "../Config/spoken";
+import { spoken } from "../Config/phrases";
 import { colors, icons, radii, sizes, space } from "../Config/theme";
 import Field from "./Field";
 import ListRow from "./ListRow";

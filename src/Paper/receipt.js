@@ -1,3 +1,4 @@
+import { dotted } from "../Config/phrases.js";
 import { sum } from "../Rules/arithmetic.js";
 import { METHODS } from "../Rules/fields.js";
 import { lineAmount } from "../Rules/sale.js";
@@ -77,9 +78,7 @@ export const describeReceipt = (doc, { copy, location, ...words }) => {
     const isSale = doc.kind === "sale";
     return {
         title: t(`receipt.${doc.kind}`),
-        mark: [doc.reversed && t("receipt.void"), copy && t("receipt.copy")]
-            .filter(Boolean)
-            .join(" · "),
+        mark: dotted(doc.reversed && t("receipt.void"), copy && t("receipt.copy")),
         facts: rowsOf(format, [
             [t("receipt.number"), doc.number],
             [t("date"), format.dateTime(doc.at)],

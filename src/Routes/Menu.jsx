@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, Footer, Gradient, ListRow, LocationSwitcher, Text } from "../Components";
-import { spoken } from "../Config/spoken";
+import { spoken } from "../Config/phrases";
 import { colors, gradients, hues, radii, space, strokes } from "../Config/theme";
 import { useShop } from "../Hooks";
 import { confirmSignOut, switchBusiness } from "../stores/account";

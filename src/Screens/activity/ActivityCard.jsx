@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, Column, Pills, Row, Text, TintedIcon } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
 import { describe } from "./describe";
 
@@ -44,7 +45,7 @@ const ActivityCard = ({ doc }) => {
                         {t("by", { who })}
                     </Text>
                     <Text variant="caption" tone="muted">
-                        {[format.dateTime(doc.at), location].filter(Boolean).join(" · ")}
+                        {dotted(format.dateTime(doc.at), location)}
                     </Text>
                     <Pills pills={pills} />
                 </Column>

@@ -1,4 +1,5 @@
 import i18next from "../../Config/i18n.js";
+import { dotted } from "../../Config/phrases.js";
 import { describeEdit } from "./describeEdit.js";
 
 const LINES_SHOWN = 3;
@@ -72,9 +73,7 @@ const DESCRIBERS = {
             context: doc.contactName ? undefined : "plain",
         }),
         amount: doc.amount,
-        details: [
-            [doc.number, t(`methods.${doc.method}`), doc.reference].filter(Boolean).join(" · "),
-        ],
+        details: [dotted(doc.number, t(`methods.${doc.method}`), doc.reference)],
         opens: ["PaymentReceipt", doc.id],
     }),
     writeOff: (doc, { t }) => ({

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { markHidden } from "../../Api/documents";
 import { listAccountPayments } from "../../Api/history";
 import { PagedList, TransactionCard } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { useFormat, usePagedQuery } from "../../Hooks";
 import { entryName } from "../../Paper/entries";
 
@@ -28,12 +29,10 @@ const AccountPayments = ({ account, scope }) => {
                     icon={entry.kind === "payment" ? "cash" : "eraser"}
                     hue={entry.amount < 0 ? "green" : "orange"}
                     title={entryName(entry, account.kind)}
-                    subtitle={[
+                    subtitle={dotted(
                         format.date(entry.date),
                         entry.method && t(`methods.${entry.method}`),
-                    ]
-                        .filter(Boolean)
-                        .join(" · ")}
+                    )}
                     value={format.money(Math.abs(entry.amount))}
                     valueTone={entry.reversed ? "muted" : "blue"}
                     pills={[entry.reversed && { text: t("billStatus.reversed"), hue: "grey" }]}

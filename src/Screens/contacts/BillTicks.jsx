@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PAGE } from "../../Api/paging";
 import { Button, Card, CheckRow, Text } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { useFormat, useShop } from "../../Hooks";
 import { entryName } from "../../Paper/entries";
 
@@ -20,16 +21,14 @@ const BillTicks = ({ bills, ticked, onChange }) => {
                 <CheckRow
                     key={bill.id}
                     title={`${entryName(bill, bill.party)} · ${format.money(bill.open)}`}
-                    subtitle={[
+                    subtitle={dotted(
                         format.date(bill.date),
                         bill.open < bill.amount &&
                             t("payment.of", { amount: format.money(bill.amount) }),
                         bill.due < today
                             ? t("overdue")
                             : t("dueOn", { date: format.date(bill.due) }),
-                    ]
-                        .filter(Boolean)
-                        .join(" · ")}
+                    )}
                     value={ticked.includes(bill.id)}
                     onChange={on =>
                         onChange(on ? [...ticked, bill.id] : ticked.filter(id => id !== bill.id))

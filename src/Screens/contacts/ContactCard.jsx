@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, ListRow, Pill, Row } from "../../Components";
+import { Card, ListRow, Pills } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
 import { daysBetween } from "../../Rules/dates";
 import { describeContact, HUES } from "./describeContact";
@@ -18,18 +18,16 @@ const ContactCard = ({ contact, opens = "Contact" }) => {
             onPress={() => navigate(opens, { id: contact.id })}
         >
             <ListRow {...describeContact(shop, format, contact)} />
-            {Boolean(late > 0 || contact.archived) && (
-                <Row wrap gap="xs">
-                    {late > 0 && (
-                        <Pill
-                            hue="red"
-                            icon="clock-alert-outline"
-                            text={t("daysLate", { count: late })}
-                        />
-                    )}
-                    {Boolean(contact.archived) && <Pill hue="grey" text={t("list.archived")} />}
-                </Row>
-            )}
+            <Pills
+                pills={[
+                    late > 0 && {
+                        hue: "red",
+                        icon: "clock-alert-outline",
+                        text: t("daysLate", { count: late }),
+                    },
+                    contact.archived && { text: t("list.archived") },
+                ]}
+            />
         </Card>
     );
 };

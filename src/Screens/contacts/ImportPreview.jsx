@@ -11,6 +11,7 @@ import {
     SelectField,
     Text,
 } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { useFormat } from "../../Hooks";
 import ImportColumns from "./ImportColumns";
 
@@ -82,9 +83,7 @@ const ImportPreview = ({ preview, onRevise }) => {
             <Card stripe={HUES[status]}>
                 <ListRow
                     title={name || t("line", { line })}
-                    subtitle={[name && t("line", { line }), format.phone(contact?.phone)]
-                        .filter(Boolean)
-                        .join(" · ")}
+                    subtitle={dotted(name && t("line", { line }), format.phone(contact?.phone))}
                     value={opening?.amount}
                     valueTone={opening?.tone}
                     valueCaption={opening?.words}

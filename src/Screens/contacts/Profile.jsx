@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Card, Column, Divider, LabelValue, Row, Text, TintedIcon } from "../../Components";
-import { scaled } from "../../Components/scaled";
+import { Card, Column, Divider, LabelValue, Row, scaled, Text, TintedIcon } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { sizes } from "../../Config/theme";
 import { useFormat, useShop, useSyncStatus } from "../../Hooks";
 import AgeingBar from "./AgeingBar";
@@ -14,9 +14,7 @@ const Profile = ({ account }) => {
     const syncedAt = useSyncStatus(status => status.lastSyncedAt);
     const { name, kind, overdue, creditLeft, remindedAt } = account;
     const { words, amount, tone } = balanceOf(shop, format, account);
-    const summary = [account.person, format.phone(account.phone), account.area]
-        .filter(Boolean)
-        .join(" · ");
+    const summary = dotted(account.person, format.phone(account.phone), account.area);
     return (
         <Card>
             <Row wrap gap="ms">

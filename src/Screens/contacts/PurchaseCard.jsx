@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, ListRow, Pill, Row } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { statusPill } from "../../Config/statusPill";
 import { useFormat, useShop } from "../../Hooks";
 import { entryName } from "../../Paper/entries";
@@ -13,16 +14,16 @@ const PurchaseCard = ({ doc, account }) => {
     const shop = useShop();
     const format = useFormat();
     const isSale = doc.kind === "sale";
-    const facts = [
+    const facts = dotted(
         format.date(doc.date),
         t("history.items", { count: doc.lineCount }),
         doc.invoiceNumber && t("history.invoice", { number: doc.invoiceNumber }),
-    ];
+    );
     return (
         <Card>
             <ListRow
                 title={entryName(doc)}
-                subtitle={facts.filter(Boolean).join(" · ")}
+                subtitle={facts}
                 value={format.money(total)}
                 valueTone={doc.reversed ? "muted" : "blue"}
                 valueCaption={

@@ -1,4 +1,5 @@
 import i18next from "../../Config/i18n";
+import { dotted } from "../../Config/phrases";
 
 export const HUES = { customer: "indigo", supplier: "teal" };
 
@@ -14,7 +15,7 @@ export const describeContact = (shop, format, contact) => {
     const { words, amount, tone } = balanceOf(shop, format, contact);
     return {
         title: contact.name,
-        subtitle: [format.phone(contact.phone), contact.area].filter(Boolean).join(" · "),
+        subtitle: dotted(format.phone(contact.phone), contact.area),
         hue: HUES[contact.kind],
         value: contact.balance === 0 ? "" : amount,
         valueTone: tone,

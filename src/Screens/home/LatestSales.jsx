@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Card, ListRow } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { useFormat } from "../../Hooks";
 
 const LatestSales = ({ sales }) => {
@@ -14,7 +15,7 @@ const LatestSales = ({ sales }) => {
                     key={id}
                     icon="receipt-text-outline"
                     title={number}
-                    subtitle={[format.time(at), contactName].filter(Boolean).join(" · ")}
+                    subtitle={dotted(format.time(at), contactName)}
                     value={format.money(total)}
                     valueTone="blue"
                     onPress={() => navigate("Receipt", { id })}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Amount, Beside, Card, Column, Pill, Row, Text, TintedIcon } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { radii, sizes } from "../../Config/theme";
 import { useFormat, useLocation, useShop } from "../../Hooks";
 import { levelLook } from "../stock/levelLook";
@@ -17,10 +18,10 @@ const ProductCard = ({ product, onPress }) => {
               text: t("inStock", { quantity: format.quantity(product.qty, product.unit) }),
           }
         : { hue: "grey", text: t("loading") };
-    const facts = [
+    const facts = dotted(
         product.sku,
         shop.can("seeCosts") && t("costIs", { amount: format.money(product.cost) }),
-    ];
+    );
     return (
         <Card onPress={onPress}>
             <Row gap="ms" align="flex-start">
@@ -39,7 +40,7 @@ const ProductCard = ({ product, onPress }) => {
                     </Beside>
                     <Row wrap spread gap="xs">
                         <Text variant="caption" tone="muted" style={styles.facts}>
-                            {facts.filter(Boolean).join(" · ")}
+                            {facts}
                         </Text>
                         {location && <Pill {...stock} />}
                     </Row>

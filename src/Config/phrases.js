@@ -1,2 +1,5 @@
 /** A control's accessible name. It holds all the words on show, so that voice control finds it. */
 export const spoken = (...parts) => parts.filter(Boolean).join(": ");
+
+/** Facts on one line, less the missing ones. */
+export const dotted = (...facts) => facts.filter(Boolean).join(" · ");
