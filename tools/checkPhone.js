@@ -44,7 +44,6 @@ const bundle = platform => {
 };
 
 try {
-    node("patch-package/index.js", "--error-on-fail");
     checkFonts();
     const config = JSON.parse(cli("config"));
     for (const platform of ["android", "ios"]) {

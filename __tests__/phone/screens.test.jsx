@@ -27,10 +27,6 @@ jest.mock("@react-native-async-storage/async-storage", () =>
     require("@react-native-async-storage/async-storage/jest"),
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
-jest.mock("react-native/src/private/specs_DEPRECATED/modules/NativeAnimatedModule", () => ({
-    __esModule: true,
-    default: new Proxy({}, { get: () => () => {} }),
-}));
 
 const PATIENCE = { timeout: 60_000 };
 let server;

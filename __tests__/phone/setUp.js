@@ -22,5 +22,9 @@ globalThis.RN$Bridgeless = true;
 // Only the native halves are replaced: each library's own JavaScript still checks our calls.
 Object.assign(NativeModules, services, { ReactNativeFs: fileSystem });
 installOpSqlite();
+jest.mock("react-native/src/private/specs_DEPRECATED/modules/NativeAnimatedModule", () => ({
+    __esModule: true,
+    default: new Proxy({}, { get: () => () => {} }),
+}));
 
 require("../../src/Device/polyfills");
