@@ -29,20 +29,21 @@ test("an expense is added, corrected and removed, and the cash position follows"
 
     await card(page, /^Rent.*\$90\.00/).click();
     await fill(page, "Amount", "19");
+    await fill(page, "Category", "transport");
     await tap(page, "Save expense");
-    await card(page, /^Rent.*January.*\$19\.00/).waitFor();
+    await card(page, /^Transport.*January.*\$19\.00/).waitFor();
     await expectAccessible(page);
     await synced(page);
     await owner.sync.run();
     expect((await listExpenses(owner, {})).items).toMatchObject([
-        { category: "Rent", amount: 1900, photoId: expect.any(String) },
+        { category: "Transport", amount: 1900, photoId: expect.any(String) },
     ]);
 
     await openTab(page, "Cash position");
     await see(page, "$81.00");
     await expectAccessible(page);
     await openTab(page, "Expenses");
-    await card(page, /^Rent/).click();
+    await card(page, /^Transport/).click();
     await tap(page, "Remove expense");
     await tap(page, "Remove");
     await see(page, "No expenses in this period");

@@ -42,12 +42,12 @@ const ExpenseForm = ({ expense, preferredLocationId }) => {
         preferredLocationId,
         async onSubmit(values) {
             // "rent" and "Rent" would otherwise be two lines in the profit and loss.
-            const typed = values.category.trim().toLowerCase();
-            const known = !expense && categories.find(name => name.toLowerCase() === typed);
-            await saveExpense(shop, {
-                ...(expense ? { ...form.changed, id: expense.id } : values),
-                ...(known && { category: known }),
-            });
+            const input = expense ? { ...form.changed, id: expense.id } : values;
+            const typed = input.category?.trim().toLowerCase();
+            const known = categories.find(
+                name => name !== expense?.category && name.toLowerCase() === typed,
+            );
+            await saveExpense(shop, { ...input, ...(known && { category: known }) });
             toast(t("expenses.saved"));
             navigation.goBack();
         },
