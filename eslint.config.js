@@ -40,6 +40,14 @@ export default [
                 "error",
                 { argsIgnorePattern: "^_", varsIgnorePattern: "^_", ignoreRestSiblings: true },
             ],
+            "no-restricted-syntax": [
+                "error",
+                {
+                    selector: "Identifier[name=/^(useDeferredValue|(use|start)Transition)$/]",
+                    message:
+                        "FlashList changes its layouts as it renders, so a render that React abandons crashes it.",
+                },
+            ],
             "prefer-const": "error",
             eqeqeq: ["error", "smart"],
         },

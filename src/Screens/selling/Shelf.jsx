@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useDeferredValue, useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listShelf } from "../../Api/till";
 import { PagedList } from "../../Components";
@@ -14,9 +14,6 @@ const Shelf = ({ query, categoryId }) => {
     const navigation = useNavigation();
     const mayAdd = useShop().can("manageProducts");
     const products = usePagedQuery(listShelf, { query, categoryId, locationId: useLocation().id });
-    // New rows are drawn in the background, so that the next key or scan does not wait for them.
-    const earlier = useDeferredValue(products.items);
-    const items = earlier.length > 0 ? earlier : products.items;
     const [editing, setEditing] = useState(null);
     const bare = !query && !categoryId;
     const bareHint = mayAdd ? "firstProductHint" : "noProductsHint";
@@ -25,7 +22,6 @@ const Shelf = ({ query, categoryId }) => {
         <>
             <PagedList
                 query={products}
-                items={items}
                 header={!query && <CartCustomer />}
                 renderItem={product => <ShelfCard product={product} onEdit={setEditing} />}
                 empty={{

@@ -5,6 +5,7 @@ import { useLocation, useShop } from "../../Hooks";
 import { useCart } from "./useCart";
 
 export const BARCODE = /^\d{6,}$/;
+const SHELF_REST_MS = 150;
 
 /** The box's `query`, and the `search` that the shelf shows. `enter` adds a code or a sole match. */
 export const useSearchBox = ({ addByCode, setUnknown }) => {
@@ -24,13 +25,13 @@ export const useSearchBox = ({ addByCode, setUnknown }) => {
     };
 
     // The box empties at once, because a scanner may already be typing the next code. The shelf
-    // keeps its rows until the line is in the cart, since drawing new ones would hold that up.
+    // keeps its rows until the line is on screen, since drawing new ones would hold that up.
     const enter = async typed => {
         if (!typed.trim()) return;
         setQuery("");
         setEntered(query);
         await addTyped(typed).catch(showFailure);
-        setEntered("");
+        setTimeout(() => setEntered(""), SHELF_REST_MS);
     };
 
     return { query, setQuery, search: query || entered, enter };
