@@ -49,6 +49,7 @@ export default [
                 },
             ],
             "prefer-const": "error",
+            "no-duplicate-imports": "error",
             eqeqeq: ["error", "smart"],
         },
     },
@@ -81,12 +82,17 @@ export default [
         layers("Screens", "Database", "Sync"),
         nativeModules,
     ),
+    forbid(["src/stores/**"], layers("Screens", "Routes", "Database"), nativeModules),
     forbid(["src/Api/**"], layers(...UI, "Device"), anyReact),
     forbid(["src/{Database,Sync}/**"], layers(...UI, "Device", "Api"), anyReact),
     forbid(
-        ["src/Rules/**"],
+        ["src/{Rules,Protocol,Formats,Files,Messages}/**"],
         layers(...UI, "Device", "Api", "Database", "Sync", "Config"),
         anyReact,
     ),
-    forbid(["server/**"], layers(...UI, "Device", "Api", "Database", "Sync", "Config"), anyReact),
+    forbid(
+        ["server/**"],
+        layers(...UI, "Device", "Api", "Database", "Sync", "Config", "tools"),
+        anyReact,
+    ),
 ];

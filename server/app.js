@@ -17,8 +17,8 @@ import photoRoutes from "./routes/photos.js";
 import syncRoutes from "./routes/sync.js";
 import teamRoutes from "./routes/team.js";
 
-/** The whole HTTP application on an open store, not yet listening. */
-export const buildApp = async (store, settings) => {
+/** The whole HTTP application on an open vault, not yet listening. */
+export const buildApp = async (vault, settings) => {
     const app = Fastify({
         https: settings.tls,
         trustProxy: settings.trustProxy,
@@ -29,7 +29,7 @@ export const buildApp = async (store, settings) => {
         requestTimeout: 5 * MINUTE,
         frameworkErrors: answerError,
     });
-    app.decorate("store", store);
+    app.decorate("vault", vault);
     app.decorate("clock", settings.clock ?? Date.now);
     app.decorate("mailer", settings.mailer ?? createMailer(settings));
     app.decorate("publicUrl", settings.publicUrl);

@@ -7,7 +7,7 @@ export const tidyUp = async app => {
     const purged = await purgeDeleted(app);
     if (purged > 0) app.log.info({ businesses: purged }, "purged deleted businesses");
     for (const table of EXPIRING_TABLES) {
-        await app.store.db.deleteFrom(table).where("expiresAt", "<=", app.clock()).execute();
+        await app.vault.db.deleteFrom(table).where("expiresAt", "<=", app.clock()).execute();
     }
 };
 

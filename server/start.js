@@ -1,8 +1,7 @@
 import { isIPv6 } from "node:net";
 import { buildApp } from "./app.js";
-import { prepareDemo } from "./demo.js";
 import { checkExposure } from "./exposure.js";
-import { openStore } from "./storage/openStore.js";
+import { openVault } from "./storage/openVault.js";
 
 const CLOSING_GRACE_MS = 10_000;
 const IDLE_CHECK_MS = 50;
@@ -20,28 +19,28 @@ const closeApp = async app => {
 };
 
 /**
- * Starts a server and resolves to `{ url, app, store, close() }`. It reads no environment and
+ * Starts a server and resolves to `{ url, app, vault, close() }`. It reads no environment and
  * keeps no global state, so one process can run many.
  *
  * Storage: `dataDir`, or `inMemory`, or `databaseUrl`; `masterKey` (hex) or `keyFile`.
  * Network: `host`, `port` (any free one by default), `publicUrl`, `tls: { cert, key }`, `trustProxy`.
  * Mail: `smtpUrl` and `mailFrom`, or `mailer: { send({ to, subject, text, link }) }`.
- * Others: `webDir`, `supportContact`, `demo`, `logger` (pino options), `clock`, `limits` (changes
+ * Others: `webDir`, `supportContact`, `demo(vault)`, `logger` (pino options), `clock`, `limits` (changes
  * to RATE_LIMITS by name, or false for none) and `prepare(app)`, run before the routes are added.
  */
 export const startServer = async ({ host = "127.0.0.1", port = 0, ...options } = {}) => {
     const settings = { dataDir: "data", ...options };
     checkExposure({ ...settings, host });
 
-    const store = await openStore(settings);
+    const vault = await openVault(settings);
     let app;
     let url;
     let closing;
-    const close = () => (closing ??= Promise.resolve(app && closeApp(app)).finally(store.close));
+    const close = () => (closing ??= Promise.resolve(app && closeApp(app)).finally(vault.close));
 
     try {
-        const demo = settings.demo ? await prepareDemo(store) : null;
-        app = await buildApp(store, {
+        const demo = settings.demo ? await settings.demo(vault) : null;
+        app = await buildApp(vault, {
             ...settings,
             demo: demo && { accounts: demo.accounts },
             publicUrl: () => new URL(settings.publicUrl ?? url).origin,
@@ -50,7 +49,7 @@ export const startServer = async ({ host = "127.0.0.1", port = 0, ...options } =
         const hostInUrl = isIPv6(host) ? `[${host}]` : host;
         url = `${settings.tls ? "https" : "http"}://${hostInUrl}:${app.server.address().port}`;
 
-        const server = { url, app, store, close };
+        const server = { url, app, vault, close };
         await demo?.fill(server);
         return server;
     } catch (error) {

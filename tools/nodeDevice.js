@@ -18,7 +18,7 @@ export const nodeClient = (serverUrl, held = null) => {
     return createClient({ serverUrl, tokens });
 };
 
-export { syncNow as syncOrThrow } from "../src/Api/outbox.js";
+export { syncNow as syncOrThrow } from "../src/Api/sync/outbox.js";
 
 /** The app's own Api, Database and Sync in Node. Without a `path`, its database is in memory. */
 export const openNodeDevice = async ({

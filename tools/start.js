@@ -1,4 +1,4 @@
 import { installAndBuild } from "./setup.js";
 
 installAndBuild();
-await import("../server/cli.js");
+await import("../bin/shop-pos.js");

@@ -1,8 +1,8 @@
 import { randomBytes } from "node:crypto";
 import path from "node:path";
-import { acceptInvite, createBusiness, register } from "../src/Api/account.js";
-import { saveLocation } from "../src/Api/business.js";
-import { inviteMember, setPlan } from "../src/Api/team.js";
+import { acceptInvite, createBusiness, register } from "../src/Api/signIn/users.js";
+import { saveLocation } from "../src/Api/business/business.js";
+import { inviteMember, setPlan } from "../src/Api/business/team.js";
 import { nodeClient, openNodeDevice, syncOrThrow } from "./nodeDevice.js";
 
 const BUSINESS = {

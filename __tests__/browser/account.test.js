@@ -1,5 +1,5 @@
-import { searchProducts } from "../../src/Api/products.js";
-import { inviteMember, listMembers, removeMember } from "../../src/Api/team.js";
+import { searchProducts } from "../../src/Api/products/products.js";
+import { inviteMember, listMembers, removeMember } from "../../src/Api/business/team.js";
 import {
     atHome,
     button,

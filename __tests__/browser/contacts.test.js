@@ -1,6 +1,11 @@
-import { getAccount, getOpening, saveContact, searchContacts } from "../../src/Api/contacts.js";
-import { receiveGoods } from "../../src/Api/deliveries.js";
-import { listOpenBills } from "../../src/Api/ledger.js";
+import {
+    getAccount,
+    getOpening,
+    saveContact,
+    searchContacts,
+} from "../../src/Api/contacts/contacts.js";
+import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
+import { listOpenBills } from "../../src/Api/contacts/ledger.js";
 import { button, fill, goTo, look, see, setUpApp, synced, tap } from "../support/browser.js";
 import { workbookOf } from "../support/importing.js";
 import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";

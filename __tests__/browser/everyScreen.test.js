@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
-import { requestMagicLink } from "../../src/Api/account.js";
-import { STAFF_ROLES } from "../../src/Rules/accounts.js";
+import { requestMagicLink } from "../../src/Api/signIn/users.js";
+import { STAFF_ROLES } from "../../src/Protocol/signIn.js";
 import { nodeClient } from "../../tools/nodeDevice.js";
 import {
     button,

@@ -1,5 +1,5 @@
-import { saveLocation } from "../../src/Api/business.js";
-import { listExpenses, saveExpense } from "../../src/Api/expenses.js";
+import { saveLocation } from "../../src/Api/business/business.js";
+import { listExpenses, saveExpense } from "../../src/Api/money/expenses.js";
 import { expectAccessible, fill, goTo, see, setUpApp, synced, tap } from "../support/browser.js";
 import { addCustomer, addProduct, sellUnits } from "../support/shop.js";
 

@@ -1,6 +1,6 @@
 import { jest } from "@jest/globals";
-import { getStockAlerts } from "../../src/Api/inventory.js";
-import { findBySku, getProduct, saveProduct } from "../../src/Api/products.js";
+import { getStockAlerts } from "../../src/Api/stock/inventory.js";
+import { findBySku, getProduct, saveProduct } from "../../src/Api/products/products.js";
 import {
     atHome,
     button,

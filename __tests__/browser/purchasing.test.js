@@ -1,10 +1,10 @@
 import { jest } from "@jest/globals";
-import { saveLocation } from "../../src/Api/business.js";
-import { getAccount, saveContact } from "../../src/Api/contacts.js";
-import { receiveGoods } from "../../src/Api/deliveries.js";
-import { saveOrder } from "../../src/Api/orders.js";
-import { listOrders } from "../../src/Api/purchases.js";
-import { submitCount } from "../../src/Api/stock.js";
+import { saveLocation } from "../../src/Api/business/business.js";
+import { getAccount, saveContact } from "../../src/Api/contacts/contacts.js";
+import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
+import { saveOrder } from "../../src/Api/purchasing/orders.js";
+import { listOrders } from "../../src/Api/purchasing/purchases.js";
+import { submitCount } from "../../src/Api/stock/stock.js";
 import { button, fill, goTo, look, see, setUpApp, tap } from "../support/browser.js";
 import { addProduct, here, sellUnits } from "../support/shop.js";
 import {

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
-import { receiveGoods } from "../../src/Api/deliveries.js";
-import { saveExpense } from "../../src/Api/expenses.js";
+import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
+import { saveExpense } from "../../src/Api/money/expenses.js";
 import { addDays } from "../../src/Rules/dates.js";
 import { expectAccessible, goTo, see, setUpApp, tap } from "../support/browser.js";
 import { addProduct, here, sellUnits } from "../support/shop.js";

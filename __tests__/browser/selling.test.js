@@ -1,8 +1,8 @@
 import { jest } from "@jest/globals";
-import { saveBusiness } from "../../src/Api/business.js";
-import { addContacts, getContact } from "../../src/Api/contacts.js";
-import { getProduct, saveCategory } from "../../src/Api/products.js";
-import { getDailySummary } from "../../src/Api/reports.js";
+import { saveBusiness } from "../../src/Api/business/business.js";
+import { addContacts, getContact } from "../../src/Api/contacts/contacts.js";
+import { getProduct, saveCategory } from "../../src/Api/products/products.js";
+import { getDailySummary } from "../../src/Api/reports/reports.js";
 import {
     atHome,
     button,

@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import { strFromU8, unzipSync } from "fflate";
-import { findBySku, searchProducts } from "../../src/Api/products.js";
-import { getCashPosition } from "../../src/Api/reports.js";
-import { returnGoods } from "../../src/Api/selling.js";
+import { findBySku, searchProducts } from "../../src/Api/products/products.js";
+import { getCashPosition } from "../../src/Api/reports/reports.js";
+import { returnGoods } from "../../src/Api/selling/selling.js";
 import {
     button,
     fill,

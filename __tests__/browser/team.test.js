@@ -1,6 +1,6 @@
-import { acceptInvite, register } from "../../src/Api/account.js";
-import { saveLocation } from "../../src/Api/business.js";
-import { inviteMember, listMembers, setPlan } from "../../src/Api/team.js";
+import { acceptInvite, register } from "../../src/Api/signIn/users.js";
+import { saveLocation } from "../../src/Api/business/business.js";
+import { inviteMember, listMembers, setPlan } from "../../src/Api/business/team.js";
 import { nodeClient } from "../../tools/nodeDevice.js";
 import {
     atHome,

@@ -1,6 +1,6 @@
-import { searchContacts } from "../../src/Api/contacts.js";
-import { searchProducts } from "../../src/Api/products.js";
-import { getCashPosition, getProfitAndLoss } from "../../src/Api/reports.js";
+import { searchContacts } from "../../src/Api/contacts/contacts.js";
+import { searchProducts } from "../../src/Api/products/products.js";
+import { getCashPosition, getProfitAndLoss } from "../../src/Api/reports/reports.js";
 
 // These guard made-up data only.
 export const MASTER_KEY = "0".repeat(64);

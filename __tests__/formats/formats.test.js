@@ -2,9 +2,9 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { restore } from "../../server/backup/restore.js";
-import { signIn } from "../../src/Api/account.js";
+import { signIn } from "../../src/Api/signIn/users.js";
 import { connect } from "../../src/Database/connection.js";
-import { migrate, MIGRATIONS } from "../../src/Database/migrations.js";
+import { migrate, MIGRATIONS } from "../../src/Database/migrations/index.js";
 import { nodeClient, openNodeDevice, syncOrThrow } from "../../tools/nodeDevice.js";
 import { openNodeSqlite } from "../../tools/nodeSqlite.js";
 import { checkCaches } from "../../tools/simulation/checks.js";

@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
-import { barcodeKey, scanKeys } from "../../src/Rules/barcodes.js";
+import { barcodeKey, scanKeys } from "../../src/Rules/products/barcodes.js";
 import { CURRENCIES, decimalsOf } from "../../src/Rules/currencies.js";
 import { parseAmount, parseQuantity, parseRate } from "../../src/Rules/numbers.js";
-import { priceLines, taxOn } from "../../src/Rules/sale.js";
+import { priceLines, taxOn } from "../../src/Rules/selling/pricing.js";
 
 const answers = name =>
     JSON.parse(readFileSync(new URL(`../../../shared/data/answers/${name}.json`, import.meta.url)));

@@ -1,7 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { Modal, Text, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
-import Layer from "../../src/Components/Layer";
+import Layer from "../../src/Components/sheets/Layer";
 
 // React Native's preset stands in for iOS.
 

@@ -1,7 +1,7 @@
 import "@shopify/flash-list/jestSetup";
 import { act, render, screen } from "@testing-library/react-native";
 import { Text, View } from "react-native";
-import PagedList from "../../src/Components/PagedList";
+import PagedList from "../../src/Components/lists/PagedList";
 import "../../src/Config/i18n";
 
 beforeEach(() => jest.useFakeTimers());

@@ -3,11 +3,11 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import App from "../../src/App";
-import ErrorState from "../../src/Components/ErrorState";
-import Loading from "../../src/Components/Loading";
-import { navigationRef } from "../../src/Routes/navigation";
+import ErrorState from "../../src/Components/page/ErrorState";
+import Loading from "../../src/Components/page/Loading";
+import { navigationRef } from "../../src/stores/navigation";
 import { SCREENS } from "../../src/Routes/screens";
-import { changeServer } from "../../src/stores/account";
+import { changeServer } from "../../src/stores/signIn";
 import { queryClient } from "../../src/stores/queries";
 import { closeCurrentShop } from "../../src/stores/currentShop";
 import { useSession } from "../../src/stores/session";
@@ -33,7 +33,7 @@ let server;
 
 const startDemo = async () => {
     const env = { PORT: "0", DATA_DIR: `${sandbox}/server`, LOG_LEVEL: "silent" };
-    server = spawn(process.execPath, ["server/cli.js", "--demo"], { env });
+    server = spawn(process.execPath, ["bin/shop-pos.js", "--demo"], { env });
     let printed = "";
     while (!/running at \S+\n/.test(printed)) printed += (await once(server.stdout, "data"))[0];
     return /running at (\S+)/.exec(printed)[1];

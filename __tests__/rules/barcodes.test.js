@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { barcodeKey, barcodeOfScan, scanKeys } from "../../src/Rules/barcodes.js";
+import { barcodeKey, barcodeOfScan, scanKeys } from "../../src/Rules/products/barcodes.js";
 
 test.each([
     "04252614",

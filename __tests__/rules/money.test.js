@@ -1,10 +1,10 @@
 import fc from "fast-check";
 import { scale, sum } from "../../src/Rules/arithmetic.js";
 import { dayOf, isDate } from "../../src/Rules/dates.js";
-import { ageing } from "../../src/Rules/ledger.js";
-import { priceReturn, remainingQuantities } from "../../src/Rules/returns.js";
-import { lineAmount, lineCost, priceLines } from "../../src/Rules/sale.js";
-import { batchesOf, costAfterUndoing } from "../../src/Rules/stock.js";
+import { ageing } from "../../src/Rules/contacts/ledger.js";
+import { priceReturn, remainingQuantities } from "../../src/Rules/selling/returns.js";
+import { lineAmount, lineCost, priceLines } from "../../src/Rules/selling/pricing.js";
+import { batchesOf, costAfterUndoing } from "../../src/Rules/stock/stock.js";
 
 const SEEDED = { seed: 7, numRuns: 500 };
 

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { formatPhone, normalisePhone, phoneSearchForms } from "../../src/Rules/phones.js";
+import { formatPhone, normalisePhone, phoneSearchForms } from "../../src/Rules/contacts/phones.js";
 
 test.each([
     ["0803 555 0101", "NG", "+2348035550101"],

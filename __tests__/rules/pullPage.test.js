@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { readPage, writePage } from "../../src/Rules/pullPage.js";
+import { readPage, writePage } from "../../src/Protocol/pullPage.js";
 
 const text = fc.oneof(fc.string({ unit: "binary" }), fc.constant('\n],"documents":[\n]}'));
 const records = fc.array(fc.record({ note: text }), { maxLength: 4 });

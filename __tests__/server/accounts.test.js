@@ -1,6 +1,6 @@
-import { LINK_LIFETIME } from "../../server/accounts/magicLinks.js";
-import { RESET_WINDOW } from "../../server/accounts/passwords.js";
-import { ACCESS_LIFETIME, SESSION_LIFETIME } from "../../server/accounts/sessions.js";
+import { LINK_LIFETIME } from "../../server/signIn/magicLinks.js";
+import { RESET_WINDOW } from "../../server/signIn/passwords.js";
+import { ACCESS_LIFETIME, SESSION_LIFETIME } from "../../server/signIn/sessions.js";
 import { tidyUp } from "../../server/housekeeping.js";
 import { logIn, manualClock, refresh, refused, register, signInByLink } from "../support/people.js";
 import { sendRaw } from "../support/rawRequest.js";
@@ -28,7 +28,7 @@ describe("passwords", () => {
 
         const again = await post("/auth/register", { email: EMAIL, password: "another password" });
         expect(again).toMatchObject(refused(409, "emailTaken"));
-        const rows = await server.store.db.selectFrom("users").select("passwordHash").execute();
+        const rows = await server.vault.db.selectFrom("users").select("passwordHash").execute();
         expect(rows).toEqual([{ passwordHash: expect.stringMatching(/^\$argon2id\$/) }]);
     });
 
@@ -143,7 +143,7 @@ describe("sessions", () => {
         const fresh = (await logIn(server, EMAIL)).body;
         expect(await refresh(server, unused)).toMatchObject(SIGNED_OUT);
         await tidyUp(server.app);
-        expect(await server.store.db.selectFrom("sessions").select("id").execute()).toHaveLength(1);
+        expect(await server.vault.db.selectFrom("sessions").select("id").execute()).toHaveLength(1);
         expect((await me(fresh)).status).toBe(200);
     });
 });

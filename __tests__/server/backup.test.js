@@ -40,14 +40,14 @@ const runningShop = async options => {
         targetId: `t${n % 7}`,
         documentId: `D-é${n}`,
     }));
-    await server.store.db.insertInto("links").values(links).execute();
+    await server.vault.db.insertInto("links").values(links).execute();
     return { settings, server, owner, file: path.join(settings.dataDir, "backup") };
 };
 
-const contentsOf = async ({ store }) => {
+const contentsOf = async ({ vault }) => {
     const contents = {};
     for (const table of Object.keys(LASTING_TABLES)) {
-        const rows = await store.db.selectFrom(table).selectAll().execute();
+        const rows = await vault.db.selectFrom(table).selectAll().execute();
         contents[table] = rows.map(row => JSON.stringify(row)).sort();
     }
     return contents;
@@ -82,14 +82,14 @@ test("a restore under a running server goes back, starts an epoch and signs ever
     const newcomer = await hire(server, owner, "newcomer@example.com", "manager");
     const bystander = await register(server, "bystander@example.com");
     await succeed(server, "POST", "/deletion-request", { as: owner });
-    expect(await server.store.epoch()).toBe("");
+    expect(await server.vault.epoch()).toBe("");
 
     const { epoch, undeleted } = await restore(settings, file);
 
     expect(await contentsOf(server)).toEqual(atBackup);
     expect(undeleted).toEqual([owner.businessId]);
     expect(epoch).toMatch(/^[A-Z0-9]{4}$/);
-    expect(await server.store.epoch()).toBe(epoch);
+    expect(await server.vault.epoch()).toBe(epoch);
     expect(await refresh(server, bystander)).toMatchObject({
         status: 401,
         body: { deletedBusinessIds: [] },
@@ -115,9 +115,9 @@ test("a backup made during writes is one moment of the data", async () => {
 
     const copy = await emptyPlace();
     await restore(copy, file);
-    const { store } = await keep(startTestServer(copy));
+    const { vault } = await keep(startTestServer(copy));
     const newest = async table => {
-        const versions = await store.db.selectFrom(table).select("version").execute();
+        const versions = await vault.db.selectFrom(table).select("version").execute();
         return Math.max(...versions.map(row => row.version));
     };
     expect(Math.max(await newest("rows"), await newest("documents"))).toBe(

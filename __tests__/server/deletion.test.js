@@ -37,10 +37,10 @@ const expectToldOfDeletion = async (server, member) => {
     }
 };
 
-const rowCounts = async ({ store }, businessId) => {
+const rowCounts = async ({ vault }, businessId) => {
     const counts = {};
     for (const table of Object.keys(BUSINESS_TABLES)) {
-        const rows = store.db.selectFrom(table).selectAll().where("businessId", "=", businessId);
+        const rows = vault.db.selectFrom(table).selectAll().where("businessId", "=", businessId);
         counts[table] = (await rows.execute()).length;
     }
     return counts;
@@ -73,7 +73,7 @@ test("the server purges that business on its own, and no other, and still tells 
     const first = await keep(startTestServer({ ...settings, clock }));
     const leaving = await openBusiness(first, "leaving@example.com");
     const staying = await openBusiness(first, "staying@example.com");
-    for (const as of [leaving, staying]) await putPhoto(first, as, "shelf", "a shelf");
+    for (const as of [leaving, staying]) await putPhoto(first, as, "records", "a records");
     const before = await rowCounts(first, staying.businessId);
     expect(before).toMatchObject({ rows: 3, photos: 1 });
     await succeed(first, "POST", "/deletion-request", { as: leaving });
@@ -85,16 +85,16 @@ test("the server purges that business on its own, and no other, and still tells 
         new Set([0]),
     );
     expect(await rowCounts(server, staying.businessId)).toEqual(before);
-    const businesses = await server.store.db.selectFrom("businesses").select("id").execute();
+    const businesses = await server.vault.db.selectFrom("businesses").select("id").execute();
     expect(businesses).toEqual([{ id: staying.businessId }]);
     await expectToldOfDeletion(server, leaving);
 });
 
 test("the purge knows every table that holds a business's data", async () => {
-    const { store } = await keep(
+    const { vault } = await keep(
         startTestServer({ dataDir: (await keep(createTestStorage())).settings.dataDir }),
     );
-    const tables = (await store.db.introspection.getTables())
+    const tables = (await vault.db.introspection.getTables())
         .filter(table => table.columns.some(column => column.name === "businessId"))
         .map(table => table.name);
     expect(tables.sort()).toEqual([...Object.keys(BUSINESS_TABLES), "memberships"].sort());

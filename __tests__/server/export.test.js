@@ -18,7 +18,7 @@ const openShop = async () => {
     const storage = await keep(createTestStorage());
     const server = await keep(startTestServer(storage.settings));
     const as = await openBusiness(server, "owner@example.com");
-    const { store } = server;
+    const { vault } = server;
     const sell = async (count, name = "Rice", lines = 1) => {
         const items = Array.from({ length: count }, () => {
             const total = lines * 100;
@@ -33,9 +33,9 @@ const openShop = async () => {
         await succeed(server, "POST", "/sync/push", { as, body: { items } });
     };
     const addCustomers = (ids, name) =>
-        store.transaction(trx =>
-            changeBooks(store, trx, as.businessId, async ({ shelf }) => {
-                for (const id of ids) shelf.putRow("contact", { id, kind: "customer", name });
+        vault.transaction(trx =>
+            changeBooks(vault, trx, as.businessId, async ({ records }) => {
+                for (const id of ids) records.putRow("contact", { id, kind: "customer", name });
             }),
         );
     const headers = { authorization: `Bearer ${as.accessToken}` };
@@ -69,8 +69,8 @@ test("the shop keeps trading during an export, which shows the moment that it be
     const { server, sell, addCustomers, download } = await openShop();
     await sell(1);
     await addCustomers(["a"], "Before");
-    const { longSnapshot } = server.store;
-    server.store.longSnapshot = work =>
+    const { longSnapshot } = server.vault;
+    server.vault.longSnapshot = work =>
         longSnapshot(async trx => {
             await trx.selectFrom("businesses").select("id").execute();
             await sell(1);
@@ -116,7 +116,7 @@ test("the shop keeps trading during an export, which shows the moment that it be
     test("go when the export fails, and its download breaks off", async () => {
         const { server, sell, download } = await openShop();
         await sell(300);
-        await server.store.db
+        await server.vault.db
             .updateTable("documents")
             .set({ sealed: randomBytes(64) })
             .where("version", "=", 250)

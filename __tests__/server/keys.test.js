@@ -82,8 +82,8 @@ describe("the master key", () => {
     });
 
     test("a database from a newer version is left alone", async () => {
-        const { settings } = await usedStorage(({ store }) =>
-            writeSetting(store.db, "formatVersion", "99"),
+        const { settings } = await usedStorage(({ vault }) =>
+            writeSetting(vault.db, "formatVersion", "99"),
         );
         await expect(startTestServer(settings)).rejects.toThrow("newer Shop POS");
     });
@@ -106,7 +106,7 @@ test("no name, address, photo or secret is in the files, a dump, a backup or the
     await hire(server, owner, "lakshmi@example.com", "cashier");
     const { token } = await invite(server, owner, "wanjiru@example.com");
     await succeed(server, "POST", "/auth/magic-link", { body: { email: "thandiwe@example.com" } });
-    await putPhoto(server, owner, "shelf", "pixels-of-a-shelf");
+    await putPhoto(server, owner, "records", "pixels-of-a-records");
     await server.call("GET", "/nothing/Zanzibar");
     expect((await server.call("GET", "/faulty?name=Zanzibar")).status).toBe(500);
     await backUp(settings, path.join(settings.dataDir, "backup"));

@@ -24,10 +24,10 @@ test("a photo can be sent again, but never replaced or relabelled", async () => 
 
 test("each business has its own ids", async () => {
     const other = await openBusiness(server, "other@example.com");
-    await putPhoto(server, owner, "shelf", "ours");
-    expect(await getPhoto(other, "shelf")).toMatchObject(refused(404, "photoNotFound"));
-    expect((await putPhoto(server, other, "shelf", "theirs")).status).toBe(200);
-    expect((await getPhoto(owner, "shelf")).body.data).toBe(jpegOf("ours"));
+    await putPhoto(server, owner, "records", "ours");
+    expect(await getPhoto(other, "records")).toMatchObject(refused(404, "photoNotFound"));
+    expect((await putPhoto(server, other, "records", "theirs")).status).toBe(200);
+    expect((await getPhoto(owner, "records")).body.data).toBe(jpegOf("ours"));
 });
 
 test("the size limit is exact", async () => {

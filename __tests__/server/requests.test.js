@@ -119,7 +119,7 @@ describe("storage faults", () => {
         const server = await keep(startTestServer(settings));
         const owner = await openBusiness(server, "owner@example.com");
         const capPages = pages =>
-            sql`pragma max_page_count = ${sql.lit(pages)}`.execute(server.store.db);
+            sql`pragma max_page_count = ${sql.lit(pages)}`.execute(server.vault.db);
         const upload = () => putPhoto(server, owner, "large", "x".repeat(100_000));
 
         await capPages(1);
@@ -139,9 +139,9 @@ describe("storage faults", () => {
                 );
             const prepare = app =>
                 app.get("/interrupted", () =>
-                    app.store.transaction(async trx => {
+                    app.vault.transaction(async trx => {
                         await cutConnections();
-                        return app.store.epoch(trx);
+                        return app.vault.epoch(trx);
                     }),
                 );
             const server = await keep(startTestServer({ ...settings, prepare }));

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { openStore } from "../../server/storage/openStore.js";
+import { openVault } from "../../server/storage/openVault.js";
 import { prepared } from "../../server/storage/prepared.js";
 import { readSetting, writeSetting } from "../../server/storage/settings.js";
 import { createTestStorage } from "../support/database.js";
@@ -7,20 +7,20 @@ import { cleanUpAfterEach } from "../support/people.js";
 
 const keep = cleanUpAfterEach();
 
-const open = async options => keep(openStore((await keep(createTestStorage(options))).settings));
+const open = async options => keep(openVault((await keep(createTestStorage(options))).settings));
 
 /** Writes the settings a, b and c at once, running `afterB(trx)` in the second's transaction. */
-const writeThree = async (store, afterB) => {
+const writeThree = async (vault, afterB) => {
     const names = ["a", "b", "c"];
     const outcomes = await Promise.allSettled(
         names.map(name =>
-            store.busyTransaction(async trx => {
+            vault.busyTransaction(async trx => {
                 await writeSetting(trx, name, "kept");
                 if (name === "b") await afterB(trx);
             }),
         ),
     );
-    const stored = await Promise.all(names.map(name => readSetting(store.db, name)));
+    const stored = await Promise.all(names.map(name => readSetting(vault.db, name)));
     return outcomes.map(({ status }, n) => [status, stored[n]]);
 };
 
@@ -33,9 +33,9 @@ test("of writes that arrive together, one that fails is undone alone", async () 
 });
 
 test("when SQLite undoes a shared transaction, no write in it is reported as kept", async () => {
-    const store = await open({ postgres: false });
-    await sql`pragma max_page_count = 100`.execute(store.db);
-    const [a, b, c] = await writeThree(store, trx => writeSetting(trx, "big", "x".repeat(1e6)));
+    const vault = await open({ postgres: false });
+    await sql`pragma max_page_count = 100`.execute(vault.db);
+    const [a, b, c] = await writeThree(vault, trx => writeSetting(trx, "big", "x".repeat(1e6)));
     expect([KEPT, UNDONE]).toContainEqual(a);
     expect([b, c]).toEqual([UNDONE, KEPT]);
 });

@@ -28,7 +28,7 @@ afterEach(() => server.close());
 
 const me = as => succeed(server, "GET", "/me", { as });
 const accept = (as, body) => server.call("POST", "/invites/accept", { as, body });
-const syncedRow = (kind, id) => readRow(server.store, server.store.db, owner.businessId, kind, id);
+const syncedRow = (kind, id) => readRow(server.vault, server.vault.db, owner.businessId, kind, id);
 const EXPIRED = refused(400, "inviteExpired");
 
 describe("a business", () => {
@@ -178,7 +178,7 @@ describe("a member", () => {
     });
 
     test("who is the owner can be neither removed nor demoted", async () => {
-        const { id } = await server.store.db
+        const { id } = await server.vault.db
             .selectFrom("memberships")
             .select("id")
             .executeTakeFirst();

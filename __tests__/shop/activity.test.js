@@ -1,16 +1,16 @@
-import { listActivity } from "../../src/Api/activity.js";
+import { listActivity } from "../../src/Api/reports/activity.js";
 import {
     mergeContacts,
     noteReminder,
     saveContact,
     unmergeContact,
     addContacts,
-} from "../../src/Api/contacts.js";
-import { saveExpense } from "../../src/Api/expenses.js";
-import { recordPayment, reverse, writeOff } from "../../src/Api/payments.js";
-import { saveProduct } from "../../src/Api/products.js";
-import { convertStock } from "../../src/Api/stock.js";
-import { setPlan } from "../../src/Api/team.js";
+} from "../../src/Api/contacts/contacts.js";
+import { saveExpense } from "../../src/Api/money/expenses.js";
+import { recordPayment, reverse, writeOff } from "../../src/Api/contacts/payments.js";
+import { saveProduct } from "../../src/Api/products/products.js";
+import { convertStock } from "../../src/Api/stock/stock.js";
+import { setPlan } from "../../src/Api/business/team.js";
 import { formatFor } from "../../src/Config/format.js";
 import { DAY_MS } from "../../src/Rules/dates.js";
 import { describe as inWords } from "../../src/Screens/activity/describe.js";

@@ -4,10 +4,15 @@ import {
     saveContact,
     searchContacts,
     unmergeContact,
-} from "../../src/Api/contacts.js";
-import { getOwed, getStanding, getStatement, listOpenBills } from "../../src/Api/ledger.js";
-import { recordPayment, reverse, writeOff } from "../../src/Api/payments.js";
-import { returnGoods } from "../../src/Api/selling.js";
+} from "../../src/Api/contacts/contacts.js";
+import {
+    getOwed,
+    getStanding,
+    getStatement,
+    listOpenBills,
+} from "../../src/Api/contacts/ledger.js";
+import { recordPayment, reverse, writeOff } from "../../src/Api/contacts/payments.js";
+import { returnGoods } from "../../src/Api/selling/selling.js";
 import { sum } from "../../src/Rules/arithmetic.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 import { syncOrThrow } from "../../tools/nodeDevice.js";

@@ -1,6 +1,6 @@
-import { createLocalBilling } from "../../src/Api/billing.js";
-import { listLocations, saveLocation } from "../../src/Api/business.js";
-import { inviteMember, listMembers } from "../../src/Api/team.js";
+import { createLocalBilling } from "../../src/Api/business/billing.js";
+import { listLocations, saveLocation } from "../../src/Api/business/business.js";
+import { inviteMember, listMembers } from "../../src/Api/business/team.js";
 import { withServer } from "../support/shop.js";
 
 const context = withServer();

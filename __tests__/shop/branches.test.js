@@ -1,7 +1,7 @@
-import { receiveGoods, returnToSupplier } from "../../src/Api/deliveries.js";
+import { receiveGoods, returnToSupplier } from "../../src/Api/purchasing/deliveries.js";
 import { getDocument } from "../../src/Api/documents.js";
-import { reverse, writeOff } from "../../src/Api/payments.js";
-import { returnGoods } from "../../src/Api/selling.js";
+import { reverse, writeOff } from "../../src/Api/contacts/payments.js";
+import { returnGoods } from "../../src/Api/selling/selling.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();

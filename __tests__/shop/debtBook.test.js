@@ -1,9 +1,9 @@
-import { mergeContacts, saveContact, searchContacts } from "../../src/Api/contacts.js";
-import { findLookalikes, listDuplicates, listMergedIn } from "../../src/Api/duplicates.js";
-import { getMonthlyTotals, listUsualProducts } from "../../src/Api/habits.js";
-import { historyGap, listAccountPayments } from "../../src/Api/history.js";
-import { getStanding, getStatement, listSettledBills } from "../../src/Api/ledger.js";
-import { recordPayment, reverse } from "../../src/Api/payments.js";
+import { mergeContacts, saveContact, searchContacts } from "../../src/Api/contacts/contacts.js";
+import { findLookalikes, listDuplicates, listMergedIn } from "../../src/Api/contacts/duplicates.js";
+import { getMonthlyTotals, listUsualProducts } from "../../src/Api/contacts/habits.js";
+import { historyGap, listAccountPayments } from "../../src/Api/contacts/history.js";
+import { getStanding, getStatement, listSettledBills } from "../../src/Api/contacts/ledger.js";
+import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import { formatFor } from "../../src/Config/format.js";
 import { page } from "../../src/Paper/page.js";
 import { statementContent } from "../../src/Paper/statement.js";

@@ -1,11 +1,12 @@
-import { signIn } from "../../src/Api/account.js";
-import { listActivity } from "../../src/Api/activity.js";
-import { getOwnDay, getShopDay } from "../../src/Api/home.js";
-import { getSlowMovers } from "../../src/Api/productReports.js";
-import { getProfitAndLoss } from "../../src/Api/reports.js";
+import { signIn } from "../../src/Api/signIn/users.js";
+import { listActivity } from "../../src/Api/reports/activity.js";
+import { getOwnDay, getShopDay } from "../../src/Api/home/home.js";
+import { getSlowMovers } from "../../src/Api/reports/productReports.js";
+import { getProfitAndLoss } from "../../src/Api/reports/reports.js";
 import { formatFor } from "../../src/Config/format.js";
 import { addDays } from "../../src/Rules/dates.js";
 import { describe as inWords } from "../../src/Screens/activity/describe.js";
+import { prepareDemo } from "../../tools/demo/prepareDemo.js";
 import { DEMO_ACCOUNTS } from "../../tools/demo/seedDemo.js";
 import { nodeClient, openNodeDevice, syncOrThrow } from "../../tools/nodeDevice.js";
 import { expectReportsToAgree, readBooks } from "../support/recompute.js";
@@ -16,7 +17,7 @@ let server;
 const shops = {};
 
 beforeAll(async () => {
-    server = await startTestServer({ demo: true });
+    server = await startTestServer({ demo: prepareDemo });
     for (const { role, email, password } of DEMO_ACCOUNTS) {
         const client = nodeClient(server.url);
         const { id: userId } = await signIn(client, { email, password });

@@ -1,15 +1,15 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { strFromU8, unzipSync } from "fflate";
 import Papa from "papaparse";
-import { downloadExport } from "../../src/Api/business.js";
-import { mergeContacts } from "../../src/Api/contacts.js";
-import { receiveGoods } from "../../src/Api/deliveries.js";
-import { saveExpense } from "../../src/Api/expenses.js";
-import { saveOrder } from "../../src/Api/orders.js";
-import { recordPayment, reverse } from "../../src/Api/payments.js";
-import { addPhoto } from "../../src/Api/photos.js";
-import { returnGoods } from "../../src/Api/selling.js";
-import { submitCount } from "../../src/Api/stock.js";
+import { downloadExport } from "../../src/Api/business/business.js";
+import { mergeContacts } from "../../src/Api/contacts/contacts.js";
+import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
+import { saveExpense } from "../../src/Api/money/expenses.js";
+import { saveOrder } from "../../src/Api/purchasing/orders.js";
+import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
+import { addPhoto } from "../../src/Api/sync/photos.js";
+import { returnGoods } from "../../src/Api/selling/selling.js";
+import { submitCount } from "../../src/Api/stock/stock.js";
 import { syncOrThrow } from "../../tools/nodeDevice.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 

@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { getAccount } from "../../src/Api/contacts.js";
+import { getAccount } from "../../src/Api/contacts/contacts.js";
 import { LIMITS, PULL_PAGE } from "../../src/Rules/limits.js";
 import { STEP } from "../../src/Sync/longChange.js";
 import { openNodeDevice, syncOrThrow } from "../../tools/nodeDevice.js";
@@ -58,8 +58,8 @@ test("a screen's run of queries waits for one step of a sync, and is not split b
     shop = await newDevice("busy.db");
     const stored = async () => (await shop.db.get("SELECT count(*) AS n FROM documents")).n;
     const runs = [];
-    const { change } = shop.store;
-    shop.store.change = (...args) => {
+    const { change } = shop.books;
+    shop.books.change = (...args) => {
         const result = change(...args);
         runs.push((async () => [await stored(), await stored(), await stored()])());
         return result;
@@ -133,7 +133,7 @@ test("a new device sells during its first sync, without balances, and ends with 
     });
     await syncOrThrow(shop);
     expect(await early).toMatchObject({
-        number: `${shop.store.meta.prefix}-0001`,
+        number: `${shop.books.meta.prefix}-0001`,
         balanceBefore: undefined,
     });
     expect(await balance()).toBe((SALES + 1) * 100);

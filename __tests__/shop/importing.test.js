@@ -1,6 +1,6 @@
 import { strToU8 } from "fflate";
-import { contactKeys } from "../../src/Api/contacts.js";
-import { previewImport, readContactFile, runImport } from "../../src/Api/importing.js";
+import { contactKeys } from "../../src/Api/contacts/contacts.js";
+import { previewImport, readContactFile, runImport } from "../../src/Api/importing/importing.js";
 import { LIMITS } from "../../src/Rules/limits.js";
 import { withServer } from "../support/shop.js";
 

@@ -1,9 +1,14 @@
-import { countDifferences, finishCount, keepFigure, readCount } from "../../src/Api/counting.js";
-import { receiveGoods } from "../../src/Api/deliveries.js";
-import { getStockAlerts, searchInventory } from "../../src/Api/inventory.js";
-import { getProduct, saveProduct } from "../../src/Api/products.js";
-import { submitCount } from "../../src/Api/stock.js";
-import { takeNewlyExpiring, watchStock } from "../../src/Api/stockAlerts.js";
+import {
+    countDifferences,
+    finishCount,
+    keepFigure,
+    readCount,
+} from "../../src/Api/stock/counting.js";
+import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
+import { getStockAlerts, searchInventory } from "../../src/Api/stock/inventory.js";
+import { getProduct, saveProduct } from "../../src/Api/products/products.js";
+import { submitCount } from "../../src/Api/stock/stock.js";
+import { takeNewlyExpiring, watchStock } from "../../src/Api/stock/stockAlerts.js";
 import { addDays, DAY_MS } from "../../src/Rules/dates.js";
 import { addProduct, here, sellUnits, withServer } from "../support/shop.js";
 

@@ -1,16 +1,21 @@
 import { pull } from "../../server/books/pull.js";
-import { saveBusiness } from "../../src/Api/business.js";
-import { addContacts, getAccount, saveContact, searchContacts } from "../../src/Api/contacts.js";
-import { receiveGoods } from "../../src/Api/deliveries.js";
-import { getOwed } from "../../src/Api/ledger.js";
-import { saveOrder } from "../../src/Api/orders.js";
-import { listOutbox, retryRefused } from "../../src/Api/outbox.js";
-import { reverse, writeOff } from "../../src/Api/payments.js";
-import { saveProduct } from "../../src/Api/products.js";
-import { getOrder } from "../../src/Api/purchases.js";
-import { getCashPosition } from "../../src/Api/reports.js";
-import { changeMember, listMembers, setPlan } from "../../src/Api/team.js";
-import { applyEdit, standInFor } from "../../src/Rules/records.js";
+import { saveBusiness } from "../../src/Api/business/business.js";
+import {
+    addContacts,
+    getAccount,
+    saveContact,
+    searchContacts,
+} from "../../src/Api/contacts/contacts.js";
+import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
+import { getOwed } from "../../src/Api/contacts/ledger.js";
+import { saveOrder } from "../../src/Api/purchasing/orders.js";
+import { listOutbox, retryRefused } from "../../src/Api/sync/outbox.js";
+import { reverse, writeOff } from "../../src/Api/contacts/payments.js";
+import { saveProduct } from "../../src/Api/products/products.js";
+import { getOrder } from "../../src/Api/purchasing/purchases.js";
+import { getCashPosition } from "../../src/Api/reports/reports.js";
+import { changeMember, listMembers, setPlan } from "../../src/Api/business/team.js";
+import { applyEdit, standInFor } from "../../src/Rules/records/edits.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();
@@ -154,19 +159,19 @@ test("a pull carries a row that is edited again while its page is being read", a
     const { id } = await addProduct(owner);
     await team.syncAll();
 
-    const { store } = context.server.app;
+    const { vault } = context.server.app;
     const member = { ...owner.member, businessId };
-    const { version } = JSON.parse(await pull(store, member));
+    const { version } = JSON.parse(await pull(vault, member));
     await saveProduct(owner, { id, price: 175 });
     await team.syncAll();
 
     // The pull's first query reads the business's version, here as it was before the edit.
     const results = [{ rows: [{ version }] }];
-    const db = store.db.withPlugin({
+    const db = vault.db.withPlugin({
         transformQuery: ({ node }) => node,
         transformResult: async ({ result }) => results.pop() ?? result,
     });
-    const page = JSON.parse(await pull({ ...store, db }, member));
+    const page = JSON.parse(await pull({ ...vault, db }, member));
     expect(page).toMatchObject({ version, more: false });
     expect(page.rows.find(({ row }) => row.id === id).row.price).toBe(175);
 });

@@ -1,18 +1,20 @@
-import { saveLocation } from "../../src/Api/business.js";
-import { getContact } from "../../src/Api/contacts.js";
-import * as outbox from "../../src/Api/outbox.js";
-import { reverse } from "../../src/Api/payments.js";
-import { getProduct, saveProduct } from "../../src/Api/products.js";
-import { returnGoods } from "../../src/Api/selling.js";
-import { changeMember, listMembers, setPlan } from "../../src/Api/team.js";
+import { saveLocation } from "../../src/Api/business/business.js";
+import { getContact } from "../../src/Api/contacts/contacts.js";
+import * as outbox from "../../src/Api/sync/outbox.js";
+import { reverse } from "../../src/Api/contacts/payments.js";
+import { getProduct, saveProduct } from "../../src/Api/products/products.js";
+import { returnGoods } from "../../src/Api/selling/selling.js";
+import { changeMember, listMembers, setPlan } from "../../src/Api/business/team.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();
 
 const itemsOf = async shop => (await outbox.listOutbox(shop)).items;
 const moneyOf = shop =>
-    shop.db.get(`SELECT total(cashSales) AS cashSales, total(cashOut) AS cashOut,
-        total(cardOut) AS cardOut FROM days`);
+    shop.db
+        .get(`SELECT total(amount) FILTER (WHERE measure = 'takings' AND key = 'cash') AS cashSales,
+        total(amount) FILTER (WHERE measure = 'paidOut' AND key = 'cash') AS cashOut,
+        total(amount) FILTER (WHERE measure = 'paidOut' AND key = 'card') AS cardOut FROM days`);
 
 /** Two devices of one owner. `first` syncs first, so a clash is refused on `second`. */
 const twoDevices = async options => {

@@ -1,16 +1,16 @@
-import { getAccount, mergeContacts, saveContact } from "../../src/Api/contacts.js";
-import { receiveGoods, returnToSupplier } from "../../src/Api/deliveries.js";
-import { saveOrder } from "../../src/Api/orders.js";
-import { listOutbox } from "../../src/Api/outbox.js";
-import { reverse } from "../../src/Api/payments.js";
+import { getAccount, mergeContacts, saveContact } from "../../src/Api/contacts/contacts.js";
+import { receiveGoods, returnToSupplier } from "../../src/Api/purchasing/deliveries.js";
+import { saveOrder } from "../../src/Api/purchasing/orders.js";
+import { listOutbox } from "../../src/Api/sync/outbox.js";
+import { reverse } from "../../src/Api/contacts/payments.js";
 import {
     findInvoice,
     getDelivery,
     getOrder,
     listDeliveries,
     listOrders,
-} from "../../src/Api/purchases.js";
-import { draftRestockOrder, getRestock } from "../../src/Api/restock.js";
+} from "../../src/Api/purchasing/purchases.js";
+import { draftRestockOrder, getRestock } from "../../src/Api/purchasing/restock.js";
 import { addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();

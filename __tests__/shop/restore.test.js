@@ -2,10 +2,10 @@ import { execFileSync } from "node:child_process";
 import path from "node:path";
 import { backUp } from "../../server/backup/backup.js";
 import { restore } from "../../server/backup/restore.js";
-import { signIn } from "../../src/Api/account.js";
-import { getAccount } from "../../src/Api/contacts.js";
-import { recordPayment } from "../../src/Api/payments.js";
-import { getProduct, saveProduct } from "../../src/Api/products.js";
+import { signIn } from "../../src/Api/signIn/users.js";
+import { getAccount } from "../../src/Api/contacts/contacts.js";
+import { recordPayment } from "../../src/Api/contacts/payments.js";
+import { getProduct, saveProduct } from "../../src/Api/products/products.js";
 import { openBusiness } from "../../tools/team.js";
 import { createTestStorage, POSTGRES_URL } from "../support/database.js";
 import { filesHolding } from "../support/filesHolding.js";
@@ -53,7 +53,7 @@ test("after a restore, devices send again what came after the backup, and no pre
 
     const fresh = await team.addDevice(team.owner.account);
     expect((await getAccount(fresh, customer.id)).balance).toBe(250);
-    expect(fresh.store.meta.prefix).not.toBe(lost.store.meta.prefix);
+    expect(fresh.books.meta.prefix).not.toBe(lost.books.meta.prefix);
 });
 
 test("what a restored server refuses stays on its device, where it can be fixed", async () => {

@@ -1,5 +1,5 @@
-import { searchContacts } from "../../src/Api/contacts.js";
-import { searchProducts } from "../../src/Api/products.js";
+import { searchContacts } from "../../src/Api/contacts/contacts.js";
+import { searchProducts } from "../../src/Api/products/products.js";
 import { addCustomer, addProduct, here, withServer } from "../support/shop.js";
 
 const context = withServer();

@@ -1,6 +1,6 @@
 import { getDocument } from "../../src/Api/documents.js";
-import { discardItem, listOutbox, syncNow } from "../../src/Api/outbox.js";
-import { reverse } from "../../src/Api/payments.js";
+import { discardItem, listOutbox, syncNow } from "../../src/Api/sync/outbox.js";
+import { reverse } from "../../src/Api/contacts/payments.js";
 import { DAY_MS } from "../../src/Rules/dates.js";
 import { addProduct, sellUnits, withServer } from "../support/shop.js";
 
@@ -21,7 +21,7 @@ test("an item that the server fails on waits, and the sales around it go", async
     const product = await addProduct(owner);
     const damaged = await sellUnits(owner, product, 1);
     await team.syncAll();
-    await context.server.store.db
+    await context.server.vault.db
         .updateTable("documents")
         .set({ sealed: Buffer.alloc(64) })
         .where("id", "=", damaged.id)

@@ -1,12 +1,12 @@
-import { saveBusiness } from "../../src/Api/business.js";
-import { getAccount, mergeContacts, saveContact } from "../../src/Api/contacts.js";
+import { saveBusiness } from "../../src/Api/business/business.js";
+import { getAccount, mergeContacts, saveContact } from "../../src/Api/contacts/contacts.js";
 import { getDocument } from "../../src/Api/documents.js";
-import { listOutbox } from "../../src/Api/outbox.js";
-import { recordPayment } from "../../src/Api/payments.js";
-import { getProduct, saveProduct } from "../../src/Api/products.js";
-import { getProfitAndLoss } from "../../src/Api/reports.js";
-import { returnGoods } from "../../src/Api/selling.js";
-import { setPlan } from "../../src/Api/team.js";
+import { listOutbox } from "../../src/Api/sync/outbox.js";
+import { recordPayment } from "../../src/Api/contacts/payments.js";
+import { getProduct, saveProduct } from "../../src/Api/products/products.js";
+import { getProfitAndLoss } from "../../src/Api/reports/reports.js";
+import { returnGoods } from "../../src/Api/selling/selling.js";
+import { setPlan } from "../../src/Api/business/team.js";
 import { DAY_MS } from "../../src/Rules/dates.js";
 import { newId } from "../../src/Rules/ids.js";
 import { checkServerUrl } from "../../src/Sync/client.js";
@@ -146,7 +146,7 @@ test("money taken at a location that has become read-only still reaches the book
     await sellUnits(manager, product, 1);
     await recordPayment(manager, { locationId: here(manager), direction: "in", amount: 5 });
     await team.syncAll();
-    expect(await getProfitAndLoss(team.owner, {})).toMatchObject({ sales: 100, cashIn: 5 });
+    expect(await getProfitAndLoss(team.owner, {})).toMatchObject({ sales: 100, paidIn: 5 });
     await expect(sellUnits(manager, product, 1)).rejects.toMatchObject({
         code: "locationReadOnly",
     });

@@ -1,12 +1,12 @@
-import { listParkedCarts, saveCartHead, saveCartLine } from "../../src/Api/carts.js";
-import { reverse } from "../../src/Api/payments.js";
-import { getProduct, saveProduct } from "../../src/Api/products.js";
-import { getLastPrice, listSales, listShelf } from "../../src/Api/till.js";
-import { lineOf, lineWarnings, overLimit, quickCash } from "../../src/Rules/cart.js";
-import { priceLines } from "../../src/Rules/sale.js";
-import { watchSightings } from "../../src/Screens/selling/sightings.js";
+import { listParkedCarts, saveCartHead, saveCartLine } from "../../src/Api/selling/carts.js";
+import { reverse } from "../../src/Api/contacts/payments.js";
+import { getProduct, saveProduct } from "../../src/Api/products/products.js";
+import { getLastPrice, listSales, listShelf } from "../../src/Api/selling/till.js";
+import { lineOf, lineWarnings, overLimit, quickCash } from "../../src/Rules/selling/cart.js";
+import { priceLines } from "../../src/Rules/selling/pricing.js";
+import { watchSightings } from "../../src/Screens/selling/scanning/sightings.js";
 import { figuresOf, openCart } from "../../src/stores/cart.js";
-import { saveBusiness } from "../../src/Api/business.js";
+import { saveBusiness } from "../../src/Api/business/business.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();

@@ -1,5 +1,5 @@
-import { getProduct } from "../../src/Api/products.js";
-import { submitCount } from "../../src/Api/stock.js";
+import { getProduct } from "../../src/Api/products/products.js";
+import { submitCount } from "../../src/Api/stock/stock.js";
 import { DAY_MS } from "../../src/Rules/dates.js";
 import { openNodeDevice } from "../../tools/nodeDevice.js";
 import { addProduct, here, sellUnits, withServer } from "../support/shop.js";

@@ -1,10 +1,10 @@
-import { saveContact } from "../../src/Api/contacts.js";
-import { receiveGoods, returnToSupplier } from "../../src/Api/deliveries.js";
-import { saveExpense } from "../../src/Api/expenses.js";
-import { saveOrder } from "../../src/Api/orders.js";
-import { recordPayment } from "../../src/Api/payments.js";
-import { saveCategory } from "../../src/Api/products.js";
-import { transferStock } from "../../src/Api/stock.js";
+import { saveContact } from "../../src/Api/contacts/contacts.js";
+import { receiveGoods, returnToSupplier } from "../../src/Api/purchasing/deliveries.js";
+import { saveExpense } from "../../src/Api/money/expenses.js";
+import { saveOrder } from "../../src/Api/purchasing/orders.js";
+import { recordPayment } from "../../src/Api/contacts/payments.js";
+import { saveCategory } from "../../src/Api/products/products.js";
+import { transferStock } from "../../src/Api/stock/stock.js";
 import { addDays } from "../../src/Rules/dates.js";
 import { addCustomer, addProduct, here, sellUnits } from "./shop.js";
 

@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from "fflate";
-import { readFile } from "../../src/Rules/importing/file.js";
-import { previewRows } from "../../src/Rules/importing/preview.js";
+import { readFile } from "../../src/Files/reading/file.js";
+import { previewRows } from "../../src/Files/reading/preview.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 
 const finish = steps => {

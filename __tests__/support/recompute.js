@@ -1,5 +1,5 @@
-import { getSlowMovers, getTopProducts } from "../../src/Api/productReports.js";
-import * as reports from "../../src/Api/reports.js";
+import { getSlowMovers, getTopProducts } from "../../src/Api/reports/productReports.js";
+import * as reports from "../../src/Api/reports/reports.js";
 
 // The reports worked out the slow way, from the documents' own lines, with none of the app's rules.
 
@@ -17,7 +17,7 @@ const saleFigures = sale => {
     const tax = taxOf(base, sale);
     const inside = sale.pricesIncludeTax ? tax : 0;
     const sales = total(sale.lines, net) + tax - inside;
-    const { cash, card, transfer } = sale.tenders;
+    const { cash = 0, card = 0, transfer = 0 } = sale.tenders;
     const cashSales = Math.min(cash, sales - card - transfer);
     const lines = sale.lines.map(line => ({
         ...{ id: line.productId, sold: line.qty, cost: times(line.qty, line.unitCost) },
@@ -156,19 +156,24 @@ const slowMovers = (books, { to, locationId }) => {
         .map(({ id, qty, cost }) => ({ id, qty, value: times(qty, cost) }));
 };
 
+const flat = totals => {
+    const { cash = 0, card = 0, transfer = 0 } = totals.by?.takings ?? {};
+    return { ...totals, cashSales: cash, cardSales: card, transferSales: transfer };
+};
+
 const expectRows = (rows, key, wanted) => {
     expect(rows.map(row => row[key]).sort()).toEqual(Object.keys(wanted).sort());
-    expect(keyed(rows, key)).toMatchObject(wanted);
+    expect(keyed(rows.map(flat), key)).toMatchObject(wanted);
 };
 
 /** Holds all six reports and the cash position to `books`, from `readBooks`. */
 export const expectReportsToAgree = async (shop, books, filter) => {
     const { trade, sums, profit, cash } = profitAndCash(books, filter);
-    expect(await reports.getProfitAndLoss(shop, filter)).toMatchObject(profit);
+    expect(flat(await reports.getProfitAndLoss(shop, filter))).toMatchObject(profit);
     expect(await reports.getCashPosition(shop, filter)).toMatchObject(cash);
 
     const daily = await reports.getDailySummary(shop, filter);
-    expect(daily.totals).toMatchObject(sums);
+    expect(flat(daily.totals)).toMatchObject(sums);
     expectRows(
         daily.rows,
         "period",

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { startSession } from "../../server/accounts/sessions.js";
-import { userIdOf } from "../../server/accounts/users.js";
+import { startSession } from "../../server/signIn/sessions.js";
+import { userIdOf } from "../../server/signIn/users.js";
 import { startServer } from "../../server/start.js";
 import { createTestStorage, POSTGRES_URL } from "./database.js";
 
@@ -84,10 +84,10 @@ export const startTestServer = async ({ prepare, ...options } = {}) => {
 /** A test server on which FIXED_USER exists, signs in to FIXED_TOKEN, and stays signed in by it. */
 export const startStandIn = async options => {
     const prepare = app => {
-        const userId = userIdOf(app.store, FIXED_USER.email);
+        const userId = userIdOf(app.vault, FIXED_USER.email);
         app.addHook("onRequest", async ({ headers }) => {
             if (headers.authorization !== `Bearer ${FIXED_TOKEN}`) return;
-            const { accessToken } = await startSession(app, app.store.db, userId);
+            const { accessToken } = await startSession(app, app.vault.db, userId);
             headers.authorization = `Bearer ${accessToken}`;
         });
         app.addHook("preSerialization", async (_request, _reply, body) =>

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 import { callServer } from "./server.js";
 
-const CLI = fileURLToPath(new URL("../../server/cli.js", import.meta.url));
+const CLI = fileURLToPath(new URL("../../bin/shop-pos.js", import.meta.url));
 
 /** Runs the real command with only the given settings. `ended` gives its code and output. */
 export const runCommand = (args, env = {}) => {

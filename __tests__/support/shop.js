@@ -1,6 +1,6 @@
-import { saveContact } from "../../src/Api/contacts.js";
-import { saveProduct } from "../../src/Api/products.js";
-import { sell } from "../../src/Api/selling.js";
+import { saveContact } from "../../src/Api/contacts/contacts.js";
+import { saveProduct } from "../../src/Api/products/products.js";
+import { sell } from "../../src/Api/selling/selling.js";
 import { openBusiness } from "../../tools/team.js";
 import { startTestServer } from "./server.js";
 

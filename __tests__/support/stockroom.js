@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { receiveGoods } from "../../src/Api/deliveries.js";
-import { getProduct } from "../../src/Api/products.js";
+import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
+import { getProduct } from "../../src/Api/products/products.js";
 import { addProduct, here } from "./shop.js";
 
 /** An inventory row, a line of a form or a restocking group. */

@@ -1,5 +1,5 @@
-import { receiveGoods } from "../../src/Api/deliveries.js";
-import { listSales } from "../../src/Api/till.js";
+import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
+import { listSales } from "../../src/Api/selling/till.js";
 import { goTo, see, tap } from "./browser.js";
 import { addProduct, here } from "./shop.js";
 

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { OperatorError } from "../OperatorError.js";
 import { requireMasterKey } from "../storage/masterKey.js";
 import { MIGRATIONS } from "../storage/migrations.js";
-import { backendOf, openStore } from "../storage/openStore.js";
+import { backendOf, openVault } from "../storage/openVault.js";
 import { LASTING_TABLES } from "../storage/tables.js";
 import { verifySealedFile, writeSealedFile } from "./sealedFile.js";
 
@@ -44,12 +44,12 @@ export const backUp = async (settings, file) => {
         throw new OperatorError("There is no database to back up. Check DATA_DIR or DATABASE_URL.");
     }
     const masterKey = requireMasterKey(settings);
-    const store = await openStore(settings);
+    const vault = await openVault(settings);
     const counts = {};
     try {
-        await store.snapshot(trx => writeSealedFile(file, masterKey, linesOf(trx, counts)));
+        await vault.snapshot(trx => writeSealedFile(file, masterKey, linesOf(trx, counts)));
     } finally {
-        await store.close();
+        await vault.close();
     }
     await verifySealedFile(file, masterKey);
     return counts;

@@ -3,7 +3,7 @@ import { customAlphabet } from "nanoid";
 import { OperatorError } from "../OperatorError.js";
 import { requireMasterKey } from "../storage/masterKey.js";
 import { MIGRATIONS } from "../storage/migrations.js";
-import { openStore } from "../storage/openStore.js";
+import { openVault } from "../storage/openVault.js";
 import { writeSetting } from "../storage/settings.js";
 import { emptyAllTables, EXPIRING_TABLES, LASTING_TABLES } from "../storage/tables.js";
 import { readSealedFile, verifySealedFile } from "./sealedFile.js";
@@ -35,8 +35,8 @@ const deletedBusinessIds = async trx => {
     return (await markers.where("status", "=", "deleted").execute()).map(row => row.businessId);
 };
 
-const startNewEpoch = async (store, trx) => {
-    const previous = await store.epoch(trx);
+const startNewEpoch = async (vault, trx) => {
+    const previous = await vault.epoch(trx);
     let epoch;
     do epoch = randomEpoch();
     while (epoch === previous);
@@ -44,9 +44,9 @@ const startNewEpoch = async (store, trx) => {
     return epoch;
 };
 
-const replaceAll = (store, file, masterKey) =>
-    store.transaction(async trx => {
-        if (store.dialect === "postgres") {
+const replaceAll = (vault, file, masterKey) =>
+    vault.transaction(async trx => {
+        if (vault.dialect === "postgres") {
             await sql`lock table ${sql.join(LOCK_ORDER.map(sql.table))} in exclusive mode`.execute(
                 trx,
             );
@@ -62,7 +62,7 @@ const replaceAll = (store, file, masterKey) =>
         const openIds = new Set((await open.execute()).map(business => business.id));
         return {
             madeAt,
-            epoch: await startNewEpoch(store, trx),
+            epoch: await startNewEpoch(vault, trx),
             businesses: openIds.size,
             undeleted: deletedBefore.filter(id => openIds.has(id)),
         };
@@ -76,10 +76,10 @@ const replaceAll = (store, file, masterKey) =>
 export const restore = async (settings, file) => {
     const masterKey = requireMasterKey(settings);
     await verifySealedFile(file, masterKey);
-    const store = await openStore(settings);
+    const vault = await openVault(settings);
     try {
-        return await replaceAll(store, file, masterKey);
+        return await replaceAll(vault, file, masterKey);
     } finally {
-        await store.close();
+        await vault.close();
     }
 };

@@ -1,8 +1,8 @@
 import { sum } from "../../src/Rules/arithmetic.js";
-import { countsOf, movementsOf } from "../../src/Rules/movements.js";
-import { comesAfter } from "../../src/Rules/stock.js";
+import { countsOf, movementsOf } from "../../src/Rules/records/effects.js";
+import { comesAfter } from "../../src/Rules/stock/stock.js";
 import { recost } from "./recost.js";
-import { COSTING } from "./shelf.js";
+import { COSTING } from "./sealedRecords.js";
 
 const stamped = (items, doc) => items.map(item => ({ ...item, documentId: doc.id }));
 
@@ -10,9 +10,9 @@ const stamped = (items, doc) => items.map(item => ({ ...item, documentId: doc.id
  * Each product's dated cost prices and its stock at every location, which averaging needs. Sales
  * do not touch these figures: they are brought up to date only when goods are received.
  */
-export const openCosting = (shelf, foldedVersion) => {
+export const openCosting = (records, foldedVersion) => {
     const find = async ids =>
-        (await shelf.findRows(COSTING, ids)).map((stored, n) => {
+        (await records.findRows(COSTING, ids)).map((stored, n) => {
             return stored ?? { id: ids[n], costs: [], levels: {}, uncosted: [] };
         });
 
@@ -20,7 +20,7 @@ export const openCosting = (shelf, foldedVersion) => {
         const ids = [...new Set(items.map(item => item.productId))];
         const byId = new Map((await find(ids)).map(product => [product.id, product]));
         for (const item of items) change(byId.get(item.productId), item);
-        for (const product of byId.values()) shelf.putRow(COSTING, product);
+        for (const product of byId.values()) records.putRow(COSTING, product);
     };
 
     // The prefix keeps an id such as "constructor" from meaning anything to JavaScript.
@@ -37,7 +37,7 @@ export const openCosting = (shelf, foldedVersion) => {
     const addCounts = async (counts, version) => {
         const moved = new Map(counts.map(count => [count.productId, { count, qty: 0 }]));
         const since = Math.min(...counts.map(count => count.at));
-        for await (const found of shelf.documentsAfter(0, { since })) {
+        for await (const found of records.documentsAfter(0, { since })) {
             if (found.version > version && !found.doc.recosted) continue;
             for (const movement of stamped(movementsOf(found.doc), found.doc)) {
                 const after = moved.get(movement.productId);
@@ -55,7 +55,7 @@ export const openCosting = (shelf, foldedVersion) => {
 
     const catchUp = async () => {
         let movements = [];
-        for await (const { doc, version } of shelf.documentsAfter(costing.foldedVersion)) {
+        for await (const { doc, version } of records.documentsAfter(costing.foldedVersion)) {
             if (!doc.recosted) movements.push(...stamped(movementsOf(doc), doc));
             const counts = stamped(countsOf(doc), doc);
             if (counts.length === 0 && movements.length < 5000) continue;
@@ -64,7 +64,7 @@ export const openCosting = (shelf, foldedVersion) => {
             if (counts.length > 0) await addCounts(counts, version);
         }
         await addMovements(movements);
-        costing.foldedVersion = shelf.version;
+        costing.foldedVersion = records.version;
     };
 
     const costAt = ({ costs }, at) => (costs.findLast(([from]) => from <= at) ?? costs[0])?.[1];
@@ -104,9 +104,9 @@ export const openCosting = (shelf, foldedVersion) => {
             for (const id of waiting) {
                 // Their movements must be in the levels already, since the new copies are skipped.
                 await catchUp();
-                const [sale] = await shelf.findDocuments([id]);
-                for (const doc of recost(sale, await shelf.linked(id), productId, cost)) {
-                    shelf.replaceDocument({ ...doc, recosted: true });
+                const [sale] = await records.findDocuments([id]);
+                for (const doc of recost(sale, await records.linked(id), productId, cost)) {
+                    records.replaceDocument({ ...doc, recosted: true });
                 }
             }
         },

@@ -5,9 +5,9 @@ const letters = n =>
  * The start of a device's sale numbers: A, B, … AA. A restore turns the counter back, so prefixes
  * given after one also carry its epoch.
  */
-export const claimDevicePrefix = async (store, businessId) => {
-    const epoch = await store.epoch();
-    const { devices } = await store.db
+export const claimDevicePrefix = async (vault, businessId) => {
+    const epoch = await vault.epoch();
+    const { devices } = await vault.db
         .updateTable("businesses")
         .set(eb => ({ devices: eb("devices", "+", 1) }))
         .where("id", "=", businessId)

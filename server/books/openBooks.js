@@ -1,14 +1,20 @@
-import { codesOf } from "../../src/Rules/codes.js";
+import { codesOf } from "../../src/Rules/products/codes.js";
 import { dayOf } from "../../src/Rules/dates.js";
 import { newId } from "../../src/Rules/ids.js";
-import { editRecord } from "../../src/Rules/operations/saving.js";
-import { applyEdit, derivedEdit, effectiveStamp, standInFor } from "../../src/Rules/records.js";
+import { editDocument } from "../../src/Rules/records/saving.js";
+import {
+    applyEdit,
+    derivedEdit,
+    effectiveStamp,
+    standInFor,
+} from "../../src/Rules/records/edits.js";
+import { ROWS } from "../../src/Rules/records/registry.js";
 import { prepared } from "../storage/prepared.js";
 import { openCosting } from "./costing.js";
-import { openShelf } from "./shelf.js";
+import { openRecords } from "./sealedRecords.js";
 
-const createBooks = (shelf, costing, businessId, now) => {
-    const row = async (kind, id) => (await shelf.findRows(kind, [id]))[0];
+const createBooks = (records, costing, businessId, now) => {
+    const row = async (kind, id) => (await records.findRows(kind, [id]))[0];
 
     const putProduct = async (current, next, edit) => {
         // Goods can be received before their product arrives; the cost they set then stands.
@@ -16,19 +22,23 @@ const createBooks = (shelf, costing, businessId, now) => {
         const product = { ...next, cost: received ?? next.cost };
         if (product.cost !== current?.cost) await costing.setCost(next.id, product.cost, edit.at);
         if (current?.sku !== product.sku || current.barcode !== product.barcode) {
-            for (const { key } of current ? codesOf(current) : []) shelf.putCode(key, null);
-            for (const { key } of codesOf(product)) shelf.putCode(key, product.id);
+            for (const { key } of current ? codesOf(current) : []) records.putCode(key, null);
+            for (const { key } of codesOf(product)) records.putCode(key, product.id);
         }
-        shelf.putRow("product", product);
+        records.putRow("product", product);
     };
 
     const putEdit = async edit => {
         const current = await row(edit.kind, edit.id);
         const at = Math.min(edit.at, now);
         if (edit.derived && !current) return costing.setCost(edit.id, edit.patch.cost, at);
-        const next = applyEdit(current, { ...edit, at: effectiveStamp(current, { ...edit, at }) });
+        const next = applyEdit(
+            current,
+            { ...edit, at: effectiveStamp(current, { ...edit, at }) },
+            ROWS[edit.kind].defaults,
+        );
         if (edit.kind === "product") return putProduct(current, next, { ...edit, at });
-        return shelf.putRow(edit.kind, next);
+        return records.putRow(edit.kind, next);
     };
 
     return {
@@ -36,32 +46,32 @@ const createBooks = (shelf, costing, businessId, now) => {
         isServer: true,
         now,
         row,
-        rows: shelf.allRows,
-        activeCount: shelf.activeCount,
-        linked: shelf.linked,
+        rows: records.allRows,
+        activeCount: records.activeCount,
+        linked: records.linked,
         costsAt: costing.costsAt,
         valuations: costing.valuations,
-        document: async id => (await shelf.findDocuments([id]))[0],
-        rowsById: async (kind, ids) => (await shelf.findRows(kind, ids)).filter(Boolean),
+        document: async id => (await records.findDocuments([id]))[0],
+        rowsById: async (kind, ids) => (await records.findRows(kind, ids)).filter(Boolean),
         async codeOwner(key, exceptId) {
-            const id = await shelf.codeOwner(key);
+            const id = await records.codeOwner(key);
             return id && id !== exceptId ? row("product", id) : null;
         },
         async hasAmounts() {
-            for await (const { doc } of shelf.documentsAfter(0)) {
+            for await (const { doc } of records.documentsAfter(0)) {
                 if (!["business", "location", "member", "category"].includes(doc.entity))
                     return true;
             }
             return false;
         },
 
-        shelf,
+        records,
 
         /** Writes what an operation returned. */
         async write({ documents, edits }) {
-            const known = await shelf.findDocuments(documents.map(doc => doc.id));
+            const known = await records.findDocuments(documents.map(doc => doc.id));
             for (const doc of documents.filter((_, n) => !known[n])) {
-                shelf.appendDocument(doc);
+                records.appendDocument(doc);
                 if (doc.kind === "sale") await costing.noteUncosted(doc);
             }
             for (const edit of edits) await putEdit(edit);
@@ -77,12 +87,16 @@ const createBooks = (shelf, costing, businessId, now) => {
             // The salt keeps the ids of imported contacts from giving their names away.
             const own = kind === "business" && !current ? { salt: newId() } : {};
             const edit = derivedEdit(kind, id, { ...patch, ...own }, now);
-            const next = applyEdit(current, { ...edit, at: effectiveStamp(current, edit) });
-            shelf.putRow(kind, next);
+            const next = applyEdit(
+                current,
+                { ...edit, at: effectiveStamp(current, edit) },
+                ROWS[kind].defaults,
+            );
+            records.putRow(kind, next);
             const { timeZone } = await row("business", businessId);
             const stamp = { at: now, date: dayOf(now, timeZone) };
             const logged = { kind, row: next, patch, isNew: !current };
-            shelf.appendDocument(editRecord({ member: { userId } }, newId(now), stamp, logged));
+            records.appendDocument(editDocument({ member: { userId } }, newId(now), stamp, logged));
         },
     };
 };
@@ -103,17 +117,22 @@ const saveCounters = prepared((trx, businessId, version, foldedVersion) =>
  * Runs `work(books)` as the only writer of a business. Its counter row stays locked until the
  * commit, so versions become visible in order and a pull can never skip one.
  */
-export const changeBooks = async (store, trx, businessId, work) => {
+export const changeBooks = async (vault, trx, businessId, work) => {
     const [{ version, foldedVersion }] = await lockCounters(trx, businessId);
-    const shelf = openShelf({ trx, keys: await store.keysFor(businessId), businessId, version });
-    const costing = openCosting(shelf, foldedVersion);
-    const result = await work(createBooks(shelf, costing, businessId, Date.now()));
-    await shelf.save();
-    await saveCounters(trx, businessId, shelf.version, costing.foldedVersion);
+    const records = openRecords({
+        trx,
+        keys: await vault.keysFor(businessId),
+        businessId,
+        version,
+    });
+    const costing = openCosting(records, foldedVersion);
+    const result = await work(createBooks(records, costing, businessId, Date.now()));
+    await records.save();
+    await saveCounters(trx, businessId, records.version, costing.foldedVersion);
     return result;
 };
 
-export const readRow = async (store, db, businessId, kind, id) => {
-    const shelf = openShelf({ trx: db, keys: await store.keysFor(businessId), businessId });
-    return (await shelf.findRows(kind, [id]))[0];
+export const readRow = async (vault, db, businessId, kind, id) => {
+    const records = openRecords({ trx: db, keys: await vault.keysFor(businessId), businessId });
+    return (await records.findRows(kind, [id]))[0];
 };

@@ -1,7 +1,7 @@
 import { PULL_PAGE } from "../../src/Rules/limits.js";
-import { writePage } from "../../src/Rules/pullPage.js";
-import { scopeOf } from "../../src/Rules/roles.js";
-import { documentFor, rowFor, seesEverything } from "../../src/Rules/visibility.js";
+import { writePage } from "../../src/Protocol/pullPage.js";
+import { scopeOf } from "../../src/Rules/business/roles.js";
+import { documentFor, rowFor, seesEverything } from "../../src/Rules/records/visibility.js";
 
 const FETCH = 250;
 
@@ -18,11 +18,11 @@ const positionsOf = (cursor, epoch, scope) => {
  * One page of what a member's device lacks, as JSON text. Editable rows come before history, so that
  * a new device can sell while the rest loads. An owner's records are passed on without being parsed.
  */
-export const pull = async (store, member, cursor, limit = PULL_PAGE.most) => {
-    const { db } = store;
+export const pull = async (vault, member, cursor, limit = PULL_PAGE.most) => {
+    const { db } = vault;
     const { businessId, userId, role, locationIds } = member;
-    const keys = await store.keysFor(businessId);
-    const epoch = await store.epoch();
+    const keys = await vault.keysFor(businessId);
+    const epoch = await vault.epoch();
     const scope = keys.hash(scopeOf(member)).slice(0, 12);
     const { version } = await db
         .selectFrom("businesses")

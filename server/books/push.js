@@ -1,10 +1,10 @@
 import * as v from "valibot";
 import * as f from "../../src/Rules/fields.js";
-import { runOperation } from "../../src/Rules/operations/index.js";
+import { runOperation } from "../../src/Rules/records/operations.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 import { prepared } from "../storage/prepared.js";
 import { changeBooks } from "./openBooks.js";
-import { inChunks, MOST_BYTES_HELD, replacing } from "./shelf.js";
+import { inChunks, MOST_BYTES_HELD, replacing } from "./sealedRecords.js";
 
 const envelope = v.object({ id: f.recordId, revision: v.optional(f.counter) });
 
@@ -27,10 +27,10 @@ const storedRefusals = async (trx, businessId, ids) => {
 };
 
 /** Reads in bulk what a backlog of sales would otherwise look up one by one. Returns the repeats. */
-const preload = async (shelf, items) => {
+const preload = async (records, items) => {
     const contactIds = items.map(item => item.payload?.contactId).filter(id => v.is(f.id, id));
-    await shelf.findRows("contact", contactIds);
-    return shelf.storedAmong(items.map(item => item.id));
+    await records.findRows("contact", contactIds);
+    return records.storedAmong(items.map(item => item.id));
 };
 
 const judge = async (books, member, item) => {
@@ -64,13 +64,13 @@ class ItemFault extends Error {
  * item's verdict is its own document. A refusal is kept for its `revision`, so a repeat gets the same
  * answer while a retry, which has a new revision, is judged afresh.
  */
-const pushExcept = (store, member, items, faulty) =>
-    store.busyTransaction(async trx => {
+const pushExcept = (vault, member, items, faulty) =>
+    vault.busyTransaction(async trx => {
         const { businessId } = member;
-        const keys = await store.keysFor(businessId);
+        const keys = await vault.keysFor(businessId);
         const wellFormed = new Set(items.filter(item => v.is(envelope, item)));
-        return changeBooks(store, trx, businessId, async books => {
-            const repeats = await preload(books.shelf, [...wellFormed]);
+        return changeBooks(vault, trx, businessId, async books => {
+            const repeats = await preload(books.records, [...wellFormed]);
             const earlier = await storedRefusals(
                 trx,
                 businessId,
@@ -89,7 +89,7 @@ const pushExcept = (store, member, items, faulty) =>
                 const { id, revision } = item;
                 if (repeats.has(id) || (await books.document(id))) return ACCEPTED;
                 // The device sends the rest again at once, and each item has half the room to itself.
-                if (books.shelf.bytesHeld > MOST_BYTES_HELD / 2) return NO_ROOM;
+                if (books.records.bytesHeld > MOST_BYTES_HELD / 2) return NO_ROOM;
                 const before = earlier.get(id);
                 if (before && before.revision === revision)
                     return JSON.parse(keys.unseal(before.sealed));
@@ -122,16 +122,16 @@ const pushExcept = (store, member, items, faulty) =>
                     .onConflict(replacing(["businessId", "id"], ["revision", "sealed"]))
                     .execute(),
             );
-            return { results, version: books.shelf.version, now: books.now };
+            return { results, version: books.records.version, now: books.now };
         });
     });
 
 /** An item that the server fails on is rolled back and waits, so that it holds up no other. */
-export const push = async (store, member, items, log) => {
+export const push = async (vault, member, items, log) => {
     const faulty = new Set();
     for (;;) {
         try {
-            return await pushExcept(store, member, items, faulty);
+            return await pushExcept(vault, member, items, faulty);
         } catch (error) {
             if (!(error instanceof ItemFault)) throw error;
             if (faulty.size === MOST_FAULTS) throw error.cause;

@@ -1,4 +1,4 @@
-import { priceReturn } from "../../src/Rules/returns.js";
+import { priceReturn } from "../../src/Rules/selling/returns.js";
 
 /**
  * After a restore, a cashier's sale can arrive before its product, and so without a cost. This gives

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { Readable } from "node:stream";
 import { ZipArchive } from "archiver";
 import pLimit from "p-limit";
-import { CSV_START } from "../../src/Rules/spreadsheet.js";
+import { CSV_START } from "../../src/Files/spreadsheet.js";
 import { openReader } from "./reading.js";
 import { SHEET_NAMES } from "./sheets.js";
 import { openSpool } from "./spool.js";
@@ -15,11 +15,11 @@ const READING_AT_ONCE = 2;
  * Gives a function that streams a ZIP of a business as it stands at one moment. The records are
  * read once, at the server's pace, so a slow download holds no transaction open.
  */
-export const createExporter = store => {
+export const createExporter = vault => {
     const inTurn = pLimit(READING_AT_ONCE);
 
     return async businessId => {
-        const keys = await store.keysFor(businessId);
+        const keys = await vault.keysFor(businessId);
         const abandoned = new AbortController();
         const { signal } = abandoned;
         const readerOn = db => openReader({ db, keys, businessId, signal });
@@ -44,13 +44,13 @@ export const createExporter = store => {
                 await add(source.once("error", fail), { name: `${name}.csv` });
             }
             // A photo never changes, so it needs no snapshot.
-            for await (const { id, bytes } of readerOn(store.db).photos()) {
+            for await (const { id, bytes } of readerOn(vault.db).photos()) {
                 await add(bytes, { name: `photos/${id}.jpg`, store: true });
             }
             archive.finalize().catch(fail);
         };
 
-        const write = () => store.longSnapshot(trx => writeSheets(readerOn(trx), spool));
+        const write = () => vault.longSnapshot(trx => writeSheets(readerOn(trx), spool));
         Promise.all([inTurn(write).catch(fail), pack().catch(fail)])
             .then(spool.close)
             .catch(fail);

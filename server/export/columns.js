@@ -8,6 +8,8 @@ export const flag = name => record => yesNo(record[name]);
 
 export const timeOf = ({ at }) => new Date(at).toISOString();
 
+export const NAMED = { Id: field("id"), Name: field("name"), Archived: flag("archived") };
+
 /** A record's own columns, for a sheet that has a line for each of its parts. */
 export const ofRecord = columns =>
     Object.fromEntries(
@@ -26,5 +28,15 @@ export const columnsOf = (numbers, facts) => {
         Quantity: quantity("qty"),
         "Unit cost": money("unitCost"),
     };
-    return { money, quantity, nameAt, goods };
+    const heading = {
+        Id: field("id"),
+        Number: field("number"),
+        Date: field("date"),
+        "Time (UTC)": timeOf,
+        Location: nameAt("locationId"),
+        Contact: doc => facts.nameOf(doc.contactId) ?? doc.contactName,
+        By: nameAt("userId"),
+        Reversed: doc => yesNo(facts.isReversed(doc.id)),
+    };
+    return { money, quantity, nameAt, goods, heading };
 };

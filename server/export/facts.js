@@ -1,5 +1,5 @@
-import { entriesOf } from "../../src/Rules/entries.js";
-import { rootOf } from "../../src/Rules/ledger.js";
+import { entriesOf } from "../../src/Rules/records/effects.js";
+import { rootOf } from "../../src/Rules/contacts/ledger.js";
 
 /** A business has few of these, and nearly every line names one, so they stay in memory. */
 const COMMON_KINDS = ["location", "member"];

@@ -1,6 +1,6 @@
 import { setImmediate as breathe } from "node:timers/promises";
-import { countsOf, movementsOf } from "../../src/Rules/movements.js";
-import { comesAfter } from "../../src/Rules/stock.js";
+import { countsOf, movementsOf } from "../../src/Rules/records/effects.js";
+import { comesAfter } from "../../src/Rules/stock/stock.js";
 
 const LEVELS_AT_ONCE = 500;
 

@@ -1,16 +1,23 @@
-import { documentSheets } from "./documentSheets.js";
-import { closingSheets, rowSheets } from "./rowSheets.js";
+import business from "./sheets/business.js";
+import contacts from "./sheets/contacts.js";
+import counter from "./sheets/counter.js";
+import money from "./sheets/money.js";
+import products from "./sheets/products.js";
+import purchasing from "./sheets/purchasing.js";
+import selling from "./sheets/selling.js";
+import stock from "./sheets/stock.js";
+import sync from "./sheets/sync.js";
+
+const AREAS = [stock, business, products, purchasing, money, selling, contacts, counter, sync];
 
 /**
- * The export's files, in the order that they are made. Each has `columns` and a `source`, which is
+ * The export's files. The largest comes first, since it is packed while the rest are written,
+ * and so the documents are read before any row. Each has `columns` and a `source`, which is
  * "documents", "levels" or a kind of row. It has a line for each record of its `kinds`, or of any,
  * or for each of their `parts`.
  */
-export const sheetsOf = (numbers, facts) => ({
-    ...rowSheets(numbers, facts),
-    ...documentSheets(numbers, facts),
-    ...closingSheets(numbers, facts),
-});
+export const sheetsOf = (numbers, facts) =>
+    Object.assign({}, ...AREAS.map(sheets => sheets(numbers, facts)));
 
 export const SHEET_NAMES = Object.keys(sheetsOf({}, {}));
 

@@ -1,4 +1,4 @@
-import { cellNumbers, csvLines } from "../../src/Rules/spreadsheet.js";
+import { cellNumbers, csvLines } from "../../src/Files/spreadsheet.js";
 import { NAMED_KINDS, openFacts } from "./facts.js";
 import { openLevels } from "./levels.js";
 import { withScratch } from "./scratch.js";

@@ -1,7 +1,7 @@
 import jwt from "@fastify/jwt";
 import { insist, Refusal } from "../../src/Rules/Refusal.js";
-import { can } from "../../src/Rules/roles.js";
-import { findSession, readAccessToken, signedOut } from "../accounts/sessions.js";
+import { can } from "../../src/Rules/business/roles.js";
+import { findSession, readAccessToken, signedOut } from "../signIn/sessions.js";
 import { prepared } from "../storage/prepared.js";
 
 const membershipsOfSession = prepared((db, sessionId) =>
@@ -26,7 +26,7 @@ const chooseMembership = (memberships, businessId) => {
  * sign-out, a removal or a new role holds from the next request on, in every process.
  */
 export const addAccessControl = async app => {
-    const { db, tokenSecret } = app.store;
+    const { db, tokenSecret } = app.vault;
     await app.register(jwt, {
         secret: tokenSecret,
         sign: { algorithm: "HS256", noTimestamp: true },

@@ -23,7 +23,7 @@ export const RATE_LIMITS = {
 };
 
 /** The plugin's counters, kept in the database so that all processes share them. */
-const sharedCounters = ({ store: { db }, clock }) => {
+const sharedCounters = ({ vault: { db }, clock }) => {
     const increase = async (id, windowMs) => {
         const now = clock();
         const expiresAt = now + windowMs;
@@ -70,7 +70,7 @@ export const addRateLimits = async (app, overrides = {}) => {
 
     const limiterOf = name => {
         const { max, windowMs, by } = { ...RATE_LIMITS[name], ...overrides[name] };
-        const keyGenerator = request => app.store.accountKeys.hash(`${name} ${by(request)}`);
+        const keyGenerator = request => app.vault.accountKeys.hash(`${name} ${by(request)}`);
         return app.createRateLimit({ max, timeWindow: windowMs, keyGenerator });
     };
     const limitersOf = names => (overrides === false ? [] : names.map(limiterOf));

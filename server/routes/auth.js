@@ -1,19 +1,15 @@
 import * as v from "valibot";
-import * as forms from "../../src/Rules/accounts.js";
-import { redeemMagicLink, sendMagicLink } from "../accounts/magicLinks.js";
-import { accountOverview } from "../accounts/overview.js";
-import {
-    registerWithPassword,
-    replacePassword,
-    signInWithPassword,
-} from "../accounts/passwords.js";
+import * as forms from "../../src/Protocol/signIn.js";
+import { redeemMagicLink, sendMagicLink } from "../signIn/magicLinks.js";
+import { accountOverview } from "../signIn/overview.js";
+import { registerWithPassword, replacePassword, signInWithPassword } from "../signIn/passwords.js";
 import {
     endSession,
     readAccessToken,
     readRefreshToken,
     renewSession,
     signedOut,
-} from "../accounts/sessions.js";
+} from "../signIn/sessions.js";
 import { SMALL_BODY_BYTES } from "../http/bodies.js";
 import { describeRefusal } from "../http/errors.js";
 import { deletedBusinessIdsOf } from "../team/deletion.js";
@@ -22,7 +18,7 @@ const SESSION = "`{ accessToken, refreshToken, user: { id, email, emailVerified,
 const refreshBody = v.object({ refreshToken: v.string() });
 
 export default async function authRoutes(app, { supportContact = null }) {
-    const { db } = app.store;
+    const { db } = app.vault;
     const post = (url, options, handler) =>
         app.post(url, { bodyLimit: SMALL_BODY_BYTES, ...options }, handler);
 

@@ -5,7 +5,7 @@ import { createExporter } from "../export/archive.js";
 const STALLED_MS = 5 * MINUTE;
 
 export default async function exportRoutes(app) {
-    const exportBusiness = createExporter(app.store);
+    const exportBusiness = createExporter(app.vault);
 
     // A phone's downloader, which writes straight to a file, can only GET.
     for (const method of ["POST", "GET"]) {

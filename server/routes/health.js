@@ -4,7 +4,7 @@ export default async function healthRoutes(app, { demo }) {
         reply: "`{ ok: true, demo: null | { accounts: [{ role, email, password }] } }`",
     };
     app.get("/health", { schema }, async () => {
-        await app.store.epoch();
+        await app.vault.epoch();
         return { ok: true, demo };
     });
 }

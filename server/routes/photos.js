@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { id } from "../../src/Rules/fields.js";
 import { insist } from "../../src/Rules/Refusal.js";
-import { can } from "../../src/Rules/roles.js";
+import { can } from "../../src/Rules/business/roles.js";
 
 const MEGABYTES = 2;
 export const PHOTO_BYTES = MEGABYTES * 1024 * 1024;
@@ -24,9 +24,9 @@ const decodeJpeg = data => {
 };
 
 export default async function photoRoutes(app) {
-    const { store } = app;
+    const { vault } = app;
     const findPhoto = (businessId, id) =>
-        store.db
+        vault.db
             .selectFrom("photos")
             .select(["owner", "sealed"])
             .where(eb => eb.and({ businessId, id }))
@@ -42,8 +42,8 @@ export default async function photoRoutes(app) {
             const { businessId } = member;
             insist(can(member, WRITE_PERMISSION[owner]), "forbidden");
             const bytes = decodeJpeg(data);
-            const keys = await store.keysFor(businessId);
-            await store.db
+            const keys = await vault.keysFor(businessId);
+            await vault.db
                 .insertInto("photos")
                 .values({ businessId, id, owner, sealed: keys.seal(bytes) })
                 .onConflict(conflict => conflict.doNothing())
@@ -67,7 +67,7 @@ export default async function photoRoutes(app) {
             const photo = await findPhoto(member.businessId, id);
             insist(photo, "photoNotFound");
             insist(photo.owner === "product" || can(member, WRITE_PERMISSION.expense), "forbidden");
-            const keys = await store.keysFor(member.businessId);
+            const keys = await vault.keysFor(member.businessId);
             return { data: keys.unsealBytes(photo.sealed).toString("base64") };
         },
     );

@@ -25,7 +25,7 @@ const position = v.object({
 });
 
 export default async function syncRoutes(app) {
-    const { store, requireMember: onRequest } = app;
+    const { vault, requireMember: onRequest } = app;
 
     app.post(
         "/sync/device",
@@ -36,7 +36,7 @@ export default async function syncRoutes(app) {
             },
             onRequest,
         },
-        async ({ member }) => ({ prefix: await claimDevicePrefix(store, member.businessId) }),
+        async ({ member }) => ({ prefix: await claimDevicePrefix(vault, member.businessId) }),
     );
 
     app.post(
@@ -49,7 +49,7 @@ export default async function syncRoutes(app) {
             },
             onRequest,
         },
-        ({ member, body, log }) => push(store, member, body.items, log),
+        ({ member, body, log }) => push(vault, member, body.items, log),
     );
 
     app.get(
@@ -63,7 +63,7 @@ export default async function syncRoutes(app) {
             onRequest,
         },
         async ({ member, query }, reply) => {
-            const page = await pull(store, member, query.since, query.limit);
+            const page = await pull(vault, member, query.since, query.limit);
             return reply.type("application/json; charset=utf-8").send(page);
         },
     );

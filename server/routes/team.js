@@ -1,7 +1,7 @@
 import * as v from "valibot";
-import * as forms from "../../src/Rules/accounts.js";
+import * as forms from "../../src/Protocol/signIn.js";
 import { id } from "../../src/Rules/fields.js";
-import { newBusiness } from "../../src/Rules/records.js";
+import { newBusiness } from "../../src/Rules/business/business.js";
 import { SMALL_BODY_BYTES } from "../http/bodies.js";
 import { createBusiness, setPlan } from "../team/businesses.js";
 import { requestDeletion } from "../team/deletion.js";
@@ -11,7 +11,7 @@ import { changeMember, removeMember } from "../team/memberships.js";
 const params = v.object({ id });
 
 export default async function teamRoutes(app) {
-    const { store } = app;
+    const { vault } = app;
     const forUsers = { onRequest: app.requireUser, bodyLimit: SMALL_BODY_BYTES };
     const forOwner = { onRequest: app.requireOwner, bodyLimit: SMALL_BODY_BYTES };
     const answerEmpty = work => async request => {
@@ -26,7 +26,7 @@ export default async function teamRoutes(app) {
             schema: { summary: "Create a business", body: newBusiness, reply: "`{ id }`" },
             preHandler: app.limit("businessesPerUser"),
         },
-        async ({ session, body }) => ({ id: await createBusiness(store, session.userId, body) }),
+        async ({ session, body }) => ({ id: await createBusiness(vault, session.userId, body) }),
     );
 
     app.post(
@@ -69,19 +69,19 @@ export default async function teamRoutes(app) {
                 body: forms.memberChange,
             },
         },
-        answerEmpty(({ member, params, body }) => changeMember(store, member, params.id, body)),
+        answerEmpty(({ member, params, body }) => changeMember(vault, member, params.id, body)),
     );
 
     app.delete(
         "/members/:id",
         { ...forOwner, schema: { summary: "Remove a member or an invite (owner)", params } },
-        answerEmpty(({ member, params }) => removeMember(store, member, params.id)),
+        answerEmpty(({ member, params }) => removeMember(vault, member, params.id)),
     );
 
     app.post(
         "/plan",
         { ...forOwner, schema: { summary: "Record the plan (owner)", body: forms.planChoice } },
-        answerEmpty(({ member, body }) => setPlan(store, member, body.plan)),
+        answerEmpty(({ member, body }) => setPlan(vault, member, body.plan)),
     );
 
     app.post(

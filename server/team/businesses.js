@@ -1,16 +1,16 @@
 import { newId } from "../../src/Rules/ids.js";
-import { findUser } from "../accounts/users.js";
+import { findUser } from "../signIn/users.js";
 import { changeTeam, manageTeam } from "./memberships.js";
 
 /** Makes the business, its first location and its owner together. Resolves to its id. */
-export const createBusiness = (store, userId, { locationName, ...details }) =>
-    store.transaction(async trx => {
+export const createBusiness = (vault, userId, { locationName, ...details }) =>
+    vault.transaction(async trx => {
         const businessId = newId();
         const locationId = newId();
-        const { email } = await findUser(store, trx, userId);
+        const { email } = await findUser(vault, trx, userId);
         await trx.insertInto("businesses").values({ id: businessId }).execute();
 
-        await changeTeam(store, trx, { businessId, userId }, async ({ books, save }) => {
+        await changeTeam(vault, trx, { businessId, userId }, async ({ books, save }) => {
             const business = { ...details, plan: "free", ownerId: userId };
             const location = { name: locationName, archived: false };
             await books.change({ userId, kind: "business", id: businessId, patch: business });
@@ -21,8 +21,8 @@ export const createBusiness = (store, userId, { locationName, ...details }) =>
         return businessId;
     });
 
-export const setPlan = (store, owner, plan) =>
-    manageTeam(store, owner, async ({ books }) => {
+export const setPlan = (vault, owner, plan) =>
+    manageTeam(vault, owner, async ({ books }) => {
         const { userId, businessId: id } = owner;
         if ((await books.row("business", id)).plan === plan) return;
         await books.change({ userId, kind: "business", id, patch: { plan } });

@@ -8,8 +8,8 @@ const PURGE_DELAY = DAY;
  * Closes a business at once. Each membership stays as a marker that outlives the purge, so that
  * a device which has been away for months still learns to wipe its copy.
  */
-export const requestDeletion = ({ store, clock }, businessId) =>
-    store.transaction(async trx => {
+export const requestDeletion = ({ vault, clock }, businessId) =>
+    vault.transaction(async trx => {
         await trx
             .updateTable("businesses")
             .set({ deletionRequestedAt: clock() })
@@ -47,14 +47,14 @@ export const deletedBusinessIdsOf = async (db, userId) => {
 };
 
 /** Erases every business whose delay has passed, and resolves to how many there were. */
-export const purgeDeleted = async ({ store, clock }) => {
-    const due = await store.db
+export const purgeDeleted = async ({ vault, clock }) => {
+    const due = await vault.db
         .selectFrom("businesses")
         .select("id")
         .where("deletionRequestedAt", "<=", clock() - PURGE_DELAY)
         .execute();
     for (const { id } of due) {
-        await store.transaction(async trx => {
+        await vault.transaction(async trx => {
             const { numDeletedRows } = await trx
                 .deleteFrom("businesses")
                 .where("id", "=", id)

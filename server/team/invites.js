@@ -1,7 +1,7 @@
 import { newId } from "../../src/Rules/ids.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
-import { hashOfToken, newLink } from "../accounts/linkTokens.js";
-import { findUser, userIdOf } from "../accounts/users.js";
+import { hashOfToken, newLink } from "../signIn/linkTokens.js";
+import { findUser, userIdOf } from "../signIn/users.js";
 import { DAY } from "../durations.js";
 import { inviteLetter } from "../mail/letters.js";
 import { deliver } from "../mail/mailer.js";
@@ -11,11 +11,11 @@ export const INVITE_LIFETIME = 14 * DAY;
 
 /** Inviting an address again renews its invite, and the earlier link stops working. */
 export const inviteMember = async (app, owner, { email, role, locationIds }) => {
-    const { store, clock } = app;
-    const inviteeId = userIdOf(store, email);
+    const { vault, clock } = app;
+    const inviteeId = userIdOf(vault, email);
     const { token, link, tokenHash } = newLink(app, "invite");
 
-    const { id, businessName } = await manageTeam(store, owner, async ({ books, find, save }) => {
+    const { id, businessName } = await manageTeam(vault, owner, async ({ books, find, save }) => {
         if (await find({ userId: inviteeId, status: "active" })) {
             throw new Refusal("alreadyMember", {}, "email");
         }
@@ -44,22 +44,22 @@ export const openInvitesOf = async (db, user, now) =>
               .execute()
         : [];
 
-const claimOf = (store, user, { token, inviteId }) => {
-    if (token) return { tokenHash: hashOfToken(store, token) };
+const claimOf = (vault, user, { token, inviteId }) => {
+    if (token) return { tokenHash: hashOfToken(vault, token) };
     if (!user.emailVerified) throw new Refusal("emailNotProven");
     return { id: inviteId, inviteeId: user.id };
 };
 
 /** Resolves to the business's id, also when the same user repeats the request after a lost reply. */
-export const acceptInvite = ({ store, clock }, userId, request) =>
-    store.transaction(async trx => {
-        const user = await findUser(store, trx, userId);
-        const claim = claimOf(store, user, request);
+export const acceptInvite = ({ vault, clock }, userId, request) =>
+    vault.transaction(async trx => {
+        const user = await findUser(vault, trx, userId);
+        const claim = claimOf(vault, user, request);
         const found = trx.selectFrom("memberships").where(eb => eb.and(claim));
         const { businessId } = (await found.select("businessId").executeTakeFirst()) ?? {};
         if (!businessId) throw new Refusal("inviteExpired");
 
-        await changeTeam(store, trx, { businessId, userId }, async ({ find, save }) => {
+        await changeTeam(vault, trx, { businessId, userId }, async ({ find, save }) => {
             // Read again under the lock: someone else may have just used or withdrawn it.
             const invite = await find(claim);
             if (invite?.status === "active" && invite.userId === userId) return;

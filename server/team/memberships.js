@@ -8,8 +8,8 @@ const NO_INVITE = { inviteeId: null, tokenHash: null, expiresAt: null };
  * Runs `work` under the business's lock. The memberships table decides access and the synced
  * member rows show the team on devices; `save` writes both, so they never differ.
  */
-export const changeTeam = (store, trx, { businessId, userId }, work) =>
-    changeBooks(store, trx, businessId, books => {
+export const changeTeam = (vault, trx, { businessId, userId }, work) =>
+    changeBooks(vault, trx, businessId, books => {
         const find = filter =>
             trx
                 .selectFrom("memberships")
@@ -36,9 +36,9 @@ export const changeTeam = (store, trx, { businessId, userId }, work) =>
     });
 
 /** The same, for an owner's request. The business may have been deleted while it waited. */
-export const manageTeam = (store, owner, work) =>
-    store.transaction(trx =>
-        changeTeam(store, trx, owner, async team => {
+export const manageTeam = (vault, owner, work) =>
+    vault.transaction(trx =>
+        changeTeam(vault, trx, owner, async team => {
             if (!(await team.find({ userId: owner.userId, status: "active" }))) {
                 throw new Refusal("businessDeleted");
             }
@@ -60,16 +60,16 @@ const findStaff = async (team, id) => {
     return membership;
 };
 
-export const changeMember = (store, owner, id, patch) =>
-    manageTeam(store, owner, async team => {
+export const changeMember = (vault, owner, id, patch) =>
+    manageTeam(vault, owner, async team => {
         if ((await findStaff(team, id)).status === "removed") throw new Refusal("memberNotFound");
         await checkLocations(team.books, patch.locationIds ?? []);
         await team.save(id, patch);
     });
 
 /** Removes a member or withdraws an invite. Doing it twice is harmless. */
-export const removeMember = (store, owner, id) =>
-    manageTeam(store, owner, async team => {
+export const removeMember = (vault, owner, id) =>
+    manageTeam(vault, owner, async team => {
         const { status } = await findStaff(team, id);
         if (status !== "removed") await team.save(id, { status: "removed" });
     });

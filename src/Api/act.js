@@ -4,7 +4,7 @@ import { findRow } from "../Database/rows.js";
 import { worldOf } from "../Database/world.js";
 import { dayOf, later } from "../Rules/dates.js";
 import { newId } from "../Rules/ids.js";
-import { runOperation } from "../Rules/operations/index.js";
+import { runOperation } from "../Rules/records/operations.js";
 import { insist } from "../Rules/Refusal.js";
 
 export const need = (shop, permission) => insist(shop.can(permission), "forbidden");
@@ -42,7 +42,7 @@ export const toolsFor = (shop, change) => ({
  * An `id` that has been used gives back the earlier document, so that a double tap acts once.
  */
 export const act = (shop, op, build, id = null) =>
-    shop.store.change(
+    shop.books.change(
         async change => {
             const done = id && (await findDocument(change.tx, id));
             if (done) return done;

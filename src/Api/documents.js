@@ -1,8 +1,8 @@
 import { IN_LIST, list } from "../Database/connection.js";
 import { linkedDocuments } from "../Database/documents.js";
 import { bodyOf } from "../Database/rows.js";
-import { billStatus } from "../Rules/ledger.js";
-import { seesEverything } from "../Rules/visibility.js";
+import { billStatus } from "../Rules/contacts/ledger.js";
+import { seesEverything } from "../Rules/records/visibility.js";
 
 // The plus makes SQLite look the target up once, instead of once for each kind.
 export const IS_REVERSED = `EXISTS (SELECT 1 FROM links

@@ -2,7 +2,8 @@ import { putEdits, requeue, UNACCEPTED } from "../Database/outbox.js";
 import { findRow } from "../Database/rows.js";
 import { worldOf } from "../Database/world.js";
 import { newId } from "../Rules/ids.js";
-import { OPERATIONS, runOperation } from "../Rules/operations/index.js";
+import { OPERATIONS } from "../Rules/records/registry.js";
+import { runOperation } from "../Rules/records/operations.js";
 import { insist } from "../Rules/Refusal.js";
 import { act } from "./act.js";
 

@@ -8,8 +8,9 @@ import {
     parseRate,
     quantityText,
 } from "../Rules/numbers.js";
-import { formatPhone } from "../Rules/phones.js";
+import { formatPhone } from "../Rules/contacts/phones.js";
 import i18next from "./i18n.js";
+import { methodName } from "./options.js";
 
 const DATE = "D MMM YYYY";
 
@@ -22,7 +23,7 @@ const balanceWords = (amount, kind) => {
 };
 
 /** How one business's figures are written and read on one device. */
-export const formatFor = ({ currency, country, timeZone }, locale) => {
+export const formatFor = ({ currency, country, timeZone, methods }, locale) => {
     const options = { currency, locale };
     const money = minor => formatMoney(minor, options);
     const date = day => (day ? moment.utc(day).format(DATE) : "");
@@ -45,6 +46,7 @@ export const formatFor = ({ currency, country, timeZone }, locale) => {
                 ? date(from)
                 : i18next.t("range.span", { from: date(from), to: date(to) });
         },
+        method: id => methodName({ methods }, id),
         phone: phone => (phone ? formatPhone(phone, country) : ""),
         /** A balance in words, never as a bare sign. */
         balance: (minor, kind) => {

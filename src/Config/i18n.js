@@ -1,19 +1,23 @@
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
-import { messages as refusals } from "../Rules/messages.js";
+import { messages as refusals } from "../Messages/index.js";
 import account from "./strings/account.js";
 import activity from "./strings/activity.js";
 import common from "./strings/common.js";
 import contacts from "./strings/contacts.js";
+import counter from "./strings/counter.js";
 import home from "./strings/home.js";
+import importing from "./strings/importing.js";
 import money from "./strings/money.js";
 import paper from "./strings/paper.js";
 import products from "./strings/products.js";
 import purchasing from "./strings/purchasing.js";
+import receipts from "./strings/receipts.js";
 import reports from "./strings/reports.js";
 import selling from "./strings/selling.js";
 import settings from "./strings/settings.js";
 import stock from "./strings/stock.js";
+import sync from "./strings/sync.js";
 import team from "./strings/team.js";
 
 i18next.use(initReactI18next).init({
@@ -29,17 +33,20 @@ i18next.use(initReactI18next).init({
             account,
             activity,
             common,
-            contacts,
+            contacts: { ...contacts, ...importing },
+            counter,
             home,
+            importing,
             money,
             paper,
             products,
             purchasing,
             refusals,
             reports,
-            selling,
-            settings,
+            selling: { ...selling, ...receipts },
+            settings: { ...settings, ...sync },
             stock,
+            sync,
             team,
         },
     },

@@ -1,7 +1,5 @@
-import { entriesOf, linksOf } from "../Rules/entries.js";
-import { TOTALS, totalsOf } from "../Rules/totals.js";
+import { CACHES } from "./areas.js";
 import { IN_LIST, list } from "./connection.js";
-import { postStock } from "./levels.js";
 import { bodyOf } from "./rows.js";
 
 // Documents are append-only. Posting one writes all that follows from it; unposting takes that back.
@@ -9,74 +7,13 @@ import { bodyOf } from "./rows.js";
 export const NOT_REVERSED =
     "id NOT IN (SELECT targetId FROM links WHERE kind IN ('void', 'reversal'))";
 
-const ADD_TO_DAY = `ON CONFLICT DO UPDATE SET ${TOTALS.map(n => `${n} = ${n} + excluded.${n}`)}`;
-
-const postTotals = (tx, docs, sign) => {
-    const days = new Map();
-    for (const doc of docs) {
-        const totals = totalsOf(doc);
-        if (!totals) continue;
-        const key = totals.date + totals.locationId;
-        if (!days.has(key)) days.set(key, [totals.date, totals.locationId, ...TOTALS.map(() => 0)]);
-        const day = days.get(key);
-        TOTALS.forEach((name, n) => (day[n + 2] += sign * (totals.figures[name] ?? 0)));
-    }
-    const head = `INSERT INTO days (date, locationId, ${TOTALS})`;
-    return tx.runValues(head, [...days.values()], ADD_TO_DAY);
-};
-
-export const post = async (change, docs) => {
-    const { tx } = change;
-    const entries = docs.flatMap(entriesOf);
-    await tx.runValues(
-        "INSERT INTO entries",
-        entries.map(({ contactId, date, at, id, kind, number, amount, due, bills, reverses }) => {
-            return [
-                contactId,
-                date,
-                at,
-                id,
-                kind,
-                number,
-                amount,
-                due,
-                bills && list(bills),
-                reverses,
-            ];
-        }),
-    );
-    for (const entry of entries) change.entries.push(entry);
-    await tx.runValues(
-        "INSERT INTO links",
-        docs.flatMap(doc => linksOf(doc).map(targetId => [targetId, doc.id, doc.kind])),
-    );
-    await postTotals(tx, docs, 1);
-    await postStock(change, docs, 1);
-};
-
-const unpost = async (change, docs) => {
-    const { tx } = change;
-    for (const doc of docs) {
-        for (const { contactId, date, at, id } of entriesOf(doc)) {
-            const sql =
-                "DELETE FROM entries WHERE contactId = ? AND date = ? AND at = ? AND id = ?";
-            await tx.run(sql, [contactId, date, at, id]);
-            change.accounts.add(contactId);
-        }
-        for (const targetId of linksOf(doc)) {
-            await tx.run("DELETE FROM links WHERE targetId = ? AND documentId = ?", [
-                targetId,
-                doc.id,
-            ]);
-        }
-    }
-    await postTotals(tx, docs, -1);
-    await postStock(change, docs, -1);
+export const post = async (change, docs, sign = 1) => {
+    for (const cache of CACHES) await cache.post(change, docs, sign);
 };
 
 export const removeDocuments = async (change, stored) => {
     if (stored.length === 0) return;
-    await unpost(change, stored.map(bodyOf));
+    await post(change, stored.map(bodyOf), -1);
     await change.tx.run(`DELETE FROM documents WHERE id ${IN_LIST}`, [list(stored.map(s => s.id))]);
 };
 

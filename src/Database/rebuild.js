@@ -1,28 +1,16 @@
-import { OPERATIONS } from "../Rules/operations/index.js";
-import { activeContactIds, refreshAccounts } from "./accounts.js";
+import { OPERATIONS } from "../Rules/records/registry.js";
 import { post } from "./documents.js";
 import { UNACCEPTED } from "./outbox.js";
-import { bodyOf, KINDS, refreshEdited } from "./rows.js";
-
-const CACHES = [
-    "links",
-    "movements",
-    "counts",
-    "levels",
-    "lots",
-    "entries",
-    "bills",
-    "dues",
-    "days",
-];
+import { CACHES, KINDS } from "./areas.js";
+import { bodyOf, refreshEdited } from "./rows.js";
 
 const PAGE = 1000;
 
 /** Works every cache out again from the documents. */
 export const rebuildCaches = async change => {
     const { tx } = change;
-    for (const table of CACHES) await tx.run(`DELETE FROM ${table}`);
-    await tx.run("UPDATE contacts SET balance = 0, oldestDue = NULL");
+    for (const table of CACHES.flatMap(cache => cache.tables)) await tx.run(`DELETE FROM ${table}`);
+    change.isRebuilding = true;
     const sql = `SELECT key, body FROM documents WHERE key > ? ORDER BY key LIMIT ${PAGE}`;
     for (
         let page = await tx.all(sql, [0]);
@@ -30,12 +18,9 @@ export const rebuildCaches = async change => {
         page = await tx.all(sql, [page.at(-1).key])
     ) {
         await post(change, page.map(bodyOf));
-        change.entries.length = 0;
     }
-    // Nothing has moved, so nothing is announced as low.
-    await change.levels.save();
-    change.levels.forget();
-    await refreshAccounts(tx, await activeContactIds(tx));
+    for (const cache of CACHES) await cache.rebuilt?.(change);
+    change.isRebuilding = false;
 };
 
 /** An item that was settled, and that a restored server has not taken again, owns its effects anew. */

@@ -1,56 +1,10 @@
-import { codesOf } from "../Rules/codes.js";
-import { applyEdit, orderStatus } from "../Rules/records.js";
-import { contactSearchText, fold, productSearchText } from "../Rules/search.js";
+import { applyEdit } from "../Rules/records/edits.js";
+import { ROWS } from "../Rules/records/registry.js";
+import { KINDS } from "./areas.js";
 import { IN_LIST, list } from "./connection.js";
 import { groupBy } from "./groupBy.js";
 
 // Editable rows. Each shows the server's copy with this device's waiting edits laid over it.
-
-const named = (row, searchText) => ({ sortName: fold(row.name), search: searchText(row) });
-
-export const KINDS = {
-    business: { table: "businesses" },
-    location: { table: "locations" },
-    member: { table: "members" },
-    category: { table: "categories" },
-    product: {
-        table: "products",
-        index: () => "productSearch",
-        columns: row => {
-            const [sku, barcode] = codesOf(row);
-            return {
-                ...named(row, productSearchText),
-                skuCode: sku.key,
-                barcodeCode: barcode?.key ?? null,
-                categoryId: row.categoryId ?? null,
-                reorderLevel: row.reorderLevel,
-            };
-        },
-    },
-    contact: {
-        table: "contacts",
-        index: row => `${row.kind}Search`,
-        columns: row => ({
-            ...named(row, contactSearchText),
-            kind: row.kind,
-            mergedInto: row.mergedInto ?? null,
-        }),
-    },
-    order: {
-        table: "orders",
-        columns: row => ({
-            locationId: row.locationId,
-            status: orderStatus(row),
-            createdAt: row.createdAt,
-        }),
-    },
-    expense: {
-        table: "expenses",
-        columns: ({ date, locationId, category, method, amount }) => {
-            return { date, locationId, category, method, amount };
-        },
-    },
-};
 
 export const bodyOf = stored => JSON.parse(stored.body);
 
@@ -69,7 +23,7 @@ export const allRows = async (db, kind) =>
 
 const layOver = (base, edits) =>
     edits.reduce((row, edit) => {
-        if (!row) return edit.isNew ? applyEdit(null, edit) : null;
+        if (!row) return edit.isNew ? applyEdit(null, edit, ROWS[edit.kind].defaults) : null;
         return applyEdit(row, { ...edit, at: Math.max(edit.at, row.updatedAt) });
     }, base);
 

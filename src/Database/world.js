@@ -1,7 +1,8 @@
-import { reaches } from "../Rules/roles.js";
+import { reaches } from "../Rules/business/roles.js";
 import { IN_LIST, list } from "./connection.js";
 import { findDocument, linkedDocuments } from "./documents.js";
-import { allRows, bodyOf, findRow, findRows, KINDS } from "./rows.js";
+import { KINDS } from "./areas.js";
+import { allRows, bodyOf, findRow, findRows } from "./rows.js";
 
 /** This device's view of the books, as operations ask for it (see Rules/operations/index.js). */
 export const worldOf = (tx, { member, business }) => ({

@@ -1,4 +1,4 @@
-import { lineCost } from "../Rules/sale.js";
+import { lineCost } from "../Rules/selling/pricing.js";
 
 /** A purchase order as the supplier reads it. `t` translates the purchasing strings. */
 export const orderContent = (order, { t, format, date, location }) => ({

@@ -1,4 +1,4 @@
-import { usualDirection } from "../Rules/ledger.js";
+import { usualDirection } from "../Rules/contacts/ledger.js";
 import { balanceText, entryName, t } from "./entries.js";
 
 /** The receipt of a payment or a write-off, with the `bills` that it names. */

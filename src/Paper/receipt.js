@@ -1,7 +1,7 @@
 import { dotted } from "../Config/phrases.js";
 import { sum } from "../Rules/arithmetic.js";
-import { METHODS } from "../Rules/fields.js";
-import { lineAmount } from "../Rules/sale.js";
+import { METHODS } from "../Rules/money/methods.js";
+import { lineAmount } from "../Rules/selling/pricing.js";
 import { balanceText } from "./entries.js";
 
 // `words` is `{ t, format }`, with `t` for the selling texts.

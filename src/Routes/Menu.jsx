@@ -5,7 +5,7 @@ import { Button, Footer, Gradient, ListRow, LocationSwitcher, Text } from "../Co
 import { spoken } from "../Config/phrases";
 import { colors, gradients, hues, radii, space, strokes } from "../Config/theme";
 import { useShop } from "../Hooks";
-import { confirmSignOut, switchBusiness } from "../stores/account";
+import { confirmSignOut, switchBusiness } from "../stores/signIn";
 import { useSession } from "../stores/session";
 import { isOpenTo, MENU } from "./menuEntries";
 

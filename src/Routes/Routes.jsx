@@ -1,12 +1,12 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import Businesses from "../Screens/account/Businesses";
-import LinkOffer from "../Screens/account/LinkOffer";
-import NewPassword from "../Screens/account/NewPassword";
-import Opening from "../Screens/account/Opening";
-import Welcome from "../Screens/account/Welcome";
+import Businesses from "../Screens/signIn/Businesses";
+import LinkOffer from "../Screens/signIn/LinkOffer";
+import NewPassword from "../Screens/signIn/NewPassword";
+import Opening from "../Screens/signIn/Opening";
+import Welcome from "../Screens/signIn/Welcome";
 import { useSession } from "../stores/session";
-import { navigationRef } from "./navigation";
+import { navigationRef } from "../stores/navigation";
 import ShopRoutes from "./ShopRoutes";
 
 const Stack = createNativeStackNavigator();

@@ -1,24 +1,6 @@
-import { accountStatuses } from "./accountMessages.js";
-import { messages } from "./messages.js";
+import { messages, statuses } from "../Messages/index.js";
 
-const STATUS = {
-    ...accountStatuses,
-    forbidden: 403,
-    otherLocation: 403,
-    needsPro: 403,
-    skuTaken: 409,
-    barcodeTaken: 409,
-    productLimit: 409,
-    locationLimit: 409,
-    locationReadOnly: 409,
-    saleVoided: 409,
-    saleHasReturn: 409,
-    deliveryHasReturn: 409,
-    billWrittenOff: 409,
-    returnTooMuch: 409,
-};
-
-/** A rule said no and nothing was changed. `code` names a text in messages.js. */
+/** A rule said no and nothing was changed. `code` names a text in src/Messages. */
 export class Refusal extends Error {
     constructor(code, params = {}, field = null) {
         super((messages[code] ?? code).replace(/{{(\w+)}}/g, (_, name) => params[name] ?? ""));
@@ -26,7 +8,7 @@ export class Refusal extends Error {
         this.code = code;
         this.params = params;
         this.field = field;
-        this.status = STATUS[code] ?? 422;
+        this.status = statuses[code] ?? 422;
     }
 
     toJSON() {

@@ -1,10 +1,11 @@
 import * as v from "valibot";
 import { isDate } from "./dates.js";
 import { LIMITS } from "./limits.js";
-import { messages } from "./messages.js";
+import { messages } from "../Messages/index.js";
+import { METHOD_ID } from "./money/methods.js";
 import { Refusal } from "./Refusal.js";
 
-// Each check's message is a code in messages.js.
+// Each check's message is a code in src/Messages.
 
 export const id = v.pipe(v.string("required"), v.regex(/^[\w-]{1,64}$/));
 
@@ -55,9 +56,17 @@ export const rate = v.pipe(
 
 export const date = v.pipe(v.string("required"), v.check(isDate, "badDate"));
 
-export const METHODS = ["cash", "card", "transfer"];
-export const method = v.picklist(METHODS, "required");
-export const tenders = v.object(Object.fromEntries(METHODS.map(m => [m, v.optional(amount, 0)])));
+export const method = v.pipe(v.string("required"), v.regex(METHOD_ID, "required"));
+
+/** An amount for each method that was used. */
+export const tenders = v.record(method, amount);
+
+/** True, or left out. */
+export const flag = v.optional(v.literal(true));
+
+export const shortText = optionalText(LIMITS.name);
+export const longText = optionalText(LIMITS.text);
+export const notes = optionalText(LIMITS.notes);
 
 export const party = v.picklist(["customer", "supplier"]);
 
@@ -66,11 +75,11 @@ export const list = (item, limit) =>
     v.pipe(v.custom(Array.isArray), v.maxLength(limit, "tooMany"), v.array(item));
 
 export const lines = entries =>
-    v.pipe(list(v.object(entries), LIMITS.lines), v.nonEmpty("noLines"));
+    v.pipe(list(v.strictObject(entries), LIMITS.lines), v.nonEmpty("noLines"));
 
 /** The dated part of a quantity. Whatever the list leaves out is undated stock. */
 export const batches = v.optional(
-    list(v.object({ expiry: date, qty: positiveQty }), LIMITS.batchesPerLine),
+    list(v.strictObject({ expiry: date, qty: positiveQty }), LIMITS.batchesPerLine),
 );
 
 export const parse = (schema, input) => {

@@ -5,6 +5,7 @@ export const LIMITS = {
     lines: 2000,
     batchesPerLine: 200,
     billsPerEntry: 10_000,
+    namedOptions: 50,
     termsDays: 3650,
     name: 120,
     code: 80,

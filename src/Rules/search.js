@@ -1,5 +1,3 @@
-import { latinNumerals } from "./numerals.js";
-
 const PLAIN_LETTERS = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ð: "d", ı: "i", ς: "σ" };
 
 /** Text as it is compared: lower case, without Latin accents. Other scripts keep their marks. */
@@ -18,11 +16,4 @@ export const fold = text => {
 
 export const wordsOf = query => fold(query).split(" ").filter(Boolean);
 
-const phoneDigits = phone => phone && latinNumerals(phone).replace(/[^\d+]/g, "");
-
-const joined = parts => fold(parts.filter(Boolean).join(" "));
-
-export const productSearchText = ({ name, sku, barcode }) => joined([name, sku, barcode]);
-
-export const contactSearchText = ({ name, person, email, phone, phone2 }) =>
-    joined([name, person, email, phoneDigits(phone), phoneDigits(phone2)]);
+export const searchText = parts => fold(parts.filter(Boolean).join(" "));

@@ -11,18 +11,18 @@ const LONGEST_RETRY_MS = 120_000;
 
 const ACCESS = { notAMember: "removed", businessDeleted: "deleted" };
 
-const claimPrefix = async ({ store, request }) => {
+const claimPrefix = async ({ books, request }) => {
     const { prefix } = await request({ method: "post", url: "/sync/device", data: {} });
-    await store.change(({ meta }) => (meta.prefix = prefix));
+    await books.change(({ meta }) => (meta.prefix = prefix));
 };
 
 /** Keeps one device and the server in step. Failures are retried for ever, with backoff. */
-export const createSync = ({ store, request, storage, cursorKey, clock, emit }) => {
+export const createSync = ({ books, request, storage, cursorKey, clock, emit }) => {
     const syncedKey = `${cursorKey}.at`;
     let state = {
         syncing: false,
         offline: false,
-        progress: store.meta.historyReady ? null : 0,
+        progress: books.meta.historyReady ? null : 0,
         lastSyncedAt: null,
         clockSkewMs: 0,
         lastError: null,
@@ -39,21 +39,21 @@ export const createSync = ({ store, request, storage, cursorKey, clock, emit }) 
         state = { ...state, ...update };
         emit({ type: "status", status: sync.status });
     };
-    const link = { store, request, storage, cursorKey, report };
+    const channel = { books, request, storage, cursorKey, report };
 
     const exchange = async () => {
-        if (!store.meta.prefix) await claimPrefix(link);
+        if (!books.meta.prefix) await claimPrefix(channel);
         let serverNow = null;
         while (serverNow === null) {
-            const { accepted, waiting } = await push(link);
+            const { accepted, waiting } = await push(channel);
             // What an item waited for may have been later in the same queue.
             if (accepted > 0 && waiting > 0) continue;
-            serverNow = await pull(link);
+            serverNow = await pull(channel);
         }
         const lastSyncedAt = clock();
         await storage.setItem(syncedKey, String(lastSyncedAt));
         report({ lastSyncedAt, clockSkewMs: lastSyncedAt - serverNow });
-        await sendPhotos(link);
+        await sendPhotos(channel);
     };
 
     const schedule = delay => {
@@ -76,12 +76,12 @@ export const createSync = ({ store, request, storage, cursorKey, clock, emit }) 
             schedule(wait * (0.5 + Math.random() / 2));
         }
         // If this fails, as on a full disk, the log keeps its pages and nothing is lost.
-        if (clock() - lastWriteAt > LULL_MS) await emptyLog(store.db).catch(() => {});
+        if (clock() - lastWriteAt > LULL_MS) await emptyLog(books.db).catch(() => {});
     };
 
     const sync = {
         get status() {
-            return { ...state, ...store.counts };
+            return { ...state, ...books.counts };
         },
 
         /** Runs `work` while no sync is under way. */
@@ -119,7 +119,7 @@ export const createSync = ({ store, request, storage, cursorKey, clock, emit }) 
 
         forget: () => Promise.all([storage.removeItem(cursorKey), storage.removeItem(syncedKey)]),
 
-        link,
+        channel,
     };
     return sync;
 };

@@ -7,11 +7,11 @@ export const STEP = 256;
  * Runs `step(change)` in one transaction until it returns false, a screen wants the database, or
  * time is up. Each commit rewrites index pages all over the file, so few commits are much quicker.
  */
-export const longChange = async (store, step) => {
-    await store.db.whenIdle();
+export const longChange = async (books, step) => {
+    await books.db.whenIdle();
     const until = Date.now() + LONGEST_MS;
-    await store.change(async change => {
+    await books.change(async change => {
         let goesOn = true;
-        while (goesOn) goesOn = (await step(change)) && !store.db.isWanted() && Date.now() < until;
+        while (goesOn) goesOn = (await step(change)) && !books.db.isWanted() && Date.now() < until;
     });
 };

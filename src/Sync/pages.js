@@ -1,6 +1,6 @@
 import axios from "axios";
 import { PULL_PAGE } from "../Rules/limits.js";
-import { readPage } from "../Rules/pullPage.js";
+import { readPage } from "../Protocol/pullPage.js";
 import { insist } from "../Rules/Refusal.js";
 
 const SOON_MS = 100;
@@ -13,22 +13,22 @@ const transformResponse = [
 ];
 
 /** A failure shrinks the next page, in case a slow link cannot carry so much in time. */
-const fetchPage = async (link, since) => {
-    const limit = link.pageRecords ?? PULL_PAGE.most;
-    link.pageRecords = Math.max(PULL_PAGE.fewest, Math.ceil(limit / 4));
-    const page = await link.request({
+const fetchPage = async (channel, since) => {
+    const limit = channel.pageRecords ?? PULL_PAGE.most;
+    channel.pageRecords = Math.max(PULL_PAGE.fewest, Math.ceil(limit / 4));
+    const page = await channel.request({
         url: "/sync/pull",
         params: { since, limit },
         transformResponse,
     });
     insist(page, "serverFault");
-    link.pageRecords = Math.min(2 * limit, PULL_PAGE.most);
+    channel.pageRecords = Math.min(2 * limit, PULL_PAGE.most);
     return page;
 };
 
 /** The pages after a cursor, a few records at a time. The next page travels while this one is read. */
-export const openPages = async (link, cursor) => {
-    let coming = fetchPage(link, cursor);
+export const openPages = async (channel, cursor) => {
+    let coming = fetchPage(channel, cursor);
     let taken;
 
     const pages = {
@@ -55,7 +55,7 @@ export const openPages = async (link, cursor) => {
         async turn() {
             [pages.current, taken] = [await coming, 0];
             if (!pages.current.more) return;
-            coming = fetchPage(link, pages.current.cursor);
+            coming = fetchPage(channel, pages.current.cursor);
             // Its failure is met at the next turn.
             coming.catch(() => {});
             // Lets the request leave.

@@ -1,22 +1,22 @@
-import { activeContactIds, refreshAccounts } from "../Database/accounts.js";
+import { activeContactIds, refreshAccounts } from "../Database/contacts/accounts.js";
 import { putPulledDocuments } from "../Database/documents.js";
 import { whileFilling } from "../Database/journal.js";
 import { requeue, settleAccepted } from "../Database/outbox.js";
 import { forgetPulled } from "../Database/rebuild.js";
 import { putPulledRows } from "../Database/rows.js";
 import { newId } from "../Rules/ids.js";
-import { lastMoved } from "../Rules/movements.js";
+import { lastMoved } from "../Rules/records/time.js";
 import { longChange, STEP } from "./longChange.js";
 import { openPages } from "./pages.js";
 
-const readCursor = async ({ storage, cursorKey, store }) => {
+const readCursor = async ({ storage, cursorKey, books }) => {
     const saved = JSON.parse(await storage.getItem(cursorKey));
-    return saved?.generation === store.meta.generation ? saved.cursor : undefined;
+    return saved?.generation === books.meta.generation ? saved.cursor : undefined;
 };
 
 // Saved after its page has committed: a crash in between only repeats a page, which is harmless.
-const saveCursor = ({ storage, cursorKey, store }, cursor) =>
-    storage.setItem(cursorKey, JSON.stringify({ generation: store.meta.generation, cursor }));
+const saveCursor = ({ storage, cursorKey, books }, cursor) =>
+    storage.setItem(cursorKey, JSON.stringify({ generation: books.meta.generation, cursor }));
 
 /** The server has been restored from a backup, and may have lost what it once accepted. */
 const resendAccepted = (change, { epoch }) => {
@@ -45,10 +45,10 @@ const writeRecords = async (change, { rows, documents }) => {
 };
 
 /** Writes as much as suits one transaction. Returns the last page that it finished, if any. */
-const writeSome = async (store, pages) => {
+const writeSome = async (books, pages) => {
     let finished = null;
     let altered = false;
-    await longChange(store, async change => {
+    await longChange(books, async change => {
         const { meta } = change;
         if (await writeRecords(change, pages.take(STEP))) altered = true;
         change.quiet = !altered;
@@ -65,36 +65,36 @@ const writeSome = async (store, pages) => {
     return finished;
 };
 
-const finishFirstSync = async store => {
-    const ids = await activeContactIds(store.db);
+const finishFirstSync = async books => {
+    const ids = await activeContactIds(books.db);
     while (ids.length > 0) {
-        await longChange(store, async change => {
+        await longChange(books, async change => {
             change.quiet = true;
             await refreshAccounts(change.tx, ids.splice(-STEP));
             return ids.length > 0;
         });
     }
-    await store.change(({ meta }) => (meta.historyReady = true));
+    await books.change(({ meta }) => (meta.historyReady = true));
 };
 
-const writeAll = async (link, pages, cursor) => {
-    const { store } = link;
+const writeAll = async (channel, pages, cursor) => {
+    const { books } = channel;
     for (;;) {
         const page = pages.current;
-        const { epoch, scope } = store.meta;
+        const { epoch, scope } = books.meta;
         if (epoch !== undefined && page.epoch !== epoch) {
-            await store.change(change => resendAccepted(change, page));
+            await books.change(change => resendAccepted(change, page));
             return null;
         }
         if (page.scope !== scope) {
-            await store.change(change => startAgain(change, page));
+            await books.change(change => startAgain(change, page));
             if (epoch !== undefined) return null;
         }
-        const finished = await writeSome(store, pages);
+        const finished = await writeSome(books, pages);
         if (!finished) continue;
-        if (finished.cursor !== cursor) await saveCursor(link, finished.cursor);
-        if (!finished.more && !store.meta.historyReady) await finishFirstSync(store);
-        link.report({ progress: store.meta.historyReady ? null : finished.progress });
+        if (finished.cursor !== cursor) await saveCursor(channel, finished.cursor);
+        if (!finished.more && !books.meta.historyReady) await finishFirstSync(books);
+        channel.report({ progress: books.meta.historyReady ? null : finished.progress });
         if (!finished.more) return finished.now;
         if (finished === pages.current) await pages.turn();
     }
@@ -104,10 +104,10 @@ const writeAll = async (link, pages, cursor) => {
  * Pulls until this device has everything, and returns the server's time. Returns null when the
  * outbox has been refilled and must be pushed first.
  */
-export const pull = async link => {
-    const { db, meta } = link.store;
-    const cursor = await readCursor(link);
-    const pages = await openPages(link, cursor);
-    const write = () => writeAll(link, pages, cursor);
+export const pull = async channel => {
+    const { db, meta } = channel.books;
+    const cursor = await readCursor(channel);
+    const pages = await openPages(channel, cursor);
+    const write = () => writeAll(channel, pages, cursor);
     return pages.current.more && !meta.historyReady ? whileFilling(db, write) : write();
 };

@@ -11,8 +11,8 @@ const bodyOf = items =>
     })}]}`;
 
 /** A failure shrinks the next request, in case a slow link or a proxy cannot carry so much. */
-const send = async (link, items) => {
-    const { store, request } = link;
+const send = async (channel, items) => {
+    const { books, request } = channel;
     try {
         const reply = await request({
             method: "post",
@@ -22,29 +22,29 @@ const send = async (link, items) => {
             transformRequest: text => text,
         });
         insist(reply.results?.length === items.length, "serverFault");
-        link.characters = Math.min(LIMITS.pushCharacters, link.characters * 2);
+        channel.characters = Math.min(LIMITS.pushCharacters, channel.characters * 2);
         return reply;
     } catch (error) {
-        link.characters = Math.max(FEWEST_CHARACTERS, link.characters / 4);
-        await recordFailure(store.db, items, error);
+        channel.characters = Math.max(FEWEST_CHARACTERS, channel.characters / 4);
+        await recordFailure(books.db, items, error);
         throw error;
     }
 };
 
 /** Sends every unsent item once, oldest first. Returns how many had each verdict. */
-export const push = async link => {
+export const push = async channel => {
     const tally = { accepted: 0, waiting: 0, refused: 0 };
-    link.characters ??= LIMITS.pushCharacters;
-    let items = await nextBatch(link.store.db, 0, link.characters);
+    channel.characters ??= LIMITS.pushCharacters;
+    let items = await nextBatch(channel.books.db, 0, channel.characters);
     while (items.length > 0) {
-        const reply = await send(link, items);
-        await link.store.change(change => {
+        const reply = await send(channel, items);
+        await channel.books.change(change => {
             change.quiet = reply.results.every(result => result.status !== "refused");
             return recordVerdicts(change, items, reply);
         });
         for (const { status } of reply.results) tally[status] += 1;
-        link.report();
-        items = await nextBatch(link.store.db, items.at(-1).seq, link.characters);
+        channel.report();
+        items = await nextBatch(channel.books.db, items.at(-1).seq, channel.characters);
     }
     return tally;
 };

@@ -1,12 +1,12 @@
 import { createStore } from "zustand/vanilla";
-import * as carts from "../Api/carts.js";
+import * as carts from "../Api/selling/carts.js";
 import { getDocument } from "../Api/documents.js";
-import { sell } from "../Api/selling.js";
-import { changeLine, lineOf, NO_SUMS, ONE, taxingOf, withLine } from "../Rules/cart.js";
+import { sell } from "../Api/selling/selling.js";
+import { changeLine, lineOf, NO_SUMS, ONE, taxingOf, withLine } from "../Rules/selling/cart.js";
 import { newId } from "../Rules/ids.js";
 import { LIMITS } from "../Rules/limits.js";
 import { insist } from "../Rules/Refusal.js";
-import { priceSums } from "../Rules/sale.js";
+import { priceSums } from "../Rules/selling/pricing.js";
 
 export const figuresOf = ({ sums, head }) => priceSums(sums, head.taxing);
 

@@ -1,6 +1,6 @@
 import { errorText } from "../Config/errorText";
 import i18next from "../Config/i18n";
-import { navigationRef } from "../Routes/navigation";
+import { navigationRef } from "./navigation";
 import { Refusal } from "../Rules/Refusal";
 import { confirm, toast } from "./messages";
 import { useSession } from "./session";

@@ -11,7 +11,7 @@ import {
     refreshAccount,
     resumeWiping,
     tokens,
-} from "./account";
+} from "./signIn";
 import { readLink } from "./links";
 import { refreshQueries } from "./queries";
 import { recall, remember, useSession } from "./session";

@@ -1,14 +1,13 @@
 import moment from "moment-timezone";
-import { ROLES } from "../../src/Rules/roles.js";
+import { ROLES } from "../../src/Rules/business/roles.js";
+import FEATURES from "./features/index.js";
 import { openBusiness } from "../team.js";
-import * as backRoom from "./backRoom.js";
 import { BRANCH, MAIN } from "./catalogue.js";
 import { seededChance } from "../chance.js";
 import { setUp } from "./setUp.js";
 import { serve } from "./till.js";
 
 const DAYS = 88;
-const TIDY_DAY = 84;
 
 export const DEMO_ACCOUNTS = ROLES.map(role => ({
     role,
@@ -53,25 +52,25 @@ export const seedDemo = async server => {
         const chance = seededChance("demo");
 
         now = hoursOf(timeZone, started, DAYS + 1).opens;
-        const demo = { owner, accountant, branches, chance, ...(await setUp(owner)) };
-        const lookAtShelves = async () => {
-            for (const one of branches) await backRoom.lookAtShelves(demo, one);
+        const demo = {
+            owner,
+            manager,
+            cashier,
+            accountant,
+            team,
+            branches,
+            chance,
+            ...(await setUp(owner)),
         };
+        for (const feature of FEATURES) await feature.setUp?.(demo);
 
         for (let day = 0; day <= DAYS; day++) {
             const { opens, closes } = hoursOf(timeZone, started, DAYS - day);
             now = opens;
-            if (day % 7 === 0) {
-                await team.syncAll();
-                await lookAtShelves();
-                for (const one of branches) await backRoom.restock(demo, one, DAYS - day);
-                await backRoom.paySuppliers(demo);
-                await lookAtShelves();
-                if (day === TIDY_DAY) await backRoom.tidyUp(demo).then(lookAtShelves);
-                await team.syncAll();
-            }
-            await backRoom.collectDebts(demo, day);
-            await backRoom.payExpenses(demo, day);
+            const when = { day, daysAgo: DAYS - day };
+            if (day % 7 === 0) await team.syncAll();
+            for (const feature of FEATURES) await feature.morning?.(demo, when);
+            if (day % 7 === 0) await team.syncAll();
             for (const one of branches) {
                 const shoppers = one.shoppers + chance.between(-3, 3);
                 for (let n = 1; n <= shoppers; n++) {
@@ -79,6 +78,7 @@ export const seedDemo = async server => {
                     await serve(demo, one, one.sellers[n % one.sellers.length]);
                 }
             }
+            for (const feature of FEATURES) await feature.evening?.(demo, when);
         }
         await team.syncAll();
     } finally {

@@ -1,7 +1,7 @@
-import { saveBusiness } from "../../src/Api/business.js";
-import { saveContact } from "../../src/Api/contacts.js";
-import { recordPayment } from "../../src/Api/payments.js";
-import { saveCategory, saveProduct } from "../../src/Api/products.js";
+import { saveBusiness } from "../../src/Api/business/business.js";
+import { saveContact } from "../../src/Api/contacts/contacts.js";
+import { recordPayment } from "../../src/Api/contacts/payments.js";
+import { saveCategory, saveProduct } from "../../src/Api/products/products.js";
 import { CATALOGUE, CUSTOMERS, SUPPLIERS } from "./catalogue.js";
 
 // EAN-13 codes that start with 2 are for a shop's own use, so these are no real product's.

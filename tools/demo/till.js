@@ -1,6 +1,6 @@
-import { reverse } from "../../src/Api/payments.js";
-import { returnGoods, sell } from "../../src/Api/selling.js";
-import { lineAmount, priceLines } from "../../src/Rules/sale.js";
+import { reverse } from "../../src/Api/contacts/payments.js";
+import { returnGoods, sell } from "../../src/Api/selling/selling.js";
+import { lineAmount, priceLines } from "../../src/Rules/selling/pricing.js";
 
 const basket = ({ chance, products }, { stock }, bulk) => {
     const shelf = products.flatMap(product => Array(product.demand).fill(product));

@@ -3,8 +3,27 @@ import path from "node:path";
 import { isDeepStrictEqual } from "node:util";
 import { Refusal } from "../../src/Rules/Refusal.js";
 import { openBusiness } from "../team.js";
-import { ACTIONS, thousandths } from "./actions.js";
-import { PARTIAL, READS } from "./reads.js";
+import AREAS from "./steps/index.js";
+import { thousandths } from "./parts.js";
+
+// A step's function takes its surroundings (`shop`, `locationId`, `idOf` for names given by `as`)
+// and the step. An action makes the call that a screen would, and returns what `as` should name.
+const ACTIONS = Object.assign({}, ...AREAS.map(area => area.actions));
+const READS = Object.assign({}, ...AREAS.map(area => area.reads));
+
+/** The reads whose `is` may give just some of their keys. */
+const PARTIAL = [
+    "sale",
+    "statement",
+    "history",
+    "owed",
+    "contact",
+    "product",
+    "report",
+    "cash",
+    "outbox",
+    "close",
+];
 
 const START = Date.parse("2026-03-02T09:00:00Z");
 

@@ -40,7 +40,7 @@ export const startHost = async (folder, chance) => {
     };
 
     const limitPages = async pages => {
-        await sql`pragma max_page_count = ${sql.lit(pages)}`.execute(host.server.store.db);
+        await sql`pragma max_page_count = ${sql.lit(pages)}`.execute(host.server.vault.db);
     };
 
     const host = {

@@ -1,4 +1,4 @@
-import { signIn } from "../../src/Api/account.js";
+import { signIn } from "../../src/Api/signIn/users.js";
 import { openShop } from "../../src/Api/shop.js";
 import { memoryStorage, nodeClient } from "../nodeDevice.js";
 import { openNodeSqlite } from "../nodeSqlite.js";

@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { saveBusiness } from "../../src/Api/business.js";
-import { saveContact } from "../../src/Api/contacts.js";
-import { bookAsPaymentOut, discardItem, listOutbox, retryItem } from "../../src/Api/outbox.js";
-import { saveProduct } from "../../src/Api/products.js";
+import { saveBusiness } from "../../src/Api/business/business.js";
+import { saveContact } from "../../src/Api/contacts/contacts.js";
+import { bookAsPaymentOut, discardItem, listOutbox, retryItem } from "../../src/Api/sync/outbox.js";
+import { saveProduct } from "../../src/Api/products/products.js";
 import { dropItem } from "../../src/Database/outbox.js";
 import { allRows } from "../../src/Database/rows.js";
 import { DAY_MS } from "../../src/Rules/dates.js";
@@ -17,6 +17,7 @@ import * as checks from "./checks.js";
 import { startHost } from "./host.js";
 import { Killed, startPhone } from "./phone.js";
 import { tradeOn } from "./trade.js";
+import AREAS from "./trade/index.js";
 
 const STEPS = 220;
 
@@ -53,6 +54,7 @@ const setUp = async host => {
         await saveContact(team.owner, { kind: "customer", name: `Shop ${n}` });
     }
     await saveContact(team.owner, { kind: "supplier", name: "Mill" });
+    for (const area of AREAS) await area.setUp?.(team.owner);
     await syncOrThrow(team.owner);
     await team.close();
     return team;
@@ -66,7 +68,7 @@ const resolve = async (shop, item) => {
     if (item.error.code === "skuTaken" && shop.can("manageProducts")) {
         return saveProduct(shop, {
             id: item.payload.rowId,
-            sku: `${shop.store.meta.prefix}-${item.seq}-${shop.now()}`,
+            sku: `${shop.books.meta.prefix}-${item.seq}-${shop.now()}`,
         });
     }
     return discardItem(shop, item.seq);
@@ -188,7 +190,7 @@ export const simulate = async (seed, { plant } = {}) => {
         for (let round = 0; round < 3; round++)
             for (const phone of phones) await sync(phone, Infinity);
         assert.deepEqual(host.serverErrors, [], "the server answered 500");
-        const books = await checks.readBooks(host.server.store, businessId);
+        const books = await checks.readBooks(host.server.vault, businessId);
         await checks.checkNothingLost(books, confirmed);
         for (const { shop } of phones) await checks.checkCaches(shop);
 
@@ -196,7 +198,7 @@ export const simulate = async (seed, { plant } = {}) => {
         for (const { shop } of phones) {
             for (const item of (await flaggedOn(shop)).reverse()) {
                 note("flagged");
-                await shop.store.change(change => dropItem(change, item.seq));
+                await shop.books.change(change => dropItem(change, item.seq));
             }
         }
         for (const { shop } of phones) {

@@ -1,3 +1,11 @@
+import contacts from "./activity/contacts.js";
+import counter from "./activity/counter.js";
+import products from "./activity/products.js";
+import purchasing from "./activity/purchasing.js";
+import selling from "./activity/selling.js";
+import stock from "./activity/stock.js";
+import sync from "./activity/sync.js";
+
 export default {
     groups: {
         label: "Kind of activity",
@@ -18,46 +26,18 @@ export default {
     discounted: "Discount {{amount}}",
     unsynced: "Not synced yet",
 
-    sale: "Sale {{number}}",
-    override: "{{name}} sold at {{price}} instead of {{listPrice}}",
-    return: "Return {{number}}",
-    returnOf: "From sale {{number}}",
-    notRestocked: "Not put back in stock",
+    ...selling,
+    ...contacts,
+    ...purchasing,
+    ...stock,
+    ...products,
+    ...counter,
+    ...sync,
     void: "Voided sale {{number}}",
     reversal: "Reversed: {{what}}",
-    payment: {
-        in: "Payment from {{name}}",
-        out: "Payment to {{name}}",
-        in_plain: "Money in",
-        out_plain: "Money out",
-    },
-    writeOff: "Write-off for {{name}}",
-    opening: "Opening balance for {{name}}",
-    delivery: "Received stock {{number}}",
-    supplierReturn: "Sent goods back to {{name}}",
     goods: "{{qty}} × {{name}}",
     more_one: "and {{count}} more",
     more_other: "and {{count}} more",
-    adjustUp: "Added {{goods}}",
-    adjustDown: "Removed {{goods}}",
-    reasons: { damage: "Damage", loss: "Loss", correction: "Correction", other: "Other" },
-    transfer: "Transferred {{goods}}",
-    route: "From {{from}} to {{to}}",
-    convert: "Converted {{goods}}",
-    into: "Into {{goods}}",
-    count_one: "Counted {{count}} product",
-    count_other: "Counted {{count}} products",
-    countLine: "{{name}}: found {{counted}}, expected {{expected}}",
-    noVariance: "No differences",
-    merge: "Merged {{name}} into {{into}}",
-    mergeDropped: "Could not merge {{name}} into {{into}}",
-    unmerge: "Undid the merge of {{name}}",
-    import: {
-        customer_one: "Imported {{count}} customer",
-        customer_other: "Imported {{count}} customers",
-        supplier_one: "Imported {{count}} supplier",
-        supplier_other: "Imported {{count}} suppliers",
-    },
 
     edit: {
         added: "Added {{thing}} {{name}}",

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ACTIVITY_GROUPS, listActivity } from "../../Api/activity";
+import { ACTIVITY_GROUPS, listActivity } from "../../Api/reports/activity";
 import { Chips, Notice, offerUpgrade, Page, PagedList } from "../../Components";
 import { usePagedQuery, useShop } from "../../Hooks";
-import { FREE_LIMITS, isPro } from "../../Rules/plans";
+import { FREE_LIMITS, isPro } from "../../Rules/business/plans";
 import ActivityCard from "./ActivityCard";
 
 const Activity = () => {

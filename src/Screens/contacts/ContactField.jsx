@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { getContact } from "../../Api/contacts";
+import { getContact } from "../../Api/contacts/contacts";
 import { PickerField } from "../../Components";
 import { useFormat, useShop, useShopQuery } from "../../Hooks";
 import ContactPicker from "./ContactPicker";

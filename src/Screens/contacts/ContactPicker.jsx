@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { searchContacts } from "../../Api/contacts";
+import { searchContacts } from "../../Api/contacts/contacts";
 import { PickerSheet } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
 import { describeContact, mayAdd } from "./describeContact";
-import QuickAdd from "./QuickAdd";
+import QuickAdd from "./editing/QuickAdd";
 
 const ContactPicker = ({ visible, kind, selectedId, title, canAdd = true, onPick, onClose }) => {
     const { t } = useTranslation("contacts");

@@ -1,15 +1,14 @@
 import { atLocation } from "../../Components";
-import Ageing from "./Ageing";
-import Contact from "./Contact";
-import ContactEdit from "./ContactEdit";
-import ContactHistory from "./ContactHistory";
-import ContactImport from "./ContactImport";
-import ContactMerge from "./ContactMerge";
-import Contacts from "./Contacts";
-import Duplicates from "./Duplicates";
-import Payment from "./Payment";
-import PaymentReceipt from "./PaymentReceipt";
-import Statement from "./Statement";
+import Ageing from "./list/Ageing";
+import Contact from "./page/Contact";
+import ContactEdit from "./editing/ContactEdit";
+import ContactHistory from "./history/ContactHistory";
+import ContactMerge from "./editing/ContactMerge";
+import Contacts from "./list/Contacts";
+import Duplicates from "./editing/Duplicates";
+import Payment from "./payments/Payment";
+import PaymentReceipt from "./payments/PaymentReceipt";
+import Statement from "./statement/Statement";
 
 export default [
     { name: "Contacts", component: Contacts },
@@ -20,7 +19,6 @@ export default [
     { name: "PaymentReceipt", component: PaymentReceipt },
     { name: "Payment", component: atLocation(Payment), permission: "takePayments" },
     { name: "ContactEdit", component: ContactEdit, permission: "addCustomers" },
-    { name: "ContactImport", component: ContactImport, permission: "editContacts" },
     { name: "ContactMerge", component: ContactMerge, permission: "editContacts" },
     { name: "Duplicates", component: Duplicates, permission: "editContacts" },
 ];

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { getFirstSteps } from "../../Api/home";
+import { getFirstSteps } from "../../Api/home/home";
 import { Card, ListRow, Notice } from "../../Components";
 import { useShop, useShopQuery } from "../../Hooks";
 

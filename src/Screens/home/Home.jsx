@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { getOwnDay, getShopDay } from "../../Api/home";
+import { getOwnDay, getShopDay } from "../../Api/home/home";
 import { ErrorState, LocationSwitcher, Notice, Page } from "../../Components";
 import { useLocation, useShop, useShopQuery } from "../../Hooks";
 import Balances from "./Balances";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { getStockAlerts } from "../../Api/inventory";
+import { getStockAlerts } from "../../Api/stock/inventory";
 import { ErrorState, Grid, MetricTile } from "../../Components";
 import { useFormat, useLocation, useShop, useShopQuery } from "../../Hooks";
 

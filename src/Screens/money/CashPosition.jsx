@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { getCashPosition } from "../../Api/reports";
+import { getCashPosition } from "../../Api/reports/reports";
 import { Hero, Loaded, Text } from "../../Components";
 import { useFormat, useShopQuery } from "../../Hooks";
 import { minus } from "../../Rules/arithmetic";

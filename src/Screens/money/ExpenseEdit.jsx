@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { getExpense } from "../../Api/expenses";
+import { getExpense } from "../../Api/money/expenses";
 import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import ExpenseForm from "./ExpenseForm";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { listUsedCategories, saveExpense } from "../../Api/expenses";
+import { listUsedCategories, saveExpense } from "../../Api/money/expenses";
 import {
     Button,
     Chips,

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { listExpenses } from "../../Api/expenses";
-import { getCashPosition } from "../../Api/reports";
+import { listExpenses } from "../../Api/money/expenses";
+import { getCashPosition } from "../../Api/reports/reports";
 import { Hero, PagedList } from "../../Components";
 import { useFormat, usePagedQuery, useShopQuery } from "../../Hooks";
 import ExpenseCard from "./ExpenseCard";

@@ -13,7 +13,7 @@ const MoneyFields = ({ fields }) => {
     return (
         <>
             <AmountField required label={t("amount")} {...amount} />
-            <ChoiceField label={t("method")} options={methodOptions()} {...method} />
+            <ChoiceField label={t("method")} options={methodOptions(shop.business)} {...method} />
             <DateField required label={t("date")} max={shop.today()} {...date} />
             {locationId && (
                 <SelectField

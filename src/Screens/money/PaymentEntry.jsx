@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { recordPayment } from "../../Api/payments";
+import { recordPayment } from "../../Api/contacts/payments";
 import {
     Button,
     Card,

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { listPayments } from "../../Api/cashBook";
-import { getCashPosition } from "../../Api/reports";
+import { listPayments } from "../../Api/money/cashBook";
+import { getCashPosition } from "../../Api/reports/reports";
 import { Hero, PagedList } from "../../Components";
 import { useFormat, usePagedQuery, useShopQuery } from "../../Hooks";
 import PaymentCard from "./PaymentCard";

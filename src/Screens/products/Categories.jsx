@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { listCategories } from "../../Api/products";
+import { listCategories } from "../../Api/products/products";
 import { Button, Card, ListRow, Page, PagedList } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import CategorySheet from "./CategorySheet";

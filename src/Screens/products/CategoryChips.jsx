@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { listCategories } from "../../Api/products";
+import { listCategories } from "../../Api/products/products";
 import { Chips } from "../../Components";
 import { namedOptions } from "../../Config/options";
 import { useShopQuery } from "../../Hooks";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { listCategories } from "../../Api/products";
+import { listCategories } from "../../Api/products/products";
 import { IconButton, Row, SelectField } from "../../Components";
 import { namedOptions } from "../../Config/options";
 import { useShopQuery } from "../../Hooks";

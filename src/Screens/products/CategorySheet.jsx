@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { saveCategory } from "../../Api/products";
+import { saveCategory } from "../../Api/products/products";
 import { Button, confirm, Sheet, TextField } from "../../Components";
 import { useAction, useForm, useShop } from "../../Hooks";
 

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { Image } from "react-native";
-import { getPhoto } from "../../Api/photos";
+import { getPhoto } from "../../Api/sync/photos";
 import { useShop } from "../../Hooks";
 
 /** A stored photo, or `fallback` until it has reached this device. */

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { addPhoto } from "../../Api/photos";
+import { addPhoto } from "../../Api/sync/photos";
 import { Button, Column, Icon, Row, Sheet, Text, Touchable } from "../../Components";
-import Field from "../../Components/Field";
+import Field from "../../Components/fields/Field";
 import { colors, radii, sizes, space, strokes } from "../../Config/theme";
 import { pickPhoto } from "../../Device/photos";
 import { useAction, useShop } from "../../Hooks";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getProduct } from "../../Api/products";
+import { getProduct } from "../../Api/products/products";
 import { Button, EmptyState, LoadedPage, Page } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import ProductForm from "./ProductForm";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { saveProduct } from "../../Api/products";
+import { saveProduct } from "../../Api/products/products";
 import { Button, confirm, Notice, Page, toast } from "../../Components";
 import { askToNotify } from "../../Device/alerts";
 import { useForm, useShop } from "../../Hooks";

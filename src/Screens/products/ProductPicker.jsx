@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { searchProducts } from "../../Api/products";
+import { searchProducts } from "../../Api/products/products";
 import { PickerSheet } from "../../Components";
 import { useFormat, useLocation } from "../../Hooks";
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { searchProducts } from "../../Api/products";
+import { searchProducts } from "../../Api/products/products";
 import { Button, Page, PagedList, SearchBox } from "../../Components";
 import { useLocation, useLocationName, usePagedQuery, useShop } from "../../Hooks";
 import CategoryChips, { ALL } from "./CategoryChips";

@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Sheet } from "../../Components";
-import Scanner from "../selling/Scanner";
+import Scanner from "../selling/scanning/Scanner";
 
 /** Closes on the first code that it reads. */
 const ScanSheet = ({ onScan, onClose }) => {

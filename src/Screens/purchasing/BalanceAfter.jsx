@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { getAccount } from "../../Api/contacts";
+import { getAccount } from "../../Api/contacts/contacts";
 import { Notice } from "../../Components";
 import { useFormat, useShop, useShopQuery } from "../../Hooks";
 

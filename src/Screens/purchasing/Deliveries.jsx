@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { listDeliveries } from "../../Api/purchases";
+import { listDeliveries } from "../../Api/purchasing/purchases";
 import { Button, Chips, LocationSwitcher, Page, PagedList } from "../../Components";
 import { useLocation, usePagedQuery, useShop } from "../../Hooks";
 import DeliveryCard from "./DeliveryCard";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { reverse } from "../../Api/payments";
+import { reverse } from "../../Api/contacts/payments";
 import {
     askReason,
     Button,
@@ -13,9 +13,9 @@ import {
     toast,
 } from "../../Components";
 import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
-import { METHODS } from "../../Rules/fields";
+import { METHODS } from "../../Rules/money/methods";
 import { insist } from "../../Rules/Refusal";
-import { tendered } from "../../Rules/sale";
+import { tendered } from "../../Rules/selling/pricing";
 import DeliveryCard from "./DeliveryCard";
 import LinesCard from "./LinesCard";
 

@@ -11,7 +11,7 @@ import {
     Text,
 } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
-import { isExpired } from "../../Rules/stock";
+import { isExpired } from "../../Rules/stock/stock";
 import { amountSoFar } from "./useLines";
 
 const LineCard = ({ line, errors, dated, autoFocus, onChange, onRemove }) => {

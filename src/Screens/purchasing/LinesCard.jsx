@@ -2,7 +2,7 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Divider, LabelValue, ListRow } from "../../Components";
 import { useFormat } from "../../Hooks";
-import { lineCost } from "../../Rules/sale";
+import { lineCost } from "../../Rules/selling/pricing";
 
 /** The lines and total of a delivery, a return or an order. `noteOf(line)` adds to a line's words. */
 const LinesCard = ({ record, noteOf, children }) => {

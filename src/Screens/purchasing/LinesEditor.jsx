@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { findByScan, getProduct } from "../../Api/products";
+import { findByScan, getProduct } from "../../Api/products/products";
 import { Button, Column, Row, showFailure, Text, toast } from "../../Components";
 import { useAction, useFormat, useShop } from "../../Hooks";
 import ProductPicker from "../products/ProductPicker";

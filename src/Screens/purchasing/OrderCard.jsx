@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
-import { OPEN_ORDER_STATUSES } from "../../Rules/purchasing";
+import { OPEN_ORDER_STATUSES } from "../../Rules/purchasing/purchasing";
 
 export const STATUS_HUES = {
     draft: "grey",

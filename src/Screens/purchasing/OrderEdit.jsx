@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { getOrder } from "../../Api/purchases";
+import { getOrder } from "../../Api/purchasing/purchases";
 import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import OrderForm from "./OrderForm";

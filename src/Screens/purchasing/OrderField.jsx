@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { openOrdersAt } from "../../Api/purchases";
+import { openOrdersAt } from "../../Api/purchasing/purchases";
 import { SelectField } from "../../Components";
 import { useFormat, useShopQuery } from "../../Hooks";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { saveOrder } from "../../Api/orders";
+import { saveOrder } from "../../Api/purchasing/orders";
 import { DateField, LocationSwitcher, Page } from "../../Components";
 import { useForm, useFormat, useLocation, useShop } from "../../Hooks";
 import ContactField from "../contacts/ContactField";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { saveOrder } from "../../Api/orders";
+import { saveOrder } from "../../Api/purchasing/orders";
 import { Button, confirm, Page, Row } from "../../Components";
 import { useAction, useFormat, useShop } from "../../Hooks";
-import { OPEN_ORDER_STATUSES } from "../../Rules/purchasing";
+import { OPEN_ORDER_STATUSES } from "../../Rules/purchasing/purchasing";
 import LinesCard from "./LinesCard";
 import OrderCard from "./OrderCard";
 import { useSendOrder } from "./useSendOrder";

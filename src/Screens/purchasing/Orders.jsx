@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { listOrders } from "../../Api/purchases";
+import { listOrders } from "../../Api/purchasing/purchases";
 import { Button, Chips, Page, PagedList } from "../../Components";
 import { usePagedQuery } from "../../Hooks";
 import OrderCard, { STATUS_HUES } from "./OrderCard";

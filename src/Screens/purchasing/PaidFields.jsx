@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { AmountField, ChoiceField } from "../../Components";
 import { methodOptions } from "../../Config/options";
+import { useShop } from "../../Hooks";
 
 export const paidOf = ({ paying, paid }, total) => ({ nothing: 0, part: paid, all: total })[paying];
 
 const PaidFields = ({ form }) => {
     const { t } = useTranslation("purchasing");
+    const shop = useShop();
     const { paying, supplierId } = form.values;
     const shares = ["nothing", "part", "all"].map(value => ({
         value,
@@ -25,7 +27,7 @@ const PaidFields = ({ form }) => {
             {paying !== "nothing" && (
                 <ChoiceField
                     label={t("receive.method")}
-                    options={methodOptions()}
+                    options={methodOptions(shop.business)}
                     {...form.field("method")}
                 />
             )}

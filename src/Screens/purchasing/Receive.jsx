@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { getProduct } from "../../Api/products";
-import { getOrder } from "../../Api/purchases";
+import { getProduct } from "../../Api/products/products";
+import { getOrder } from "../../Api/purchasing/purchases";
 import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import ReceiveForm from "./ReceiveForm";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { receiveGoods } from "../../Api/deliveries";
-import { findInvoice, getOrder } from "../../Api/purchases";
+import { receiveGoods } from "../../Api/purchasing/deliveries";
+import { findInvoice, getOrder } from "../../Api/purchasing/purchases";
 import { LocationSwitcher, Notice, Page, TextField, toast } from "../../Components";
 import {
     useAction,
@@ -13,8 +13,8 @@ import {
     useShop,
     useShopQuery,
 } from "../../Hooks";
-import { METHODS } from "../../Rules/fields";
-import { outstandingLines } from "../../Rules/purchasing";
+import { METHODS } from "../../Rules/money/methods";
+import { outstandingLines } from "../../Rules/purchasing/purchasing";
 import { insist } from "../../Rules/Refusal";
 import ContactField from "../contacts/ContactField";
 import BalanceAfter from "./BalanceAfter";

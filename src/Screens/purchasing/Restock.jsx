@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { draftRestockOrder, getRestock } from "../../Api/restock";
+import { draftRestockOrder, getRestock } from "../../Api/purchasing/restock";
 import { Notice, Page, PagedList } from "../../Components";
 import { useAction, useLocation, useLocationName, useShop, useShopQuery } from "../../Hooks";
 import ContactPicker from "../contacts/ContactPicker";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { RESTOCK_ORDER_LINES } from "../../Api/restock";
+import { RESTOCK_ORDER_LINES } from "../../Api/purchasing/restock";
 import { Button, Card, ListRow, Text } from "../../Components";
 import { useFormat } from "../../Hooks";
-import { RESTOCK_DAYS } from "../../Rules/stock";
+import { RESTOCK_DAYS } from "../../Rules/stock/stock";
 
 const SHOWN = 8;
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { getDelivery } from "../../Api/purchases";
+import { getDelivery } from "../../Api/purchasing/purchases";
 import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import SupplierReturnForm from "./SupplierReturnForm";

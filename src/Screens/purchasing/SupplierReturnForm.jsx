@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { returnToSupplier } from "../../Api/deliveries";
+import { returnToSupplier } from "../../Api/purchasing/deliveries";
 import { LocationSwitcher, Notice, Page, TextField, toast } from "../../Components";
 import {
     useForm,

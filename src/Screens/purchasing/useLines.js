@@ -2,7 +2,7 @@ import { nanoid } from "nanoid";
 import { useFormat } from "../../Hooks";
 import { sum } from "../../Rules/arithmetic";
 import { Refusal } from "../../Rules/Refusal";
-import { lineCost } from "../../Rules/sale";
+import { lineCost } from "../../Rules/selling/pricing";
 
 // A form keeps its lines, as typed, in its `lines` field.
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { saveOrder } from "../../Api/orders";
+import { saveOrder } from "../../Api/purchasing/orders";
 import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
 import { orderContent } from "../../Paper/order";
 import { dayOf } from "../../Rules/dates";

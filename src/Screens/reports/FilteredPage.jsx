@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { DateRange, Loading, OptionSheet, Page } from "../../Components";
 import { namedOptions } from "../../Config/options";
 import { useShop } from "../../Hooks";
-import { reaches } from "../../Rules/roles";
+import { reaches } from "../../Rules/business/roles";
 
 const EVERYWHERE = "all";
 

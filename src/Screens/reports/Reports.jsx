@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { reportCsv } from "../../Api/reportCsv";
+import { reportCsv } from "../../Api/reports/reportCsv";
 import { Chips, EmptyState, Loaded, offerUpgrade, PagedList } from "../../Components";
 import { shareFile } from "../../Device/share";
 import { useAction, useFormat, useShop, useShopQuery } from "../../Hooks";
-import { isPro } from "../../Rules/plans";
+import { isPro } from "../../Rules/business/plans";
 import branches from "./branches";
 import daily from "./dailySummary";
 import FilteredPage from "./FilteredPage";

@@ -1,4 +1,4 @@
-import { getBranchComparison } from "../../Api/reports";
+import { getBranchComparison } from "../../Api/reports/reports";
 import { ProgressBar, Text } from "../../Components";
 import { sum } from "../../Rules/arithmetic";
 import { money, text } from "./columns";

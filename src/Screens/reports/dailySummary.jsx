@@ -1,11 +1,19 @@
-import { getDailySummary } from "../../Api/reports";
+import { getDailySummary } from "../../Api/reports/reports";
 import { Card, Hero, ListRow } from "../../Components";
 import { money, text } from "./columns";
 import SalesChart from "./SalesChart";
 import Sums from "./Sums";
 
+const withTakings = totals => {
+    const { cash = 0, card = 0, transfer = 0 } = totals.by.takings;
+    return { ...totals, cashSales: cash, cardSales: card, transferSales: transfer };
+};
+
 export default {
-    read: getDailySummary,
+    async read(shop, filter) {
+        const { totals, rows } = await getDailySummary(shop, filter);
+        return { totals: withTakings(totals), rows: rows.map(withTakings) };
+    },
     columns: [
         text("period"),
         text("saleCount"),

@@ -1,4 +1,4 @@
-import { getProfitAndLoss } from "../../Api/reports";
+import { getProfitAndLoss } from "../../Api/reports/reports";
 import { Hero, Text } from "../../Components";
 import { minus } from "../../Rules/arithmetic";
 import { money, text } from "./columns";

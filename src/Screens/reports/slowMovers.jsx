@@ -1,4 +1,4 @@
-import { getSlowMovers } from "../../Api/productReports";
+import { getSlowMovers } from "../../Api/reports/productReports";
 import { Card, Hero, ListRow, Text } from "../../Components";
 import { money, quantity, text } from "./columns";
 

@@ -1,5 +1,5 @@
 import moment from "moment";
-import { getTaxReport } from "../../Api/reports";
+import { getTaxReport } from "../../Api/reports/reports";
 import { Hero, Text } from "../../Components";
 import { money, text } from "./columns";
 import Sums from "./Sums";

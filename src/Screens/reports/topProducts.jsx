@@ -1,4 +1,4 @@
-import { getTopProducts } from "../../Api/productReports";
+import { getTopProducts } from "../../Api/reports/productReports";
 import { Card, Chips, ListRow, ProgressBar } from "../../Components";
 import { money, quantity, text } from "./columns";
 

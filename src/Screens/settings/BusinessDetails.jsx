@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { isCurrencyFixed, saveBusiness } from "../../Api/business";
+import { isCurrencyFixed, saveBusiness } from "../../Api/business/business";
 import {
     Button,
     Page,

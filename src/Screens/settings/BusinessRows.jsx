@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { saveBusiness } from "../../Api/business";
+import { saveBusiness } from "../../Api/business/business";
 import { ListRow, SwitchField } from "../../Components";
 import { useAction, useShop } from "../../Hooks";
 import RowGroup from "./RowGroup";

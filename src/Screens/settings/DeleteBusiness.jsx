@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { requestDeletion } from "../../Api/business";
+import { requestDeletion } from "../../Api/business/business";
 import { Button, Card, confirm, Notice, Page, Text, TextField } from "../../Components";
 import { useAction, useShop } from "../../Hooks";
 import { fold } from "../../Rules/search";
-import { leaveDeletedBusiness } from "../../stores/account";
+import { leaveDeletedBusiness } from "../../stores/signIn";
 import NeedsConnection from "./NeedsConnection";
 import { useExport } from "./useExport";
 

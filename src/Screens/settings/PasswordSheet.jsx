@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { changePassword } from "../../Api/account";
+import { changePassword } from "../../Api/signIn/users";
 import { Button, PasswordField, Sheet, toast } from "../../Components";
 import { useForm } from "../../Hooks";
-import { PASSWORD_LENGTH, passwordChange } from "../../Rules/accounts";
+import { PASSWORD_LENGTH, passwordChange } from "../../Protocol/signIn";
 import { parse } from "../../Rules/fields";
 import { remember, useSession } from "../../stores/session";
 import NeedsConnection from "./NeedsConnection";

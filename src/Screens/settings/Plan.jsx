@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { getPlanUsage } from "../../Api/business";
+import { getPlanUsage } from "../../Api/business/business";
 import { Button, confirm, Notice, Page, ProgressBar, Text, toast } from "../../Components";
 import { useAction, useFormat, useShop, useShopQuery } from "../../Hooks";
-import { FREE_LIMITS } from "../../Rules/plans";
+import { FREE_LIMITS } from "../../Rules/business/plans";
 import { chooseLocation } from "../../stores/session";
 import NeedsConnection from "./NeedsConnection";
 import PlanCard from "./PlanCard";

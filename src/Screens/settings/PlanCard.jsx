@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Card, Column, Icon, Pill, Row, Text } from "../../Components";
-import { FREE_LIMITS } from "../../Rules/plans";
+import { FREE_LIMITS } from "../../Rules/business/plans";
 
 const PlanCard = ({ plan, isCurrent, children }) => {
     const { t } = useTranslation("settings");

@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import manifest from "../../../package.json";
 import { ListRow, Page, Text } from "../../Components";
 import { useShop, useSyncStatus } from "../../Hooks";
-import { confirmSignOut, switchBusiness } from "../../stores/account";
+import { confirmSignOut, switchBusiness } from "../../stores/signIn";
 import { useSession } from "../../stores/session";
 import BusinessRows from "./BusinessRows";
 import PasswordSheet from "./PasswordSheet";
 import RowGroup from "./RowGroup";
 import Support from "./Support";
 import { useExport } from "./useExport";
-import { useSyncSummary } from "./useSyncSummary";
+import { useSyncSummary } from "../sync/useSyncSummary";
 
 const Settings = ({ navigation }) => {
     const { t } = useTranslation("settings");

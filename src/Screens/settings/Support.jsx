@@ -2,8 +2,8 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Pill, Text } from "../../Components";
 import { useShop, useSyncStatus } from "../../Hooks";
-import { isPro } from "../../Rules/plans";
-import { refreshAccount } from "../../stores/account";
+import { isPro } from "../../Rules/business/plans";
+import { refreshAccount } from "../../stores/signIn";
 import { useSession } from "../../stores/session";
 
 /** The contact that the server's operator has set. */

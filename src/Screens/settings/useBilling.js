@@ -1,5 +1,5 @@
 import { useMemo, useSyncExternalStore } from "react";
-import { createLocalBilling } from "../../Api/billing";
+import { createLocalBilling } from "../../Api/business/billing";
 import { useShop } from "../../Hooks";
 
 /** The one place that chooses a BillingService. Gives it with the current plan. */

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { downloadExport } from "../../Api/business";
-import { syncNow } from "../../Api/outbox";
+import { downloadExport } from "../../Api/business/business";
+import { syncNow } from "../../Api/sync/outbox";
 import { confirm, toast } from "../../Components";
 import { shareDownload } from "../../Device/share";
 import { useAction, useShop } from "../../Hooks";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { adjustStock } from "../../Api/stock";
+import { adjustStock } from "../../Api/stock/stock";
 import { Button, ChoiceField, DateField, Page, QuantityField, TextField } from "../../Components";
 import { useLocationName } from "../../Hooks";
-import { ADJUST_REASONS } from "../../Rules/stock";
+import { ADJUST_REASONS } from "../../Rules/stock/stock";
 import ProductField from "../products/ProductField";
 import LevelChange from "./LevelChange";
 import { useMoveForm } from "./useMoveForm";

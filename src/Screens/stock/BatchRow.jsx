@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Pill, Row, Text } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
 import { daysBetween } from "../../Rules/dates";
-import { EXPIRING_DAYS } from "../../Rules/stock";
+import { EXPIRING_DAYS } from "../../Rules/stock/stock";
 
 const BatchRow = ({ batch, unit }) => {
     const { t } = useTranslation("stock");

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { convertStock } from "../../Api/stock";
+import { convertStock } from "../../Api/stock/stock";
 import { Button, Page, QuantityField, Text } from "../../Components";
 import { useLocationName } from "../../Hooks";
 import ProductField from "../products/ProductField";

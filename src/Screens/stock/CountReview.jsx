@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { finishCount } from "../../Api/counting";
+import { finishCount } from "../../Api/stock/counting";
 import { Button, Divider, ListRow, PagedList, Sheet, Text, toast } from "../../Components";
 import { useAction, useFormat, useShop } from "../../Hooks";
 import Difference from "./Difference";

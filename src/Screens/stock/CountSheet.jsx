@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { countDifferences, discardCount, keepFigure } from "../../Api/counting";
-import { searchProducts } from "../../Api/products";
+import { countDifferences, discardCount, keepFigure } from "../../Api/stock/counting";
+import { searchProducts } from "../../Api/products/products";
 import {
     Button,
     confirm,

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getStockAlerts, searchInventory } from "../../Api/inventory";
+import { getStockAlerts, searchInventory } from "../../Api/stock/inventory";
 import {
     Button,
     Chips,

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { readCount } from "../../Api/counting";
+import { readCount } from "../../Api/stock/counting";
 import { LoadedPage } from "../../Components";
 import { useLocation, useShop, useShopQuery } from "../../Hooks";
 import CountSheet from "./CountSheet";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { transferStock } from "../../Api/stock";
+import { transferStock } from "../../Api/stock/stock";
 import { Button, EmptyState, Page, QuantityField, SelectField } from "../../Components";
 import { namedOptions } from "../../Config/options";
 import { useLocation, useShop } from "../../Hooks";

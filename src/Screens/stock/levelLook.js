@@ -1,4 +1,4 @@
-import { isLow } from "../../Rules/stock";
+import { isLow } from "../../Rules/stock/stock";
 
 /** The `key` of a level's words in the strings under `level`, and its `hue`. */
 export const levelLook = ({ qty, reorderLevel }) => {

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { getProduct } from "../../Api/products";
+import { getProduct } from "../../Api/products/products";
 import { toast } from "../../Components";
 import { useForm, useLocation, useRecordId, useShop, useShopQuery } from "../../Hooks";
 

@@ -1,11 +1,11 @@
 import { useEffect } from "react";
-import { watchStock } from "../../Api/stockAlerts";
+import { watchStock } from "../../Api/stock/stockAlerts";
 import { toast } from "../../Components";
 import { formatFor } from "../../Config/format";
 import i18next from "../../Config/i18n";
 import { askToNotify, notify } from "../../Device/alerts";
 import { useShop } from "../../Hooks";
-import { isExpired } from "../../Rules/stock";
+import { isExpired } from "../../Rules/stock/stock";
 import { dismissAlerts, hideAlerts, holdAlerts, recallAlerts } from "./waitingAlerts";
 
 const NAMED = 2;

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { saveLocation } from "../../Api/business";
+import { saveLocation } from "../../Api/business/business";
 import { Button, confirm, Row, Sheet, TextField } from "../../Components";
 import { useForm, useLocation, useShop } from "../../Hooks";
 import { chooseLocation } from "../../stores/session";

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { listLocations } from "../../Api/business";
+import { listLocations } from "../../Api/business/business";
 import { Button, Notice, Page, PagedList, showFailure, TransactionCard } from "../../Components";
 import { useLocation, useShop, useShopQuery } from "../../Hooks";
-import { isPro } from "../../Rules/plans";
+import { isPro } from "../../Rules/business/plans";
 import { Refusal } from "../../Rules/Refusal";
 import LocationSheet from "./LocationSheet";
 

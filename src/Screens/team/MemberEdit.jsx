@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getMember } from "../../Api/team";
+import { getMember } from "../../Api/business/team";
 import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import InviteLink from "./InviteLink";

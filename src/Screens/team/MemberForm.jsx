@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { changeMember, inviteMember, removeMember } from "../../Api/team";
+import { changeMember, inviteMember, removeMember } from "../../Api/business/team";
 import { Button, ChoiceField, confirm, Notice, Page, TextField, toast } from "../../Components";
 import { useForm, useLocation, useShop } from "../../Hooks";
-import { invitation, STAFF_ROLES } from "../../Rules/accounts";
+import { invitation, STAFF_ROLES } from "../../Protocol/signIn";
 import { parse } from "../../Rules/fields";
 import NeedsConnection from "../settings/NeedsConnection";
 import LocationsField from "./LocationsField";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { listMembers } from "../../Api/team";
+import { listMembers } from "../../Api/business/team";
 import { Button, Page, PagedList, Text, TransactionCard } from "../../Components";
 import { useShop, useShopQuery } from "../../Hooks";
 import NeedsConnection from "../settings/NeedsConnection";

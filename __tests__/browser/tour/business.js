@@ -1,0 +1,17 @@
+import { stop } from "../stops.js";
+import { EVERYONE, OFFICE, OWNER } from "../../support/items.js";
+
+export default [
+    stop(OFFICE, "Activity", "Activity"),
+    stop(OWNER, "Team", "Team", stop(OWNER, "Invite someone", "MemberEdit")),
+    stop(
+        EVERYONE,
+        "Settings",
+        "Settings",
+        stop(OWNER, /^Business details/, "BusinessDetails"),
+        stop(OWNER, /^Locations/, "Locations"),
+        stop(OWNER, /^Plan/, "Plan"),
+        stop(OWNER, /^Delete business/, "DeleteBusiness"),
+        stop(EVERYONE, "Sync status", "SyncStatus"),
+    ),
+];

@@ -1,0 +1,246 @@
+import { linksOf } from "../../src/Rules/records/effects.js";
+import { insist } from "../../src/Rules/Refusal.js";
+import { prepared } from "../storage/prepared.js";
+
+const CHUNK = 250;
+
+/** The most bytes of documents that one transaction opens: a small request can name large ones. */
+export const MOST_BYTES_HELD = 32_000_000;
+
+export const inChunks = async (items, work) => {
+    for (let start = 0; start < items.length; start += CHUNK) {
+        await work(items.slice(start, start + CHUNK));
+    }
+};
+
+/** Rows of this kind are the server's own working figures. They have version 0, so no pull sees them. */
+export const COSTING = "costing";
+
+const isActive = row => Boolean(row) && !row.archived;
+
+const among = (trx, table, businessId, ids) =>
+    trx.selectFrom(table).select("id").where("businessId", "=", businessId).where("id", "in", ids);
+
+const rowsAmong = prepared((trx, businessId, kind, ids) =>
+    among(trx, "rows", businessId, ids).select("sealed").where("kind", "=", kind),
+);
+
+const documentsAmong = prepared((trx, businessId, ids) =>
+    among(trx, "documents", businessId, ids).select("sealed"),
+);
+
+const documentIdsAmong = prepared((trx, businessId, ids) =>
+    among(trx, "documents", businessId, ids),
+);
+
+const insertDocuments = prepared((trx, businessId, tuples) =>
+    trx
+        .insertInto("documents")
+        .values(
+            tuples.map(([version, id, at, sealed]) => ({ businessId, version, id, at, sealed })),
+        ),
+);
+
+/**
+ * One business's stored records during one transaction. Reads are cached and writes are held until
+ * `save`, so a whole batch costs a few statements and every read sees the writes before it.
+ */
+export const openRecords = ({ trx, keys, businessId, version }) => {
+    const rows = new Map();
+    const documents = new Map();
+    const codes = new Map();
+    const activeChange = new Map();
+    const changed = { rows: new Map(), replaced: [], documents: [], links: [] };
+
+    const from = table => trx.selectFrom(table).where("businessId", "=", businessId);
+    const open = ({ sealed }) => JSON.parse(keys.unseal(sealed));
+    const seal = record => keys.seal(JSON.stringify(record));
+    const rowsOf = kind => rows.get(kind) ?? rows.set(kind, new Map()).get(kind);
+
+    const load = async (cache, ids, find) => {
+        const missing = ids.filter(id => !cache.has(id));
+        await inChunks([...new Set(missing)], async chunk => {
+            const found = await find(chunk);
+            if (cache === documents) {
+                for (const stored of found) records.bytesHeld += stored.sealed.length;
+                insist(records.bytesHeld <= MOST_BYTES_HELD, "tooManyRecords");
+            }
+            for (const id of chunk) cache.set(id, null);
+            for (const stored of found) cache.set(stored.id, open(stored));
+        });
+        return ids.map(id => cache.get(id));
+    };
+
+    const insert = (table, values, finish = query => query) =>
+        inChunks(values, chunk => finish(trx.insertInto(table).values(chunk)).execute());
+
+    const remove = (table, column, values) =>
+        inChunks(values, chunk =>
+            trx
+                .deleteFrom(table)
+                .where("businessId", "=", businessId)
+                .where(column, "in", chunk)
+                .execute(),
+        );
+
+    const hold = doc => {
+        documents.set(doc.id, doc);
+        changed.documents.push({ doc, version: ++records.version });
+    };
+
+    const records = {
+        version,
+        bytesHeld: 0,
+
+        findRows: (kind, ids) =>
+            load(rowsOf(kind), ids, chunk => rowsAmong(trx, businessId, kind, chunk)),
+
+        async allRows(kind) {
+            const cache = rowsOf(kind);
+            const found = await from("rows")
+                .select(["id", "sealed"])
+                .where("kind", "=", kind)
+                .execute();
+            for (const stored of found)
+                if (!cache.has(stored.id)) cache.set(stored.id, open(stored));
+            return [...cache.values()].filter(Boolean);
+        },
+
+        async activeCount(kind) {
+            const { count } = await from("rows")
+                .select(eb => eb.fn.countAll().as("count"))
+                .where("kind", "=", kind)
+                .where("active", "=", 1)
+                .executeTakeFirst();
+            return count + (activeChange.get(kind) ?? 0);
+        },
+
+        /** The row must have been looked up first. */
+        putRow(kind, row) {
+            const change = Number(isActive(row)) - Number(isActive(rowsOf(kind).get(row.id)));
+            activeChange.set(kind, (activeChange.get(kind) ?? 0) + change);
+            rowsOf(kind).set(row.id, row);
+            const rowVersion = kind === COSTING ? 0 : ++records.version;
+            changed.rows.set(`${kind} ${row.id}`, { kind, row, version: rowVersion });
+        },
+
+        findDocuments: ids => load(documents, ids, chunk => documentsAmong(trx, businessId, chunk)),
+
+        /** Which of these documents are stored, without opening them. */
+        async storedAmong(ids) {
+            const stored = new Set();
+            await inChunks(ids, async chunk => {
+                for (const { id } of await documentIdsAmong(trx, businessId, chunk)) stored.add(id);
+            });
+            for (const id of ids)
+                if (!stored.has(id) && !documents.has(id)) documents.set(id, null);
+            return stored;
+        },
+
+        /** Documents after a version, in order, the unsaved ones included. */
+        async *documentsAfter(after, { since = 0 } = {}) {
+            let position = after;
+            while (position < version) {
+                const page = await from("documents")
+                    .select(["id", "version", "sealed"])
+                    .where("version", ">", position)
+                    .where("at", ">=", since)
+                    .orderBy("version")
+                    .limit(CHUNK)
+                    .execute();
+                for (const stored of page) {
+                    if (changed.replaced.includes(stored.id)) continue;
+                    yield { version: stored.version, doc: open(stored) };
+                }
+                position = page.length === CHUNK ? page.at(-1).version : version;
+            }
+            yield* changed.documents.filter(held => held.version > after && held.doc.at >= since);
+        },
+
+        appendDocument(doc) {
+            hold(doc);
+            for (const targetId of linksOf(doc)) {
+                changed.links.push({ businessId, targetId, documentId: doc.id });
+            }
+        },
+
+        /** Gives a document a new version, so that devices pull it again. */
+        replaceDocument(doc) {
+            changed.replaced.push(doc.id);
+            changed.documents = changed.documents.filter(held => held.doc.id !== doc.id);
+            hold(doc);
+        },
+
+        async linked(targetId) {
+            const stored = await from("links")
+                .select("documentId")
+                .where("targetId", "=", targetId)
+                .execute();
+            const held = changed.links.filter(link => link.targetId === targetId);
+            return records.findDocuments([...stored, ...held].map(link => link.documentId));
+        },
+
+        async codeOwner(key) {
+            const hash = keys.hash(key);
+            if (codes.has(hash)) return codes.get(hash);
+            const found = await from("codes")
+                .select("productId")
+                .where("hash", "=", hash)
+                .executeTakeFirst();
+            return found?.productId ?? null;
+        },
+
+        putCode(key, productId) {
+            const hash = keys.hash(key);
+            codes.set(hash, productId);
+        },
+
+        async save() {
+            await remove("documents", "id", changed.replaced);
+            await inChunks(changed.documents, chunk => {
+                const tuples = chunk.map(({ doc, version: own }) => [
+                    own,
+                    doc.id,
+                    doc.at,
+                    seal(doc),
+                ]);
+                return insertDocuments(trx, businessId, tuples);
+            });
+            await insert("links", changed.links);
+            await insert(
+                "rows",
+                [...changed.rows.values()].map(({ kind, row, version: own }) => {
+                    const active = Number(isActive(row));
+                    return {
+                        businessId,
+                        kind,
+                        id: row.id,
+                        version: own,
+                        active,
+                        sealed: seal(row),
+                    };
+                }),
+                query =>
+                    query.onConflict(
+                        replacing(["businessId", "kind", "id"], ["version", "active", "sealed"]),
+                    ),
+            );
+            await remove("codes", "hash", [...codes.keys()]);
+            await insert(
+                "codes",
+                [...codes]
+                    .filter(([, id]) => id)
+                    .map(([hash, productId]) => ({ businessId, hash, productId })),
+            );
+        },
+    };
+    return records;
+};
+
+/** The conflict clause of an upsert that overwrites `columns`. */
+export const replacing = (key, columns) => conflict =>
+    conflict
+        .columns(key)
+        .doUpdateSet(eb =>
+            Object.fromEntries(columns.map(name => [name, eb.ref(`excluded.${name}`)])),
+        );

@@ -1,0 +1,20 @@
+import { columnsOf, field, flag } from "../columns.js";
+
+export default (numbers, facts) => {
+    const { money, nameAt } = columnsOf(numbers, facts);
+    return {
+        expenses: {
+            source: "expense",
+            columns: {
+                Date: field("date"),
+                Location: nameAt("locationId"),
+                Category: field("category"),
+                Amount: money("amount"),
+                Method: field("method"),
+                Note: field("note"),
+                Photo: field("photoId"),
+                Removed: flag("archived"),
+            },
+        },
+    };
+};

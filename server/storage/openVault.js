@@ -1,0 +1,62 @@
+import { LRUCache } from "lru-cache";
+import { createMasterKey, findMasterKey, newMasterKey, requireMasterKey } from "./masterKey.js";
+import { migrate } from "./migrate.js";
+import { postgresBackend } from "./postgres.js";
+import { createKeys, deriveKey, fingerprintOf } from "./sealing.js";
+import { readSetting } from "./settings.js";
+import { sharedCommits } from "./sharedCommits.js";
+import { sqliteBackend } from "./sqlite.js";
+
+export const backendOf = settings =>
+    settings.databaseUrl ? postgresBackend(settings) : sqliteBackend(settings);
+
+const obtainMasterKey = async (settings, backend) => {
+    if (settings.inMemory && !settings.masterKey) return newMasterKey();
+    if (await backend.holdsData()) return requireMasterKey(settings);
+    return findMasterKey(settings) ?? createMasterKey(settings);
+};
+
+const snapshotOn = (db, work) =>
+    db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only").execute(work);
+
+/**
+ * Opens PostgreSQL at `databaseUrl`, or else SQLite in `dataDir` or `inMemory`.
+ * SQLite has one connection: inside a transaction, query through `trx` and never through `db`.
+ */
+export const openVault = async settings => {
+    const backend = backendOf(settings);
+    const { dialect } = backend;
+    const masterKey = await obtainMasterKey(settings, backend);
+    const { db, aside } = backend.open(masterKey);
+    try {
+        await migrate(db, { dialect, fingerprint: fingerprintOf(masterKey) });
+    } catch (error) {
+        await db.destroy();
+        throw error;
+    }
+
+    const businessKeys = new LRUCache({
+        max: 10_000,
+        memoMethod: businessId => createKeys(masterKey, `business ${businessId}`),
+    });
+
+    const transaction = work => db.transaction().execute(work);
+
+    return {
+        db,
+        dialect,
+        accountKeys: createKeys(masterKey, "accounts"),
+        tokenSecret: deriveKey(masterKey, "tokens"),
+        keysFor: async businessId => businessKeys.memo(businessId),
+        transaction,
+        /** For the writes that come in crowds. PostgreSQL shares its flushes by itself. */
+        busyTransaction: dialect === "sqlite" ? sharedCommits(db) : transaction,
+        /** Reads that all see the same moment. */
+        snapshot: work => snapshotOn(db, work),
+        /** The same on a connection of its own, which holds up no request and leaves the cache alone. */
+        longSnapshot: work => aside(reader => snapshotOn(reader, work)),
+        /** Never cached, because another process may restore a backup at any time. */
+        epoch: async (trx = db) => (await readSetting(trx, "epoch")) ?? "",
+        close: () => db.destroy(),
+    };
+};

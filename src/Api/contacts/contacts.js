@@ -1,0 +1,146 @@
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import { linkedDocuments, NOT_REVERSED } from "../../Database/documents.js";
+import { bodyOf } from "../../Database/rows.js";
+import { sortedContacts } from "../../Database/contacts/contactOrder.js";
+import { searchPage, termsOf } from "../../Database/search.js";
+import { normalisePhone, phoneSearchForms } from "../../Rules/contacts/phones.js";
+import { insist } from "../../Rules/Refusal.js";
+import { fold } from "../../Rules/search.js";
+import { act } from "../act.js";
+import { paged } from "../paging.js";
+import { saveRow } from "../saving.js";
+
+export const CONTACT_COLUMNS = "body, rootId, balance, oldestDue";
+
+/** `accountId` differs from `id` for a contact that is merged into another, which holds the balance. */
+export const contactOf = stored => {
+    const contact = bodyOf(stored);
+    const { balance, oldestDue, rootId } = stored;
+    return Object.assign(contact, { balance, oldestDue, accountId: rootId ?? contact.id });
+};
+
+export const readContact = async (db, id) => {
+    const stored = await db.get(`SELECT ${CONTACT_COLUMNS} FROM contacts WHERE id = ?`, [
+        id ?? null,
+    ]);
+    return stored ? contactOf(stored) : null;
+};
+
+/** The contact that holds `id`'s balance: itself, or the one that it is merged into. */
+export const readAccount = async (db, id) => {
+    const contact = await readContact(db, id);
+    insist(contact, "notFound");
+    return contact.accountId === id
+        ? contact
+        : ((await readContact(db, contact.accountId)) ?? contact);
+};
+
+export const getContact = (shop, id) => readContact(shop.db, id);
+
+export const getAccount = (shop, id) => readAccount(shop.db, id);
+
+const withPhones = (fields, { country }) => {
+    const clean = phone => phone && normalisePhone(phone, country);
+    return { ...fields, phone: clean(fields.phone), phone2: clean(fields.phone2) };
+};
+
+const openingIn = async (db, contactId) => {
+    const sql = `SELECT body FROM links JOIN documents ON id = documentId
+        WHERE targetId = ? AND links.kind = 'opening' AND ${NOT_REVERSED} ORDER BY at DESC`;
+    const stored = await db.get(sql, [contactId]);
+    return stored ? bodyOf(stored) : null;
+};
+
+/** The opening balance in force, as `{ amount, date }`, or null. */
+export const getOpening = (shop, contactId) => openingIn(shop.db, contactId);
+
+/** Creates a contact or, given `id`, edits it. `opening` is an amount of either sign, on `openingDate`. */
+export const saveContact = (shop, { opening, openingDate, ...contact }) =>
+    saveRow(shop, "saveContact", withPhones(contact, shop.business), async ({ tx }, current) => {
+        if (opening === undefined) return null;
+        const before = current && (await openingIn(tx, current.id));
+        const next = { amount: opening ?? 0, date: openingDate ?? before?.date ?? shop.today() };
+        const sameDay = next.amount === 0 || next.date === before?.date;
+        if (next.amount === (before?.amount ?? 0) && sameDay) return null;
+        insist(!current || shop.historyReady, "stillLoading");
+        insist(next.date <= shop.today(), "futureDate", {}, "openingDate");
+        const earlier = current ? await linkedDocuments(tx, current.id) : [];
+        return { extra: { opening: next, at: (earlier.at(-1)?.at ?? 0) + 1 } };
+    });
+
+const FILTERS = {
+    all: "archived = 0",
+    archived: "archived = 1",
+    // An archived contact still counts in what is owed, but is listed only under its own filter.
+    owing: "archived = 0 AND balance <> 0 AND balance > 0",
+    inCredit: "archived = 0 AND balance <> 0 AND balance < 0",
+    overdue: "archived = 0 AND oldestDue < ?",
+    // Everyone behind the ageing totals, archived or not.
+    withBills: "oldestDue IS NOT NULL",
+};
+
+const SORTS = {
+    balance: "balance DESC, sortName",
+    overdue: "oldestDue IS NULL, oldestDue, sortName",
+};
+
+/** `filter` is all, owing, overdue, inCredit, archived or withBills; `sort` is name, balance or overdue. */
+export const searchContacts = (shop, options) => {
+    const { kind, query, filter = "all", sort } = options;
+    const search = {
+        table: "contacts",
+        index: kind === "supplier" ? "supplierSearch" : "customerSearch",
+        columns: CONTACT_COLUMNS,
+        where: `kind = ? AND rootId IS NULL AND ${FILTERS[filter]}`,
+        params: filter === "overdue" ? [kind, shop.today()] : [kind],
+        terms: termsOf(query, text => phoneSearchForms(text, shop.business.country)),
+        orderBy: SORTS[sort],
+    };
+    const byIndex = search.orderBy && search.terms.length === 0 && filter !== "archived";
+    const fetch = byIndex ? sortedContacts(sort, filter) : searchPage;
+    return paged(options, page => fetch(shop.db, search, page), contactOf);
+};
+
+export const contactKeys = (shop, kind) =>
+    shop.db.all(
+        "SELECT body ->> 'name' AS name, body ->> 'phone' AS phone FROM contacts NOT INDEXED WHERE kind = ?",
+        [kind],
+    );
+
+/** The same row imported on two devices gets one id, and so makes one contact with one balance. */
+const importedId = ({ salt }, kind, { name, phone }) =>
+    bytesToHex(sha256(utf8ToBytes(JSON.stringify([salt, kind, fold(name), phone ?? ""])))).slice(
+        0,
+        24,
+    );
+
+/** Adds one chunk of an import, as one outbox item. */
+export const addContacts = (shop, { kind, contacts }) =>
+    act(shop, "importContacts", ({ stamp }) => {
+        const { date, ...rest } = stamp();
+        return {
+            ...rest,
+            date,
+            party: kind,
+            contacts: contacts.map(({ opening, openingDate, ...patch }) => ({
+                id: importedId(shop.business, kind, patch),
+                patch,
+                opening: opening ? { amount: opening, date: openingDate ?? date } : undefined,
+            })),
+        };
+    });
+
+const setMerge = (shop, contactId, intoId) =>
+    act(shop, "mergeContact", async ({ tx, stamp }) => {
+        const contact = await readContact(tx, contactId);
+        return { ...stamp({ at: contact?.updatedAt ?? 0, date: "" }), contactId, intoId };
+    });
+
+export const mergeContacts = (shop, { fromId, intoId }) => setMerge(shop, fromId, intoId);
+
+export const unmergeContact = (shop, contactId) => setMerge(shop, contactId, null);
+
+/** Notes that a reminder was made, as the contact's `remindedAt`. */
+export const noteReminder = (shop, contactId) =>
+    act(shop, "remindContact", ({ stamp }) => ({ ...stamp(), contactId }));

@@ -1,0 +1,84 @@
+import { FlashList } from "@shopify/flash-list";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { sizes, space } from "../../Config/theme";
+import Column from "../layout/Column";
+import EmptyState from "./EmptyState";
+import ErrorState from "../page/ErrorState";
+import Loading from "../page/Loading";
+
+const Gap = () => <View style={styles.gap} />;
+const idOf = (item, index) => String(item.id ?? index);
+// A new search replaces the rows, so there is no position to keep.
+const NO_ANCHOR = { disabled: true };
+// Each batch of the first rows costs a layout, and a phone shows about this many.
+const ONE_BATCH = { initialDrawBatchSize: 8 };
+
+/** Shows the result of `usePagedQuery`, or plain `items`. */
+const PagedList = ({
+    query,
+    items = query.items,
+    renderItem,
+    keyOf = idOf,
+    header,
+    footer,
+    empty,
+    separator = Gap,
+    ...rest
+}) => {
+    const { t } = useTranslation();
+    const list = useRef(null);
+    const replacing = query?.isPlaceholderData;
+    useEffect(() => {
+        if (replacing && list.current.getAbsoluteLastScrollOffset() > 0)
+            list.current.scrollToTop({ animated: false });
+    }, [replacing]);
+    const placeholder = () => {
+        if (query?.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+        if (query?.isPending) return <Loading />;
+        return <EmptyState {...(empty || { title: t("noMatches"), hint: t("noMatchesHint") })} />;
+    };
+    return (
+        <FlashList
+            ref={list}
+            data={query?.error ? [] : items}
+            renderItem={({ item, index }) => renderItem(item, index)}
+            keyExtractor={keyOf}
+            ItemSeparatorComponent={separator}
+            ListHeaderComponent={
+                header ? (
+                    <Column gap="ms" style={styles.header}>
+                        {header}
+                    </Column>
+                ) : null
+            }
+            ListFooterComponent={
+                footer ? (
+                    <Column gap="ms" style={styles.footer}>
+                        {footer}
+                    </Column>
+                ) : null
+            }
+            ListEmptyComponent={placeholder()}
+            onEndReached={query?.loadMore}
+            onEndReachedThreshold={1}
+            drawDistance={sizes.drawAhead}
+            overrideProps={ONE_BATCH}
+            maintainVisibleContentPosition={NO_ANCHOR}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            tabIndex={0}
+            {...rest}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: space.md, paddingTop: space.ms, paddingBottom: space.lg },
+    gap: { height: space.sm },
+    header: { paddingBottom: space.ms },
+    footer: { paddingTop: space.ms },
+});
+
+export default PagedList;

@@ -1,0 +1,83 @@
+import { DrawerActions, useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { column, sizes, space } from "../../Config/theme";
+import IconButton from "../buttons/IconButton";
+import { scaled } from "../layout/scaled";
+import SyncBadge from "./SyncBadge";
+import Text from "../display/Text";
+
+const Header = ({ title, subtitle, menu, actions = [], onBack }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const shown = actions.filter(Boolean);
+    const room = useWindowDimensions().width - (shown.length + 1) * sizes.target;
+    // Room is kept for the badge's words, so that the page does not jump when they appear.
+    const stacked = shown.length > 0 && room < scaled(sizes.titleAndBadge);
+    // Beside three icons, a centred title would have no room.
+    const align = menu || stacked || shown.length > 1 ? "left" : "center";
+    const titles = (
+        <View style={[styles.titles, stacked && styles.ownLine]}>
+            <Text
+                role="heading"
+                variant="name"
+                tone="white"
+                align={align}
+                lines={menu || subtitle ? 1 : 2}
+            >
+                {title}
+            </Text>
+            {Boolean(subtitle) && (
+                <Text variant="caption" tone="white" align={align} lines={1}>
+                    {subtitle}
+                </Text>
+            )}
+        </View>
+    );
+
+    return (
+        <View style={[styles.header, stacked && styles.stacked]}>
+            {menu ? (
+                <IconButton
+                    icon="menu"
+                    tone="white"
+                    label={t("menu.open")}
+                    onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+                />
+            ) : (
+                <IconButton
+                    icon="arrow-left"
+                    tone="white"
+                    label={t("back")}
+                    onPress={onBack ?? navigation.goBack}
+                />
+            )}
+            {align === "center" && (
+                <View style={[styles.counterweight, { width: shown.length * sizes.target }]} />
+            )}
+            {stacked ? <View style={styles.titles} /> : titles}
+            <SyncBadge />
+            {shown.map(action => (
+                <IconButton key={action.icon} tone="white" {...action} />
+            ))}
+            {stacked && titles}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    header: {
+        ...column,
+        minHeight: sizes.header,
+        flexDirection: "row",
+        alignItems: "center",
+        paddingHorizontal: space.sm,
+    },
+    // Centres the title against the actions, and is the first to give way to a long one.
+    counterweight: { flexShrink: 10000 },
+    titles: { flexGrow: 1, flexShrink: 1, padding: space.xs },
+    stacked: { flexWrap: "wrap" },
+    ownLine: { width: "100%", paddingHorizontal: space.sm },
+});
+
+export default Header;

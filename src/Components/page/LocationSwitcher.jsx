@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { namedOptions } from "../../Config/options";
+import { useLocation, useShop } from "../../Hooks/useShop";
+import { chooseLocation } from "../../stores/session";
+import SelectField from "../fields/SelectField";
+
+/** Changes the location that the whole app works at. A member with only one sees nothing. */
+const LocationSwitcher = () => {
+    const { t } = useTranslation();
+    const { locations } = useShop();
+    const current = useLocation();
+    if (locations.length < 2) return null;
+    return (
+        <SelectField
+            hideLabel
+            icon="store-marker-outline"
+            label={t("location")}
+            options={namedOptions(locations)}
+            value={current.id}
+            onChange={chooseLocation}
+        />
+    );
+};
+
+export default LocationSwitcher;

@@ -1,0 +1,4 @@
+export default {
+    delivery: "Received stock {{number}}",
+    supplierReturn: "Sent goods back to {{name}}",
+};

@@ -1,0 +1,7 @@
+export default {
+    sale: "Sale {{number}}",
+    override: "{{name}} sold at {{price}} instead of {{listPrice}}",
+    return: "Return {{number}}",
+    returnOf: "From sale {{number}}",
+    notRestocked: "Not put back in stock",
+};

@@ -1,0 +1,81 @@
+import { CACHES } from "./areas.js";
+import { connect } from "./connection.js";
+import { readMeta, writeMeta } from "./meta.js";
+import { migrate } from "./migrations/index.js";
+import { countItems } from "./outbox.js";
+import { rebuildCaches } from "./rebuild.js";
+import { allRows } from "./rows.js";
+import { oldestFirst } from "../Rules/business/plans.js";
+import { newId } from "../Rules/ids.js";
+
+const readSetup = async db => ({
+    business: (await allRows(db, "business"))[0] ?? null,
+    locations: (await allRows(db, "location")).sort(oldestFirst),
+});
+
+/**
+ * The device's database, with the few facts that are always needed held in memory: `meta`, the
+ * outbox `counts`, the `business` and its `locations`. They change only when a transaction commits.
+ */
+export const openBooks = async (driver, emit) => {
+    const db = connect(driver);
+    await migrate(db);
+    const books = {
+        db,
+        meta: await readMeta(db),
+        counts: await countItems(db),
+        ...(await readSetup(db)),
+    };
+
+    /**
+     * Runs `work(change)` in one transaction, and finishes the caches that it touched. `work` may
+     * alter `change.meta`, and sets `change.quiet` when nothing on screen needs a refresh.
+     */
+    books.change = (work, { isLocal = false } = {}) => {
+        let after;
+        let events;
+        const run = async tx => {
+            const change = {
+                tx,
+                isLocal,
+                meta: { ...books.meta },
+                counts: { ...books.counts },
+                kinds: new Set(),
+            };
+            for (const cache of CACHES) Object.assign(change, cache.begin?.(tx));
+            const result = await work(change);
+            for (const cache of CACHES) await cache.finish?.(change);
+            const { meta, counts, kinds } = change;
+            const altered = Object.entries(meta).filter(
+                ([name, value]) => books.meta[name] !== value,
+            );
+            await writeMeta(tx, Object.fromEntries(altered));
+            const setup = kinds.has("business") || kinds.has("location") ? await readSetup(tx) : {};
+            const alerts = [];
+            if (books.meta.historyReady && meta.historyReady) {
+                for (const { events: of } of CACHES) if (of) alerts.push(...(await of(change)));
+            }
+            after = { meta, counts, ...setup };
+            events = [
+                ...(change.quiet ? [] : [{ type: "change" }]),
+                ...alerts,
+                ...(isLocal ? [{ type: "write" }] : []),
+            ];
+            return result;
+        };
+        return db.transaction(run, () => {
+            Object.assign(books, after);
+            events.forEach(emit);
+        });
+    };
+
+    if (books.meta.cachesStale) {
+        await books.change(change => {
+            change.meta.cachesStale = false;
+            return rebuildCaches(change);
+        });
+    }
+    // A cursor kept outside this file is good only for the generation that it was made with.
+    if (!books.meta.generation) await books.change(({ meta }) => (meta.generation = newId()));
+    return books;
+};

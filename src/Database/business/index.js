@@ -1,0 +1,7 @@
+export const rows = {
+    business: { table: "businesses" },
+    location: { table: "locations" },
+    member: { table: "members" },
+};
+
+export const caches = [];

@@ -1,0 +1,18 @@
+import { addToDays } from "./days.js";
+import { totalsOf } from "../../Rules/records/effects.js";
+
+export const rows = {
+    expense: {
+        table: "expenses",
+        columns: ({ date, locationId, category, method, amount }) => {
+            return { date, locationId, category, method, amount };
+        },
+    },
+};
+
+export const caches = [
+    {
+        tables: ["days"],
+        post: (change, docs, sign) => addToDays(change, docs.flatMap(totalsOf), sign),
+    },
+];

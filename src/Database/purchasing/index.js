@@ -1,0 +1,14 @@
+import { orderStatus } from "../../Rules/purchasing/order.js";
+
+export const rows = {
+    order: {
+        table: "orders",
+        columns: row => ({
+            locationId: row.locationId,
+            status: orderStatus(row),
+            createdAt: row.createdAt,
+        }),
+    },
+};
+
+export const caches = [];

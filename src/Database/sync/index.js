@@ -1,0 +1,3 @@
+export const rows = {};
+
+export const caches = [];

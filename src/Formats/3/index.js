@@ -1,0 +1,11 @@
+import { combine } from "../combine.js";
+import contacts from "./contacts.js";
+import counter from "./counter.js";
+import products from "./products.js";
+import purchasing from "./purchasing.js";
+import selling from "./selling.js";
+import stock from "./stock.js";
+import sync from "./sync.js";
+
+// Stock comes first, since it reads the costs that the others drop.
+export const toFormat3 = combine([stock, sync, products, selling, contacts, purchasing, counter]);

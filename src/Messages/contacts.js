@@ -1,0 +1,11 @@
+export default {
+    409: {
+        billWrittenOff: "This bill has a write-off against it. Reverse the write-off first.",
+    },
+    422: {
+        beforeBill: "The date cannot be before the bill that it settles.",
+        wrongParty: "Customers and suppliers cannot be mixed here.",
+        writeOffTooLarge: "A write-off cannot be more than what is owed.",
+        mergeLoop: "These two are already merged.",
+    },
+};

@@ -1,0 +1,7 @@
+export default {
+    409: {
+        skuTaken: "The SKU {{code}} already belongs to {{name}}.",
+        barcodeTaken: "The barcode {{code}} already belongs to {{name}}.",
+        productLimit: "The free plan holds {{limit}} active products. Upgrade to Pro for more.",
+    },
+};

@@ -1,0 +1,5 @@
+import expense from "./expense.js";
+
+export const documents = [];
+
+export const rows = [expense];

@@ -1,0 +1,83 @@
+import { minus, sum } from "../arithmetic.js";
+import { METHODS } from "./methods.js";
+
+// Day totals are rows of date, location, measure and key, so a payment method or a tax rate is data.
+
+/**
+ * A document's rows of day totals. Each of `figures` is a measure's amount, or an object of its
+ * amount for each key.
+ */
+export const dayTotals = ({ date, locationId }, figures) => {
+    const rows = [];
+    const add = (measure, key, amount) => {
+        if (amount) rows.push({ date, locationId, measure, key, amount });
+    };
+    for (const measure in figures) {
+        const figure = figures[measure];
+        if (typeof figure !== "object") add(measure, "", figure);
+        else for (const key in figure) add(measure, key, figure[key]);
+    }
+    return rows;
+};
+
+/** A void or a mistake leaves its target's own day. Any other reversal counts on the day it is made. */
+export const undoneTotals = (doc, totals) =>
+    totals.map(was => ({
+        ...was,
+        date: doc.kind === "void" || doc.mistake ? was.date : doc.date,
+        amount: minus(was.amount),
+    }));
+
+/** Every measure of the day totals. `takings`, `paidIn` and `paidOut` are keyed by method. */
+export const MEASURES = [
+    ...["saleCount", "sales", "returns", "discount", "tax", "taxBase", "cost", "credit"],
+    ...["writeOffs", "takings", "paidIn", "paidOut"],
+];
+
+/** Adds rows up: each measure's sum, and in `by` its amount for each key. */
+export const addUp = rows => {
+    const totals = { by: {} };
+    for (const measure of MEASURES) [totals[measure], totals.by[measure]] = [0, {}];
+    for (const { measure, key, amount } of rows) {
+        totals[measure] = (totals[measure] ?? 0) + amount;
+        const keyed = (totals.by[measure] ??= {});
+        if (key) keyed[key] = (keyed[key] ?? 0) + amount;
+    }
+    return totals;
+};
+
+export const grossProfitOf = ({ sales, tax, cost }) => sales - tax - cost;
+
+export const profitOf = (totals, expenses, stockLosses) => {
+    const grossProfit = grossProfitOf(totals);
+    const profit = grossProfit - expenses;
+    return { grossProfit, profit, afterLosses: profit - stockLosses - totals.writeOffs };
+};
+
+/** `expenses` holds the amount spent by each method. */
+export const cashOf = (totals, expenses) => {
+    const { takings, paidIn, paidOut } = totals.by;
+    const used = [takings, paidIn, paidOut, expenses].flatMap(Object.keys);
+    const cashSales = takings.cash ?? 0;
+    const byMethod = [...new Set([...METHODS, ...used])].map(method => {
+        const flows = {
+            sales: takings[method] ?? 0,
+            paymentsIn: paidIn[method] ?? 0,
+            paymentsOut: paidOut[method] ?? 0,
+            expenses: expenses[method] ?? 0,
+        };
+        const net = flows.sales + flows.paymentsIn - flows.paymentsOut - flows.expenses;
+        return { method, ...flows, net };
+    });
+    const all = name => sum(byMethod, line => line[name]);
+    const cardAndTransferSales = all("sales") - cashSales;
+    return {
+        position: all("net") - cardAndTransferSales,
+        cashSales,
+        paymentsIn: all("paymentsIn"),
+        paymentsOut: all("paymentsOut"),
+        expenses: all("expenses"),
+        cardAndTransferSales,
+        byMethod,
+    };
+};

@@ -1,0 +1,63 @@
+import * as v from "valibot";
+import * as f from "../fields.js";
+import { applyEdit } from "./edits.js";
+import { insist } from "../Refusal.js";
+import * as p from "./parts.js";
+
+/** What Activity shows of an edit. */
+export const editDocument = (world, id, stamp, { kind, row, patch, isNew }) =>
+    p.newDocument(world, id, "edit", {
+        ...p.stampFrom(stamp),
+        entity: kind,
+        entityId: row.id,
+        name: row.name ?? row.number ?? row.category ?? row.email,
+        party: kind === "contact" ? row.kind : undefined,
+        locationId: row.locationId,
+        amount: row.amount,
+        isNew,
+        patch: isNew ? undefined : patch,
+    });
+
+/** A stamp from a clock that runs ahead would otherwise beat every later edit. */
+export const editOf = (world, kind, id, patch, at) => ({
+    kind,
+    id,
+    patch,
+    at: world.isServer ? Math.min(at, world.now) : at,
+});
+
+/**
+ * The operation that creates or edits one kind of row. `check(world, next, current, payload)`
+ * sees the row as it would become, and may return further records to write. `catchUp(world, row)`
+ * returns the edits that a new row is owed by records that arrived before it.
+ */
+export const saving = ({ kind, fields, defaults, required, extra, check, catchUp, ...rest }) => ({
+    ...rest,
+    kind,
+    schema: v.strictObject({
+        ...p.stamp,
+        rowId: f.id,
+        isNew: v.boolean(),
+        patch: v.partial(v.strictObject(fields)),
+        ...extra,
+    }),
+    async run(world, id, payload) {
+        const { rowId, isNew, patch, at } = payload;
+        const current = await world.row(kind, rowId);
+        if (isNew) {
+            insist(!current || current.standIn, "invalid", { path: "rowId" });
+            for (const field of required) insist(patch[field] !== undefined, "required", {}, field);
+        } else {
+            p.present(world, current);
+        }
+        const change = { ...editOf(world, kind, rowId, patch, at), isNew };
+        const row = applyEdit(current, change, defaults);
+        const further = (await check?.(world, row, current, payload, id)) ?? [];
+        const logged = editDocument(world, id, payload, { kind, row, patch, isNew });
+        const owed = isNew && catchUp ? await catchUp(world, row) : [];
+        return { documents: [logged, ...further], edits: [change, ...owed] };
+    },
+});
+
+/** The document that logs a change to a row. Nothing follows from it. */
+export const edit = { kind: "edit", group: "changes", sheet: "activity" };

@@ -1,0 +1,74 @@
+import * as v from "valibot";
+import { minus } from "../arithmetic.js";
+import { can, reaches } from "../business/roles.js";
+import { posting } from "../contacts/entries.js";
+import * as f from "../fields.js";
+import { dayTotals } from "../money/totals.js";
+import * as p from "../records/parts.js";
+import { insist } from "../Refusal.js";
+import { eachLine, move } from "../stock/movements.js";
+import { priceReturn, roundingSlack } from "./returns.js";
+
+const saleReturn = {
+    schema: p.stockPayload({
+        number: p.number,
+        saleId: f.id,
+        lines: f.lines({ line: f.counter, qty: f.positiveQty }),
+        restock: v.boolean(),
+        method: v.union([f.method, v.literal("account")]),
+        total: f.amount,
+        tax: f.amount,
+        refund: f.amount,
+        reason: p.note,
+    }),
+    needs: "refund",
+    movesMoney: () => true,
+    async run(world, id, payload) {
+        await p.permitAt(world, payload.locationId, { money: true });
+        const sold = p.present(world, await world.document(payload.saleId));
+        insist(sold.kind === "sale", "notReversible");
+        p.permitReach(world, sold.locationId);
+        insist(!(await p.isReversed(world, sold.id)), "saleVoided");
+        await p.checkNotWrittenOff(world, sold.id);
+
+        const earlier = await p.inForce(world, sold.id, "return");
+        const priced = priceReturn(sold, earlier, payload.lines);
+        const { total, tax, refund, method } = payload;
+        const slack = roundingSlack([...earlier, payload]);
+        const near = Math.abs(priced.total - total) <= slack && Math.abs(priced.tax - tax) <= slack;
+        insist(near && refund <= (method === "account" ? 0 : total), "amountsDisagree");
+        insist(sold.contactId || refund === total, "accountNeedsCustomer", {}, "method");
+
+        const { party, contactId, contactName, number: saleNumber } = sold;
+        const saleTaxing = { taxRate: sold.taxRate, pricesIncludeTax: sold.pricesIncludeTax };
+        const origin = { saleNumber, saleLocationId: sold.locationId, saleTaxing };
+        const fields = { ...payload, ...priced, total, tax, party, contactId, contactName };
+        return { documents: [p.newDocument(world, id, "return", { ...fields, ...origin })] };
+    },
+};
+export default {
+    kind: "return",
+    group: "selling",
+    sheet: "returns",
+    operations: { saleReturn },
+    movements: eachLine((doc, line) => {
+        const money = { sold: -line.qty, revenue: minus(line.revenue) };
+        return doc.restock
+            ? move(doc, "return", line, line.qty, { ...money, cost: minus(line.cost) })
+            : move(doc, "return", { ...line, batches: [] }, 0, money);
+    }),
+    entries: doc => posting(doc, doc.refund - doc.total, { bills: [doc.saleId] }),
+    totals: doc =>
+        dayTotals(doc, {
+            returns: doc.total,
+            sales: -doc.total,
+            tax: -doc.tax,
+            taxBase: -doc.taxBase,
+            cost: doc.restock ? -doc.cost : 0,
+            credit: doc.refund - doc.total,
+            takings: { [doc.method]: -doc.refund },
+        }),
+    links: doc => [doc.saleId],
+    // Whoever could pay a sale back must learn that another branch has done so.
+    concerns: (member, doc) => can(member, "refund") && reaches(member, doc.saleLocationId),
+};

@@ -1,0 +1,58 @@
+import { amountOf, minus, sum } from "../arithmetic.js";
+import { reaches } from "../business/roles.js";
+import { only } from "../records/only.js";
+
+export const momentOf = (doc, at = doc.at) => Math.min(at, doc.latestAt ?? at);
+
+/**
+ * One line's movements: one for each batch and one for undated stock. The line's money (`sold`,
+ * `revenue`, and `cost` spent) rides on the first.
+ */
+export const move = (doc, type, line, qty, extra) => {
+    const dated = line.batches ?? [];
+    const undated = Math.abs(qty) - sum(dated, batch => batch.qty);
+    const parts = undated > 0 || qty === 0 ? [...dated, { expiry: null, qty: undated }] : dated;
+    return parts.map((part, index) => ({
+        type,
+        productId: line.productId,
+        locationId: extra?.locationId ?? doc.locationId,
+        date: doc.date,
+        at: momentOf(doc, line.at),
+        qty: qty < 0 ? minus(part.qty) : part.qty,
+        expiry: part.expiry,
+        unitCost: line.unitCost ?? 0,
+        sold: index === 0 ? (extra?.sold ?? 0) : 0,
+        revenue: index === 0 ? (extra?.revenue ?? 0) : 0,
+        cost: index === 0 ? (extra?.cost ?? 0) : 0,
+    }));
+};
+
+export const correct = (doc, line, qty) =>
+    move(doc, doc.kind, line, qty, { cost: amountOf(minus(qty), line.unitCost) });
+
+const NO_MONEY = { sold: 0, revenue: 0, cost: 0 };
+
+/** The goods come back now, while the takings leave the day on which they were counted. */
+export const undoneMovements = (doc, movements) =>
+    movements.flatMap(was => {
+        const back = { ...was, ...NO_MONEY, type: doc.kind, at: momentOf(doc) };
+        const goods = { ...back, date: doc.date, qty: minus(was.qty) };
+        if (was.sold === 0) return [goods];
+        const money = { sold: -was.sold, revenue: minus(was.revenue), cost: minus(was.cost) };
+        return [goods, { ...back, ...money, qty: 0, expiry: null }];
+    });
+
+// Not flatMap, which is much slower, and a first sync runs this for every sale.
+export const eachLine = moveLine => doc => [].concat(...doc.lines.map(line => moveLine(doc, line)));
+
+const MOVEMENT = ["type", "productId", "locationId", "date", "at", "qty", "expiry"];
+const COUNT = ["productId", "locationId", "at", "counted", "expiry"];
+
+/** The lists that a partial copy of a document holds, so that the member's levels come out right. */
+export const stockEffectsFor = (member, doc, { movementsOf, countsOf }) => {
+    const here = item => reaches(member, item.locationId) && item.qty !== 0;
+    return {
+        movements: only(movementsOf(doc).filter(here), MOVEMENT),
+        counts: only(countsOf(doc).filter(here), COUNT),
+    };
+};

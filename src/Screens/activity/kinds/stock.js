@@ -1,0 +1,48 @@
+import { firstFew, goodsOf } from "../lines.js";
+
+export default {
+    adjust: (doc, words) => ({
+        icon: "plus-minus-variant",
+        hue: "purple",
+        title: words.t(doc.qty > 0 ? "adjustUp" : "adjustDown", { goods: goodsOf(words, doc) }),
+        details: [words.t(`reasons.${doc.reason}`), doc.note],
+    }),
+    transfer: (doc, words) => ({
+        icon: "swap-horizontal",
+        hue: "purple",
+        title: words.t("transfer", { goods: goodsOf(words, doc) }),
+        details: [
+            words.t("route", {
+                from: words.locationName(doc.locationId),
+                to: words.locationName(doc.toLocationId),
+            }),
+        ],
+    }),
+    convert: (doc, words) => ({
+        icon: "package-variant",
+        hue: "purple",
+        title: words.t("convert", { goods: goodsOf(words, doc) }),
+        details: [
+            words.t("into", {
+                goods: goodsOf(words, { qty: doc.targetQty, name: doc.targetName }),
+            }),
+        ],
+    }),
+    count(doc, words) {
+        const { t, format } = words;
+        const differing = doc.lines.filter(line => line.counted !== line.expected);
+        const variance = ({ name, counted, expected }) =>
+            t("countLine", {
+                name,
+                counted: format.quantity(counted),
+                expected: format.quantity(expected),
+            });
+        return {
+            icon: "clipboard-check-outline",
+            hue: "purple",
+            title: t("count", { count: doc.lines.length }),
+            details:
+                differing.length > 0 ? firstFew(words, differing, variance) : [t("noVariance")],
+        };
+    },
+};

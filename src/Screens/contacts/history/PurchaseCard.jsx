@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Card, ListRow, Pill, Row } from "../../../Components";
+import { dotted } from "../../../Config/phrases";
+import { statusPill } from "../../../Config/statusPill";
+import { useFormat, useShop } from "../../../Hooks";
+import { entryName } from "../../../Paper/entries";
+
+const PurchaseCard = ({ doc, account }) => {
+    const { id, number, status, open, total } = doc;
+    const { t } = useTranslation("contacts");
+    const { navigate } = useNavigation();
+    const shop = useShop();
+    const format = useFormat();
+    const isSale = doc.kind === "sale";
+    const facts = dotted(
+        format.date(doc.date),
+        t("history.items", { count: doc.lineCount }),
+        doc.invoiceNumber && t("history.invoice", { number: doc.invoiceNumber }),
+    );
+    return (
+        <Card>
+            <ListRow
+                title={entryName(doc)}
+                subtitle={facts}
+                value={format.money(total)}
+                valueTone={doc.reversed ? "muted" : "blue"}
+                valueCaption={
+                    open > 0 && open < total && t("history.left", { amount: format.money(open) })
+                }
+                onPress={() => navigate(isSale ? "Receipt" : "Delivery", { id })}
+            />
+            <Row spread wrap>
+                {status && <Pill {...statusPill(doc)} />}
+                {isSale && !account.archived && shop.can("sell") && (
+                    <Button
+                        small
+                        kind="text"
+                        icon="cart-plus"
+                        title={t("history.again")}
+                        label={t("history.againLabel", { number })}
+                        onPress={() =>
+                            navigate("Sell", { customerId: account.id, againFromId: id })
+                        }
+                    />
+                )}
+            </Row>
+        </Card>
+    );
+};
+
+export default memo(PurchaseCard);

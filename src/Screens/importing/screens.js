@@ -1,0 +1,3 @@
+import ContactImport from "./ContactImport";
+
+export default [{ name: "ContactImport", component: ContactImport, permission: "editContacts" }];

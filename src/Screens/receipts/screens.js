@@ -1,0 +1,10 @@
+import { atLocation } from "../../Components";
+import Receipt from "./Receipt";
+import SaleReturn from "./SaleReturn";
+import Sales from "./Sales";
+
+export default [
+    { name: "Receipt", component: Receipt },
+    { name: "Sales", component: Sales },
+    { name: "SaleReturn", component: atLocation(SaleReturn), permission: "refund" },
+];

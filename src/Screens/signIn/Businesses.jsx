@@ -1,0 +1,92 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { acceptInvite } from "../../Api/signIn/users";
+import { Button, Card, Column, ErrorState, ListRow, Loading } from "../../Components";
+import { useAction } from "../../Hooks";
+import { confirmSignOut, joinBusiness, openBusiness, refreshAccount } from "../../stores/signIn";
+import { useSession } from "../../stores/session";
+import AccountFrame from "./AccountFrame";
+import CreateBusiness from "./CreateBusiness";
+import PasteLink from "./PasteLink";
+import SessionNotices from "./SessionNotices";
+
+const Choices = ({ invites = [], businesses }) => {
+    const { t } = useTranslation("account");
+    const accept = useAction(inviteId =>
+        joinBusiness(client => acceptInvite(client, { inviteId })),
+    );
+    return (
+        <>
+            {invites.map(({ id, businessName, role }) => (
+                <Card key={id} selected>
+                    <ListRow
+                        gradient
+                        icon="email-open-outline"
+                        title={businessName}
+                        subtitle={t("businesses.invited", { role: t(`roles.${role}`) })}
+                    />
+                    <Button
+                        title={t("businesses.accept")}
+                        busy={accept.busy}
+                        onPress={() => accept.run(id)}
+                    />
+                </Card>
+            ))}
+            {businesses.map(({ id, name, role }) => (
+                <Card key={id} onPress={() => openBusiness(id)}>
+                    <ListRow avatar chevron title={name} subtitle={t(`roles.${role}`)} />
+                </Card>
+            ))}
+        </>
+    );
+};
+
+/** Where a signed-in user with no shop open chooses one, accepts an invite or creates a business. */
+const Businesses = () => {
+    const { t } = useTranslation("account");
+    const { user, account, files } = useSession();
+    const { error, refetch } = useQuery({
+        queryKey: ["account", user.id],
+        queryFn: refreshAccount,
+    });
+    const [wantsNew, setWantsNew] = useState(false);
+    const hasChoices = account?.businesses.length + account?.invites.length > 0;
+    const creating = Boolean(account) && (wantsNew || !hasChoices);
+    // With no connection, the businesses already on this device still open.
+    const onDevice = Object.values(files)
+        .filter(file => file.userId === user.id && file.name)
+        .map(file => ({ ...file, id: file.businessId }));
+
+    return (
+        <AccountFrame
+            title={t(creating ? "create.title" : "businesses.title")}
+            hint={t("signedInAs", { email: user.email })}
+        >
+            <SessionNotices />
+            {!account && error && <Choices businesses={onDevice} />}
+            {!account && (error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />)}
+            {creating ? <CreateBusiness /> : account && <Choices {...account} />}
+            <Column gap="xxs">
+                {hasChoices && (
+                    <Button
+                        pill
+                        kind="outline"
+                        title={t(wantsNew ? "back" : "businesses.create")}
+                        onPress={() => setWantsNew(!wantsNew)}
+                    />
+                )}
+                <PasteLink title={t("create.invited")} />
+                <Button
+                    small
+                    kind="text"
+                    hue="grey"
+                    title={t("signOut")}
+                    onPress={confirmSignOut}
+                />
+            </Column>
+        </AccountFrame>
+    );
+};
+
+export default Businesses;

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { changePassword } from "../../Api/signIn/users";
+import { Button, PasswordField, toast } from "../../Components";
+import { useForm } from "../../Hooks";
+import { PASSWORD_LENGTH, passwordChange } from "../../Protocol/signIn";
+import { parse } from "../../Rules/fields";
+import { remember, useSession } from "../../stores/session";
+import AccountFrame from "./AccountFrame";
+
+const NewPassword = () => {
+    const { t } = useTranslation("account");
+    const { client, user } = useSession();
+    const form = useForm({
+        initial: { password: "" },
+        guard: false,
+        onSubmit: async values => {
+            await changePassword(client, parse(passwordChange, values));
+            await remember({ offerPassword: false, user: { ...user, hasPassword: true } });
+            toast(t("newPassword.saved"));
+        },
+    });
+    return (
+        <AccountFrame icon="lock-reset" title={t("newPassword.title")} hint={t("newPassword.hint")}>
+            <PasswordField
+                pill
+                isNew
+                icon="lock-outline"
+                label={t("newPassword.label")}
+                hint={t("passwordHint", { count: PASSWORD_LENGTH.min })}
+                onSubmitEditing={form.submit}
+                {...form.field("password")}
+            />
+            <Button pill title={t("newPassword.save")} busy={form.busy} onPress={form.submit} />
+            <Button
+                small
+                kind="text"
+                title={t("newPassword.skip")}
+                onPress={() => useSession.setState({ offerPassword: false })}
+            />
+        </AccountFrame>
+    );
+};
+
+export default NewPassword;

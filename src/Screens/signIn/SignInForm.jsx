@@ -1,0 +1,108 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { register, requestMagicLink, signIn } from "../../Api/signIn/users";
+import {
+    Button,
+    Column,
+    Divider,
+    Notice,
+    PasswordField,
+    Row,
+    Text,
+    TextField,
+} from "../../Components";
+import { errorText } from "../../Config/errorText";
+import { useForm } from "../../Hooks";
+import { credentials, linkRequest, PASSWORD_LENGTH, registration } from "../../Protocol/signIn";
+import { parse } from "../../Rules/fields";
+import { enter } from "../../stores/signIn";
+import { useSession } from "../../stores/session";
+
+const SignInForm = () => {
+    const { t } = useTranslation("account");
+    const [isNew, setIsNew] = useState(false);
+    const [notice, setNotice] = useState(null);
+
+    const byPassword = values =>
+        enter(client =>
+            isNew
+                ? register(client, parse(registration, values))
+                : signIn(client, parse(credentials, values)),
+        );
+    const byLink = async values => {
+        const { email } = parse(linkRequest, values);
+        await requestMagicLink(useSession.getState().client, email);
+        setNotice({ hue: "green", text: t("linkSent", { email }) });
+    };
+    const form = useForm({
+        initial: { email: "", password: "" },
+        guard: false,
+        onSubmit: async (values, send) => {
+            setNotice(null);
+            try {
+                await send(values);
+            } catch (error) {
+                if (error.field) throw error;
+                setNotice({ hue: "red", text: errorText(error) });
+            }
+        },
+    });
+    const submit = () => form.submit(byPassword);
+
+    return (
+        <>
+            <TextField
+                pill
+                kind="email"
+                icon="email-outline"
+                autoComplete="email"
+                label={t("email")}
+                {...form.field("email")}
+            />
+            <PasswordField
+                pill
+                isNew={isNew}
+                icon="lock-outline"
+                label={t("password")}
+                hint={isNew && t("passwordHint", { count: PASSWORD_LENGTH.min })}
+                onSubmitEditing={submit}
+                {...form.field("password")}
+            />
+            <Notice {...notice} />
+            <Button
+                pill
+                title={t(isNew ? "createAccount" : "signIn")}
+                busy={form.busy}
+                onPress={submit}
+            />
+            <Row>
+                <Column grow>
+                    <Divider />
+                </Column>
+                <Text variant="caption" tone="muted">
+                    {t("or")}
+                </Text>
+                <Column grow>
+                    <Divider />
+                </Column>
+            </Row>
+            <Column gap="xs">
+                <Button
+                    pill
+                    kind="outline"
+                    title={t("emailLink")}
+                    disabled={form.busy}
+                    onPress={() => form.submit(byLink)}
+                />
+                <Button
+                    small
+                    kind="text"
+                    title={t(isNew ? "haveAccount" : "newHere")}
+                    onPress={() => setIsNew(!isNew)}
+                />
+            </Column>
+        </>
+    );
+};
+
+export default SignInForm;

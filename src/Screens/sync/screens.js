@@ -1,0 +1,3 @@
+import SyncStatus from "./SyncStatus";
+
+export default [{ name: "SyncStatus", component: SyncStatus }];

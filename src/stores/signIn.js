@@ -1,0 +1,158 @@
+import pLimit from "p-limit";
+import * as api from "../Api/signIn/users";
+import i18next from "../Config/i18n";
+import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
+import { insist } from "../Rules/Refusal";
+import { createClient } from "../Sync/client";
+import { closeCurrentShop, openCurrentShop } from "./currentShop";
+import { cleanServerUrl } from "./links";
+import { confirm } from "./messages";
+import { remember, useSession } from "./session";
+import { wipeBusinesses } from "./shopFiles";
+
+const session = useSession.getState;
+
+export const tokens = {
+    read: async () => JSON.parse(await readSecret("tokens")),
+    write: pair => (pair ? writeSecret("tokens", JSON.stringify(pair)) : removeSecret("tokens")),
+};
+
+const NO_TOKENS = { read: async () => null, write: async () => {} };
+
+// Opening, closing and wiping a database never overlap.
+const inTurn = pLimit(1);
+
+const NO_BUSINESS = { businessId: null, locationId: null, account: null };
+
+/** Closes the shop. Its database and outbox stay, unless the business was deleted. */
+const leave = (changes, deletedIds = []) =>
+    inTurn(async () => {
+        const deleted = deletedIds.includes(session().businessId);
+        const toWipe = [...session().deletedIds, ...deletedIds];
+        await Promise.all([
+            closeCurrentShop(),
+            remember({
+                ...NO_BUSINESS,
+                ...changes,
+                deletedIds: toWipe,
+                ...(deleted && { notice: "deleted" }),
+            }),
+        ]);
+        await wipeBusinesses();
+    });
+
+/** Finishes a wipe that was cut short. Should it fail again, the next start tries once more. */
+export const resumeWiping = () => inTurn(() => wipeBusinesses()).catch(() => {});
+
+export const connect = serverUrl => {
+    // Not awaited: closing the shop waits for the very request that was refused.
+    const onSignedOut = ({ deletedBusinessIds } = {}) => {
+        leave({ user: null, notice: session().notice ?? "expired" }, deletedBusinessIds);
+    };
+    return remember({ serverUrl, client: createClient({ serverUrl, tokens, onSignedOut }) });
+};
+
+/** The address is kept only once a server has answered there. */
+export const changeServer = async text => {
+    const serverUrl = cleanServerUrl(text);
+    const health = await api.checkServer(createClient({ serverUrl, tokens: NO_TOKENS }));
+    insist(health?.ok === true, "badServerUrl");
+    await connect(serverUrl);
+    await remember({ demo: health.demo });
+};
+
+/** Learns whether the server is a demo. Without an answer, the last one stands. */
+export const greetServer = () =>
+    api.checkServer(session().client).then(
+        ({ demo }) => remember({ demo: demo ?? null }),
+        () => {},
+    );
+
+export const openBusiness = id =>
+    inTurn(async () => {
+        useSession.setState({ notice: null });
+        await openCurrentShop(id);
+    });
+
+export const switchBusiness = () => leave({ notice: null });
+
+export const refreshAccount = async () => {
+    const account = await api.loadAccount(session().client);
+    if (account.user.id !== session().user?.id) return account;
+    const { deletedBusinessIds } = account;
+    if (deletedBusinessIds.includes(session().businessId)) await leave({}, deletedBusinessIds);
+    else await inTurn(() => wipeBusinesses(deletedBusinessIds));
+    await remember({ account, user: account.user });
+    return account;
+};
+
+/** `signIn(client)` is any way of signing in. With one business and no invite, that business opens. */
+export const enter = async (signIn, changes) => {
+    const { client } = session();
+    const user = await signIn(client);
+    // Should this fail, the list of businesses asks again and says why.
+    const account = await api.loadAccount(client).catch(() => null);
+    await inTurn(() => wipeBusinesses(account?.deletedBusinessIds ?? []));
+    const only =
+        account?.businesses.length === 1 && account.invites.length === 0
+            ? account.businesses[0].id
+            : null;
+    await remember({ ...NO_BUSINESS, user, account, businessId: only, notice: null, ...changes });
+    if (only) await openBusiness(only);
+};
+
+/** The open shop closes first, so that its outbox is never sent in another user's name. */
+export const enterByLink = async token => {
+    const { businessId } = session();
+    await inTurn(closeCurrentShop);
+    try {
+        await enter(
+            async client => {
+                await remember({ businessId: null });
+                return api.verifyMagicLink(client, token);
+            },
+            { link: null, offerPassword: true },
+        );
+    } catch (error) {
+        if (businessId) await openBusiness(businessId);
+        throw error;
+    }
+};
+
+/** `join(client)` creates a business or accepts an invite, and resolves to the business's id. */
+export const joinBusiness = async join => {
+    const businessId = await join(session().client);
+    await remember({ businessId, link: null });
+    await openBusiness(businessId);
+    refreshAccount().catch(() => {});
+};
+
+// The tokens go at once. Closing can outlast the next sign-in, whose tokens must stay.
+const endSession = (notice, deletedIds) =>
+    Promise.all([
+        api.signOut(session().client),
+        leave({ user: null, offerPassword: false, notice }, deletedIds),
+    ]);
+
+/** Wipes the open business from this device and returns to Welcome. */
+export const leaveDeletedBusiness = () => endSession("deleted", [session().businessId]);
+
+export const leaveAfterRemoval = () => leave({ notice: "removed" });
+
+export const signOut = () => endSession(null);
+
+export const confirmSignOut = async () => {
+    const { t } = i18next;
+    const { shop, status } = session();
+    const count = shop ? status.pending + status.refused : 0;
+    const message = count ? t("signOutDialog.pending", { count }) : t("signOutDialog.message");
+    if (
+        await confirm({
+            title: t("signOutDialog.title"),
+            message,
+            confirmLabel: t("signOut"),
+            danger: true,
+        })
+    )
+        await signOut();
+};

@@ -1,0 +1,10 @@
+import * as contacts from "./contacts.js";
+import * as counter from "./counter.js";
+import * as money from "./money.js";
+import * as products from "./products.js";
+import * as purchasing from "./purchasing.js";
+import * as selling from "./selling.js";
+import * as stock from "./stock.js";
+
+// A feature shows itself off with any of `setUp(demo)`, and `morning` and `evening(demo, when)`.
+export default [contacts, counter, money, products, purchasing, selling, stock];

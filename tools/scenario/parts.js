@@ -1,0 +1,31 @@
+import { findByScan, findBySku } from "../../src/Api/products/products.js";
+
+// What the steps share.
+
+export const thousandths = value => (value === undefined ? undefined : Math.round(value * 1000));
+
+export const REASON = "Scenario";
+
+export const goods = async ({ shop }, { sku, scan, qty = 1 }) => ({
+    productId: (await (scan ? findByScan(shop, scan) : findBySku(shop, sku)))?.id,
+    qty: thousandths(qty),
+});
+
+export const pick = (object, keys) =>
+    Object.fromEntries(keys.map(key => [key, object?.[key] ?? null]));
+
+export const everyPage = async (search, shop, options) => {
+    const all = [];
+    for (let offset = 0; offset !== null;) {
+        const page = await search(shop, { ...options, offset });
+        all.push(...page.items);
+        offset = page.next;
+    }
+    return all;
+};
+
+export const filterOf = ({ locationId }, { from, to, location }) => ({
+    from,
+    to,
+    locationId: location && locationId,
+});
