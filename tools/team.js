@@ -17,10 +17,11 @@ const BUSINESS = {
 
 /**
  * Sets a business up on a running server as its people would, and gives its devices. With a
- * `folder` they keep their databases there; `credentialsOf(role)` chooses the sign-ins.
+ * `folder` they keep their databases there; `credentialsOf(role)` chooses the sign-ins. Devices
+ * that are given a `clock` trust it over the server's, unless `trustsClock` is false.
  */
 export const openBusiness = async (serverUrl, options = {}) => {
-    const { folder, clock, business = {} } = options;
+    const { folder, clock, trustsClock = Boolean(clock), business = {} } = options;
     const { plan, locations, ...details } = { ...BUSINESS, ...business };
     const credentialsOf =
         options.credentialsOf ??
@@ -49,7 +50,14 @@ export const openBusiness = async (serverUrl, options = {}) => {
     const addDevice = async account => {
         const { client, userId } = account;
         const file = folder && path.join(folder, `${businessId}-${devices.length}.db`);
-        const shop = await openNodeDevice({ client, userId, businessId, clock, path: file });
+        const shop = await openNodeDevice({
+            client,
+            userId,
+            businessId,
+            clock,
+            trustsClock,
+            path: file,
+        });
         devices.push(Object.assign(shop, { account }));
         await syncOrThrow(shop);
         return shop;

@@ -13,7 +13,8 @@ import { prepared } from "../storage/prepared.js";
 import { openCosting } from "./costing.js";
 import { openRecords } from "./sealedRecords.js";
 
-const createBooks = (records, costing, businessId, now) => {
+const createBooks = (records, costing, businessId, time) => {
+    const now = time.now();
     const row = async (kind, id) => (await records.findRows(kind, [id]))[0];
 
     const putProduct = async (current, next, edit) => {
@@ -45,6 +46,7 @@ const createBooks = (records, costing, businessId, now) => {
         // The `world` that operations judge by.
         isServer: true,
         now,
+        hear: time.hear,
         row,
         rows: records.allRows,
         activeCount: records.activeCount,
@@ -126,7 +128,7 @@ export const changeBooks = async (vault, trx, businessId, work) => {
         version,
     });
     const costing = openCosting(records, foldedVersion);
-    const result = await work(createBooks(records, costing, businessId, Date.now()));
+    const result = await work(createBooks(records, costing, businessId, vault.timeOf(businessId)));
     await records.save();
     await saveCounters(trx, businessId, records.version, costing.foldedVersion);
     return result;

@@ -85,7 +85,7 @@ export const pull = async (vault, member, cursor, limit = PULL_PAGE.most) => {
         epoch,
         scope,
         version,
-        now: Date.now(),
+        now: vault.timeOf(businessId).now(),
         member: { userId, role, locationIds },
         rows: rows.texts,
         documents: documents.texts,

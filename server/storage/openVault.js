@@ -1,4 +1,5 @@
 import { LRUCache } from "lru-cache";
+import { businessTime } from "./businessTime.js";
 import { createMasterKey, findMasterKey, newMasterKey, requireMasterKey } from "./masterKey.js";
 import { migrate } from "./migrate.js";
 import { postgresBackend } from "./postgres.js";
@@ -48,6 +49,7 @@ export const openVault = async settings => {
         accountKeys: createKeys(masterKey, "accounts"),
         tokenSecret: deriveKey(masterKey, "tokens"),
         keysFor: async businessId => businessKeys.memo(businessId),
+        timeOf: businessTime(settings.clock),
         transaction,
         /** For the writes that come in crowds. PostgreSQL shares its flushes by itself. */
         busyTransaction: dialect === "sqlite" ? sharedCommits(db) : transaction,

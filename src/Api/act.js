@@ -2,10 +2,10 @@ import { findDocument } from "../Database/documents.js";
 import { enqueue } from "../Database/outbox.js";
 import { findRow } from "../Database/rows.js";
 import { worldOf } from "../Database/world.js";
-import { dayOf, later } from "../Rules/dates.js";
 import { newId } from "../Rules/ids.js";
 import { runOperation } from "../Rules/records/operations.js";
 import { insist } from "../Rules/Refusal.js";
+import { stampsFor } from "./stamps.js";
 
 export const need = (shop, permission) => insist(shop.can(permission), "forbidden");
 
@@ -21,13 +21,7 @@ export const mustFind = async (db, kind, id, field = null) => {
 export const toolsFor = (shop, change) => ({
     tx: change.tx,
     change,
-
-    /** Now, or just after the record that the action refers to if a clock put that later. */
-    stamp(after = { at: 0, date: "" }) {
-        const at = Math.max(shop.now(), after.at + 1);
-        const date = later(dayOf(at, shop.business.timeZone), after.date);
-        return { at, date, deviceId: change.meta.prefix };
-    },
+    ...stampsFor(shop, change),
 
     /** The next number of a series on this device, such as A-0042 or A-P0007. */
     number(series = "") {

@@ -1,6 +1,7 @@
 import { openBooks } from "../Database/books.js";
-import { dayOf, notBefore } from "../Rules/dates.js";
+import { dayOf } from "../Rules/dates.js";
 import { can, reaches } from "../Rules/business/roles.js";
+import { openClock } from "../Sync/clock.js";
 import { createSync } from "../Sync/engine.js";
 
 /** One user's working copy of one business. Every other Api function takes it first. */
@@ -11,6 +12,7 @@ export const openShop = async ({
     userId,
     businessId,
     clock = Date.now,
+    trustsClock = false,
 }) => {
     const listeners = new Set();
     let sync = null;
@@ -22,9 +24,9 @@ export const openShop = async ({
     const closing = new AbortController();
     const request = config => client.request({ ...config, businessId, signal: closing.signal });
     const cursorKey = `cursor.${userId}.${businessId}`;
-    sync = createSync({ books, request, storage, cursorKey, clock, emit });
+    const time = openClock({ books, clock, trustsClock });
+    sync = createSync({ books, request, storage, cursorKey, clock, time, emit });
     await sync.load();
-    let lastMoment = 0;
 
     return {
         userId,
@@ -60,14 +62,9 @@ export const openShop = async ({
             return this.member !== null && can(this.member, permission, books.business);
         },
 
-        today: () => dayOf(clock(), books.business.timeZone),
+        today: () => dayOf(time.read(), books.business.timeZone),
 
-        /** The time, nudged so that an action follows this device's last, and any stock move it has seen. */
-        now() {
-            const now = notBefore(clock(), (books.meta.lastMoved ?? 0) + 1);
-            lastMoment = now <= lastMoment && lastMoment - now < 60_000 ? lastMoment + 1 : now;
-            return lastMoment;
-        },
+        now: time.next,
 
         subscribe(listener) {
             listeners.add(listener);

@@ -24,6 +24,8 @@ export default {
         badTimeZone: "Choose a time zone from the list.",
         badRate: "A tax rate is from 0 to 100.",
         badTerms: "Terms are a whole number of days, up to {{limit}}.",
+        impossibleYear: "That date is more than 20 years ago. Check the year.",
+        booksClosed: "The books are closed up to {{date}}. The owner can open them in Settings.",
         futureDate: "The date cannot be in the future.",
         noLines: "Add at least one product.",
         repeatedLine: "A product is on this list twice.",

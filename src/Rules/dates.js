@@ -23,8 +23,10 @@ export const isTimeZone = name => moment.tz.zone(name) !== null;
 
 export const later = (a, b) => (a > b ? a : b);
 
-/** Makes up for a clock that is slow by a time zone at most. One that is further out is only warned of. */
-export const notBefore = (now, seen) => (seen > now && seen - now < 14 * 3_600_000 ? seen : now);
+export const earlier = (a, b) => (a < b ? a : b);
+
+/** The last moment of a business date. */
+export const endOfDay = (date, timeZone) => moment.tz(date, timeZone).endOf("day").valueOf();
 
 /** A range that holds every date, for queries whose range is left open. */
 export const ALL_TIME = { from: "1000-01-01", to: "2999-12-31" };

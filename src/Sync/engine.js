@@ -17,14 +17,13 @@ const claimPrefix = async ({ books, request }) => {
 };
 
 /** Keeps one device and the server in step. Failures are retried for ever, with backoff. */
-export const createSync = ({ books, request, storage, cursorKey, clock, emit }) => {
+export const createSync = ({ books, request, storage, cursorKey, clock, time, emit }) => {
     const syncedKey = `${cursorKey}.at`;
     let state = {
         syncing: false,
         offline: false,
         progress: books.meta.historyReady ? null : 0,
         lastSyncedAt: null,
-        clockSkewMs: 0,
         lastError: null,
         access: "ok",
     };
@@ -39,7 +38,7 @@ export const createSync = ({ books, request, storage, cursorKey, clock, emit }) 
         state = { ...state, ...update };
         emit({ type: "status", status: sync.status });
     };
-    const channel = { books, request, storage, cursorKey, report };
+    const channel = { books, request, storage, cursorKey, time, report };
 
     const exchange = async () => {
         if (!books.meta.prefix) await claimPrefix(channel);
@@ -52,7 +51,7 @@ export const createSync = ({ books, request, storage, cursorKey, clock, emit }) 
         }
         const lastSyncedAt = clock();
         await storage.setItem(syncedKey, String(lastSyncedAt));
-        report({ lastSyncedAt, clockSkewMs: lastSyncedAt - serverNow });
+        report({ lastSyncedAt });
         await sendPhotos(channel);
     };
 
@@ -81,7 +80,7 @@ export const createSync = ({ books, request, storage, cursorKey, clock, emit }) 
 
     const sync = {
         get status() {
-            return { ...state, ...books.counts };
+            return { ...state, ...books.counts, wrongClock: time.isWrong() };
         },
 
         /** Runs `work` while no sync is under way. */

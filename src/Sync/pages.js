@@ -16,11 +16,13 @@ const transformResponse = [
 const fetchPage = async (channel, since) => {
     const limit = channel.pageRecords ?? PULL_PAGE.most;
     channel.pageRecords = Math.max(PULL_PAGE.fewest, Math.ceil(limit / 4));
-    const page = await channel.request({
-        url: "/sync/pull",
-        params: { since, limit },
-        transformResponse,
-    });
+    const page = await channel.time.timing(() =>
+        channel.request({
+            url: "/sync/pull",
+            params: { since, limit },
+            transformResponse,
+        }),
+    );
     insist(page, "serverFault");
     channel.pageRecords = Math.min(2 * limit, PULL_PAGE.most);
     return page;

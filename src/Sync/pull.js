@@ -5,7 +5,6 @@ import { requeue, settleAccepted } from "../Database/outbox.js";
 import { forgetPulled } from "../Database/rebuild.js";
 import { putPulledRows } from "../Database/rows.js";
 import { newId } from "../Rules/ids.js";
-import { lastMoved } from "../Rules/records/time.js";
 import { longChange, STEP } from "./longChange.js";
 import { openPages } from "./pages.js";
 
@@ -40,12 +39,11 @@ const writeRecords = async (change, { rows, documents }) => {
     const docs = parsed(documents);
     await putPulledRows(change, parsed(rows));
     await putPulledDocuments(change, docs, documents);
-    change.meta.lastMoved = lastMoved(docs, change.meta.lastMoved);
     return rows.length + documents.length > 0;
 };
 
 /** Writes as much as suits one transaction. Returns the last page that it finished, if any. */
-const writeSome = async (books, pages) => {
+const writeSome = async ({ books, time }, pages) => {
     let finished = null;
     let altered = false;
     await longChange(books, async change => {
@@ -54,6 +52,7 @@ const writeSome = async (books, pages) => {
         change.quiet = !altered;
         if (!pages.isRead()) return true;
         finished = pages.current;
+        await time.save(change);
         const { more, moreRows, version, now } = finished;
         const opensTill = !moreRows && !meta.rowsReady;
         if (opensTill) meta.rowsReady = true;
@@ -90,7 +89,7 @@ const writeAll = async (channel, pages, cursor) => {
             await books.change(change => startAgain(change, page));
             if (epoch !== undefined) return null;
         }
-        const finished = await writeSome(books, pages);
+        const finished = await writeSome(channel, pages);
         if (!finished) continue;
         if (finished.cursor !== cursor) await saveCursor(channel, finished.cursor);
         if (!finished.more && !books.meta.historyReady) await finishFirstSync(books);

@@ -75,6 +75,6 @@ export const checkNoCosts = async shop => {
     const held = JSON.stringify(await snapshot(shop, RECORDS));
     assert.doesNotMatch(held, /cost\w*\\+":\d{1,9}\b|"supplier\\/i, "a cashier holds a cost");
     const spent =
-        "SELECT 1 FROM movements WHERE cost UNION SELECT 1 FROM counts WHERE unitCost UNION SELECT 1 FROM days WHERE cost";
+        "SELECT 1 FROM movements WHERE cost UNION SELECT 1 FROM counts WHERE unitCost UNION SELECT 1 FROM days WHERE measure = 'cost' AND amount";
     assert.equal(await shop.db.get(spent), undefined, "a cashier holds a cost");
 };

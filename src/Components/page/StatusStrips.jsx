@@ -6,13 +6,7 @@ import { isWritable } from "../../Rules/business/plans";
 import { useSession } from "../../stores/session";
 import Text from "../display/Text";
 
-const CLOCK_TOLERANCE_MS = 10 * 60_000;
-
-const factsOf = ({ offline, clockSkewMs, progress }) => ({
-    offline,
-    progress,
-    wrongClock: Math.abs(clockSkewMs) > CLOCK_TOLERANCE_MS,
-});
+const factsOf = ({ offline, wrongClock, progress }) => ({ offline, wrongClock, progress });
 
 const StatusStrips = () => {
     const { t } = useTranslation();

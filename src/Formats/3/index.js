@@ -6,6 +6,16 @@ import purchasing from "./purchasing.js";
 import selling from "./selling.js";
 import stock from "./stock.js";
 import sync from "./sync.js";
+import time from "./time.js";
 
-// Stock comes first, since it reads the costs that the others drop.
-export const toFormat3 = combine([stock, sync, products, selling, contacts, purchasing, counter]);
+// Stock comes early, since it reads the costs that the others drop.
+export const toFormat3 = combine([
+    time,
+    stock,
+    sync,
+    products,
+    selling,
+    contacts,
+    purchasing,
+    counter,
+]);

@@ -13,6 +13,7 @@ const HOLDERS = {
     takePayments: OFFICE,
     editContacts: MANAGERS,
     recordMoney: OFFICE,
+    giveDates: OFFICE,
     seeAllSales: OFFICE,
     seeCosts: OFFICE,
     seeReports: OFFICE,

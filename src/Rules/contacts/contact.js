@@ -3,9 +3,9 @@ import { can } from "../business/roles.js";
 import * as f from "../fields.js";
 import { LIMITS } from "../limits.js";
 import * as p from "../records/parts.js";
-import { editDocument, editOf, saving } from "../records/saving.js";
+import { editDocument, saving } from "../records/saving.js";
 import { insist } from "../Refusal.js";
-import { openingField, replaceOpening } from "./opening.js";
+import { openingBy, openingField, replaceOpening } from "./opening.js";
 
 export const contactFields = {
     name: f.name,
@@ -42,6 +42,7 @@ const saveContact = saving({
     fields: { ...contactFields, kind: f.party },
     required: ["name", "kind"],
     extra: { opening: openingField },
+    heard: payload => ({ ...payload, opening: openingBy(payload.date, payload.opening) }),
     needs: payload => (isPlainNewCustomer(payload) ? "addCustomers" : "editContacts"),
     async check(world, next, current, payload, id) {
         insist(!current || (payload.patch.kind ?? current.kind) === current.kind, "wrongParty");
@@ -60,7 +61,7 @@ const remindContact = {
             documents: [
                 editDocument(world, id, payload, { kind: "contact", row, patch, isNew: false }),
             ],
-            edits: [editOf(world, "contact", row.id, patch, payload.at)],
+            edits: [{ kind: "contact", id: row.id, patch, at: payload.at }],
         };
     },
 };

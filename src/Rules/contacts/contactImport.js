@@ -2,9 +2,8 @@ import * as v from "valibot";
 import * as f from "../fields.js";
 import { LIMITS } from "../limits.js";
 import * as p from "../records/parts.js";
-import { editOf } from "../records/saving.js";
 import { contactFields } from "./contact.js";
-import { openingDocument, openingField, replaceOpening } from "./opening.js";
+import { openingBy, openingDocument, openingField, replaceOpening } from "./opening.js";
 
 const importContacts = {
     schema: v.strictObject({
@@ -21,6 +20,13 @@ const importContacts = {
             }),
             LIMITS.importChunk,
         ),
+    }),
+    heard: payload => ({
+        ...payload,
+        contacts: payload.contacts.map(one => ({
+            ...one,
+            opening: openingBy(payload.date, one.opening),
+        })),
     }),
     needs: "editContacts",
     async run(world, id, payload) {
@@ -48,7 +54,10 @@ const importContacts = {
         return {
             documents: [p.newDocument(world, id, "import", summary), ...openings],
             edits: rows.map(row => ({
-                ...editOf(world, "contact", row.id, row.patch, at),
+                kind: "contact",
+                id: row.id,
+                patch: row.patch,
+                at,
                 isNew: true,
             })),
         };

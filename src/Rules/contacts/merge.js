@@ -1,7 +1,6 @@
 import * as v from "valibot";
 import * as f from "../fields.js";
 import * as p from "../records/parts.js";
-import { editOf } from "../records/saving.js";
 import { insist } from "../Refusal.js";
 
 const closesLoop = async (world, contact, into) => {
@@ -25,13 +24,12 @@ const mergeContact = {
         const dropped = await closesLoop(world, contact, into);
         insist(!dropped || world.isServer, "mergeLoop");
         const fields = { ...payload, contactName: contact.name, intoName: into?.name, dropped };
-        const edit = editOf(
-            world,
-            "contact",
-            contact.id,
-            { mergedInto: payload.intoId },
-            payload.at,
-        );
+        const edit = {
+            kind: "contact",
+            id: contact.id,
+            patch: { mergedInto: payload.intoId },
+            at: payload.at,
+        };
         return {
             documents: [p.newDocument(world, id, "merge", fields)],
             edits: dropped ? [] : [edit],

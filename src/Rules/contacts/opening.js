@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { earlier } from "../dates.js";
 import * as f from "../fields.js";
 import { partId } from "../ids.js";
 import * as p from "../records/parts.js";
@@ -6,6 +7,10 @@ import { posting } from "./entries.js";
 import { dueDate } from "./ledger.js";
 
 export const openingField = v.optional(v.strictObject({ amount: f.signedAmount, date: f.date }));
+
+/** An opening balance from a clock that ran ahead is dated no later than the server's day. */
+export const openingBy = (today, opening) =>
+    opening && { ...opening, date: earlier(opening.date, today) };
 
 export const openingDocument = (world, id, stamp, contact, { amount, date }) =>
     p.newDocument(world, partId(id, "opening"), "opening", {

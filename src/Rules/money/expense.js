@@ -2,6 +2,7 @@ import * as v from "valibot";
 import * as f from "../fields.js";
 import * as p from "../records/parts.js";
 import { saving } from "../records/saving.js";
+import { checkChosenDate, checkOpen } from "../records/time.js";
 
 const expenseFields = {
     locationId: f.id,
@@ -23,7 +24,15 @@ const saveExpense = saving({
     required: ["category", "amount", "date", "locationId"],
     needs: "recordMoney",
     movesMoney: () => true,
-    check: (world, next, current) => p.checkLocations(world, next, current, { money: true }),
+    heard: ({ patch, ...payload }) => ({
+        ...payload,
+        patch: patch.date > payload.date ? { ...patch, date: payload.date } : patch,
+    }),
+    check(world, next, current, payload) {
+        if (current) checkOpen(world, current.date);
+        if (next.date !== current?.date) checkChosenDate(world, next.date, payload.date);
+        return p.checkLocations(world, next, current, { money: true });
+    },
 });
 
 export default { kind: "expense", defaults, operations: { saveExpense }, isLocated: true };

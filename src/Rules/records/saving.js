@@ -18,14 +18,6 @@ export const editDocument = (world, id, stamp, { kind, row, patch, isNew }) =>
         patch: isNew ? undefined : patch,
     });
 
-/** A stamp from a clock that runs ahead would otherwise beat every later edit. */
-export const editOf = (world, kind, id, patch, at) => ({
-    kind,
-    id,
-    patch,
-    at: world.isServer ? Math.min(at, world.now) : at,
-});
-
 /**
  * The operation that creates or edits one kind of row. `check(world, next, current, payload)`
  * sees the row as it would become, and may return further records to write. `catchUp(world, row)`
@@ -50,7 +42,7 @@ export const saving = ({ kind, fields, defaults, required, extra, check, catchUp
         } else {
             p.present(world, current);
         }
-        const change = { ...editOf(world, kind, rowId, patch, at), isNew };
+        const change = { kind, id: rowId, patch, at, isNew };
         const row = applyEdit(current, change, defaults);
         const further = (await check?.(world, row, current, payload, id)) ?? [];
         const logged = editDocument(world, id, payload, { kind, row, patch, isNew });

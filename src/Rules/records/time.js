@@ -1,20 +1,39 @@
-import { momentOf } from "../stock/movements.js";
-import { DOCUMENTS } from "./registry.js";
+import { addDays, dayOf, daysBetween, earlier } from "../dates.js";
+import { insist } from "../Refusal.js";
 
-/** How far a clock that is set by the network may run ahead of the server's. */
-const CLOCK_SLACK_MS = 5000;
+/** Nobody enters paper older than this, so such a date is a slip of the finger. */
+const OLDEST_DAYS = 20 * 366;
 
-const movesStock = doc => Boolean(DOCUMENTS[doc.kind].movements);
+/** The device keeps the books closed. What it recorded before it knew of that still arrives. */
+export const checkOpen = ({ isServer, business: { closedThrough } }, date, field = "date") =>
+    insist(
+        isServer || !closedThrough || date > closedThrough,
+        "booksClosed",
+        { date: closedThrough },
+        field,
+    );
 
-/**
- * Goods moved no later than the server heard of it. A count from a clock that runs ahead would
- * otherwise swallow the sales that follow it, and a sale would come off again after a count.
- */
-export const heardAt = (doc, now) => {
-    const latestAt = now + CLOCK_SLACK_MS;
-    return doc.at > latestAt && movesStock(doc) ? { ...doc, latestAt } : doc;
+/** Checks a date that someone chose, on the device where they chose it. */
+export const checkChosenDate = (world, date, today, field = "date") => {
+    if (world.isServer) return;
+    insist(date <= today, "futureDate", {}, field);
+    insist(daysBetween(date, today) <= OLDEST_DAYS, "impossibleYear", {}, field);
+    checkOpen(world, date, field);
 };
 
-/** The latest moment at which any of the server's documents moved stock, or else `since`. */
-export const lastMoved = (docs, since = 0) =>
-    docs.reduce((last, doc) => (movesStock(doc) ? Math.max(last, momentOf(doc)) : last), since);
+/**
+ * What was recorded ahead of the server's time takes the moment at which the server heard of it, with
+ * that business date. Its due date moves by as many days.
+ */
+export const heardAt = (payload, at, timeZone) => {
+    if (payload.at <= at && payload.enteredAt) return { ...payload, enteredAt: at };
+    const date = earlier(payload.date, dayOf(at, timeZone));
+    const due = payload.due && addDays(payload.due, daysBetween(payload.date, date));
+    return {
+        ...payload,
+        at,
+        date,
+        ...(due && { due }),
+        ...(payload.enteredAt && { enteredAt: at }),
+    };
+};

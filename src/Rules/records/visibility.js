@@ -18,9 +18,9 @@ const effectsOnly = (doc, member) => {
     const stock = stockEffectsFor(member, doc, effects);
     const isEmpty = [entries, ...Object.values(stock)].every(list => list.length === 0);
     if (isEmpty && !DOCUMENTS[doc.kind].concerns?.(member, doc)) return null;
-    const { id, kind, at, latestAt, date, reverses } = doc;
+    const { id, kind, at, date, reverses } = doc;
     const links = can(member, "refund") && !reverses ? effects.linksOf(doc) : [];
-    const known = { id, kind, at, latestAt, date, reverses };
+    const known = { id, kind, at, date, reverses };
     return { ...known, ...(links.length > 0 && { links }), partial: true, entries, ...stock };
 };
 

@@ -87,7 +87,7 @@ export default {
     cashierFields: [
         ...["number", "locationId", "party", "contactId", "contactName", "due", "balanceBefore"],
         ...["taxRate", "pricesIncludeTax", "subtotal", "discount", "tax", "taxBase", "total"],
-        ...["tenders", "paid", "change", "latestAt"],
+        ...["tenders", "paid", "change"],
         {
             lines: [
                 ...["productId", "name", "qty", "unitPrice", "listPrice"],

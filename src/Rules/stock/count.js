@@ -2,7 +2,7 @@ import * as f from "../fields.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
 import { costed, goods } from "./goods.js";
-import { correct, eachLine, momentOf } from "./movements.js";
+import { correct, eachLine } from "./movements.js";
 
 const count = {
     schema: p.stockPayload({
@@ -13,6 +13,10 @@ const count = {
             expected: f.signedQty,
             expiry: f.maybe(f.date),
         }),
+    }),
+    heard: payload => ({
+        ...payload,
+        lines: payload.lines.map(line => ({ ...line, at: Math.min(line.at, payload.at) })),
     }),
     needs: "manageStock",
     async run(world, id, payload) {
@@ -40,7 +44,7 @@ export default {
         doc.lines.map(({ productId, at, counted, expiry, unitCost }) => ({
             productId,
             locationId: doc.locationId,
-            at: momentOf(doc, at),
+            at,
             counted,
             expiry,
             unitCost,

@@ -2,8 +2,6 @@ import { amountOf, minus, sum } from "../arithmetic.js";
 import { reaches } from "../business/roles.js";
 import { only } from "../records/only.js";
 
-export const momentOf = (doc, at = doc.at) => Math.min(at, doc.latestAt ?? at);
-
 /**
  * One line's movements: one for each batch and one for undated stock. The line's money (`sold`,
  * `revenue`, and `cost` spent) rides on the first.
@@ -17,7 +15,7 @@ export const move = (doc, type, line, qty, extra) => {
         productId: line.productId,
         locationId: extra?.locationId ?? doc.locationId,
         date: doc.date,
-        at: momentOf(doc, line.at),
+        at: line.at ?? doc.at,
         qty: qty < 0 ? minus(part.qty) : part.qty,
         expiry: part.expiry,
         unitCost: line.unitCost ?? 0,
@@ -35,7 +33,7 @@ const NO_MONEY = { sold: 0, revenue: 0, cost: 0 };
 /** The goods come back now, while the takings leave the day on which they were counted. */
 export const undoneMovements = (doc, movements) =>
     movements.flatMap(was => {
-        const back = { ...was, ...NO_MONEY, type: doc.kind, at: momentOf(doc) };
+        const back = { ...was, ...NO_MONEY, type: doc.kind, at: doc.at };
         const goods = { ...back, date: doc.date, qty: minus(was.qty) };
         if (was.sold === 0) return [goods];
         const money = { sold: -was.sold, revenue: minus(was.revenue), cost: minus(was.cost) };

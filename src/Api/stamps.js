@@ -1,0 +1,47 @@
+import { dayOf, endOfDay, later } from "../Rules/dates.js";
+import * as f from "../Rules/fields.js";
+import { checkChosenDate } from "../Rules/records/time.js";
+import { insist } from "../Rules/Refusal.js";
+
+/** Two good clocks differ by less. A record that is further ahead had a wrong one. */
+const CLOCK_SLACK_MS = 5 * 60_000;
+
+const LAST_COUNT = `SELECT (SELECT min(value ->> 'at') FROM json_each(body, '$.lines')) AS at
+    FROM documents WHERE kind = 'count' AND date = ? AND locationId = ? ORDER BY documents.at DESC LIMIT 1`;
+
+/** The ways to say when an action counts, inside its transaction. */
+export const stampsFor = (shop, { tx, meta }) => {
+    const { timeZone, currency } = shop.business;
+
+    /** Now, or just after the record that the action refers to if another clock put that a little later. */
+    const stamp = (after = { at: 0 }) => {
+        const now = (meta.lastRecordAt = shop.now());
+        const at = after.at - now < CLOCK_SLACK_MS ? later(now, after.at + 1) : now;
+        return { at, date: dayOf(at, timeZone), deviceId: meta.prefix, currency };
+    };
+
+    /** The moment of an earlier record, for the action that takes its place. */
+    const stampAs = ({ at, date }) => {
+        const now = stamp();
+        return { ...now, at, date, enteredAt: now.at };
+    };
+
+    /**
+     * A date that someone chose, or now without one. An earlier day's record counts at the end of that
+     * day, but before the day's last stock count at `locationId`, and never before `after`.
+     */
+    const stampOn = async (chosen, { locationId, after } = {}) => {
+        const now = stamp(after);
+        if (!chosen || chosen === now.date) return now;
+        const date = f.parse(f.date, chosen);
+        insist(shop.can("giveDates"), "forbidden");
+        checkChosenDate(shop, date, now.date);
+        const count = locationId && (await tx.get(LAST_COUNT, [date, locationId]));
+        // A second is left, so that what refers to such a record can follow it within the day.
+        const at = count ? count.at - 1 : endOfDay(date, timeZone) - 1000;
+        const following = after?.date === date ? later(at, after.at + 1) : at;
+        return { ...now, at: following, date, enteredAt: now.at };
+    };
+
+    return { stamp, stampAs, stampOn };
+};
