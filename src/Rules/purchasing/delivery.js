@@ -8,7 +8,7 @@ import { derivedEdit } from "../records/edits.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
 import { lineCost, tendered } from "../selling/pricing.js";
-import { eachLine, move } from "../stock/movements.js";
+import { eachLine, received } from "../stock/movements.js";
 import { costAfterReceiving, costAfterUndoing } from "../stock/stock.js";
 
 export const goods = { productId: f.id, name: f.name, qty: f.positiveQty, unitCost: f.amount };
@@ -114,10 +114,9 @@ export default {
     group: "stock",
     sheet: "purchases",
     operations: { delivery },
-    movements: eachLine((doc, line) => {
-        const batches = line.expiry ? [{ expiry: line.expiry, qty: line.qty }] : [];
-        return move(doc, "receive", { ...line, batches }, line.qty);
-    }),
+    movements: eachLine((doc, line, index) =>
+        received(doc, line, { index, qty: line.qty, value: lineCost(line) }),
+    ),
     entries: doc => posting(doc, doc.total),
     links: doc => (doc.orderId ? [doc.orderId] : []),
     reversal: {

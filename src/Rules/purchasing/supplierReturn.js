@@ -3,7 +3,7 @@ import { posting } from "../contacts/entries.js";
 import * as f from "../fields.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
-import { eachLine, move } from "../stock/movements.js";
+import { eachLine, sentBack } from "../stock/movements.js";
 import { goods, totalOf } from "./delivery.js";
 import { leftToSendBack } from "./purchasing.js";
 
@@ -44,7 +44,9 @@ export default {
     group: "stock",
     sheet: "purchases",
     operations: { supplierReturn },
-    movements: eachLine((doc, line) => move(doc, "supplier_return", line, -line.qty)),
+    movements: eachLine((doc, line, index) =>
+        sentBack(doc, line, { index, value: lineCost(line) }),
+    ),
     entries: doc => posting(doc, minus(doc.total), doc.deliveryId && { bills: [doc.deliveryId] }),
     links: doc => (doc.deliveryId ? [doc.deliveryId] : []),
     reversal: { needs: "manageStock" },

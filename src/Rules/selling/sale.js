@@ -6,7 +6,7 @@ import * as f from "../fields.js";
 import { dayTotals } from "../money/totals.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
-import { eachLine, move } from "../stock/movements.js";
+import { eachLine, sold } from "../stock/movements.js";
 import { checkSale, lineCost, lineRevenue, takings } from "./pricing.js";
 
 /** A cashier's device holds no costs, so the server supplies those in force at the sale's time. */
@@ -60,12 +60,8 @@ export default {
     group: "selling",
     sheet: "sales",
     operations: { sale },
-    movements: eachLine((doc, line) =>
-        move(doc, "sale", line, -line.qty, {
-            sold: line.qty,
-            revenue: lineRevenue(line, doc),
-            cost: lineCost(line),
-        }),
+    movements: eachLine((doc, line, index) =>
+        sold(doc, line, { index, revenue: lineRevenue(line, doc) }),
     ),
     entries: doc => posting(doc, doc.total - doc.paid),
     totals: doc =>

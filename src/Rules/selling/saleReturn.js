@@ -6,7 +6,7 @@ import * as f from "../fields.js";
 import { dayTotals } from "../money/totals.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
-import { eachLine, move } from "../stock/movements.js";
+import { eachLine, returned } from "../stock/movements.js";
 import { priceReturn, roundingSlack } from "./returns.js";
 
 const saleReturn = {
@@ -51,12 +51,9 @@ export default {
     group: "selling",
     sheet: "returns",
     operations: { saleReturn },
-    movements: eachLine((doc, line) => {
-        const money = { sold: -line.qty, revenue: minus(line.revenue) };
-        return doc.restock
-            ? move(doc, "return", line, line.qty, { ...money, cost: minus(line.cost) })
-            : move(doc, "return", { ...line, batches: [] }, 0, money);
-    }),
+    movements: eachLine((doc, line, index) =>
+        returned(doc, line, { index, revenue: line.revenue }),
+    ),
     entries: doc => posting(doc, doc.refund - doc.total, { bills: [doc.saleId] }),
     totals: doc =>
         dayTotals(doc, {

@@ -28,6 +28,31 @@ export const move = (doc, type, line, qty, extra) => {
 export const correct = (doc, line, qty) =>
     move(doc, doc.kind, line, qty, { cost: amountOf(minus(qty), line.unitCost) });
 
+/** Goods that line `index` of a sale took, and the `revenue` that they earned. */
+export const sold = (doc, line, { revenue }) =>
+    move(doc, "sale", line, -line.qty, {
+        sold: line.qty,
+        revenue,
+        cost: amountOf(line.qty, line.unitCost ?? 0),
+    });
+
+/** Goods that a customer brought back, and the `revenue` that is given up. */
+export const returned = (doc, line, { revenue }) => {
+    const money = { sold: -line.qty, revenue: minus(revenue) };
+    return doc.restock
+        ? move(doc, "return", line, line.qty, { ...money, cost: minus(line.cost ?? 0) })
+        : move(doc, "return", { ...line, batches: [] }, 0, money);
+};
+
+/** `qty` goods that came in, free ones included, and the `value` that they cost. */
+export const received = (doc, line, { qty }) => {
+    const batches = line.expiry ? [{ expiry: line.expiry, qty }] : [];
+    return move(doc, "receive", { ...line, batches }, qty);
+};
+
+/** Goods that went back to a supplier, and the `value` that was credited for them. */
+export const sentBack = (doc, line) => move(doc, "supplier_return", line, -line.qty);
+
 const NO_MONEY = { sold: 0, revenue: 0, cost: 0 };
 
 /** The goods come back now, while the takings leave the day on which they were counted. */
@@ -41,7 +66,8 @@ export const undoneMovements = (doc, movements) =>
     });
 
 // Not flatMap, which is much slower, and a first sync runs this for every sale.
-export const eachLine = moveLine => doc => [].concat(...doc.lines.map(line => moveLine(doc, line)));
+export const eachLine = moveLine => doc =>
+    [].concat(...doc.lines.map((line, index) => moveLine(doc, line, index)));
 
 const MOVEMENT = ["type", "productId", "locationId", "date", "at", "qty", "expiry"];
 const COUNT = ["productId", "locationId", "at", "counted", "expiry"];
