@@ -21,6 +21,8 @@ export const contactFields = {
     taxNumber: f.shortText,
     notes: f.notes,
     creditLimit: v.nullable(f.amount),
+    /** The price level that the customer buys at. */
+    levelId: v.nullable(f.id),
     termsDays: v.nullable(
         v.pipe(
             v.number("badTerms"),
@@ -35,7 +37,7 @@ const isPlainNewCustomer = ({ isNew, patch, opening: balance }) =>
     isNew &&
     patch.kind === "customer" &&
     !balance &&
-    [patch.creditLimit, patch.termsDays].every(value => value === undefined || value === null);
+    [patch.creditLimit, patch.termsDays, patch.levelId].every(value => (value ?? null) === null);
 
 const saveContact = saving({
     kind: "contact",
@@ -72,6 +74,7 @@ export default {
     isFor: (member, row) => row.kind === "customer" || can(member, "seeSuppliers"),
     cashierFields: [
         ...["kind", "name", "person", "phone", "phone2", "email", "address", "area", "taxNumber"],
-        ...["notes", "creditLimit", "termsDays", "mergedInto", "remindedAt", "standIn", "stamps"],
+        ...["notes", "creditLimit", "termsDays", "levelId", "mergedInto", "remindedAt"],
+        ...["standIn", "stamps"],
     ],
 };
