@@ -1,5 +1,5 @@
 import { groupBy } from "../../Database/groupBy.js";
-import { amountOf, sum } from "../../Rules/arithmetic.js";
+import { sum } from "../../Rules/arithmetic.js";
 import { isPro } from "../../Rules/business/plans.js";
 import { insist } from "../../Rules/Refusal.js";
 import { reaches } from "../../Rules/business/roles.js";
@@ -27,36 +27,16 @@ const expensesBy = (shop, column, { sql, params }) =>
         params,
     );
 
-const stockLossesIn = async (shop, { sql, params }) => {
-    const { lost } = await shop.db.get(
-        `SELECT coalesce(sum(cost), 0) AS lost FROM movements INDEXED BY movementsLost
-        WHERE type IN ('adjust', 'count') AND ${sql}`,
-        params,
-    );
-    const drifts = await shop.db.all(
-        `SELECT drift, unitCost FROM counts WHERE drift <> 0 AND ${sql}`,
-        params,
-    );
-    return lost - sum(drifts, count => amountOf(count.drift, count.unitCost));
-};
-
-/** The day totals, with `expenses` (and `byCategory`), `stockLosses` and the three profit figures. */
+/** The day totals, with `expenses` (and `byCategory`) and the figures of `profitOf`. */
 export const getProfitAndLoss = async (shop, filter) => {
     need(shop, "seeReports");
     const scope = within(shop, filter);
-    const [totals, byCategory, stockLosses] = await Promise.all([
+    const [totals, byCategory] = await Promise.all([
         totalsIn(shop, scope),
         expensesBy(shop, "category", scope),
-        stockLossesIn(shop, scope),
     ]);
     const expenses = sum(byCategory, category => category.amount);
-    return {
-        ...totals,
-        byCategory,
-        expenses,
-        stockLosses,
-        ...profitOf(totals, expenses, stockLosses),
-    };
+    return { ...totals, byCategory, expenses, ...profitOf(totals, expenses) };
 };
 
 export const getCashPosition = async (shop, filter = {}) => {

@@ -28,10 +28,24 @@ export const undoneTotals = (doc, totals) =>
         amount: minus(was.amount),
     }));
 
-/** Every measure of the day totals. `takings`, `paidIn` and `paidOut` are keyed by method. */
-export const MEASURES = [
-    ...["saleCount", "sales", "returns", "discount", "tax", "taxBase", "cost", "credit"],
-    ...["writeOffs", "takings", "paidIn", "paidOut"],
+/** What stands beneath profit, in order, and whether each measure adds to it or takes from it. */
+const BENEATH_PROFIT = {
+    stockLosses: -1,
+    stockGains: 1,
+    writeOffs: -1,
+    recoveries: 1,
+    notes: 1,
+    tillDifference: 1,
+};
+
+/**
+ * The measures that reports read. `takings`, `paidIn` and `paidOut` are keyed by method, and `tax`
+ * and `taxBase` by rate. `uncosted` is the revenue of what was sold with no cost.
+ */
+const MEASURES = [
+    ...["saleCount", "sales", "returns", "discount", "credit", "rounding", "cost", "uncosted"],
+    ...["tax", "taxBase", "taxPaid", "takings", "paidIn", "paidOut"],
+    ...Object.keys(BENEATH_PROFIT),
 ];
 
 /** Adds rows up: each measure's sum, and in `by` its amount for each key. */
@@ -48,10 +62,14 @@ export const addUp = rows => {
 
 export const grossProfitOf = ({ sales, tax, cost }) => sales - tax - cost;
 
-export const profitOf = (totals, expenses, stockLosses) => {
+/** `beneath` lists what stands between `profit` and `afterLosses`. A gain's `amount` is positive. */
+export const profitOf = (totals, expenses) => {
     const grossProfit = grossProfitOf(totals);
     const profit = grossProfit - expenses;
-    return { grossProfit, profit, afterLosses: profit - stockLosses - totals.writeOffs };
+    const beneath = Object.entries(BENEATH_PROFIT)
+        .filter(([measure]) => totals[measure] !== 0)
+        .map(([measure, sign]) => ({ measure, amount: sign * totals[measure] }));
+    return { grossProfit, profit, beneath, afterLosses: profit + sum(beneath, one => one.amount) };
 };
 
 /** `expenses` holds the amount spent by each method. */

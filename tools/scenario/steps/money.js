@@ -12,8 +12,10 @@ export const reads = {
         pick(await getProfitAndLoss(here.shop, filterOf(here, step)), [
             "sales",
             "tax",
+            "taxPaid",
             "grossProfit",
             "profit",
+            "afterLosses",
         ]),
 
     cash: async (here, step) =>
@@ -21,4 +23,11 @@ export const reads = {
             "position",
             "cardAndTransferSales",
         ]),
+
+    async money(here, step) {
+        const { byMethod } = await getCashPosition(here.shop, filterOf(here, step));
+        const nameOf = id => here.shop.business.methods?.find(one => one.id === id)?.name ?? id;
+        const held = byMethod.filter(line => line.net !== 0);
+        return Object.fromEntries(held.map(line => [nameOf(line.method), line.net]));
+    },
 };
