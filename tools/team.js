@@ -18,7 +18,7 @@ const BUSINESS = {
 /**
  * Sets a business up on a running server as its people would, and gives its devices. With a
  * `folder` they keep their databases there; `credentialsOf(role)` chooses the sign-ins. Devices
- * that are given a `clock` trust it over the server's, unless `trustsClock` is false.
+ * that are given a `clock(shop)` trust it over the server's, unless `trustsClock` is false.
  */
 export const openBusiness = async (serverUrl, options = {}) => {
     const { folder, clock, trustsClock = Boolean(clock), business = {} } = options;
@@ -31,6 +31,7 @@ export const openBusiness = async (serverUrl, options = {}) => {
         }));
     const devices = [];
     const accounts = [];
+    let opened = 0;
 
     const signUp = async role => {
         const credentials = credentialsOf(role);
@@ -49,21 +50,16 @@ export const openBusiness = async (serverUrl, options = {}) => {
     /** A further device, signed in and synced, for one of `accounts`. */
     const addDevice = async account => {
         const { client, userId } = account;
-        const file = folder && path.join(folder, `${businessId}-${devices.length}.db`);
-        const shop = await openNodeDevice({
-            client,
-            userId,
-            businessId,
-            clock,
-            trustsClock,
-            path: file,
-        });
+        const file = folder && path.join(folder, `${businessId}-${opened++}.db`);
+        let shop = null;
+        const own = { clock: clock && (() => clock(shop)), trustsClock, path: file };
+        shop = await openNodeDevice({ client, userId, businessId, ...own });
         devices.push(Object.assign(shop, { account }));
         await syncOrThrow(shop);
         return shop;
     };
 
-    const owner = await addDevice(first);
+    let owner = await addDevice(first);
     if (plan !== "free") await setPlan(owner, plan);
     for (const name of locations.slice(1)) await saveLocation(owner, { name });
     await syncOrThrow(owner);
@@ -71,11 +67,22 @@ export const openBusiness = async (serverUrl, options = {}) => {
 
     return {
         businessId,
-        owner,
+        get owner() {
+            return owner;
+        },
         accounts,
         devices,
         locationId,
         addDevice,
+
+        /** Closes a device for good, and gives its member an empty one. */
+        async replaceDevice(lost) {
+            devices.splice(devices.indexOf(lost), 1);
+            await lost.close();
+            const shop = await addDevice(lost.account);
+            if (lost === owner) owner = shop;
+            return shop;
+        },
 
         /** A new member's device. They work at the named locations, or at all of them. */
         async addMember(role, names = locations) {

@@ -29,3 +29,12 @@ export const filterOf = ({ locationId }, { from, to, location }) => ({
     to,
     locationId: location && locationId,
 });
+
+const idNamed = (options = [], name) => options.find(option => option.name === name)?.id;
+
+export const methodId = (shop, name) => idNamed(shop.business.methods, name) ?? name;
+
+export const levelId = (shop, name) => name && idNamed(shop.business.priceLevels, name);
+
+export const tendersOf = (shop, pay = {}) =>
+    Object.fromEntries(Object.entries(pay).map(([name, amount]) => [methodId(shop, name), amount]));
