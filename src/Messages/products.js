@@ -4,4 +4,7 @@ export default {
         barcodeTaken: "The barcode {{code}} already belongs to {{name}}.",
         productLimit: "The free plan holds {{limit}} active products. Upgrade to Pro for more.",
     },
+    422: {
+        codeTwice: "This product already uses {{code}}. Each pack needs a barcode of its own.",
+    },
 };

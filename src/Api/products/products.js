@@ -1,8 +1,8 @@
+import { codeOwner, WITH_CODE } from "../../Database/products/codes.js";
 import { stockAt } from "../../Database/stock/levels.js";
 import { allRows, bodyOf, findRow } from "../../Database/rows.js";
 import { searchPage, termsOf } from "../../Database/search.js";
-import { scanKeys } from "../../Rules/products/barcodes.js";
-import { barcodeCode, skuCode } from "../../Rules/products/codes.js";
+import { codeKey, codesOf, keysOfScan } from "../../Rules/products/codes.js";
 import { paged } from "../paging.js";
 import { saveRow } from "../saving.js";
 
@@ -15,7 +15,7 @@ export const stockedProduct = stored => ({ ...bodyOf(stored), qty: stored.level 
 const freeSku = async ({ tx, number }) => {
     for (;;) {
         const sku = number("S");
-        if (!(await tx.get("SELECT 1 FROM products WHERE skuCode = ?", [skuCode(sku)]))) return sku;
+        if (!(await codeOwner(tx, codeKey(sku)))) return sku;
     }
 };
 
@@ -26,11 +26,12 @@ export const saveProduct = (shop, product) =>
         return { fields: blank ? { ...fields, sku: await freeSku(tools) } : fields };
     });
 
-/** With a `locationId`, it also has its `qty` and `batches` there. */
+/** With a `locationId`, it also has its `qty`, `batches` and unit `cost` there. */
 export const getProduct = async (shop, id, locationId) => {
     const product = await findRow(shop.db, "product", id);
     if (!product || !locationId) return product;
-    return { ...product, ...(await stockAt(shop.db, locationId, [id])).get(id) };
+    const stock = (await stockAt(shop.db, locationId, [id])).get(id);
+    return { ...product, ...stock, cost: stock.unitCost ?? product.cost };
 };
 
 /** `where` narrows it further, as SQL with its parameters. */
@@ -52,23 +53,32 @@ export const searchProducts = (shop, options = {}, where = { sql: "1", params: [
     return paged(options, page => searchPage(shop.db, search, page), stockedProduct);
 };
 
-const productWith = async (shop, column, code, locationId = null) => {
-    // Until a clash of codes is fixed, this device's own product is the one meant.
-    const sql = `SELECT ${WITH_LEVEL} FROM products WHERE ${column} = ? ORDER BY base IS NULL LIMIT 1`;
-    const stored = await shop.db.get(sql, [locationId, code]);
-    return stored ? stockedProduct(stored) : null;
-};
+// Until a clash of codes is fixed, this device's own product is the one meant.
+const BY_CODE = `SELECT ${WITH_LEVEL} FROM products WHERE ${WITH_CODE} ORDER BY base IS NULL`;
 
-export const findBySku = (shop, sku, locationId) =>
-    productWith(shop, "skuCode", skuCode(sku), locationId);
+const productsWith = async (shop, key, locationId = null) =>
+    (await shop.db.all(BY_CODE, [locationId, key])).map(stockedProduct);
 
-/** The product, archived or not, whose barcode in any form, or else whose SKU, was scanned. */
+export const findBySku = async (shop, sku, locationId) =>
+    (await productsWith(shop, codeKey(sku), locationId)).find(
+        product => product.sku.toLowerCase() === sku.trim().toLowerCase(),
+    ) ?? null;
+
+/**
+ * The product, archived or not, that has the whole of a scan as its SKU or as a barcode in any form.
+ * Its `pack` is the one whose barcode that is, or null.
+ */
 export const findByScan = async (shop, scan, locationId) => {
-    for (const key of scanKeys(scan)) {
-        const product = await productWith(shop, "barcodeCode", barcodeCode(key), locationId);
-        if (product) return product;
+    for (const key of keysOfScan(scan)) {
+        const found = (await productsWith(shop, key, locationId)).map(product => ({
+            product,
+            ...codesOf(product).find(code => code.key === key),
+        }));
+        // Older data may hold a barcode that is another product's SKU, and the barcode wins.
+        const best = found.find(({ field }) => field !== "sku") ?? found[0];
+        if (best) return { ...best.product, pack: best.pack ?? null };
     }
-    return findBySku(shop, scan, locationId);
+    return null;
 };
 
 export const saveCategory = (shop, category) => saveRow(shop, "saveCategory", category);

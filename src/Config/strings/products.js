@@ -34,6 +34,7 @@ export default {
         tracksExpiry: "Tracks expiry",
         expiryHint: "Each delivery asks for an expiry date",
     },
+    packs: { choose: "Unit or pack", single: "Single" },
     added: {
         title: "{{name}} is saved",
         hint: "It has no stock yet. Receive what is on your shelf, so that stock and profit are right.",

@@ -8,12 +8,13 @@ export const rows = {
         table: "products",
         index: () => "productSearch",
         columns: row => {
-            const [sku, barcode] = codesOf(row);
+            const keys = [...new Set(codesOf(row).map(({ key }) => key))];
             return {
                 sortName: fold(row.name),
                 search: productSearchText(row),
-                skuCode: sku.key,
-                barcodeCode: barcode?.key ?? null,
+                codes: JSON.stringify(keys),
+                skuCode: keys[0],
+                barcodeCode: keys[1] ?? null,
                 categoryId: row.categoryId ?? null,
                 reorderLevel: row.reorderLevel,
             };

@@ -1,1 +1,5 @@
-export default {};
+export default {
+    rows: {
+        product: row => ({ barcodes: [], packs: [], prices: {}, tracksStock: true, ...row }),
+    },
+};

@@ -1,11 +1,49 @@
-import { barcodeKey } from "./barcodes.js";
+import { insist } from "../Refusal.js";
+import { barcodeKey, scanKeys } from "./barcodes.js";
 
-export const skuCode = sku => `sku:${sku.trim().toLowerCase()}`;
+// A scan may be a SKU or a barcode, so both kinds of code share one set of keys.
 
-export const barcodeCode = key => `barcode:${key}`;
+const keyOf = text => `code:${text.toLowerCase()}`;
 
-/** The keys that no two products of a business may share. */
-export const codesOf = ({ sku, barcode }) => [
-    { field: "sku", key: skuCode(sku) },
-    ...(barcode ? [{ field: "barcode", key: barcodeCode(barcodeKey(barcode)) }] : []),
-];
+/** One key for every way of writing a code. */
+export const codeKey = code => keyOf(barcodeKey(code) ?? "");
+
+/** The keys that a scan may stand for, the likeliest first. */
+export const keysOfScan = scan => scanKeys(scan).map(keyOf);
+
+/** A product's codes as `{ field, code, key, pack }`. No two products may share a key. */
+export const codesOf = ({ sku, barcode, barcodes = [], packs = [] }) =>
+    [
+        { field: "sku", code: sku },
+        { field: "barcode", code: barcode },
+        ...barcodes.map((code, n) => ({ field: `barcodes.${n}`, code })),
+        ...packs.map((pack, n) => ({ field: `packs.${n}.barcode`, code: pack.barcode, pack })),
+    ]
+        .filter(({ code }) => code)
+        .map(one => ({ ...one, key: codeKey(one.code) }));
+
+/** The fields of a product that has given up the codes with these keys. */
+export const withoutCodes = (product, keys) => {
+    const kept = code => (code && !keys.has(codeKey(code)) ? code : null);
+    return {
+        sku: kept(product.sku),
+        barcode: kept(product.barcode),
+        barcodes: product.barcodes.filter(kept),
+        packs: product.packs.map(pack => ({ ...pack, barcode: kept(pack.barcode) })),
+    };
+};
+
+/**
+ * Refuses a code that would name two things. The codes of `before` pass, so that a product stays
+ * editable when it shares a code that was allowed at the time.
+ */
+export const checkCodes = async (world, product, before) => {
+    const held = new Set(before && codesOf(before).map(({ key }) => key));
+    const codes = codesOf(product);
+    for (const { field, code, key, pack } of codes) {
+        insist(codes.find(one => one.key === key).pack === pack, "codeTwice", { code }, field);
+        const owner = !held.has(key) && (await world.codeOwner(key, product.id));
+        const taken = field === "sku" ? "skuTaken" : "barcodeTaken";
+        insist(!owner, taken, { code, name: owner?.name }, field);
+    }
+};

@@ -1,8 +1,26 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { previewImport, readContactFile, runImport } from "../../../src/Api/importing/importing.js";
-import { findBySku, saveProduct, searchProducts } from "../../../src/Api/products/products.js";
+import {
+    findBySku,
+    getProduct,
+    saveProduct,
+    searchProducts,
+} from "../../../src/Api/products/products.js";
+import { newId } from "../../../src/Rules/ids.js";
 import { everyPage, pick, thousandths } from "../parts.js";
+
+const levelId = (shop, name) => shop.business.priceLevels.find(level => level.name === name).id;
+
+const pricesOf = (shop, prices) =>
+    prices &&
+    Object.fromEntries(Object.entries(prices).map(([name, price]) => [levelId(shop, name), price]));
+
+const packsOf = (shop, packs, known) =>
+    packs?.map(({ name, size, price = 0, barcode = null, prices = {} }) => ({
+        id: known?.packs.find(pack => pack.name === name)?.id ?? newId(),
+        ...{ name, size: thousandths(size), price, barcode, prices: pricesOf(shop, prices) },
+    }));
 
 export const actions = {
     async product({ shop }, step) {
@@ -11,7 +29,11 @@ export const actions = {
         return saveProduct(shop, {
             ...(known ? { id: known.id, name } : { sku, name: name ?? sku }),
             ...{ barcode, cost, price, taxable, tracksExpiry, archived },
+            tracksStock: step.tracksStock,
             reorderLevel: thousandths(step.reorderLevel),
+            taxRate: step.taxRate === null ? null : thousandths(step.taxRate),
+            prices: pricesOf(shop, step.prices),
+            packs: packsOf(shop, step.packs, known),
         });
     },
 
@@ -28,6 +50,14 @@ export const reads = {
     products: async ({ shop }, { query }) =>
         (await everyPage(searchProducts, shop, { query })).map(found => found.sku).sort(),
 
-    product: async ({ shop }, step) =>
-        pick(await findBySku(shop, step.sku), ["name", "price", "cost"]),
+    async product({ shop, locationId }, { sku, name }) {
+        const found = sku
+            ? await findBySku(shop, sku)
+            : (await everyPage(searchProducts, shop, { query: name })).find(
+                  product => product.name === name,
+              );
+        if (!found) return null;
+        const product = await getProduct(shop, found.id, locationId);
+        return { ...pick(product, ["name", "price", "cost"]), stock: product.qty / 1000 };
+    },
 };
