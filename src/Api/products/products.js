@@ -2,7 +2,9 @@ import { codeOwner, WITH_CODE } from "../../Database/products/codes.js";
 import { stockAt } from "../../Database/stock/levels.js";
 import { allRows, bodyOf, findRow } from "../../Database/rows.js";
 import { searchPage, termsOf } from "../../Database/search.js";
+import { barcodeOfScan } from "../../Rules/products/barcodes.js";
 import { codeKey, codesOf, keysOfScan } from "../../Rules/products/codes.js";
+import { mustFind } from "../act.js";
 import { paged } from "../paging.js";
 import { saveRow } from "../saving.js";
 
@@ -25,6 +27,18 @@ export const saveProduct = (shop, product) =>
         const blank = !(fields.sku === undefined ? current?.sku : fields.sku?.trim());
         return { fields: blank ? { ...fields, sku: await freeSku(tools) } : fields };
     });
+
+/** Gives a scanned code to a product's unit, or to one of its packs in place of the pack's own. */
+export const addBarcode = async (shop, id, scan, packId = null) => {
+    const { barcode, barcodes, packs } = await mustFind(shop.db, "product", id);
+    const code = barcodeOfScan(scan);
+    if (!packId) {
+        const further = [...new Set([...barcodes, code])];
+        return saveProduct(shop, { id, ...(barcode ? { barcodes: further } : { barcode: code }) });
+    }
+    const recoded = packs.map(pack => (pack.id === packId ? { ...pack, barcode: code } : pack));
+    return saveProduct(shop, { id, packs: recoded });
+};
 
 /** With a `locationId`, it also has its `qty`, `batches` and unit `cost` there. */
 export const getProduct = async (shop, id, locationId) => {
