@@ -2,7 +2,8 @@ import { readFileSync } from "node:fs";
 import { barcodeKey, scanKeys } from "../../src/Rules/products/barcodes.js";
 import { CURRENCIES, decimalsOf } from "../../src/Rules/currencies.js";
 import { parseAmount, parseQuantity, parseRate } from "../../src/Rules/numbers.js";
-import { priceLines, taxOn } from "../../src/Rules/selling/pricing.js";
+import { priceLines } from "../../src/Rules/selling/pricing.js";
+import { taxOn } from "../../src/Rules/selling/tax.js";
 
 const answers = name =>
     JSON.parse(readFileSync(new URL(`../../../shared/data/answers/${name}.json`, import.meta.url)));
@@ -55,7 +56,7 @@ describe("tax", () => {
             pricesIncludeTax: example.price_includes_tax,
         };
         expect(priceLines([line], taxing)).toMatchObject({
-            taxBase: money(example.net),
+            taxes: [{ base: money(example.net) }],
             tax: money(example.tax),
             total: money(example.gross),
         });
@@ -65,9 +66,7 @@ describe("tax", () => {
         "$taxable $currency at $rate_percent has tax $tax",
         ({ currency, taxable, rate_percent: rate, tax }) => {
             const money = text => parseAmount(text, { currency, locale });
-            expect(taxOn(money(taxable), { taxRate: parseRate(rate, { locale }) })).toBe(
-                money(tax),
-            );
+            expect(taxOn(money(taxable), parseRate(rate, { locale }))).toBe(money(tax));
         },
     );
 });

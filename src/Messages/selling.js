@@ -6,7 +6,8 @@ export default {
     },
     422: {
         discountTooLarge: "A discount cannot be more than the line's amount.",
-        overpaidByCard: "Card and transfer cannot be more than the total.",
+        saleDiscountTooLarge: "The discount cannot be more than the sale comes to.",
+        overpaidByCard: "Only cash can be more than the total.",
         creditNeedsCustomer: "Choose a customer for the part that is not paid.",
         returnedElsewhere:
             "Goods from this sale were returned at another location. Ask the owner to record this return.",

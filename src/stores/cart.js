@@ -2,11 +2,12 @@ import { createStore } from "zustand/vanilla";
 import * as carts from "../Api/selling/carts.js";
 import { getDocument } from "../Api/documents.js";
 import { sell } from "../Api/selling/selling.js";
-import { changeLine, lineOf, NO_SUMS, ONE, taxingOf, withLine } from "../Rules/selling/cart.js";
+import { changeLine, lineOf, NO_SUMS, ONE, withLine } from "../Rules/selling/cart.js";
 import { newId } from "../Rules/ids.js";
 import { LIMITS } from "../Rules/limits.js";
 import { insist } from "../Rules/Refusal.js";
 import { priceSums } from "../Rules/selling/pricing.js";
+import { taxingOf } from "../Rules/selling/tax.js";
 
 export const figuresOf = ({ sums, head }) => priceSums(sums, head.taxing);
 
@@ -25,7 +26,7 @@ export const openCart = async shop => {
         head,
         lines: new Map(lines.map(line => [line.productId, line])),
         ids: lines.map(line => line.productId).reverse(),
-        sums: lines.reduce((sums, line) => withLine(sums, line, 1), NO_SUMS),
+        sums: lines.reduce((sums, line) => withLine(sums, line, 1, head.taxing), NO_SUMS),
     });
     const stored = await carts.listCarts(shop);
     const store = createStore(() => ({
@@ -49,7 +50,7 @@ export const openCart = async shop => {
         lines.set(line.productId, next);
         set({
             ids: before ? ids : [line.productId].concat(ids),
-            sums: withLine(withLine(sums, before, -1), next, 1),
+            sums: withLine(withLine(sums, before, -1, head.taxing), next, 1, get().head.taxing),
         });
         return Promise.all([opened, carts.saveCartLine(shop, head.id, next)]);
     };
@@ -74,7 +75,10 @@ export const openCart = async shop => {
             const { head, lines, ids, sums } = get();
             const line = lines.get(productId);
             lines.delete(productId);
-            set({ ids: ids.filter(id => id !== productId), sums: withLine(sums, line, -1) });
+            set({
+                ids: ids.filter(id => id !== productId),
+                sums: withLine(sums, line, -1, head.taxing),
+            });
             return carts.removeCartLine(shop, head.id, productId);
         },
 

@@ -1,75 +1,79 @@
 import { findDocument, linkedDocuments } from "../../Database/documents.js";
-import { stockAt } from "../../Database/stock/levels.js";
-import { findRows } from "../../Database/rows.js";
-import * as f from "../../Rules/fields.js";
 import { dueDate } from "../../Rules/contacts/ledger.js";
 import { insist } from "../../Rules/Refusal.js";
+import { levelOf } from "../../Rules/selling/prices.js";
+import { priceLines, withSaleDiscount } from "../../Rules/selling/pricing.js";
 import { priceReturn, refundOf } from "../../Rules/selling/returns.js";
-import { priceLines } from "../../Rules/selling/pricing.js";
-import { sellingOrder, takeFrom } from "../../Rules/stock/stock.js";
+import { taxingOf } from "../../Rules/selling/tax.js";
 import { act, needHistory } from "../act.js";
 import { readAccount } from "../contacts/contacts.js";
+import { saleLines } from "./saleLines.js";
 
-const saleLines = async (tx, { lines, locationId }, today) => {
-    const ids = lines.map(line => line.productId);
-    const products = await findRows(tx, "product", ids);
-    const stock = await stockAt(tx, locationId, ids);
-    return lines.map(({ productId, qty, unitPrice, discount = 0, ...shown }, index) => {
-        const product = products.get(productId);
-        insist(product, "notFound", {}, `lines.${index}.productId`);
-        insist(Number.isInteger(qty), "required", {}, `lines.${index}.qty`);
-        const { listPrice = product.price, taxable = product.taxable } = shown;
-        const price = unitPrice ?? listPrice;
-        return {
-            productId,
-            name: product.name,
-            qty,
-            unitPrice: f.parse(f.amount, price),
-            listPrice: price === listPrice ? undefined : listPrice,
-            discount,
-            taxable,
-            batches: takeFrom(sellingOrder(stock.get(productId).batches, today), qty),
-            unitCost: product.cost,
-        };
-    });
+const findSale = async (db, id) => {
+    const sale = await findDocument(db, id);
+    insist(sale?.kind === "sale" && !sale.partial, "notFound");
+    return sale;
+};
+
+/** Today's balance says nothing of an earlier moment, so a sale that is dated then prints none. */
+const balanceBefore = (shop, customer, when, corrected) => {
+    if (corrected?.contactId === customer.id) return corrected.balanceBefore;
+    return shop.historyReady && !when.enteredAt ? customer.balance : undefined;
+};
+
+const filled = values => {
+    const given = Object.entries(values ?? {}).filter(([, value]) => value?.trim?.() ?? value);
+    return given.length > 0 ? Object.fromEntries(given) : undefined;
+};
+
+const salePayload = async (shop, { tx, stampAs, stampOn, number }, sale) => {
+    const { locationId, customerId, corrects } = sale;
+    if (corrects) needHistory(shop);
+    const corrected = corrects && (await findSale(tx, corrects));
+    const when = corrected ? stampAs(corrected) : await stampOn(sale.date, { locationId });
+    const customer = customerId && (await readAccount(tx, customerId));
+    const taxing = sale.taxing ?? taxingOf(shop.business, customer);
+    const levelId = levelOf(shop.business, customer);
+    const lines = await saleLines(tx, sale, { date: when.date, levelId, corrected });
+    return {
+        ...{ ...when, locationId, number: number(), lines, ...taxing },
+        total: priceLines(withSaleDiscount(lines, sale.discount), taxing).total,
+        tenders: filled(sale.tenders) ?? {},
+        references: filled(sale.references),
+        ...filled({ saleDiscount: sale.discount, toDebt: sale.toDebt, note: sale.note, corrects }),
+        ...(customer && {
+            contactId: customer.id,
+            contactName: customer.name,
+            ...filled({ contactAddress: customer.address, contactTaxNumber: customer.taxNumber }),
+            due: dueDate(when.date, customer),
+            balanceBefore: balanceBefore(shop, customer, when, corrected),
+        }),
+    };
 };
 
 /**
- * Records a sale. `id` is made when the cart opens, so that confirming twice sells once. `lines` are
- * `{ productId, qty, unitPrice?, discount? }`; `tenders` are `{ cash (handed over), card, transfer }`,
- * and what they leave unpaid goes on the customer's account. `within(tx)` joins the transaction.
- * A till also passes the `taxing`, and each line's `listPrice` and `taxable`, that it showed, so
- * that a sync cannot change the total under the cashier.
+ * Records a sale. `id` is made when the cart opens, so that confirming twice sells once.
+ *
+ * - `lines` are `{ productId, qty, pack?, unitPrice?, discount? }`, or `{ amount, name }`.
+ * - `tenders` holds the amount of each method, cash as handed over, and `references` their texts.
+ *   What they leave unpaid goes on the account of `customerId`.
+ * - `discount` is on the whole sale, `date` is an earlier one, and `corrects` is a sale to replace.
+ * - A till also passes the `taxing`, and each line's `listPrice`, `taxable` and `taxRate`, that it
+ *   showed, so that a sync cannot change the total under the cashier.
  */
-export const sell = (shop, cart, within) =>
+export const sell = (shop, sale, within) =>
     act(
         shop,
         "sale",
-        async ({ tx, stamp, number }) => {
-            const { locationId, customerId, tenders = {}, taxing = shop.business } = cart;
-            const { taxRate, pricesIncludeTax } = taxing;
-            const when = stamp();
-            const lines = await saleLines(tx, cart, when.date);
-            const customer = customerId && (await readAccount(tx, customerId));
-            await within?.(tx);
-            return {
-                ...when,
-                ...{ locationId, number: number(), lines, taxRate, pricesIncludeTax, tenders },
-                total: priceLines(lines, taxing).total,
-                ...(customer && {
-                    contactId: customer.id,
-                    contactName: customer.name,
-                    due: dueDate(when.date, customer),
-                    balanceBefore: shop.historyReady ? customer.balance : undefined,
-                }),
-            };
+        async tools => {
+            await within?.(tools.tx);
+            return salePayload(shop, tools, sale);
         },
-        cart.id,
+        sale.id,
     );
 
 const quote = async (db, { saleId, lines, method = "cash" }) => {
-    const sale = await findDocument(db, saleId);
-    insist(sale && !sale.partial, "notFound");
+    const sale = await findSale(db, saleId);
     const earlier = (await linkedDocuments(db, saleId)).filter(doc => doc.kind === "return");
     // A return made at a branch that this member does not see would be paid back twice.
     insist(
@@ -96,7 +100,7 @@ const quote = async (db, { saleId, lines, method = "cash" }) => {
 /** What a return would come to: its `total`, what it `clears` of the bill, and the `refund`. */
 export const quoteReturn = (shop, input) => quote(shop.db, input);
 
-/** `lines` are `{ line (its index in the sale), qty }`; `method` is cash, card, transfer or account. */
+/** `lines` are `{ line (its index in the sale), qty }`; `method` is a payment method, or "account". */
 export const returnGoods = (shop, input) =>
     act(
         shop,
@@ -108,7 +112,7 @@ export const returnGoods = (shop, input) =>
             return {
                 ...stamp(earlier.at(-1) ?? sale),
                 ...{ locationId, number: number("R"), saleId, lines, restock, reason },
-                ...{ method, total, tax, refund },
+                ...{ method, total, tax, refund, ...filled({ reference: input.reference }) },
             };
         },
         input.id,

@@ -2,13 +2,12 @@ import { HUNDRED_PERCENT } from "../arithmetic.js";
 import { decimalsOf } from "../currencies.js";
 import { LIMITS } from "../limits.js";
 import { insist } from "../Refusal.js";
-import { lineAmount, lineCost, lineNet, lineRevenue, percentDiscount } from "./pricing.js";
+import { lineAmount, lineCost, lineNet, lineRevenue, percentOf } from "./pricing.js";
+import { rateOf } from "./tax.js";
 import { isExpired, sellingOrder, takeFrom } from "../stock/stock.js";
 
 export const ONE = 1000;
-export const NO_SUMS = { subtotal: 0, discount: 0, base: 0 };
-
-export const taxingOf = ({ taxRate, pricesIncludeTax }) => ({ taxRate, pricesIncludeTax });
+export const NO_SUMS = { subtotal: 0, discount: 0, taxed: {} };
 
 /** A line keeps the price at which it was rung up, whatever happens to the product afterwards. */
 export const lineOf = ({ id, name, unit, price, taxable }) => ({
@@ -22,20 +21,23 @@ export const changeLine = (before, changes) => {
     insist(line.qty > 0, "aboveZero", {}, "qty");
     insist(line.qty <= LIMITS.qty && lineAmount(line) <= LIMITS.amount, "tooLarge", {}, "qty");
     insist(line.percent <= HUNDRED_PERCENT, "discountTooLarge", {}, "percent");
-    if (line.percent) return { ...line, discount: percentDiscount(line, line.percent) };
+    if (line.percent) return { ...line, discount: percentOf(lineAmount(line), line.percent) };
     insist((changes.discount ?? 0) <= lineAmount(line), "discountTooLarge", {}, "discount");
     return { ...line, discount: Math.min(line.discount, lineAmount(line)) };
 };
 
 /** Running sums, so that a long cart is not added up again at each scan. `sign` is 1 or -1. */
-export const withLine = (sums, line, sign) =>
-    line
-        ? {
-              subtotal: sums.subtotal + sign * lineAmount(line),
-              discount: sums.discount + sign * line.discount,
-              base: sums.base + (line.taxable ? sign * lineNet(line) : 0),
-          }
-        : sums;
+export const withLine = (sums, line, sign, taxing) => {
+    if (!line) return sums;
+    const rate = rateOf(line, taxing);
+    const { taxed } = sums;
+    return {
+        subtotal: sums.subtotal + sign * lineAmount(line),
+        discount: sums.discount + sign * line.discount,
+        taxed:
+            rate === null ? taxed : { ...taxed, [rate]: (taxed[rate] ?? 0) + sign * lineNet(line) },
+    };
+};
 
 /** `product` has its `qty` and `batches` at the till, and a `cost` unless a cashier is asking. */
 export const lineWarnings = (line, product, { today, taxing }) => {

@@ -1,43 +1,60 @@
 import { amountOf, HUNDRED_PERCENT, scale, sum } from "../arithmetic.js";
 import { LIMITS } from "../limits.js";
+import { amountAt } from "../products/packs.js";
 import { insist } from "../Refusal.js";
+import { spread } from "../spread.js";
+import { rateOf, taxOn } from "./tax.js";
 
-export const lineAmount = line => amountOf(line.qty, line.unitPrice);
+/** What a line comes to before its discount. A return's line records that itself. */
+export const lineAmount = line => line.amount ?? amountAt(line, line.unitPrice);
 
 export const lineNet = line => lineAmount(line) - line.discount;
 
 export const lineCost = line => amountOf(line.qty, line.unitCost ?? 0);
 
 /** `percent` is in thousandths, like a tax rate. */
-export const percentDiscount = (line, percent) => scale(lineAmount(line), percent, HUNDRED_PERCENT);
-
-export const taxOn = (base, { taxRate, pricesIncludeTax }) =>
-    scale(base, taxRate, HUNDRED_PERCENT + (pricesIncludeTax ? taxRate : 0));
+export const percentOf = (amount, percent) => scale(amount, percent, HUNDRED_PERCENT);
 
 /** What a line earns once any tax inside its price is taken out. */
-export const lineRevenue = (line, taxing) =>
-    lineNet(line) - (taxing.pricesIncludeTax && line.taxable ? taxOn(lineNet(line), taxing) : 0);
-
-/** The figures of a sale from its sums; `base` is what its taxable lines come to. */
-export const priceSums = ({ subtotal, discount, base }, taxing) => {
-    const tax = taxOn(base, taxing);
-    const included = taxing.pricesIncludeTax ? tax : 0;
-    const total = subtotal - discount + tax - included;
-    return { subtotal, discount, tax, taxBase: base - included, total };
+export const lineRevenue = (line, taxing) => {
+    const net = lineNet(line);
+    return taxing.pricesIncludeTax ? net - taxOn(net, rateOf(line, taxing) ?? 0, taxing) : net;
 };
 
-/** `taxing` is { taxRate, pricesIncludeTax }: the business, or a sale's own copy of them. */
+/** Spreads a discount on the whole sale over its lines. Each one's `share` adds to its `discount`. */
+export const withSaleDiscount = (lines, saleDiscount) => {
+    if (!saleDiscount) return lines;
+    const shares = spread(saleDiscount, lines.map(lineNet));
+    return lines.map((line, n) =>
+        shares[n] ? { ...line, discount: line.discount + shares[n], share: shares[n] } : line,
+    );
+};
+
+/** The figures of a sale from its sums. `taxed` holds what its lines come to at each rate. */
+export const priceSums = ({ subtotal, discount, taxed }, taxing) => {
+    const { pricesIncludeTax, roundTo } = taxing;
+    const taxes = [];
+    for (const key in taxed) {
+        if (taxed[key] === 0) continue;
+        const tax = taxOn(taxed[key], Number(key), taxing);
+        taxes.push({ rate: Number(key), base: taxed[key] - (pricesIncludeTax ? tax : 0), tax });
+    }
+    const tax = sum(taxes, one => one.tax);
+    const exact = subtotal - discount + (pricesIncludeTax ? 0 : tax);
+    const total = roundTo ? scale(exact, 1, roundTo) * roundTo : exact;
+    return { subtotal, discount, tax, taxes, rounding: total - exact, total };
+};
+
 export const priceLines = (lines, taxing) => {
-    let subtotal = 0;
-    let discount = 0;
-    let base = 0;
+    const sums = { subtotal: 0, discount: 0, taxed: {} };
     for (const line of lines) {
         const amount = lineAmount(line);
-        subtotal += amount;
-        discount += line.discount;
-        if (line.taxable) base += amount - line.discount;
+        const rate = rateOf(line, taxing);
+        sums.subtotal += amount;
+        sums.discount += line.discount;
+        if (rate !== null) sums.taxed[rate] = (sums.taxed[rate] ?? 0) + amount - line.discount;
     }
-    return priceSums({ subtotal, discount, base }, taxing);
+    return priceSums(sums, taxing);
 };
 
 export const tendered = tenders => sum(Object.values(tenders));
@@ -49,23 +66,35 @@ export const settleTenders = (total, tenders) => {
     return { paid, change: given - paid, credit: total - paid };
 };
 
-/** A sale's figures, or the refusal that names what is wrong with it. */
+/** A sale's lines and figures, or the refusal that names what is wrong with it. */
 export const checkSale = sale => {
     sale.lines.forEach((line, index) => {
         const fits = line.discount <= lineAmount(line);
         insist(fits, "discountTooLarge", {}, `lines.${index}.discount`);
     });
-    const figures = priceLines(sale.lines, sale);
-    const largest = Math.max(figures.subtotal, figures.total, sum(sale.lines, lineCost));
-    insist(largest <= LIMITS.amount, "tooLarge");
+    const fits = !sale.saleDiscount || sale.saleDiscount <= sum(sale.lines, lineNet);
+    insist(fits, "saleDiscountTooLarge", {}, "discount");
+    const lines = withSaleDiscount(sale.lines, sale.saleDiscount);
+    const figures = priceLines(lines, sale);
+    insist(Math.max(figures.subtotal, figures.total) <= LIMITS.amount, "tooLarge");
     insist(tendered(sale.tenders) - (sale.tenders.cash ?? 0) <= figures.total, "overpaidByCard");
     const { paid, change, credit } = settleTenders(figures.total, sale.tenders);
     insist(credit === 0 || sale.contactId, "creditNeedsCustomer", {}, "customerId");
-    return { ...figures, paid, change };
+    return { lines, ...figures, paid, change };
 };
 
 /** What the till kept of each tender. */
 export const takings = sale => ({ ...sale.tenders, cash: (sale.tenders.cash ?? 0) - sale.change });
+
+/** What a correction takes (above zero) or hands back (below), for each method where they differ. */
+export const takingsDifference = (sale, corrected) => {
+    const [now, before] = [takings(sale), takings(corrected)];
+    return Object.fromEntries(
+        Object.keys({ ...before, ...now })
+            .map(method => [method, (now[method] ?? 0) - (before[method] ?? 0)])
+            .filter(([, amount]) => amount !== 0),
+    );
+};
 
 /** The ways a sale was paid, credit included. */
 export const methodsOf = sale => {

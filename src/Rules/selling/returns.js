@@ -1,7 +1,9 @@
 import { scale, sum } from "../arithmetic.js";
+import { only } from "../records/only.js";
 import { insist } from "../Refusal.js";
-import { lineCost, lineRevenue, priceLines } from "./pricing.js";
+import { spread } from "../spread.js";
 import { sliceBatches } from "../stock/stock.js";
+import { lineAmount, lineRevenue, priceLines } from "./pricing.js";
 
 /** How much of each of a sale's lines has not come back yet. */
 export const remainingQuantities = (sale, returns) => {
@@ -12,7 +14,10 @@ export const remainingQuantities = (sale, returns) => {
 
 const partOf = (line, qty) => ({ ...line, qty, discount: scale(line.discount, qty, line.qty) });
 
-const figuresOf = (lines, sale) => ({ ...priceLines(lines, sale), cost: sum(lines, lineCost) });
+const AS_SOLD = [
+    ...["productId", "name", "unit", "pack", "unitPrice"],
+    ...["taxable", "taxRate", "taxCode", "untracked"],
+];
 
 /**
  * Prices a return as the sale, less earlier returns, less what the customer keeps. However a sale
@@ -20,7 +25,7 @@ const figuresOf = (lines, sale) => ({ ...priceLines(lines, sale), cost: sum(line
  */
 export const priceReturn = (sale, earlier, picked) => {
     const left = remainingQuantities(sale, earlier);
-    const lines = picked.map(({ line, qty }, index) => {
+    const lines = picked.map(({ line, qty, value }, index) => {
         const sold = sale.lines[line];
         insist(sold, "invalid", { path: `lines.${index}.line` });
         insist(qty <= left[line], "returnTooMuch", { name: sold.name }, `lines.${index}.qty`);
@@ -30,31 +35,56 @@ export const priceReturn = (sale, earlier, picked) => {
         left[line] -= qty;
         return {
             line,
-            productId: sold.productId,
-            name: sold.name,
+            ...only(sold, AS_SOLD),
             qty,
-            unitPrice: sold.unitPrice,
-            unitCost: sold.unitCost,
+            amount: lineAmount(before) - lineAmount(after),
+            discount: before.discount - after.discount,
             revenue: lineRevenue(before, sale) - lineRevenue(after, sale),
-            cost: lineCost(before) - lineCost(after),
             batches,
+            value,
         };
     });
     const keptLines = sale.lines.map((line, index) => partOf(line, left[index]));
-    const whole = figuresOf(sale.lines, sale);
-    const kept = figuresOf(keptLines, sale);
-    const share = key => Math.max(0, whole[key] - sum(earlier, one => one[key]) - kept[key]);
+    const others = [...earlier, priceLines(keptLines, sale)];
+    const share = figure => Math.max(0, figure(sale) - sum(others, figure));
+    const taxes = sale.taxes
+        .map(({ rate }) => {
+            const atRate = key => doc => doc.taxes.find(one => one.rate === rate)?.[key] ?? 0;
+            return { rate, base: share(atRate("base")), tax: share(atRate("tax")) };
+        })
+        .filter(({ base, tax }) => base > 0 || tax > 0);
+    const paid = { total: share(doc => doc.total), tax: sum(taxes, one => one.tax) };
+    return asPaid(sale, { lines, taxes }, paid);
+};
+
+/**
+ * A priced return's figures, made to add up to the `total` and `tax` that were paid back. Those differ
+ * by rounding when two devices each priced a return without sight of the other's.
+ */
+export const asPaid = (sale, { lines, taxes }, { total, tax }) => {
+    const subtotal = sum(lines, lineAmount);
+    const discount = sum(lines, line => line.discount);
+    const rated = tax > 0 && !taxes.some(one => one.tax > 0) ? withTopRate(sale, taxes) : taxes;
+    const shares = spread(
+        tax,
+        rated.map(one => one.tax),
+    );
     return {
-        lines,
-        total: share("total"),
-        tax: share("tax"),
-        taxBase: share("taxBase"),
-        cost: share("cost"),
+        ...{ lines, subtotal, discount, tax, total },
+        taxes: rated.map((one, n) => ({ ...one, tax: shares[n] })),
+        rounding: total - (subtotal - discount + (sale.pricesIncludeTax ? 0 : tax)),
     };
 };
 
+/** Tax that rounding left at no rate goes to the sale's highest. */
+const withTopRate = (sale, taxes) => {
+    const rate = sale.taxes.at(-1)?.rate ?? sale.taxRate;
+    const base = taxes.find(one => one.rate === rate)?.base ?? 0;
+    return [...taxes.filter(one => one.rate !== rate), { rate, base, tax: 1 }];
+};
+
 /** How far rounding can move a return that was priced without sight of the others. */
-export const roundingSlack = returns => 4 * sum(returns, one => one.lines.length + 1);
+export const roundingSlack = returns => 8 * sum(returns, one => one.lines.length + 1);
 
 /** A return first clears what is open on its bill; only the rest can be paid back. */
 export const refundOf = (total, openOnBill, method) =>

@@ -1,21 +1,30 @@
 import * as v from "valibot";
-import { minus } from "../arithmetic.js";
 import { can, reaches } from "../business/roles.js";
 import { posting } from "../contacts/entries.js";
 import * as f from "../fields.js";
 import { dayTotals } from "../money/totals.js";
+import { only } from "../records/only.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
 import { eachLine, returned } from "../stock/movements.js";
-import { priceReturn, roundingSlack } from "./returns.js";
+import { asPaid, priceReturn, roundingSlack } from "./returns.js";
+import { taxingFrom, taxTotals } from "./tax.js";
+
+const BUYER = ["party", "contactId", "contactName", "contactAddress", "contactTaxNumber"];
 
 const saleReturn = {
     schema: p.stockPayload({
         number: p.number,
         saleId: f.id,
-        lines: f.lines({ line: f.counter, qty: f.positiveQty }),
+        lines: f.lines({
+            line: f.counter,
+            qty: f.positiveQty,
+            /** What the goods had cost, if they come back at another location than they left. */
+            value: v.optional(f.signedAmount),
+        }),
         restock: v.boolean(),
         method: v.union([f.method, v.literal("account")]),
+        reference: v.optional(f.name),
         total: f.amount,
         tax: f.amount,
         refund: f.amount,
@@ -35,17 +44,21 @@ const saleReturn = {
         const priced = priceReturn(sold, earlier, payload.lines);
         const { total, tax, refund, method } = payload;
         const slack = roundingSlack([...earlier, payload]);
-        const near = Math.abs(priced.total - total) <= slack && Math.abs(priced.tax - tax) <= slack;
+        const steps = (sold.roundTo ?? 0) * (earlier.length + 1);
+        const near =
+            Math.abs(priced.total - total) <= slack + steps && Math.abs(priced.tax - tax) <= slack;
         insist(near && refund <= (method === "account" ? 0 : total), "amountsDisagree");
         insist(sold.contactId || refund === total, "accountNeedsCustomer", {}, "method");
 
-        const { party, contactId, contactName, number: saleNumber } = sold;
-        const saleTaxing = { taxRate: sold.taxRate, pricesIncludeTax: sold.pricesIncludeTax };
-        const origin = { saleNumber, saleLocationId: sold.locationId, saleTaxing };
-        const fields = { ...payload, ...priced, total, tax, party, contactId, contactName };
-        return { documents: [p.newDocument(world, id, "return", { ...fields, ...origin })] };
+        const fields = {
+            ...{ ...payload, ...asPaid(sold, priced, payload) },
+            ...{ ...only(sold, BUYER), ...taxingFrom(sold) },
+            ...{ saleNumber: sold.number, saleDate: sold.date, saleLocationId: sold.locationId },
+        };
+        return { documents: [p.newDocument(world, id, "return", fields)] };
     },
 };
+
 export default {
     kind: "return",
     group: "selling",
@@ -59,9 +72,8 @@ export default {
         dayTotals(doc, {
             returns: doc.total,
             sales: -doc.total,
-            tax: -doc.tax,
-            taxBase: -doc.taxBase,
-            cost: doc.restock ? -doc.cost : 0,
+            rounding: -doc.rounding,
+            ...taxTotals(doc, -1),
             credit: doc.refund - doc.total,
             takings: { [doc.method]: -doc.refund },
         }),
