@@ -1,16 +1,38 @@
 import { bodyOf, findRow } from "../../Database/rows.js";
 import { addDays } from "../../Rules/dates.js";
-import { insist } from "../../Rules/Refusal.js";
+import { categoryKey } from "../../Rules/money/expense.js";
 import { need } from "../act.js";
 import { pagedSql, within } from "../paging.js";
 import { saveRow } from "../saving.js";
 
+const CATEGORIES_OFFERED = 8;
+
+/** The categories of the past year, the most used first. */
+const usedCategories = async (db, today) => {
+    const rows = await db.all(
+        `SELECT category FROM expenses WHERE archived = 0 AND date > ?
+        GROUP BY 1 ORDER BY count(*) DESC, 1`,
+        [addDays(today, -365)],
+    );
+    return rows.map(row => row.category);
+};
+
+/** The spelling in use, unless all that is being changed is this expense's spelling. */
+const usualSpelling = async (tx, today, typed, current) => {
+    const isSame = name => categoryKey(name) === categoryKey(typed);
+    if (typeof typed !== "string" || (current && isSame(current.category))) return typed;
+    return (await usedCategories(tx, today)).find(isSame) ?? typed;
+};
+
 /** Records an expense or, given `id`, corrects it. `archived: true` takes it out of the books. */
 export const saveExpense = (shop, expense) =>
-    saveRow(shop, "saveExpense", expense, (_, current, fields) => {
-        insist(!(fields.date > shop.today()), "futureDate", {}, "date");
-        return { fields: current ? fields : { ...fields, date: fields.date ?? shop.today() } };
-    });
+    saveRow(shop, "saveExpense", expense, async ({ tx }, current, fields) => ({
+        fields: {
+            ...fields,
+            category: await usualSpelling(tx, shop.today(), fields.category, current),
+            date: current ? fields.date : (fields.date ?? shop.today()),
+        },
+    }));
 
 export const getExpense = (shop, id) => findRow(shop.db, "expense", id);
 
@@ -22,12 +44,6 @@ export const listExpenses = async (shop, options) => {
     return pagedSql(shop.db, options, query, params, bodyOf);
 };
 
-/** The categories most used in the past year, to offer when adding an expense. */
-export const listUsedCategories = async shop => {
-    const rows = await shop.db.all(
-        `SELECT category FROM expenses WHERE archived = 0 AND date > ?
-        GROUP BY 1 ORDER BY count(*) DESC, 1 LIMIT 8`,
-        [addDays(shop.today(), -365)],
-    );
-    return rows.map(row => row.category);
-};
+/** The categories to offer when adding an expense. */
+export const listUsedCategories = async shop =>
+    (await usedCategories(shop.db, shop.today())).slice(0, CATEGORIES_OFFERED);

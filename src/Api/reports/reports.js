@@ -1,87 +1,80 @@
 import { groupBy } from "../../Database/groupBy.js";
 import { sum } from "../../Rules/arithmetic.js";
 import { isPro } from "../../Rules/business/plans.js";
-import { insist } from "../../Rules/Refusal.js";
 import { reaches } from "../../Rules/business/roles.js";
-import { addUp, cashOf, grossProfitOf, profitOf } from "../../Rules/money/totals.js";
+import { categoryKey } from "../../Rules/money/expense.js";
+import { cashOf, grossProfitOf, profitOf, taxOf } from "../../Rules/money/totals.js";
+import { insist } from "../../Rules/Refusal.js";
 import { need } from "../act.js";
 import { within } from "../paging.js";
+import { totalsByDay, totalsByMonth, totalsIn } from "./totals.js";
 
 // Every report takes `{ from, to, locationId }`, and reads day totals rather than sales.
-
-const SUMS = "measure, key, sum(amount) AS amount";
 
 export const needProReports = shop => {
     need(shop, "seeReports");
     insist(isPro(shop.business), "needsPro");
 };
 
-const totalsIn = async (shop, { sql, params }) =>
-    addUp(await shop.db.all(`SELECT ${SUMS} FROM days WHERE ${sql} GROUP BY 1, 2`, params));
-
 /** `{ name, amount }` for each value of `column`, largest first. */
-const expensesBy = (shop, column, { sql, params }) =>
-    shop.db.all(
+const expensesBy = (shop, column, filter) => {
+    const { sql, params } = within(shop, filter);
+    return shop.db.all(
         `SELECT ${column} AS name, sum(amount) AS amount FROM expenses
         WHERE archived = 0 AND ${sql} GROUP BY 1 ORDER BY 2 DESC`,
         params,
     );
+};
+
+/** Two devices may each have spelt a category their own way. */
+const joinSpellings = categories =>
+    [...groupBy(categories, ({ name }) => categoryKey(name)).values()]
+        .map(same => ({ name: same[0].name, amount: sum(same, one => one.amount) }))
+        .sort((a, b) => b.amount - a.amount);
 
 /** The day totals, with `expenses` (and `byCategory`) and the figures of `profitOf`. */
 export const getProfitAndLoss = async (shop, filter) => {
     need(shop, "seeReports");
-    const scope = within(shop, filter);
-    const [totals, byCategory] = await Promise.all([
-        totalsIn(shop, scope),
-        expensesBy(shop, "category", scope),
+    const [totals, spent] = await Promise.all([
+        totalsIn(shop, filter),
+        expensesBy(shop, "category", filter),
     ]);
-    const expenses = sum(byCategory, category => category.amount);
-    return { ...totals, byCategory, expenses, ...profitOf(totals, expenses) };
+    const expenses = sum(spent, category => category.amount);
+    return { ...totals, byCategory: joinSpellings(spent), expenses, ...profitOf(totals, expenses) };
 };
 
 export const getCashPosition = async (shop, filter = {}) => {
     need(shop, "seeReports");
-    const scope = within(shop, filter);
     const [totals, spent] = await Promise.all([
-        totalsIn(shop, scope),
-        expensesBy(shop, "method", scope),
+        totalsIn(shop, filter),
+        expensesBy(shop, "method", filter),
     ]);
     return cashOf(totals, Object.fromEntries(spent.map(({ name, amount }) => [name, amount])));
 };
 
-/** The day totals for each `period`, an SQL expression of the date, newest first. */
-const totalsByPeriod = async (shop, period, { sql, params }) => {
-    const rows = await shop.db.all(
-        `SELECT ${period} AS period, ${SUMS} FROM days WHERE ${sql} GROUP BY 1, 2, 3 ORDER BY 1 DESC`,
-        params,
-    );
-    return [...groupBy(rows, row => row.period)]
-        .map(([name, own]) => ({ period: name, ...addUp(own) }))
-        .filter(totals => totals.saleCount !== 0 || totals.returns !== 0);
-};
-
-const breakdown = async (shop, filter, period, withFigures) => {
-    const scope = within(shop, filter);
+const breakdown = async (shop, filter, totalsByPeriod, figuresOf, measures) => {
     const [totals, rows] = await Promise.all([
-        totalsIn(shop, scope),
-        totalsByPeriod(shop, period, scope),
+        totalsIn(shop, filter),
+        totalsByPeriod(shop, filter),
     ]);
-    return { totals: withFigures(totals), rows: rows.map(withFigures) };
+    const withFigures = one => Object.assign(one, figuresOf(one));
+    return {
+        totals: withFigures(totals),
+        rows: rows.filter(row => measures.some(name => row[name] !== 0)).map(withFigures),
+    };
 };
 
-/** `{ totals, rows }`, with a row for each day that had a sale or a return. */
+/** `{ totals, rows }`, with a row for each day that had a sale, a return or a cost of goods sold. */
 export const getDailySummary = async (shop, filter) => {
     need(shop, "seeReports");
-    return breakdown(shop, filter, "date", day => ({ ...day, grossProfit: grossProfitOf(day) }));
+    const figuresOf = day => ({ grossProfit: grossProfitOf(day) });
+    return breakdown(shop, filter, totalsByDay, figuresOf, ["saleCount", "returns", "cost"]);
 };
 
-/** `{ totals, rows }` by month. `taxBase` and `untaxed` are sales before tax. */
+/** `{ totals, rows }` by month, each with the figures of `taxOf`. */
 export const getTaxReport = async (shop, filter) => {
     needProReports(shop);
-    return breakdown(shop, filter, "substr(date, 1, 7)", month => ({
-        ...month,
-        untaxed: month.sales - month.tax - month.taxBase,
-    }));
+    return breakdown(shop, filter, totalsByMonth, taxOf, ["saleCount", "returns", "taxPaid"]);
 };
 
 /** Each location's profit and loss, best seller first. A closed one shows only if it traded. */

@@ -12,7 +12,7 @@ export const rows = {
 
 export const caches = [
     {
-        tables: ["days"],
+        tables: ["days", "months"],
         post: (change, docs, sign) => addToDays(change, docs.flatMap(totalsOf), sign),
     },
 ];

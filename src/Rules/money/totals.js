@@ -20,11 +20,16 @@ export const dayTotals = ({ date, locationId }, figures) => {
     return rows;
 };
 
-/** A void or a mistake leaves its target's own day. Any other reversal counts on the day it is made. */
+/** A month's totals are dated on its first day. */
+export const monthOf = date => `${date.slice(0, 8)}01`;
+
+const GOODS = ["sale", "delivery", "supplierReturn"];
+
+/** Undone goods and mistakes leave their own day. Any other reversal counts on the day it is made. */
 export const undoneTotals = (doc, totals) =>
     totals.map(was => ({
         ...was,
-        date: doc.kind === "void" || doc.mistake ? was.date : doc.date,
+        date: doc.mistake || GOODS.includes(doc.target.kind) ? was.date : doc.date,
         amount: minus(was.amount),
     }));
 
@@ -70,6 +75,16 @@ export const profitOf = (totals, expenses) => {
         .filter(([measure]) => totals[measure] !== 0)
         .map(([measure, sign]) => ({ measure, amount: sign * totals[measure] }));
     return { grossProfit, profit, beneath, afterLosses: profit + sum(beneath, one => one.amount) };
+};
+
+/** `byRate` has each rate above 0, lowest first. Its `base`, `taxed` and `untaxed` are before tax. */
+export const taxOf = ({ sales, rounding, tax, taxPaid, by }) => {
+    const byRate = Object.keys({ ...by.taxBase, ...by.tax })
+        .map(key => ({ rate: Number(key), base: by.taxBase[key] ?? 0, tax: by.tax[key] ?? 0 }))
+        .filter(({ rate }) => rate > 0)
+        .sort((a, b) => a.rate - b.rate);
+    const taxed = sum(byRate, one => one.base);
+    return { byRate, taxed, untaxed: sales - rounding - tax - taxed, taxDue: tax - taxPaid };
 };
 
 /** `expenses` holds the amount spent by each method. */
