@@ -8,7 +8,11 @@ export const PHOTO_BYTES = MEGABYTES * 1024 * 1024;
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const JPEG_END = Buffer.from([0xff, 0xd9]);
-const WRITE_PERMISSION = { product: "manageProducts", expense: "recordMoney" };
+const WRITE_PERMISSION = {
+    product: "manageProducts",
+    expense: "recordMoney",
+    delivery: "manageStock",
+};
 
 const params = v.object({ id });
 const upload = v.object({

@@ -11,4 +11,10 @@ export default {
         notFlagged: "This item is already on its way to the server.",
         tooManyRecords: "This touches too many records at once. Do it in smaller parts.",
     },
+    426: {
+        appOutdated:
+            "Update this app to sync again. You can keep selling, and your work is sent afterwards.",
+        serverOutdated:
+            "The server needs an update before this can sync. You can keep selling, and your work is sent afterwards.",
+    },
 };

@@ -27,6 +27,7 @@ export const createSync = ({ books, request, storage, cursorKey, clock, time, em
         lastError: null,
         access: "ok",
     };
+    const followUps = [];
     let turn = Promise.resolve();
     let queued = null;
     let timer = null;
@@ -48,6 +49,10 @@ export const createSync = ({ books, request, storage, cursorKey, clock, time, em
             // What an item waited for may have been later in the same queue.
             if (accepted > 0 && waiting > 0) continue;
             serverNow = await pull(channel);
+            if (serverNow === null) continue;
+            const { pending } = books.counts;
+            for (const work of followUps) await work();
+            if (books.counts.pending > pending) serverNow = null;
         }
         const lastSyncedAt = clock();
         await storage.setItem(syncedKey, String(lastSyncedAt));
@@ -92,6 +97,9 @@ export const createSync = ({ books, request, storage, cursorKey, clock, time, em
 
         /** Pushes, then pulls. It never throws: `status.lastError` tells how it went. */
         run: () => (queued ??= sync.exclusively(runOnce)),
+
+        /** Runs `work` whenever this device has all that the server has. What it writes goes in the same sync. */
+        whenSynced: work => void followUps.push(work),
 
         start() {
             started = true;
