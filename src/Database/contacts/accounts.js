@@ -109,3 +109,5 @@ export const settleAccounts = async change => {
     if (lone && (await postDirectly(tx, entries[0]))) return;
     await refreshAccounts(tx, [...new Set([...accounts, ...entries.map(one => one.contactId)])]);
 };
+
+export const replayAccounts = (change, contactIds) => refreshAccounts(change.tx, contactIds);
