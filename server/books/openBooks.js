@@ -13,6 +13,8 @@ import { prepared } from "../storage/prepared.js";
 import { openCosting } from "./costing.js";
 import { openRecords } from "./sealedRecords.js";
 
+const codeKeysOf = product => (product ? codesOf(product).map(({ key }) => key) : []);
+
 const createBooks = (records, costing, businessId, time) => {
     const now = time.now();
     const row = async (kind, id) => (await records.findRows(kind, [id]))[0];
@@ -22,10 +24,7 @@ const createBooks = (records, costing, businessId, time) => {
         const [received] = current ? [] : await costing.costsAt([next.id], Infinity);
         const product = { ...next, cost: received ?? next.cost };
         if (product.cost !== current?.cost) await costing.setCost(next.id, product.cost, edit.at);
-        if (current?.sku !== product.sku || current.barcode !== product.barcode) {
-            for (const { key } of current ? codesOf(current) : []) records.putCode(key, null);
-            for (const { key } of codesOf(product)) records.putCode(key, product.id);
-        }
+        await records.moveCodes(product.id, codeKeysOf(current), codeKeysOf(product));
         records.putRow("product", product);
     };
 
@@ -55,8 +54,9 @@ const createBooks = (records, costing, businessId, time) => {
         valuations: costing.valuations,
         document: async id => (await records.findDocuments([id]))[0],
         rowsById: async (kind, ids) => (await records.findRows(kind, ids)).filter(Boolean),
+        codeOwners: records.codeOwners,
         async codeOwner(key, exceptId) {
-            const id = await records.codeOwner(key);
+            const id = (await records.codeOwners([key])).get(key)?.[0];
             return id && id !== exceptId ? row("product", id) : null;
         },
         async hasAmounts() {

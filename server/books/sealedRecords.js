@@ -50,7 +50,7 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
     const documents = new Map();
     const codes = new Map();
     const activeChange = new Map();
-    const changed = { rows: new Map(), replaced: [], documents: [], links: [] };
+    const changed = { rows: new Map(), codes: new Map(), replaced: [], documents: [], links: [] };
 
     const from = table => trx.selectFrom(table).where("businessId", "=", businessId);
     const open = ({ sealed }) => JSON.parse(keys.unseal(sealed));
@@ -180,19 +180,28 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
             return records.findDocuments([...stored, ...held].map(link => link.documentId));
         },
 
-        async codeOwner(key) {
-            const hash = keys.hash(key);
-            if (codes.has(hash)) return codes.get(hash);
-            const found = await from("codes")
-                .select("productId")
-                .where("hash", "=", hash)
-                .executeTakeFirst();
-            return found?.productId ?? null;
+        /** Maps each of these code keys that is in use to the ids of the products that have it. */
+        async codeOwners(codeKeys) {
+            const hashes = codeKeys.map(keys.hash);
+            const unread = hashes.filter(hash => !codes.has(hash));
+            await inChunks(unread, async chunk => {
+                for (const hash of chunk) codes.set(hash, null);
+                const found = await from("codes").selectAll().where("hash", "in", chunk).execute();
+                for (const { hash, productId } of found) codes.set(hash, productId);
+            });
+            const pairs = codeKeys.map((key, n) => [key, [codes.get(hashes[n])]]);
+            return new Map(pairs.filter(([, [id]]) => id));
         },
 
-        putCode(key, productId) {
-            const hash = keys.hash(key);
-            codes.set(hash, productId);
+        /** Old data may give one code to two products, so a product lets go only of what is its own. */
+        async moveCodes(productId, had, has) {
+            const put = (key, id) => {
+                const hash = keys.hash(key);
+                for (const held of [codes, changed.codes]) held.set(hash, id);
+            };
+            const dropped = await records.codeOwners(had.filter(key => !has.includes(key)));
+            for (const [key, [id]] of dropped) if (id === productId) put(key, null);
+            for (const key of has) if (!had.includes(key)) put(key, productId);
         },
 
         async save() {
@@ -225,10 +234,10 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
                         replacing(["businessId", "kind", "id"], ["version", "active", "sealed"]),
                     ),
             );
-            await remove("codes", "hash", [...codes.keys()]);
+            await remove("codes", "hash", [...changed.codes.keys()]);
             await insert(
                 "codes",
-                [...codes]
+                [...changed.codes]
                     .filter(([, id]) => id)
                     .map(([hash, productId]) => ({ businessId, hash, productId })),
             );

@@ -9,6 +9,7 @@ const PAGE = 1000;
 /** Works every cache out again from the documents. */
 export const rebuildCaches = async change => {
     const { tx } = change;
+    for (const cache of CACHES) cache.forget?.(change);
     for (const table of CACHES.flatMap(cache => cache.tables)) await tx.run(`DELETE FROM ${table}`);
     change.isRebuilding = true;
     const sql = `SELECT key, body FROM documents WHERE key > ? ORDER BY key LIMIT ${PAGE}`;

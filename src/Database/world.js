@@ -2,7 +2,8 @@ import { reaches } from "../Rules/business/roles.js";
 import { IN_LIST, list } from "./connection.js";
 import { findDocument, linkedDocuments } from "./documents.js";
 import { KINDS } from "./areas.js";
-import { allRows, bodyOf, findRow, findRows } from "./rows.js";
+import { codeOwner, codeOwners } from "./products/codes.js";
+import { allRows, findRow, findRows } from "./rows.js";
 
 /** This device's view of the books, as operations ask for it (see Rules/operations/index.js). */
 export const worldOf = (tx, { member, business }) => ({
@@ -20,11 +21,8 @@ export const worldOf = (tx, { member, business }) => ({
         return (await tx.get(sql)).count;
     },
 
-    async codeOwner(key, exceptId) {
-        const sql = "SELECT body FROM products WHERE (skuCode = ? OR barcodeCode = ?) AND id <> ?";
-        const stored = await tx.get(sql, [key, key, exceptId]);
-        return stored && bodyOf(stored);
-    },
+    codeOwner: (key, exceptId) => codeOwner(tx, key, exceptId),
+    codeOwners: keys => codeOwners(tx, keys),
 
     async costsAt(ids) {
         const products = await findRows(tx, "product", ids);

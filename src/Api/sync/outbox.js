@@ -3,7 +3,6 @@ import { dropItem, enqueue, requeue, UNACCEPTED } from "../../Database/outbox.js
 import { findRow } from "../../Database/rows.js";
 import { worldOf } from "../../Database/world.js";
 import { sum } from "../../Rules/arithmetic.js";
-import { codesOf } from "../../Rules/products/codes.js";
 import { METHODS } from "../../Rules/money/methods.js";
 import { newId } from "../../Rules/ids.js";
 import { dueDate } from "../../Rules/contacts/ledger.js";
@@ -14,7 +13,7 @@ import { takings } from "../../Rules/selling/pricing.js";
 import { toolsFor } from "../act.js";
 import { saveLocation } from "../business/business.js";
 import { pagedSql } from "../paging.js";
-import { saveProduct } from "../products/products.js";
+import { archiveRefusedProduct } from "../products/twins.js";
 
 const ITEM = `SELECT seq, id, op, state, attempts, lastError, payload,
     (SELECT body FROM documents WHERE documents.id = outbox.id AND kind <> 'partial') AS document
@@ -92,23 +91,13 @@ export const retryItem = (shop, seq) =>
 export const retryRefused = shop =>
     shop.books.change(change => requeue(change, "state = 'refused'"), { isLocal: true });
 
-/** An archived product still holds its codes, so it lets go of those that another product has. */
-const withoutTakenCodes = async (shop, id) => {
-    const world = worldOf(shop.db, shop);
-    const cleared = {};
-    for (const { field, key } of codesOf(await world.row("product", id))) {
-        if (await world.codeOwner(key, id)) cleared[field] = null;
-    }
-    return cleared;
-};
-
 /** Gets a refused product or location onto the server, for the sake of the records that use it. */
 export const saveAsArchived = async (shop, seq) => {
     const stored = await shop.db.get(`${ITEM} WHERE seq = ?`, [seq]);
     insist(stored && itemOf(stored).remedies.archive, "notFlagged");
     const id = JSON.parse(stored.payload).rowId;
     if (stored.op === "saveLocation") return saveLocation(shop, { id, archived: true });
-    return saveProduct(shop, { id, archived: true, ...(await withoutTakenCodes(shop, id)) });
+    return archiveRefusedProduct(shop, id);
 };
 
 const isUsed = async (tx, rowId) => {
