@@ -11,7 +11,7 @@ const layers = (...names) => ({
 const UI = ["Screens", "Routes", "Components", "Hooks", "stores"];
 const anyReact = { regex: "^(@?react|zustand)", message: "This code also runs in plain Node." };
 const nativeModules = {
-    regex: "^(@op-engineering|@notifee|@dr\\.pogodin|@react-native-documents|@react-native-community/datetimepicker|react-native-(keychain|print|share|vision-camera|zip-archive|html-to-pdf|view-shot|nitro))",
+    regex: "^(@op-engineering|@notifee|@dr\\.pogodin|@react-native-documents|@react-native-community/datetimepicker|react-native-(ble-manager|bluetooth-classic|keychain|print|share|vision-camera|zip-archive|html-to-pdf|view-shot|nitro))",
     message: "Only src/Device imports a module that has no browser build.",
 };
 const forbid = (files, ...patterns) => ({

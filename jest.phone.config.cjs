@@ -9,8 +9,11 @@ const UNCOMPILED = [
     "@op-engineering",
     "@shopify/flash-list",
     "country-to-currency",
+    "fast-png",
     "gifted-charts-core",
+    "iobuffer",
     "nanoid",
+    "p-timeout",
     "saxen",
     "standard-navigation",
 ];

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { parseArgs } from "node:util";
-import { backupCommand, restoreCommand, serveCommand } from "../server/commands.js";
+import { backupCommand, linkCommand, restoreCommand, serveCommand } from "../server/commands.js";
 import { OperatorError } from "../server/OperatorError.js";
 import { VERSION } from "../server/version.js";
 
@@ -11,6 +11,7 @@ Usage:
                               in a folder of its own (data-demo).
   shop-pos backup FILE        Write an encrypted backup. The server may keep running.
   shop-pos restore FILE       Replace ALL data with a backup, and sign everyone out.
+  shop-pos link EMAIL         Print a sign-in link, for someone who forgot their password.
   shop-pos --help | --version
 
 Settings, from the environment:
@@ -33,9 +34,10 @@ const OPTIONS = {
 };
 
 const COMMANDS = new Map([
-    ["serve", { run: serveCommand, files: 0 }],
-    ["backup", { run: backupCommand, files: 1 }],
-    ["restore", { run: restoreCommand, files: 1 }],
+    ["serve", { run: serveCommand, operands: 0 }],
+    ["backup", { run: backupCommand, operands: 1 }],
+    ["restore", { run: restoreCommand, operands: 1 }],
+    ["link", { run: linkCommand, operands: 1 }],
 ]);
 
 const main = async () => {
@@ -43,14 +45,16 @@ const main = async () => {
     if (values.help) return console.log(HELP);
     if (values.version) return console.log(VERSION);
 
-    const [name = "serve", ...files] = positionals;
+    const [name = "serve", ...operands] = positionals;
     const command = COMMANDS.get(name);
-    if (command?.files !== files.length || (values.demo && name !== "serve")) {
-        throw new OperatorError("Use serve [--demo], backup FILE or restore FILE. See --help.");
+    if (command?.operands !== operands.length || (values.demo && name !== "serve")) {
+        throw new OperatorError(
+            "Use serve [--demo], backup FILE, restore FILE or link EMAIL. See --help.",
+        );
     }
     return command.run(
         { demo: values.demo && (await import("../tools/demo/prepareDemo.js")).prepareDemo },
-        ...files,
+        ...operands,
     );
 };
 

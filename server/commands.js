@@ -1,10 +1,15 @@
 import { once } from "node:events";
+import { linkRequest } from "../src/Protocol/signIn.js";
+import { parse } from "../src/Rules/fields.js";
 import { backUp } from "./backup/backup.js";
 import { restore } from "./backup/restore.js";
+import { MINUTE } from "./durations.js";
 import { serverSettings, storageSettings } from "./environment.js";
 import { hasWebBuild } from "./http/webApp.js";
+import { LINK_LIFETIME, makeSignInLink } from "./signIn/magicLinks.js";
 import { startServer } from "./start.js";
-import { keyPathOf } from "./storage/masterKey.js";
+import { keyPathOf, requireMasterKey } from "./storage/masterKey.js";
+import { openVault } from "./storage/openVault.js";
 
 const print = (...lines) => console.log(lines.filter(Boolean).join("\n"));
 
@@ -32,6 +37,24 @@ export const serveCommand = async ({ demo }) => {
     await server.close();
     server.app.log.info("stopped");
 };
+
+/** Runs `work(vault, settings)` on the data of a server that has been started before. */
+const withVault = async work => {
+    const settings = serverSettings(process.env);
+    requireMasterKey(settings);
+    const vault = await openVault(settings);
+    return work(vault, settings).finally(vault.close);
+};
+
+export const linkCommand = (_options, address) =>
+    withVault(async (vault, { publicUrl, port }) => {
+        const { email } = parse(linkRequest, { email: address });
+        const { origin } = new URL(publicUrl ?? `http://127.0.0.1:${port}`);
+        print(
+            await makeSignInLink({ vault, clock: Date.now, publicUrl: () => origin }, email),
+            `This signs ${email} in, once, within ${LINK_LIFETIME / MINUTE} minutes. Give it to nobody else.`,
+        );
+    });
 
 export const backupCommand = async (_options, file) => {
     const settings = storageSettings(process.env);

@@ -5,13 +5,15 @@ const loopback = new BlockList();
 loopback.addSubnet("127.0.0.0", 8);
 loopback.addAddress("::1", "ipv6");
 
-const isLoopback = host =>
-    host === "localhost" || (isIP(host) > 0 && loopback.check(host, `ipv${isIP(host)}`));
+export const isLoopback = name => {
+    const host = name.replace(/^\[|\]$/g, "");
+    return host === "localhost" || (isIP(host) > 0 && loopback.check(host, `ipv${isIP(host)}`));
+};
 
 const isSafeOrigin = text => {
     if (!URL.canParse(text)) return false;
     const { protocol, hostname, origin, href } = new URL(text);
-    const local = protocol === "http:" && isLoopback(hostname.replace(/^\[|\]$/g, ""));
+    const local = protocol === "http:" && isLoopback(hostname);
     return (protocol === "https:" || local) && href === `${origin}/`;
 };
 

@@ -17,7 +17,16 @@ for (const name of [
 delete Intl.NumberFormat.prototype.formatToParts;
 delete globalThis.TextDecoder;
 delete globalThis.crypto;
+delete globalThis.structuredClone;
 globalThis.RN$Bridgeless = true;
+
+// Hermes takes "narrowSymbol" to mean "symbol".
+Intl.NumberFormat = class extends Intl.NumberFormat {
+    constructor(locale, options) {
+        const isNarrow = options?.currencyDisplay === "narrowSymbol";
+        super(locale, isNarrow ? { ...options, currencyDisplay: "symbol" } : options);
+    }
+};
 
 // Only the native halves are replaced: each library's own JavaScript still checks our calls.
 Object.assign(NativeModules, services, { ReactNativeFs: fileSystem });

@@ -30,6 +30,21 @@ test.each([
     expect(stderr.trim().split("\n")).toEqual([expect.stringContaining(words)]);
 });
 
+test("link prints a link that signs its address in", async () => {
+    const { env } = await keep(createTestStorage());
+    const server = await keep(startServerProcess(env));
+    await openBusiness(server, EMAIL);
+    const { stdout } = await runCommand(["link", "Owner@example.com"], env).ended;
+    const body = { token: /sign-in#([\w-]+)/.exec(stdout)[1] };
+    expect(await succeed(server, "POST", "/auth/magic-link/verify", { body })).toMatchObject({
+        user: { email: EMAIL },
+        passwordDropped: true,
+    });
+    expect(await succeed(server, "POST", "/auth/magic-link", { body: { email: EMAIL } })).toEqual({
+        mailed: false,
+    });
+});
+
 test("the demo never gets the real database, key or mail server", () => {
     const env = {
         DATA_DIR: "/srv/shop/",

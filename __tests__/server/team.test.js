@@ -1,5 +1,5 @@
 import { readRow } from "../../server/books/openBooks.js";
-import { INVITE_LIFETIME } from "../../server/team/invites.js";
+import { INVITE_LIFETIME_MS } from "../../src/Protocol/signIn.js";
 import {
     hire,
     invite,
@@ -116,7 +116,7 @@ describe("an invite", () => {
         expect(await accept(sam, { token: renewed.token })).toMatchObject(EXPIRED);
 
         const { token } = await invite(server, owner, EMAIL);
-        clock.advance(INVITE_LIFETIME);
+        clock.advance(INVITE_LIFETIME_MS);
         expect(await accept((await logIn(server, EMAIL)).body, { token })).toMatchObject(EXPIRED);
     });
 

@@ -2,6 +2,7 @@ import { constants } from "node:zlib";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "helmet";
+import { SERVER_MARK } from "../../src/Protocol/mark.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 
 const SELF = "'self'";
@@ -24,6 +25,9 @@ const CONTENT_POLICY = {
     frameAncestors: [SELF],
 };
 
+/** The app's files, and the one route that people open by hand. */
+const isForBrowsing = ({ routeOptions: { url = "/*" } }) => url === "/*" || url === "/health";
+
 /** Security headers, CORS and compression for every route. */
 export const addTransportRules = async (app, { tls, trustProxy }) => {
     // Made once: Fastify's own plugin for it works the policy out again for every request.
@@ -31,15 +35,18 @@ export const addTransportRules = async (app, { tls, trustProxy }) => {
         contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
         strictTransportSecurity: Boolean(tls || trustProxy) && { includeSubDomains: false },
     });
-    app.addHook("onRequest", (request, reply, done) =>
-        addSecurityHeaders(request.raw, reply.raw, done),
-    );
+    // A page's policies mean nothing on JSON, where they would cost a kilobyte of mobile data.
+    app.addHook("onRequest", (request, reply, done) => {
+        if (isForBrowsing(request)) return addSecurityHeaders(request.raw, reply.raw, done);
+        reply.raw.setHeader("x-content-type-options", "nosniff");
+        return done();
+    });
 
     // Any origin may call, because only a bearer token grants anything and there are no cookies.
     await app.register(cors, {
-        origin: "*",
+        origin: async origin => Boolean(origin) && "*",
         methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
-        exposedHeaders: ["Content-Disposition", "Date", "Retry-After"],
+        exposedHeaders: ["Content-Disposition", "Retry-After", SERVER_MARK],
         maxAge: 7200,
     });
 
@@ -54,6 +61,7 @@ export const addTransportRules = async (app, { tls, trustProxy }) => {
     app.addHook("onRequest", async (request, reply) => {
         // On the raw response, where the file server can replace it.
         reply.raw.setHeader("cache-control", "no-store");
+        reply.raw.setHeader(SERVER_MARK, "1");
         // A load balancer probes /health directly, and its reply holds nothing private.
         if (trustProxy && request.protocol !== "https" && request.url !== "/health") {
             throw new Refusal("httpsRequired");

@@ -1,4 +1,5 @@
 import nodemailer from "nodemailer";
+import { isLoopback } from "../exposure.js";
 
 const PATIENCE_MS = 8_000;
 
@@ -7,11 +8,20 @@ const consoleMailer = {
     send: async ({ to, subject, link }) => console.log(`\n${subject} (for ${to}):\n  ${link}\n`),
 };
 
+/** The password and sign-in links leave this machine only under TLS, whatever the address asks for. */
+export const secureSmtpUrl = smtpUrl => {
+    const url = new URL(smtpUrl);
+    if (isLoopback(url.hostname)) return smtpUrl;
+    for (const option of ["ignoreTLS", "opportunisticTLS"]) url.searchParams.delete(option);
+    url.searchParams.set("requireTLS", "true");
+    return url.href;
+};
+
 /** Sends by SMTP, or prints each link on the console when no `smtpUrl` is set. */
 export const createMailer = ({ smtpUrl, mailFrom }) => {
     if (!smtpUrl) return consoleMailer;
     const transport = nodemailer.createTransport({
-        url: smtpUrl,
+        url: secureSmtpUrl(smtpUrl),
         connectionTimeout: PATIENCE_MS,
         greetingTimeout: PATIENCE_MS,
         socketTimeout: PATIENCE_MS,

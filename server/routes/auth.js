@@ -43,13 +43,14 @@ export default async function authRoutes(app, { supportContact = null }) {
     post(
         "/auth/magic-link",
         {
-            schema: { summary: "Mail a sign-in link", body: forms.linkRequest },
+            schema: {
+                summary: "Mail a sign-in link",
+                body: forms.linkRequest,
+                reply: "`{ mailed }`, false on a server that sends no mail",
+            },
             preHandler: app.limit("linksPerNetwork", "linksPerEmail"),
         },
-        async request => {
-            await sendMagicLink(app, request.body.email);
-            return {};
-        },
+        async request => ({ mailed: await sendMagicLink(app, request.body.email) }),
     );
 
     post(
@@ -58,7 +59,7 @@ export default async function authRoutes(app, { supportContact = null }) {
             schema: {
                 summary: "Sign in with a link's token",
                 body: forms.linkProof,
-                reply: SESSION,
+                reply: `${SESSION}, and \`passwordDropped\``,
             },
             ...app.limitFailures("signInFailuresPerNetwork"),
         },
@@ -113,7 +114,7 @@ export default async function authRoutes(app, { supportContact = null }) {
                 summary: "The signed-in user's businesses and invites",
                 reply:
                     "`{ user, businesses: [{ id, name, role, locationIds }], " +
-                    "invites: [{ id, businessName, role }], deletedBusinessIds, supportContact }`",
+                    "invites: [{ id, businessName, role }], hasUnprovenInvite, deletedBusinessIds, supportContact }`",
             },
             onRequest: app.requireUser,
         },

@@ -5,7 +5,7 @@ import { newBusiness } from "../../src/Rules/business/business.js";
 import { SMALL_BODY_BYTES } from "../http/bodies.js";
 import { createBusiness, setPlan } from "../team/businesses.js";
 import { requestDeletion } from "../team/deletion.js";
-import { acceptInvite, inviteMember } from "../team/invites.js";
+import { acceptInvite, describeInvite, inviteMember } from "../team/invites.js";
 import { changeMember, removeMember } from "../team/memberships.js";
 
 const params = v.object({ id });
@@ -27,6 +27,20 @@ export default async function teamRoutes(app) {
             preHandler: app.limit("businessesPerUser"),
         },
         async ({ session, body }) => ({ id: await createBusiness(vault, session.userId, body) }),
+    );
+
+    app.post(
+        "/invites/describe",
+        {
+            bodyLimit: SMALL_BODY_BYTES,
+            schema: {
+                summary: "What an invite's token is for",
+                body: forms.linkProof,
+                reply: "`{ businessName, role }`",
+            },
+            ...app.limitFailures("signInFailuresPerNetwork"),
+        },
+        ({ body }) => describeInvite(app, body.token),
     );
 
     app.post(

@@ -22,11 +22,20 @@ export const accountOverview = ({ vault, clock }, userId) =>
             businesses.push({ id, name, role, locationIds: JSON.parse(locationIds) });
         }
 
+        // Registering an address proves nothing, so its invites are named only once it is proven.
+        const open = await openInvitesOf(trx, user, clock());
+        const hasUnprovenInvite = !user.emailVerified && open.length > 0;
         const invites = [];
-        for (const { id, businessId, role } of await openInvitesOf(trx, user, clock())) {
+        for (const { id, businessId, role } of hasUnprovenInvite ? [] : open) {
             invites.push({ id, businessName: await nameOf(businessId), role });
         }
 
         const deletedBusinessIds = await deletedBusinessIdsOf(trx, userId);
-        return { user: describeUser(user), businesses, invites, deletedBusinessIds };
+        return {
+            user: describeUser(user),
+            businesses,
+            invites,
+            hasUnprovenInvite,
+            deletedBusinessIds,
+        };
     });

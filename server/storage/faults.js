@@ -3,7 +3,8 @@ const SQLITE_FAULT = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|CO
 const POSTGRES_FAULT = /^(08|25006|28|3D|40|53|55|57|58|XX)/;
 const SYSTEM_FAULT = /^E(NOSPC|DQUOT|IO|CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN)/;
 // The pg client gives these no code.
-const LOST_CONNECTION = /Connection terminated|not queryable|timeout exceeded when trying/;
+const LOST_CONNECTION =
+    /Connection terminated|not queryable|timeout exceeded when trying|Query read timeout/;
 
 /** True when the request was sound but the disk or the database could not serve it just now. */
 export const isStorageFault = error =>

@@ -1,6 +1,20 @@
 import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
 
+const QUERY_TIMEOUT_MS = 60_000;
+
+/** pg gives up on a query but keeps its connection, on which every later query would then wait. */
+class Client extends pg.Client {
+    async query(...args) {
+        try {
+            return await super.query(...args);
+        } catch (error) {
+            if (error.message === "Query read timeout") this.end();
+            throw error;
+        }
+    }
+}
+
 const connect = databaseUrl => {
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -8,6 +22,8 @@ const connect = databaseUrl => {
     const pool = new pg.Pool({
         connectionString: databaseUrl,
         connectionTimeoutMillis: 10_000,
+        query_timeout: QUERY_TIMEOUT_MS,
+        Client,
         keepAlive: true,
         types,
     });

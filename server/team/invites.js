@@ -1,13 +1,13 @@
+import { INVITE_LIFETIME_MS } from "../../src/Protocol/signIn.js";
 import { newId } from "../../src/Rules/ids.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 import { hashOfToken, newLink } from "../signIn/linkTokens.js";
 import { findUser, userIdOf } from "../signIn/users.js";
+import { readRow } from "../books/openBooks.js";
 import { DAY } from "../durations.js";
 import { inviteLetter } from "../mail/letters.js";
 import { deliver } from "../mail/mailer.js";
 import { changeTeam, checkLocations, manageTeam } from "./memberships.js";
-
-export const INVITE_LIFETIME = 14 * DAY;
 
 /** Inviting an address again renews its invite, and the earlier link stops working. */
 export const inviteMember = async (app, owner, { email, role, locationIds }) => {
@@ -21,28 +21,48 @@ export const inviteMember = async (app, owner, { email, role, locationIds }) => 
         }
         await checkLocations(books, locationIds);
         const id = (await find({ inviteeId, status: "invited" }))?.id ?? newId();
-        const invite = { inviteeId, tokenHash, expiresAt: clock() + INVITE_LIFETIME };
-        await save(id, { userId: null, email, role, locationIds, status: "invited" }, invite);
+        const invite = { inviteeId, tokenHash, expiresAt: clock() + INVITE_LIFETIME_MS };
+        await save(
+            id,
+            {
+                userId: null,
+                email,
+                role,
+                locationIds,
+                status: "invited",
+                expiresAt: invite.expiresAt,
+            },
+            invite,
+        );
         return { id, businessName: (await books.row("business", owner.businessId)).name };
     });
 
     // The invite stands even if the mail fails, since its link can be shared by hand.
-    const days = INVITE_LIFETIME / DAY;
+    const days = INVITE_LIFETIME_MS / DAY;
     const sent = await deliver(app, inviteLetter({ to: email, link, days, businessName, role }));
     return { id, token, link, mailed: sent && !app.mailer.onlyPrints };
 };
 
-/** Registering an address proves nothing, so invites to it stay hidden until it is proven. */
-export const openInvitesOf = async (db, user, now) =>
-    user.emailVerified
-        ? db
-              .selectFrom("memberships")
-              .select(["id", "businessId", "role"])
-              .where("inviteeId", "=", user.id)
-              .where("status", "=", "invited")
-              .where("expiresAt", ">", now)
-              .execute()
-        : [];
+const openInvites = (db, now) =>
+    db
+        .selectFrom("memberships")
+        .select(["id", "businessId", "role"])
+        .where("status", "=", "invited")
+        .where("expiresAt", ">", now);
+
+export const openInvitesOf = (db, user, now) =>
+    openInvites(db, now).where("inviteeId", "=", user.id).execute();
+
+/** What the holder of an invite's link is asked to accept. */
+export const describeInvite = async ({ vault, clock }, token) => {
+    const invite = await openInvites(vault.db, clock())
+        .where("tokenHash", "=", hashOfToken(vault, token))
+        .executeTakeFirst();
+    if (!invite) throw new Refusal("inviteExpired");
+    const { businessId, role } = invite;
+    const { name } = await readRow(vault, vault.db, businessId, "business", businessId);
+    return { businessName: name, role };
+};
 
 const claimOf = (vault, user, { token, inviteId }) => {
     if (token) return { tokenHash: hashOfToken(vault, token) };

@@ -33,6 +33,7 @@ export default {
         badServerUrl: "Type the server's address, such as https://shop.example.com.",
         insecureServer:
             "The address must start with https://, so that your data travels encrypted.",
+        locationNameTaken: "There is already a location called {{name}}.",
         lastLocation: "A business needs at least one location.",
         currencyFixed: "The currency cannot change once prices or amounts have been entered.",
         amountsDisagree: "The amounts do not follow from the lines.",

@@ -2,6 +2,7 @@ import common from "./common.js";
 import contacts from "./contacts.js";
 import counter from "./counter.js";
 import importing from "./importing.js";
+import money from "./money.js";
 import products from "./products.js";
 import purchasing from "./purchasing.js";
 import selling from "./selling.js";
@@ -15,6 +16,7 @@ const groups = [
     contacts,
     counter,
     importing,
+    money,
     products,
     purchasing,
     selling,

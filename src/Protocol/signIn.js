@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { DAY_MS } from "../Rules/dates.js";
 import * as f from "../Rules/fields.js";
 import { PLANS } from "../Rules/business/plans.js";
 import { ROLES } from "../Rules/business/roles.js";
@@ -6,6 +7,7 @@ import { ROLES } from "../Rules/business/roles.js";
 // What the account and team forms accept. The server checks requests with the same schemas.
 
 export const PASSWORD_LENGTH = { min: 8, max: 200 };
+export const INVITE_LIFETIME_MS = 14 * DAY_MS;
 export const STAFF_ROLES = ROLES.filter(role => role !== "owner");
 
 const EMAIL_LENGTH = 254;

@@ -1,4 +1,6 @@
 import axios from "axios";
+import pLimit from "p-limit";
+import { SERVER_MARK } from "../Protocol/mark.js";
 import { insist, Refusal } from "../Rules/Refusal.js";
 
 const TIMEOUT_MS = 120_000;
@@ -21,75 +23,125 @@ export const checkServerUrl = (text, { allowInsecure = false } = {}) => {
     return `${scheme}://${host}${parts[3] ?? ""}${(parts[4] ?? "").replace(/\/+$/, "")}`;
 };
 
-/** Only a 4xx in the server's own words is a refusal. A proxy's or a captive portal's page is not. */
+/** What a gateway or a captive portal says in the server's place is neither a success nor a refusal. */
+const notOurs = ({ status, data }) =>
+    Object.assign(new Refusal("serverFault"), { foreign: { status, data } });
+
 const refusalOf = ({ response }) => {
     if (!response) return new Refusal("offline");
+    if (!response.headers[SERVER_MARK]) return notOurs(response);
     const { status, data } = response;
-    if (status >= 500 || typeof data?.code !== "string") return new Refusal("serverFault");
+    if (status >= 500 && data?.code !== "mailFailed") return new Refusal("serverFault");
+    if (typeof data?.code !== "string") return new Refusal("serverFault");
     return Object.assign(Refusal.from({ ...data, status }), { reply: data });
 };
 
-/** The server, as one signed-in user reaches it. Every failure is thrown as a Refusal. */
-export const createClient = ({ serverUrl, tokens, onSignedOut }) => {
+const headersOf = (held, businessId) => ({
+    ...(held && { Authorization: `Bearer ${held.accessToken}` }),
+    ...(businessId && { "X-Business-Id": businessId }),
+});
+
+/** Stops waiting for `promise` when `signal` aborts. */
+const unlessAborted = (promise, signal) =>
+    new Promise((resolve, reject) => {
+        const abort = () => reject(new Refusal("offline"));
+        if (signal?.aborted) abort();
+        signal?.addEventListener("abort", abort);
+        promise.then(resolve, reject).finally(() => signal?.removeEventListener("abort", abort));
+    });
+
+/**
+ * The server, as this device reaches it. Every failure is thrown as a Refusal. `tokens` reads and
+ * writes `{ userId, accessToken, refreshToken }`.
+ */
+export const createClient = ({ serverUrl, tokens: kept, onSignedOut }) => {
     const http = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS, maxRedirects: 0 });
-    let refreshing = null;
+    const inTurn = pLimit(1);
+    const tokens = { read: kept.read, write: next => inTurn(kept.write, next) };
+    const refreshing = new Map();
 
     const send = async config => {
-        const { data } = await http
+        const response = await http
             .request(config)
             .catch(error => Promise.reject(refusalOf(error)));
-        insist(config.responseType || typeof data === "object", "serverFault");
-        return data;
+        if (!response.headers[SERVER_MARK]) throw notOurs(response);
+        insist(config.responseType || typeof response.data === "object", "serverFault");
+        return response.data;
     };
 
+    /** A sign-out, or someone else's sign-in, while a reply was on its way stands. */
+    const replace = (old, next) =>
+        inTurn(async () => {
+            const isCurrent = (await kept.read())?.refreshToken === old.refreshToken;
+            if (isCurrent) await kept.write(next);
+            return isCurrent;
+        });
+
     const refresh = async stale => {
-        const current = await tokens.read();
-        if (current?.accessToken !== stale.accessToken) return;
+        if ((await tokens.read())?.accessToken !== stale.accessToken) return;
         try {
-            const data = { refreshToken: current.refreshToken };
+            const data = { refreshToken: stale.refreshToken };
             const { accessToken, refreshToken } = await send({
                 method: "post",
                 url: "/auth/refresh",
                 data,
             });
-            // A sign-out while the reply was on its way stands.
-            if (await tokens.read()) await tokens.write({ accessToken, refreshToken });
+            await replace(stale, { ...stale, accessToken, refreshToken });
         } catch (error) {
-            if (error.status === 401) {
-                await tokens.write(null);
+            if (error.status === 401 && (await replace(stale, null))) {
                 await onSignedOut?.({ deletedBusinessIds: error.reply.deletedBusinessIds ?? [] });
             }
             throw error;
         }
     };
 
-    const headersOf = (held, businessId) => ({
-        ...(held && { Authorization: `Bearer ${held.accessToken}` }),
-        ...(businessId && { "X-Business-Id": businessId }),
-    });
-
-    /** Runs `call(headers)`. If that fails with a 401, it refreshes once and tries again. */
-    const authorized = async (businessId, call) => {
-        const attempt = held => call(headersOf(held, businessId));
-        const held = await tokens.read();
-        try {
-            return await attempt(held);
-        } catch (error) {
-            if (error.status !== 401 || !held) throw error;
-            await (refreshing ??= refresh(held).finally(() => (refreshing = null)));
-            return attempt(await tokens.read());
-        }
+    const refreshOnce = stale => {
+        const key = stale.refreshToken;
+        if (!refreshing.has(key))
+            refreshing.set(
+                key,
+                refresh(stale).finally(() => refreshing.delete(key)),
+            );
+        return refreshing.get(key);
     };
 
-    return {
-        serverUrl,
-        tokens,
-        authorized,
-        /** `config` is axios's, plus `businessId`. */
-        request: ({ businessId, headers, ...config }) =>
-            authorized(businessId, own => send({ ...config, headers: { ...headers, ...own } })),
-        /** For the routes that need no sign-in, where a 401 means wrong credentials. */
-        send,
-        headers: async () => headersOf(await tokens.read()),
+    /** With a `userId`, nothing is sent with anyone else's tokens. */
+    const forUser = userId => {
+        const own = async () => {
+            const held = await tokens.read();
+            insist(!userId || held?.userId === userId, "signedOut");
+            return held;
+        };
+
+        /** Runs `call(headers)`. If that fails with a 401, it refreshes once and tries again. */
+        const authorized = async (businessId, call, signal) => {
+            const held = await own();
+            try {
+                return await call(headersOf(held, businessId));
+            } catch (error) {
+                if (error.status !== 401 || !held) throw error;
+                await unlessAborted(refreshOnce(held), signal);
+                return call(headersOf(await own(), businessId));
+            }
+        };
+
+        return {
+            serverUrl,
+            tokens,
+            forUser,
+            authorized,
+            /** `config` is axios's, plus `businessId`. */
+            request: ({ businessId, headers, ...config }) =>
+                authorized(
+                    businessId,
+                    mine => send({ ...config, headers: { ...headers, ...mine } }),
+                    config.signal,
+                ),
+            /** For the routes that need no sign-in, where a 401 means wrong credentials. */
+            send,
+            headers: async () => headersOf(await own()),
+        };
     };
+
+    return forUser(null);
 };

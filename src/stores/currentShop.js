@@ -1,7 +1,7 @@
 import { openShop } from "../Api/shop";
 import { queryClient, refreshQueries } from "./queries";
-import { remember, useSession } from "./session";
-import { fileNameOf, noteFile, openFile, storageOf } from "./shopFiles";
+import { fileNameOf, noteFile, remember, useSession } from "./session";
+import { openFile, storageOf } from "./shopFiles";
 
 let stopListening = () => {};
 
@@ -34,6 +34,8 @@ export const openCurrentShop = async businessId => {
     await Promise.all([remember({ businessId }), closeCurrentShop()]);
     const { user, client } = useSession.getState();
     const name = fileNameOf(user.id, businessId);
+    const { locationId, files } = useSession.getState();
+    await remember({ locationId: locationId ?? files[name]?.locationId ?? null });
     let driver;
     try {
         driver = await openFile(name);
@@ -41,7 +43,7 @@ export const openCurrentShop = async businessId => {
         const shop = await openShop({
             driver,
             storage: storageOf(name),
-            client,
+            client: client.forUser(user.id),
             userId: user.id,
             businessId,
         });

@@ -14,7 +14,7 @@ export const useSession = create(() => ({
     account: null,
     businessId: null,
     locationId: null,
-    /** The databases on this device, by name: { userId, businessId, email, name, role, waiting }. */
+    /** The databases on this device, by name: { userId, businessId, email, name, role, waiting, locationId }. */
     files: {},
     /** Deleted businesses whose files have yet to be wiped. */
     deletedIds: [],
@@ -53,6 +53,13 @@ export const remember = changes => {
 
 export const recall = async () =>
     useSession.setState(JSON.parse(await AsyncStorage.getItem(STORAGE_KEY)) ?? {});
+
+export const fileNameOf = (userId, businessId) => `shop-${userId}-${businessId}`;
+
+export const noteFile = (name, facts) => {
+    const { files } = useSession.getState();
+    return remember({ files: { ...files, [name]: { ...files[name], ...facts } } });
+};
 
 export const chooseLocation = locationId => remember({ locationId });
 

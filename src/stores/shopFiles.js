@@ -7,8 +7,6 @@ import { remember, useSession } from "./session";
 // Six bits a character.
 const KEY_LENGTH = 43;
 
-export const fileNameOf = (userId, businessId) => `shop-${userId}-${businessId}`;
-
 const secretOf = name => `key.${name}`;
 
 /** AsyncStorage under one database's name. What is kept here is wiped with that database. */
@@ -17,11 +15,6 @@ export const storageOf = name => ({
     setItem: (key, value) => AsyncStorage.setItem(`${name}/${key}`, value),
     removeItem: key => AsyncStorage.removeItem(`${name}/${key}`),
 });
-
-export const noteFile = (name, facts) => {
-    const { files } = useSession.getState();
-    return remember({ files: { ...files, [name]: { ...files[name], ...facts } } });
-};
 
 export const openFile = async name => {
     let key = await readSecret(secretOf(name));

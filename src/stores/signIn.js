@@ -5,9 +5,9 @@ import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
 import { insist } from "../Rules/Refusal";
 import { createClient } from "../Sync/client";
 import { closeCurrentShop, openCurrentShop } from "./currentShop";
-import { cleanServerUrl } from "./links";
+import { cleanServerUrl, dropLink, recallInvite } from "./links";
 import { confirm } from "./messages";
-import { remember, useSession } from "./session";
+import { fileNameOf, noteFile, remember, useSession } from "./session";
 import { wipeBusinesses } from "./shopFiles";
 
 const session = useSession.getState;
@@ -27,6 +27,9 @@ const NO_BUSINESS = { businessId: null, locationId: null, account: null };
 /** Closes the shop. Its database and outbox stay, unless the business was deleted. */
 const leave = (changes, deletedIds = []) =>
     inTurn(async () => {
+        const { shop, locationId } = session();
+        // The working location stays with the shop, as its open cart does.
+        if (shop) await noteFile(fileNameOf(shop.userId, shop.businessId), { locationId });
         const deleted = deletedIds.includes(session().businessId);
         const toWipe = [...session().deletedIds, ...deletedIds];
         await Promise.all([
@@ -103,7 +106,7 @@ export const enter = async (signIn, changes) => {
 
 /** The open shop closes first, so that its outbox is never sent in another user's name. */
 export const enterByLink = async token => {
-    const { businessId } = session();
+    const { businessId, user: before } = session();
     await inTurn(closeCurrentShop);
     try {
         await enter(
@@ -111,8 +114,13 @@ export const enterByLink = async token => {
                 await remember({ businessId: null });
                 return api.verifyMagicLink(client, token);
             },
-            { link: null, offerPassword: true },
+            { link: await recallInvite(), offerPassword: true },
         );
+        // Someone who has only proven the address that they were signed in with knows their password.
+        const { user } = session();
+        if (user.id === before?.id && !before.emailVerified && user.hasPassword) {
+            useSession.setState({ offerPassword: false });
+        }
     } catch (error) {
         if (businessId) await openBusiness(businessId);
         throw error;
@@ -122,7 +130,8 @@ export const enterByLink = async token => {
 /** `join(client)` creates a business or accepts an invite, and resolves to the business's id. */
 export const joinBusiness = async join => {
     const businessId = await join(session().client);
-    await remember({ businessId, link: null });
+    await remember({ businessId });
+    await dropLink();
     await openBusiness(businessId);
     refreshAccount().catch(() => {});
 };

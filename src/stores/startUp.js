@@ -12,7 +12,7 @@ import {
     resumeWiping,
     tokens,
 } from "./signIn";
-import { readLink } from "./links";
+import { holdLink, readLink, recallInvite } from "./links";
 import { refreshQueries } from "./queries";
 import { recall, remember, useSession } from "./session";
 
@@ -26,7 +26,7 @@ export const takeLink = async text => {
     const link = readLink(text);
     if (!link) return false;
     if (!session().serverUrl && link.server) await connect(link.server);
-    useSession.setState({ link });
+    await holdLink(link);
     return true;
 };
 
@@ -36,7 +36,15 @@ export const restoreSession = async () => {
         await recall();
         const serverUrl = session().serverUrl || defaultServerUrl();
         if (serverUrl) await connect(serverUrl);
-        if (!(await tokens.read())) await remember({ user: null, businessId: null });
+        const held = await tokens.read();
+        const { userId = session().user?.id } = held ?? {};
+        // Tokens that were stored with no owner are the remembered user's. Another's are of no use.
+        if (held && userId === session().user?.id) {
+            if (!held.userId) await tokens.write({ ...held, userId });
+        } else {
+            await remember({ user: null, businessId: null });
+        }
+        useSession.setState({ link: await recallInvite() });
         await takeLink(await initialLink());
         useSession.setState({ started: true, failure: null });
     } catch (failure) {

@@ -1,4 +1,5 @@
 import { allRows, findRow } from "../../Database/rows.js";
+import { INVITE_LIFETIME_MS } from "../../Protocol/signIn.js";
 import { ROLES } from "../../Rules/business/roles.js";
 
 // The team and the plan are decided by the server, so changing them needs a connection.
@@ -26,12 +27,21 @@ export const removeMember = (shop, id) => askServer(shop, "delete", `/members/${
 
 export const setPlan = (shop, plan) => askServer(shop, "post", "/plan", { plan });
 
-export const getMember = (shop, id) => findRow(shop.db, "member", id);
+const withExpiry = (shop, member) => {
+    const { status, createdAt, expiresAt = createdAt + INVITE_LIFETIME_MS } = member;
+    return { ...member, expired: status === "invited" && expiresAt <= shop.now() };
+};
 
-/** Members and open invites, by role. */
+export const getMember = async (shop, id) => {
+    const member = await findRow(shop.db, "member", id);
+    return member && withExpiry(shop, member);
+};
+
+/** Members and invites, by role. An invite may be `expired`. */
 export const listMembers = async shop =>
     (await allRows(shop.db, "member"))
         .filter(member => member.status !== "removed")
+        .map(member => withExpiry(shop, member))
         .sort(
             (a, b) =>
                 ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.email.localeCompare(b.email),

@@ -5,9 +5,9 @@ const post = (client, url, data) => client.request({ method: "post", url, data }
 const startSession = async (client, url, data) => {
     // Someone who proves the address that they are signed in with keeps their password and devices.
     const config = { method: "post", url, data, headers: await client.headers() };
-    const { accessToken, refreshToken, user } = await client.send(config);
-    await client.tokens.write({ accessToken, refreshToken });
-    return user;
+    const { accessToken, refreshToken, user, passwordDropped } = await client.send(config);
+    await client.tokens.write({ userId: user.id, accessToken, refreshToken });
+    return { ...user, passwordDropped };
 };
 
 export const register = (client, credentials) =>
@@ -39,5 +39,8 @@ export const createBusiness = async (client, details) =>
 
 export const acceptInvite = async (client, invite) =>
     (await post(client, "/invites/accept", invite)).businessId;
+
+export const describeInvite = (client, token) =>
+    client.send({ method: "post", url: "/invites/describe", data: { token } });
 
 export const checkServer = client => client.send({ url: "/health" });

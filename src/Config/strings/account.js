@@ -13,6 +13,17 @@ export default {
     or: "OR",
     emailLink: "Email me a sign-in link",
     linkSent: "We sent a sign-in link to {{email}}. Open it on this device, or paste it here.",
+    forgot: "Forgot password?",
+    resetSent:
+        "We sent a link to {{email}}. Open it on this device, or paste it here, to choose a new password.",
+    linkNotMailed:
+        "This server sends no email. Ask whoever runs it for a sign-in link for {{email}}, and paste it here.",
+    prove: {
+        hint: "A shop has invited this address. Paste the invite's link, or get a link by email to show that the address is yours.",
+        send: "Email me a link",
+    },
+    inviteWaiting_named:
+        "{{business}} has invited you as its {{role}}. Sign in or create an account to accept.",
     signedInAs: "Signed in as {{email}}",
     inviteWaiting: "You have an invite. Sign in or create an account to accept it.",
     waiting_one: "{{count}} item waits on this device. It is sent once {{email}} has access again.",
@@ -42,11 +53,16 @@ export default {
         signInHint: "The link works once, on one device.",
         replaces: "This signs {{email}} out of this device.",
         inviteTitle: "You are invited",
+        inviteHint_named: "Join {{business}} as its {{role}}, signed in as {{email}}.",
         inviteHint: "Accept to join the team as {{email}}.",
     },
     newPassword: {
         title: "Set a new password?",
         hint: "With a password you can sign in without waiting for an email.",
+        title_dropped: "Choose your password again",
+        hint_dropped:
+            "Your old password has stopped working, and your other devices are signed out. Anyone could have set it before you showed that this address is yours.",
+        skip_dropped: "Use only links to sign in",
         label: "New password",
         save: "Set password",
         skip: "Not now",
@@ -68,6 +84,9 @@ export default {
         currencyHint: "Fixed after your first entry",
         taxRate: "Tax rate",
         taxHint: "Leave blank if you charge no tax",
+        included: "Do your prices include tax?",
+        includedOn: "Yes: customers pay the price on the shelf",
+        includedOff: "No: tax is added on top at the till",
         timeZone: "Time zone",
         submit: "Create business",
         invited: "Joining a team? Paste your invite",

@@ -24,6 +24,8 @@ export default {
         taxNumber: "Tax number",
         receiptFooter: "Receipt footer",
         footerHint: "Printed at the end of every receipt, such as your returns policy",
+        howToPay: "How to pay",
+        howToPayHint: "Your till number or bank account. Shown on invoices and reminders.",
         taxRate: "Tax rate",
         taxHint: "For new sales. Past sales keep their own rate.",
         pricesIncludeTax: "Prices include tax",

@@ -2,6 +2,7 @@ export default {
     title: "Team",
     you: "{{role}} (you)",
     invited: "Invited",
+    inviteExpired: "Invite expired",
     everywhere: "All locations",
     nowhere: "No location",
     alone: "Invite a cashier, a manager or your accountant. Each gets their own sign-in.",
@@ -19,6 +20,7 @@ export default {
         send: "Send invite",
         renew: "Send a new link",
         waiting: "This invite has not been accepted yet. A new link replaces the old one.",
+        expired: "This invite has expired, so its link no longer works.",
         ready: "Invite ready",
         mailed: "We emailed the link to {{email}}. You can also share it yourself.",
         notMailed: "No email went out, so share this link with {{email}} yourself.",
@@ -34,7 +36,7 @@ export default {
             action: "Remove from team",
             title: "Remove {{email}}?",
             message:
-                "They lose access at once, and what they recorded stays. Anything still unsynced on their device waits there until they are invited back.",
+                "They lose access at once, and what they recorded stays. Money that is still unsynced on their device comes to you for review.",
             done: "Removed from the team",
         },
         invited: {

@@ -47,6 +47,8 @@ export const newBusiness = v.strictObject({
     timeZone: businessFields.timeZone,
     pricesIncludeTax: v.optional(v.boolean(), false),
     locationName: f.name,
+    /** A request that is repeated with the same id makes one business. */
+    requestId: v.optional(f.id),
 });
 
 const defaults = { plan: "free", pricesIncludeTax: false, cashiersKeepBook: false };

@@ -19,6 +19,7 @@ const valuesOf = business => ({
     phone: business.phone ?? "",
     taxNumber: business.taxNumber ?? "",
     receiptFooter: business.receiptFooter ?? "",
+    howToPay: business.howToPay ?? "",
     taxRate: business.taxRate,
     pricesIncludeTax: business.pricesIncludeTax,
     country: business.country,
@@ -59,6 +60,7 @@ const BusinessDetails = ({ navigation }) => {
             <QuantityField unit="%" hint={t("details.taxHint")} {...field("taxRate")} />
             <SwitchField hint={t("details.includedHint")} {...field("pricesIncludeTax")} />
             <TextField multiline hint={t("details.footerHint")} {...field("receiptFooter")} />
+            <TextField multiline hint={t("details.howToPayHint")} {...field("howToPay")} />
             <SelectField options={countryOptions} {...field("country")} />
             <SelectField options={zones} hint={t("details.timeZoneHint")} {...field("timeZone")} />
             {currencyFixed ? (

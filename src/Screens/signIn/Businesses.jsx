@@ -9,6 +9,7 @@ import { useSession } from "../../stores/session";
 import AccountFrame from "./AccountFrame";
 import CreateBusiness from "./CreateBusiness";
 import PasteLink from "./PasteLink";
+import ProveAddress from "./ProveAddress";
 import SessionNotices from "./SessionNotices";
 
 const Choices = ({ invites = [], businesses }) => {
@@ -51,21 +52,25 @@ const Businesses = () => {
         queryFn: refreshAccount,
     });
     const [wantsNew, setWantsNew] = useState(false);
-    const hasChoices = account?.businesses.length + account?.invites.length > 0;
+    const isInvited = Boolean(account?.hasUnprovenInvite);
+    const hasChoices = isInvited || account?.businesses.length + account?.invites.length > 0;
     const creating = Boolean(account) && (wantsNew || !hasChoices);
-    // With no connection, the businesses already on this device still open.
+    // Until the server answers, the businesses already on this device still open.
     const onDevice = Object.values(files)
-        .filter(file => file.userId === user.id && file.name)
+        .filter(file => file.userId === user.id && file.name && !file.removed)
         .map(file => ({ ...file, id: file.businessId }));
 
     return (
         <AccountFrame
-            title={t(creating ? "create.title" : "businesses.title")}
+            title={t(
+                creating ? "create.title" : isInvited ? "link.inviteTitle" : "businesses.title",
+            )}
             hint={t("signedInAs", { email: user.email })}
         >
             <SessionNotices />
-            {!account && error && <Choices businesses={onDevice} />}
+            {!account && <Choices businesses={onDevice} />}
             {!account && (error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />)}
+            {isInvited && !creating && <ProveAddress email={user.email} />}
             {creating ? <CreateBusiness /> : account && <Choices {...account} />}
             <Column gap="xxs">
                 {hasChoices && (
@@ -76,7 +81,7 @@ const Businesses = () => {
                         onPress={() => setWantsNew(!wantsNew)}
                     />
                 )}
-                <PasteLink title={t("create.invited")} />
+                {!isInvited && <PasteLink title={t("create.invited")} />}
                 <Button
                     small
                     kind="text"

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { createBusiness } from "../../Api/signIn/users";
-import { Button, QuantityField, SelectField, TextField } from "../../Components";
+import { Button, QuantityField, SelectField, SwitchField, TextField } from "../../Components";
 import {
     countryOptions,
     currencyOptions,
@@ -13,11 +13,13 @@ import { useForm } from "../../Hooks";
 import { currencyOfCountry } from "../../Rules/currencies";
 import { parse } from "../../Rules/fields";
 import { newBusiness } from "../../Rules/business/business";
+import { newId } from "../../Rules/ids";
 import { joinBusiness } from "../../stores/signIn";
 
 const CreateBusiness = () => {
     const { t } = useTranslation("account");
     const [device] = useState(deviceRegion);
+    const [requestId] = useState(newId);
     const form = useForm({
         initial: {
             name: "",
@@ -26,6 +28,7 @@ const CreateBusiness = () => {
             currency: currencyOfCountry(device.country),
             timeZone: device.timeZone,
             taxRate: null,
+            pricesIncludeTax: false,
         },
         types: { taxRate: "rate" },
         guard: false,
@@ -33,11 +36,12 @@ const CreateBusiness = () => {
             joinBusiness(client =>
                 createBusiness(
                     client,
-                    parse(newBusiness, { ...values, taxRate: values.taxRate ?? 0 }),
+                    parse(newBusiness, { ...values, requestId, taxRate: values.taxRate ?? 0 }),
                 ),
             ),
     });
     const zones = useMemo(() => timeZoneOptions(form.values.country), [form.values.country]);
+    const { values } = form;
     const chooseCountry = country => {
         const local = timeZonesOf(country);
         form.set({
@@ -74,6 +78,13 @@ const CreateBusiness = () => {
                 hint={t("create.taxHint")}
                 {...form.field("taxRate")}
             />
+            {values.taxRate > 0 && (
+                <SwitchField
+                    label={t("create.included")}
+                    hint={t(values.pricesIncludeTax ? "create.includedOn" : "create.includedOff")}
+                    {...form.field("pricesIncludeTax")}
+                />
+            )}
             <Button pill title={t("create.submit")} busy={form.busy} onPress={form.submit} />
         </>
     );

@@ -4,10 +4,12 @@ import { acceptInvite } from "../../Api/signIn/users";
 import { Button, Notice } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { useAction } from "../../Hooks";
+import { dropLink } from "../../stores/links";
 import { enterByLink, joinBusiness } from "../../stores/signIn";
 import { useSession } from "../../stores/session";
 import AccountFrame from "./AccountFrame";
 import OpenInApp from "./OpenInApp";
+import { useInvite } from "./useInvite";
 
 const OFFERS = {
     "sign-in": {
@@ -37,22 +39,21 @@ const LinkOffer = () => {
             return true;
         },
     );
+    const invite = useInvite();
     const email = user?.email;
     return (
-        <AccountFrame icon="email-open-outline" title={t(title)} hint={t(hint, { email })}>
+        <AccountFrame
+            icon="email-open-outline"
+            title={t(title)}
+            hint={t(hint, { email, ...invite })}
+        >
             {user && link.kind === "sign-in" && (
                 <Notice hue="orange" text={t("link.replaces", { email })} />
             )}
             {failure?.link === link && <Notice hue="red" text={failure.text} />}
             <Button pill title={t(action)} busy={busy} onPress={run} />
             <OpenInApp link={link} />
-            <Button
-                small
-                kind="text"
-                hue="grey"
-                title={t("cancel")}
-                onPress={() => useSession.setState({ link: null })}
-            />
+            <Button small kind="text" hue="grey" title={t("cancel")} onPress={dropLink} />
         </AccountFrame>
     );
 };

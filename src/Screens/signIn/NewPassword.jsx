@@ -10,6 +10,7 @@ import AccountFrame from "./AccountFrame";
 const NewPassword = () => {
     const { t } = useTranslation("account");
     const { client, user } = useSession();
+    const why = { context: user.passwordDropped ? "dropped" : undefined };
     const form = useForm({
         initial: { password: "" },
         guard: false,
@@ -20,7 +21,11 @@ const NewPassword = () => {
         },
     });
     return (
-        <AccountFrame icon="lock-reset" title={t("newPassword.title")} hint={t("newPassword.hint")}>
+        <AccountFrame
+            icon="lock-reset"
+            title={t("newPassword.title", why)}
+            hint={t("newPassword.hint", why)}
+        >
             <PasswordField
                 pill
                 isNew
@@ -34,7 +39,7 @@ const NewPassword = () => {
             <Button
                 small
                 kind="text"
-                title={t("newPassword.skip")}
+                title={t("newPassword.skip", why)}
                 onPress={() => useSession.setState({ offerPassword: false })}
             />
         </AccountFrame>

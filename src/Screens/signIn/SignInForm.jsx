@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { register, requestMagicLink, signIn } from "../../Api/signIn/users";
+import { register, signIn } from "../../Api/signIn/users";
 import {
     Button,
     Column,
@@ -16,7 +16,7 @@ import { useForm } from "../../Hooks";
 import { credentials, linkRequest, PASSWORD_LENGTH, registration } from "../../Protocol/signIn";
 import { parse } from "../../Rules/fields";
 import { enter } from "../../stores/signIn";
-import { useSession } from "../../stores/session";
+import { askForLink } from "./linkNotice";
 
 const SignInForm = () => {
     const { t } = useTranslation("account");
@@ -29,11 +29,8 @@ const SignInForm = () => {
                 ? register(client, parse(registration, values))
                 : signIn(client, parse(credentials, values)),
         );
-    const byLink = async values => {
-        const { email } = parse(linkRequest, values);
-        await requestMagicLink(useSession.getState().client, email);
-        setNotice({ hue: "green", text: t("linkSent", { email }) });
-    };
+    const byLink = sentKey => async values =>
+        setNotice(await askForLink(parse(linkRequest, values).email, sentKey));
     const form = useForm({
         initial: { email: "", password: "" },
         guard: false,
@@ -92,8 +89,17 @@ const SignInForm = () => {
                     kind="outline"
                     title={t("emailLink")}
                     disabled={form.busy}
-                    onPress={() => form.submit(byLink)}
+                    onPress={() => form.submit(byLink())}
                 />
+                {!isNew && (
+                    <Button
+                        small
+                        kind="text"
+                        title={t("forgot")}
+                        disabled={form.busy}
+                        onPress={() => form.submit(byLink("resetSent"))}
+                    />
+                )}
                 <Button
                     small
                     kind="text"

@@ -9,16 +9,18 @@ import PasteLink from "./PasteLink";
 import ServerSheet from "./ServerSheet";
 import SessionNotices from "./SessionNotices";
 import SignInForm from "./SignInForm";
+import { useInvite } from "./useInvite";
 
 const Welcome = () => {
     const { t } = useTranslation("account");
     const { serverUrl, demo, link } = useSession();
+    const invite = useInvite();
     const [choosingServer, setChoosingServer] = useState(false);
     const chooseServer = () => setChoosingServer(true);
     return (
         <AccountFrame title={t("appName")} hint={t("tagline")}>
             <SessionNotices />
-            {link && <Notice icon="email-open-outline" text={t("inviteWaiting")} />}
+            {link && <Notice icon="email-open-outline" text={t("inviteWaiting", invite)} />}
             {link && <OpenInApp link={link} />}
             {demo && <DemoAccounts accounts={demo.accounts} />}
             {serverUrl ? (

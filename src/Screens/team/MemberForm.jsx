@@ -65,7 +65,10 @@ const MemberForm = ({ member, onInvited }) => {
         >
             <NeedsConnection text={t("needsConnection")} />
             <Notice
-                text={status === "invited" && t("invite.waiting")}
+                hue={member?.expired ? "orange" : undefined}
+                text={
+                    status === "invited" && t(member.expired ? "invite.expired" : "invite.waiting")
+                }
                 action={{ title: t("invite.renew"), onPress: () => form.submit("invite") }}
             />
             <TextField

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { listMembers } from "../../Api/business/team";
 import { Button, Page, PagedList, Text, TransactionCard } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { useShop, useShopQuery } from "../../Hooks";
 import NeedsConnection from "../settings/NeedsConnection";
 
@@ -11,7 +12,7 @@ const Team = ({ navigation }) => {
     const shop = useShop();
     const query = useShopQuery(listMembers);
 
-    const renderMember = ({ id, email, role, status, locationIds }) => {
+    const renderMember = ({ id, name, email, role, status, expired, locationIds }) => {
         const isOwner = role === "owner";
         const places = shop.locations.filter(location => locationIds.includes(location.id));
         const roleName = t(`roles.${role}`);
@@ -20,14 +21,20 @@ const Team = ({ navigation }) => {
                 avatar
                 icon={null}
                 hue={ROLE_HUES[role]}
-                title={email}
-                subtitle={isOwner ? t("everywhere") : places.map(({ name }) => name).join(", ")}
+                title={name ?? email}
+                subtitle={dotted(
+                    name && email,
+                    isOwner ? t("everywhere") : places.map(place => place.name).join(", "),
+                )}
                 pills={[
                     {
                         text: isOwner ? t("you", { role: roleName }) : roleName,
                         hue: ROLE_HUES[role],
                     },
-                    status === "invited" && { text: t("invited"), hue: "orange" },
+                    status === "invited" &&
+                        (expired
+                            ? { text: t("inviteExpired"), hue: "red" }
+                            : { text: t("invited"), hue: "orange" }),
                     !isOwner && places.length === 0 && { text: t("nowhere"), hue: "red" },
                 ]}
                 onPress={isOwner ? undefined : () => navigation.navigate("MemberEdit", { id })}
