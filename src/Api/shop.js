@@ -1,8 +1,10 @@
 import { openBooks } from "../Database/books.js";
 import { dayOf } from "../Rules/dates.js";
 import { can, reaches } from "../Rules/business/roles.js";
+import { madeBy } from "../Rules/records/stamp.js";
 import { openClock } from "../Sync/clock.js";
 import { createSync } from "../Sync/engine.js";
+import { openCounter } from "./counter/counter.js";
 
 /** One user's working copy of one business. Every other Api function takes it first. */
 export const openShop = async ({
@@ -26,7 +28,7 @@ export const openShop = async ({
     const cursorKey = `cursor.${userId}.${businessId}`;
     const time = openClock({ books, clock, trustsClock });
     sync = createSync({ books, request, storage, cursorKey, clock, time, emit });
-    await sync.load();
+    const [counter] = await Promise.all([openCounter({ books, storage, clock }), sync.load()]);
 
     return {
         userId,
@@ -36,12 +38,26 @@ export const openShop = async ({
         client,
         request,
         sync,
+        counter,
 
         get business() {
             return books.business;
         },
+        /** With the rights of whoever is at the counter: ask `can`, and not the role. */
         get member() {
-            return books.meta.member ?? null;
+            return counter.member();
+        },
+        /** Whoever is at the counter, as `madeBy` names the maker of a record. */
+        get personId() {
+            return this.member?.staffId ?? userId;
+        },
+        /** The members and staff that this device knows, by name: `{ id, name, isStaff, gone }`. */
+        get people() {
+            return books.people ?? [];
+        },
+        /** The name of whoever made a record, if this device knows them. */
+        nameOf(doc) {
+            return this.people.find(({ id }) => id === madeBy(doc))?.name;
         },
         /** Every location's name is known; `locations` are the ones that this member works at. */
         get allLocations() {

@@ -12,12 +12,15 @@ const LAST_COUNT = `SELECT (SELECT min(value ->> 'at') FROM json_each(body, '$.l
 /** The ways to say when an action counts, inside its transaction. */
 export const stampsFor = (shop, { tx, meta }) => {
     const { timeZone, currency } = shop.business;
+    const { staffId, lent } = shop.member;
+    const maker = staffId && { staffId, ...(lent && { approved: true }) };
 
     /** Now, or just after the record that the action refers to if another clock put that a little later. */
     const stamp = (after = { at: 0 }) => {
-        const now = (meta.lastRecordAt = shop.now());
+        const now = shop.now();
         const at = after.at - now < CLOCK_SLACK_MS ? later(now, after.at + 1) : now;
-        return { at, date: dayOf(at, timeZone), deviceId: meta.prefix, currency };
+        meta.lastRecordAt = at;
+        return { at, date: dayOf(at, timeZone), deviceId: meta.prefix, currency, ...maker };
     };
 
     /** The moment of an earlier record, for the action that takes its place. */

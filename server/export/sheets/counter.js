@@ -1,1 +1,3 @@
-export default () => ({});
+import { NAMED } from "../columns.js";
+
+export default () => ({ staff: { source: "staff", columns: NAMED } });

@@ -1,3 +1,3 @@
-export const rows = {};
+export const rows = { staff: { table: "staff" } };
 
 export const caches = [];

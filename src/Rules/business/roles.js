@@ -7,6 +7,7 @@ const OFFICE = ["owner", "manager", "accountant"];
 const HOLDERS = {
     sell: ["owner", "manager", "cashier"],
     refund: MANAGERS,
+    passLimits: MANAGERS,
     manageProducts: MANAGERS,
     manageStock: MANAGERS,
     addCustomers: MANAGERS,
@@ -20,16 +21,29 @@ const HOLDERS = {
     seeSuppliers: OFFICE,
     seeActivity: OFFICE,
     manageBusiness: OWNER,
+    /** Also to switch business and to sign out. Staff never have it. */
+    useSettings: ROLES,
 };
 
 /** What cashiers gain when the owner turns on the business setting `cashiersKeepBook`. */
 const BOOK_KEEPING = ["addCustomers", "takePayments"];
 
-export const can = (member, permission, business) =>
-    HOLDERS[permission].includes(member.role) ||
-    (member.role === "cashier" &&
+const holds = (role, permission, business) =>
+    HOLDERS[permission].includes(role) ||
+    (role === "cashier" &&
         business?.cashiersKeepBook === true &&
         BOOK_KEEPING.includes(permission));
+
+const staffHold = (permission, business) =>
+    permission !== "useSettings" && holds("cashier", permission, business);
+
+/**
+ * A device that its member has `handedOver` has a cashier's rights, and never more than that
+ * member's. While the member approves one action, it also has the permission that is `lent`.
+ */
+export const can = ({ role, handedOver, lent }, permission, business) =>
+    holds(role, permission, business) &&
+    (!handedOver || permission === lent || staffHold(permission, business));
 
 export const reaches = (member, locationId) =>
     member.role === "owner" || member.locationIds.includes(locationId);

@@ -1,3 +1,5 @@
+import staff from "./staff.js";
+
 export const documents = [];
 
-export const rows = [];
+export const rows = [staff];

@@ -4,8 +4,14 @@ import { applyEdit } from "./edits.js";
 import { insist } from "../Refusal.js";
 import * as p from "./parts.js";
 
-/** What Activity shows of an edit. */
-export const editDocument = (world, id, stamp, { kind, row, patch, isNew }) =>
+/** The fields of `row` that `patch` names. Of a PIN, only that there is one. */
+const loggedFields = (patch, row) =>
+    Object.fromEntries(
+        Object.keys(patch).map(name => [name, name === "pin" || (row[name] ?? null)]),
+    );
+
+/** What Activity shows of an edit: its `patch`, and what those fields held `before`. */
+export const editDocument = (world, id, stamp, { kind, row, current, patch, isNew }) =>
     p.newDocument(world, id, "edit", {
         ...p.stampFrom(stamp),
         entity: kind,
@@ -14,8 +20,10 @@ export const editDocument = (world, id, stamp, { kind, row, patch, isNew }) =>
         party: kind === "contact" ? row.kind : undefined,
         locationId: row.locationId,
         amount: row.amount,
+        method: row.method,
         isNew,
-        patch: isNew ? undefined : patch,
+        patch: isNew ? undefined : loggedFields(patch, patch),
+        before: isNew || !current ? undefined : loggedFields(patch, current),
     });
 
 /**
@@ -45,7 +53,7 @@ export const saving = ({ kind, fields, defaults, required, extra, check, catchUp
         const change = { kind, id: rowId, patch, at, isNew };
         const row = applyEdit(current, change, defaults);
         const further = (await check?.(world, row, current, payload, id)) ?? [];
-        const logged = editDocument(world, id, payload, { kind, row, patch, isNew });
+        const logged = editDocument(world, id, payload, { kind, row, current, patch, isNew });
         const owed = isNew && catchUp ? await catchUp(world, row) : [];
         return { documents: [logged, ...further], edits: [change, ...owed] };
     },
