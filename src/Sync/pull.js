@@ -1,4 +1,4 @@
-import { activeContactIds, refreshAccounts } from "../Database/contacts/accounts.js";
+import { activeContactIds, replayAccounts } from "../Database/contacts/accounts.js";
 import { putPulledDocuments } from "../Database/documents.js";
 import { whileFilling } from "../Database/journal.js";
 import { requeue, settleAccepted } from "../Database/outbox.js";
@@ -69,7 +69,7 @@ const finishFirstSync = async books => {
     while (ids.length > 0) {
         await longChange(books, async change => {
             change.quiet = true;
-            await refreshAccounts(change.tx, ids.splice(-STEP));
+            await replayAccounts(change, ids.splice(-STEP));
             return ids.length > 0;
         });
     }
