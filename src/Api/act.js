@@ -4,6 +4,7 @@ import { findRow } from "../Database/rows.js";
 import { worldOf } from "../Database/world.js";
 import { newId } from "../Rules/ids.js";
 import { runOperation } from "../Rules/records/operations.js";
+import { madeAt } from "../Rules/records/stamp.js";
 import { insist } from "../Rules/Refusal.js";
 import { stampsFor } from "./stamps.js";
 
@@ -43,7 +44,7 @@ export const act = (shop, op, build, id = null) =>
             insist(shop.business, "stillLoading");
             const payload = await build(toolsFor(shop, change));
             if (!payload) return null;
-            const item = { id: id ?? newId(payload.at), op, payload };
+            const item = { id: id ?? newId(madeAt(payload)), op, payload };
             const outcome = await runOperation(worldOf(change.tx, shop), item);
             await enqueue(change, item, outcome);
             return outcome.documents[0];

@@ -15,6 +15,7 @@ export default {
     },
     422: {
         badPin: "A PIN is {{length}} digits.",
+        pinsDiffer: "The two PINs were not the same. Start again.",
         pinNeeded: "Choose your own PIN first.",
         floatAboveCount: "You cannot leave more in the drawer than you counted.",
     },

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, Footer, Gradient, ListRow, LocationSwitcher, Text } from "../Components";
-import { spoken } from "../Config/phrases";
+import { dotted, spoken } from "../Config/phrases";
 import { colors, gradients, hues, radii, space, strokes } from "../Config/theme";
 import { useShop } from "../Hooks";
 import { confirmSignOut, switchBusiness } from "../stores/signIn";
@@ -14,6 +14,10 @@ const Menu = ({ navigation }) => {
     const insets = useSafeAreaInsets();
     const shop = useShop();
     const email = useSession(session => session.user?.email);
+    const { isHandedOver } = shop.counter;
+    const who = isHandedOver
+        ? dotted(t("counter:staff.one"), shop.nameOf(shop.member))
+        : dotted(t(`roles.${shop.member.role}`), email);
     // The menu opens from Home alone, so every entry is one step from it.
     const go = ({ name, params }) => {
         navigation.closeDrawer();
@@ -29,11 +33,9 @@ const Menu = ({ navigation }) => {
                 <Text variant="title" tone="white" lines={2}>
                     {shop.business.name}
                 </Text>
-                <Text
-                    variant="caption"
-                    tone="white"
-                    lines={1}
-                >{`${t(`roles.${shop.member.role}`)} · ${email}`}</Text>
+                <Text variant="caption" tone="white" lines={1}>
+                    {who}
+                </Text>
             </Gradient>
             <ScrollView contentContainerStyle={styles.entries}>
                 <LocationSwitcher />
@@ -50,23 +52,27 @@ const Menu = ({ navigation }) => {
                         style={[styles.entry, entry.name === "Home" && styles.current]}
                     />
                 ))}
-                <Button
-                    small
-                    kind="text"
-                    icon="swap-horizontal"
-                    title={t("menu.switchBusiness")}
-                    onPress={switchBusiness}
-                />
+                {!isHandedOver && (
+                    <Button
+                        small
+                        kind="text"
+                        icon="swap-horizontal"
+                        title={t("menu.switchBusiness")}
+                        onPress={switchBusiness}
+                    />
+                )}
             </ScrollView>
             <Footer inset={insets.bottom}>
-                <Button
-                    pill
-                    kind="tint"
-                    hue="red"
-                    icon="logout"
-                    title={t("signOut")}
-                    onPress={confirmSignOut}
-                />
+                {!isHandedOver && (
+                    <Button
+                        pill
+                        kind="tint"
+                        hue="red"
+                        icon="logout"
+                        title={t("signOut")}
+                        onPress={confirmSignOut}
+                    />
+                )}
             </Footer>
         </View>
     );

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { ErrorBoundary } from "../Components";
 import { colors, sizes } from "../Config/theme";
 import { useShop } from "../Hooks";
+import Lock from "../Screens/counter/Lock";
 import { useStockAlerts } from "../Screens/stock/useStockAlerts";
 import Menu from "./Menu";
 import { isOpenTo } from "./menuEntries";
@@ -40,9 +41,10 @@ const MenuWhenOpen = props => (useDrawerStatus() === "open" ? <Menu {...props} /
 
 const ShopRoutes = () => {
     const { t } = useTranslation();
+    const { counter } = useShop();
     return (
         <Drawer.Navigator
-            drawerContent={props => <MenuWhenOpen {...props} />}
+            drawerContent={props => !counter.isLocked && <MenuWhenOpen {...props} />}
             screenOptions={{
                 headerShown: false,
                 drawerType: "front",
@@ -53,7 +55,12 @@ const ShopRoutes = () => {
                 drawerStyle: styles.drawer,
             }}
         >
-            <Drawer.Screen name="Shop" component={ShopStack} />
+            {/* Locking drops every screen, with what it has read. The next person starts at Home. */}
+            {counter.isLocked ? (
+                <Drawer.Screen name="Lock" component={Lock} />
+            ) : (
+                <Drawer.Screen name="Shop" component={ShopStack} />
+            )}
         </Drawer.Navigator>
     );
 };

@@ -21,9 +21,13 @@ export const MENU = [
     entry("reports", "chart-bar", "blue", "Reports", "seeReports"),
     entry("activity", "history", "teal", "Activity", "seeActivity"),
     entry("team", "account-key-outline", "red", "Team", "manageBusiness"),
-    entry("settings", "cog-outline", "grey", "Settings"),
+    entry("settings", "cog-outline", "grey", "Settings", "useSettings"),
 ];
 
-/** `permission` is nothing, one permission, or a list of which any will do. */
-export const isOpenTo = (shop, { permission }) =>
-    !permission || [permission].flat().some(one => shop.can(one));
+/**
+ * `permission` is nothing, one permission, or a list of which any will do. Staff may open an
+ * `approvable` screen, which asks for the member's PIN before it saves.
+ */
+export const isOpenTo = (shop, { permission, approvable }) =>
+    !permission ||
+    [permission].flat().some(one => shop.can(one) || (approvable && shop.counter.canApprove(one)));

@@ -73,8 +73,9 @@ export const openCounter = async ({ books, storage, clock }) => {
 
         member() {
             const { member = null } = books.meta;
-            const { handedOver, staffId } = state;
-            return member && handedOver ? { ...member, handedOver, staffId, lent } : member;
+            if (!member || !state.handedOver) return member;
+            const staffId = counter.isLocked ? null : state.staffId;
+            return { ...member, handedOver: true, staffId, lent };
         },
 
         async setPin(pin) {

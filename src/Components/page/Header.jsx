@@ -1,16 +1,31 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { column, sizes, space } from "../../Config/theme";
 import IconButton from "../buttons/IconButton";
 import { scaled } from "../layout/scaled";
+import ListRow from "../lists/ListRow";
+import Sheet from "../sheets/Sheet";
 import SyncBadge from "./SyncBadge";
 import Text from "../display/Text";
+import { useLockAction } from "./useLockAction";
 
-const Header = ({ title, subtitle, menu, actions = [], onBack }) => {
+/**
+ * `actions` are icons, and `more` the rarer ones, behind a menu: each is `{ icon, label, onPress }`,
+ * or falsy. A `bare` header has only its titles.
+ */
+const Header = ({ title, subtitle, menu, actions = [], more = [], wide, bare, onBack }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const shown = actions.filter(Boolean);
+    const [showsMore, setShowsMore] = useState(false);
+    const rare = more.filter(Boolean);
+    const opensMore = rare.length > 0 && {
+        icon: "dots-vertical",
+        label: t("counter:moreActions"),
+        onPress: () => setShowsMore(true),
+    };
+    const shown = [...actions, useLockAction(), opensMore].filter(Boolean);
     const room = useWindowDimensions().width - (shown.length + 1) * sizes.target;
     // Room is kept for the badge's words, so that the page does not jump when they appear.
     const stacked = shown.length > 0 && room < scaled(sizes.titleAndBadge);
@@ -35,8 +50,10 @@ const Header = ({ title, subtitle, menu, actions = [], onBack }) => {
         </View>
     );
 
+    if (bare) return <View style={[styles.header, column]}>{titles}</View>;
+
     return (
-        <View style={[styles.header, stacked && styles.stacked]}>
+        <View style={[styles.header, !wide && column, stacked && styles.stacked]}>
             {menu ? (
                 <IconButton
                     icon="menu"
@@ -61,13 +78,29 @@ const Header = ({ title, subtitle, menu, actions = [], onBack }) => {
                 <IconButton key={action.icon} tone="white" {...action} />
             ))}
             {stacked && titles}
+            {showsMore && (
+                <Sheet title={opensMore.label} onClose={() => setShowsMore(false)}>
+                    {rare.map(({ icon, label, danger, onPress }) => (
+                        <ListRow
+                            key={label}
+                            icon={icon}
+                            hue={danger ? "red" : "blue"}
+                            label={label}
+                            title={label}
+                            onPress={() => {
+                                setShowsMore(false);
+                                onPress();
+                            }}
+                        />
+                    ))}
+                </Sheet>
+            )}
         </View>
     );
 };
 
 const styles = StyleSheet.create({
     header: {
-        ...column,
         minHeight: sizes.header,
         flexDirection: "row",
         alignItems: "center",

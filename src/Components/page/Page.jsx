@@ -8,7 +8,10 @@ import Scroller from "./Scroller";
 import StatusStrips from "./StatusStrips";
 import Toast from "../sheets/Toast";
 
-/** The frame of every screen in a shop. `top` and `footer` stay put while the rest scrolls. */
+/**
+ * The frame of every screen in a shop. `top` and `footer` stay put while the rest scrolls. A `wide`
+ * page that does its own scrolling takes a tablet's whole width.
+ */
 const Page = ({ top, footer, form, scroll = true, children, ...header }) => {
     const { name } = useRoute();
     const insets = useSafeAreaInsets();
@@ -33,7 +36,7 @@ const Page = ({ top, footer, form, scroll = true, children, ...header }) => {
                         {children}
                     </Scroller>
                 ) : (
-                    <View style={[styles.fill, column]}>{children}</View>
+                    <View style={[styles.fill, !header.wide && column]}>{children}</View>
                 )}
                 <Toast />
             </View>

@@ -1,0 +1,26 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { staffHere } from "../../Api/counter/staff";
+import { useShop } from "../../Hooks/useShop";
+import { showFailure } from "../../stores/failures";
+
+/** Where people change over. None of these holds typing that locking would lose. */
+const LOCKABLE = ["Home", "Sell", "Receipt"];
+
+/** The header's lock, in a shop that has staff. A member with no PIN chooses one first. */
+export const useLockAction = () => {
+    const { t } = useTranslation("counter");
+    const navigation = useNavigation();
+    const { name } = useRoute();
+    const shop = useShop();
+    const { isHandedOver, hasPin, lock } = shop.counter;
+    if (!LOCKABLE.includes(name) || !(isHandedOver || staffHere(shop).length > 0)) return null;
+    return {
+        icon: "lock-outline",
+        label: t("lock.action"),
+        onPress: () =>
+            isHandedOver || hasPin
+                ? lock().catch(showFailure)
+                : navigation.navigate("OwnPin", { thenLock: true }),
+    };
+};
