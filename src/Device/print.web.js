@@ -2,7 +2,10 @@ import { DeviceError } from "./DeviceError";
 
 let frame = null;
 
-/** `name` is the print job's title, which the dialog offers as a PDF's file name. */
+/**
+ * `name` is the print job's title, which the dialog offers as a PDF's file name. A browser does not say
+ * whether anything was printed, so this resolves to "offered".
+ */
 export const printHtml = async (html, { name } = {}) => {
     // Some browsers return from print() while the dialog is open, so a frame stays until the next.
     frame?.remove();
@@ -17,6 +20,7 @@ export const printHtml = async (html, { name } = {}) => {
     if (name) own.contentDocument.title = name;
     try {
         own.contentWindow.print();
+        return "offered";
     } catch (error) {
         throw new DeviceError("printUnavailable", "Printing is not available.", error);
     }

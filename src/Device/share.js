@@ -1,5 +1,6 @@
 import { mkdir, moveFile, writeFile } from "@dr.pogodin/react-native-fs";
 import pLimit from "p-limit";
+import { Platform } from "react-native";
 import { generatePDF } from "react-native-html-to-pdf";
 import Share from "react-native-share";
 import { captureRef } from "react-native-view-shot";
@@ -14,7 +15,9 @@ const inTurn = pLimit(1);
 
 const offer = async options => {
     const { success } = await Share.open({ ...options, failOnCancel: false });
-    return success ? "shared" : "cancelled";
+    if (success) return "shared";
+    // Most Android apps give no result after taking a share, and that reads the same as a closed sheet.
+    return Platform.OS === "android" ? "offered" : "cancelled";
 };
 
 /**
@@ -31,15 +34,21 @@ const offerFile = async (fileName, type, writeTo) => {
     return offer({ url: `file://${encodeURI(path)}`, type });
 };
 
-export const sharePdf = ({ html, name, widthMm = 210, heightMm = 297 }) =>
+// Android takes a PDF's margins from its @page rule, and iOS from `padding`. The rule is cleared on iOS,
+// so that a WebKit which reads it too cannot double them.
+const withOneMargin = html =>
+    Platform.OS === "ios"
+        ? html.replace("</head>", "<style>@page { margin: 0 }</style></head>")
+        : html;
+
+export const sharePdf = ({ html, name, widthMm = 210, heightMm = 297, marginMm = 0 }) =>
     offerFile(safeFileName(name, ".pdf"), "application/pdf", async path => {
         const { filePath } = await generatePDF({
-            html,
+            html: withOneMargin(html),
             fileName: "document",
             width: Math.round(widthMm * POINTS_PER_MM),
             height: Math.round(heightMm * POINTS_PER_MM),
-            // iOS would add margins of its own, on grey.
-            padding: 0,
+            padding: Math.round(marginMm * POINTS_PER_MM),
             bgColor: "#FFFFFF",
             shouldPrintBackgrounds: true,
         });

@@ -1,121 +1,128 @@
+import { lineQuantity } from "../Config/packText.js";
 import { dotted } from "../Config/phrases.js";
 import { sum } from "../Rules/arithmetic.js";
-import { METHODS } from "../Rules/money/methods.js";
-import { lineAmount } from "../Rules/selling/pricing.js";
-import { balanceText } from "./entries.js";
+import { lineAmount, lineNet } from "../Rules/selling/pricing.js";
+import { rateOf, taxParts } from "../Rules/selling/tax.js";
+import { receiptTotals } from "./receiptTotals.js";
 
-// `words` is `{ t, format }`, with `t` for the selling texts.
+export { breakdownOf } from "./receiptTotals.js";
 
-const rowsOf = (format, rows) =>
-    rows.filter(Boolean).map(([label, amount, strong]) => ({
-        label,
-        strong,
-        value: typeof amount === "string" ? amount : format.money(amount),
-    }));
+/** A sale that was given an earlier date has no time of day. */
+export const whenOf = (doc, format) =>
+    doc.enteredAt && !doc.corrects ? format.date(doc.date) : format.dateTime(doc.at);
 
-/** The steps from a sale's lines to its total; none if they simply add up to it. */
-export const breakdownOf = (sale, { t, format }) => {
-    const { subtotal, discount, tax, total, taxRate, pricesIncludeTax } = sale;
-    return rowsOf(format, [
-        (subtotal !== total || discount > 0) && [t("subtotal"), subtotal],
-        discount > 0 && [t("discount"), -discount],
-        tax > 0 && [
-            t(pricesIncludeTax ? "taxIncluded" : "tax", { rate: format.percent(taxRate) }),
-            tax,
+const factsOf = (doc, { t, format, location, servedBy, invoice }) =>
+    [
+        ["receipt.number", doc.number],
+        ["date", whenOf(doc, format)],
+        ["location", location],
+        ["receipt.servedBy", servedBy],
+        ["receipt.customer", doc.contactName],
+        ["receipt.address", invoice && doc.contactAddress],
+        ["receipt.taxNumber", doc.contactTaxNumber],
+        ["receipt.against", !invoice && doc.saleNumber],
+        ["receipt.againstInvoice", invoice && dotted(doc.saleNumber, format.date(doc.saleDate))],
+        ["receipt.corrects", doc.correctsNumber],
+        ["receipt.correctedBy", doc.reversal?.correctedByNumber],
+        ["receipt.goods", doc.restock === false && t("returning.damaged")],
+        ["reason", doc.reason],
+    ]
+        .filter(([, value]) => value)
+        .map(([key, value]) => ({ label: t(key), value }));
+
+/** Five pieces of a carton of 24 are "5/24 Carton", which multiplies out exactly; 0.208 would not. */
+const quantityOf = (format, line) => {
+    const { qty, pack } = line;
+    if (!pack || (qty * 100) % pack.size === 0) return lineQuantity(format, line);
+    const whole = Math.floor(qty / pack.size);
+    const part = `${format.quantity(qty % pack.size)}/${format.quantity(pack.size, pack.name)}`;
+    return whole > 0 ? `${format.count(whole)} ${part}` : part;
+};
+
+const linesTable = (doc, { t, format, invoice }) => {
+    const discountOf = ({ discount, share = 0 }) =>
+        discount > share && t("receipt.lineDiscount", { amount: format.money(discount - share) });
+    const taxRateOf = line => (line.taxable ? format.percent(rateOf(line, doc)) : "");
+    const hasCodes = invoice && doc.lines.some(line => line.taxCode);
+    const columns = [
+        ["item", line => ({ text: line.name, note: discountOf(line) })],
+        hasCodes && [
+            doc.gst ? "gstCode" : "taxCode",
+            line => line.taxCode,
+            { tight: true, sheetOnly: true },
         ],
-    ]);
-};
-
-/** From the balance that the sale recorded, so that a reprint shows the same figures. */
-const accountOf = ({ balanceBefore, total, paid, due }, { t, format }) => {
-    const balance = amount => balanceText(amount, format);
-    const known = Number.isInteger(balanceBefore);
-    return [
-        known && [t("receipt.previous"), balance(balanceBefore)],
-        known && [t("receipt.thisBill"), total],
-        known && [t("receipt.paid"), paid],
-        known
-            ? [t("receipt.newBalance"), balance(balanceBefore + total - paid), true]
-            : [t("pay.onAccount"), total - paid, true],
-        [t("receipt.due"), format.date(due)],
-    ];
-};
-
-const saleTotals = (sale, words) => {
-    const { t, format } = words;
-    return [
-        ...breakdownOf(sale, words),
-        ...rowsOf(format, [
-            [t("total"), sale.total, true],
-            ...METHODS.map(
-                method =>
-                    sale.tenders[method] > 0 && [t(`methods.${method}`), sale.tenders[method]],
-            ),
-            sale.change > 0 && [t("change"), sale.change],
-            ...(sale.paid < sale.total ? accountOf(sale, words) : []),
-        ]),
-    ];
-};
-
-const returnTotals = ({ lines, total, tax, refund, method, saleTaxing }, words) => {
-    const { t } = words;
-    const subtotal = sum(lines, lineAmount);
-    // A return records only what it comes to. Its share of the discounts is what is missing.
-    const discount = subtotal - (saleTaxing.pricesIncludeTax ? total : total - tax);
-    return [
-        ...breakdownOf({ subtotal, discount, tax, total, ...saleTaxing }, words),
-        ...rowsOf(words.format, [
-            [t("total"), total, true],
-            refund > 0 && [t("receipt.refunded", { method: t(`methods.${method}`) }), refund],
-            refund < total && [t("receipt.offAccount"), total - refund],
-        ]),
-    ];
-};
-
-/** What the receipt of a sale or a return says, on the screen and on paper. */
-export const describeReceipt = (doc, { copy, location, ...words }) => {
-    const { t, format } = words;
-    const isSale = doc.kind === "sale";
+        invoice && ["taxRate", taxRateOf, { figure: true, sheetOnly: true }],
+        ["qty", line => line.productId && quantityOf(format, line), { figure: true }],
+        ["price", line => line.productId && format.money(line.unitPrice), { figure: true }],
+        ["amount", line => format.money(lineAmount(line)), { figure: true }],
+    ].filter(Boolean);
     return {
-        title: t(`receipt.${doc.kind}`),
-        mark: dotted(doc.reversed && t("receipt.void"), copy && t("receipt.copy")),
-        facts: rowsOf(format, [
-            [t("receipt.number"), doc.number],
-            [t("date"), format.dateTime(doc.at)],
-            location && [t("location"), location],
-            doc.contactName && [t("customer.label"), doc.contactName],
-            !isSale && [t("receipt.against"), doc.saleNumber],
-            !isSale && !doc.restock && [t("receipt.goods"), t("returning.damaged")],
-            doc.reason && [t("reason"), doc.reason],
-        ]),
-        lines: doc.lines.map(line => ({
-            name: line.name,
-            note:
-                line.discount > 0
-                    ? t("receipt.lineDiscount", { amount: format.money(line.discount) })
-                    : "",
-            qty: format.quantity(line.qty),
-            price: format.money(line.unitPrice),
-            amount: format.money(lineAmount(line)),
-        })),
-        totals: (isSale ? saleTotals : returnTotals)(doc, words),
+        columns: columns.map(([key, , look]) => ({ label: t(`receipt.${key}`), ...look })),
+        rows: doc.lines.map(line => columns.map(([, cellOf]) => cellOf(line))),
     };
 };
 
-/** A described receipt as the page template takes it. */
-export const receiptPage = ({ lines, ...receipt }, { t, footer }) => ({
-    ...receipt,
-    footer,
-    table: {
-        columns: ["item", "qty", "price", "amount"].map((key, n) => ({
-            label: t(`receipt.${key}`),
-            figure: n > 0,
-        })),
-        rows: lines.map(({ name, note, qty, price, amount }) => [
-            { text: name, note },
-            qty,
-            price,
-            amount,
-        ]),
-    },
-});
+const taxSummary = (doc, { t, format }) => {
+    const names = [...new Set(taxParts(doc).map(part => part.name))];
+    const rowOf = (label, base, parts = []) => [
+        label,
+        format.money(base),
+        ...names.map((_, n) => format.money(parts[n]?.tax ?? 0)),
+    ];
+    const untaxed = sum(doc.lines, line => (line.taxable ? 0 : lineNet(line)));
+    const figures = ["taxBase", ...names.map(name => `taxes.${name}`)];
+    return {
+        title: t("receipt.taxSummary"),
+        table: {
+            labelled: true,
+            columns: [
+                { label: t("receipt.taxRate") },
+                ...figures.map(key => ({ label: t(`receipt.${key}`), figure: true })),
+            ],
+            rows: [
+                ...doc.taxes.map(one =>
+                    rowOf(format.percent(one.rate), one.base, taxParts({ ...doc, taxes: [one] })),
+                ),
+                ...(untaxed > 0 ? [rowOf(t("receipt.untaxed"), untaxed)] : []),
+            ],
+        },
+    };
+};
+
+const sectionsOf = (doc, setting) => {
+    const { t, format, business, invoice } = setting;
+    const returns = (doc.returns ?? []).filter(one => !one.partial);
+    const toPay = doc.paid < doc.total && !doc.reversed && business.howToPay;
+    return [
+        returns.length > 0 && {
+            pairs: returns.map(({ number, total }) => ({
+                label: t("receipt.returned", { number }),
+                value: format.money(total),
+            })),
+        },
+        invoice && taxSummary(doc, setting),
+        doc.note && { title: t("note"), text: doc.note },
+        toPay && { title: t("receipt.howToPay"), text: toPay },
+    ].filter(Boolean);
+};
+
+/**
+ * What the receipt of a sale or a return says, as a page's content. The screen, the PDF, the text and
+ * the printer all draw this. On a `sheet` of A4, a business with a tax number gives a tax invoice or a
+ * credit note. `t` is for the selling texts.
+ */
+export const describeReceipt = (doc, { sheet, copy, ...given }) => {
+    const { t, business } = given;
+    const setting = { ...given, invoice: Boolean(sheet && business.taxNumber) };
+    const title = t(setting.invoice ? `receipt.invoice.${doc.kind}` : `receipt.${doc.kind}`);
+    return {
+        name: `${title} ${doc.number}`,
+        title,
+        mark: dotted(doc.reversed && t("receipt.void"), copy && t("receipt.copy")),
+        facts: factsOf(doc, setting),
+        table: linesTable(doc, setting),
+        ...receiptTotals(doc, setting),
+        sections: sectionsOf(doc, setting),
+        footer: business.receiptFooter,
+    };
+};

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { getDocument } from "../../Api/documents";
+import { getReceipt } from "../../Api/receipts/sales";
 import { EmptyState, Loaded, Page } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import ReceiptView from "./ReceiptView";
@@ -8,7 +8,7 @@ import ReceiptView from "./ReceiptView";
 const Receipt = ({ route }) => {
     const { t } = useTranslation("selling");
     const { id, fresh } = route.params;
-    const query = useShopQuery(getDocument, id);
+    const query = useShopQuery(getReceipt, id);
     if (query.data && !query.data.partial)
         return <ReceiptView key={id} doc={query.data} fresh={fresh} />;
     return (

@@ -2,9 +2,12 @@ import { useTranslation } from "react-i18next";
 import { quoteReturn, returnGoods } from "../../Api/selling/selling";
 import { ChoiceField, LabelValue, LateButton, Notice, Sheet, TextField } from "../../Components";
 import { errorText } from "../../Config/errorText";
-import { methodOptions } from "../../Config/options";
 import { useForm, useFormat, useLocation, useRecordId, useShop, useSteadyQuery } from "../../Hooks";
+import { offeredMethods } from "../../Rules/money/methods";
 import { methodsOf } from "../../Rules/selling/pricing";
+import { useApproval } from "../counter/useApproval";
+
+const takesReference = method => method !== "cash" && method !== "account";
 
 /** The second step of a return: what becomes of the goods and of the money. */
 const RefundSheet = ({ sale, lines, onDone, onClose }) => {
@@ -13,19 +16,29 @@ const RefundSheet = ({ sale, lines, onDone, onClose }) => {
     const format = useFormat();
     const location = useLocation();
     const id = useRecordId();
+    const approval = useApproval();
     const saleId = sale.id;
+    const paidBy = methodsOf(sale).filter(method => method !== "credit");
     const form = useForm({
         guard: false,
         initial: {
             restock: true,
             reason: "",
-            method:
-                methodsOf(sale).find(method => method !== "credit") ??
-                (sale.contactId ? "account" : "cash"),
+            reference: "",
+            method: paidBy[0] ?? (sale.contactId ? "account" : "cash"),
         },
         onSubmit: async values => {
-            await returnGoods(shop, { ...values, id, saleId, lines, locationId: location.id });
-            onDone(id);
+            const reference = takesReference(values.method) ? values.reference : undefined;
+            const input = { ...values, reference, id, saleId, lines, locationId: location.id };
+            const returned = await approval.withPermission(
+                "refund",
+                () => returnGoods(shop, input),
+                t("returning.toApprove", {
+                    number: sale.number,
+                    amount: format.money(quote.total),
+                }),
+            );
+            if (returned) onDone(id);
         },
     });
     const { data: quote, error } = useSteadyQuery(quoteReturn, {
@@ -35,7 +48,11 @@ const RefundSheet = ({ sale, lines, onDone, onClose }) => {
     });
     const rest = quote ? quote.total - quote.clears : 0;
     const methods = [
-        ...methodOptions(shop.business),
+        // The way that it was paid is offered even if the shop has stopped taking it.
+        ...[...new Set([...offeredMethods(shop.business), ...paidBy])].map(value => ({
+            value,
+            label: format.method(value),
+        })),
         ...(sale.contactId ? [{ value: "account", label: t("returning.account") }] : []),
     ];
 
@@ -79,7 +96,15 @@ const RefundSheet = ({ sale, lines, onDone, onClose }) => {
                     {...form.field("method")}
                 />
             )}
+            {rest > 0 && takesReference(form.values.method) && (
+                <TextField
+                    kind="code"
+                    label={t("returning.reference")}
+                    {...form.field("reference")}
+                />
+            )}
             <TextField label={t("reason")} {...form.field("reason")} />
+            {approval.sheet}
         </Sheet>
     );
 };

@@ -1,18 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Page, PagedList, QuantityField, Text, toast } from "../../Components";
-import { useForm, useFormat } from "../../Hooks";
+import { Button, Page, PagedList, toast } from "../../Components";
+import { useForm } from "../../Hooks";
+import { ONE, scale } from "../../Rules/arithmetic";
+import { sizeOf } from "../../Rules/products/packs";
 import { insist } from "../../Rules/Refusal";
 import { remainingQuantities } from "../../Rules/selling/returns";
 import RefundSheet from "./RefundSheet";
+import ReturnLine from "./ReturnLine";
 
-const nameOf = ({ line }) => `line${line}`;
+const unitsOf = ({ line }) => `units${line}`;
+const packsOf = ({ line }) => `packs${line}`;
+
+/** A line's two fields, filled in with `qty` as whole packs and the units that are over. */
+const fieldsOf = (row, qty) => {
+    const packs = row.pack ? Math.floor(qty / row.pack.size) : 0;
+    return [
+        [packsOf(row), packs * ONE || null],
+        [unitsOf(row), qty - packs * sizeOf(row) || null],
+    ];
+};
+
+/** How much of a line came back, in its product's unit. */
+const quantityOf = (row, values) => {
+    const [packs, units] = [packsOf(row), unitsOf(row)].map(field => {
+        insist(values[field] >= 0, "notNegative", {}, field);
+        return values[field] ?? 0;
+    });
+    const qty = scale(packs, sizeOf(row), ONE) + units;
+    insist(qty <= row.left, "returnTooMuch", { name: row.name }, (units ? unitsOf : packsOf)(row));
+    return qty;
+};
 
 /** The first step of a return: how many of each line came back. */
 const ReturnLines = ({ sale }) => {
     const { t } = useTranslation("selling");
-    const format = useFormat();
     const navigation = useNavigation();
     const [picked, setPicked] = useState(null);
     const [returnId, setReturnId] = useState(null);
@@ -22,22 +45,19 @@ const ReturnLines = ({ sale }) => {
     );
     const all = sale.lines.map((sold, line) => ({ ...sold, line, left: left[line] }));
     const rows = all.filter(row => row.left > 0);
-    const each = valueOf => Object.fromEntries(all.map(row => [nameOf(row), valueOf(row)]));
+    const each = qtyOf => Object.fromEntries(all.flatMap(row => fieldsOf(row, qtyOf(row))));
+    const blank = each(() => 0);
 
     const form = useForm({
-        initial: each(() => null),
-        types: each(() => "quantity"),
+        initial: blank,
+        types: Object.fromEntries(Object.keys(blank).map(field => [field, "quantity"])),
         guard: !returnId,
         onSubmit: values => {
             const chosen = rows
-                .map(row => ({ ...row, qty: values[nameOf(row)] }))
-                .filter(row => row.qty);
-            for (const row of chosen) {
-                insist(row.qty > 0, "notNegative", {}, nameOf(row));
-                insist(row.qty <= row.left, "returnTooMuch", { name: row.name }, nameOf(row));
-            }
+                .map(row => ({ line: row.line, qty: quantityOf(row, values) }))
+                .filter(row => row.qty > 0);
             if (chosen.length === 0) toast(t("returning.nothing"), { error: true });
-            else setPicked(chosen.map(({ line, qty }) => ({ line, qty })));
+            else setPicked(chosen);
             return false;
         },
     });
@@ -54,39 +74,23 @@ const ReturnLines = ({ sale }) => {
         >
             <PagedList
                 items={rows}
-                keyOf={nameOf}
+                keyOf={unitsOf}
                 header={
                     <Button
                         small
                         kind="tint"
                         icon="check-all"
                         title={t("returning.all")}
-                        onPress={() => form.set(each(row => row.left || null))}
+                        onPress={() => form.set(each(row => row.left))}
                     />
                 }
                 renderItem={row => (
-                    <Card>
-                        <Text variant="name">{row.name}</Text>
-                        <QuantityField
-                            hideLabel
-                            label={t("returning.quantityOf", { name: row.name })}
-                            placeholder="0"
-                            hint={t("returning.left", {
-                                qty: format.quantity(row.left),
-                                price: format.money(row.unitPrice),
-                            })}
-                            right={
-                                <Button
-                                    small
-                                    kind="text"
-                                    title={t("all")}
-                                    label={t("returning.allOf", { name: row.name })}
-                                    onPress={() => form.set({ [nameOf(row)]: row.left })}
-                                />
-                            }
-                            {...form.field(nameOf(row))}
-                        />
-                    </Card>
+                    <ReturnLine
+                        row={row}
+                        units={form.field(unitsOf(row))}
+                        packs={form.field(packsOf(row))}
+                        onAll={() => form.set(Object.fromEntries(fieldsOf(row, row.left)))}
+                    />
                 )}
             />
             {picked && !returnId && (

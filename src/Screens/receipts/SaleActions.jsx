@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, Card, ListRow, Row, Sheet, Text } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
-import { remainingQuantities } from "../../Rules/selling/returns";
+import { useApproval } from "../counter/useApproval";
 import { useVoid } from "./useVoid";
 
 /** What can be done about a sale, and the returns that it has had. */
@@ -13,10 +13,15 @@ const SaleActions = ({ sale }) => {
     const shop = useShop();
     const format = useFormat();
     const navigation = useNavigation();
-    const voiding = useVoid(sale);
+    const approval = useApproval();
+    const voiding = useVoid(sale, approval);
     const [warning, setWarning] = useState(false);
     const returns = sale.returns.filter(one => !one.partial);
-    const mayRefund = shop.can("refund") && !sale.reversed;
+    const hasRight = shop.can("refund");
+    const mayRefund =
+        (hasRight || shop.counter.canApprove("refund")) && !sale.reversed && !sale.writtenOff;
+    const mayVoid = mayRefund && !sale.returned;
+    const closed = sale.date <= (shop.business.closedThrough ?? "");
 
     const startReturn = () => navigation.navigate("SaleReturn", { saleId: sale.id });
     const fromWarning = next => () => {
@@ -25,19 +30,25 @@ const SaleActions = ({ sale }) => {
     };
     const buttons = [
         mayRefund &&
-            remainingQuantities(sale, returns).some(qty => qty > 0) && {
+            sale.returned !== "whole" && {
                 title: t("returning.action"),
                 icon: "keyboard-return",
                 hue: "orange",
                 onPress: startReturn,
             },
-        mayRefund &&
-            sale.returns.length === 0 && {
-                title: t("void.action"),
-                icon: "cancel",
-                hue: "red",
-                onPress: sale.date < shop.today() ? () => setWarning(true) : voiding.run,
+        mayVoid &&
+            hasRight &&
+            !closed && {
+                title: t("receipt.correct"),
+                icon: "pencil-outline",
+                onPress: () => navigation.popTo("Sell", { correcting: sale.id }),
             },
+        mayVoid && {
+            title: t("void.action"),
+            icon: "cancel",
+            hue: "red",
+            onPress: closed || sale.date < shop.today() ? () => setWarning(true) : voiding.run,
+        },
         shop.can("sell") && {
             title: t("receipt.sellAgain"),
             icon: "repeat",
@@ -60,7 +71,7 @@ const SaleActions = ({ sale }) => {
                 ))}
             </Row>
             {returns.length > 0 && (
-                <Card title={t("receipt.returns")}>
+                <Card title={t(`sales.returned.${sale.returned}`)}>
                     {returns.map(({ id, number, at, total }) => (
                         <ListRow
                             key={id}
@@ -80,15 +91,20 @@ const SaleActions = ({ sale }) => {
                 title={t("void.title", { number: sale.number })}
                 onClose={() => setWarning(false)}
             >
-                <Text>{t("void.earlier", { date: format.date(sale.date) })}</Text>
+                <Text>
+                    {t(closed ? "void.closed" : "void.earlier", { date: format.date(sale.date) })}
+                </Text>
                 <Button title={t("void.instead")} onPress={fromWarning(startReturn)} />
-                <Button
-                    kind="tint"
-                    hue="red"
-                    title={t("void.anyway")}
-                    onPress={fromWarning(voiding.run)}
-                />
+                {!closed && (
+                    <Button
+                        kind="tint"
+                        hue="red"
+                        title={t("void.anyway")}
+                        onPress={fromWarning(voiding.run)}
+                    />
+                )}
             </Sheet>
+            {approval.sheet}
         </>
     );
 };

@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { listSales } from "../../Api/selling/till";
+import { listSales } from "../../Api/receipts/sales";
 import { DateRange, Notice, Page, PagedList, SearchBox, Text } from "../../Components";
 import { useDateRange, useLocationName, usePagedQuery, useShop } from "../../Hooks";
+import PersonFilter from "../counter/PersonFilter";
 import SaleCard from "./SaleCard";
 
 const Sales = ({ navigation, route }) => {
@@ -10,15 +11,16 @@ const Sales = ({ navigation, route }) => {
     const shop = useShop();
     const seesAll = shop.can("seeAllSales");
     const [query, setQuery] = useState("");
+    const [personId, setPersonId] = useState(null);
     const [chosen, choose] = useDateRange("today");
     const { from, to, locationId } = route.params ?? {};
     const place = useLocationName(locationId);
     const range = from ? { preset: "custom", from, to } : chosen;
     const searching = Boolean(query.trim());
-    const sales = usePagedQuery(
-        listSales,
-        searching ? { query } : { from: range.from, to: range.to, locationId },
-    );
+    const sales = usePagedQuery(listSales, {
+        personId,
+        ...(searching ? { query } : { from: range.from, to: range.to, locationId }),
+    });
 
     const setRange = next => {
         navigation.setParams({ from: undefined, to: undefined });
@@ -45,6 +47,7 @@ const Sales = ({ navigation, route }) => {
                     {seesAll && !searching && (
                         <DateRange allowAll value={range} onChange={setRange} />
                     )}
+                    <PersonFilter value={personId} onChange={setPersonId} />
                     {seesAll && searching && (
                         <Text variant="caption" tone="muted">
                             {t("sales.allDates")}

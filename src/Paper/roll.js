@@ -1,0 +1,89 @@
+// A roll has no room for columns, so a page's content becomes a list of rows. The screen, the narrow
+// PDF, the plain text and the receipt printer all draw these same rows.
+
+/** How each kind of row is set on paper. A row that has a `value` shows it at the right. */
+const KINDS = {
+    shop: { centre: true, strong: true, large: true },
+    detail: { centre: true },
+    title: { centre: true, strong: true },
+    mark: { centre: true, strong: true, large: true },
+    heading: { strong: true },
+    item: {},
+    note: {},
+    pair: {},
+    text: {},
+    footer: { centre: true },
+};
+
+const RULE = { kind: "rule" };
+const CONTROL_CODES = /[^\P{Cc}\n]/gu;
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+const clean = text =>
+    String(text ?? "")
+        .replace(CONTROL_CODES, " ")
+        .trim();
+
+const row = (kind, text) => Boolean(text) && { kind, ...KINDS[kind], text: clean(text) };
+
+const pair = ({ label, value, strong }) => ({
+    kind: "pair",
+    text: clean(label),
+    value: clean(value),
+    strong: Boolean(strong),
+});
+
+/** The facts or totals that have something to say. */
+export const filled = (pairs = []) => pairs.filter(one => one?.value);
+
+const textOf = cell => cell?.text ?? cell;
+
+/** Keeps an Arabic unit from reordering the figures beside it. */
+const isolated = text => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
+
+const tableRows = ({ columns, rows, joiner = " × ", labelled }) => {
+    const onRoll = cells => cells.filter((_, n) => !columns[n]?.sheetOnly);
+    const labels = onRoll(columns).map(column => column.label);
+    return rows.map(onRoll).map(cells => {
+        const [first, ...rest] = cells.map(textOf);
+        const middle = rest.slice(0, -1).filter(Boolean).map(isolated).join(joiner);
+        const figures = labelled
+            ? filled(rest.map((value, n) => ({ label: labels[n + 1], value })))
+            : [{ label: middle || first, value: rest.at(-1) }];
+        return [
+            (labelled || middle) && row("item", first),
+            figures.map(pair),
+            cells.map(cell => row("note", cell?.note)),
+        ];
+    });
+};
+
+const flattened = rows => rows.flat(Infinity).filter(Boolean);
+
+const ruled = (...rows) => flattened(rows).length > 0 && [RULE, rows];
+
+/** The rows of a page's `content`: `{ kind, text, value, centre, strong, large }`. */
+export const rollRows = content => {
+    const { business, title, mark, facts, table, totals, summary, sections = [], footer } = content;
+    const parts = [{ table }, { pairs: totals }, { pairs: summary }, ...sections.filter(Boolean)];
+    return flattened([
+        row("shop", business.name),
+        [business.address, business.phone, business.taxNumber].map(text => row("detail", text)),
+        row("title", title),
+        row("mark", mark),
+        filled(facts).map(pair),
+        parts.map(part =>
+            ruled(
+                row("heading", part.title),
+                part.table && tableRows(part.table),
+                filled(part.pairs).map(pair),
+                row("text", part.text),
+            ),
+        ),
+        ruled([footer].flat().map(text => row("footer", text))),
+    ]);
+};
+
+/** Rows as a message, for a chat whose letters are not all of one width. */
+export const plainText = rows =>
+    rows.map(({ text, value }) => [text, value].filter(Boolean).join(": ")).join("\n");

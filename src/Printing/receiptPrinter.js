@@ -1,0 +1,46 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import pTimeout from "p-timeout";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { loadEscPos } from "./loadEscPos";
+import { withPrinter } from "./queue";
+
+/** Letters to a line, by the paper's width in millimetres. */
+export const PRINTER_COLUMNS = { 58: 32, 80: 48 };
+const DRAWING_MS = 30_000;
+
+// The printer belongs to the device, so it outlives a sign-out.
+export const usePrinter = create(
+    persist(() => ({ printer: null, width: "58", afterEverySale: false, hasDrawer: false }), {
+        name: "printer",
+        storage: createJSONStorage(() => AsyncStorage),
+    }),
+);
+
+/** The rows that the Easel is to draw, with what to call once it has. */
+export const useDrawing = create(() => ({ drawing: null }));
+let drawings = 0;
+
+const draw = (rows, dots) => {
+    const drawn = new Promise((resolve, reject) =>
+        useDrawing.setState({ drawing: { key: ++drawings, rows, dots, resolve, reject } }),
+    );
+    return pTimeout(drawn, { milliseconds: DRAWING_MS }).finally(() =>
+        useDrawing.setState({ drawing: null }),
+    );
+};
+
+/**
+ * Opens the `drawer` and prints a slip of `parts`, each a list of a roll's rows. Either may be left out.
+ * Rejects with a DeviceError that says what is wrong with the printer.
+ */
+export const runPrinter = ({ parts, drawer, mayAsk = true }) => {
+    const { printer, width } = usePrinter.getState();
+    const columns = PRINTER_COLUMNS[width];
+    return withPrinter(printer, { mayAsk }, async (send, { afterDrop }) => {
+        const escPos = await loadEscPos();
+        if (afterDrop) await send(escPos.afterDrop(columns));
+        if (drawer) await send(escPos.drawerPulse());
+        if (parts) await escPos.sendSlip(parts, { columns, draw, send });
+    });
+};
