@@ -19,6 +19,7 @@ const OPEN_ROUTES = [
     "POST /auth/magic-link/verify",
     "POST /auth/refresh",
     "POST /auth/register",
+    "POST /invites/describe",
 ];
 const USER_ROUTES = ["GET /me", "POST /auth/password", "POST /businesses", "POST /invites/accept"];
 
@@ -40,12 +41,12 @@ beforeAll(async () => {
     }
     stranger = await openBusiness(server, "stranger@example.com");
     pending = await invite(server, team.owner, "pending@example.com");
-    await putPhoto(server, team.owner, "records", "a records");
+    await putPhoto(server, team.owner, "shelf", "a shelf");
     await putPhoto(server, team.owner, "receipt", "a receipt", "expense");
 });
 afterAll(() => server.close());
 
-const callRoute = (route, as) => server.call(...route.replace(":id", "records").split(" "), { as });
+const callRoute = (route, as) => server.call(...route.replace(":id", "shelf").split(" "), { as });
 
 test("every route but the open ones needs a sign-in", async () => {
     const open = [];
@@ -91,7 +92,7 @@ const photo = owner => ({ data: jpegOf("new"), owner });
 // In this order, since the last one closes the business.
 describe.each(
     [
-        ["GET", "/photos/records", ROLES],
+        ["GET", "/photos/shelf", ROLES],
         ["GET", "/photos/receipt", OFFICE],
         ["PUT", "/photos/new-product", ["owner", "manager"], () => photo("product")],
         ["PUT", "/photos/new-expense", OFFICE, () => photo("expense")],

@@ -97,7 +97,7 @@ const createBooks = (records, costing, businessId, time) => {
             records.putRow(kind, next);
             const { timeZone } = await row("business", businessId);
             const stamp = { at: now, date: dayOf(now, timeZone) };
-            const logged = { kind, row: next, patch, isNew: !current };
+            const logged = { kind, row: next, current, patch, isNew: !current };
             records.appendDocument(editDocument({ member: { userId } }, newId(now), stamp, logged));
         },
     };

@@ -1,5 +1,6 @@
 import { CACHES } from "./areas.js";
 import { connect } from "./connection.js";
+import { readPeople } from "./counter/people.js";
 import { readMeta, writeMeta } from "./meta.js";
 import { migrate } from "./migrations/index.js";
 import { countItems } from "./outbox.js";
@@ -8,9 +9,12 @@ import { allRows } from "./rows.js";
 import { oldestFirst } from "../Rules/business/plans.js";
 import { newId } from "../Rules/ids.js";
 
+const SETUP_KINDS = ["business", "location", "member", "staff"];
+
 const readSetup = async db => ({
     business: (await allRows(db, "business"))[0] ?? null,
     locations: (await allRows(db, "location")).sort(oldestFirst),
+    people: await readPeople(db),
 });
 
 /**
@@ -50,7 +54,7 @@ export const openBooks = async (driver, emit) => {
                 ([name, value]) => books.meta[name] !== value,
             );
             await writeMeta(tx, Object.fromEntries(altered));
-            const setup = kinds.has("business") || kinds.has("location") ? await readSetup(tx) : {};
+            const setup = SETUP_KINDS.some(kind => kinds.has(kind)) ? await readSetup(tx) : {};
             const alerts = [];
             if (books.meta.historyReady && meta.historyReady) {
                 for (const { events: of } of CACHES) if (of) alerts.push(...(await of(change)));

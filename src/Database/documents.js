@@ -20,7 +20,8 @@ export const removeDocuments = async (change, stored) => {
 const insert = async (change, docs, outboxSeq, textOf = JSON.stringify) => {
     await change.tx.runValues(
         `INSERT INTO documents
-            (id, kind, date, at, locationId, contactId, userId, number, total, outboxSeq, body)`,
+            (id, kind, date, at, locationId, contactId, userId, staffId, enteredAt, number, total,
+            outboxSeq, body)`,
         docs.map(doc => [
             doc.id,
             doc.partial ? "partial" : doc.kind,
@@ -29,6 +30,8 @@ const insert = async (change, docs, outboxSeq, textOf = JSON.stringify) => {
             doc.locationId ?? null,
             doc.contactId ?? null,
             doc.userId ?? null,
+            doc.staffId ?? null,
+            doc.enteredAt ?? null,
             doc.number ?? null,
             doc.total ?? doc.amount ?? null,
             outboxSeq,
