@@ -1,3 +1,5 @@
+import { madeBy } from "../../src/Rules/records/stamp.js";
+
 // A column is its heading and a function from a record, or from a line and its record, to a cell.
 
 export const field = name => record => record[name];
@@ -35,7 +37,7 @@ export const columnsOf = (numbers, facts) => {
         "Time (UTC)": timeOf,
         Location: nameAt("locationId"),
         Contact: doc => facts.nameOf(doc.contactId) ?? doc.contactName,
-        By: nameAt("userId"),
+        By: doc => facts.nameOf(madeBy(doc)),
         Reversed: doc => yesNo(facts.isReversed(doc.id)),
     };
     return { money, quantity, nameAt, goods, heading };

@@ -1,10 +1,7 @@
 import { HUNDRED_PERCENT, ONE, scale } from "../arithmetic.js";
 import { can } from "../business/roles.js";
 import { amountAt, sizeOf } from "../products/packs.js";
-import { insist } from "../Refusal.js";
-
-/** The codes of the refusals that the member's PIN can overrule. */
-export const LIMIT_CODES = ["priceLimit", "discountLimit", "creditLimitKept", "expiredLimit"];
+import { Refusal } from "../Refusal.js";
 
 /** A price that was typed lower is a discount too. */
 const isWithin = (line, mostDiscount) => {
@@ -16,20 +13,28 @@ const isWithin = (line, mostDiscount) => {
     return givenAway <= scale(listed, mostDiscount, HUNDRED_PERCENT) + slack;
 };
 
+const breachOn = (line, { fixedPrices, mostDiscount }) => {
+    const { name, listPrice, unitPrice } = line;
+    if (fixedPrices && listPrice && listPrice !== unitPrice)
+        return new Refusal("priceLimit", { name });
+    if (mostDiscount === undefined || isWithin(line, mostDiscount)) return null;
+    return new Refusal("discountLimit", { name, most: mostDiscount / ONE });
+};
+
 /**
  * Refuses a sale that passes the owner's limits on cashiers and staff. Only the till asks: the
  * server refuses no sale. `lines` are the sale's own, `overLimit` is how far it takes the customer
- * past their credit limit, and `expired` names the lines that take expired stock.
+ * past their credit limit, and `expired` names the lines that take expired stock. The Refusal lists
+ * all of the sale's `breaches`, since one approval allows them all.
  */
 export const checkCashierLimits = ({ member, business }, { lines, overLimit, expired = [] }) => {
-    if (!business.cashierLimits || can(member, "passLimits")) return;
-    const { fixedPrices, mostDiscount, keepCreditLimits, noExpiredStock } = business.cashierLimits;
-    for (const line of lines) {
-        const { name, listPrice, unitPrice } = line;
-        insist(!(fixedPrices && listPrice && listPrice !== unitPrice), "priceLimit", { name });
-        if (mostDiscount === undefined) continue;
-        insist(isWithin(line, mostDiscount), "discountLimit", { name, most: mostDiscount / ONE });
-    }
-    insist(!(keepCreditLimits && overLimit > 0), "creditLimitKept");
-    insist(!(noExpiredStock && expired.length > 0), "expiredLimit", { name: expired[0] });
+    const limits = business.cashierLimits;
+    if (!limits || can(member, "passLimits")) return;
+    const breaches = [
+        limits.keepCreditLimits && overLimit > 0 && new Refusal("creditLimitKept"),
+        ...expired.map(name => limits.noExpiredStock && new Refusal("expiredLimit", { name })),
+        ...lines.map(line => breachOn(line, limits)),
+    ].filter(Boolean);
+    const [first] = breaches;
+    if (first) throw Object.assign(new Refusal(first.code, first.params), { breaches });
 };

@@ -1,5 +1,6 @@
+import close from "./close.js";
 import staff from "./staff.js";
 
-export const documents = [];
+export const documents = [close];
 
 export const rows = [staff];

@@ -9,7 +9,7 @@ export const PIN_LENGTH = 4;
 
 // No number of rounds would protect four digits from someone who holds the hash, and Hermes runs
 // each one in its interpreter. What protects a PIN is the encrypted file, and the waits below.
-const ROUNDS = 300;
+const ROUNDS = 200;
 
 const FREE_TRIES = 3;
 const FIRST_WAIT_MS = 15_000;

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Sheet, Text } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { useShop } from "../../Hooks";
-import { LIMIT_CODES } from "../../Rules/counter/cashierLimits";
 import PinPad from "./PinPad";
 
 /**
@@ -31,9 +30,9 @@ export const useApproval = () => {
             try {
                 return await action();
             } catch (error) {
-                const mayAsk = shop.counter.canApprove("passLimits");
-                if (!mayAsk || !LIMIT_CODES.includes(error.code)) throw error;
-                return ask("passLimits", action, errorText(error));
+                if (!error.breaches || !shop.counter.canApprove("passLimits")) throw error;
+                const reasons = new Set(error.breaches.map(breach => errorText(breach)));
+                return ask("passLimits", action, [...reasons].join("\n"));
             }
         },
 

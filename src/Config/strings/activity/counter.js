@@ -1,1 +1,4 @@
-export default {};
+export default {
+    closedTill: "Till close {{number}}",
+    tillPaidOut: "Paid out {{amount}} for {{name}}",
+};

@@ -1,1 +1,18 @@
-export default {};
+import { closeFlags, differenceLook } from "../../../Paper/close.js";
+
+export default {
+    close(doc, { t, format }) {
+        const { text, hue } = differenceLook(format, doc.difference);
+        const paidOut = ({ name, amount }) =>
+            t("tillPaidOut", { name, amount: format.money(amount) });
+        return {
+            icon: "cash-register",
+            hue,
+            title: t("closedTill", { number: doc.number }),
+            amount: doc.counted,
+            details: [text, ...doc.payOuts.map(paidOut), doc.note],
+            flags: closeFlags(doc),
+            opens: ["TillClose", doc.id],
+        };
+    },
+};
