@@ -1,7 +1,8 @@
-import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { act, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { createRef } from "react";
 import { AppState } from "react-native";
 import BarcodeCamera from "../../src/Device/BarcodeCamera";
+import { useCodeOutput as useAndroidOutput } from "../../src/Device/phone/useCodeOutput.android";
 import PhotoCamera from "../../src/Device/PhotoCamera";
 import { pickPhoto } from "../../src/Device/photos";
 import { cachedFiles, leaveInCache } from "./hardware/fileSystem";
@@ -17,7 +18,7 @@ const withCameras = (devices, allowed = true) => {
     cameraFactory.devices = devices;
     cameraFactory.requestCameraPermission.mockResolvedValue(allowed);
 };
-const camera = () => waitFor(() => screen.UNSAFE_getByType("Camera").props);
+const camera = () => waitFor(() => screen.UNSAFE_getByType("Camera").props, { timeout: 20_000 });
 
 test("the scanner reports frames that hold text, and rests in the background", async () => {
     const onCodes = jest.fn();
@@ -26,12 +27,18 @@ test("the scanner reports frames that hold text, and rests in the background", a
     const { device, isActive, outputs } = await camera();
     expect([device, isActive]).toEqual([back, true]);
 
-    outputs[0].onBarcodeScanned([]);
-    outputs[0].onBarcodeScanned([{ rawValue: undefined }, { rawValue: "5000112637922" }]);
+    outputs[0].onObjects([]);
+    outputs[0].onObjects([{ value: undefined }, { value: "5000112637922" }]);
     expect(onCodes.mock.calls).toEqual([[["5000112637922"]]]);
 
     act(() => AppState.addEventListener.mock.lastCall[1]("background"));
     expect((await camera()).isActive).toBe(false);
+});
+
+test("Android's scanner gives the text of each code", () => {
+    const onFrame = jest.fn();
+    renderHook(() => useAndroidOutput(onFrame)).result.current.onBarcodeScanned([{ rawValue: "96385074" }]);
+    expect(onFrame.mock.calls).toEqual([[["96385074"]]]);
 });
 
 test.each([

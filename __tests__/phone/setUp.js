@@ -1,4 +1,5 @@
 import { NativeModules } from "react-native";
+import { bluetooth } from "./hardware/bluetooth";
 import { fileSystem } from "./hardware/fileSystem";
 import { installOpSqlite } from "./hardware/opSqlite";
 import { services } from "./hardware/services";
@@ -29,7 +30,7 @@ Intl.NumberFormat = class extends Intl.NumberFormat {
 };
 
 // Only the native halves are replaced: each library's own JavaScript still checks our calls.
-Object.assign(NativeModules, services, { ReactNativeFs: fileSystem });
+Object.assign(NativeModules, services, bluetooth, { ReactNativeFs: fileSystem });
 installOpSqlite();
 jest.mock("react-native/src/private/specs_DEPRECATED/modules/NativeAnimatedModule", () => ({
     __esModule: true,

@@ -1,9 +1,9 @@
-import { openSqlite } from "../../src/Device/sqlite";
+import { deleteSqlite, openSqlite } from "../../src/Device/sqlite";
 import { filesHolding } from "../support/filesHolding";
 import { sqliteContract } from "../support/sqliteContract";
 import { fileSystem, sandbox } from "./hardware/fileSystem";
 
-describe("the phone's SQLite driver", () => sqliteContract(openSqlite));
+describe("the phone's SQLite driver", () => sqliteContract(openSqlite, deleteSqlite));
 
 test("refuses to open where the file would not be encrypted", async () => {
     await expect(openSqlite({ name: "plain", key: "" })).rejects.toThrow(/key/);

@@ -4,9 +4,12 @@ import { CURRENCIES, currencyOfCountry } from "../Rules/currencies.js";
 
 // Options for a SelectField.
 
+// On Hermes, localeCompare would make a new collator for every comparison.
+const collator = new Intl.Collator("en");
+
 export const countryOptions = Object.entries(countries)
     .map(([value, { name }]) => ({ value, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => collator.compare(a.label, b.label));
 
 const MOST_COUNTRIES_NAMED = 3;
 

@@ -1,6 +1,7 @@
+import { serverUrl } from "../../app.json";
 import { guessRegion } from "./guessRegion";
 
 export const deviceRegion = () => guessRegion(new Intl.DateTimeFormat().resolvedOptions());
 
-/** A phone has no server of its own: the user types the address on Welcome. */
-export const defaultServerUrl = () => "";
+/** Whoever builds the app may name its server in app.json. Otherwise the user types it on Welcome. */
+export const defaultServerUrl = () => serverUrl;

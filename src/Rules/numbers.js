@@ -1,4 +1,5 @@
 import { decimalsOf } from "./currencies.js";
+import { signOf } from "./currencySigns.js";
 import { latinNumerals, readDigits, sameDigits } from "./numerals.js";
 import { Refusal } from "./Refusal.js";
 
@@ -16,16 +17,24 @@ const cached = make => {
     };
 };
 
-const moneyFormat = cached(
-    (locale, currency) =>
-        new Intl.NumberFormat(locale, {
-            style: "currency",
-            currency,
-            currencyDisplay: "narrowSymbol",
-            minimumFractionDigits: decimalsOf(currency),
-            maximumFractionDigits: decimalsOf(currency),
-        }),
-);
+const currencyFormat = (locale, currency) =>
+    new Intl.NumberFormat(locale, {
+        style: "currency",
+        currency,
+        minimumFractionDigits: decimalsOf(currency),
+        maximumFractionDigits: decimalsOf(currency),
+    });
+
+/** The locale's own sign stands, but its "NGN" or "CA$" becomes the short sign that shops write. */
+const moneyWriter = cached((locale, currency) => {
+    const format = currencyFormat(locale, currency);
+    const sign = signOf(currency);
+    const shown = /[^\p{Nd}\s\u200e\u200f.,\u066b]+/u.exec(format.format(0))?.[0] ?? sign;
+    if (shown === sign || !(shown === currency || shown.endsWith(sign))) return value => format.format(value);
+    const touchesDigits = !/\p{L}$/u.test(sign) && ["USD", "EUR", "AUD"].some(code => /[$€]\p{Nd}/u.test(currencyFormat(locale, code).format(0)));
+    const long = touchesDigits && format.format(0).includes(`${shown}\u00a0`) ? `${shown}\u00a0` : shown;
+    return value => format.format(value).replace(long, () => sign);
+});
 
 const quantityFormat = cached(
     locale => new Intl.NumberFormat(locale, { maximumFractionDigits: THOUSANDTHS }),
@@ -87,7 +96,7 @@ export const parseRate = (text, options) =>
 
 // Adding zero turns -0, which Intl would print with its sign, into 0.
 export const formatMoney = (minor, { currency, locale }) =>
-    moneyFormat(locale, currency).format(minor / 10 ** decimalsOf(currency) + 0);
+    moneyWriter(locale, currency)(minor / 10 ** decimalsOf(currency) + 0);
 
 export const formatQuantity = (thousandths, { locale } = {}) =>
     quantityFormat(locale).format(thousandths / 10 ** THOUSANDTHS + 0);

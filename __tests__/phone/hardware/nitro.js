@@ -21,6 +21,7 @@ export const cameraFactory = {
         addOnCameraDevicesChangedListener: () => ({ remove() {} }),
         getDefaultCamera: side => cameraFactory.devices.find(device => device.position === side),
     }),
+    createObjectOutput: () => ({ setOnObjectsScannedCallback(callback) { this.onObjects = callback; } }),
     createPhotoOutput: () => ({ capturePhoto: async () => photo }),
 };
 

@@ -52,6 +52,7 @@ export const reversalKinds = kinds => {
             sheet: "activity",
             ...effects,
             operations: { reverse: reverse(kinds) },
+concerns: (member, { target }) => kinds[target.kind].reversal?.concerns?.(member, target),
         },
     ];
 };
