@@ -4,9 +4,11 @@ import { useEffect } from "react";
 import { Platform, StatusBar, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import TapShield from "./Components/buttons/TapShield";
 import ErrorBoundary from "./Components/page/ErrorBoundary";
 import Messages from "./Components/sheets/Messages";
 import Routes from "./Routes/Routes";
+import Easel from "./Screens/printing/Easel";
 import { useMessages } from "./stores/messages";
 import { queryClient } from "./stores/queries";
 import { restoreSession, watchDevice } from "./stores/startUp";
@@ -39,7 +41,9 @@ const App = () => {
                             <Routes />
                         </ErrorBoundary>
                     </Beneath>
+                    <Easel />
                     <Messages />
+                    <TapShield />
                 </QueryClientProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>

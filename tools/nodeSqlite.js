@@ -1,4 +1,3 @@
-import { rmSync } from "node:fs";
 import Database from "better-sqlite3-multiple-ciphers";
 import { SQLITE_PRAGMAS } from "../src/Device/sqlitePragmas.js";
 
@@ -14,10 +13,5 @@ export const openNodeSqlite = async ({ path, key }) => {
         all: async (sql, params = []) => prepared(sql).all(params),
         run: async (sql, params = []) => void prepared(sql).run(params),
         close: async () => void db.close(),
-        async destroy() {
-            db.close();
-            for (const suffix of ["", "-wal", "-shm", "-journal"])
-                rmSync(path + suffix, { force: true });
-        },
     };
 };

@@ -9,10 +9,13 @@
         <meta name="theme-color" content="#1976D2" />
         <title>Shop POS</title>
         <link rel="icon" href="./icon.svg" />
+        <link rel="apple-touch-icon" href="/icon-192.png" />
+        <link rel="manifest" href="/manifest.webmanifest" />
         <link rel="stylesheet" href="./page.css" />
     </head>
     <body>
         <main id="root"></main>
+        <script vite-ignore src="/checkBrowser.js"></script>
         <script type="module" src="./main.js"></script>
     </body>
 </html>

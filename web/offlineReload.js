@@ -1,23 +1,23 @@
 import { createHash } from "node:crypto";
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
 
-/** A Vite plugin that writes the service worker, with the list of this build's files. */
+const hashOf = content => createHash("sha256").update(content).digest("base64");
+
+/** A Vite plugin that writes the service worker, with this build's files and the hash of each. */
 export const offlineReload = () => ({
     name: "offline-reload",
-    enforce: "post",
-    generateBundle(_, bundle) {
-        const files = Object.keys(bundle)
-            .filter(file => file !== "index.html")
-            .map(file => `/${file}`);
-        const version = createHash("sha256")
-            .update(files.join() + bundle["index.html"].source)
-            .digest("hex")
-            .slice(0, 12);
+    writeBundle({ dir }) {
+        const files = Object.fromEntries(
+            readdirSync(dir, { recursive: true })
+                .filter(name => path.extname(name))
+                .map(name => [
+                    name === "index.html" ? "/" : `/${name.replaceAll(path.sep, "/")}`,
+                    `sha256-${hashOf(readFileSync(path.join(dir, name)))}`,
+                ]),
+        );
+        const build = JSON.stringify({ version: hashOf(JSON.stringify(files)), files });
         const worker = readFileSync(new URL("serviceWorker.js", import.meta.url), "utf8");
-        this.emitFile({
-            type: "asset",
-            fileName: "serviceWorker.js",
-            source: `const BUILD = ${JSON.stringify({ version, files })};\n${worker}`,
-        });
+        writeFileSync(path.join(dir, "serviceWorker.js"), `const BUILD = ${build};\n${worker}`);
     },
 });

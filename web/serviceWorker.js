@@ -1,9 +1,21 @@
 /* global BUILD */
 
-// A new build takes over once the old one's tab is closed, so a till keeps the files it runs on.
+// A new build takes over once the old one's tab is closed or its user agrees, so a till keeps the
+// files that it runs on.
 const CACHE = `shop-pos-${BUILD.version}`;
 
-const keepBuild = async () => (await caches.open(CACHE)).addAll(["/", ...BUILD.files]);
+// The hashes make the whole install fail if a maintenance page comes in place of any file.
+const keepBuild = async () => {
+    const requests = Object.entries(BUILD.files).map(
+        ([path, integrity]) => new Request(path, { integrity }),
+    );
+    await (await caches.open(CACHE)).addAll(requests);
+};
+
+const showApp = async () => {
+    const [open] = await self.clients.matchAll({ type: "window" });
+    return open ? open.focus() : self.clients.openWindow("/");
+};
 
 const dropOlderBuilds = async () => {
     const older = (await caches.keys()).filter(
@@ -18,13 +30,18 @@ const fromCache = async (path, request) =>
 
 self.addEventListener("install", event => event.waitUntil(keepBuild()));
 self.addEventListener("activate", event => event.waitUntil(dropOlderBuilds()));
+self.addEventListener("message", () => self.skipWaiting());
+self.addEventListener("notificationclick", event => {
+    event.notification.close();
+    event.waitUntil(showApp());
+});
 self.addEventListener("fetch", event => {
     const { request } = event;
     const { origin, pathname } = new URL(request.url);
     if (origin !== self.location.origin) return;
     if (request.mode === "navigate" && (pathname === "/" || pathname.startsWith("/link/"))) {
         event.respondWith(fromCache("/", request));
-    } else if (BUILD.files.includes(pathname)) {
+    } else if (Object.hasOwn(BUILD.files, pathname)) {
         event.respondWith(fromCache(pathname, request));
     }
 });

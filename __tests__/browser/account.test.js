@@ -39,6 +39,7 @@ test("a new owner creates a business, which then opens with no connection", asyn
     await tap(page, "Create business");
     await page.locator("[aria-label='Tax rate'][aria-invalid=true]").waitFor();
     await fill(page, "Tax rate", "7.25");
+    await page.getByRole("switch", { name: "Do your prices include tax?" }).click();
     await tap(page, "Country: United States");
     await page.getByRole("searchbox").fill("niger");
     await look(page, "country");
@@ -68,14 +69,16 @@ test("a pasted sign-in link lets the user in and offers a new password", async (
     const { email } = (await app.seed()).owner.account;
     const page = await app.open();
     await fill(page, "Email", email);
-    await tap(page, "Email me a sign-in link");
-    await see(page, /^We sent a sign-in link/);
+    await tap(page, "Forgot password?");
+    await see(page, /^We sent a link/);
     await tap(page, "Paste a link");
     await fill(page, "Sign-in or invite link", `Open ${app.server.mail.at(-1).link}.`);
     await tap(page, "Continue");
     await see(page, "Sign in with your link");
     await look(page, "link");
     await tap(page, "Sign in");
+    await see(page, /^Your old password has stopped working/);
+    await look(page, "new-password");
     await fill(page, "New password", PASSWORD);
     await tap(page, "Set password");
     await atHome(page);
@@ -93,7 +96,8 @@ test("an invited cashier joins, and has no Reports in the menu", async () => {
         locationIds: [team.locationId("Main")],
     };
     const page = await app.open({ url: (await inviteMember(team.owner, invite)).link });
-    await see(page, /^You have an invite/);
+    await see(page, /^Corner Store has invited you as its cashier/);
+    await page.reload();
     await register(page, invite.email);
     await tap(page, "Accept invite");
     await tap(page, "Open menu");
@@ -101,6 +105,27 @@ test("an invited cashier joins, and has no Reports in the menu", async () => {
     await button(menu, "Sell").waitFor();
     expect(await button(menu, "Reports").count()).toBe(0);
     await look(page, "menu");
+});
+
+test("an invitee who registers by password is asked to prove the address, and then joins", async () => {
+    const team = await app.seed();
+    const email = "unproven@example.com";
+    await inviteMember(team.owner, {
+        email,
+        role: "manager",
+        locationIds: [team.locationId("Main")],
+    });
+    const page = await app.open();
+    await register(page, email);
+    await see(page, "You are invited");
+    await look(page, "prove");
+    await tap(page, "Email me a link");
+    await see(page, /^We sent a sign-in link/);
+    await page.goto(app.server.mail.at(-1).link);
+    await tap(page, "Sign in");
+    await see(page, "Invited as Manager");
+    await tap(page, "Accept invite");
+    await atHome(page);
 });
 
 test("a refused refresh returns to Welcome, and the waiting item is sent after signing in", async () => {

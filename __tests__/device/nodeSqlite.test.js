@@ -9,7 +9,8 @@ const folder = mkdtempSync(join(tmpdir(), "shop-pos-sqlite-"));
 const openSqlite = ({ name, key }) => openNodeSqlite({ path: join(folder, name), key });
 afterAll(() => rmSync(folder, { recursive: true }));
 
-describe("Node's SQLite driver", () => sqliteContract(openSqlite));
+describe("Node's SQLite driver", () =>
+    sqliteContract(openSqlite, name => rmSync(join(folder, name))));
 
 test("leaves no plain text in the database or its log", async () => {
     const db = await openSqlite({ name: "private", key: "key" });

@@ -37,7 +37,9 @@ test("the scanner reports frames that hold text, and rests in the background", a
 
 test("Android's scanner gives the text of each code", () => {
     const onFrame = jest.fn();
-    renderHook(() => useAndroidOutput(onFrame)).result.current.onBarcodeScanned([{ rawValue: "96385074" }]);
+    renderHook(() => useAndroidOutput(onFrame)).result.current.onBarcodeScanned([
+        { rawValue: "96385074" },
+    ]);
     expect(onFrame.mock.calls).toEqual([[["96385074"]]]);
 });
 

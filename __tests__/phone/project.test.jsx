@@ -13,10 +13,13 @@ import { checkServerUrl, createClient } from "../../src/Sync/client";
 const read = file => readFileSync(file, "utf8");
 
 test("iOS raises every pod's target, starts through a scene and passes links on", () => {
-    expect(read("ios/Podfile")).toMatch(/pods_project\.targets[^]+DEPLOYMENT_TARGET'\] = oldest_ios/);
+    expect(read("ios/Podfile")).toMatch(
+        /pods_project\.targets[^]+DEPLOYMENT_TARGET'\] = oldest_ios/,
+    );
     const [, name] = /PRODUCT_MODULE_NAME\)\.(\w+)/.exec(read("ios/ShopPos/Info.plist"));
     const [, scene] = read("ios/ShopPos/AppDelegate.swift").split(`class ${name}:`);
-    for (const part of ["app.window = window", "launchOptions[.url]", "RCTLinkingManager"]) expect(scene).toContain(part);
+    for (const part of ["app.window = window", "launchOptions[.url]", "RCTLinkingManager"])
+        expect(scene).toContain(part);
 });
 
 test("Android outlasts a scanner that connects, does not mirror English, and trusts Let's Encrypt", () => {
@@ -35,13 +38,22 @@ test("a server address that is built in is one that the app will talk to", () =>
 
 test("a certificate fault is not called a lack of connection", async () => {
     const client = createClient({ serverUrl: "https://localhost", tokens: {} });
-    const failing = responseText => client.send({ adapter: () => Promise.reject({ request: { responseText } }) }).catch(error => error.code);
-    expect(await failing("java.security.cert.CertPathValidatorException: Trust anchor")).toBe("badCertificate");
+    const failing = responseText =>
+        client
+            .send({ adapter: () => Promise.reject({ request: { responseText } }) })
+            .catch(error => error.code);
+    expect(await failing("java.security.cert.CertPathValidatorException: Trust anchor")).toBe(
+        "badCertificate",
+    );
     expect(await failing("Unable to resolve host")).toBe("offline");
 });
 
 test("a gradient has no children of its own", () => {
-    render(<Gradient colors={["red", "blue"]}><Text>Sales</Text></Gradient>);
+    render(
+        <Gradient colors={["red", "blue"]}>
+            <Text>Sales</Text>
+        </Gradient>,
+    );
     expect(screen.getByText("Sales")).toBeTruthy();
     expect(screen.UNSAFE_getByType(LinearGradient).props.children).toBeUndefined();
 });

@@ -1,5 +1,5 @@
 /** What src/Database relies on, whichever driver `openSqlite({ name, key })` gives. */
-export const sqliteContract = openSqlite => {
+export const sqliteContract = (openSqlite, deleteSqlite) => {
     const key = "it's a key";
     let count = 0;
     let name;
@@ -15,7 +15,7 @@ export const sqliteContract = openSqlite => {
         db = await openSqlite({ name, key });
         await db.run("CREATE TABLE t (id TEXT PRIMARY KEY, n INTEGER, s TEXT) WITHOUT ROWID");
     });
-    afterEach(() => db.destroy());
+    afterEach(() => db.close());
 
     test("gives back the integers, text and nulls it was given", async () => {
         const numbers = [0, -1, 2 ** 31 - 1, 2 ** 31, -(2 ** 31) - 1, 2 ** 53 - 1, 1 - 2 ** 53];
@@ -108,13 +108,14 @@ export const sqliteContract = openSqlite => {
         await expect(ids()).rejects.toBeDefined();
     });
 
-    test("destroys its own file and no other", async () => {
+    test("one file is deleted, and no other", async () => {
         const other = await openSqlite({ name: `${name}-other`, key });
         await other.run("CREATE TABLE kept (n)");
-        await db.destroy();
+        await db.close();
+        await deleteSqlite(name);
         db = await openSqlite({ name, key: "another key" });
         expect(await db.all("SELECT name FROM sqlite_master")).toEqual([]);
         expect(await other.all("SELECT name FROM sqlite_master")).toEqual([{ name: "kept" }]);
-        await other.destroy();
+        await other.close();
     });
 };

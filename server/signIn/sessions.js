@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { nanoid } from "nanoid";
 import { Refusal } from "../../src/Rules/Refusal.js";
 import { DAY, MINUTE } from "../durations.js";
 import { describeUser, findUser } from "./users.js";
@@ -6,35 +6,33 @@ import { describeUser, findUser } from "./users.js";
 export const ACCESS_LIFETIME = 15 * MINUTE;
 export const SESSION_LIFETIME = 180 * DAY;
 
-const readToken = ({ jwt }, token, use) => {
+const readToken = ({ jwt }, token) => {
     try {
-        const claims = jwt.verify(token);
-        return claims.use === use ? claims : null;
+        return jwt.verify(token);
     } catch {
-        return null;
+        return {};
     }
 };
 
 /** Whose a refresh token is: `{ userId, sessionId, generation }`, or null if it is not ours. */
-export const readRefreshToken = (app, token) => readToken(app, token, "refresh");
+export const readRefreshToken = (app, token) => {
+    const claims = readToken(app, token);
+    return claims.use === "refresh" ? claims : null;
+};
 
 /** `{ userId, sessionId }` from a request's unexpired access token, or null. */
 export const readAccessToken = (app, request) => {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-    const claims = token ? readToken(app, token, "access") : null;
-    return claims && claims.expiresAt > app.clock() ? claims : null;
+    const [userId, sessionId, expiresAt] = readToken(app, token).a ?? [];
+    return expiresAt > app.clock() ? { userId, sessionId } : null;
 };
 
 export const findSession = (db, id) =>
     db.selectFrom("sessions").selectAll().where("id", "=", id).executeTakeFirst();
 
 const sessionReply = async ({ jwt, clock, vault }, trx, { id: sessionId, userId, generation }) => ({
-    accessToken: jwt.sign({
-        use: "access",
-        userId,
-        sessionId,
-        expiresAt: clock() + ACCESS_LIFETIME,
-    }),
+    // This one goes with every request, so it is short.
+    accessToken: jwt.sign({ a: [userId, sessionId, clock() + ACCESS_LIFETIME] }),
     refreshToken: jwt.sign({ use: "refresh", userId, sessionId, generation }),
     user: describeUser(await findUser(vault, trx, userId)),
 });
@@ -42,7 +40,7 @@ const sessionReply = async ({ jwt, clock, vault }, trx, { id: sessionId, userId,
 /** `provenAt` marks a session that began with a link from the user's own mailbox. */
 export const startSession = async (app, trx, userId, { provenAt = null } = {}) => {
     const expiresAt = app.clock() + SESSION_LIFETIME;
-    const session = { id: randomUUID(), userId, generation: 0, provenAt, expiresAt };
+    const session = { id: nanoid(16), userId, generation: 0, provenAt, expiresAt };
     await trx.insertInto("sessions").values(session).execute();
     return sessionReply(app, trx, session);
 };

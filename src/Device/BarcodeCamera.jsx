@@ -6,9 +6,9 @@ import { useCodeOutput } from "./phone/useCodeOutput";
 const BarcodeCamera = ({ onCodes, onUnavailable, style }) => {
     const camera = useBackCamera(onUnavailable);
     const scanner = useCodeOutput(codes => {
-const texts = codes.filter(Boolean);
-if (texts.length > 0) onCodes(texts);
-});
+        const texts = codes.filter(Boolean);
+        if (texts.length > 0) onCodes(texts);
+    });
 
     return (
         <View style={style}>

@@ -4,7 +4,7 @@ import { Images } from "react-native-nitro-image";
 import { DeviceError } from "./DeviceError";
 import { encodePhoto } from "./phone/encodePhoto";
 import { pathOf, removeIfPresent } from "./phone/localFiles";
-import { JPEG_QUALITY_PERCENT, LONGEST_SIDE } from "./photoSize";
+import { JPEG_QUALITY_PERCENT, LONGEST_SIDE, MOST_PIXELS } from "./photoSize";
 
 const unreadable = cause =>
     new DeviceError("photoUnreadable", "The picture could not be read.", cause);
@@ -24,7 +24,7 @@ export const pickPhoto = async () => {
     const [{ uri, type, width, height }] = assets;
     const path = pathOf(uri);
     // Re-encoding on Android would drop the tag that says which way up a JPEG is.
-    const ready = /^image\/jpe?g$/.test(type) && Math.max(width, height) <= LONGEST_SIDE;
+    const ready = /^image\/jpe?g$/.test(type) && width * height <= MOST_PIXELS;
     try {
         if (ready) return await readFile(path, "base64");
         return await encodePhoto(await Images.loadFromFileAsync(path));

@@ -1,9 +1,18 @@
 import { DocumentDirectoryPath, mkdir } from "@dr.pogodin/react-native-fs";
 import { isSQLCipher, open } from "@op-engineering/op-sqlite";
 import pLimit from "p-limit";
+import { removeIfPresent } from "./phone/localFiles";
 import { requireKey, SQLITE_PRAGMAS } from "./sqlitePragmas";
 
 const FOLDER = `${DocumentDirectoryPath}/databases`;
+
+const fileOf = name => `${encodeURIComponent(name)}.db`;
+
+/** Needs no key, so a damaged file can be deleted too. */
+export const deleteSqlite = async name => {
+    for (const ending of ["-wal", "-shm", "-journal", ""])
+        await removeIfPresent(`${FOLDER}/${fileOf(name)}${ending}`);
+};
 
 export const openSqlite = async ({ name, key }) => {
     requireKey(key);
@@ -13,7 +22,7 @@ export const openSqlite = async ({ name, key }) => {
     await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
 
     const db = open({
-        name: `${encodeURIComponent(name)}.db`,
+        name: fileOf(name),
         location: FOLDER,
         encryptionKey: key,
     });
@@ -34,6 +43,5 @@ export const openSqlite = async ({ name, key }) => {
         all,
         run: async (sql, params) => void (await all(sql, params)),
         close: () => inTurn(() => db.close()),
-        destroy: () => inTurn(() => db.delete()),
     };
 };

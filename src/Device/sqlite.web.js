@@ -21,9 +21,19 @@ const holdLock = name =>
             );
     });
 
+const folderOf = name => `sqlite-${encodeURIComponent(name)}`;
+
+/** Needs no key, so a damaged file can be deleted too. */
+export const deleteSqlite = async name => {
+    const releaseLock = await holdLock(folderOf(name));
+    const root = await navigator.storage.getDirectory();
+    await root.getDirectoryHandle(folderOf(name), { create: true });
+    await root.removeEntry(folderOf(name), { recursive: true }).finally(releaseLock);
+};
+
 export const openSqlite = async ({ name, key }) => {
     requireKey(key);
-    const folder = `sqlite-${encodeURIComponent(name)}`;
+    const folder = folderOf(name);
     const releaseLock = await holdLock(folder);
     // Not awaited: Firefox asks the user, and the shop opens whatever the answer.
     navigator.storage.persist();
@@ -60,10 +70,5 @@ export const openSqlite = async ({ name, key }) => {
         all: whileOpen("all"),
         run: whileOpen("run"),
         close,
-        destroy: async () => {
-            await close();
-            const root = await navigator.storage.getDirectory();
-            await root.removeEntry(folder, { recursive: true });
-        },
     };
 };

@@ -31,6 +31,8 @@ export default {
         repeatedLine: "A product is on this list twice.",
         notFound: "This record is not on this device.",
         badServerUrl: "Type the server's address, such as https://shop.example.com.",
+        badCertificate:
+            "The server's certificate cannot be trusted. Check this phone's date, then tell whoever runs the server.",
         insecureServer:
             "The address must start with https://, so that your data travels encrypted.",
         locationNameTaken: "There is already a location called {{name}}.",

@@ -14,10 +14,10 @@ const ACCOUNT_SCREENS = { Opening, LinkOffer, Welcome, NewPassword, Businesses }
 const FIXED_TITLE = { enabled: false };
 
 /** The account screen that the session calls for, or null once a shop is ready. */
-const stepOf = ({ started, link, user, offerPassword, businessId, ready }) => {
+const stepOf = ({ started, link, user, offerPassword, businessId, ready, handedOver }) => {
     if (!started) return "Opening";
-    if (link && (user || link.kind === "sign-in")) return "LinkOffer";
-    if (!user) return "Welcome";
+    if (link && ((user && !handedOver) || link.kind === "sign-in")) return "LinkOffer";
+    if (!user || (handedOver && !businessId)) return "Welcome";
     if (offerPassword) return "NewPassword";
     if (!businessId) return "Businesses";
     return ready ? null : "Opening";

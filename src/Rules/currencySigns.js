@@ -10,6 +10,10 @@ const TABLE = `
     TRY=₺ TTD=$ TWD=$ UAH=₴ USD=$ UYU=$ VND=₫ XAF=FCFA XCD=$ XCG=Cg. XOF=F\u202fCFA XPF=CFPF ZAR=R
     ZMW=ZK`;
 
-const SIGNS = new Map(TABLE.trim().split(/[ \n]+/).map(word => [word.slice(0, 3), word.slice(4)]));
+const SIGNS = new Map(
+    TABLE.trim()
+        .split(/[ \n]+/)
+        .map(word => [word.slice(0, 3), word.slice(4)]),
+);
 
 export const signOf = currency => SIGNS.get(currency) ?? currency;

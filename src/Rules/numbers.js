@@ -30,9 +30,15 @@ const moneyWriter = cached((locale, currency) => {
     const format = currencyFormat(locale, currency);
     const sign = signOf(currency);
     const shown = /[^\p{Nd}\s\u200e\u200f.,\u066b]+/u.exec(format.format(0))?.[0] ?? sign;
-    if (shown === sign || !(shown === currency || shown.endsWith(sign))) return value => format.format(value);
-    const touchesDigits = !/\p{L}$/u.test(sign) && ["USD", "EUR", "AUD"].some(code => /[$€]\p{Nd}/u.test(currencyFormat(locale, code).format(0)));
-    const long = touchesDigits && format.format(0).includes(`${shown}\u00a0`) ? `${shown}\u00a0` : shown;
+    if (shown === sign || !(shown === currency || shown.endsWith(sign)))
+        return value => format.format(value);
+    const touchesDigits =
+        !/\p{L}$/u.test(sign) &&
+        ["USD", "EUR", "AUD"].some(code =>
+            /[$€]\p{Nd}/u.test(currencyFormat(locale, code).format(0)),
+        );
+    const long =
+        touchesDigits && format.format(0).includes(`${shown}\u00a0`) ? `${shown}\u00a0` : shown;
     return value => format.format(value).replace(long, () => sign);
 });
 

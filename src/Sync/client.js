@@ -1,9 +1,13 @@
 import axios from "axios";
 import pLimit from "p-limit";
 import { SERVER_MARK } from "../Protocol/mark.js";
+import { PROTOCOL_HEADERS } from "../Protocol/version.js";
 import { insist, Refusal } from "../Rules/Refusal.js";
 
 const TIMEOUT_MS = 120_000;
+
+// Every header costs mobile data, so those that the server does not read are left out.
+const HEADERS = { ...PROTOCOL_HEADERS, Accept: false, "User-Agent": false };
 
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 
@@ -23,12 +27,21 @@ export const checkServerUrl = (text, { allowInsecure = false } = {}) => {
     return `${scheme}://${host}${parts[3] ?? ""}${(parts[4] ?? "").replace(/\/+$/, "")}`;
 };
 
-/** What a gateway or a captive portal says in the server's place is neither a success nor a refusal. */
-const notOurs = ({ status, data }) =>
-    Object.assign(new Refusal("serverFault"), { foreign: { status, data } });
+/**
+ * What a gateway or a captive portal says in the server's place is neither a success nor a refusal.
+ * A server from before the mark is known by its answer to a route that it lacks.
+ */
+const notOurs = ({ data }) =>
+    new Refusal(data?.code === "noSuchRoute" ? "serverOutdated" : "serverFault");
 
-const refusalOf = ({ response }) => {
-    if (!response) return new Refusal("offline");
+// A phone leaves the system's own words for a failed request in place of the response.
+const CERTIFICATE_FAULT = /certificate|CertPath|Chain validation/i;
+
+const refusalOf = ({ response, request, message }) => {
+    if (!response)
+        return new Refusal(
+            CERTIFICATE_FAULT.test(request?.responseText || message) ? "badCertificate" : "offline",
+        );
     if (!response.headers[SERVER_MARK]) return notOurs(response);
     const { status, data } = response;
     if (status >= 500 && data?.code !== "mailFailed") return new Refusal("serverFault");
@@ -55,7 +68,12 @@ const unlessAborted = (promise, signal) =>
  * writes `{ userId, accessToken, refreshToken }`.
  */
 export const createClient = ({ serverUrl, tokens: kept, onSignedOut }) => {
-    const http = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS, maxRedirects: 0 });
+    const http = axios.create({
+        baseURL: serverUrl,
+        timeout: TIMEOUT_MS,
+        maxRedirects: 0,
+        headers: HEADERS,
+    });
     const inTurn = pLimit(1);
     const tokens = { read: kept.read, write: next => inTurn(kept.write, next) };
     const refreshing = new Map();

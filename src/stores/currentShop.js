@@ -1,20 +1,33 @@
+import pLimit from "p-limit";
+import pTimeout from "p-timeout";
+import { isDamage, rescueUnsent } from "../Api/rescue";
 import { openShop } from "../Api/shop";
 import { queryClient, refreshQueries } from "./queries";
 import { fileNameOf, noteFile, remember, useSession } from "./session";
-import { openFile, storageOf } from "./shopFiles";
+import { openFile, storageOf, wipeFile } from "./shopFiles";
+
+/** Opening, closing and wiping a database never overlap. */
+export const inTurn = pLimit(1);
+
+const HAND_IN_MS = 20_000;
 
 let stopListening = () => {};
 
 const mirror = (shop, name, status = shop.sync.status) => {
-    const { business, member, historyReady, ready } = shop;
+    const { business, member, historyReady } = shop;
+    const removed = status.access === "removed";
+    const ready = shop.ready && !removed;
     const outline =
         ready && JSON.stringify([business, member, shop.allLocations, historyReady, shop.today()]);
-    useSession.setState({ shop, ready, outline, status: { ...status } });
+    useSession.setState({ shop, fileName: name, ready, outline, status: { ...status } });
     const facts = {
         name: business?.name,
         role: member?.role,
+        removed,
         waiting: status.pending + status.refused,
     };
+    const handedOver = shop.counter.isHandedOver;
+    if (handedOver !== useSession.getState().handedOver) remember({ handedOver });
     const noted = useSession.getState().files[name];
     if (Object.keys(facts).some(key => facts[key] !== noted[key])) noteFile(name, facts);
 };
@@ -29,34 +42,98 @@ export const closeCurrentShop = async () => {
     await shop.close();
 };
 
+const shopOn = (driver, name) => {
+    const { user, client, files } = useSession.getState();
+    const who = {
+        userId: user.id,
+        businessId: files[name].businessId,
+        client: client.forUser(user.id),
+    };
+    return openShop({ driver, storage: storageOf(name), ...who });
+};
+
+/** The next opening starts an empty database, and rescues what it can from this one. */
+const setAside = name => {
+    const { setAside: copies = 0, waiting = 0 } = useSession.getState().files[name];
+    return noteFile(name, { setAside: copies + 1, toRescue: waiting });
+};
+
+const rescue = async (shop, name) => {
+    const { setAside: copies, toRescue } = useSession.getState().files[name];
+    const damaged = await openFile(name, copies - 1).catch(error =>
+        isDamage(error) ? null : Promise.reject(error),
+    );
+    const saved = damaged ? await rescueUnsent(shop, damaged).finally(damaged.close) : 0;
+    await noteFile(name, {
+        toRescue: null,
+        repair: { saved, lost: Math.max(0, toRescue - saved) },
+    });
+};
+
+/** Damage may show only when its page is read, long after opening. */
+const watched = (driver, onDamage) => {
+    const watch = method => (sql, params) =>
+        method(sql, params).catch(error => {
+            if (isDamage(error)) onDamage();
+            throw error;
+        });
+    return { ...driver, all: watch(driver.all), run: watch(driver.run) };
+};
+
+const start = async name => {
+    const driver = await openFile(name);
+    let shop;
+    const repair = () =>
+        inTurn(async () => {
+            if (!shop || useSession.getState().shop !== shop) return;
+            await closeCurrentShop();
+            await setAside(name);
+            await openCurrentShop(shop.businessId);
+        });
+    try {
+        shop = await shopOn(watched(driver, repair), name);
+        if (Number.isInteger(useSession.getState().files[name].toRescue)) await rescue(shop, name);
+    } catch (error) {
+        await driver.close();
+        throw error;
+    }
+    stopListening = shop.subscribe(event => {
+        // The pages of a first sync would keep the screen reading, so only its end counts.
+        if (event.type === (shop.historyReady ? "change" : "write")) refreshQueries();
+        if (event.type === "change" || event.type === "status") mirror(shop, name, event.status);
+    });
+    mirror(shop, name);
+    shop.sync.start();
+};
+
 /** Needs no connection. A failure is left in the session, for the screen that explains it. */
 export const openCurrentShop = async businessId => {
-    await Promise.all([remember({ businessId }), closeCurrentShop()]);
-    const { user, client } = useSession.getState();
-    const name = fileNameOf(user.id, businessId);
-    const { locationId, files } = useSession.getState();
-    await remember({ locationId: locationId ?? files[name]?.locationId ?? null });
-    let driver;
+    const { user, files, locationId } = useSession.getState();
+    const name = fileNameOf(user, businessId);
+    await Promise.all([
+        remember({ businessId, locationId: locationId ?? files[name]?.locationId ?? null }),
+        closeCurrentShop(),
+    ]);
     try {
-        driver = await openFile(name);
-        await noteFile(name, { userId: user.id, email: user.email, businessId });
-        const shop = await openShop({
-            driver,
-            storage: storageOf(name),
-            client: client.forUser(user.id),
-            userId: user.id,
-            businessId,
+        await noteFile(name, { userId: user.id, email: user.email, businessId, stranded: false });
+        await start(name).catch(async error => {
+            if (!isDamage(error)) throw error;
+            await setAside(name);
+            await start(name);
         });
-        stopListening = shop.subscribe(event => {
-            // The pages of a first sync would keep the screen reading, so only its end counts.
-            if (event.type === (shop.historyReady ? "change" : "write")) refreshQueries();
-            if (event.type === "change" || event.type === "status")
-                mirror(shop, name, event.status);
-        });
-        mirror(shop, name);
-        shop.sync.start();
     } catch (failure) {
         useSession.setState({ failure });
-        await driver?.close();
     }
+};
+
+/** Sends a removed member's outbox for the owner's review, and once that is done wipes their shop. */
+export const handIn = async name => {
+    if (useSession.getState().files[name].waiting > 0) {
+        const shop = await shopOn(await openFile(name), name);
+        // Other shops wait for their turn meanwhile, so a stalled link is left for the next try.
+        await pTimeout(shop.sync.run(), { milliseconds: HAND_IN_MS, message: false });
+        await shop.close();
+        if (!shop.sync.status.handedIn) return;
+    }
+    await wipeFile(name);
 };

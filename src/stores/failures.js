@@ -12,7 +12,7 @@ export const isPlanRefusal = error => PLAN_CODES.includes(error.code);
 const promptUpgrade = async reason => {
     const { t } = i18next;
     const title = t("upgrade.title");
-    if (useSession.getState().shop.member.role !== "owner") {
+    if (!useSession.getState().shop.can("manageBusiness")) {
         await confirm({
             title,
             message: t("upgrade.askOwner", { reason }),

@@ -14,10 +14,17 @@ export const useSession = create(() => ({
     account: null,
     businessId: null,
     locationId: null,
-    /** The databases on this device, by name: { userId, businessId, email, name, role, waiting, locationId }. */
+    /**
+     * The shops on this device, by name: { userId, businessId, email, name, role, waiting, locationId },
+     * and where they apply `removed`, `stranded`, `setAside` (how many damaged copies) and `repair`.
+     */
     files: {},
-    /** Deleted businesses whose files have yet to be wiped. */
+    /** Every business that this device has seen deleted. A server that goes back in time is told again. */
     deletedIds: [],
+    /** The name of the open one among `files`. */
+    fileName: null,
+    /** The counter is locked or with staff, who must not reach the member's other businesses. */
+    handedOver: false,
     client: null,
     shop: null,
     /** Changes whenever the open shop's business, member or locations do. */
@@ -41,6 +48,7 @@ const REMEMBERED = [
     "locationId",
     "files",
     "deletedIds",
+    "handedOver",
     "notice",
 ];
 const remembered = session => Object.fromEntries(REMEMBERED.map(name => [name, session[name]]));
@@ -54,7 +62,17 @@ export const remember = changes => {
 export const recall = async () =>
     useSession.setState(JSON.parse(await AsyncStorage.getItem(STORAGE_KEY)) ?? {});
 
-export const fileNameOf = (userId, businessId) => `shop-${userId}-${businessId}`;
+/**
+ * A new server gives the same address another user id. Anyone can start a server, so a file follows its
+ * address there only if its own server was failing when its user left it.
+ */
+export const isFileOf = (user, file) =>
+    file.userId === user.id || (file.stranded && file.email === user.email);
+
+export const fileNameOf = (user, businessId) =>
+    Object.entries(useSession.getState().files).find(
+        ([, file]) => file.businessId === businessId && isFileOf(user, file),
+    )?.[0] ?? `shop-${user.id}-${businessId}`;
 
 export const noteFile = (name, facts) => {
     const { files } = useSession.getState();

@@ -1,11 +1,11 @@
+import { bytesToHex, randomBytes } from "@noble/hashes/utils";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { nanoid } from "nanoid";
 import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
-import { openSqlite } from "../Device/sqlite";
+import { deleteSqlite, openSqlite } from "../Device/sqlite";
 import { remember, useSession } from "./session";
 
-// Six bits a character.
-const KEY_LENGTH = 43;
+// In this form SQLite takes the key as it is. Any other text is a passphrase, slow to stretch on purpose.
+const newKey = () => `x'${bytesToHex(randomBytes(32))}'`;
 
 const secretOf = name => `key.${name}`;
 
@@ -16,19 +16,24 @@ export const storageOf = name => ({
     removeItem: key => AsyncStorage.removeItem(`${name}/${key}`),
 });
 
-export const openFile = async name => {
-    let key = await readSecret(secretOf(name));
-    if (!key) {
-        key = nanoid(KEY_LENGTH);
-        await writeSecret(secretOf(name), key);
-    }
-    return openSqlite({ name, key });
+const copiesSetAside = name => useSession.getState().files[name]?.setAside ?? 0;
+
+const copyName = (name, copy) => (copy === 0 ? name : `${name}-${copy}`);
+
+/** Opens a shop's database, or with `copy` one of the damaged ones before it. */
+export const openFile = async (name, copy = copiesSetAside(name)) => {
+    const own = copyName(name, copy);
+    let key = await readSecret(secretOf(own));
+    if (!key) await writeSecret(secretOf(own), (key = newKey()));
+    return openSqlite({ name: own, key });
 };
 
 /** The note of the file goes last, so a wipe that is cut short is taken up again. */
-const wipeFile = async name => {
-    await (await openFile(name)).destroy();
-    await removeSecret(secretOf(name));
+export const wipeFile = async name => {
+    for (let copy = 0; copy <= copiesSetAside(name); copy++) {
+        await deleteSqlite(copyName(name, copy));
+        await removeSecret(secretOf(copyName(name, copy)));
+    }
     const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(`${name}/`));
     await Promise.all(keys.map(key => AsyncStorage.removeItem(key)));
     const { [name]: _, ...files } = useSession.getState().files;
@@ -37,11 +42,9 @@ const wipeFile = async name => {
 
 /** Removes these businesses from the device, for every user who has opened them here. */
 export const wipeBusinesses = async (ids = []) => {
-    const deletedIds = [...ids, ...useSession.getState().deletedIds];
-    if (deletedIds.length === 0) return;
-    await remember({ deletedIds });
+    const deletedIds = [...new Set([...ids, ...useSession.getState().deletedIds])];
+    if (ids.length > 0) await remember({ deletedIds });
     for (const [name, file] of Object.entries(useSession.getState().files)) {
         if (deletedIds.includes(file.businessId)) await wipeFile(name);
     }
-    await remember({ deletedIds: [] });
 };

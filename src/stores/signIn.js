@@ -1,14 +1,14 @@
-import pLimit from "p-limit";
+import { releaseCounter } from "../Api/counter/counter";
 import * as api from "../Api/signIn/users";
 import i18next from "../Config/i18n";
 import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
 import { insist } from "../Rules/Refusal";
 import { createClient } from "../Sync/client";
-import { closeCurrentShop, openCurrentShop } from "./currentShop";
+import { closeCurrentShop, handIn, inTurn, openCurrentShop } from "./currentShop";
 import { cleanServerUrl, dropLink, recallInvite } from "./links";
 import { confirm } from "./messages";
-import { fileNameOf, noteFile, remember, useSession } from "./session";
-import { wipeBusinesses } from "./shopFiles";
+import { isFileOf, noteFile, remember, useSession } from "./session";
+import { storageOf, wipeBusinesses } from "./shopFiles";
 
 const session = useSession.getState;
 
@@ -19,19 +19,17 @@ export const tokens = {
 
 const NO_TOKENS = { read: async () => null, write: async () => {} };
 
-// Opening, closing and wiping a database never overlap.
-const inTurn = pLimit(1);
-
 const NO_BUSINESS = { businessId: null, locationId: null, account: null };
 
 /** Closes the shop. Its database and outbox stay, unless the business was deleted. */
 const leave = (changes, deletedIds = []) =>
     inTurn(async () => {
-        const { shop, locationId } = session();
+        const { shop, fileName, locationId, status } = session();
+        const stranded = changes.notice === "expired" || Boolean(status.lastError);
         // The working location stays with the shop, as its open cart does.
-        if (shop) await noteFile(fileNameOf(shop.userId, shop.businessId), { locationId });
+        if (shop) await noteFile(fileName, { locationId, stranded });
         const deleted = deletedIds.includes(session().businessId);
-        const toWipe = [...session().deletedIds, ...deletedIds];
+        const toWipe = [...new Set([...session().deletedIds, ...deletedIds])];
         await Promise.all([
             closeCurrentShop(),
             remember({
@@ -46,6 +44,16 @@ const leave = (changes, deletedIds = []) =>
 
 /** Finishes a wipe that was cut short. Should it fail again, the next start tries once more. */
 export const resumeWiping = () => inTurn(() => wipeBusinesses()).catch(() => {});
+
+/** Hands in each shop from which this user was removed. Whatever fails is tried at the next chance. */
+export const handInRemoved = () =>
+    inTurn(async () => {
+        const { user, files, shop, fileName } = session();
+        for (const [name, file] of Object.entries(files)) {
+            if (user && file.removed && isFileOf(user, file) && !(shop && name === fileName))
+                await handIn(name);
+        }
+    }).catch(() => {});
 
 export const connect = serverUrl => {
     // Not awaited: closing the shop waits for the very request that was refused.
@@ -77,7 +85,8 @@ export const openBusiness = id =>
         await openCurrentShop(id);
     });
 
-export const switchBusiness = () => leave({ notice: null });
+export const switchBusiness = () =>
+    session().handedOver ? confirmSignOut() : leave({ notice: null });
 
 export const refreshAccount = async () => {
     const account = await api.loadAccount(session().client);
@@ -93,6 +102,10 @@ export const refreshAccount = async () => {
 export const enter = async (signIn, changes) => {
     const { client } = session();
     const user = await signIn(client);
+    // Signing in is how a forgotten PIN is reset.
+    for (const [name, file] of Object.entries(session().files)) {
+        if (file.userId === user.id) await releaseCounter(storageOf(name));
+    }
     // Should this fail, the list of businesses asks again and says why.
     const account = await api.loadAccount(client).catch(() => null);
     await inTurn(() => wipeBusinesses(account?.deletedBusinessIds ?? []));
@@ -100,7 +113,16 @@ export const enter = async (signIn, changes) => {
         account?.businesses.length === 1 && account.invites.length === 0
             ? account.businesses[0].id
             : null;
-    await remember({ ...NO_BUSINESS, user, account, businessId: only, notice: null, ...changes });
+    await remember({
+        ...NO_BUSINESS,
+        user,
+        account,
+        businessId: only,
+        notice: null,
+        handedOver: false,
+        ...changes,
+    });
+    await handInRemoved();
     if (only) await openBusiness(only);
 };
 
@@ -146,7 +168,11 @@ const endSession = (notice, deletedIds) =>
 /** Wipes the open business from this device and returns to Welcome. */
 export const leaveDeletedBusiness = () => endSession("deleted", [session().businessId]);
 
-export const leaveAfterRemoval = () => leave({ notice: "removed" });
+export const leaveAfterRemoval = async () => {
+    await leave({ notice: "removed" });
+    await handInRemoved();
+    if (session().handedOver) await endSession("removed");
+};
 
 export const signOut = () => endSession(null);
 

@@ -5,6 +5,7 @@ import { defaultServerUrl } from "../Device/region";
 import {
     connect,
     greetServer,
+    handInRemoved,
     leaveAfterRemoval,
     leaveDeletedBusiness,
     openBusiness,
@@ -53,8 +54,8 @@ export const restoreSession = async () => {
     }
     resumeWiping();
     if (session().client) greetServer();
-    if (!session().businessId) return;
-    await openBusiness(session().businessId);
+    if (session().businessId) await openBusiness(session().businessId);
+    handInRemoved();
     if (session().shop) refreshAccount().catch(() => {});
 };
 
@@ -66,7 +67,10 @@ const followAccess = ({ shop, status }, before) => {
 
 /** Follows links, the connection, the foreground and the member's access, until told to stop. */
 export const watchDevice = () => {
-    const sync = () => session().shop?.sync.run();
+    const sync = () => {
+        session().shop?.sync.run();
+        handInRemoved();
+    };
     const foreground = AppState.addEventListener("change", state => {
         if (state !== "active") return;
         sync();

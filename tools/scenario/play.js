@@ -34,6 +34,7 @@ const playSteps = async (stage, steps, { folder, print }) => {
         const here = {
             ...{ shop, team, devices: [...devices.values()], folder },
             locationId: step.location ? team.locationId(step.location) : shop.locations[0]?.id,
+            deviceNamed: other => devices.get(other),
             alerts: alerts.get(name),
             idOf: name => ids.get(name),
             nameOf: id => names.get(id),

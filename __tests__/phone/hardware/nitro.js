@@ -21,7 +21,11 @@ export const cameraFactory = {
         addOnCameraDevicesChangedListener: () => ({ remove() {} }),
         getDefaultCamera: side => cameraFactory.devices.find(device => device.position === side),
     }),
-    createObjectOutput: () => ({ setOnObjectsScannedCallback(callback) { this.onObjects = callback; } }),
+    createObjectOutput: () => ({
+        setOnObjectsScannedCallback(callback) {
+            this.onObjects = callback;
+        },
+    }),
     createPhotoOutput: () => ({ capturePhoto: async () => photo }),
 };
 

@@ -1,12 +1,17 @@
 import { Pressable, StyleSheet } from "react-native";
 import { opacities, sizes } from "../../Config/theme";
+import { shieldTap } from "./TapShield";
 
-const Touchable = ({ label, role = "button", disabled, onPress, style, ...rest }) => (
+/** `repeats` is for a control that people tap again and again, such as a stepper. */
+const Touchable = ({ label, role = "button", repeats, disabled, onPress, style, ...rest }) => (
     <Pressable
         role={role}
         aria-label={label}
         disabled={disabled}
-        onPress={() => onPress()}
+        onPress={event => {
+            if (!repeats) shieldTap(event?.nativeEvent);
+            onPress();
+        }}
         style={({ pressed }) => [
             styles.target,
             style,

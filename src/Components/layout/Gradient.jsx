@@ -7,7 +7,12 @@ const BOTTOM_RIGHT = { x: 1, y: 1 };
 // On iOS the native gradient misplaces children that change, so it lies behind them and has none.
 const Gradient = ({ colors, style, children }) => (
     <View style={[style, styles.clipped]}>
-        <LinearGradient colors={colors} start={TOP_LEFT} end={BOTTOM_RIGHT} style={StyleSheet.absoluteFill} />
+        <LinearGradient
+            colors={colors}
+            start={TOP_LEFT}
+            end={BOTTOM_RIGHT}
+            style={StyleSheet.absoluteFill}
+        />
         {children}
     </View>
 );

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import { colors } from "../../Config/theme";
+import TapShield, { shieldTap } from "../buttons/TapShield";
 import Layer from "./Layer";
 import { Reveal } from "../page/Scroller";
 
@@ -21,10 +22,14 @@ const Overlay = ({ label, covered, onClose, style, children }) => {
                 <Pressable
                     aria-hidden
                     tabIndex={-1}
-                    onPress={onClose}
+                    onPress={event => {
+                        shieldTap(event.nativeEvent);
+                        onClose();
+                    }}
                     style={StyleSheet.absoluteFill}
                 />
                 <Reveal value={null}>{children}</Reveal>
+                <TapShield />
             </KeyboardAvoidingView>
         </Layer>
     );

@@ -35,6 +35,8 @@ export default {
     total: "Total",
     failed: "That did not load",
     missing: "This record is not on this device",
+    storageFull:
+        "This device has no room left, so nothing was saved. Free some space, then try again.",
     unexpected: "Something went wrong: {{detail}}",
     crashed: "This screen stopped working",
     crashedHint: "Everything that you saved is still on this device.",

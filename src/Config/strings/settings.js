@@ -16,6 +16,23 @@ export default {
         label: "Cashiers keep the debt book",
         hint: "They can add customers and take their payments",
     },
+    device: {
+        repaired:
+            "This device's copy of the shop was damaged, so it was set aside and downloaded again.",
+        saved_zero: "",
+        saved_one: "{{count}} unsent item was saved from it.",
+        saved_other: "{{count}} unsent items were saved from it.",
+        lost_zero: "Nothing was lost.",
+        lost_one:
+            "{{count}} unsent item could not be read. Check your latest entry, and make it again.",
+        lost_other:
+            "{{count}} unsent items could not be read. Check your latest entries, and make them again.",
+        understood: "Got it",
+        notKept:
+            "This browser has not promised to keep unsent sales if the phone runs out of space. Add the app to your home screen, and sync soon.",
+        update: "A new version is ready. Your cart and unsent sales are kept.",
+        updateNow: "Update now",
+    },
     details: {
         title: "Business details",
         name: "Business name",

@@ -1,4 +1,4 @@
-import { Factory, SQLITE_ROW } from "@journeyapps/wa-sqlite";
+import { Factory, SQLITE_FULL, SQLITE_IOERR, SQLITE_ROW } from "@journeyapps/wa-sqlite";
 import loadWasm from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs";
 import wasmUrl from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm?url";
 import { AccessHandlePoolVFS } from "@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js";
@@ -10,6 +10,27 @@ import { SQLITE_PRAGMAS } from "../sqlitePragmas";
 const CACHED_STATEMENTS = 200;
 
 const loading = loadWasm({ locateFile: () => wasmUrl });
+
+// An exception that passed through the wasm would leave SQLite in the middle of its work for good.
+const asResultCode = work => {
+    try {
+        return work();
+    } catch (error) {
+        return error.name === "QuotaExceededError" ? SQLITE_FULL : SQLITE_IOERR;
+    }
+};
+
+class Files extends AccessHandlePoolVFS {
+    jWrite(...args) {
+        return asResultCode(() => super.jWrite(...args));
+    }
+    jTruncate(...args) {
+        return asResultCode(() => super.jTruncate(...args));
+    }
+    jSync(...args) {
+        return asResultCode(() => super.jSync(...args));
+    }
+}
 
 let sqlite;
 let files;
@@ -61,7 +82,8 @@ const open = async ({ folder, key }) => {
     await waitForFiles(folder);
     const wasm = await loading;
     sqlite = Factory(wasm);
-    files = await AccessHandlePoolVFS.create(folder, wasm);
+    files = new Files(folder, wasm);
+    await files.isReady();
     sqlite.vfs_register(files, true);
     wasm.ccall("sqlite3mc_vfs_create", "number", ["string", "number"], [folder, 1]);
     db = await sqlite.open_v2("main.db");

@@ -52,7 +52,8 @@ export const reversalKinds = kinds => {
             sheet: "activity",
             ...effects,
             operations: { reverse: reverse(kinds) },
-concerns: (member, { target }) => kinds[target.kind].reversal?.concerns?.(member, target),
+            concerns: (member, { target }) =>
+                kinds[target.kind].reversal?.concerns?.(member, target),
         },
     ];
 };

@@ -5,7 +5,7 @@ import { acceptInvite } from "../../Api/signIn/users";
 import { Button, Card, Column, ErrorState, ListRow, Loading } from "../../Components";
 import { useAction } from "../../Hooks";
 import { confirmSignOut, joinBusiness, openBusiness, refreshAccount } from "../../stores/signIn";
-import { useSession } from "../../stores/session";
+import { isFileOf, useSession } from "../../stores/session";
 import AccountFrame from "./AccountFrame";
 import CreateBusiness from "./CreateBusiness";
 import PasteLink from "./PasteLink";
@@ -53,12 +53,15 @@ const Businesses = () => {
     });
     const [wantsNew, setWantsNew] = useState(false);
     const isInvited = Boolean(account?.hasUnprovenInvite);
-    const hasChoices = isInvited || account?.businesses.length + account?.invites.length > 0;
-    const creating = Boolean(account) && (wantsNew || !hasChoices);
-    // Until the server answers, the businesses already on this device still open.
-    const onDevice = Object.values(files)
-        .filter(file => file.userId === user.id && file.name && !file.removed)
+    // A business on this device opens with no answer from the server, and also if the server has lost it.
+    const known = account?.businesses ?? [];
+    const onlyHere = Object.values(files)
+        .filter(file => isFileOf(user, file) && file.name && !file.removed)
+        .filter(file => !known.some(({ id }) => id === file.businessId))
         .map(file => ({ ...file, id: file.businessId }));
+    const businesses = [...known, ...onlyHere];
+    const hasChoices = isInvited || businesses.length > 0 || account?.invites.length > 0;
+    const creating = wantsNew || (Boolean(account) && !hasChoices);
 
     return (
         <AccountFrame
@@ -68,10 +71,18 @@ const Businesses = () => {
             hint={t("signedInAs", { email: user.email })}
         >
             <SessionNotices />
-            {!account && <Choices businesses={onDevice} />}
-            {!account && (error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />)}
+            {!account &&
+                (error ? (
+                    <ErrorState error={error} onRetry={refetch} />
+                ) : (
+                    !hasChoices && <Loading />
+                ))}
             {isInvited && !creating && <ProveAddress email={user.email} />}
-            {creating ? <CreateBusiness /> : account && <Choices {...account} />}
+            {creating ? (
+                <CreateBusiness />
+            ) : (
+                <Choices invites={account?.invites} businesses={businesses} />
+            )}
             <Column gap="xxs">
                 {hasChoices && (
                     <Button

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { changeMember, inviteMember, removeMember } from "../../Api/business/team";
+import { nameMember } from "../../Api/counter/staff";
 import { Button, ChoiceField, confirm, Notice, Page, TextField, toast } from "../../Components";
 import { useForm, useLocation, useShop } from "../../Hooks";
 import { invitation, STAFF_ROLES } from "../../Protocol/signIn";
@@ -23,13 +24,25 @@ const MemberForm = ({ member, onInvited }) => {
     const removal = key =>
         t(`removal.${status === "invited" ? status : "active"}.${key}`, { email });
 
+    const saveName = memberId =>
+        "name" in form.changed && nameMember(shop, { id: memberId, name: form.changed.name });
+
     const actions = {
         async invite(values) {
             const invite = parse(invitation, values);
-            onInvited({ ...(await inviteMember(shop, invite)), email: invite.email });
+            const sent = await inviteMember(shop, invite);
+            await saveName(sent.id);
+            onInvited({ ...sent, email: invite.email });
         },
         async save(values) {
-            await changeMember(shop, { id, role: values.role, locationIds: values.locationIds });
+            await saveName(id);
+            if (form.changed.role || form.changed.locationIds) {
+                await changeMember(shop, {
+                    id,
+                    role: values.role,
+                    locationIds: values.locationIds,
+                });
+            }
             toast(t("saved"));
             navigation.goBack();
         },
@@ -47,7 +60,7 @@ const MemberForm = ({ member, onInvited }) => {
         },
     };
     const form = useForm({
-        initial: { email, role, locationIds },
+        initial: { name: member?.name ?? "", email, role, locationIds },
         onSubmit: (values, action) => actions[action](values),
     });
 
@@ -79,6 +92,7 @@ const MemberForm = ({ member, onInvited }) => {
                 label={t("email")}
                 {...form.field("email")}
             />
+            <TextField kind="name" label={t("name")} hint={t("nameHint")} {...form.field("name")} />
             <ChoiceField
                 label={t("role")}
                 hint={t(`roleHints.${form.values.role}`)}

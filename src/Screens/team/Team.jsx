@@ -58,6 +58,15 @@ const Team = ({ navigation }) => {
                 query={query}
                 items={query.data ?? []}
                 renderItem={renderMember}
+                header={
+                    <TransactionCard
+                        icon="dialpad"
+                        hue="teal"
+                        title={t("staff")}
+                        subtitle={t("staffHint")}
+                        onPress={() => navigation.navigate("Staff")}
+                    />
+                }
                 footer={
                     <>
                         <NeedsConnection text={t("needsConnection")} />
