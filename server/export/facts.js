@@ -2,7 +2,7 @@ import { entriesOf } from "../../src/Rules/records/effects.js";
 import { rootOf } from "../../src/Rules/contacts/ledger.js";
 
 /** A business has few of these, and nearly every line names one, so they stay in memory. */
-const COMMON_KINDS = ["location", "member"];
+const COMMON_KINDS = ["location", "member", "staff"];
 
 export const NAMED_KINDS = [...COMMON_KINDS, "category", "product", "contact"];
 

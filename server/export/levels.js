@@ -1,59 +1,83 @@
 import { setImmediate as breathe } from "node:timers/promises";
-import { countsOf, movementsOf } from "../../src/Rules/records/effects.js";
-import { comesAfter } from "../../src/Rules/stock/stock.js";
+import { movementsOf } from "../../src/Rules/records/effects.js";
+import { openFold } from "../../src/Rules/stock/fold.js";
+import { newHolding } from "../../src/Rules/stock/holding.js";
 
-const LEVELS_AT_ONCE = 500;
+const PAGE = 500;
+
+const KEY = "at, documentId, n, locationId";
 
 /**
- * Works out stock levels: each is its last count plus the movements after it. That count may be
- * among the last documents to arrive, so movements are set aside until all have been seen.
+ * Works out stock and its cost by the fold that devices use. The earliest movement may be in the last
+ * document to arrive, so they are all set aside first, in time order.
  */
 export const openLevels = db => {
     db.exec(`
-        create table moves (batch text);
-        create table levels (
-            productId text, locationId text, qty integer, at integer, documentId text,
-            primary key (productId, locationId)
-        ) without rowid`);
-    db.function("comesAfter", (at, documentId, countAt, countId) =>
-        Number(comesAfter({ at, documentId }, { at: countAt, documentId: countId })),
-    );
-    const putMoves = db.prepare("insert into moves values (?)");
-    const getMoves = db.prepare("select batch from moves where rowid = ?").pluck();
-    const count = db.prepare(`
-        insert into levels values (@productId, @locationId, @counted, @at, @documentId)
-        on conflict do update set qty = @counted, at = @at, documentId = @documentId
-        where not comesAfter(at, documentId, @at, @documentId)`);
-    const move = db.prepare(`
-        insert into levels (productId, locationId, qty) values (?, ?, ?)
-        on conflict do update set qty = qty + excluded.qty
-        where at is null or comesAfter(?, ?, at, documentId)`);
-    const after = db.prepare(`
-        select productId, locationId, qty from levels where (productId, locationId) > (?, ?)
-        order by productId, locationId limit ${LEVELS_AT_ONCE}`);
-    let batches = 0;
+        create table moves (
+            at integer, documentId text, n integer, locationId text, productId text, body text,
+            primary key (${KEY})
+        ) without rowid;
+        create index prices on moves (productId) where locationId = ''`);
+    const put = db.prepare("insert into moves values (?, ?, ?, ?, ?, ?)");
+    const bodies = where => {
+        const query = db.prepare(`select body from moves ${where}`).pluck();
+        return (...params) => query.all(...params).map(body => JSON.parse(body));
+    };
+    const after = bodies(`where (${KEY}) > (?, ?, ?, ?) order by ${KEY} limit ${PAGE}`);
+    const pricesBefore = bodies(`indexed by prices
+        where locationId = '' and productId = ? and (${KEY}) < (?, ?, ?, ?) order by ${KEY}`);
+    const keyOf = ({ at, documentId, n, locationId }) => [at, documentId, n, locationId ?? ""];
+
+    const referring = [];
+    const products = new Map();
+    const placeFor = movement => {
+        const { productId, locationId } = movement;
+        if (!products.has(productId)) products.set(productId, []);
+        const places = products.get(productId);
+        const known = places.find(place => place.locationId === locationId);
+        if (known) return known;
+        const prices = pricesBefore(productId, ...keyOf(movement));
+        places.push({ productId, locationId, holding: newHolding(), prices });
+        return places.at(-1);
+    };
 
     return {
         addDocuments(docs) {
-            const moves = [];
             for (const doc of docs) {
-                for (const counted of countsOf(doc)) count.run({ ...counted, documentId: doc.id });
-                for (const { productId, locationId, qty, at } of movementsOf(doc)) {
-                    moves.push([productId, locationId, qty, at, doc.id]);
+                for (const movement of movementsOf(doc)) {
+                    const body = JSON.stringify({ ...movement, reason: doc.reason });
+                    put.run(...keyOf(movement), movement.productId, body);
+                    if (movement.origin) referring.push(movement);
                 }
             }
-            batches = putMoves.run(JSON.stringify(moves)).lastInsertRowid;
         },
 
-        /** Pages of `{ productId, locationId, qty }`, once every document has been added. */
-        async *pages() {
-            for (let batch = 1; batch <= batches; batch++) {
-                for (const values of JSON.parse(getMoves.get(batch))) move.run(values);
+        /** Pages of movements, each with its `outcome`, once every document has been added. */
+        async *movements() {
+            const done = [];
+            const fold = openFold(referring, (_, movement, outcome) =>
+                done.push({ ...movement, outcome }),
+            );
+            for (let page = after(-1, "", 0, ""); page.length > 0;) {
+                for (const movement of page) {
+                    if (movement.locationId) fold.add(placeFor(movement), movement);
+                    else {
+                        for (const place of products.get(movement.productId) ?? []) {
+                            fold.add(place, { ...movement, locationId: place.locationId });
+                        }
+                    }
+                }
+                yield done.splice(0);
+                page = after(...keyOf(page.at(-1)));
                 await breathe();
             }
-            for (let page = after.all("", ""); page.length > 0;) {
-                yield page;
-                page = after.all(page.at(-1).productId, page.at(-1).locationId);
+        },
+
+        /** Pages of `{ productId, locationId, holding }`, once `movements` has been read. */
+        async *levels() {
+            const places = [...products.values()].flat();
+            while (places.length > 0) {
+                yield places.splice(0, PAGE);
                 await breathe();
             }
         },

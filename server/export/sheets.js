@@ -8,13 +8,12 @@ import selling from "./sheets/selling.js";
 import stock from "./sheets/stock.js";
 import sync from "./sheets/sync.js";
 
-const AREAS = [stock, business, products, purchasing, money, selling, contacts, counter, sync];
+const AREAS = [selling, stock, business, products, purchasing, money, contacts, counter, sync];
 
 /**
- * The export's files. The largest comes first, since it is packed while the rest are written,
- * and so the documents are read before any row. Each has `columns` and a `source`, which is
- * "documents", "levels" or a kind of row. It has a line for each record of its `kinds`, or of any,
- * or for each of their `parts`.
+ * The export's files. Those of sales come first, since they are packed while the rest are written.
+ * Each has `columns` and a `source`, which is "documents", "movements", "levels" or a kind of row.
+ * It has a line for each record of its `kinds`, or of any, or for each of their `parts`.
  */
 export const sheetsOf = (numbers, facts) =>
     Object.assign({}, ...AREAS.map(sheets => sheets(numbers, facts)));

@@ -10,14 +10,11 @@ const LEVELS_CACHE_KB = 4 * 1024;
 /** Writes every sheet that is made from `source`, in one reading of its pages. */
 const writeFrom = async (spool, sheets, source, pages) => {
     const own = Object.entries(sheets).filter(([, sheet]) => sheet.source === source);
-    const headed = new Set();
+    for (const [name, { columns }] of own) spool.write(name, csvLines([Object.keys(columns)]));
     for await (const page of pages) {
         for (const [name, sheet] of own) {
             const lines = linesOf(sheet, page);
-            if (lines.length === 0) continue;
-            if (!headed.has(name)) lines.unshift(Object.keys(sheet.columns));
-            headed.add(name);
-            spool.write(name, csvLines(lines));
+            if (lines.length > 0) spool.write(name, csvLines(lines));
         }
     }
     for (const [name] of own) spool.end(name);
@@ -39,9 +36,10 @@ const writeAll = async (reader, spool, facts, levels) => {
             yield page;
         }
     }
-    const pagesOf = source =>
-        ({ documents, levels: levels.pages })[source]?.() ?? reader.rows(source);
-    for (const source of new Set(Object.values(sheets).map(sheet => sheet.source))) {
+    const derived = { documents, movements: levels.movements, levels: levels.levels };
+    const pagesOf = source => derived[source]?.() ?? reader.rows(source);
+    const sources = Object.values(sheets).map(sheet => sheet.source);
+    for (const source of new Set([...Object.keys(derived), ...sources])) {
         await writeFrom(spool, sheets, source, pagesOf(source));
     }
 };

@@ -1,19 +1,40 @@
-import { columnsOf, field, ofRecord, timeOf } from "../columns.js";
-import { movementsOf } from "../../../src/Rules/records/effects.js";
+import { columnsOf, field, flag, ofRecord, timeOf } from "../columns.js";
+import { ONE } from "../../../src/Rules/arithmetic.js";
+import { withUndated } from "../../../src/Rules/stock/batches.js";
+import { costOf } from "../../../src/Rules/stock/stock.js";
+
+/** A line for each batch that moved. The movement's money stands on the first, so the columns add up. */
+const batchesMoved = ({ outcome: { qty, value, cost, batches = [] } }) => {
+    const moved = withUndated(batches, Math.abs(qty)).map(batch => {
+        return { ...batch, qty: Math.sign(qty) * batch.qty };
+    });
+    const [first = { qty }, ...rest] = moved;
+    return qty || value || cost ? [{ ...first, value, cost }, ...rest] : [];
+};
 
 export default (numbers, facts) => {
-    const { quantity, nameAt, goods, heading } = columnsOf(numbers, facts);
+    const { money, quantity, nameAt, heading } = columnsOf(numbers, facts);
+    const place = {
+        "Product id": field("productId"),
+        Product: nameAt("productId"),
+        Location: nameAt("locationId"),
+    };
+    const made = { Date: field("date"), "Time (UTC)": timeOf, By: heading.By };
     return {
         movements: {
-            source: "documents",
-            parts: doc => movementsOf(doc).filter(movement => movement.qty !== 0),
+            source: "movements",
+            parts: batchesMoved,
             columns: {
-                ...ofRecord({ "Record id": field("id") }),
-                Date: field("date"),
-                Location: nameAt("locationId"),
-                Type: field("type"),
-                ...goods,
+                ...ofRecord({
+                    "Record id": field("documentId"),
+                    Date: field("date"),
+                    Type: field("type"),
+                    ...place,
+                }),
+                Quantity: quantity("qty"),
                 Expiry: field("expiry"),
+                "Change in value": money("value"),
+                "Cost of goods sold": money("cost"),
                 ...ofRecord({ Reason: field("reason") }),
             },
         },
@@ -27,15 +48,45 @@ export default (numbers, facts) => {
                 Product: field("name"),
                 Expected: quantity("expected"),
                 Counted: quantity("counted"),
+                "Expiry of stock found": field("expiry"),
             },
         },
         stock: {
             source: "levels",
             columns: {
+                ...place,
+                Quantity: ({ holding }) => numbers.quantity(holding.level),
+                "Unit cost": ({ holding }) => numbers.money(costOf(holding, ONE)),
+                Value: ({ holding }) => numbers.money(holding.value),
+            },
+        },
+        batches: {
+            source: "levels",
+            parts: ({ holding }) => holding.batches,
+            columns: { ...ofRecord(place), Expiry: field("expiry"), Quantity: quantity("qty") },
+        },
+        "cost-prices": {
+            source: "documents",
+            kinds: ["costPrice"],
+            parts: field("lines"),
+            columns: {
+                ...ofRecord(made),
                 "Product id": field("productId"),
-                Product: nameAt("productId"),
-                Location: nameAt("locationId"),
-                Quantity: quantity("qty"),
+                Product: field("name"),
+                Cost: money("cost"),
+                "Stopped tracking stock": flag("stopsTracking"),
+                ...ofRecord({ "Only at": doc => doc.locationIds?.map(facts.nameOf).join("; ") }),
+            },
+        },
+        restatements: {
+            source: "documents",
+            kinds: ["restatement"],
+            columns: {
+                ...made,
+                "Record id": field("targetId"),
+                ...place,
+                To: nameAt("toLocationId"),
+                Value: money("value"),
             },
         },
     };

@@ -23,8 +23,7 @@ export const discardCount = (shop, locationId) =>
 
 /** The lines whose figure is not the level at the moment of typing, each with that `expected`. */
 export const countDifferences = async (shop, locationId, lines) => {
-    const moments = lines.map(line => ({ ...line, documentId: "" }));
-    const levels = await levelsAt(shop.db, locationId, moments);
+    const levels = await levelsAt(shop.db, locationId, lines);
     return lines
         .map((line, n) => ({ ...line, expected: levels[n] }))
         .filter(line => line.counted !== line.expected);

@@ -11,16 +11,15 @@ export const IS_LOW =
 /** Active products' batches that expire soon or have expired, earliest first. */
 export const listExpiringBatches = async (shop, locationId) => {
     const last = addDays(shop.today(), EXPIRING_DAYS);
-    const lots = await shop.db.all(
-        `SELECT DISTINCT productId FROM lots CROSS JOIN products ON id = productId
-        WHERE locationId = ? AND expiry <= ? AND qty > 0 AND archived = 0`,
-        [locationId, last],
+    const dated = await shop.db.all(
+        `SELECT productId FROM levels CROSS JOIN products ON id = productId
+        WHERE expiry <= ? AND locationId = ? AND archived = 0`,
+        [last, locationId],
     );
-    // A lot is a plain sum, from which oversold stock has yet to be taken.
     const stock = await stockAt(
         shop.db,
         locationId,
-        lots.map(lot => lot.productId),
+        dated.map(level => level.productId),
     );
     return [...stock]
         .flatMap(([productId, { batches }]) => batches.map(batch => ({ ...batch, productId })))

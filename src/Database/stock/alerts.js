@@ -1,23 +1,26 @@
-import { IN_LIST, list } from "../connection.js";
-import { bodyOf } from "../rows.js";
-import { placeOf } from "./levels.js";
 import { reaches } from "../../Rules/business/roles.js";
 import { fellLow } from "../../Rules/stock/stock.js";
+import { list } from "../connection.js";
+import { bodyOf } from "../rows.js";
 
 /** Compares each level before and after the whole change, so an alert fires once per crossing. */
-export const lowStockAlerts = async ({ tx, levels, meta }) => {
-    const fallen = levels.all().filter(one => one.qty < 0 && reaches(meta.member, one.locationId));
-    if (fallen.length === 0) return [];
-    const falls = new Map(fallen.map(one => [placeOf(one), one.qty]));
-    const low = await tx.all(
-        `SELECT productId, locationId, qty, body FROM levels CROSS JOIN products ON id = productId
-        WHERE productId ${IN_LIST} AND qty <= reorderLevel AND archived = 0`,
-        [list(fallen.map(one => one.productId))],
+export const lowStockAlerts = async ({ tx, stock, meta }) => {
+    const fallen = [...stock.places.values()].filter(
+        ({ stored, holding, locationId }) =>
+            holding.level < stored?.qty && reaches(meta.member, locationId),
     );
-    return low.flatMap(({ productId, locationId, qty, body }) => {
-        const moved = falls.get(placeOf({ productId, locationId })) ?? 0;
+    if (fallen.length === 0) return [];
+    const low = await tx.all(
+        `SELECT place.key AS n, body FROM json_each(?) place
+        CROSS JOIN products ON products.id = place.value ->> 0
+        WHERE place.value ->> 1 <= reorderLevel AND archived = 0`,
+        [list(fallen.map(({ productId, holding }) => [productId, holding.level]))],
+    );
+    return low.flatMap(({ n, body }) => {
+        const { stored, holding, locationId } = fallen[n];
         const product = bodyOf({ body });
-        const crossed = fellLow(qty - moved, qty, product.reorderLevel);
-        return crossed ? [{ type: "lowStock", product, locationId, qty }] : [];
+        const crossed =
+            product.tracksStock && fellLow(stored.qty, holding.level, product.reorderLevel);
+        return crossed ? [{ type: "lowStock", product, locationId, qty: holding.level }] : [];
     });
 };

@@ -1,19 +1,23 @@
 import { lowStockAlerts } from "./alerts.js";
-import { levelShifts, postStock } from "./levels.js";
+import { newStockChange } from "./places.js";
+import { finishStock, postStock } from "./posting.js";
 
 export const rows = {};
 
+const forget = change => (change.stock = newStockChange());
+
 export const caches = [
     {
-        tables: ["movements", "counts", "levels", "lots"],
-        begin: tx => ({ levels: levelShifts(tx) }),
+        tables: ["movements", "costPrices", "levels", "monthEnds"],
+        begin: () => ({ stock: newStockChange() }),
         post: postStock,
-        finish: change => change.levels.save(),
+        finish: finishStock,
         events: lowStockAlerts,
-        async rebuilt({ levels }) {
+        forget,
+        async rebuilt(change) {
+            await finishStock(change);
             // Nothing has moved, so nothing is announced as low.
-            await levels.save();
-            levels.forget();
+            forget(change);
         },
     },
 ];

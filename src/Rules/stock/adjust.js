@@ -1,8 +1,8 @@
 import * as v from "valibot";
 import * as f from "../fields.js";
 import * as p from "../records/parts.js";
-import { costed, goods } from "./goods.js";
-import { correct } from "./movements.js";
+import { checkGoods, goods } from "./goods.js";
+import { move } from "./movements.js";
 import { ADJUST_REASONS } from "./stock.js";
 
 const adjust = {
@@ -14,8 +14,8 @@ const adjust = {
     }),
     needs: "manageStock",
     async run(world, id, payload) {
-        const [fields] = await costed(world, payload, [payload]);
-        return { documents: [p.newDocument(world, id, "adjust", fields)] };
+        await checkGoods(world, payload);
+        return { documents: [p.newDocument(world, id, "adjust", payload)] };
     },
 };
 
@@ -24,5 +24,5 @@ export default {
     group: "stock",
     sheet: "movements",
     operations: { adjust },
-    movements: doc => correct(doc, doc, doc.qty),
+    movements: doc => [move(doc, 0, "adjust", doc, doc.qty)],
 };

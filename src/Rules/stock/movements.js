@@ -1,82 +1,108 @@
-import { amountOf, minus, sum } from "../arithmetic.js";
-import { reaches } from "../business/roles.js";
+import { minus } from "../arithmetic.js";
+import { can, reaches } from "../business/roles.js";
 import { only } from "../records/only.js";
 
-/**
- * One line's movements: one for each batch and one for undated stock. The line's money (`sold`,
- * `revenue`, and `cost` spent) rides on the first.
- */
-export const move = (doc, type, line, qty, extra) => {
-    const dated = line.batches ?? [];
-    const undated = Math.abs(qty) - sum(dated, batch => batch.qty);
-    const parts = undated > 0 || qty === 0 ? [...dated, { expiry: null, qty: undated }] : dated;
-    return parts.map((part, index) => ({
-        type,
-        productId: line.productId,
-        locationId: extra?.locationId ?? doc.locationId,
-        date: doc.date,
-        at: line.at ?? doc.at,
-        qty: qty < 0 ? minus(part.qty) : part.qty,
-        expiry: part.expiry,
-        unitCost: line.unitCost ?? 0,
-        sold: index === 0 ? (extra?.sold ?? 0) : 0,
-        revenue: index === 0 ? (extra?.revenue ?? 0) : 0,
-        cost: index === 0 ? (extra?.cost ?? 0) : 0,
-    }));
+// A movement is what one line of a document asks of one product's stock: its `type`, `productId`,
+// `locationId`, `date`, `at`, `documentId`, line number `n` and signed `qty`. Some also have:
+//   batches        the dated part of its quantity
+//   value          what the goods cost, where the document says so
+//   sold, revenue  what it adds to the product's sales
+//   origin         the line that it brings back, undoes or restates (see `lineOf`)
+//   untracked      that its product keeps no stock
+//   price          the product's cost price at the time, where the document carries that
+// One with no location concerns them all, as a dated cost price does. fold.js works out what each does.
+
+/** Names the document line that a movement comes from. */
+export const lineOf = ({ documentId, n }) => `${documentId}/${n}`;
+
+export const documentIdOf = origin => origin.slice(0, origin.lastIndexOf("/"));
+
+/** A place is one product at one location. */
+export const placeOf = ({ productId, locationId }) => `${productId} ${locationId}`;
+
+/** Sorts movements by time, then by document and line. */
+export const inTimeOrder = (a, b) =>
+    a.at - b.at ||
+    (a.documentId === b.documentId ? a.n - b.n : a.documentId < b.documentId ? -1 : 1);
+
+/** The movement of line `n` of a document. */
+export const move = (doc, n, type, line, qty, more) => {
+    const { id: documentId, locationId, date, at } = doc;
+    const { productId, batches, untracked } = line;
+    const movement = { type, productId, locationId, date, at, documentId, n, qty };
+    if (batches?.length > 0) movement.batches = batches;
+    if (untracked) movement.untracked = true;
+    if (doc.costPrices?.[n] > 0) movement.price = doc.costPrices[n];
+    return Object.assign(movement, more);
 };
 
-export const correct = (doc, line, qty) =>
-    move(doc, doc.kind, line, qty, { cost: amountOf(minus(qty), line.unitCost) });
+/** A dated cost price: `per` thousandths of the product cost `value`. */
+export const priced = (doc, n, { productId }, more) =>
+    move(doc, n, "price", { productId }, 0, { locationId: null, ...more });
 
 /** Goods that line `index` of a sale took, and the `revenue` that they earned. */
-export const sold = (doc, line, { revenue }) =>
-    move(doc, "sale", line, -line.qty, {
-        sold: line.qty,
-        revenue,
-        cost: amountOf(line.qty, line.unitCost ?? 0),
-    });
+export const sold = (doc, line, { index, revenue }) =>
+    line.productId ? [move(doc, index, "sale", line, -line.qty, { sold: line.qty, revenue })] : [];
 
 /** Goods that a customer brought back, and the `revenue` that is given up. */
-export const returned = (doc, line, { revenue }) => {
-    const money = { sold: -line.qty, revenue: minus(revenue) };
-    return doc.restock
-        ? move(doc, "return", line, line.qty, { ...money, cost: minus(line.cost ?? 0) })
-        : move(doc, "return", { ...line, batches: [] }, 0, money);
+export const returned = (doc, line, { index, revenue }) => {
+    if (!line.productId) return [];
+    const qty = doc.restock ? line.qty : 0;
+    const takings = { sold: -line.qty, revenue: minus(revenue) };
+    const ofSale = { origin: lineOf({ documentId: doc.saleId, n: line.line }), back: line.qty };
+    const { saleLocationId: locationId = doc.locationId } = doc;
+    if (locationId === doc.locationId) {
+        return [move(doc, index, "return", line, qty, { ...takings, ...ofSale })];
+    }
+    // Only the sale's own location can work out what the goods had cost.
+    const stated = doc.restock && { value: line.value ?? 0 };
+    return [
+        move(doc, index, "return_away", line, 0, { locationId, ...ofSale, ...stated }),
+        move(doc, index, "return_in", line, qty, { ...takings, ...stated }),
+    ];
 };
 
 /** `qty` goods that came in, free ones included, and the `value` that they cost. */
-export const received = (doc, line, { qty }) => {
+export const received = (doc, line, { index, qty, value }) => {
     const batches = line.expiry ? [{ expiry: line.expiry, qty }] : [];
-    return move(doc, "receive", { ...line, batches }, qty);
+    const goods = move(doc, index, "receive", { ...line, batches }, qty, { value });
+    return value > 0 ? [goods, priced(doc, index, line, { value, per: qty })] : [goods];
 };
 
 /** Goods that went back to a supplier, and the `value` that was credited for them. */
-export const sentBack = (doc, line) => move(doc, "supplier_return", line, -line.qty);
+export const sentBack = (doc, line, { index, value }) => [
+    move(doc, index, "supplier_return", line, -line.qty, { value }),
+];
 
-const NO_MONEY = { sold: 0, revenue: 0, cost: 0 };
-
-/** The goods come back now, while the takings leave the day on which they were counted. */
+/** A void or a reversal names each movement that it undoes, and never comes before it. */
 export const undoneMovements = (doc, movements) =>
-    movements.flatMap(was => {
-        const back = { ...was, ...NO_MONEY, type: doc.kind, at: doc.at };
-        const goods = { ...back, date: doc.date, qty: minus(was.qty) };
-        if (was.sold === 0) return [goods];
-        const money = { sold: -was.sold, revenue: minus(was.revenue), cost: minus(was.cost) };
-        return [goods, { ...back, ...money, qty: 0, expiry: null }];
-    });
+    movements.map(was =>
+        move(doc, was.n, doc.kind, was, minus(was.qty), {
+            locationId: was.locationId,
+            at: Math.max(doc.at, was.at),
+            origin: lineOf(was),
+            ...(doc.despiteCounts && { despiteCounts: true }),
+        }),
+    );
 
 // Not flatMap, which is much slower, and a first sync runs this for every sale.
 export const eachLine = moveLine => doc =>
     [].concat(...doc.lines.map((line, index) => moveLine(doc, line, index)));
 
-const MOVEMENT = ["type", "productId", "locationId", "date", "at", "qty", "expiry"];
-const COUNT = ["productId", "locationId", "at", "counted", "expiry"];
+const WITHOUT_MONEY = [
+    ...["type", "productId", "locationId", "date", "at", "documentId", "n", "qty", "batches"],
+    ...["sold", "origin", "back", "untracked", "counted", "expiry", "targetId", "despiteCounts"],
+];
+const WITH_COSTS = [...WITHOUT_MONEY, "value", "per", "typed", "locationIds"];
 
-/** The lists that a partial copy of a document holds, so that the member's levels come out right. */
-export const stockEffectsFor = (member, doc, { movementsOf, countsOf }) => {
-    const here = item => reaches(member, item.locationId) && item.qty !== 0;
-    return {
-        movements: only(movementsOf(doc).filter(here), MOVEMENT),
-        counts: only(countsOf(doc).filter(here), COUNT),
-    };
+const isOnlyAboutCost = ({ type, locationId }) =>
+    locationId ? type === "restate" : type !== "untrack";
+
+/** What a partial copy of a document holds, so that the member's own stock comes out right. */
+export const stockEffectsFor = (member, doc, { movementsOf }) => {
+    const seesCosts = can(member, "seeCosts");
+    const theirs = movementsOf(doc)
+        .filter(({ locationId }) => !locationId || reaches(member, locationId))
+        .filter(movement => seesCosts || !isOnlyAboutCost(movement));
+    return { movements: only(theirs, seesCosts ? WITH_COSTS : WITHOUT_MONEY) };
 };

@@ -1,29 +1,10 @@
-import { sum, weightedMean } from "../arithmetic.js";
+import { scale } from "../arithmetic.js";
+import { tidied, withUndated } from "./batches.js";
 
 export const EXPIRING_DAYS = 30;
 export const SLOW_MOVER_DAYS = 60;
 export const RESTOCK_DAYS = 30;
 export const ADJUST_REASONS = ["damage", "loss", "correction", "other"];
-
-const byExpiry = (a, b) => (a.expiry < b.expiry ? -1 : 1);
-
-/**
- * The batches on the shelf, earliest first and undated (expiry null) last, from the level and the
- * plain sum of movements for each expiry date. What was oversold from one comes off the next, so
- * they always add up to the level, or to nothing when that is negative.
- */
-export const batchesOf = (level, sums) => {
-    const undated = { expiry: null, qty: level - sum(sums, batch => batch.qty) };
-    const all = [...sums.map(({ expiry, qty }) => ({ expiry, qty })).sort(byExpiry), undated];
-    let short = 0;
-    // The second lap takes what the last batches could not cover from the first ones.
-    for (const batch of [...all, ...all]) {
-        const left = batch.qty - short;
-        short = Math.max(0, -left);
-        batch.qty = Math.max(0, left);
-    }
-    return all.filter(batch => batch.qty > 0);
-};
 
 export const isExpired = (batch, today) => batch.expiry !== null && batch.expiry < today;
 
@@ -46,6 +27,10 @@ export const takeFrom = (batches, qty) => {
     return taken.length > 0 ? taken : undefined;
 };
 
+/** As `takeFrom`, starting with the batch of `expiry` (null is undated stock) if one is given. */
+export const takeBatches = (batches, qty, expiry) =>
+    takeFrom([...batches.filter(batch => batch.expiry === expiry), ...batches], qty);
+
 /** The dated part of `qty`, counted from `skip` into a line's batches. */
 export const sliceBatches = (batches = [], skip, qty) => {
     const rest = batches.map(batch => ({ ...batch }));
@@ -53,16 +38,8 @@ export const sliceBatches = (batches = [], skip, qty) => {
     return takeFrom(rest, qty);
 };
 
-export const costAfterReceiving = ({ stock, cost }, qty, unitCost) =>
-    stock <= 0 ? unitCost : weightedMean(stock, cost, qty, unitCost);
-
-/** Takes a mistyped delivery line back out of the average cost. */
-export const costAfterUndoing = ({ stock, cost }, line) => {
-    const receivedSince = cost !== line.costAfter || stock > line.stockAfter;
-    if (!receivedSince) return line.costBefore;
-    const without = stock > line.qty ? weightedMean(stock, cost, -line.qty, line.unitCost) : 0;
-    return without > 0 ? without : cost;
-};
+/** What a quantity costs, exactly, where `per` thousandths of the stock cost `value`. */
+export const costOf = ({ costBasis }, qty) => scale(costBasis.value, qty, costBasis.per);
 
 export const isLow = (qty, reorderLevel) => qty <= reorderLevel;
 
@@ -75,5 +52,8 @@ export const restockQty = ({ qty, reorderLevel, sold, onOrder }) => {
     return Math.max(0, Math.ceil(wanted / 1000) * 1000);
 };
 
-/** Orders movements and counts: by time, then by record. */
+// These go as soon as their last callers have.
+export const batchesOf = (level, sums) => withUndated(tidied(sums), level);
+export const costAfterReceiving = (_before, _qty, unitCost) => unitCost;
+export const costAfterUndoing = ({ cost }) => cost;
 export const comesAfter = (a, b) => a.at > b.at || (a.at === b.at && a.documentId > b.documentId);

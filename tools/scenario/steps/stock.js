@@ -1,4 +1,5 @@
 import { findBySku, getProduct } from "../../../src/Api/products/products.js";
+import { getStockValue } from "../../../src/Api/reports/productReports.js";
 import {
     adjustStock,
     convertStock,
@@ -13,6 +14,7 @@ export const actions = {
             ...(await goods(here, step)),
             locationId: here.locationId,
             reason: step.reason,
+            expiry: step.expiry,
         }),
 
     transfer: async (here, step) =>
@@ -53,6 +55,16 @@ export const reads = {
             locationId,
         );
         return Object.fromEntries(batches.filter(b => b.expiry).map(b => [b.expiry, b.qty / 1000]));
+    },
+
+    async value({ shop, locationId }, { sku, to, location }) {
+        const { closing, rows } = await getStockValue(shop, {
+            to,
+            locationId: location && locationId,
+        });
+        if (!sku) return closing;
+        const { id } = await findBySku(shop, sku);
+        return rows.find(row => row.id === id)?.value ?? 0;
     },
 
     alerts: ({ alerts }) => alerts,

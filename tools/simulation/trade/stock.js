@@ -1,89 +1,55 @@
-import assert from "node:assert/strict";
 import {
     adjustStock,
     convertStock,
     submitCount,
     transferStock,
 } from "../../../src/Api/stock/stock.js";
+import { saveProduct } from "../../../src/Api/products/products.js";
 import { stockAt } from "../../../src/Database/stock/levels.js";
-import { sum } from "../../../src/Rules/arithmetic.js";
-import { reaches } from "../../../src/Rules/business/roles.js";
-import { countsOf, movementsOf } from "../../../src/Rules/records/effects.js";
+
+export { check } from "./stockCheck.js";
 
 export const trade = (shop, choices) => {
     const { between, pick, product, qty, goods, expiry, locationId } = choices;
 
+    /** Some goods here, and now and then the batch that they are to leave. */
+    const picked = async () => {
+        const some = await goods();
+        const stock = await stockAt(shop.db, locationId, [some.productId]);
+        const batch = pick([{}, ...stock.get(some.productId).batches]);
+        return { productId: some.productId, qty: some.qty, locationId, expiry: batch.expiry };
+    };
+    const adjust = async sign => {
+        const some = await picked();
+        const dated = sign > 0 && { expiry: expiry() };
+        return adjustStock(shop, { ...some, ...dated, qty: sign * some.qty, reason: "other" });
+    };
+    const transfer = async () =>
+        transferStock(shop, { ...(await picked()), toLocationId: pick(shop.allLocations).id });
+    const convert = async () => {
+        const made = { targetId: await product(), targetQty: qty(), targetExpiry: expiry() };
+        return convertStock(shop, { ...(await picked()), ...made });
+    };
+    const count = async () => {
+        const at = shop.now() - between(0, 3) * 60_000;
+        const lines = [{ productId: await product(), counted: qty(), at }];
+        return submitCount(shop, { locationId, lines });
+    };
+
     return [
-        [
-            2,
-            async () =>
-                adjustStock(shop, {
-                    ...{
-                        locationId,
-                        productId: await product(),
-                        reason: "other",
-                        expiry: expiry(),
-                    },
-                    qty: qty() * pick([1, -1]),
-                }),
-        ],
-        [
-            1,
-            async () =>
-                transferStock(shop, {
-                    ...(await goods()),
-                    locationId,
-                    toLocationId: pick(shop.allLocations).id,
-                }),
-        ],
-        [
-            1,
-            async () =>
-                convertStock(shop, {
-                    ...(await goods()),
-                    locationId,
-                    targetId: await product(),
-                    targetQty: qty(),
-                }),
-        ],
-        [
-            3,
-            async () => {
-                const at = shop.now() - between(0, 3) * 60_000;
-                return submitCount(shop, {
-                    locationId,
-                    lines: [{ productId: await product(), counted: qty(), at }],
-                });
-            },
-        ],
+        [2, () => adjust(pick([1, -1]))],
+        [2, transfer],
+        [1, convert],
+        [3, count],
+        [1, async () => saveProduct(shop, { id: await product(), cost: between(0, 900) })],
     ];
 };
 
-/** Levels are those that a plain replay of the documents gives. */
-export const check = async (shop, { documents }) => {
-    const events = documents
-        .flatMap(doc =>
-            [...movementsOf(doc), ...countsOf(doc)].map(event => ({ ...event, id: doc.id })),
-        )
-        .sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : Number(a.id > b.id)));
-    const levels = new Map();
-    for (const { productId, locationId, qty, counted } of events) {
-        const place = `${productId} ${locationId}`;
-        levels.set(place, counted ?? (levels.get(place) ?? 0) + qty);
-    }
-    for (const [place, level] of levels) {
-        const [productId, locationId] = place.split(" ");
-        if (!reaches(shop.member, locationId)) continue;
-        const { qty, batches } = (await stockAt(shop.db, locationId, [productId])).get(productId);
-        assert.deepEqual(
-            [qty, sum(batches, b => b.qty)],
-            [level, Math.max(0, level)],
-            "a level is wrong",
-        );
-    }
-};
-
+// A month whose movements were all taken back leaves its end behind, which changes no figure.
 export const caches = {
-    levels: "SELECT * FROM levels WHERE qty <> 0",
-    lots: "SELECT * FROM lots WHERE qty <> 0",
+    levels: "SELECT productId, locationId, qty, value, sold, revenue, cost, uncosted, expiry, last, more FROM levels",
+    monthEnds: `SELECT * FROM monthEnds e WHERE (qty, value, sold, revenue, cost, uncosted) <> (
+        SELECT total(qty), total(value), total(sold), total(revenue), total(cost), total(uncosted)
+        FROM movements WHERE productId = e.productId AND locationId = e.locationId
+            AND date <= e.month || '-31')`,
 };

@@ -10,4 +10,11 @@ export default {
     count_other: "Counted {{count}} products",
     countLine: "{{name}}: found {{counted}}, expected {{expected}}",
     noVariance: "No differences",
+    openingStock: "Entered opening stock",
+    costPrice: "Set the cost price",
+    costLine: "{{name}}: {{cost}}",
+    stockDropped: "Stopped tracking stock",
+    stopsTracking: "{{name}} keeps no stock",
+    restatement: "Revalued goods that left {{place}}",
+    restatementCause: "A late or reversed record changed what they had cost",
 };

@@ -30,6 +30,16 @@ export default {
     }),
     count(doc, words) {
         const { t, format } = words;
+        if (doc.reason === "opening") {
+            const opened = line => goodsOf(words, { name: line.name, qty: line.counted });
+            const details = firstFew(words, doc.lines, opened);
+            return {
+                icon: "package-variant-plus",
+                hue: "purple",
+                title: t("openingStock"),
+                details,
+            };
+        }
         const differing = doc.lines.filter(line => line.counted !== line.expected);
         const variance = ({ name, counted, expected }) =>
             t("countLine", {
@@ -45,4 +55,23 @@ export default {
                 differing.length > 0 ? firstFew(words, differing, variance) : [t("noVariance")],
         };
     },
+    costPrice: (doc, words) => ({
+        icon: "tag-outline",
+        hue: "purple",
+        title: words.t(doc.lines.every(line => line.stopsTracking) ? "stockDropped" : "costPrice"),
+        details: firstFew(words, doc.lines, ({ name, cost, stopsTracking }) =>
+            stopsTracking
+                ? words.t("stopsTracking", { name })
+                : words.t("costLine", { name, cost: words.format.money(cost) }),
+        ),
+    }),
+    restatement: (doc, words) => ({
+        icon: "swap-horizontal",
+        hue: "purple",
+        title: words.t("restatement", { place: words.locationName(doc.locationId) }),
+        details: [
+            words.t("costLine", { name: doc.name, cost: words.format.money(doc.value) }),
+            words.t("restatementCause"),
+        ],
+    }),
 };

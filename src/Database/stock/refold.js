@@ -1,0 +1,140 @@
+import { openFold } from "../../Rules/stock/fold.js";
+import { newHolding } from "../../Rules/stock/holding.js";
+import { inTimeOrder, placeOf } from "../../Rules/stock/movements.js";
+import { valueTotals } from "../../Rules/stock/valueTotals.js";
+import { groupBy } from "../groupBy.js";
+import { addToDays } from "../money/days.js";
+import { disturb, loadPlaces } from "./places.js";
+import { keyOf, movementRow, readOrigins, readPrices, readTails } from "./stored.js";
+import { addToSums } from "./sums.js";
+
+// A place whose new movements all come after its last one is folded on from its holding. Any other is
+// wound back to the moment of the earliest change, and folded again from there.
+
+const NONE = Object.freeze([]);
+
+const isLate = place => place.since <= place.foldedAt;
+
+const rowKeyOf = ({ date, documentId, n, locationId }) => [date, documentId, n, locationId];
+
+/** These rows are what a movement of no location did at one place. The fold makes them anew. */
+const isOfPrice = ({ type }) => type === "price" || type === "untrack";
+
+/** Gives the late places their `tail`. What was converted from it is folded again too. */
+const loadTails = async (tx, stock) => {
+    for (;;) {
+        await loadPlaces(tx, stock);
+        const unread = [...stock.disturbed].filter(p => isLate(p) && p.tail?.since !== p.since);
+        if (unread.length === 0) return;
+        const all = await readTails(tx, unread);
+        const tails = groupBy(all, ({ movement }) => placeOf(movement));
+        for (const place of unread) {
+            const { since } = place;
+            const stored = tails.get(place.name) ?? [];
+            const before = stored.at(-1)?.movement.at < since ? stored.pop() : null;
+            place.tail = { since, stored, before };
+        }
+        for (const { movement } of unread.flatMap(place => place.tail.stored)) {
+            if (movement.targetId) disturb(stock, { ...movement, productId: movement.targetId });
+        }
+    }
+};
+
+/** Sets each place's `holding`, `last` and `prices` to what they were before the change. */
+const windBack = async (tx, stock, places) => {
+    const needPrices = places.filter(p => p.tail || !p.last || stock.repriced.has(p.productId));
+    const since = new Map();
+    for (const place of needPrices) {
+        const { tail, productId } = place;
+        if (tail) {
+            place.holding = tail.before?.holding ?? newHolding();
+            place.last = tail.before && keyOf(tail.before.movement);
+            place.foldedAt = tail.before?.movement.at ?? -1;
+        }
+        since.set(productId, Math.min(place.foldedAt, since.get(productId) ?? Infinity));
+    }
+    const prices = await readPrices(tx, since);
+    for (const place of needPrices) {
+        const before = place.tail?.before?.movement;
+        const isNew = price =>
+            before ? inTimeOrder(price, before) > 0 : price.at > place.foldedAt;
+        place.prices = prices.get(place.productId)?.filter(isNew) ?? NONE;
+    }
+};
+
+/** Gathers what a fold reports, and writes only what differs from the `stored` movements. */
+const openWriter = (change, stored) => {
+    const stale = new Map(stored.map(one => [rowKeyOf(one.movement).join(), one]));
+    const rows = [];
+    const totals = { [1]: [], [-1]: [] };
+    const count = (place, movement, outcome, sign) => {
+        addToSums(place, movement.date, outcome, sign);
+        for (const total of valueTotals(movement, outcome)) totals[sign].push(total);
+    };
+    const isStored = (key, row) => {
+        const was = stale.has(key) && Object.values(stale.get(key).row);
+        return was && row.every((value, n) => value === was[n]) && stale.delete(key);
+    };
+    return {
+        isRefolded: movement => stale.has(rowKeyOf(movement).join()),
+
+        report(place, movement, outcome) {
+            const row = movementRow(movement, outcome, place.holding, place.last);
+            place.last = keyOf(movement);
+            place.foldedAt = movement.at;
+            if (place.tail && isStored(rowKeyOf(movement).join(), row)) return;
+            rows.push(row);
+            count(place, movement, outcome, 1);
+        },
+
+        async write() {
+            const { tx, stock } = change;
+            for (const { movement, outcome } of stale.values()) {
+                count(stock.places.get(placeOf(movement)), movement, outcome, -1);
+            }
+            await tx.runValues(
+                "DELETE FROM movements WHERE (date, documentId, n, locationId) IN (SELECT * FROM (",
+                [...stale.values()].map(({ movement }) => rowKeyOf(movement)),
+                "))",
+            );
+            await tx.runValues("INSERT INTO movements", rows);
+            for (const sign of [-1, 1]) await addToDays(change, totals[sign], sign);
+        },
+    };
+};
+
+/** Folds all that has been posted since the last time. Returns how many movements it folded again. */
+export const foldPosted = async change => {
+    const { tx, stock } = change;
+    await loadTails(tx, stock);
+    const places = [...stock.disturbed];
+    await windBack(tx, stock, places);
+
+    const stored = places.filter(place => place.tail).flatMap(place => place.tail.stored);
+    const movements = stored
+        .map(one => one.movement)
+        .filter(movement => !isOfPrice(movement) && !stock.removed.has(movement.documentId));
+    for (const own of stock.posted.values()) {
+        for (const movement of own) if (movement.locationId) movements.push(movement);
+    }
+    const referring = movements.filter(movement => movement.origin);
+    const undonePrices = places.flatMap(({ prices }) => prices.filter(price => price.origin));
+
+    const writer = openWriter(change, stored);
+    const fold = openFold([...referring, ...undonePrices], writer.report);
+    for (const { movement, outcome } of await readOrigins(tx, referring)) {
+        if (!writer.isRefolded(movement)) fold.remember(movement, outcome);
+    }
+    for (const movement of movements.sort(inTimeOrder)) {
+        fold.add(stock.places.get(placeOf(movement)), movement);
+    }
+    for (const place of places) {
+        fold.end(place);
+        place.foldedAt = Math.max(place.foldedAt, place.prices.at(-1)?.at ?? -1);
+        [place.since, place.tail, place.prices] = [Infinity, null, NONE];
+    }
+    await writer.write();
+    for (const notes of [stock.disturbed, stock.repriced, stock.posted, stock.removed])
+        notes.clear();
+    return stored.length;
+};
