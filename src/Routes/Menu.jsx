@@ -10,14 +10,17 @@ import { useSession } from "../stores/session";
 import { isOpenTo, MENU } from "./menuEntries";
 
 const Menu = ({ navigation }) => {
-    const { t } = useTranslation();
+    const { t } = useTranslation("counter");
     const insets = useSafeAreaInsets();
     const shop = useShop();
     const email = useSession(session => session.user?.email);
     const { isHandedOver } = shop.counter;
     const who = isHandedOver
-        ? dotted(t("counter:staff.one"), shop.nameOf(shop.member))
+        ? dotted(t("staff.one"), shop.nameOf(shop.member))
         : dotted(t(`roles.${shop.member.role}`), email);
+    const entries = MENU.filter(
+        entry => isOpenTo(shop, entry) && (!entry.isUsedBy || entry.isUsedBy(shop)),
+    );
     // The menu opens from Home alone, so every entry is one step from it.
     const go = ({ name, params }) => {
         navigation.closeDrawer();
@@ -39,7 +42,7 @@ const Menu = ({ navigation }) => {
             </Gradient>
             <ScrollView contentContainerStyle={styles.entries}>
                 <LocationSwitcher />
-                {MENU.filter(entry => isOpenTo(shop, entry)).map(entry => (
+                {entries.map(entry => (
                     <ListRow
                         key={entry.key}
                         gradient

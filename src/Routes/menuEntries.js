@@ -12,6 +12,12 @@ export const MENU = [
     entry("home", "home-outline", "blue", "Home"),
     entry("sell", "cart-outline", "green", "Sell", "sell"),
     entry("sales", "receipt-text-outline", "orange", "Sales"),
+    {
+        ...entry("closeTill", "cash-register", "teal", "CloseTill", "sell"),
+        // Someone who works alone finds it in Settings, until they have used it.
+        isUsedBy: shop =>
+            shop.people.length > 1 || !shop.can("manageBusiness") || shop.books.meta.lastClose,
+    },
     entry("customers", "account-group-outline", "indigo", "Contacts", null, { kind: "customer" }),
     entry("suppliers", "truck-outline", "teal", "Contacts", "seeSuppliers", { kind: "supplier" }),
     entry("products", "tag-outline", "pink", "Products"),

@@ -1,5 +1,7 @@
+import { byPerson } from "../../Database/counter/people.js";
+import { MADE_AT } from "../../Database/counter/tillPeriod.js";
 import { bodyOf } from "../../Database/rows.js";
-import { DAY_MS } from "../../Rules/dates.js";
+import { addDays, DAY_MS, endOfDay } from "../../Rules/dates.js";
 import { FREE_LIMITS, isPro } from "../../Rules/business/plans.js";
 import { DOCUMENTS } from "../../Rules/records/registry.js";
 import { need } from "../act.js";
@@ -12,27 +14,28 @@ export const ACTIVITY_GROUPS = Object.fromEntries(
 );
 
 /**
- * A page of what was done, latest first, each with the email that it was done `by`. `group` is a
- * key of ACTIVITY_GROUPS, or nothing for all. The free plan goes back 30 days.
+ * A page of what was done between `from` and `to`, latest first, whatever date it was given. `group`
+ * is a key of ACTIVITY_GROUPS, and `personId` one of the shop's people. The free plan goes back 30 days.
  */
 export const listActivity = async (shop, options = {}) => {
     need(shop, "seeActivity");
-    const since = isPro(shop.business) ? 0 : shop.now() - FREE_LIMITS.activityDays * DAY_MS;
-    const kinds = ACTIVITY_GROUPS[options.group] ?? [];
-    const members = await shop.db.all(
-        "SELECT body ->> 'userId' AS userId, body ->> 'email' AS email FROM members",
-    );
-    const emails = new Map(members.map(({ userId, email }) => [userId, email]));
+    const { from, to, group, personId } = options;
+    const { timeZone } = shop.business;
+    const oldest = isPro(shop.business) ? 0 : shop.now() - FREE_LIMITS.activityDays * DAY_MS;
+    const since = Math.max(oldest, from ? endOfDay(addDays(from, -1), timeZone) + 1 : 0);
+    const until = to ? endOfDay(to, timeZone) : Number.MAX_SAFE_INTEGER;
+    const kinds = ACTIVITY_GROUPS[group] ?? [];
+    const person = byPerson(personId);
     return pagedSql(
         shop.db,
         options,
+        // A close says its own difference, so the payment that books it is left out.
         `SELECT body, outboxSeq FROM documents INDEXED BY documentsByTime
-        WHERE kind <> 'partial' AND at >= ? ${kinds.length ? `AND kind IN (${kinds.map(() => "?")})` : ""}
-        ORDER BY at DESC, kind DESC`,
-        [since, ...kinds],
-        stored => {
-            const doc = bodyOf(stored);
-            return { ...doc, by: emails.get(doc.userId), unsynced: stored.outboxSeq !== null };
-        },
+        WHERE kind <> 'partial' AND ${MADE_AT} BETWEEN ? AND ?
+            ${kinds.length ? `AND kind IN (${kinds.map(() => "?")})` : ""}
+            AND ${person.sql} AND NOT instr(id, '.difference')
+        ORDER BY ${MADE_AT} DESC, kind DESC`,
+        [since, until, ...kinds, ...person.params],
+        stored => ({ ...bodyOf(stored), unsynced: stored.outboxSeq !== null }),
     );
 };

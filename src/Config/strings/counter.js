@@ -58,7 +58,6 @@ export default {
     },
     closing: {
         title: "Close the till",
-        hint: "Count the drawer",
         start: "Float at the start",
         startHint: "The last close left {{amount}}.",
         firstStartHint: "What was in the drawer when today began.",
@@ -137,5 +136,15 @@ export default {
         reversals: "Reversals",
         other: "Other cash",
     },
+    menu: { closeTill: { label: "Close the till", hint: "Count the drawer" } },
     groups: { selling: "Selling", people: "People" },
+    rows: {
+        Printer: { title: "Receipt printer", hint: "Bluetooth printer and cash drawer" },
+        TillSettings: {
+            title: "Prices and rounding",
+            hint: "Price levels, and rounding of totals",
+        },
+        PaymentMethods: { title: "Payment methods", hint: "Mobile money, cheques and cards" },
+        CloseBooks: { title: "Close the books", hint: "Keep past dates from changing" },
+    },
 };

@@ -5,6 +5,14 @@ export default {
     saleCount_one: "{{count}} sale",
     saleCount_other: "{{count}} sales",
     yesterday: "Yesterday {{amount}}",
+    collected: "Collected {{amount}}",
+    byMethod: "Your day, by method",
+    shortage: {
+        title_one: "A till was short",
+        title_other: "{{count}} closes were short",
+        see_one: "See the close",
+        see_other: "See the closes",
+    },
     grossProfit: "Gross profit today",
     cashPosition: "Cash position",
     low: "Low stock",
@@ -22,6 +30,7 @@ export default {
         addExpense: "Add expense",
         payment: "Record payment",
         reports: "Reports",
+        closeTill: "Close the till",
     },
     balances: {
         title: "Balances",
@@ -37,9 +46,17 @@ export default {
         title: "Get ready to sell",
         askManager: "The owner or a manager adds products. They appear here after a sync.",
         done: "Done",
-        product: { title: "Add your first product", hint: "A name and a price are enough" },
+        product: {
+            title: "Add your first product",
+            hint: "A name and a price are enough",
+            import: "Import products",
+        },
         stock: { title: "Receive your stock", hint: "What is on the shelf, and its cost" },
-        customer: { title: "Bring in your customers", hint: "With what they already owe" },
+        customer: {
+            title: "Add your customers",
+            hint: "With what they already owe",
+            import: "Import your debt book",
+        },
         sale: { title: "Make your first sale", hint: "It works without a connection" },
     },
 };

@@ -21,6 +21,7 @@ export const editDocument = (world, id, stamp, { kind, row, current, patch, isNe
         locationId: row.locationId,
         amount: row.amount,
         method: row.method,
+        rowDate: row.date,
         isNew,
         patch: isNew ? undefined : loggedFields(patch, patch),
         before: isNew || !current ? undefined : loggedFields(patch, current),

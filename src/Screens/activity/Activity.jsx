@@ -1,16 +1,19 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ACTIVITY_GROUPS, listActivity } from "../../Api/reports/activity";
-import { Chips, Notice, offerUpgrade, Page, PagedList } from "../../Components";
-import { usePagedQuery, useShop } from "../../Hooks";
+import { Chips, DateRange, Notice, offerUpgrade, Page, PagedList } from "../../Components";
+import { useDateRange, usePagedQuery, useShop } from "../../Hooks";
 import { FREE_LIMITS, isPro } from "../../Rules/business/plans";
+import PersonFilter from "../counter/PersonFilter";
 import ActivityCard from "./ActivityCard";
 
 const Activity = () => {
     const { t } = useTranslation("activity");
     const shop = useShop();
     const [group, setGroup] = useState("all");
-    const query = usePagedQuery(listActivity, { group });
+    const [range, setRange] = useDateRange("all");
+    const [personId, setPersonId] = useState(null);
+    const query = usePagedQuery(listActivity, { group, personId, from: range.from, to: range.to });
     const limit = !isPro(shop.business) && t("freeLimit", { days: FREE_LIMITS.activityDays });
     const options = ["all", ...Object.keys(ACTIVITY_GROUPS)].map(value => ({
         value,
@@ -32,6 +35,12 @@ const Activity = () => {
             <PagedList
                 key={group}
                 query={query}
+                header={
+                    <>
+                        <DateRange allowAll value={range} onChange={setRange} />
+                        <PersonFilter value={personId} onChange={setPersonId} />
+                    </>
+                }
                 renderItem={doc => <ActivityCard doc={doc} />}
                 empty={{ icon: "history", title: t("empty"), hint: t("emptyHint") }}
                 footer={

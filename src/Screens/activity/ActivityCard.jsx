@@ -4,6 +4,8 @@ import { StyleSheet } from "react-native";
 import { Card, Column, Pills, Row, Text, TintedIcon } from "../../Components";
 import { dotted } from "../../Config/phrases";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
+import { dayOf } from "../../Rules/dates";
+import { madeAt, madeBy } from "../../Rules/records/stamp";
 import { describe } from "./describe";
 
 const ActivityCard = ({ doc }) => {
@@ -16,8 +18,13 @@ const ActivityCard = ({ doc }) => {
     const [screen, id] = opens ?? [];
     // A screen that this member may not use is not among the routes.
     const canOpen = navigation.getState().routeNames.includes(screen);
-    const who = doc.userId === shop.userId ? t("you") : (doc.by ?? t("someone"));
+    const who = madeBy(doc) === shop.userId ? t("you") : (shop.nameOf(doc) ?? t("someone"));
+    const date = doc.rowDate ?? doc.date;
+    const isEarlier = date < dayOf(madeAt(doc), shop.business.timeZone);
+    const approver = doc.approved && (shop.nameOf({ userId: doc.userId }) ?? t("someone"));
     const pills = [
+        isEarlier && { text: t("dated", { date: format.date(date) }), hue: "purple" },
+        approver && { text: t("approvedBy", { who: approver }), hue: "green" },
         ...flags.map(text => ({ text, hue: "orange" })),
         doc.unsynced && { text: t("unsynced"), hue: "grey" },
     ];
@@ -45,7 +52,7 @@ const ActivityCard = ({ doc }) => {
                         {t("by", { who })}
                     </Text>
                     <Text variant="caption" tone="muted">
-                        {dotted(format.dateTime(doc.at), location)}
+                        {dotted(format.dateTime(madeAt(doc)), location)}
                     </Text>
                     <Pills pills={pills} />
                 </Column>

@@ -16,7 +16,7 @@ const undoing = (doc, words) => {
         hue: "red",
         title: words.t(doc.kind, { number: doc.number, what: undone.title }),
         details: [doc.reason],
-        flags: [],
+        flags: [doc.mistake && doc.target.kind === "payment" && words.t("mistake")],
     };
 };
 
@@ -39,6 +39,7 @@ export const DESCRIBERS = {
  */
 export const describe = (doc, { shop, format }) => {
     const words = {
+        shop,
         format,
         t: i18next.getFixedT(null, "activity"),
         locationName: id => shop.allLocations.find(location => location.id === id)?.name,

@@ -1,37 +1,8 @@
-// These hold ids or lists, which say nothing to a reader.
-const OPAQUE = ["categoryId", "supplierId", "photoId", "lines"];
+import { changeInWords } from "./describeValues.js";
 
-const valueWriters = ({ t, format, locationName }) => ({
-    cost: format.money,
-    price: format.money,
-    amount: format.money,
-    creditLimit: format.money,
-    taxRate: format.percent,
-    reorderLevel: format.quantity,
-    date: format.date,
-    expectedDate: format.date,
-    phone: format.phone,
-    phone2: format.phone,
-    method: method => t(`methods.${method}`),
-    role: role => t(`roles.${role}`),
-    locationId: locationName,
-    locationIds: ids => ids.map(locationName).join(", "),
-});
-
-const changeInWords = (words, name, value) => {
-    const { t } = words;
-    const field = t(`fields.${name}`, { defaultValue: "" });
-    // A field with no name of its own, such as a status, is said by the title.
-    if (!field) return null;
-    if (value === null) return t("cleared", { field });
-    if (OPAQUE.includes(name)) return t("changedField", { field });
-    if (typeof value === "boolean") return t("setTo", { field, value: t(value ? "on" : "off") });
-    return t("setTo", { field, value: valueWriters(words)[name]?.(value) ?? value });
-};
-
-const verbOf = ({ entity, isNew, name, by, patch = {} }) => {
+const verbOf = ({ entity, isNew, userId, patch = {} }, member) => {
     // The owner is the one member who is not invited by another.
-    if (isNew && entity === "member") return name === by ? "active" : "invited";
+    if (isNew && entity === "member") return member?.id === userId ? "active" : "invited";
     if (isNew) return "added";
     if (patch.archived) return entity === "expense" ? "removed" : "archived";
     if (patch.archived === false) return "restored";
@@ -50,6 +21,7 @@ const SCREENS = {
 
 const ICONS = {
     member: "account-key-outline",
+    staff: "dialpad",
     business: "store-outline",
     location: "store-marker-outline",
     contact: "account-outline",
@@ -59,16 +31,25 @@ const ICONS = {
     expense: "receipt-text-edit-outline",
 };
 
-export const describeEdit = (doc, words) => ({
-    icon: ICONS[doc.entity],
-    hue: "grey",
-    amount: doc.amount,
-    title: words.t(`edit.${verbOf(doc)}`, {
-        thing: words.t(`things.${doc.party ?? doc.entity}`),
-        name: doc.name,
-    }),
-    details: Object.entries(doc.patch ?? {})
-        .filter(([, value]) => value !== doc.name)
-        .map(([name, value]) => changeInWords(words, name, value)),
-    opens: SCREENS[doc.entity] && [SCREENS[doc.entity], doc.entityId],
-});
+export const describeEdit = (doc, words) => {
+    // An invite has only its address. Once they have joined, a member goes by their name.
+    const member =
+        doc.entity === "member" && words.shop.people.find(({ rowId }) => rowId === doc.entityId);
+    const isSaid = name =>
+        doc.before
+            ? name === "pin" || JSON.stringify(doc.before[name]) !== JSON.stringify(doc.patch[name])
+            : doc.patch[name] !== doc.name;
+    return {
+        icon: ICONS[doc.entity],
+        hue: "grey",
+        amount: doc.amount,
+        title: words.t(`edit.${verbOf(doc, member)}`, {
+            thing: words.t(`things.${doc.party ?? doc.entity}`),
+            name: doc.patch?.name ?? member?.name ?? doc.name,
+        }),
+        details: Object.keys(doc.patch ?? {})
+            .filter(name => isSaid(name) && !(doc.entity === "member" && name === "email"))
+            .map(name => changeInWords(words, doc, name)),
+        opens: SCREENS[doc.entity] && [SCREENS[doc.entity], doc.entityId],
+    };
+};

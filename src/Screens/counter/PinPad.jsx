@@ -1,26 +1,14 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
-import { Column, Icon, Row, Text } from "../../Components";
+import { StyleSheet, View } from "react-native";
+import { Column, Icon, Row, Text, Touchable } from "../../Components";
 import { errorText } from "../../Config/errorText";
-import { colors, hues, opacities, radii, sizes, space, strokes } from "../../Config/theme";
+import { colors, hues, radii, sizes, space, strokes } from "../../Config/theme";
 import { useAction } from "../../Hooks";
 import { PIN_LENGTH } from "../../Rules/counter/pins";
 
 const ERASE = "erase";
 const KEYS = [[..."123"], [..."456"], [..."789"], [null, "0", ERASE]];
-
-// Not a Touchable, since two quick taps on one key are two digits.
-const Key = ({ label, onPress, children }) => (
-    <Pressable
-        role="button"
-        aria-label={label}
-        onPress={onPress}
-        style={({ pressed }) => [styles.key, styles.filled, pressed && styles.pressed]}
-    >
-        {children}
-    </Pressable>
-);
 
 /** Calls `onEnter(pin)` at the last digit. What that throws is shown, and the pad starts again. */
 const PinPad = ({ onEnter }) => {
@@ -48,13 +36,19 @@ const PinPad = ({ onEnter }) => {
         key === null ? (
             <View key="gap" style={styles.key} />
         ) : (
-            <Key key={key} label={key === ERASE ? t("pin.erase") : key} onPress={() => press(key)}>
+            <Touchable
+                key={key}
+                repeats
+                style={[styles.key, styles.filled]}
+                label={key === ERASE ? t("pin.erase") : key}
+                onPress={() => press(key)}
+            >
                 {key === ERASE ? (
                     <Icon name="backspace-outline" />
                 ) : (
                     <Text variant="title">{key}</Text>
                 )}
-            </Key>
+            </Touchable>
         );
 
     return (
@@ -97,7 +91,6 @@ const styles = StyleSheet.create({
     error: { minHeight: sizes.target },
     key: { flex: 1, minHeight: sizes.header, alignItems: "center", justifyContent: "center" },
     filled: { borderRadius: radii.md, backgroundColor: hues.blue.tint },
-    pressed: { opacity: opacities.pressed },
 });
 
 export default PinPad;

@@ -14,7 +14,9 @@ const DayHero = ({ day }) => {
     const today = shop.today();
     const amount = day ? format.money(day.sales) : t("waiting");
     const facts = [
-        day ? t("saleCount", { count: day.saleCount }) : t("loading"),
+        !day && t("loading"),
+        day && (day.saleCount > 0 || !day.collected) && t("saleCount", { count: day.saleCount }),
+        day?.collected > 0 && t("collected", { amount: format.money(day.collected) }),
         day?.yesterday > 0 && t("yesterday", { amount: format.money(day.yesterday) }),
     ];
     return (

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { getFirstSteps } from "../../Api/home/home";
-import { Card, ListRow, Notice } from "../../Components";
+import { Button, Card, ListRow, Notice } from "../../Components";
 import { useShop, useShopQuery } from "../../Hooks";
 
 const STEPS = [
@@ -10,6 +10,11 @@ const STEPS = [
     { key: "stock", icon: "package-variant-closed", to: ["Receive"], needsProduct: true },
     { key: "customer", icon: "account-plus-outline", to: ["Contacts", { kind: "customer" }] },
     { key: "sale", icon: "cart-outline", to: ["Sell"], needsProduct: true },
+];
+
+const IMPORTS = [
+    { key: "product", to: ["ProductImport"] },
+    { key: "customer", to: ["ContactImport", { kind: "customer" }] },
 ];
 
 /** Leads a new shop to its first sale, and then leaves. */
@@ -23,6 +28,16 @@ const FirstSteps = () => {
         return <Notice title={t("noProducts")} text={!done.product && t("askManager")} />;
     return (
         <Card title={t(done.product ? "title" : "noProducts")}>
+            {IMPORTS.filter(({ key }) => !done[key]).map(({ key, to }) => (
+                <Button
+                    key={key}
+                    small
+                    kind="tint"
+                    icon="file-import-outline"
+                    title={t(`${key}.import`)}
+                    onPress={() => navigate(...to)}
+                />
+            ))}
             {STEPS.map(({ key, icon, to, needsProduct }) => {
                 const title = t(`${key}.title`);
                 if (done[key])

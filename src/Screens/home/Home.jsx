@@ -1,12 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { getOwnDay, getShopDay } from "../../Api/home/home";
 import { ErrorState, LocationSwitcher, Notice, Page } from "../../Components";
-import { useLocation, useShop, useShopQuery } from "../../Hooks";
+import { dotted } from "../../Config/phrases";
+import { useFormat, useLocation, useShop, useShopQuery } from "../../Hooks";
+import { flowPairs } from "../../Paper/close";
+import SectionCard from "../counter/closing/SectionCard";
+import DeviceNotices from "../settings/DeviceNotices";
 import Balances from "./Balances";
 import DayHero from "./DayHero";
 import FirstSteps from "./FirstSteps";
 import LatestSales from "./LatestSales";
 import MoneyTiles from "./MoneyTiles";
+import Shortages from "./Shortages";
 import Shortcuts from "./Shortcuts";
 import StockTiles from "./StockTiles";
 import { useToday } from "./useToday";
@@ -15,6 +20,7 @@ import WaitingAlerts from "./WaitingAlerts";
 const Home = () => {
     const { t } = useTranslation("home");
     const shop = useShop();
+    const format = useFormat();
     const location = useLocation();
     const today = useToday();
     const office = shop.can("seeReports");
@@ -25,8 +31,12 @@ const Home = () => {
         <Page
             menu
             title={shop.business.name}
-            subtitle={shop.locations.length === 1 ? location.name : undefined}
+            subtitle={dotted(
+                shop.member.staffId && shop.nameOf(shop.member),
+                shop.locations.length === 1 && location.name,
+            )}
         >
+            <DeviceNotices />
             <LocationSwitcher />
             <Notice hue="orange" text={!location && t("noLocation")} />
             <Notice text={!shop.historyReady && t("stillLoading")} />
@@ -35,9 +45,16 @@ const Home = () => {
                 <>
                     <DayHero day={day.data} />
                     <Shortcuts />
+                    {day.data?.shortages?.length > 0 && <Shortages closes={day.data.shortages} />}
                     <WaitingAlerts />
                     <FirstSteps />
                     {office && <MoneyTiles day={day.data} />}
+                    {day.data?.flows?.length > 0 && (
+                        <SectionCard
+                            title={t("byMethod")}
+                            pairs={flowPairs(format, day.data.flows)}
+                        />
+                    )}
                     <StockTiles today={today} />
                     {office && day.data && <Balances day={day.data} />}
                     {day.data?.latest?.length > 0 && <LatestSales sales={day.data.latest} />}

@@ -1,12 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionTile, Grid } from "../../Components";
+import { useWindowDimensions } from "react-native";
+import { ActionTile, Grid, scaled } from "../../Components";
+import { sizes, space } from "../../Config/theme";
 import { useShop } from "../../Hooks";
 
-const SHOWN = 3;
+const SHOWN = 4;
 
-/** A member gets the first few that their role allows. */
+const CUSTOMERS = {
+    key: "customers",
+    icon: "account-group-outline",
+    hue: "indigo",
+    to: ["Contacts", { kind: "customer" }],
+};
+
+/** Besides Customers, a member gets the first few that their role allows. */
 const SHORTCUTS = [
     { key: "sell", icon: "cart-outline", hue: "green", permission: "sell", to: ["Sell"] },
     {
@@ -38,13 +47,8 @@ const SHORTCUTS = [
         to: ["PaymentEntry"],
     },
     { key: "reports", icon: "chart-bar", hue: "blue", permission: "seeReports", to: ["Reports"] },
-    {
-        key: "customers",
-        icon: "account-group-outline",
-        hue: "indigo",
-        to: ["Contacts", { kind: "customer" }],
-    },
     { key: "products", icon: "tag-outline", hue: "pink", to: ["Products"] },
+    { key: "closeTill", icon: "cash-register", hue: "teal", permission: "sell", to: ["CloseTill"] },
 ];
 
 const Shortcuts = () => {
@@ -52,9 +56,11 @@ const Shortcuts = () => {
     const { navigate } = useNavigation();
     const shop = useShop();
     const allowed = SHORTCUTS.filter(({ permission }) => !permission || shop.can(permission));
+    const [first, ...others] = allowed.slice(0, SHOWN - 1);
+    const fitsOneRow = useWindowDimensions().width >= SHOWN * scaled(sizes.emblem) + space.xl;
     return (
-        <Grid columns={SHOWN}>
-            {allowed.slice(0, SHOWN).map(({ key, icon, hue, to }) => (
+        <Grid columns={fitsOneRow ? SHOWN : 2}>
+            {[first, CUSTOMERS, ...others].map(({ key, icon, hue, to }) => (
                 <ActionTile
                     key={key}
                     icon={icon}

@@ -1,54 +1,53 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { saveBusiness } from "../../Api/business/business";
-import { ListRow, SwitchField } from "../../Components";
-import { useAction, useShop } from "../../Hooks";
+import { useShop } from "../../Hooks";
 import RowGroup from "./RowGroup";
+import { useScreenRows } from "./useScreenRows";
+
+const groupsOn = plan => ({
+    "groups.business": [
+        ["BusinessDetails", "store-outline", "blue", "details.title", "rows.details"],
+        ["Locations", "store-marker-outline", "teal", "team:locations.title", "rows.locations"],
+        ["Plan", "star-outline", "orange", "plan.title", `plan.names.${plan}`],
+    ],
+    "counter:groups.selling": [
+        ["Printer", "printer-pos-outline", "grey"],
+        ["PaymentMethods", "cellphone-check", "green"],
+        ["TillSettings", "tag-multiple-outline", "pink"],
+        [
+            "CloseTill",
+            "cash-register",
+            "teal",
+            "counter:closing.title",
+            "counter:menu.closeTill.hint",
+        ],
+    ],
+    "counter:groups.people": [
+        ["Team", "account-key-outline", "purple", "team:title", "rows.team"],
+        ["Staff", "dialpad", "indigo", "counter:staff.title", "counter:staff.hint"],
+        [
+            "CashierLimits",
+            "shield-account-outline",
+            "red",
+            "counter:limits.title",
+            "counter:limits.hint",
+        ],
+    ],
+});
 
 const BusinessRows = () => {
     const { t } = useTranslation("settings");
-    const navigation = useNavigation();
     const shop = useShop();
-    const { plan, cashiersKeepBook } = shop.business;
-    const setBook = useAction(on => saveBusiness(shop, { cashiersKeepBook: on }));
-    const opening = screen => () => navigation.navigate(screen);
-    return (
-        <RowGroup title={t("groups.business")}>
-            <ListRow
-                icon="store-outline"
-                title={t("details.title")}
-                subtitle={t("rows.details")}
-                onPress={opening("BusinessDetails")}
-            />
-            <ListRow
-                icon="store-marker-outline"
-                hue="teal"
-                title={t("team:locations.title")}
-                subtitle={t("rows.locations", { count: shop.locations.length })}
-                onPress={opening("Locations")}
-            />
-            <ListRow
-                icon="star-outline"
-                hue="orange"
-                title={t("plan.title")}
-                subtitle={t(`plan.names.${plan}`)}
-                onPress={opening("Plan")}
-            />
-            <ListRow
-                icon="account-key-outline"
-                hue="purple"
-                title={t("team:title")}
-                subtitle={t("rows.team")}
-                onPress={opening("Team")}
-            />
-            <SwitchField
-                label={t("book.label")}
-                hint={t("book.hint")}
-                value={cashiersKeepBook}
-                onChange={setBook.run}
-            />
-        </RowGroup>
-    );
+    const rowsTo = useScreenRows();
+    return Object.entries(groupsOn(shop.business.plan)).map(([title, screens]) => {
+        const rows = rowsTo(screens, { count: shop.locations.length });
+        return (
+            rows.length > 0 && (
+                <RowGroup key={title} title={t(title)}>
+                    {rows}
+                </RowGroup>
+            )
+        );
+    });
 };
 
 export default BusinessRows;

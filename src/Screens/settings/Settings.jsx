@@ -1,20 +1,30 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import manifest from "../../../package.json";
+import { staffHere } from "../../Api/counter/staff";
 import { ListRow, Page, Text } from "../../Components";
 import { useShop, useSyncStatus } from "../../Hooks";
 import { confirmSignOut, switchBusiness } from "../../stores/signIn";
 import { useSession } from "../../stores/session";
+import NameSheet from "../counter/NameSheet";
 import BusinessRows from "./BusinessRows";
 import PasswordSheet from "./PasswordSheet";
 import RowGroup from "./RowGroup";
 import Support from "./Support";
 import { useExport } from "./useExport";
+import { useScreenRows } from "./useScreenRows";
 import { useSyncSummary } from "../sync/useSyncSummary";
+
+const BOOKS = [["CloseBooks", "book-lock-outline", "purple"]];
+const PIN = [["OwnPin", "dialpad", "purple", "counter:ownPin.title", "counter:ownPin.hint"]];
 
 const Settings = ({ navigation }) => {
     const { t } = useTranslation("settings");
-    const isOwner = useShop().can("manageBusiness");
+    const shop = useShop();
+    const rowsTo = useScreenRows();
+    const isOwner = shop.can("manageBusiness");
+    const me = shop.people.find(({ id }) => id === shop.userId);
+    const [naming, setNaming] = useState(false);
     const email = useSession(session => session.user?.email);
     const { offline } = useSyncStatus();
     const sync = useSyncSummary();
@@ -24,7 +34,7 @@ const Settings = ({ navigation }) => {
 
     return (
         <Page title={t("title")}>
-            {isOwner && <BusinessRows />}
+            <BusinessRows />
             <RowGroup title={t("groups.data")}>
                 <ListRow
                     icon={sync.icon}
@@ -33,6 +43,7 @@ const Settings = ({ navigation }) => {
                     subtitle={sync.title}
                     onPress={() => navigation.navigate("SyncStatus")}
                 />
+                {rowsTo(BOOKS)}
                 {isOwner && (
                     <ListRow
                         icon="folder-download-outline"
@@ -54,6 +65,16 @@ const Settings = ({ navigation }) => {
                 )}
             </RowGroup>
             <RowGroup title={t("groups.account")}>
+                {me && (
+                    <ListRow
+                        icon="account-outline"
+                        hue="green"
+                        title={t("counter:ownName.title")}
+                        subtitle={me.isNamed ? me.name : t("counter:ownName.hint")}
+                        onPress={() => setNaming(true)}
+                    />
+                )}
+                {staffHere(shop).length > 0 && rowsTo(PIN)}
                 <ListRow
                     icon="lock-outline"
                     hue="indigo"
@@ -80,6 +101,7 @@ const Settings = ({ navigation }) => {
                 {t("version", { version: manifest.version })}
             </Text>
             {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
+            {naming && <NameSheet person={me} onClose={() => setNaming(false)} />}
         </Page>
     );
 };
