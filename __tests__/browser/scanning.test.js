@@ -12,7 +12,7 @@ import {
     setUpApp,
     tap,
 } from "../support/browser.js";
-import { openTill, ringUp, RICE_CODE, seedTill } from "../support/till.js";
+import { openTill, ringUp, RICE_CODE, seedTill, sheet } from "../support/till.js";
 
 jest.setTimeout(90_000);
 const folder = mkdtempSync(path.join(tmpdir(), "camera-"));
@@ -50,7 +50,7 @@ test("a denied camera leaves typing, and an unknown code becomes a product in th
     await button(page, "Charge $2.80").waitFor();
 });
 
-test("a keyboard scanner adds products, and its Enter presses no button", async () => {
+test("a keyboard scanner loses no scan, presses no button, and changes no payment", async () => {
     const { shop } = await seedTill(app);
     const page = await openTill(app, shop);
     await ringUp(page, "Oil");
@@ -60,4 +60,22 @@ test("a keyboard scanner adds products, and its Enter presses no button", async 
     await page.keyboard.type(`oil-1\n${RICE_CODE}\n`);
     await button(page, "Charge $27.40").waitFor();
     expect(await page.getByRole("searchbox").inputValue()).toBe("");
+
+    await page.keyboard.type(`${RICE_CODE}\nZX-90817\nOIL-\n${RICE_CODE}\n`);
+    await see(page, "Rice: 5 in the cart");
+    await page.getByRole("searchbox").fill("oi");
+    await ringUp(page, "Oil");
+    await page.getByRole("searchbox").pressSequentially(`${RICE_CODE}\n`);
+    await button(page, "Charge $42.30").waitFor();
+    await see(page, "No product has the code ZX-90817.");
+    await screenshot(page, "unknown code");
+    await tap(page, "Existing product");
+    await tap(sheet(page), /Rice/);
+
+    await tap(page, "Charge $43.10");
+    await page.keyboard.type("ZX-90817\n");
+    await see(page, "ZX-90817 was not added. Close Payment to scan more.");
+    await tap(page, "Close");
+    await page.keyboard.type("ZX-90817\n");
+    await button(page, "Charge $43.90").waitFor();
 });

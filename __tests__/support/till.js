@@ -1,5 +1,5 @@
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
-import { listSales } from "../../src/Api/selling/till.js";
+import { listSales } from "../../src/Api/receipts/sales.js";
 import { goTo, see, tap } from "./browser.js";
 import { addProduct, here } from "./shop.js";
 
@@ -44,4 +44,13 @@ export const salesOnServer = async (page, shop) => {
     await page.getByRole("button", { name: "Sync status: Synced" }).waitFor();
     await shop.sync.run();
     return (await listSales(shop, {})).items;
+};
+
+/** Resolves to a function that gives the number of taps since now. */
+export const countTaps = async page => {
+    await page.evaluate(() => {
+        window.taps = 0;
+        addEventListener("pointerdown", () => (window.taps += 1), true);
+    });
+    return () => page.evaluate(() => window.taps);
 };

@@ -2,6 +2,10 @@ import { MANAGERS, SELLERS, reversing, saleItem } from "../items.js";
 
 export default async ({ here, product, customer, onCredit }) => ({
     sale: [SELLERS, saleItem(product.id, { ...here, contactId: customer.id }).payload],
+    "sale correction": [
+        MANAGERS,
+        saleItem(product.id, { ...here, corrects: (await onCredit()).id }).payload,
+    ],
     saleReturn: [
         MANAGERS,
         {

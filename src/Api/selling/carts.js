@@ -1,55 +1,83 @@
+import { IN_LIST, list } from "../../Database/connection.js";
 import { findDocument } from "../../Database/documents.js";
-import { stockAt } from "../../Database/stock/levels.js";
-import { findRows } from "../../Database/rows.js";
-import { priceLines } from "../../Rules/selling/pricing.js";
+import { cartFigures, sumsOf } from "../../Rules/selling/cart.js";
 import { readContact } from "../contacts/contacts.js";
-import { listDrafts, removeDraft, writeDraft } from "../drafts.js";
+import { listDrafts } from "../drafts.js";
 
 // A cart is one draft for its head and one for each line, so a scan writes the same few bytes
 // however long the cart is.
 const headName = id => `cart/${id}`;
-const lineName = (id, productId = "") => `cartLine/${id}/${productId}`;
+const lineName = (id, key = "") => `cartLine/${id}/${key}`;
 
-export const saveCartHead = (shop, head) => writeDraft(shop, headName(head.id), head);
+const WRITE = "INSERT OR REPLACE INTO drafts SELECT value ->> 0, value -> 1 FROM json_each(?)";
 
-export const saveCartLine = (shop, id, line) =>
-    writeDraft(shop, lineName(id, line.productId), line);
+const removeDrafts = (db, names) =>
+    db.run(`DELETE FROM drafts WHERE name ${IN_LIST}`, [list(names)]);
 
-export const removeCartLine = (shop, id, productId) => removeDraft(shop, lineName(id, productId));
+/** Removes a cart's head and the lines with these `keys`. */
+export const removeCart = (db, id, keys) =>
+    removeDrafts(db, [headName(id), ...keys.map(key => lineName(id, key))]);
 
-export const removeCart = (db, id) =>
-    db.run("DELETE FROM drafts WHERE name = ? OR instr(name, ?) = 1", [headName(id), lineName(id)]);
+/**
+ * Saves a cart's head or one of its lines, or removes it if that is null. Changes made in one turn
+ * are written together, and each call resolves when its change is on disk.
+ */
+export const cartWriter = shop => {
+    let waiting = null;
+    let written = null;
+    const flush = () => {
+        const changes = [...waiting];
+        waiting = null;
+        const kept = changes.filter(([, body]) => body);
+        const gone = changes.filter(([, body]) => !body).map(([name]) => name);
+        return Promise.all([
+            kept.length > 0 && shop.db.run(WRITE, [list(kept)]),
+            gone.length > 0 && removeDrafts(shop.db, gone),
+        ]);
+    };
+    const write = (name, body) => {
+        if (!waiting) [waiting, written] = [new Map(), Promise.resolve().then(flush)];
+        waiting.set(name, body);
+        return written;
+    };
+    return {
+        head: (id, head) => write(headName(id), head),
+        line: (id, key, line) => write(lineName(id, key), line),
+        /** Resolves once every change so far has been tried. */
+        done: async () => written?.catch(() => {}),
+    };
+};
 
-/** The carts on this device as `{ head, lines }`. One that has become a sale is thrown away. */
-export const listCarts = async shop => {
+/** A cart stays at its location. If the member no longer works there, it is offered anywhere. */
+const isAt = (shop, head, locationId) =>
+    head.locationId === locationId || !shop.locations.some(({ id }) => id === head.locationId);
+
+/** A location's carts as `{ head, lines }`. One that has become a sale is thrown away. */
+export const listCarts = async (shop, locationId) => {
     const carts = [];
     for (const head of await listDrafts(shop, headName(""))) {
-        if (await findDocument(shop.db, head.id)) await removeCart(shop.db, head.id);
-        else {
-            const lines = await listDrafts(shop, lineName(head.id));
-            carts.push({ head, lines: lines.sort((a, b) => a.order - b.order) });
-        }
+        if (!isAt(shop, head, locationId)) continue;
+        const lines = (await listDrafts(shop, lineName(head.id))).sort((a, b) => a.order - b.order);
+        const keys = lines.map(line => line.key);
+        if (keys.length === 0 || (await findDocument(shop.db, head.id)))
+            await removeCart(shop.db, head.id, keys);
+        else carts.push({ head, lines });
     }
     return carts;
 };
 
-export const listParkedCarts = async shop =>
+/** The carts at a location other than the one `inHand`. */
+export const listParkedCarts = async (shop, { locationId, inHand }) =>
     Promise.all(
-        (await listCarts(shop))
-            .filter(({ head }) => head.parkedAt)
+        (await listCarts(shop, locationId))
+            .filter(({ head }) => head.id !== inHand)
             .map(async ({ head, lines }) => ({
                 ...head,
+                leftBy:
+                    head.staffId !== shop.member.staffId &&
+                    shop.nameOf({ ...head, userId: shop.userId }),
                 names: lines.map(line => line.name),
-                total: priceLines(lines, head.taxing).total,
+                total: cartFigures({ head, lines, sums: sumsOf(lines, head.taxing) }).total,
                 customerName: (await readContact(shop.db, head.customerId))?.name,
             })),
     );
-
-/** Today's products by id, each with its `qty` and `batches` at the location. */
-export const getCartProducts = async (shop, ids, locationId) => {
-    const products = await findRows(shop.db, "product", ids);
-    const stock = await stockAt(shop.db, locationId, ids);
-    return Object.fromEntries(
-        [...products].map(([id, product]) => [id, { ...product, ...stock.get(id) }]),
-    );
-};

@@ -1,12 +1,19 @@
 import { findDocument, linkedDocuments } from "../../Database/documents.js";
+import { returnValues } from "../../Database/stock/crossings.js";
 import { dueDate } from "../../Rules/contacts/ledger.js";
+import { checkCashierLimits } from "../../Rules/counter/cashierLimits.js";
 import { insist } from "../../Rules/Refusal.js";
+import { amountLine } from "../../Rules/selling/lines.js";
 import { levelOf } from "../../Rules/selling/prices.js";
-import { priceLines, withSaleDiscount } from "../../Rules/selling/pricing.js";
+import { checkSale, priceLines, withSaleDiscount } from "../../Rules/selling/pricing.js";
 import { priceReturn, refundOf } from "../../Rules/selling/returns.js";
 import { taxingOf } from "../../Rules/selling/tax.js";
-import { act, needHistory } from "../act.js";
+import { overLimit } from "../../Rules/selling/warnings.js";
+import { isExpired } from "../../Rules/stock/stock.js";
+import { act, need, needHistory } from "../act.js";
 import { readAccount } from "../contacts/contacts.js";
+import { recordPayment } from "../contacts/payments.js";
+import { together } from "../together.js";
 import { saleLines } from "./saleLines.js";
 
 const findSale = async (db, id) => {
@@ -26,21 +33,39 @@ const filled = values => {
     return given.length > 0 ? Object.fromEntries(given) : undefined;
 };
 
+const checkLimits = (shop, payload, customer) => {
+    const { lines, total, paid } = checkSale(payload);
+    const takesExpired = line => line.batches?.some(batch => isExpired(batch, payload.date));
+    checkCashierLimits(shop, {
+        lines,
+        overLimit: total > paid ? overLimit(customer, total - paid) : 0,
+        expired: lines.filter(takesExpired).map(line => line.name),
+    });
+};
+
 const salePayload = async (shop, { tx, stampAs, stampOn, number }, sale) => {
     const { locationId, customerId, corrects } = sale;
-    if (corrects) needHistory(shop);
+    if (corrects) {
+        need(shop, "refund");
+        needHistory(shop);
+    }
     const corrected = corrects && (await findSale(tx, corrects));
     const when = corrected ? stampAs(corrected) : await stampOn(sale.date, { locationId });
     const customer = customerId && (await readAccount(tx, customerId));
     const taxing = sale.taxing ?? taxingOf(shop.business, customer);
     const levelId = levelOf(shop.business, customer);
     const lines = await saleLines(tx, sale, { date: when.date, levelId, corrected });
-    return {
+    const payload = {
         ...{ ...when, locationId, number: number(), lines, ...taxing },
         total: priceLines(withSaleDiscount(lines, sale.discount), taxing).total,
         tenders: filled(sale.tenders) ?? {},
         references: filled(sale.references),
-        ...filled({ saleDiscount: sale.discount, toDebt: sale.toDebt, note: sale.note, corrects }),
+        ...filled({
+            saleDiscount: sale.discount,
+            toDebt: sale.toDebt?.amount,
+            note: sale.note,
+            corrects,
+        }),
         ...(customer && {
             contactId: customer.id,
             contactName: customer.name,
@@ -49,6 +74,8 @@ const salePayload = async (shop, { tx, stampAs, stampOn, number }, sale) => {
             balanceBefore: balanceBefore(shop, customer, when, corrected),
         }),
     };
+    if (shop.business.cashierLimits) checkLimits(shop, payload, customer);
+    return payload;
 };
 
 /**
@@ -58,19 +85,32 @@ const salePayload = async (shop, { tx, stampAs, stampOn, number }, sale) => {
  * - `tenders` holds the amount of each method, cash as handed over, and `references` their texts.
  *   What they leave unpaid goes on the account of `customerId`.
  * - `discount` is on the whole sale, `date` is an earlier one, and `corrects` is a sale to replace.
- * - A till also passes the `taxing`, and each line's `listPrice`, `taxable` and `taxRate`, that it
- *   showed, so that a sync cannot change the total under the cashier.
+ * - `toDebt` is `{ method, amount }` that is also paid toward older bills.
+ * - A cart passes its own lines and `taxing`, so that a sync cannot change the total under the cashier.
+ *
+ * `within(tx)` joins the transaction.
  */
 export const sell = (shop, sale, within) =>
-    act(
-        shop,
-        "sale",
-        async tools => {
+    together(shop, async joined => {
+        let isNew = false;
+        const build = async tools => {
+            isNew = true;
             await within?.(tools.tx);
             return salePayload(shop, tools, sale);
-        },
-        sale.id,
-    );
+        };
+        const doc = await act(joined, "sale", build, sale.id);
+        if (isNew && sale.toDebt) {
+            const { contactId, locationId, references } = doc;
+            insist(contactId, "required", {}, "customerId");
+            const reference = references?.[sale.toDebt.method];
+            await recordPayment(joined, { ...sale.toDebt, contactId, locationId, reference });
+        }
+        return doc;
+    });
+
+/** The figures of a sale of one `amount` to `customer`, with its tax and rounding. */
+export const quoteAmount = (shop, amount, customer) =>
+    priceLines([amountLine({ amount })], taxingOf(shop.business, customer));
 
 const quote = async (db, { saleId, lines, method = "cash" }) => {
     const sale = await findSale(db, saleId);
@@ -107,8 +147,11 @@ export const returnGoods = (shop, input) =>
         "saleReturn",
         async ({ tx, stamp, number }) => {
             needHistory(shop);
-            const { saleId, locationId, lines, restock = true, reason } = input;
+            const { saleId, locationId, restock = true, reason } = input;
             const { sale, earlier, total, tax, refund, method } = await quote(tx, input);
+            const crosses = restock && locationId !== sale.locationId;
+            const values = crosses ? await returnValues(tx, sale, input.lines) : [];
+            const lines = input.lines.map(({ line, qty }, n) => ({ line, qty, value: values[n] }));
             return {
                 ...stamp(earlier.at(-1) ?? sale),
                 ...{ locationId, number: number("R"), saleId, lines, restock, reason },

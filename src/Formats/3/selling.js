@@ -42,7 +42,17 @@ const saleReturn = ({ taxBase, saleTaxing, cost: _, ...doc }) => {
     };
 };
 
+/** A cart had no location, and one line for each product. */
+const draft = (body, name) => {
+    if (name.startsWith("cart/")) return { ...body, locationId: null };
+    if (!name.startsWith("cartLine/")) return body;
+    const { unit, ...line } = body;
+    const typed = line.unitPrice !== line.listPrice;
+    return { ...line, ...(unit && { unit }), key: line.productId, typed };
+};
+
 export default {
+    draft,
     documents: { sale, return: saleReturn },
     payloads: { sale: withoutCosts },
 };

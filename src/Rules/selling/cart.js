@@ -1,80 +1,111 @@
-import { HUNDRED_PERCENT } from "../arithmetic.js";
-import { decimalsOf } from "../currencies.js";
+import { HUNDRED_PERCENT, ONE, scale } from "../arithmetic.js";
 import { LIMITS } from "../limits.js";
+import { sizeOf } from "../products/packs.js";
 import { insist } from "../Refusal.js";
-import { lineAmount, lineCost, lineNet, lineRevenue, percentOf } from "./pricing.js";
+import { productLine } from "./lines.js";
+import {
+    lineAmount,
+    lineNet,
+    percentOf,
+    priceLines,
+    priceSums,
+    withSaleDiscount,
+} from "./pricing.js";
 import { rateOf } from "./tax.js";
-import { isExpired, sellingOrder, takeFrom } from "../stock/stock.js";
 
-export const ONE = 1000;
-export const NO_SUMS = { subtotal: 0, discount: 0, taxed: {} };
+// A cart's line is a sale's line, and also knows how it was asked for: whether its price was `typed`,
+// a discount given as a `percent`, or the amount that it is to be `worth`.
 
 /** A line keeps the price at which it was rung up, whatever happens to the product afterwards. */
-export const lineOf = ({ id, name, unit, price, taxable }) => ({
-    ...{ productId: id, name, unit, taxable },
-    ...{ qty: 0, unitPrice: price, listPrice: price, discount: 0, percent: null },
+export const lineOf = (product, pack, levelId) => {
+    const line = productLine(product, pack, levelId);
+    return { ...line, qty: 0, unitPrice: line.listPrice, discount: 0 };
+};
+
+/** A sale's line as it stood in the cart. */
+export const lineAsSold = ({ share = 0, batches: _, listPrice, ...line }) => ({
+    ...line,
+    listPrice: listPrice ?? line.unitPrice,
+    typed: listPrice !== undefined,
+    discount: line.discount - share,
 });
+
+/** Checks a `discount` or a `percent` that was typed against the `most` that it can take off. */
+export const checkDiscount = ({ discount = 0, percent }, most, code) => {
+    insist(discount >= 0 && !(percent < 0), "notNegative", {}, "discount");
+    insist(discount <= most && !(percent > HUNDRED_PERCENT), code, {}, "discount");
+};
+
+/** The least quantity that is worth `line.worth`. */
+export const quantityWorth = line => {
+    const price = BigInt(line.unitPrice);
+    return Number((BigInt(line.worth) * BigInt(sizeOf(line)) + price - 1n) / price);
+};
+
+const discountOf = line => {
+    const amount = lineAmount(line);
+    if (line.worth) return amount - line.worth;
+    return line.percent ? percentOf(amount, line.percent) : Math.min(line.discount, amount);
+};
+
+const NOT_BY_AMOUNT = { worth: null, discount: 0 };
 
 /** A `percent` discount follows the line's amount; a fixed one is cut down to it. */
 export const changeLine = (before, changes) => {
-    const line = { ...before, ...changes };
+    const line = { ...before, ...(before.worth && "qty" in changes && NOT_BY_AMOUNT), ...changes };
+    insist(line.unitPrice >= 0, "notNegative", {}, "unitPrice");
+    insist(line.productId || line.unitPrice > 0, "aboveZero", {}, "unitPrice");
+    if (Number.isInteger(line.worth)) {
+        insist(line.worth > 0, "aboveZero", {}, "worth");
+        insist(line.unitPrice > 0, "aboveZero", {}, "unitPrice");
+        Object.assign(line, { qty: quantityWorth(line), percent: null });
+    }
     insist(line.qty > 0, "aboveZero", {}, "qty");
     insist(line.qty <= LIMITS.qty && lineAmount(line) <= LIMITS.amount, "tooLarge", {}, "qty");
-    insist(line.percent <= HUNDRED_PERCENT, "discountTooLarge", {}, "percent");
-    if (line.percent) return { ...line, discount: percentOf(lineAmount(line), line.percent) };
-    insist((changes.discount ?? 0) <= lineAmount(line), "discountTooLarge", {}, "discount");
-    return { ...line, discount: Math.min(line.discount, lineAmount(line)) };
+    checkDiscount(changes, lineAmount(line), "discountTooLarge");
+    line.discount = discountOf(line);
+    return line;
 };
+
+/** A line at its product's price and tax of today. A typed price stays. */
+export const repriced = (line, product, levelId) => {
+    const { listPrice: price, taxable, taxRate } = productLine(product, line.pack, levelId);
+    const listPrice = price || line.listPrice;
+    const unitPrice = line.typed ? line.unitPrice : listPrice;
+    return changeLine(line, { unitPrice, listPrice, taxable, taxRate });
+};
+
+/** A line's quantity in thousandths of its own pack or unit. */
+export const countOf = line => scale(line.qty, ONE, sizeOf(line));
+
+/** Names a product in its unit or in one of its packs. */
+export const offerOf = ({ productId, pack }) => (pack ? `${productId}/${pack.id}` : productId);
+
+export const NO_SUMS = { subtotal: 0, discount: 0, taxed: {} };
 
 /** Running sums, so that a long cart is not added up again at each scan. `sign` is 1 or -1. */
 export const withLine = (sums, line, sign, taxing) => {
     if (!line) return sums;
     const rate = rateOf(line, taxing);
-    const { taxed } = sums;
+    const taxed = { ...sums.taxed };
+    if (rate !== null) taxed[rate] = (taxed[rate] ?? 0) + sign * lineNet(line);
     return {
         subtotal: sums.subtotal + sign * lineAmount(line),
         discount: sums.discount + sign * line.discount,
-        taxed:
-            rate === null ? taxed : { ...taxed, [rate]: (taxed[rate] ?? 0) + sign * lineNet(line) },
+        taxed,
     };
 };
 
-/** `product` has its `qty` and `batches` at the till, and a `cost` unless a cashier is asking. */
-export const lineWarnings = (line, product, { today, taxing }) => {
-    const batches = product.batches.map(batch => ({ ...batch }));
-    const taken = takeFrom(sellingOrder(batches, today), line.qty) ?? [];
-    const found = {
-        short: line.qty > product.qty,
-        expired: taken.some(batch => isExpired(batch, today)),
-        belowCost: lineRevenue(line, taxing) < lineCost({ ...line, unitCost: product.cost }),
-    };
-    return Object.keys(found).filter(warning => found[warning]);
+export const sumsOf = (lines, taxing) =>
+    lines.reduce((sums, line) => withLine(sums, line, 1, taxing), NO_SUMS);
+
+/** What a cart comes to, under the names that a sale has for it. */
+export const cartFigures = ({ head, lines, sums }) => {
+    const { taxing, percent, discount = 0 } = head;
+    const net = sums.subtotal - sums.discount;
+    const saleDiscount = percent ? percentOf(net, percent) : Math.min(discount, net);
+    const figures = saleDiscount
+        ? priceLines(withSaleDiscount([...lines.values()], saleDiscount), taxing)
+        : priceSums(sums, taxing);
+    return { ...taxing, ...figures, saleDiscount };
 };
-
-/** How far past their limit `credit` more would take a customer; 0 when within it. */
-export const overLimit = ({ balance, creditLimit }, credit) =>
-    Number.isInteger(creditLimit) ? Math.max(0, balance + credit - creditLimit) : 0;
-
-const NOTES = [1, 5];
-
-/** The three round sums that a customer is most likely to hand over for `total`. */
-export const quickCash = (total, currency) => {
-    const amounts = new Set();
-    for (let unit = 10 ** decimalsOf(currency); amounts.size < 3; unit *= 10) {
-        for (const note of NOTES.map(size => size * unit).filter(size => size * 50 > total)) {
-            const amount = Math.ceil((total || 1) / note) * note;
-            if (amount > total) amounts.add(amount);
-        }
-    }
-    return [...amounts].slice(0, 3);
-};
-
-/** What is handed over for a way of paying, from the amounts typed. Blank cash is the exact sum. */
-export const tendersFor = (way, total, typed) =>
-    ({
-        cash: { cash: typed.received ?? total },
-        card: { card: total },
-        transfer: { transfer: total },
-        credit: { cash: typed.deposit ?? 0 },
-        split: { cash: typed.cash ?? 0, card: typed.card ?? 0, transfer: typed.transfer ?? 0 },
-    })[way];

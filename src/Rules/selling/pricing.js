@@ -30,6 +30,8 @@ export const withSaleDiscount = (lines, saleDiscount) => {
     );
 };
 
+export const roundedTo = (amount, step) => (step > 0 ? scale(amount, 1, step) * step : amount);
+
 /** The figures of a sale from its sums. `taxed` holds what its lines come to at each rate. */
 export const priceSums = ({ subtotal, discount, taxed }, taxing) => {
     const { pricesIncludeTax, roundTo } = taxing;
@@ -41,7 +43,7 @@ export const priceSums = ({ subtotal, discount, taxed }, taxing) => {
     }
     const tax = sum(taxes, one => one.tax);
     const exact = subtotal - discount + (pricesIncludeTax ? 0 : tax);
-    const total = roundTo ? scale(exact, 1, roundTo) * roundTo : exact;
+    const total = roundedTo(exact, roundTo);
     return { subtotal, discount, tax, taxes, rounding: total - exact, total };
 };
 

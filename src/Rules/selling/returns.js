@@ -12,7 +12,11 @@ export const remainingQuantities = (sale, returns) => {
     return left;
 };
 
-const partOf = (line, qty) => ({ ...line, qty, discount: scale(line.discount, qty, line.qty) });
+/** Rounding could make the discount on part of a free line more than its amount. */
+const partOf = (line, qty) => {
+    const part = { ...line, qty };
+    return { ...part, discount: Math.min(scale(line.discount, qty, line.qty), lineAmount(part)) };
+};
 
 const AS_SOLD = [
     ...["productId", "name", "unit", "pack", "unitPrice"],
@@ -83,8 +87,16 @@ const withTopRate = (sale, taxes) => {
     return [...taxes.filter(one => one.rate !== rate), { rate, base, tax: 1 }];
 };
 
-/** How far rounding can move a return that was priced without sight of the others. */
-export const roundingSlack = returns => 8 * sum(returns, one => one.lines.length + 1);
+/** Whether rounding explains how what was `paid` differs from a return `priced` after `earlier` ones. */
+export const returnIsNear = (sale, earlier, priced, paid) => {
+    const all = [...earlier, priced];
+    const slack = 8 * sum(all, one => one.lines.length + 1);
+    const steps = (sale.roundTo ?? 0) * all.length;
+    return (
+        Math.abs(priced.total - paid.total) <= slack + steps &&
+        Math.abs(priced.tax - paid.tax) <= slack
+    );
+};
 
 /** A return first clears what is open on its bill; only the rest can be paid back. */
 export const refundOf = (total, openOnBill, method) =>

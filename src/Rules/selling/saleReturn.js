@@ -7,7 +7,7 @@ import { only } from "../records/only.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
 import { eachLine, returned } from "../stock/movements.js";
-import { asPaid, priceReturn, roundingSlack } from "./returns.js";
+import { asPaid, priceReturn, returnIsNear } from "./returns.js";
 import { taxingFrom, taxTotals } from "./tax.js";
 
 const BUYER = ["party", "contactId", "contactName", "contactAddress", "contactTaxNumber"];
@@ -42,11 +42,8 @@ const saleReturn = {
 
         const earlier = await p.inForce(world, sold.id, "return");
         const priced = priceReturn(sold, earlier, payload.lines);
-        const { total, tax, refund, method } = payload;
-        const slack = roundingSlack([...earlier, payload]);
-        const steps = (sold.roundTo ?? 0) * (earlier.length + 1);
-        const near =
-            Math.abs(priced.total - total) <= slack + steps && Math.abs(priced.tax - tax) <= slack;
+        const { total, refund, method } = payload;
+        const near = returnIsNear(sold, earlier, priced, payload);
         insist(near && refund <= (method === "account" ? 0 : total), "amountsDisagree");
         insist(sold.contactId || refund === total, "accountNeedsCustomer", {}, "method");
 

@@ -15,8 +15,9 @@ export default {
             hue: "blue",
             title: t("sale", { number: doc.number }),
             amount: doc.total,
-            details: [doc.contactName, ...firstFew(words, overridden, override)],
+            details: [doc.contactName, doc.note, ...firstFew(words, overridden, override)],
             flags: [
+                doc.corrects && t("corrects", { number: doc.correctsNumber }),
                 overridden.length > 0 && t("priceChanged"),
                 doc.discount > 0 && t("discounted", { amount: format.money(doc.discount) }),
             ],

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { onHardwareKeys } from "../../../Device/hardwareKeys";
+import { KEY_GAP_MS } from "../../../stores/selling/till";
 
-// A scanner types a whole code and Enter far faster than a person does.
-const KEY_GAP_MS = 150;
 const SHORTEST_CODE = 3;
 
 /** Hears a keyboard-style scanner while the screen is in front. */

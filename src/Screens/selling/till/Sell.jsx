@@ -1,38 +1,23 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { LoadedPage } from "../../../Components";
-import { useShop } from "../../../Hooks";
-import { openCart } from "../../../stores/cart";
+import { useLocation, useShop } from "../../../Hooks";
+import { cartAt } from "../../../stores/cart";
 import Till from "./Till";
-import { CartContext } from "./useCart";
-
-// Sell can be in the stack twice, and both must hold the same cart.
-const carts = new WeakMap();
-
-const cartOf = shop => {
-    if (!carts.has(shop)) {
-        carts.set(shop, openCart(shop));
-        carts.get(shop).catch(() => carts.delete(shop));
-    }
-    return carts.get(shop);
-};
 
 const Sell = () => {
     const { t } = useTranslation("selling");
     const shop = useShop();
+    const location = useLocation();
     const query = useQuery({
-        queryKey: ["cart"],
-        queryFn: () => cartOf(shop),
+        queryKey: ["cart", location.id, shop.personId],
+        queryFn: () => cartAt(shop, location.id),
         structuralSharing: false,
     });
 
     return (
         <LoadedPage title={t("title")} query={query}>
-            {cart => (
-                <CartContext value={cart}>
-                    <Till />
-                </CartContext>
-            )}
+            {cart => <Till key={location.id} cart={cart} />}
         </LoadedPage>
     );
 };

@@ -3,40 +3,37 @@ import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { getProduct } from "../../../Api/products/products";
 import { showFailure, toast } from "../../../Components";
-import { useLocation, useShop } from "../../../Hooks";
-import { useCart } from "./useCart";
+import { useShop } from "../../../Hooks";
 
-/** Acts once on what another screen brought: a customer, a past sale or a new product. */
-export const useArrivals = () => {
+const TAKEN = {
+    customerId: undefined,
+    againFromId: undefined,
+    correcting: undefined,
+    addProductId: undefined,
+};
+
+/** Acts once on what another screen brought: a customer, a sale to repeat or correct, a new product. */
+export const useArrivals = ({ cart, tap }) => {
     const { t } = useTranslation("selling");
     const shop = useShop();
-    const cart = useCart();
-    const location = useLocation();
     const navigation = useNavigation();
-    const { customerId, againFromId, addProductId } = useRoute().params ?? {};
+    const { customerId, againFromId, correcting, addProductId } = useRoute().params ?? {};
 
     const take = useEffectEvent(async () => {
-        navigation.setParams({
-            customerId: undefined,
-            againFromId: undefined,
-            addProductId: undefined,
-        });
-        const { head, ids } = cart.store.getState();
-        const forAnother = customerId && customerId !== head.customerId;
-        if (ids.length > 0 && (againFromId || forAnother)) {
-            await cart.park();
-            toast(t("parked.made"));
-        }
-        if (againFromId) {
-            const names = await cart.sellAgain(againFromId, location.id);
-            if (names.length > 0)
-                toast(t("cart.leftOut", { names: names.join(", ") }), { error: true });
-        }
+        navigation.setParams(TAKEN);
+        const { head, parked } = cart.store.getState();
+        let leftOut = [];
+        if (correcting) await cart.correct(correcting);
+        else if (againFromId) leftOut = await cart.sellAgain(againFromId);
+        else if (customerId && customerId !== head.customerId) await cart.park();
+        if (cart.store.getState().parked > parked) toast(t("parked.made"));
+        if (leftOut.length > 0)
+            toast(t("cart.leftOut", { names: leftOut.join(", ") }), { error: true });
         if (customerId) await cart.setCustomer(customerId);
-        if (addProductId) await cart.add(await getProduct(shop, addProductId));
+        if (addProductId) await tap(await getProduct(shop, addProductId));
     });
 
     useEffect(() => {
-        if (customerId || againFromId || addProductId) take().catch(showFailure);
-    }, [customerId, againFromId, addProductId]);
+        if (customerId || againFromId || correcting || addProductId) take().catch(showFailure);
+    }, [customerId, againFromId, correcting, addProductId]);
 };

@@ -2,28 +2,29 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, Row } from "../../../Components";
 import { useFormat } from "../../../Hooks";
-import { useCartFigures, useCartState } from "./useCart";
+import { useCartState, useTill } from "../useTill";
 
-const CartBar = ({ onReview, onCharge }) => {
+const CartBar = ({ withCart }) => {
     const { t } = useTranslation("selling");
     const format = useFormat();
-    const { total } = useCartFigures();
-    const count = useCartState(state => state.ids.length);
+    const till = useTill();
+    const total = useCartState(state => state.figures.total);
+    const count = useCartState(state => state.keys.length);
     return (
         <Row wrap>
-            {onReview && (
+            {withCart && (
                 <Button
                     kind="tint"
                     icon="cart-outline"
-                    title={t("cart.button", { count })}
+                    title={t("cart.button", { lines: count })}
                     disabled={count === 0}
-                    onPress={onReview}
+                    onPress={() => till.open("cart")}
                 />
             )}
             <Button
                 title={t("charge", { total: format.money(total) })}
                 disabled={count === 0}
-                onPress={onCharge}
+                onPress={() => till.open("pay")}
                 style={styles.charge}
             />
         </Row>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Icon, Row, Text, Touchable } from "../../../Components";
 import { colors, radii, space, strokes } from "../../../Config/theme";
+import { useFormat } from "../../../Hooks";
 
 const ICONS = {
     cash: "cash",
@@ -12,13 +13,14 @@ const ICONS = {
 };
 
 /** The ways to pay, all in sight at once on a small phone. */
-const PayWays = ({ value, onChange }) => {
+const PayWays = ({ methods, value, onChange }) => {
     const { t } = useTranslation("selling");
+    const format = useFormat();
     return (
         <Row wrap gap="xs" role="radiogroup" aria-label={t("pay.method")}>
-            {Object.entries(ICONS).map(([way, icon]) => {
+            {[...methods, "credit", "split"].map(way => {
                 const chosen = way === value;
-                const label = t(way === "split" ? "pay.split" : `methods.${way}`);
+                const label = methods.includes(way) ? format.method(way) : t(`pay.${way}`);
                 return (
                     <Touchable
                         key={way}
@@ -28,7 +30,10 @@ const PayWays = ({ value, onChange }) => {
                         onPress={() => onChange(way)}
                         style={[styles.tile, chosen && styles.chosen]}
                     >
-                        <Icon name={icon} tone={chosen ? "white" : "blue"} />
+                        <Icon
+                            name={ICONS[way] ?? "wallet-outline"}
+                            tone={chosen ? "white" : "blue"}
+                        />
                         <Text variant="tag" tone={chosen ? "white" : "text"}>
                             {label}
                         </Text>
@@ -42,6 +47,7 @@ const PayWays = ({ value, onChange }) => {
 const styles = StyleSheet.create({
     tile: {
         flexGrow: 1,
+        maxWidth: "100%",
         alignItems: "center",
         gap: space.xxs,
         paddingVertical: space.sm,

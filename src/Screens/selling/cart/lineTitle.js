@@ -1,0 +1,3 @@
+import { dotted } from "../../../Config/phrases";
+
+export const lineTitle = ({ name, pack }) => dotted(name, pack?.name);

@@ -1,0 +1,102 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, Pill, Row, Text, Touchable } from "../../../Components";
+import { inPacks, lineQuantity } from "../../../Config/packText";
+import { colors, hues, sizes, space, strokes } from "../../../Config/theme";
+import { useFormat, useShop } from "../../../Hooks";
+import { levelOf, priceOf } from "../../../Rules/selling/prices";
+import { linesOfProduct, lineToAddTo, quantityTaken } from "../../../stores/selling/cartState";
+import Stepper from "../cart/Stepper";
+import { useCartState, useTill } from "../useTill";
+
+const stockNote = (t, format, product, isShort) => {
+    if (isShort) return { tone: "red", text: t("warning.short") };
+    if (product.qty === 0) return { tone: "red", text: t("outOfStock") };
+    const text = t("inStock", { qty: inPacks(format, product.qty, product) });
+    return { tone: product.qty > 0 ? "muted" : "red", text };
+};
+
+/** The part that adds one when it is tapped. `typedPrice` is one that the cashier has set. */
+const Face = ({ product, pack, typedPrice, isTile }) => {
+    const { t } = useTranslation("selling");
+    const format = useFormat();
+    const till = useTill();
+    const { business, historyReady } = useShop();
+    const levelId = useCartState(state => levelOf(business, state.head.customer));
+    const isShort = useCartState(
+        state => quantityTaken(state, product.id) > Math.max(0, product.qty),
+    );
+    const usual = priceOf(product, pack, levelId);
+    const price = typedPrice ?? usual;
+    const note = pack
+        ? { tone: "muted", text: t("packOf", { qty: format.quantity(pack.size, product.unit) }) }
+        : historyReady && product.tracksStock && stockNote(t, format, product, isShort);
+    return (
+        <Touchable
+            label={
+                pack &&
+                t("packLabel", { pack: pack.name, name: product.name, price: format.money(price) })
+            }
+            repeats
+            accessibilityHint={t("addHint")}
+            onPress={() => till.tap(product, pack)}
+            style={[styles.face, isTile && !pack && styles.tileFace]}
+        >
+            <Text variant={pack ? "label" : "strong"}>{(pack ?? product).name}</Text>
+            <Row wrap style={styles.facts}>
+                <Text variant="strong" tone={price === usual ? "green" : "orange"}>
+                    {price === 0 && usual === 0 ? t("noPrice") : format.money(price)}
+                </Text>
+                {note && (
+                    <Text variant="caption" tone={note.tone}>
+                        {note.text}
+                    </Text>
+                )}
+                {product.bestSeller && !pack && <Icon name="star" size="sm" tone="orange" />}
+            </Row>
+        </Touchable>
+    );
+};
+
+const SteadyFace = memo(Face);
+
+/** A product's unit or one of its packs. Its height stays the same when it goes into the cart. */
+const Offer = ({ product, pack, isTile }) => {
+    const format = useFormat();
+    const till = useTill();
+    const line = useCartState(state => lineToAddTo(linesOfProduct(state, product.id), pack));
+    const typedPrice = line?.typed ? line.unitPrice : undefined;
+    return (
+        <View style={[styles.offer, pack ? styles.pack : styles.unit, line && styles.inCart]}>
+            <SteadyFace product={product} pack={pack} typedPrice={typedPrice} isTile={isTile} />
+            {!isTile && <Stepper line={line} onFirst={() => till.tap(product, pack)} />}
+            {isTile && line && (
+                <View style={styles.count}>
+                    <Pill hue="blue" text={lineQuantity(format, line)} />
+                </View>
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    offer: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
+    unit: { flexGrow: 1 },
+    pack: { borderTopWidth: strokes.thin, borderTopColor: colors.divider },
+    inCart: { backgroundColor: hues.blue.tint },
+    face: {
+        flex: 1,
+        alignSelf: "stretch",
+        justifyContent: "center",
+        minHeight: sizes.control + space.xs,
+        paddingLeft: space.ms,
+        paddingRight: space.xs,
+        paddingVertical: space.xs,
+    },
+    tileFace: { minHeight: sizes.emblem, paddingVertical: space.sm },
+    facts: { rowGap: 0 },
+    count: { position: "absolute", right: space.xs, bottom: space.xs, pointerEvents: "none" },
+});
+
+export default Offer;
