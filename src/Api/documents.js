@@ -1,28 +1,31 @@
-import { IN_LIST, list } from "../Database/connection.js";
 import { linkedDocuments } from "../Database/documents.js";
 import { bodyOf } from "../Database/rows.js";
 import { billStatus } from "../Rules/contacts/ledger.js";
-import { seesEverything } from "../Rules/records/visibility.js";
 
 // The plus makes SQLite look the target up once, instead of once for each kind.
 export const IS_REVERSED = `EXISTS (SELECT 1 FROM links
     WHERE targetId = documents.id AND +links.kind IN ('void', 'reversal'))`;
 
+export const WRITTEN_OFF = "(SELECT open FROM writtenOff WHERE writtenOff.id = documents.id)";
+
 /** The columns that `withStatus` needs of the documents table. */
 export const STATUS_COLUMNS = `documents.body, outboxSeq, ${IS_REVERSED} AS reversed,
+    ${WRITTEN_OFF} AS writtenOff,
     (SELECT open FROM bills WHERE bills.id = documents.id AND accountId =
         (SELECT coalesce(rootId, contacts.id) FROM contacts WHERE contacts.id = documents.contactId)) AS open`;
 
 /**
- * Gives a document what has become of it: `reversed`, what is still `open` on it, and for a sale or
- * delivery its `status`: paid, partPaid, unpaid, overdue or voided (null while loading).
+ * Gives a document what has become of it: `reversed`, what is still `open` on it and what is
+ * `writtenOff`, and for a sale or delivery its `status`: paid, partPaid, unpaid, overdue, writtenOff or
+ * voided (null while loading).
  */
 export const statusAdder = shop => {
     const { historyReady } = shop;
     const today = shop.today();
-    return (doc, { reversed, open }) => {
+    return (doc, { reversed, open, writtenOff }) => {
         doc.reversed = reversed === 1;
         doc.open = open ?? 0;
+doc.writtenOff = writtenOff ?? 0;
         if (doc.kind !== "sale" && doc.kind !== "delivery") return doc;
         const known = historyReady || doc.paid === doc.total;
         doc.status = doc.reversed ? "voided" : known ? billStatus(doc, today) : null;
@@ -46,15 +49,4 @@ export const getDocument = async (shop, id) => {
         reversal: linked.find(doc => doc.reverses) ?? null,
         returns: linked.filter(doc => doc.kind === "return"),
     };
-};
-
-/** The ledger `entries`, each marked `hidden` if this member gets only its document's effects. */
-export const markHidden = async (shop, entries) => {
-    if (seesEverything(shop.member)) return entries;
-    const partial = await shop.db.all(
-        `SELECT id FROM documents WHERE id ${IN_LIST} AND +kind = 'partial'`,
-        [list(entries.map(entry => entry.id))],
-    );
-    const hidden = new Set(partial.map(({ id }) => id));
-    return entries.map(entry => ({ ...entry, hidden: hidden.has(entry.id) }));
 };

@@ -5,19 +5,26 @@ import { bodyOf } from "../../Database/rows.js";
 import { sortedContacts } from "../../Database/contacts/contactOrder.js";
 import { searchPage, termsOf } from "../../Database/search.js";
 import { normalisePhone, phoneSearchForms } from "../../Rules/contacts/phones.js";
+import { areaKey } from "../../Rules/contacts/searchText.js";
+import { isDate } from "../../Rules/dates.js";
+import { checkChosenDate } from "../../Rules/records/time.js";
 import { insist } from "../../Rules/Refusal.js";
 import { fold } from "../../Rules/search.js";
 import { act } from "../act.js";
 import { paged } from "../paging.js";
 import { saveRow } from "../saving.js";
 
-export const CONTACT_COLUMNS = "body, rootId, balance, oldestDue";
+export const CONTACT_COLUMNS = "body, borrowed, rootId, balance, oldestDue";
 
-/** `accountId` differs from `id` for a contact that is merged into another, which holds the balance. */
+/**
+ * A contact, with its blanks filled from those merged into it. `accountId` differs from `id` for one
+ * that is merged into another, which holds the balance.
+ */
 export const contactOf = stored => {
     const contact = bodyOf(stored);
-    const { balance, oldestDue, rootId } = stored;
-    return Object.assign(contact, { balance, oldestDue, accountId: rootId ?? contact.id });
+    const { borrowed, balance, oldestDue, rootId } = stored;
+    const figures = { balance, oldestDue, accountId: rootId ?? contact.id };
+    return Object.assign(contact, borrowed && JSON.parse(borrowed), figures);
 };
 
 export const readContact = async (db, id) => {
@@ -64,7 +71,8 @@ export const saveContact = (shop, { opening, openingDate, ...contact }) =>
         const sameDay = next.amount === 0 || next.date === before?.date;
         if (next.amount === (before?.amount ?? 0) && sameDay) return null;
         insist(!current || shop.historyReady, "stillLoading");
-        insist(next.date <= shop.today(), "futureDate", {}, "openingDate");
+        insist(isDate(next.date), "badDate", {}, "openingDate");
+        if (next.amount !== 0) checkChosenDate(shop, next.date, shop.today(), "openingDate");
         const earlier = current ? await linkedDocuments(tx, current.id) : [];
         return { extra: { opening: next, at: (earlier.at(-1)?.at ?? 0) + 1 } };
     });
@@ -72,12 +80,10 @@ export const saveContact = (shop, { opening, openingDate, ...contact }) =>
 const FILTERS = {
     all: "archived = 0",
     archived: "archived = 1",
-    // An archived contact still counts in what is owed, but is listed only under its own filter.
-    owing: "archived = 0 AND balance <> 0 AND balance > 0",
-    inCredit: "archived = 0 AND balance <> 0 AND balance < 0",
-    overdue: "archived = 0 AND oldestDue < ?",
-    // Everyone behind the ageing totals, archived or not.
-    withBills: "oldestDue IS NOT NULL",
+    // An archived contact counts in what is owed, and so is listed there.
+    owing: "archived IN (0, 1) AND balance <> 0 AND balance > 0",
+    inCredit: "archived IN (0, 1) AND balance <> 0 AND balance < 0",
+    overdue: "archived IN (0, 1) AND oldestDue < ?",
 };
 
 const SORTS = {
@@ -85,15 +91,22 @@ const SORTS = {
     overdue: "oldestDue IS NULL, oldestDue, sortName",
 };
 
-/** `filter` is all, owing, overdue, inCredit, archived or withBills; `sort` is name, balance or overdue. */
+/** The SQL condition for the accounts of a `kind`, in one `area` or in all. */
+export const accountsIn = ({ kind, area }) => ({
+    sql: `kind = ? AND +rootId IS NULL${area ? " AND area = ?" : ""}`,
+    params: area ? [kind, areaKey(area)] : [kind],
+});
+
+/** `filter` is all, owing, overdue, inCredit or archived; `sort` is name, balance or overdue. */
 export const searchContacts = (shop, options) => {
     const { kind, query, filter = "all", sort } = options;
+    const { sql, params } = accountsIn(options);
     const search = {
         table: "contacts",
         index: kind === "supplier" ? "supplierSearch" : "customerSearch",
         columns: CONTACT_COLUMNS,
-        where: `kind = ? AND rootId IS NULL AND ${FILTERS[filter]}`,
-        params: filter === "overdue" ? [kind, shop.today()] : [kind],
+        where: `${sql} AND ${FILTERS[filter]}`,
+        params: filter === "overdue" ? [...params, shop.today()] : params,
         terms: termsOf(query, text => phoneSearchForms(text, shop.business.country)),
         orderBy: SORTS[sort],
     };

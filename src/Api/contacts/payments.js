@@ -1,82 +1,141 @@
+import { billsInReach } from "../../Database/contacts/bills.js";
 import { findDocument } from "../../Database/documents.js";
-import { sum } from "../../Rules/arithmetic.js";
+import { oldestFirst, sharesOf } from "../../Rules/contacts/bills.js";
+import { dueDate, usualDirection } from "../../Rules/contacts/ledger.js";
 import { reversalId } from "../../Rules/ids.js";
-import { dueDate, spreadOver, usualDirection } from "../../Rules/contacts/ledger.js";
 import { insist } from "../../Rules/Refusal.js";
 import { act, needHistory } from "../act.js";
+import { accountOn } from "./balances.js";
 import { readAccount } from "./contacts.js";
-import { billsOf } from "./ledger.js";
 
-/** The bills that an amount reaches, and a stamp that is not before any of them. */
-const settling = (bills, amount, stamp) => {
-    const settles = spreadOver(bills, amount).filter(share => share.amount > 0);
-    const reached = bills.slice(0, settles.length);
-    const at = reached.reduce((latest, bill) => Math.max(latest, bill.at), 0);
-    return {
-        settles,
-        earliest: reached.at(-1)?.date ?? "",
-        ...stamp({ at, date: reached.at(-1)?.date ?? "" }),
-    };
+const partyOf = account => ({
+    contactId: account.id,
+    contactName: account.name,
+    party: account.kind,
+});
+
+/**
+ * The bills that a credit goes to, in their order: those ticked, then the oldest of the others. One
+ * with an earlier date goes on to what was open on that day and has been settled or written off since.
+ */
+const billsFor = async (shop, tx, account, { amount, billIds = [], date }) => {
+    // Until the history has arrived, nobody can say which bills are the oldest.
+    const open = await billsInReach(tx, account.id, shop.historyReady ? amount : 0, billIds);
+    const ticked = new Set(billIds);
+    const first = open.filter(bill => ticked.has(bill.id));
+    const bills = [...first, ...open.filter(bill => !ticked.has(bill.id))];
+    if (!(date < shop.today())) return bills;
+
+    needHistory(shop);
+    insist(first.every(bill => bill.date <= date), "beforeBill", {}, "date");
+    const openNow = new Map(open.map(bill => [bill.id, bill.open]));
+    const settledSince = (await accountOn(tx, account.id, date)).bills.map(bill => ({
+        ...bill,
+        open: Math.max(0, bill.open - (openNow.get(bill.id) ?? 0)),
+    }));
+    return [...bills.filter(bill => bill.date <= date), ...settledSince];
+};
+
+/** A credit's `stamp`, which is not before any bill that it reaches, and its `shares` of those bills. */
+const crediting = async (shop, { tx, stampOn }, account, input) => {
+    const amount = Math.max(0, input.amount ?? 0);
+    const bills = await billsFor(shop, tx, account, { ...input, amount });
+    const reached = sharesOf(bills, amount).map(share => share.bill);
+    const stamp = await stampOn(input.date, { after: reached.sort(oldestFirst).at(-1) });
+    // A bill from a clock that ran far ahead is not followed, and so is not reached.
+    const earlier = bills.filter(bill => oldestFirst(bill, stamp) < 0);
+    return { stamp, shares: sharesOf(earlier, amount) };
+};
+
+const recorded = ({ bill, amount }) => ({ id: bill.id, contactId: bill.contactId, amount });
+
+/** The stamp of a payment or note with its shares if it `lowers` the balance, or else its due date. */
+const placed = async (shop, tools, account, input, lowers) => {
+    if (lowers) {
+        const { stamp, shares } = await crediting(shop, tools, account, input);
+        return { ...stamp, settles: shares.map(recorded) };
+    }
+    const stamp = await tools.stampOn(input.date);
+    return { ...stamp, settles: [], due: account ? dueDate(stamp.date, account) : undefined };
+};
+
+/** What the receipt calls the previous balance: that of the payment's own day. */
+const balanceBefore = async (shop, tx, account, { date, enteredAt }) => {
+    if (!shop.historyReady) return undefined;
+    return (enteredAt ? await accountOn(tx, account.id, date) : account).balance;
 };
 
 /**
- * Money in or out, with or without a contact. It settles `billIds`, or else the oldest bills.
- * `direction` defaults to the one that lowers the contact's balance, and `date` to today.
+ * Money in or out, with or without a contact. It settles `billIds`, and then the oldest bills. What is
+ * beyond them recovers write-offs, unless it is an `advance`. `direction` defaults to the one that
+ * lowers the contact's balance, and `date` to today.
  */
 export const recordPayment = (shop, input) =>
     act(
         shop,
         "payment",
-        async ({ tx, stamp, number }) => {
-            const { locationId, amount, method = "cash", reference, billIds = [] } = input;
+        async tools => {
+            const { tx, number } = tools;
+            const { locationId, amount, method = "cash", reference } = input;
             const account = input.contactId && (await readAccount(tx, input.contactId));
             const direction = input.direction ?? (account && usualDirection(account.kind));
             const lowers = account && direction === usualDirection(account.kind);
-            const ticked = new Set(lowers ? billIds : []);
-            const bills = ticked.size > 0 ? await billsOf(tx, account.id) : [];
-            const named = bills.filter(bill => ticked.has(bill.id));
-            const { earliest, ...settled } = settling(named, amount ?? 0, stamp);
-            const date = input.date ?? settled.date;
-            insist(date <= settled.date, "futureDate", {}, "date");
-            insist(date >= earliest, "beforeBill", {}, "date");
+            const place = await placed(shop, tools, account, input, lowers);
+            const isAdvance = lowers && (input.advance || !shop.historyReady);
             return {
-                ...settled,
-                ...{ date, number: number("P"), locationId, direction, amount, method, reference },
+                ...place,
+                ...{ number: number("P"), locationId, direction, amount, method, reference },
                 ...(account && {
-                    contactId: account.id,
-                    contactName: account.name,
-                    party: account.kind,
-                    due: lowers ? undefined : dueDate(date, account),
-                    balanceBefore: shop.historyReady ? account.balance : undefined,
+                    ...partyOf(account),
+                    balanceBefore: await balanceBefore(shop, tx, account, place),
+                    advance: isAdvance || undefined,
                 }),
             };
         },
         input.id,
     );
 
-/** Gives up on `amount` of what is owed: the oldest bills, or `billIds`. */
+/** A charge, or with an `amount` below zero a credit note, which settles bills as a payment does. */
+export const addNote = (shop, input) =>
+    act(
+        shop,
+        "note",
+        async tools => {
+            const { locationId, amount, reason } = input;
+            const account = await readAccount(tools.tx, input.contactId);
+            return {
+                ...(await placed(shop, tools, account, { ...input, amount: -amount }, amount < 0)),
+                ...{ number: tools.number("N"), locationId, amount, reason },
+                ...partyOf(account),
+            };
+        },
+        input.id,
+    );
+
+/** Gives up on `amount` of what is owed: `billIds`, and then the oldest bills. */
 export const writeOff = (shop, { id, contactId, locationId, amount, reason, billIds }) =>
     act(
         shop,
         "writeOff",
-        async ({ tx, stamp, number }) => {
+        async tools => {
             needHistory(shop);
-            const account = await readAccount(tx, contactId);
-            const open = await billsOf(tx, account.id);
-            const bills = billIds?.length ? open.filter(bill => billIds.includes(bill.id)) : open;
-            insist(!(amount > sum(bills, bill => bill.open)), "writeOffTooLarge", {}, "amount");
-            const { earliest: _, ...settled } = settling(bills, amount ?? 0, stamp);
+            const account = await readAccount(tools.tx, contactId);
+            const { stamp, shares } = await crediting(shop, tools, account, { amount, billIds });
             return {
-                ...settled,
-                ...{ number: number("W"), locationId, amount, reason },
-                ...{ contactId: account.id, contactName: account.name, party: account.kind },
+                ...stamp,
+                ...{ number: tools.number("W"), locationId, amount, reason },
+                ...partyOf(account),
+                settles: shares.map(share => ({ ...recorded(share), claimed: share.bill.claimed })),
             };
         },
         id,
     );
 
-/** Voids a sale, or reverses a payment, a write-off, a delivery or a return to a supplier. */
-export const reverse = (shop, { targetId, reason }) =>
+/**
+ * Voids a sale, or reverses any other document that allows it. A payment, write-off or note is undone
+ * from today on, as a bounced cheque is, unless it was a `mistake`. Goods always leave their own day.
+ */
+export const reverse = (shop, { targetId, reason, mistake }) =>
     act(
         shop,
         "reverse",
@@ -84,7 +143,8 @@ export const reverse = (shop, { targetId, reason }) =>
             needHistory(shop);
             const target = await findDocument(tx, targetId);
             insist(target, "notFound");
-            return { ...stamp(target), targetId, reason };
+            const isGoods = ["delivery", "supplierReturn"].includes(target.kind);
+            return { ...stamp(target), targetId, reason, mistake: mistake || isGoods || undefined };
         },
         reversalId(targetId),
     );

@@ -52,6 +52,7 @@ export default {
     balanceLoading: "Balance is loading",
     stillLoading: "Your history is still loading. Figures appear when it has arrived.",
     overdue: "Overdue",
+    writtenOff: "Written off",
     dueOn: "Due {{date}}",
     daysLate_one: "{{count}} day late",
     daysLate_other: "{{count}} days late",

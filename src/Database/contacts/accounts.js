@@ -1,19 +1,19 @@
-import { sum } from "../../Rules/arithmetic.js";
-import { openBills, rootOf } from "../../Rules/contacts/ledger.js";
+import { replay } from "../../Rules/contacts/bills.js";
+import { oldestDueOf, rootOf } from "../../Rules/contacts/ledger.js";
 import { insist } from "../../Rules/Refusal.js";
-import { postDirectly, replaceBills } from "./bills.js";
 import { IN_LIST, list } from "../connection.js";
-import { groupBy } from "../groupBy.js";
+import { postDirectly, replaceBills } from "./bills.js";
+import { refreshDetails } from "./details.js";
+import { entriesByAccount } from "./entries.js";
+import { replaceWriteOffs } from "./writeOffs.js";
 
 // An account is a contact together with those merged into it, which point at it by `rootId`.
-// Its balance, oldest due date and open bills are caches of its entries.
+// Its balance, oldest due date, open bills and recoveries are caches of its entries.
 
 const ACCOUNTS_AT_ONCE = 2000;
 
-const oldestFirst = (a, b) => {
-    if (a.date !== b.date) return a.date < b.date ? -1 : 1;
-    return a.at - b.at || (a.id < b.id ? -1 : 1);
-};
+/** With more new entries than this, replaying their accounts together is quicker than posting each. */
+const MOST_POSTED_DIRECTLY = 20;
 
 /** The `id` and `kind` of the account that a contact belongs to, and the `contactIds` in it. */
 export const accountOf = async (db, contactId) => {
@@ -29,26 +29,16 @@ export const accountOf = async (db, contactId) => {
     return { id: found.id, kind: found.kind, contactIds: [found.id, ...JSON.parse(found.merged)] };
 };
 
-const recompute = async (tx, ids) => {
-    const rows = await tx.all(
-        `SELECT coalesce(rootId, contacts.id) AS accountId, contacts.kind AS party, entries.*
-        FROM contacts JOIN entries ON contactId = contacts.id
-        WHERE (contacts.id ${IN_LIST} AND rootId IS NULL) OR rootId ${IN_LIST}`,
-        [list(ids), list(ids)],
-    );
-    for (const row of rows) row.bills &&= JSON.parse(row.bills);
-    const accounts = groupBy(rows, row => row.accountId);
-    const bills = [];
-    const figures = [...accounts].map(([id, entries]) => {
-        const open = openBills(entries.sort(oldestFirst));
-        for (const bill of open) bills.push(bill);
-        const oldestDue = open.reduce((min, { due }) => (min && min < due ? min : due), null);
-        return [id, sum(entries, entry => entry.amount), oldestDue];
-    });
-    await replaceBills(tx, ids, bills);
+const recompute = async (change, ids) => {
+    const { tx } = change;
+    const entries = await entriesByAccount(tx, ids);
+    const accounts = [...entries].map(([id, own]) => ({ id, party: own[0].party, ...replay(own) }));
+    const figures = accounts.map(({ id, balance, bills }) => [id, balance, oldestDueOf(bills)]);
+    await replaceBills(tx, ids, accounts.flatMap(account => account.bills));
+    await replaceWriteOffs(change, ids, accounts);
     await tx.run(
         `UPDATE contacts SET balance = 0, oldestDue = NULL WHERE id ${IN_LIST} AND balance <> 0`,
-        [list(ids.filter(id => !accounts.has(id)))],
+        [list(ids.filter(id => !entries.has(id)))],
     );
     await tx.runValues(
         "UPDATE contacts SET balance = new.column2, oldestDue = new.column3 FROM (",
@@ -86,28 +76,28 @@ export const activeContactIds = async db =>
         )
     ).map(row => row.contactId);
 
-export const refreshAccounts = async (tx, contactIds) => {
+/** Works these contacts' accounts out from all their entries. */
+export const replayAccounts = async (change, contactIds) => {
     for (let start = 0; start < contactIds.length; start += ACCOUNTS_AT_ONCE) {
         const ids = contactIds.slice(start, start + ACCOUNTS_AT_ONCE);
-        const roots = await tx.all(
+        const roots = await change.tx.all(
             `SELECT rootId FROM contacts WHERE id ${IN_LIST} AND rootId IS NOT NULL`,
             [list(ids)],
         );
-        await recompute(tx, [...new Set([...ids, ...roots.map(row => row.rootId)])]);
+        await recompute(change, [...new Set([...ids, ...roots.map(row => row.rootId)])]);
     }
 };
 
 /** Brings the accounts that a change touched up to date. */
 export const settleAccounts = async change => {
     const { tx, entries, accounts, merges } = change;
-    if (merges.size > 0)
-        for (const id of [...merges, ...(await followMerges(tx))]) accounts.add(id);
+    const moved = merges.size > 0 ? [...merges, ...(await followMerges(tx))] : [];
+    for (const id of moved) accounts.add(id);
+    if (change.kinds.has("contact")) await refreshDetails(tx, moved);
     // The pages of a first sync leave their accounts to be worked out once, at its end.
     const { historyReady } = change.meta;
     if (!historyReady && !change.isLocal) return;
-    const lone = historyReady && change.isLocal && entries.length === 1 && accounts.size === 0;
-    if (lone && (await postDirectly(tx, entries[0]))) return;
-    await refreshAccounts(tx, [...new Set([...accounts, ...entries.map(one => one.contactId)])]);
+    const isUsual = historyReady && accounts.size === 0 && entries.length <= MOST_POSTED_DIRECTLY;
+    const left = isUsual ? await postDirectly(tx, entries) : entries;
+    await replayAccounts(change, [...new Set([...accounts, ...left.map(one => one.contactId)])]);
 };
-
-export const replayAccounts = (change, contactIds) => refreshAccounts(change.tx, contactIds);

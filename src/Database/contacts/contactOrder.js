@@ -1,6 +1,6 @@
 import { LIMIT } from "../connection.js";
 
-const DEBTORS = ["all", "owing", "overdue", "withBills"];
+const DEBTORS = ["all", "owing", "overdue"];
 
 const run = (index, condition, order, filters) => ({ index, condition, order, filters });
 

@@ -1,9 +1,18 @@
+import { ALL_TIME } from "../../Rules/dates.js";
 import { entriesOf } from "../../Rules/records/effects.js";
-import { list } from "../connection.js";
+import { IN_LIST, list } from "../connection.js";
+import { groupBy } from "../groupBy.js";
 
-const rowOf = ({ contactId, date, at, id, kind, number, amount, due, bills, reverses }) => {
-    return [contactId, date, at, id, kind, number, amount, due, bills && list(bills), reverses];
-};
+const rowOf = entry => [
+    ...[entry.contactId, entry.date, entry.at, entry.id, entry.kind, entry.number, entry.amount],
+    entry.due,
+    entry.shares ? list(entry.shares) : null,
+    entry.beyond ?? null,
+    entry.noRecovery ? 1 : null,
+    entry.paid ?? null,
+    entry.reverses ?? null,
+    entry.mistake ? 1 : null,
+];
 
 export const postEntries = async (change, docs, sign) => {
     const entries = docs.flatMap(entriesOf);
@@ -16,4 +25,16 @@ export const postEntries = async (change, docs, sign) => {
         await change.tx.run(sql, [contactId, date, at, id]);
         change.accounts.add(contactId);
     }
+};
+
+/** A Map from each of these accounts that has entries up to `date`, to those entries. */
+export const entriesByAccount = async (db, accountIds, date = ALL_TIME.to) => {
+    const rows = await db.all(
+        `SELECT coalesce(rootId, contacts.id) AS accountId, contacts.kind AS party, entries.*
+        FROM contacts CROSS JOIN entries ON contactId = contacts.id AND date <= ?
+        WHERE (contacts.id ${IN_LIST} AND rootId IS NULL) OR rootId ${IN_LIST}`,
+        [date, list(accountIds), list(accountIds)],
+    );
+    for (const row of rows) row.shares &&= JSON.parse(row.shares);
+    return groupBy(rows, row => row.accountId);
 };

@@ -1,6 +1,7 @@
-import { activeContactIds, refreshAccounts, settleAccounts } from "./accounts.js";
+import { activeContactIds, replayAccounts, settleAccounts } from "./accounts.js";
+import { refreshDetails } from "./details.js";
 import { postEntries } from "./entries.js";
-import { contactSearchText } from "../../Rules/contacts/searchText.js";
+import { areaKey, contactSearchText } from "../../Rules/contacts/searchText.js";
 import { fold } from "../../Rules/search.js";
 
 export const rows = {
@@ -11,6 +12,7 @@ export const rows = {
             sortName: fold(row.name),
             search: contactSearchText(row),
             kind: row.kind,
+            area: areaKey(row.area),
             mergedInto: row.mergedInto ?? null,
         }),
     },
@@ -18,13 +20,16 @@ export const rows = {
 
 export const caches = [
     {
-        tables: ["entries", "bills", "dues"],
+        tables: ["entries", "bills", "dues", "writtenOff", "recoveries"],
         begin: () => ({ entries: [], accounts: new Set(), merges: new Set() }),
         post: postEntries,
         finish: settleAccounts,
-        async rebuilt({ tx }) {
+        async rebuilt(change) {
+ const { tx } = change;
+ change.entries = [];
             await tx.run("UPDATE contacts SET balance = 0, oldestDue = NULL");
-            await refreshAccounts(tx, await activeContactIds(tx));
+            await replayAccounts(change, await activeContactIds(tx));
+await refreshDetails(tx);
         },
     },
 ];

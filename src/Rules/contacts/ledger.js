@@ -8,65 +8,27 @@ export const dueDate = (date, contact) => addDays(date, contact.termsDays ?? DEF
 /** The direction in which a payment lowers the balance. */
 export const usualDirection = party => (party === "customer" ? "in" : "out");
 
-/** Pays `amount` into `bills` in their order, and returns what is left over. */
-const settle = (bills, amount) => {
-    let left = amount;
-    for (const bill of bills) {
-        if (left === 0) break;
-        const part = Math.min(bill.open, left);
-        bill.open -= part;
-        left -= part;
-    }
-    return left;
+/** Sorts open amounts into not yet due, 1–30, 31–60, 61–90 and over 90 days late on a date. */
+export const ageingOn = date => {
+    const earliest = [0, 30, 60, 90].map(days => addDays(date, -days));
+    return bills => {
+        const groups = [0, 0, 0, 0, 0];
+        for (const { due, open } of bills) groups[earliest.filter(day => due < day).length] += open;
+        return groups;
+    };
 };
 
-/**
- * The bills still open on an account, from all its entries, oldest first. It depends on nothing
- * but the entries, so devices agree whatever the order in which they synced.
- */
-export const openBills = entries => {
-    const reversed = new Set(entries.map(entry => entry.reverses));
-    const live = entries.filter(entry => !entry.reverses && !reversed.has(entry.id));
-    const bills = live
-        .filter(entry => entry.amount > 0)
-        .map((entry, order) => ({ ...entry, open: entry.amount, order }));
-    const byId = new Map(bills.map(bill => [bill.id, bill]));
-    let credit = 0;
-    for (const entry of live) {
-        if (entry.amount >= 0) continue;
-        const named = (entry.bills ?? []).flatMap(id => byId.get(id) ?? []);
-        named.sort((a, b) => a.order - b.order);
-        credit += settle(named, -entry.amount);
-    }
-    settle(bills, credit);
-    return bills.filter(bill => bill.open > 0);
-};
-
-/** How an amount falls on open bills, oldest first: what a payment or write-off records. */
-export const spreadOver = (bills, amount) => {
-    const after = bills.map(({ open }) => ({ open }));
-    settle(after, amount);
-    return bills.map(({ id, contactId, open }, n) => ({
-        id,
-        contactId,
-        amount: open - after[n].open,
-    }));
-};
-
-/** Open amounts as not yet due, 1–30, 31–60, 61–90 and over 90 days late. */
-export const ageing = (bills, today) => {
-    const earliest = [0, 30, 60, 90].map(days => addDays(today, -days));
-    const groups = [0, 0, 0, 0, 0];
-    for (const { due, open } of bills) groups[earliest.filter(day => due < day).length] += open;
-    return groups;
-};
+export const ageing = (bills, date) => ageingOn(date)(bills);
 
 export const overdueOf = groups => sum(groups.slice(1));
 
-export const billStatus = ({ total, open, due }, today) => {
-    if (open === 0) return "paid";
+export const oldestDueOf = bills =>
+    bills.reduce((oldest, { due }) => (oldest && oldest < due ? oldest : due), null);
+
+export const billStatus = ({ total, open, due, writtenOff = 0 }, today) => {
+    if (open === 0) return writtenOff > 0 ? "writtenOff" : "paid";
     if (due < today) return "overdue";
-    return open < total ? "partPaid" : "unpaid";
+    return open + writtenOff < total ? "partPaid" : "unpaid";
 };
 
 /**

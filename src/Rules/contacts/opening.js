@@ -29,6 +29,9 @@ export const replaceOpening = async (world, id, payload, contact) => {
     const all = [...(await p.inForce(world, contact.id, "opening")), fresh];
     const outdated = all.sort((a, b) => a.at - b.at).slice(0, -1);
     for (const old of outdated) await p.checkNotWrittenOff(world, old.id, "opening");
+    // A correction keeps the place that the first figure had among its day's bills.
+    const corrected = outdated.find(old => old !== fresh && old.date === fresh.date);
+    if (corrected) fresh.since = corrected.since ?? corrected.at;
     return [fresh, ...outdated.map(old => p.reversalOf(world, old, payload, null))];
 };
 
@@ -37,6 +40,6 @@ export default {
     kind: "opening",
     group: "money",
     sheet: "ledger",
-    entries: doc => posting(doc, doc.amount),
+    entries: doc => posting(doc, doc.amount, { at: doc.since ?? doc.at }),
     links: doc => [doc.contactId],
 };

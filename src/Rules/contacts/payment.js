@@ -17,6 +17,9 @@ const payment = {
         due: v.optional(f.date),
         reference: p.note,
         balanceBefore: v.optional(f.signedAmount),
+        /** What is beyond its shares is kept as credit, and recovers no write-off. */
+        advance: f.flag,
+        noRecovery: f.flag,
     }),
     needs: ({ party, direction }) =>
         party === "customer" && direction === "in" ? "takePayments" : "recordMoney",
@@ -44,6 +47,6 @@ export default {
     isForCashier: doc => doc.party === "customer",
     cashierFields: [
         ...["number", "locationId", "party", "contactId", "contactName", "direction", "amount"],
-        ...["method", "reference", "settles", "due", "balanceBefore"],
+        ...["method", "reference", "settles", "due", "balanceBefore", "advance", "noRecovery"],
     ],
 };

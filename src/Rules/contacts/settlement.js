@@ -5,7 +5,7 @@ import { LIMITS } from "../limits.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
 
-// What payments and write-offs share.
+// What payments, write-offs and notes share.
 
 export const ledgerFields = {
     ...p.stamp,
@@ -13,8 +13,9 @@ export const ledgerFields = {
     locationId: f.id,
     contactName: v.optional(f.name),
     amount: f.positiveAmount,
+    /** Its share of each bill that it reached when it was made. bills.js explains `claimed`. */
     settles: f.list(
-        v.strictObject({ id: f.recordId, contactId: f.id, amount: f.amount }),
+        v.strictObject({ id: f.recordId, contactId: f.id, amount: f.amount, claimed: v.optional(f.amount) }),
         LIMITS.billsPerEntry,
     ),
 };

@@ -20,7 +20,7 @@ const checkClearable = async (world, share, effects) => {
 };
 
 const writeOff = {
-    schema: v.strictObject({ ...ledgerFields, contactId: f.id, party: f.party, reason: p.note }),
+    schema: v.strictObject({ ...ledgerFields, contactId: f.id, party: f.party, reason: p.note, noRecovery: f.flag }),
     needs: "editContacts",
     async run(world, id, payload, effects) {
         await checkAccounts(world, payload);
@@ -36,7 +36,7 @@ export default {
     group: "money",
     sheet: "ledger",
     operations: { writeOff },
-    entries: settling,
+    entries: doc => settling(doc),
     // A debt that a supplier forgives is a gain.
     totals: doc =>
         dayTotals(doc, { writeOffs: doc.party === "customer" ? doc.amount : -doc.amount }),

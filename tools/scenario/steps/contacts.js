@@ -12,28 +12,44 @@ import {
     getStatement,
     listOpenBills,
 } from "../../../src/Api/contacts/ledger.js";
-import { recordPayment, reverse, writeOff } from "../../../src/Api/contacts/payments.js";
-import { REASON, everyPage, pick } from "../parts.js";
+import { addNote, recordPayment, reverse, writeOff } from "../../../src/Api/contacts/payments.js";
+import { REASON, everyPage, levelId, methodId, pick } from "../parts.js";
+
+const billName = ({ nameOf }, bill) =>
+    bill.kind === "opening" ? "opening" : (nameOf(bill.id) ?? bill.number);
+
+/** What a payment and a note share: the contact, the amount, and the open bills that are ticked. */
+const entryOf = async (device, { contact, amount, bills }) => {
+    const { shop, locationId, idOf } = device;
+    const contactId = idOf(contact);
+    const open = bills ? await listOpenBills(shop, contactId) : [];
+    const ticked = open.filter(bill => bills.includes(billName(device, bill)));
+    return { locationId, contactId, amount, billIds: ticked.map(bill => bill.id) };
+};
 
 export const actions = {
     contact({ shop, idOf }, { as, kind = "customer", name, ...step }) {
-        const { phone, email, address, creditLimit, termsDays, opening } = step;
+        const { phone, email, address, area, taxNumber, creditLimit, termsDays, opening } = step;
         const id = idOf(as);
         return saveContact(shop, {
             ...(id ? { id, name } : { kind, name: name ?? as }),
-            ...{ phone, email, address, creditLimit, termsDays, opening },
+            ...{ phone, email, address, area, taxNumber, creditLimit, termsDays, opening },
+            levelId: levelId(shop, step.level),
         });
     },
 
-    payment: ({ shop, locationId, idOf }, { contact, amount, method, direction, bills }) =>
-        recordPayment(shop, {
-            ...{ locationId, amount, method, direction },
-            contactId: idOf(contact),
-            billIds: bills?.map(idOf),
+    payment: async (device, step) =>
+        recordPayment(device.shop, {
+            ...(await entryOf(device, step)),
+            method: methodId(device.shop, step.method),
+            direction: step.direction,
         }),
 
-    reverse: ({ shop, idOf }, step) =>
-        reverse(shop, { targetId: idOf(step.payment), reason: REASON }),
+    note: async (device, step) =>
+        addNote(device.shop, { ...(await entryOf(device, step)), reason: REASON }),
+
+    reverse: ({ shop, idOf }, { payment, delivery, mistake }) =>
+        reverse(shop, { targetId: idOf(payment ?? delivery), reason: REASON, mistake }),
 
     writeOff: ({ shop, locationId, idOf }, { contact, amount }) =>
         writeOff(shop, { contactId: idOf(contact), locationId, amount, reason: REASON }),
@@ -47,13 +63,14 @@ export const actions = {
 export const reads = {
     balance: async ({ shop, idOf }, step) => (await getAccount(shop, idOf(step.contact))).balance,
 
-    bills: async ({ shop, idOf, nameOf }, step) =>
-        Object.fromEntries(
-            (await listOpenBills(shop, idOf(step.contact))).map(bill => [
-                bill.kind === "opening" ? "opening" : (nameOf(bill.id) ?? bill.number),
-                bill.open,
-            ]),
-        ),
+    async bills(device, step) {
+        const open = {};
+        for (const bill of await listOpenBills(device.shop, device.idOf(step.contact))) {
+            const name = billName(device, bill);
+            open[name] = (open[name] ?? 0) + bill.open;
+        }
+        return open;
+    },
 
     ageing: async ({ shop, idOf }, step) => (await getStanding(shop, idOf(step.contact))).ageing,
 
@@ -63,9 +80,9 @@ export const reads = {
     history: async ({ shop, idOf }, step) =>
         pick(await getHistoryTotals(shop, { contactId: idOf(step.contact) }), ["count", "total"]),
 
-    owed: async ({ shop }) => ({
-        byCustomers: (await getOwed(shop, "customer")).owed,
-        toSuppliers: (await getOwed(shop, "supplier")).owed,
+    owed: async ({ shop }, { to: date, area }) => ({
+        byCustomers: (await getOwed(shop, "customer", { date, area })).owed,
+        toSuppliers: (await getOwed(shop, "supplier", { date, area })).owed,
     }),
 
     contacts: async ({ shop }, { kind = "customer", query }) =>

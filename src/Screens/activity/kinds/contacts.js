@@ -9,7 +9,7 @@ export default {
             context: doc.contactName ? undefined : "plain",
         }),
         amount: doc.amount,
-        details: [dotted(doc.number, format.method(doc.method), doc.reference)],
+        details: [dotted(doc.number, format.method(doc.method), doc.reference, doc.advance && t("advance"))],
         opens: ["PaymentReceipt", doc.id],
     }),
     writeOff: (doc, { t }) => ({
@@ -18,6 +18,14 @@ export default {
         title: t("writeOff", { name: doc.contactName }),
         amount: doc.amount,
         details: [doc.reason],
+        opens: ["PaymentReceipt", doc.id],
+    }),
+    note: (doc, { t }) => ({
+        icon: doc.amount > 0 ? "note-plus-outline" : "note-minus-outline",
+        hue: "indigo",
+        title: t(doc.amount > 0 ? "charge" : "creditNote", { name: doc.contactName }),
+        amount: Math.abs(doc.amount),
+        details: [dotted(doc.number, doc.reason)],
         opens: ["PaymentReceipt", doc.id],
     }),
     opening: (doc, { t, format }) => ({
