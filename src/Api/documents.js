@@ -1,6 +1,7 @@
 import { linkedDocuments } from "../Database/documents.js";
 import { bodyOf } from "../Database/rows.js";
 import { billStatus } from "../Rules/contacts/ledger.js";
+import { madeBy } from "../Rules/records/stamp.js";
 
 // The plus makes SQLite look the target up once, instead of once for each kind.
 export const IS_REVERSED = `EXISTS (SELECT 1 FROM links
@@ -39,13 +40,20 @@ export const withStatus = shop => {
     return stored => addStatus({ ...bodyOf(stored), unsynced: stored.outboxSeq !== null }, stored);
 };
 
-/** Also has its `reversal` and its `returns`. It is `partial` if this member gets only its effects. */
+/** Staff at an owner's phone hold every document, and may still open only their own, as a cashier may. */
+export const mayOpen = (shop, doc) =>
+    !doc.partial && (madeBy(doc) === shop.personId || shop.can("seeAllSales"));
+
+/** Also has its `reversal` and its `returns`. It is `partial` if it may not be opened here. */
 export const getDocument = async (shop, id) => {
     const stored = await shop.db.get(`SELECT ${STATUS_COLUMNS} FROM documents WHERE id = ?`, [id]);
     if (!stored) return null;
+    const own = withStatus(shop)(stored);
+    const { kind, date, reversed } = own;
+    if (!mayOpen(shop, own)) return { id, kind, date, reversed, partial: true, reversal: null, returns: [] };
     const linked = await linkedDocuments(shop.db, id);
     return {
-        ...withStatus(shop)(stored),
+        ...own,
         reversal: linked.find(doc => doc.reverses) ?? null,
         returns: linked.filter(doc => doc.kind === "return"),
     };

@@ -4,6 +4,7 @@ export default {
     },
     422: {
         beforeBill: "The date cannot be before the bill that it settles.",
+        openingSign: "Type it without a minus, and choose who owes.",
         wrongParty: "Customers and suppliers cannot be mixed here.",
         writeOffTooLarge: "A write-off cannot be more than what is owed.",
         mergeLoop: "These two are already merged.",

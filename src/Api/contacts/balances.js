@@ -21,7 +21,7 @@ const HAS_MOVED = `(borrowed IS NOT NULL
     OR EXISTS (SELECT 1 FROM entries WHERE contactId = contacts.id AND date > ?))`;
 
 const accountsToRead = (shop, { kind, area, date }) => {
-    const { sql, params } = accountsIn({ kind, area });
+    const { sql, params } = accountsIn(shop, { kind, area });
     if (date >= shop.today())
         return shop.db.all(`SELECT id, 0 AS moved FROM contacts WHERE ${sql} AND balance <> 0`, params);
     return shop.db.all(

@@ -43,9 +43,21 @@ export const readAccount = async (db, id) => {
         : ((await readContact(db, contact.accountId)) ?? contact);
 };
 
-export const getContact = (shop, id) => readContact(shop.db, id);
+// Staff at an owner's phone must not reach the suppliers that it holds.
+const maySee = (shop, kind) => kind !== "supplier" || shop.can("seeSuppliers");
 
-export const getAccount = (shop, id) => readAccount(shop.db, id);
+/** The contact, unless whoever is at the counter may not see it. */
+export const visible = (shop, contact) => {
+    insist(maySee(shop, contact.kind), "notFound");
+    return contact;
+};
+
+export const getContact = async (shop, id) => {
+    const contact = await readContact(shop.db, id);
+    return contact && maySee(shop, contact.kind) ? contact : null;
+};
+
+export const getAccount = async (shop, id) => visible(shop, await readAccount(shop.db, id));
 
 const withPhones = (fields, { country }) => {
     const clean = phone => phone && normalisePhone(phone, country);
@@ -61,6 +73,25 @@ const openingIn = async (db, contactId) => {
 
 /** The opening balance in force, as `{ amount, date }`, or null. */
 export const getOpening = (shop, contactId) => openingIn(shop.db, contactId);
+
+/**
+ * What a contact's form starts from: its own details, with none borrowed, and the `openings` of its
+ * account as `{ id, name, opening }`. Those merged into it are there if they have one.
+ */
+export const getContactToEdit = async (shop, id) => {
+    const rows = await shop.db.all(
+        "SELECT body FROM contacts WHERE id = ? OR rootId = ? ORDER BY id <> ?, sortName",
+        [id, id, id],
+    );
+    const [contact] = rows.map(bodyOf);
+    if (contact?.id !== id) return null;
+    const all = [];
+    for (const one of rows.map(bodyOf)) {
+        all.push({ id: one.id, name: one.name, opening: await getOpening(shop, one.id) });
+    }
+    const inForce = all.filter(one => one.opening?.amount);
+    return { contact: visible(shop, contact), openings: inForce.length > 0 ? inForce : all.slice(0, 1) };
+};
 
 /** Creates a contact or, given `id`, edits it. `opening` is an amount of either sign, on `openingDate`. */
 export const saveContact = (shop, { opening, openingDate, ...contact }) =>
@@ -92,15 +123,15 @@ const SORTS = {
 };
 
 /** The SQL condition for the accounts of a `kind`, in one `area` or in all. */
-export const accountsIn = ({ kind, area }) => ({
+export const accountsIn = (shop, { kind, area }) => ({
     sql: `kind = ? AND +rootId IS NULL${area ? " AND area = ?" : ""}`,
-    params: area ? [kind, areaKey(area)] : [kind],
+    params: [maySee(shop, kind) ? kind : null, ...(area ? [areaKey(area)] : [])],
 });
 
 /** `filter` is all, owing, overdue, inCredit or archived; `sort` is name, balance or overdue. */
 export const searchContacts = (shop, options) => {
     const { kind, query, filter = "all", sort } = options;
-    const { sql, params } = accountsIn(options);
+    const { sql, params } = accountsIn(shop, options);
     const search = {
         table: "contacts",
         index: kind === "supplier" ? "supplierSearch" : "customerSearch",

@@ -1,14 +1,14 @@
 import moment from "moment-timezone";
 import { NOT_REVERSED } from "../../Database/documents.js";
 import { bodyOf } from "../../Database/rows.js";
-import { BY_CONTACT, historyScope } from "./history.js";
+import { BY_CONTACT, historyScope, tradedLine } from "./history.js";
 
 /** What is usual is judged from this many of the latest sales or deliveries. */
 export const RECENT_BILLS = 100;
 const MOST_PRODUCTS = 20;
 const MONTHS = 6;
 
-/** Most often bought first: `{ id, name, times }` with the `qty`, `price` and `date` of the last time. */
+/** Most often bought first: `{ id, name, times }` with the `qty`, `pack`, `price` and `date` of the last time. */
 export const listUsualProducts = async (shop, contactId) => {
     const { sql, params, bought } = await historyScope(shop, { contactId });
     const rows = await shop.db.all(
@@ -19,9 +19,9 @@ export const listUsualProducts = async (shop, contactId) => {
     const products = new Map();
     for (const { lines, date } of rows.map(bodyOf)) {
         const distinct = new Map(lines.map(line => [line.productId, line]));
-        for (const [id, { name, qty, unitPrice, unitCost }] of distinct) {
-            const price = bought === "sale" ? unitPrice : unitCost;
-            if (!products.has(id)) products.set(id, { id, name, qty, price, date, times: 0 });
+        distinct.delete(null);
+        for (const [id, line] of distinct) {
+            if (!products.has(id)) products.set(id, { id, ...tradedLine(line), date, times: 0 });
             products.get(id).times += 1;
         }
     }

@@ -2,10 +2,8 @@ import { accountOf } from "../../Database/contacts/accounts.js";
 import { writtenOffOf } from "../../Database/contacts/writeOffs.js";
 import { sum } from "../../Rules/arithmetic.js";
 import { ageing } from "../../Rules/contacts/ledger.js";
-import { earlier } from "../../Rules/dates.js";
-import { rangeOf } from "../paging.js";
 import { accountOn, aged, getBalances } from "./balances.js";
-import { accountsIn, readAccount } from "./contacts.js";
+import { accountsIn, getAccount, readAccount, visible } from "./contacts.js";
 import { countedBack, readEntries } from "./lines.js";
 
 const invoiceOf = table => `CASE ${table}.kind WHEN 'delivery' THEN
@@ -15,7 +13,7 @@ const invoiceOf = table => `CASE ${table}.kind WHEN 'delivery' THEN
 export const listOpenBills = async (shop, contactId) =>
     shop.db.all(
         `SELECT *, ${invoiceOf("bills")} FROM bills WHERE accountId = ? ORDER BY date, at, id`,
-        [(await readAccount(shop.db, contactId)).id],
+        [(await getAccount(shop, contactId)).id],
     );
 
 const duesOf = (db, accountId) =>
@@ -26,7 +24,7 @@ const duesOf = (db, accountId) =>
  * `writtenOff` and could still be recovered.
  */
 export const getStanding = async (shop, contactId) => {
-    const account = await readAccount(shop.db, contactId);
+    const account = await getAccount(shop, contactId);
     const limit = account.creditLimit ?? null;
     return {
         ...account,
@@ -39,7 +37,7 @@ export const getStanding = async (shop, contactId) => {
 /** `{ owed, overdue, ageing }` over all customers or suppliers, or one `area`'s, today or on a `date`. */
 export const getOwed = async (shop, kind, { area, date = shop.today() } = {}) => {
     if (date < shop.today()) return aged((await getBalances(shop, { kind, area, date })).ageing);
-    const { sql, params } = accountsIn({ kind, area });
+    const { sql, params } = accountsIn(shop, { kind, area });
     const query = area
         ? `SELECT due, sum(open) AS open FROM bills
             WHERE accountId IN (SELECT id FROM contacts WHERE ${sql}) GROUP BY due`
@@ -50,8 +48,8 @@ export const getOwed = async (shop, kind, { area, date = shop.today() } = {}) =>
 /** The lines of an account's `count` latest entries, newest first, with the running `balance`. */
 export const listLatestLines = (shop, contactId, count) =>
     shop.db.transaction(async tx => {
-        const { balance } = await readAccount(tx, contactId);
-        const entries = await readEntries(tx, await accountOf(tx, contactId), { limit: count });
+        const { balance } = visible(shop, await readAccount(tx, contactId));
+        const entries = await readEntries(shop, tx, await accountOf(tx, contactId), { limit: count });
         return countedBack(entries, balance).lines;
     });
 
@@ -59,18 +57,18 @@ export const listLatestLines = (shop, contactId, count) =>
  * The `lines` of a period, oldest first, with the running `balance` between its `opening` and `closing`.
  * What is `owed`, and its `ageing`, are those of the period's last day, `agedOn`.
  */
-export const getStatement = async (shop, contactId, period = {}) => {
-    const [from, to] = rangeOf(period);
-    const agedOn = earlier(to, shop.today());
+export const getStatement = async (shop, contactId, { from, to } = {}) => {
+    const isPast = to < shop.today();
+    const agedOn = isPast ? to : shop.today();
     // One turn at the database, so that the balance and the lines come from the same moment.
     const [account, end, entries] = await shop.db.transaction(async tx => {
-        const now = await readAccount(tx, contactId);
+        const now = visible(shop, await readAccount(tx, contactId));
         return [
             now,
-            to < shop.today()
+            isPast
                 ? await accountOn(tx, now.id, to)
                 : { balance: now.balance, bills: await duesOf(tx, now.id) },
-            await readEntries(tx, await accountOf(tx, now.id), to < shop.today() ? { from, to } : { from }),
+            await readEntries(shop, tx, await accountOf(tx, now.id), { from, to: isPast ? to : null }),
         ];
     });
     const { lines, opening } = countedBack(entries, end.balance);

@@ -1,29 +1,54 @@
 import { LIMIT } from "../../Database/connection.js";
 import { searchText } from "../../Rules/search.js";
+import { mayOpen } from "../documents.js";
 import { rangeOf } from "../paging.js";
 
 // A line is a ledger entry as a statement shows it.
 
-const FACTS = `json_extract(body, '$.partial', '$.invoiceNumber', '$.reference', '$.method', '$.reason',
-    '$.target.kind', '$.target.reference', '$.lines[0].productId', '$.lines[0].name', '$.tenders',
-    '$.references')`;
+/** What a line takes from its document, and where that is in the document. */
+const FACTS = {
+    partial: "partial",
+    userId: "userId",
+    staffId: "staffId",
+    invoiceNumber: "invoiceNumber",
+    reference: "reference",
+    method: "method",
+    reason: "reason",
+    targetKind: "target.kind",
+    targetReference: "target.reference",
+    firstProductId: "lines[0].productId",
+    firstName: "lines[0].name",
+    secondName: "lines[1].name",
+    tenders: "tenders",
+    references: "references",
+};
 
-const withFacts = ({ facts, undone, ...entry }) => {
-    const [partial, invoiceNumber, reference, method, reason, targetKind, ...rest] = JSON.parse(facts);
-    const [targetReference, productId, firstName, tenders, references] = rest;
+const NAMES = Object.keys(FACTS);
+const PATHS = Object.values(FACTS).map(path => `'$.${path}'`);
+
+/** A written debt's words, or a note's. Other reasons are the shop's own business. */
+const noteOf = (kind, { reason, firstProductId, firstName, secondName }) => {
+    if (kind === "note") return reason;
+    return kind === "sale" && !firstProductId && !secondName ? firstName : null;
+};
+
+const withFacts = (shop, { stored, undone, ...entry }) => {
+    const all = {};
+    JSON.parse(stored).forEach((value, n) => (all[NAMES[n]] = value));
+    const hidden = !mayOpen(shop, all);
+    const facts = hidden ? {} : all;
     const [reversedOn, mistake] = undone ? JSON.parse(undone) : [];
     return Object.assign(entry, {
         key: entry.id,
-        hidden: Boolean(partial),
-        invoiceNumber,
-        reference: reference ?? targetReference,
-        methods: entry.kind === "payment" && method ? [method] : [],
-        // A written debt's words, or a note's. Other reasons are the shop's own business.
-        note: { sale: productId ? null : firstName, note: reason }[entry.kind] ?? null,
-        targetKind,
+        hidden,
+        invoiceNumber: facts.invoiceNumber,
+        reference: facts.reference ?? facts.targetReference,
+        methods: entry.kind === "payment" && !hidden ? [facts.method] : [],
+        note: noteOf(entry.kind, facts),
+        targetKind: facts.targetKind,
         reversedOn: mistake ? undefined : reversedOn,
         mistaken: Boolean(mistake),
-        till: entry.paid ? { tenders: tenders ?? {}, references: references ?? {} } : undefined,
+        ...(entry.paid && { tenders: facts.tenders ?? {}, references: facts.references ?? {} }),
     });
 };
 
@@ -31,10 +56,10 @@ const withFacts = ({ facts, undone, ...entry }) => {
  * An account's entries in a period, newest first, each with what its document adds. An entry that was
  * a mistake is there, marked `mistaken`, and its correction is not. `where` narrows them further.
  */
-export const readEntries = async (db, account, options) => {
+export const readEntries = async (shop, db, account, options) => {
     const { where = "1", limit = -1, offset = 0 } = options;
     const rows = await db.all(
-        `SELECT line.*, (SELECT ${FACTS} FROM documents WHERE id = line.id) AS facts,
+        `SELECT line.*, (SELECT json_extract(body, ${PATHS}) FROM documents WHERE id = line.id) AS stored,
             (SELECT json_array(date, mistake) FROM entries WHERE reverses = line.id) AS undone,
             (SELECT amount FROM recoveries WHERE accountId = ? AND id = line.id) AS recovered
         FROM (SELECT id, kind, number, date, at, due, paid, sum(amount) AS amount FROM entries
@@ -43,7 +68,7 @@ export const readEntries = async (db, account, options) => {
             GROUP BY date, at, id ORDER BY date DESC, at DESC, id DESC ${LIMIT} OFFSET ?) AS line`,
         [account.id, ...account.contactIds, ...rangeOf(options), limit, offset],
     );
-    return rows.map(withFacts);
+    return rows.map(row => withFacts(shop, row));
 };
 
 const beside = ({ id, number, date, at, hidden, mistaken }, kind, amount) => {
@@ -53,8 +78,8 @@ const beside = ({ id, number, date, at, hidden, mistaken }, kind, amount) => {
 /** What was paid at the till on a sale whose rest went on credit. */
 export const paidDownOf = entry => ({
     ...beside(entry, "paidDown", -entry.paid),
-    methods: Object.keys(entry.till.tenders).filter(method => entry.till.tenders[method] > 0),
-    reference: Object.values(entry.till.references).join(", "),
+    methods: Object.keys(entry.tenders).filter(method => entry.tenders[method] > 0),
+    reference: Object.values(entry.references).join(", "),
 });
 
 /** Newest first. A debt is put back on the account before the payment that recovers it. */

@@ -29,7 +29,7 @@ export const getDebt = async (shop, contactId) => ({
  * is neither `skipped` nor reminded today, or null; `left` counts all such customers.
  */
 export const nextToRemind = async (shop, { area, skipped = [] }) => {
-    const { sql, params } = accountsIn({ kind: "customer", area });
+    const { sql, params } = accountsIn(shop, { kind: "customer", area });
     const today = shop.today();
     const first = await shop.db.get(
         `SELECT id, count(*) OVER () AS count FROM contacts

@@ -43,7 +43,11 @@ export default {
         dayTotals(doc, {
             [doc.direction === "in" ? "paidIn" : "paidOut"]: { [doc.method]: doc.amount },
         }),
-    reversal: { needs: "recordMoney" },
+    reversal: {
+        needs: "recordMoney",
+        // A till's difference is undone by reversing its close.
+        check: (_world, doc) => insist(!doc.closeId, "notReversible"),
+    },
     isForCashier: doc => doc.party === "customer",
     cashierFields: [
         ...["number", "locationId", "party", "contactId", "contactName", "direction", "amount"],

@@ -5,16 +5,19 @@ import { saveContact } from "../../../Api/contacts/contacts";
 import {
     AmountField,
     Button,
-    ChoiceField,
-    DateField,
     Page,
+    SelectField,
     Text,
     TextField,
     toast,
 } from "../../../Components";
+import { namedOptions } from "../../../Config/options";
 import { useForm, useShop } from "../../../Hooks";
 import { DEFAULT_TERMS_DAYS } from "../../../Rules/contacts/ledger";
+import AreaField from "./AreaField";
 import LikelyDuplicates from "./LikelyDuplicates";
+import OpeningFields from "./OpeningFields";
+import { changedOpenings, openingValues, openingTypes } from "./openingValues";
 
 const TEXTS = [
     "name",
@@ -28,44 +31,42 @@ const TEXTS = [
     "notes",
 ];
 
-const valuesOf = (contact, opening, today) => ({
+const FIELDS = [...TEXTS, "creditLimit", "termsDays", "levelId"];
+
+const valuesOf = (contact, openings, today) => ({
     ...Object.fromEntries(TEXTS.map(name => [name, contact[name] ?? ""])),
     creditLimit: contact.creditLimit ?? null,
     termsDays: contact.termsDays ?? null,
-    opening: opening?.amount ? Math.abs(opening.amount) : null,
-    side: opening?.amount < 0 ? "ahead" : "owes",
-    openingDate: opening?.date ?? today,
+    levelId: contact.levelId ?? null,
+    ...openingValues(openings, today),
 });
 
-const changesOf = ({ values, changed }) => {
-    const { opening, side, openingDate, ...fields } = changed;
-    if ([opening, side, openingDate].every(value => value === undefined)) return fields;
-    const amount = values.opening && values.opening * (values.side === "ahead" ? -1 : 1);
-    return { ...fields, opening: amount, openingDate: values.openingDate };
-};
-
-const ContactForm = ({ contact, opening }) => {
+const ContactForm = ({ contact, openings }) => {
     const { id, kind } = contact;
     const { t } = useTranslation("contacts");
     const navigation = useNavigation();
     const shop = useShop();
-    const [initial] = useState(() => valuesOf(contact, opening, shop.today()));
+    const [initial] = useState(() => valuesOf(contact, openings, shop.today()));
     const form = useForm({
         initial,
-        types: { creditLimit: "amount", termsDays: "integer", opening: "amount" },
-        aliases: { "opening.amount": "opening", "opening.date": "openingDate" },
+        types: { creditLimit: "amount", termsDays: "integer", ...openingTypes(openings) },
         onSubmit: async values => {
-            const saved = await saveContact(shop, {
-                ...(id ? { id } : { kind, name: values.name }),
-                ...changesOf(form),
-            });
+            const changed = changedOpenings(form, openings);
+            const own = changed.find(one => one.id === id);
+            const save = (fields, part) =>
+                saveContact(shop, { ...fields, ...part?.fields }).catch(part?.rethrow);
+            const details = Object.fromEntries(FIELDS.map(name => [name, form.changed[name]]));
+            const saved = await save({ ...details, ...(id ? { id } : { kind, name: values.name }) }, own);
+            for (const other of changed) if (other !== own) await save({ id: other.id }, other);
             toast(t("saved"));
             if (id) navigation.goBack();
             else navigation.replace("Contact", { id: saved.id });
         },
     });
     const field = name => ({ label: t(`fields.${name}`), ...form.field(name) });
-    const sides = ["owes", "ahead"].map(value => ({ value, label: t(`${kind}.${value}`) }));
+    const levels = (shop.business.priceLevels ?? []).filter(
+        level => kind === "customer" && (!level.archived || level.id === contact.levelId),
+    );
 
     return (
         <Page
@@ -81,23 +82,16 @@ const ContactForm = ({ contact, opening }) => {
                 values={form.values}
                 onPick={other => navigation.navigate("Contact", { id: other.id })}
             />
-            <TextField {...field("area")} />
+            <AreaField kind={kind} {...form.field("area")} />
             {shop.can("editContacts") && (
                 <>
+{levels.length > 0 && (<SelectField options={[{ value: null, label: t("form.ordinaryPrices") }, ...namedOptions(levels)]} {...field("levelId")} />)}
                     <Text role="heading" aria-level={2} variant="heading">
                         {t("form.credit")}
                     </Text>
-                    <AmountField hint={t("form.openingHint")} {...field("opening")} />
-                    {Boolean(form.values.opening) && (
-                        <>
-                            <ChoiceField
-                                label={t("form.side")}
-                                options={sides}
-                                {...form.field("side")}
-                            />
-                            <DateField max={shop.today()} {...field("openingDate")} />
-                        </>
-                    )}
+{openings.map((holder, n) => (
+<OpeningFields key={holder.id ?? n} form={form} n={n} kind={kind} name={(openings.length > 1 || holder.id !== id) && holder.name} />
+))}
                     <AmountField hint={t("form.limitHint")} {...field("creditLimit")} />
                     <TextField
                         kind="integer"

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getAccount, mergeContacts, unmergeContact } from "../../../Api/contacts/contacts";
+import { getAccount, getOpening, mergeContacts, saveContact, unmergeContact } from "../../../Api/contacts/contacts";
 import { findLookalikes, listMergedIn } from "../../../Api/contacts/duplicates";
 import { Button, Card, confirm, ListRow, Loaded, Notice, Page, toast } from "../../../Components";
 import { useAction, useFormat, useShop, useShopQuery } from "../../../Hooks";
@@ -21,6 +21,16 @@ const Merges = ({ kept, suggested, merged }) => {
     const shop = useShop();
     const format = useFormat();
     const [picking, setPicking] = useState(false);
+    const isEnteredTwice = async other => {
+        const amount = (await getOpening(shop, other.id))?.amount;
+        if (!amount || amount !== (await getOpening(shop, kept.id))?.amount) return false;
+        return confirm({
+            title: t("twice"),
+            message: t("twiceMessage", { amount: format.money(Math.abs(amount)), name: other.name }),
+            confirmLabel: t("once"),
+            cancelLabel: t("both"),
+        });
+    };
     const merging = useAction(async other => {
         if (other.id === kept.id) return toast(t("same"), { error: true });
         const together = balanceOf(shop, format, {
@@ -29,10 +39,11 @@ const Merges = ({ kept, suggested, merged }) => {
         });
         const question = {
             title: t("confirm", { from: other.name, into: kept.name }),
-            message: t("result", { balance: together.text }),
+            message: [t("result", { balance: together.text }), kept.archived && !other.archived && t("restores", { name: kept.name })].filter(Boolean).join(" "),
             confirmLabel: t("title"),
         };
         if (!(await confirm(question))) return undefined;
+        if (await isEnteredTwice(other)) await saveContact(shop, { id: other.id, opening: 0 });
         await mergeContacts(shop, { fromId: other.id, intoId: kept.id });
         return toast(t("merged"));
     });

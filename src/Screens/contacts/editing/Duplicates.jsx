@@ -4,7 +4,8 @@ import { Notice, Page, PagedList } from "../../../Components";
 import { usePagedQuery } from "../../../Hooks";
 import ContactCard from "../list/ContactCard";
 
-const Duplicates = ({ route }) => {
+const Duplicates = ({ navigation, route }) => {
+    const keep = ({ id }) => navigation.navigate("ContactMerge", { id });
     const { t } = useTranslation("contacts", { keyPrefix: "merge" });
     const query = usePagedQuery(listDuplicates, { kind: route.params.kind });
     return (
@@ -18,7 +19,7 @@ const Duplicates = ({ route }) => {
                     title: t("none"),
                     hint: t("noneHint"),
                 }}
-                renderItem={contact => <ContactCard contact={contact} opens="ContactMerge" />}
+                renderItem={contact => <ContactCard contact={contact} onPress={keep} />}
             />
         </Page>
     );

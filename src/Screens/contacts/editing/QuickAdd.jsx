@@ -3,6 +3,7 @@ import { getContact, saveContact } from "../../../Api/contacts/contacts";
 import { Button, Sheet, TextField } from "../../../Components";
 import { useForm, useShop } from "../../../Hooks";
 import { phoneSearchForms } from "../../../Rules/contacts/phones";
+import AreaField from "./AreaField";
 import LikelyDuplicates from "./LikelyDuplicates";
 
 /** Adds a contact over the picker, so that the cart or form beneath stays as it is. */
@@ -32,7 +33,7 @@ const QuickAdd = ({ kind, typed, onDone, onClose }) => {
                 {...form.field("name")}
             />
             <TextField kind="phone" label={t("fields.phone")} {...form.field("phone")} />
-            <TextField label={t("fields.area")} {...form.field("area")} />
+            <AreaField kind={kind} {...form.field("area")} />
             <LikelyDuplicates kind={kind} values={form.values} onPick={onDone} />
         </Sheet>
     );

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getAccount } from "../../../Api/contacts/contacts";
-import { DateRange, Loaded, Page, Tabs } from "../../../Components";
+import { DateRange, Loaded, Page, SearchBox, Tabs } from "../../../Components";
 import { useDateRange, useShopQuery } from "../../../Hooks";
-import AccountPayments from "../page/AccountPayments";
+import AccountPayments from "./AccountPayments";
 import Habits from "./Habits";
 import Purchases from "./Purchases";
 
@@ -14,6 +14,11 @@ const ContactHistory = ({ route }) => {
     const query = useShopQuery(getAccount, route.params.id);
     const [tab, setTab] = useState("bought");
     const [range, setRange] = useDateRange("all");
+    const [text, setText] = useState("");
+    const show = (next, words = "") => {
+        setTab(next);
+        setText(words);
+    };
     const Shown = VIEWS[tab];
     const labelOf = value =>
         t(value === "bought" ? `${query.data.kind}.bought` : `history.${value}`);
@@ -23,9 +28,11 @@ const ContactHistory = ({ route }) => {
                 label={t("history.title")}
                 options={Object.keys(VIEWS).map(value => ({ value, label: labelOf(value) }))}
                 value={tab}
-                onChange={setTab}
+                onChange={show}
             />
-            {tab !== "usual" && <DateRange allowAll value={range} onChange={setRange} />}
+            {tab !== "usual" && (<>
+<SearchBox placeholder={t(tab === "bought" ? `${query.data.kind}.searchHistory` : "history.searchPayments")} value={text} onChange={setText} />
+<DateRange allowAll value={range} onChange={setRange} /></>)}
         </>
     );
     return (
@@ -39,7 +46,8 @@ const ContactHistory = ({ route }) => {
                 {account => (
                     <Shown
                         account={account}
-                        scope={{ contactId: account.id, from: range.from, to: range.to }}
+                        scope={{ contactId: account.id, from: range.from, to: range.to, query: text.trim() }}
+onProduct={name => show("bought", name)}
                     />
                 )}
             </Loaded>

@@ -2,6 +2,7 @@ import moment from "moment-timezone";
 import { useTranslation } from "react-i18next";
 import { getMonthlyTotals, listUsualProducts, RECENT_BILLS } from "../../../Api/contacts/habits";
 import { Card, Column, LabelValue, ListRow, Loaded, ProgressBar, Text } from "../../../Components";
+import { lineQuantity } from "../../../Config/packText";
 import { useFormat, useShopQuery } from "../../../Hooks";
 import HistoryGap from "./HistoryGap";
 
@@ -10,7 +11,7 @@ const loadHabits = async (shop, id) => ({
     products: await listUsualProducts(shop, id),
 });
 
-const Habits = ({ account }) => {
+const Habits = ({ account, onProduct }) => {
     const { t } = useTranslation("contacts", { keyPrefix: "history" });
     const format = useFormat();
     const drawMonth = ({ month, total }, _, months) => {
@@ -25,16 +26,17 @@ const Habits = ({ account }) => {
             </Column>
         );
     };
-    const drawProduct = ({ id, name, times, qty, date, price }) => (
+    const drawProduct = ({ id, name, times, date, price, ...line }) => (
         <ListRow
             key={id}
             title={name}
             subtitle={t("times", {
                 count: times,
-                qty: format.quantity(qty),
+                qty: lineQuantity(format, line),
                 date: format.date(date),
             })}
             value={format.money(price)}
+onPress={() => onProduct(name)}
         />
     );
     return (

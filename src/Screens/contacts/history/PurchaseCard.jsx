@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, ListRow, Pill, Row } from "../../../Components";
+import { Button, Card, ListRow, Pill, Row, Text } from "../../../Components";
+import { lineQuantity } from "../../../Config/packText";
 import { dotted } from "../../../Config/phrases";
 import { statusPill } from "../../../Config/statusPill";
 import { useFormat, useShop } from "../../../Hooks";
-import { entryName } from "../../../Paper/entries";
+import { entryName, invoiceText } from "../../../Paper/entries";
 
 const PurchaseCard = ({ doc, account }) => {
     const { id, number, status, open, total } = doc;
@@ -17,7 +18,7 @@ const PurchaseCard = ({ doc, account }) => {
     const facts = dotted(
         format.date(doc.date),
         t("history.items", { count: doc.lineCount }),
-        doc.invoiceNumber && t("history.invoice", { number: doc.invoiceNumber }),
+        invoiceText(doc.invoiceNumber),
     );
     return (
         <Card>
@@ -31,6 +32,9 @@ const PurchaseCard = ({ doc, account }) => {
                 }
                 onPress={() => navigate(isSale ? "Receipt" : "Delivery", { id })}
             />
+{doc.found?.map((line, n) => (
+<Text key={n} variant="label">{t("history.found", { name: line.name, qty: lineQuantity(format, line), price: format.money(line.price) })}</Text>
+))}
             <Row spread wrap>
                 {status && <Pill {...statusPill(doc)} />}
                 {isSale && !account.archived && shop.can("sell") && (

@@ -10,8 +10,8 @@ const Purchases = ({ account, scope }) => {
     const { historyReady } = useShop();
     const format = useFormat();
     const query = usePagedQuery(listHistory, scope);
-    const { data: totals } = useSteadyQuery(getHistoryTotals, scope);
-    const figures = historyReady &&
+    const { data: totals } = useSteadyQuery(!scope.query && getHistoryTotals, scope);
+    const figures = historyReady && !scope.query &&
         totals && [
             { label: t(`${account.kind}.bought`), value: format.count(totals.count) },
             {
@@ -28,7 +28,7 @@ const Purchases = ({ account, scope }) => {
                     <HistoryGap />
                 </>
             }
-            empty={{
+            empty={!scope.query && {
                 icon: "receipt-text-outline",
                 title: t(`${account.kind}.noHistory`),
                 hint: scope.from && t("history.widen"),

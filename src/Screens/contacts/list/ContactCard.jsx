@@ -1,34 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, ListRow, Pills } from "../../../Components";
+import { ListRow } from "../../../Components";
+import { dotted } from "../../../Config/phrases";
 import { useFormat, useShop } from "../../../Hooks";
 import { daysBetween } from "../../../Rules/dates";
 import { describeContact, HUES } from "../describeContact";
+import RowCard from "../RowCard";
 
-const ContactCard = ({ contact, opens = "Contact" }) => {
+/** Opens the contact's page, unless given `onPress(contact)`. Lateness is counted to `date`, or today. */
+const ContactCard = ({ contact, date, onPress }) => {
     const { t } = useTranslation("contacts");
     const { navigate } = useNavigation();
     const shop = useShop();
-    const format = useFormat();
-    const late = contact.oldestDue ? daysBetween(contact.oldestDue, shop.today()) : 0;
+    const row = describeContact(shop, useFormat(), contact);
+    const late = contact.oldestDue ? daysBetween(contact.oldestDue, date ?? shop.today()) : 0;
+    const facts = late > 0 ? dotted(t("daysLate", { count: late }), contact.area) : row.subtitle;
     return (
-        <Card
+        <RowCard
             stripe={late > 0 ? "red" : HUES[contact.kind]}
-            onPress={() => navigate(opens, { id: contact.id })}
+            onPress={() => (onPress ? onPress(contact) : navigate("Contact", { id: contact.id }))}
         >
-            <ListRow {...describeContact(shop, format, contact)} />
-            <Pills
-                pills={[
-                    late > 0 && {
-                        hue: "red",
-                        icon: "clock-alert-outline",
-                        text: t("daysLate", { count: late }),
-                    },
-                    contact.archived && { text: t("list.archived") },
-                ]}
-            />
-        </Card>
+            <ListRow {...row} subtitle={dotted(contact.archived && t("list.archived"), facts)} />
+        </RowCard>
     );
 };
 

@@ -2,43 +2,56 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { searchContacts } from "../../../Api/contacts/contacts";
-import { PagedList, Touchable } from "../../../Components";
-import { usePagedQuery, useShop } from "../../../Hooks";
+import { getOwed } from "../../../Api/contacts/ledger";
+import { Button, PagedList, Row, Touchable } from "../../../Components";
+import { usePagedQuery, useShop, useShopQuery } from "../../../Hooks";
 import ContactCard from "./ContactCard";
 import OwedHero from "./OwedHero";
+import { useRoundActions } from "./useRoundActions";
 
-const ContactList = ({ kind, query, filter, sort }) => {
+const ContactList = ({ kind, query, filter, area, sort, onFilter }) => {
     const { t } = useTranslation("contacts");
     const { navigate } = useNavigation();
     const mayImport = useShop().can("editContacts");
-    const contacts = usePagedQuery(searchContacts, { kind, query, filter, sort });
-    const importing = {
-        hint: t(`${kind}.noneHint`),
-        action: {
-            title: t("import.title"),
-            kind: "outline",
-            onPress: () => navigate("ContactImport", { kind }),
-        },
+    const contacts = usePagedQuery(searchContacts, { kind, query, filter, area, sort });
+    const { data: totals } = useShopQuery(getOwed, kind, { area });
+    const { sheet, reminders } = useRoundActions(kind, area);
+    const offered = [
+        area && totals?.owed > 0 && sheet,
+        (area || filter === "overdue") && totals?.overdue > 0 && reminders,
+    ].filter(Boolean);
+
+    const empty = () => {
+        if (filter !== "all") return { title: t("list.noneFiltered"), hint: t("list.noneFilteredHint") };
+        const action = (key, onPress) => ({ title: t(key), kind: "outline", onPress });
+        if (totals?.owed > 0)
+            return { icon: "archive-outline", title: t("list.allArchived"), action: action("list.showBalances", () => onFilter("owing")) };
+        return {
+            icon: "account-group-outline",
+            title: t(`${kind}.none`),
+            hint: mayImport && t(`${kind}.noneHint`),
+            action: mayImport && action("list.import", () => navigate("ContactImport", { kind })),
+        };
     };
-    const empty =
-        filter === "all"
-            ? {
-                  icon: "account-group-outline",
-                  title: t(`${kind}.none`),
-                  ...(mayImport && importing),
-              }
-            : { title: t("list.noneFiltered"), hint: t("list.noneFilteredHint") };
+    const header = (
+        <>
+            <Touchable onPress={() => navigate("Ageing", { kind, area })}>
+                <OwedHero kind={kind} area={area} totals={totals} />
+            </Touchable>
+            {offered.length > 0 && (
+                <Row wrap>
+                    {offered.map(({ label, onPress }) => (
+                        <Button key={label} grow small kind="tint" title={label} onPress={onPress} />
+                    ))}
+                </Row>
+            )}
+        </>
+    );
     return (
         <PagedList
             query={contacts}
-            header={
-                !query && (
-                    <Touchable onPress={() => navigate("Ageing", { kind })}>
-                        <OwedHero kind={kind} />
-                    </Touchable>
-                )
-            }
-            empty={!query && empty}
+            header={!query && header}
+            empty={!query && empty()}
             renderItem={contact => <ContactCard contact={contact} />}
         />
     );

@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Chips, OptionSheet, Page, SearchBox } from "../../../Components";
+import { Button, Chips, OptionSheet, Page, Row, SearchBox } from "../../../Components";
 import { useShop } from "../../../Hooks";
-import ContactList from "./ContactList";
 import { mayAdd } from "../describeContact";
+import AreaFilter from "./AreaFilter";
+import ContactList from "./ContactList";
+import { useRoundActions } from "./useRoundActions";
 
 const SORTS = ["name", "balance", "overdue"];
 const FIRST_SORT = { owing: "balance", overdue: "overdue" };
@@ -14,11 +16,12 @@ const Contacts = ({ navigation: { navigate }, route }) => {
     const shop = useShop();
     const [query, setQuery] = useState("");
     const [filter, setFilter] = useState(route.params.filter ?? "all");
+    const [area, setArea] = useState(null);
     const [chosenSort, setSort] = useState(null);
-    const [sheet, setSheet] = useState(null);
+    const [sorting, setSorting] = useState(false);
     const sort = chosenSort ?? FIRST_SORT[filter] ?? "name";
+    const { sheet, reminders } = useRoundActions(kind, area);
 
-    const edits = shop.can("editContacts");
     const filters = {
         all: "all",
         owing: `${kind}.owing`,
@@ -26,41 +29,31 @@ const Contacts = ({ navigation: { navigate }, route }) => {
         inCredit: "list.inCredit",
         archived: "list.archived",
     };
-    const ageing = { value: "Ageing", label: t(`${kind}.ageing`), icon: "clock-alert-outline" };
-    const tools = [
-        ageing,
-        { value: "ContactImport", label: t("import.title"), icon: "file-import-outline" },
-        {
-            value: "Duplicates",
-            label: t("merge.find"),
-            icon: "account-multiple-check-outline",
-        },
-    ];
-    const close = () => setSheet(null);
+    const edits = shop.can("editContacts");
+    const tool = (key, icon, screen, params = { kind }) => ({ label: t(key), icon, onPress: () => navigate(screen, params) });
 
     return (
         <Page
             scroll={false}
             title={t(`${kind}.many`)}
-            actions={[
-                { icon: "sort", label: t("list.sort"), onPress: () => setSheet("sort") },
-                edits
-                    ? { icon: "dots-vertical", label: t("more"), onPress: () => setSheet("more") }
-                    : {
-                          icon: ageing.icon,
-                          label: ageing.label,
-                          onPress: () => navigate("Ageing", { kind }),
-                      },
+            subtitle={area}
+            actions={[{ icon: "sort", label: t("list.sort"), onPress: () => setSorting(true) }]}
+            more={[
+                tool(`${kind}.balances`, "clock-alert-outline", "Ageing", { kind, area }),
+                sheet,
+                reminders,
+                edits && tool("list.import", "file-import-outline", "ContactImport"),
+                edits && tool("merge.find", "account-multiple-check-outline", "Duplicates"),
             ]}
             top={
                 <>
-                    <SearchBox placeholder={t("list.search")} value={query} onChange={setQuery} />
+                    <Row>
+                        <SearchBox grow placeholder={t("list.search")} value={query} onChange={setQuery} />
+                        <AreaFilter kind={kind} value={area} onChange={setArea} />
+                    </Row>
                     <Chips
                         label={t("list.filter")}
-                        options={Object.entries(filters).map(([value, key]) => ({
-                            value,
-                            label: t(key),
-                        }))}
+                        options={Object.entries(filters).map(([value, key]) => ({ value, label: t(key) }))}
                         value={filter}
                         onChange={setFilter}
                     />
@@ -68,29 +61,18 @@ const Contacts = ({ navigation: { navigate }, route }) => {
             }
             footer={
                 mayAdd(shop, kind) && (
-                    <Button
-                        icon="account-plus-outline"
-                        title={t(`${kind}.add`)}
-                        onPress={() => navigate("ContactEdit", { kind })}
-                    />
+                    <Button icon="account-plus-outline" title={t(`${kind}.add`)} onPress={() => navigate("ContactEdit", { kind })} />
                 )
             }
         >
-            <ContactList kind={kind} query={query} filter={filter} sort={sort} />
+            <ContactList {...{ kind, query, filter, area, sort }} onFilter={setFilter} />
             <OptionSheet
-                visible={sheet === "sort"}
+                visible={sorting}
                 title={t("list.sort")}
                 options={SORTS.map(value => ({ value, label: t(`list.sorts.${value}`) }))}
                 value={sort}
                 onChange={setSort}
-                onClose={close}
-            />
-            <OptionSheet
-                visible={sheet === "more"}
-                title={t("more")}
-                options={tools}
-                onChange={name => navigate(name, { kind })}
-                onClose={close}
+                onClose={() => setSorting(false)}
             />
         </Page>
     );

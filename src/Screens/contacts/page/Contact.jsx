@@ -1,23 +1,25 @@
 import { useTranslation } from "react-i18next";
+import { listMergedIn } from "../../../Api/contacts/duplicates";
 import { listHistory } from "../../../Api/contacts/history";
-import { getStanding } from "../../../Api/contacts/ledger";
-import { Button, Loaded, Notice, Page, Row, Text } from "../../../Components";
+import { getStanding, listLatestLines } from "../../../Api/contacts/ledger";
+import { Button, Card, Loaded, Notice, Page } from "../../../Components";
 import { useShop, useShopQuery } from "../../../Hooks";
-import ContactActions from "./ContactActions";
 import { mayPay } from "../describeContact";
+import AgeingBar from "../list/AgeingBar";
+import ContactActions from "./ContactActions";
 import Details from "./Details";
-import HistoryGap from "../history/HistoryGap";
+import Latest from "./Latest";
 import Profile from "./Profile";
-import PurchaseCard from "../history/PurchaseCard";
+import { useRareActions } from "./useRareActions";
 
-const LATEST = 3;
+const LATEST = 5;
 
 const loadPage = async (shop, id) => {
-    const [account, history] = await Promise.all([
-        getStanding(shop, id),
-        listHistory(shop, { contactId: id, limit: LATEST }),
-    ]);
-    return { account, latest: history.items };
+    const account = await getStanding(shop, id);
+    const lines = shop.historyReady ? await listLatestLines(shop, id, LATEST) : [];
+    // Someone who always pays at once has no entries, and their purchases are shown instead.
+    const history = lines.length === 0 && (await listHistory(shop, { contactId: id, limit: LATEST }));
+    return { account, lines, purchases: history.items ?? [], merged: await listMergedIn(shop, account.id) };
 };
 
 const Contact = ({ navigation, route }) => {
@@ -30,41 +32,25 @@ const Contact = ({ navigation, route }) => {
     return (
         <Page
             title={kind ? t(`${kind}.one`) : t("loading")}
+            more={useRareActions(query.data?.account)}
             footer={
                 kind &&
-                mayPay(shop, kind) && (
-                    <Button icon="cash" title={t("payment.title")} onPress={pay} />
-                )
+                mayPay(shop, kind) && <Button icon="cash" title={t("payment.title")} onPress={pay} />
             }
         >
             <Loaded query={query}>
-                {({ account, latest }) => (
+                {({ account, merged, ...latest }) => (
                     <>
                         <Notice hue="orange" text={account.archived && t("page.archived")} />
                         <Profile account={account} />
                         <ContactActions account={account} />
-                        {latest.length > 0 && (
-                            <>
-                                <Row spread>
-                                    <Text role="heading" aria-level={2} variant="name">
-                                        {t("page.latest")}
-                                    </Text>
-                                    <Button
-                                        small
-                                        kind="text"
-                                        title={t("seeAll")}
-                                        onPress={() =>
-                                            navigation.navigate("ContactHistory", { id })
-                                        }
-                                    />
-                                </Row>
-                                <HistoryGap />
-                                {latest.map(doc => (
-                                    <PurchaseCard key={doc.id} doc={doc} account={account} />
-                                ))}
-                            </>
+                        <Latest account={account} {...latest} />
+                        {shop.historyReady && account.overdue > 0 && (
+                            <Card title={t("ageing.title")}>
+                                <AgeingBar ageing={account.ageing} />
+                            </Card>
                         )}
-                        <Details account={account} />
+                        <Details account={account} merged={merged} />
                     </>
                 )}
             </Loaded>

@@ -4,7 +4,7 @@ import { PAGE } from "../../../Api/paging";
 import { Button, Card, CheckRow, Text } from "../../../Components";
 import { dotted } from "../../../Config/phrases";
 import { useFormat, useShop } from "../../../Hooks";
-import { entryName } from "../../../Paper/entries";
+import { entryName, invoiceText } from "../../../Paper/entries";
 
 const BillTicks = ({ bills, ticked, onChange }) => {
     const { t } = useTranslation("contacts");
@@ -23,6 +23,7 @@ const BillTicks = ({ bills, ticked, onChange }) => {
                     title={`${entryName(bill, bill.party)} · ${format.money(bill.open)}`}
                     subtitle={dotted(
                         format.date(bill.date),
+ invoiceText(bill.invoiceNumber),
                         bill.open < bill.amount &&
                             t("payment.of", { amount: format.money(bill.amount) }),
                         bill.due < today

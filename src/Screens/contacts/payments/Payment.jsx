@@ -1,23 +1,21 @@
 import { useTranslation } from "react-i18next";
-import { getAccount } from "../../../Api/contacts/contacts";
-import { listOpenBills } from "../../../Api/contacts/ledger";
+import { getDebt } from "../../../Api/contacts/rounds";
 import { LoadedPage } from "../../../Components";
-import { useShopQuery } from "../../../Hooks";
-import PaymentForm from "./PaymentForm";
+import { useShop, useShopQuery } from "../../../Hooks";
+import EntryForm from "./EntryForm";
 
-const loadAccount = async (shop, id) => ({
-    account: await getAccount(shop, id),
-    bills: await listOpenBills(shop, id),
-});
-
-/** A payment on an account. With a `billId`, it starts as the payment of that bill. */
+/**
+ * A payment on an account. It may start from a `billId` or an `amount`, and may be for another
+ * `locationId` than the working one.
+ */
 const Payment = ({ route }) => {
     const { t } = useTranslation("contacts");
-    const { contactId, billId } = route.params;
-    const query = useShopQuery(loadAccount, contactId);
+    const { contactId, ...start } = route.params;
+    const types = useShop().can("recordMoney") ? ["pay", "refund"] : ["pay"];
+    const title = t("payment.title");
     return (
-        <LoadedPage title={t("payment.title")} query={query}>
-            {data => <PaymentForm {...data} billId={billId} />}
+        <LoadedPage title={title} query={useShopQuery(getDebt, contactId)}>
+            {account => <EntryForm {...{ title, account, types }} start={{ ...start, type: "pay" }} />}
         </LoadedPage>
     );
 };

@@ -1,41 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { reverse } from "../../../Api/contacts/payments";
-import {
-    askReason,
-    Button,
-    Card,
-    Divider,
-    Hero,
-    LabelValue,
-    LateButton,
-    Notice,
-    Page,
-} from "../../../Components";
-import { useAction, useFormat, useShop } from "../../../Hooks";
+import { Button, Card, Divider, Hero, LabelValue, Notice, Page } from "../../../Components";
+import { useFormat, useShop } from "../../../Hooks";
 import { paymentContent } from "../../../Paper/payment";
 import { DOCUMENTS } from "../../../Rules/records/registry";
 import PaperButtons from "../../paper/PaperButtons";
 import PaperSize from "../../paper/PaperSize";
+import { useHandOver } from "../../paper/useHandOver";
 import { usePaper } from "../../paper/usePaper";
+import WhatsAppButton from "../../paper/WhatsAppButton";
+import ReverseSheet from "./ReverseSheet";
 
-const PaymentView = ({ doc, bills }) => {
+const PaymentView = ({ receipt, fresh }) => {
+    const { doc, bills } = receipt;
     const { t } = useTranslation("contacts");
     const navigation = useNavigation();
     const shop = useShop();
     const format = useFormat();
     const paper = usePaper();
-    const content = paymentContent(doc, bills, format);
-    const reversing = useAction(async () => {
-        const reason = await askReason({
-            title: t("receipt.reverseTitle", { number: doc.number }),
-            message: t("receipt.reverseMessage"),
-            confirmLabel: t("receipt.reverse"),
-            danger: true,
-        });
-        if (reason) await reverse(shop, { targetId: doc.id, reason });
-    });
+    const [reversing, setReversing] = useState(false);
+    const content = paymentContent({ ...receipt, maker: shop.nameOf(doc) }, format);
+    const isCollected = doc.party === "customer" && doc.direction === "in";
+    useHandOver(paper, { fresh, cash: doc.method === "cash", content: isCollected ? () => content : undefined });
+
     const { reversal } = doc;
+    const mayReverse = !doc.reversed && !doc.closeId && shop.can(DOCUMENTS[doc.kind].reversal.needs);
     const pairs = all => all.map(pair => <LabelValue key={pair.label} {...pair} />);
     return (
         <Page
@@ -43,17 +33,21 @@ const PaymentView = ({ doc, bills }) => {
             subtitle={doc.number}
             footer={
                 <>
-                    <PaperButtons paper={paper} content={() => content} />
-                    <LateButton title={t("done")} onPress={navigation.goBack} />
+                    <PaperButtons paper={paper} content={() => content}>
+                        {Boolean(doc.contactId) && doc.kind !== "writeOff" && (
+                            <WhatsAppButton contactId={doc.contactId} text={() => paper.asText(content)} />
+                        )}
+                    </PaperButtons>
+                    <Button title={t("done")} onPress={navigation.goBack} />
                 </>
             }
         >
-            <Hero figures={[{ label: content.title, value: format.money(doc.amount) }]} />
+            <Hero figures={[{ label: content.title, value: format.money(Math.abs(doc.amount)) }]} />
             <Notice
                 hue="orange"
                 text={
                     reversal &&
-                    t("receipt.reversedOn", {
+                    t(reversal.mistake ? "receipt.mistakeOn" : reversal.reason ? "receipt.reversedOn" : "entries.reversedOn", {
                         date: format.date(reversal.date),
                         reason: reversal.reason,
                     })
@@ -69,16 +63,10 @@ const PaymentView = ({ doc, bills }) => {
                 {pairs(content.summary)}
             </Card>
             <PaperSize />
-            {!doc.reversed && shop.can(DOCUMENTS[doc.kind].reversal.needs) && (
-                <Button
-                    kind="text"
-                    hue="red"
-                    icon="undo"
-                    title={t("receipt.reverse")}
-                    busy={reversing.busy}
-                    onPress={reversing.run}
-                />
+            {mayReverse && (
+                <Button kind="text" hue="red" icon="undo" title={t("receipt.reverse")} onPress={() => setReversing(true)} />
             )}
+            {reversing && <ReverseSheet doc={doc} onClose={() => setReversing(false)} />}
         </Page>
     );
 };

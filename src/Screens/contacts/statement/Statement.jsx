@@ -1,46 +1,41 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { markHidden } from "../../../Api/documents";
-import { getStanding, getStatement } from "../../../Api/contacts/ledger";
-import { DateRange, Loaded, Notice, Page } from "../../../Components";
+import { getStatement } from "../../../Api/contacts/ledger";
+import { DateRange, Loaded, Notice, Page, SearchBox } from "../../../Components";
 import { useDateRange, useFormat, useShop, useShopQuery } from "../../../Hooks";
 import { statementContent } from "../../../Paper/statement";
 import PaperButtons from "../../paper/PaperButtons";
 import { usePaper } from "../../paper/usePaper";
 import StatementLines from "./StatementLines";
 
-const loadStatement = async (shop, id, period) => {
-    const statement = await getStatement(shop, id, period);
-    return {
-        period,
-        today: shop.today(),
-        statement: { ...statement, lines: await markHidden(shop, statement.lines) },
-        standing: await getStanding(shop, id),
-    };
-};
-
 const Statement = ({ route }) => {
     const { t } = useTranslation("contacts");
-    const { historyReady } = useShop();
+    const shop = useShop();
     const format = useFormat();
     const paper = usePaper("a4");
-    const [range, setRange] = useDateRange("all");
-    const query = useShopQuery(historyReady && loadStatement, route.params.id, range);
+    const [period, setPeriod] = useDateRange("all");
+    const [text, setText] = useState("");
+    const { historyReady, business } = shop;
+    const query = useShopQuery(historyReady && getStatement, route.params.id, period);
+    const content = () =>
+        statementContent({ statement: query.data, period, today: shop.today(), business }, format);
     return (
         <Page
             scroll={!historyReady}
             title={t("statement.title")}
-            subtitle={query.data?.standing.name}
-            top={<DateRange allowAll value={range} onChange={setRange} />}
-            footer={
-                <PaperButtons
-                    paper={paper}
-                    disabled={!query.data}
-                    content={() => statementContent(query.data, format)}
-                />
+            subtitle={query.data?.account.name}
+            top={
+                <>
+                    <SearchBox placeholder={t("statement.search")} value={text} onChange={setText} />
+                    <DateRange allowAll value={period} onChange={setPeriod} />
+                </>
             }
+            footer={<PaperButtons paper={paper} disabled={!query.data} content={content} />}
         >
             {historyReady ? (
-                <Loaded query={query}>{data => <StatementLines {...data} />}</Loaded>
+                <Loaded query={query}>
+                    {statement => <StatementLines statement={statement} query={text.trim()} />}
+                </Loaded>
             ) : (
                 <Notice text={t("stillLoading")} />
             )}

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Column, Divider, Row, Text } from "../../../Components";
+import { useShop } from "../../../Hooks";
+import HistoryGap from "../history/HistoryGap";
+import PurchaseCard from "../history/PurchaseCard";
+import RowCard from "../RowCard";
+import LedgerRow from "../statement/LedgerRow";
+
+const Latest = ({ account, lines, purchases }) => {
+    const { t } = useTranslation("contacts");
+    const { navigate } = useNavigation();
+    const { historyReady } = useShop();
+    return (
+        <>
+            <RowCard>
+                <Column gap="xs">
+                    <Row spread wrap>
+                        <Text role="heading" aria-level={2} variant="name">
+                            {t("page.latest")}
+                        </Text>
+                        <Button
+                            small
+                            kind="text"
+                            icon="file-document-outline"
+                            title={t("statement.title")}
+                            onPress={() => navigate("Statement", { id: account.id })}
+                        />
+                    </Row>
+                    {lines.map(line => (
+                        <Fragment key={line.key}>
+                            <Divider />
+                            <LedgerRow line={line} party={account.kind} />
+                        </Fragment>
+                    ))}
+                    {lines.length === 0 && (
+                        <Text tone="muted">{t(historyReady ? "page.noEntries" : "stillLoading")}</Text>
+                    )}
+                </Column>
+            </RowCard>
+            {purchases.length > 0 && historyReady && <HistoryGap />}
+            {purchases.map(doc => (
+                <PurchaseCard key={doc.id} doc={doc} account={account} />
+            ))}
+        </>
+    );
+};
+
+export default Latest;
