@@ -1,13 +1,11 @@
+import { saveBusiness } from "../../src/Api/business/business.js";
 import {
     getAccount,
-    getOpening,
     saveContact,
-    searchContacts,
 } from "../../src/Api/contacts/contacts.js";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
 import { listOpenBills } from "../../src/Api/contacts/ledger.js";
 import { button, fill, goTo, look, see, setUpApp, synced, tap } from "../support/browser.js";
-import { workbookOf } from "../support/importing.js";
 import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
 import { choose, sheet } from "../support/till.js";
 
@@ -26,6 +24,11 @@ const balanceAfterSync = async (page, shop, { id }) => {
     return (await getAccount(shop, id)).balance;
 };
 
+const rare = async (page, name) => {
+    await tap(page, "More actions");
+    await tap(sheet(page), name);
+};
+
 const withDebtor = async (units, fields) => {
     const team = await app.seed();
     const rice = await addProduct(team.owner);
@@ -35,38 +38,67 @@ const withDebtor = async (units, fields) => {
     return { team, shop: team.owner, rice, customer, sales };
 };
 
-const importFile = async (page, content, name = "book.csv") => {
-    const [chooser] = await Promise.all([
-        page.waitForEvent("filechooser"),
-        tap(page, "Choose a file"),
-    ]);
-    await chooser.setFiles({ name, mimeType: "", buffer: Buffer.from(content) });
-};
-
-const openImport = async shop => {
-    const page = await app.signIn(shop);
-    await goTo(page, "Customers");
-    await tap(page, "Import from a file");
-    return page;
-};
-
-const openingsOf = async (page, shop) => {
-    await see(page, /^\d+ imported$/);
-    await synced(page);
-    await shop.sync.run();
-    const { items } = await searchContacts(shop, { kind: "customer" });
-    return Promise.all(
-        items.map(async ({ id, name }) => ({ name, ...(await getOpening(shop, id)) })),
-    );
-};
-
-test("a payment in full takes three taps from the contact's page", async () => {
+test("a debt is written, and paid in full, in three taps each from the contact's page", async () => {
     const { shop, customer } = await withDebtor([200]);
     const page = await open(shop, "Customers", "Hill Kiosk");
-    await see(page.getByTestId("balance"), "$200.00");
-    for (const name of ["Record payment", "Save payment", "Done"]) await tap(page, name);
+    await tap(page, "Write debt");
+    await fill(page, "Amount", "3");
+    await fill(page, "What for", "Vegetables");
+    await look(page, "contacts debt");
+    await button(page, "Save debt · $3.00").dblclick();
+    await see(page.getByTestId("balance"), "$203.00");
+    await button(page, /^Sale .*Vegetables/).waitFor();
+    // The second half of this double tap falls where the form's Save appears.
+    await button(page, "Record payment").dblclick({ delay: 60 });
+    for (const name of ["Save payment · $203.00", "Done"]) await tap(page, name);
     await see(page.getByTestId("balance"), "Settled");
     expect(await balanceAfterSync(page, shop, customer)).toBe(0);
+});
+
+test("a round goes from the area's list through its reminders and its sheet to its payments", async () => {
+    const { owner: shop } = await app.seed();
+    await saveBusiness(shop, { howToPay: "M-Pesa till 555 123", methods: [{ id: "m_pesa", name: "M-Pesa" }] });
+    const debtor = (name, area, opening, openingDate, phone) => addCustomer(shop, { name, area, opening, openingDate, phone });
+    const ada = await debtor("Ada Stores", "Hill Road", 12_000, "2025-01-01", "2025550101");
+    const bola = await debtor("Bola Kiosk", "hill road", 3000, "2025-06-01", "2025550102");
+    for (const name of ["Chidi", "Dayo", "Efe", "Femi", "Gozie"]) await debtor(name, "Quay", 700);
+    const page = await app.signIn(shop);
+    await page.evaluate(() => (window.open = url => (window.opened = url)));
+    await goTo(page, "Customers");
+    await see(page, "$185.00");
+    await look(page, "contacts list");
+    await tap(page, "Area");
+    await tap(sheet(page), "Hill Road");
+    await button(page, /\$150\.00.*Owed to you in Hill Road/).waitFor();
+    expect(await button(page, /^Chidi/).count()).toBe(0);
+    await look(page, "contacts area");
+
+    await tap(page, "Send reminders");
+    await see(page, "Hill Road · 2 to go");
+    await look(page, "contacts reminders");
+    await tap(page, "WhatsApp");
+    await see(page, "Hill Road · 1 to go");
+    expect(decodeURIComponent(await page.evaluate(() => window.opened))).toMatch(
+        /12025550101.*Opening balance, 1 Jan 2025: \$120\.00.*How to pay: M-Pesa till 555 123/s,
+    );
+    for (const name of ["Skip", "Done", "Collection sheet"]) await tap(page, name);
+    await see(page, "Tap a customer to record what they paid.");
+    await look(page, "contacts sheet");
+    const printed = await printedBy(page, "Print");
+    expect(printed).toMatch(/Hill Road.*Ada Stores.*Bola Kiosk.*\$150\.00/s);
+    expect(printed).not.toContain("Chidi");
+
+    await tap(page, /^Ada Stores/);
+    await fill(page, "Amount", "70");
+    await page.getByRole("tab", { name: "Payment" }).click();
+    await choose(page, "M-Pesa");
+    await fill(page, "Reference", "QK71XY");
+    await tap(page, "Save payment · $70.00");
+    for (const text of ["M-Pesa", "QK71XY"]) await see(page, text);
+    for (const name of ["Done", /^Bola Kiosk/, "Save payment · $30.00", "Done"]) await tap(page, name);
+    await button(page, /^Bola Kiosk/).waitFor({ state: "detached" });
+    await button(page, /^Ada Stores.*\$50\.00/).waitFor();
+    expect([await balanceAfterSync(page, shop, ada), (await getAccount(shop, bola.id)).balance]).toEqual([5000, 0]);
 });
 
 test("credit sales, a part payment of a ticked bill, the statement and a reversal", async () => {
@@ -81,10 +113,12 @@ test("credit sales, a part payment of a ticked bill, the statement and a reversa
     await see(page, "Credit left");
     await look(page, "contacts page");
     await tap(page, "Record payment");
-    await fill(page, "Amount", "50");
+    await fill(page, "Amount", "300");
     await page.getByRole("checkbox", { name: sales[1].number }).click();
+    await button(page, "Save payment · $300.00").waitFor();
+    await fill(page, "Amount", "50");
     await look(page, "contacts payment");
-    await tap(page, "Save payment");
+    await tap(page, /^Save payment/);
     await see(page, "$250.00");
     await look(page, "contacts receipt");
     await tap(page, "Done");
@@ -97,13 +131,18 @@ test("credit sales, a part payment of a ticked bill, the statement and a reversa
     await page.getByRole("tab", { name: "Usual" }).click();
     await see(page, "Rice");
     await look(page, "contacts usual");
+    await tap(page, /^Rice/);
+    await see(page, /^Rice: 200.* at \$1\.00/);
+    await look(page, "contacts product");
     await tap(page, "Back");
     await tap(page, "Statement");
     await see(page, "Owes you $250.00");
     await look(page, "contacts statement");
     await tap(page, /^Payment /);
     await tap(page, "Reverse");
-    await fill(page, "Reason", "Wrong customer");
+    await choose(page, "Bounced or handed back");
+    await fill(page, "Reason", "No funds");
+    await look(page, "contacts reverse");
     await tap(page.getByRole("dialog"), "Reverse");
     await see(page, /^Reversed on/);
     await tap(page, "Done");
@@ -120,13 +159,13 @@ test("a supplier is paid for a delivery", async () => {
     await see(page.getByTestId("balance"), "You owe");
     await tap(page, "Record payment");
     await fill(page, "Amount", "20");
-    await tap(page, "Save payment");
+    await tap(page, /^Save payment/);
     await see(page, "Payment made");
     expect(await balanceAfterSync(page, owner, mill)).toBe(3000);
 });
 
-test("the form warns of a duplicate, which is merged and parted again", async () => {
-    const { shop } = await withDebtor([10], { phone: "202 555 0123" });
+test("a duplicate is merged, has its opening balance corrected, and is parted again", async () => {
+    const { shop } = await withDebtor([10], { phone: "202 555 0123", area: "Hill Road", opening: 500 });
     const page = await app.signIn(shop);
     await goTo(page, "Customers");
     await tap(page, "Add customer");
@@ -135,14 +174,28 @@ test("the form warns of a duplicate, which is merged and parted again", async ()
     await fill(page, "Opening balance", "5");
     await see(page, "You may already have this customer.");
     await look(page, "contacts form");
+    await choose(page, "Hill Road");
     await tap(page, "Save");
-    await tap(page, "Merge");
+    await see(page, /Hill Road$/);
+    await rare(page, "Merge");
     await tap(page, /^Hill Kiosk/);
     await tap(page.getByRole("dialog"), "Merge");
-    await see(page, "$15.00");
+    await see(page, "Is this one debt, entered twice?");
+    await tap(page, "Keep both");
+    await see(page, "$20.00");
     await look(page, "contacts merge");
+    await tap(page, "Back");
+    await rare(page, "Edit");
+    await fill(page, "Opening balance (Hill Kiosk)", "-2");
+    await tap(page, "Save");
+    await see(page, "Type it without a minus, and choose who owes.");
+    await choose(page.getByRole("radiogroup", { name: "Who owes (Hill Kiosk)" }), "They are in credit");
+    await look(page, "contacts openings");
+    await tap(page, "Save");
+    await see(page.getByTestId("balance"), "$13.00");
+    await rare(page, "Merge");
     await tap(page, "Undo merge of Hill Kiosk");
-    await button(page, /^Hill Kiosk.*10\.00/).waitFor();
+    await button(page, /^Hill Kiosk.*8\.00/).waitFor();
     await tap(page, "Back");
     await see(page.getByTestId("balance"), "$5.00");
 });
@@ -161,7 +214,7 @@ test("the ageing overview leads to an archived debtor, who can be reminded", asy
     const page = await app.signIn(shop);
     await goTo(page, "Customers");
     await see(page, "Hill Kiosk");
-    await look(page, "contacts list");
+    await look(page, "contacts long names");
     expect(await button(page, /^Gone Away/).count()).toBe(0);
     await tap(page, /Owed to you/);
     await see(page, "Over 90 days late");
@@ -176,96 +229,6 @@ test("the ageing overview leads to an archived debtor, who can be reminded", asy
     await tap(page.getByRole("dialog"), "WhatsApp");
     await see(page, "Last reminder");
     expect(await page.evaluate(() => window.opened)).toContain("text=Hello%20Gone%20Away");
-});
-
-test("an import shows its faulty rows, and a second one adds nothing", async () => {
-    const page = await app.signIn((await app.seed()).owner);
-    const csv = "Name,Phone,Balance\nAda,2025550123,12.50\nBola,,(3.00)\n,2025550199,4.00\n";
-    await goTo(page, "Customers");
-    await see(page, "No customers yet");
-    await look(page, "contacts empty");
-    await tap(page, "Import from a file");
-    await importFile(page, csv);
-    await see(page, "Faulty (1)");
-    await look(page, "contacts import");
-    await tap(page, /^Columns/);
-    await look(page, "contacts columns");
-    await tap(page, "Apply");
-    await tap(page, "Import 2");
-    await button(page, /^Bola.*3\.00.*In credit/).waitFor();
-    await tap(page, "More");
-    await tap(page, "Import from a file");
-    await importFile(page, csv);
-    await see(page, "Already there (2)");
-    expect(await button(page, "Import 0").isDisabled()).toBe(true);
-});
-
-test("an import waits for its questions about decimals and dates, and follows the answers", async () => {
-    const { owner } = await app.seed();
-    const page = await openImport(owner);
-    await importFile(page, "Name;Balance;Balance date\nAda;1.250;03/04/2020\nBola;7;05/06/2020\n");
-    await choose(page, "1.234,50");
-    await see(page, /^"?“?03\/04\/2020.*Answer the question/);
-    expect(await button(page, /^Import \d/).isDisabled()).toBe(true);
-    await look(page, "contacts import questions");
-    await choose(page, "12/31/2026");
-    await see(page, "$1,257.00");
-    await choose(page, "31/12/2026");
-    await tap(page, "Import 2");
-    expect(await openingsOf(page, owner)).toMatchObject([
-        { name: "Ada", amount: 125_000, date: "2020-04-03" },
-        { name: "Bola", amount: 700, date: "2020-06-05" },
-    ]);
-});
-
-test("an import takes another sheet, with no headings and columns named by hand", async () => {
-    const { owner } = await app.seed();
-    const page = await openImport(owner);
-    const sheets = [
-        { name: "Staff", rows: [["Name"], ["Chidi"]] },
-        {
-            name: "Debts",
-            rows: [
-                ["Ada", 12.5],
-                ["Bola", 3],
-            ],
-        },
-    ];
-    await importFile(page, workbookOf(sheets), "book.xlsx");
-    const pick = async (field, option) => {
-        await tap(page, field);
-        await sheet(page).getByText(option, { exact: true }).click();
-    };
-    await pick("Sheet", "Debts");
-    await tap(page, /^Columns/);
-    await pick("Column 1", "Name");
-    await pick("Column 2", "Opening balance");
-    await tap(page, "Apply");
-    await tap(page, "Import 2");
-    expect(await openingsOf(page, owner)).toMatchObject([
-        { name: "Ada", amount: 1250 },
-        { name: "Bola", amount: 300 },
-    ]);
-});
-
-test("a second tap on Record payment does not save the payment that appears under it", async () => {
-    const { shop, customer } = await withDebtor([200]);
-    const page = await open(shop, "Customers", "Hill Kiosk");
-    await see(page.getByTestId("balance"), "$200.00");
-    await page.evaluate(() => {
-        const watcher = new MutationObserver(() => {
-            const save = document.querySelector('[aria-label="Save payment"]');
-            if (!save) return;
-            watcher.disconnect();
-            save.click();
-        });
-        watcher.observe(document.body, { childList: true, subtree: true });
-    });
-    await tap(page, "Record payment");
-    await fill(page, "Amount", "50");
-    await tap(page, "Save payment");
-    await see(page, "Payment received");
-    expect(await balanceAfterSync(page, shop, customer)).toBe(15000);
 });
 
 test("a list keeps its place while it is covered, and starts from the top for a new search", async () => {
@@ -304,47 +267,50 @@ test("a cashier sees the whole balance, is told that history is partial, and can
     const page = await open(await team.addMember("cashier"), "Customers", "Hill Kiosk");
     await see(page.getByTestId("balance"), "$10.00");
     await look(page, "contacts cashier");
-    for (const name of ["Record payment", "Edit", "Merge"])
+    for (const name of ["Record payment", "More actions"])
         expect(await button(page, name).count()).toBe(0);
     await tap(page, "History");
     await see(page, /^Only your own sales/);
 });
 
-test("an opening balance is added by an edit, part is written off, and a duplicate is found", async () => {
+test("a debt is written off and partly recovered, a fee is charged, and a duplicate is found", async () => {
     const { shop, customer } = await withDebtor([10], { phone: "202 555 0123" });
     await addCustomer(shop, { name: "Zed Stores", phone: "+12025550123" });
     const page = await open(shop, "Customers", "Hill Kiosk");
-    await tap(page, "Edit");
+    await rare(page, "Edit");
     await fill(page, "Opening balance", "5");
     await look(page, "contacts edit");
     await tap(page, "Save");
     await see(page.getByTestId("balance"), "$15.00");
 
-    await tap(page, "Record payment");
-    await page.getByRole("tab", { name: "Write off" }).click();
+    await rare(page, "Write off");
     await fill(page, "Amount", "16");
-    await tap(page, "Write off");
+    await tap(page, /^Write off/);
     await see(page, "A write-off cannot be more than what is owed.");
-    await fill(page, "Amount", "3");
+    await fill(page, "Amount", "15");
     await look(page, "contacts write-off");
-    await tap(page, "Write off");
+    await tap(page, /^Write off/);
     await tap(page, "Done");
-    await see(page.getByTestId("balance"), "$12.00");
+    await see(page.getByTestId("balance"), "Settled");
+    await tap(page, "Record payment");
+    await fill(page, "Amount", "4");
+    await see(page, "$4.00 of this pays a debt that was written off.");
+    await look(page, "contacts recovery");
+    for (const name of [/^Save payment/, "Done"]) await tap(page, name);
+    await rare(page, "Charge or credit note");
+    await fill(page, "Amount", "12");
+    await fill(page, "Reason", "Late fee");
+    await look(page, "contacts charge");
+    for (const name of ["Save charge · $12.00", "Done"]) await tap(page, name);
+    await see(page, /^Write-off recovered/);
+    await look(page, "contacts page with a recovery");
     expect(await balanceAfterSync(page, shop, customer)).toBe(1200);
+    await tap(page, "History");
+    await see(page, "Written off");
 
-    await tap(page, "Back");
-    await tap(page, "More");
-    await tap(page, "Find duplicates");
+    for (const name of ["Back", "Back"]) await tap(page, name);
+    await rare(page, "Find duplicates");
     await see(page, "Likely duplicates");
     await button(page, /^Zed Stores/).waitFor();
     await look(page, "contacts duplicates");
-});
-
-test("an import asks which of two columns is the balance", async () => {
-    const { owner } = await app.seed();
-    const page = await openImport(owner);
-    await importFile(page, "Name,Closing balance,Current balance\nAda,10,25\n");
-    await choose(page, "Current balance");
-    await tap(page, "Import 1");
-    expect(await openingsOf(page, owner)).toMatchObject([{ name: "Ada", amount: 2500 }]);
 });

@@ -1,6 +1,6 @@
 import { MANAGERS, OFFICE, create, reversing } from "../items.js";
 import { addCustomer } from "../shop.js";
-import { recordPayment, writeOff } from "../../../src/Api/contacts/payments.js";
+import { addNote, recordPayment, writeOff } from "../../../src/Api/contacts/payments.js";
 
 export default async ({ shop, here, stamp, customer, supplier, onCredit }) => {
     const money = { ...here, amount: 10, method: "cash", settles: [] };
@@ -16,6 +16,8 @@ export default async ({ shop, here, stamp, customer, supplier, onCredit }) => {
         "payment toSupplier": [OFFICE, { ...money, ...withSupplier, direction: "out" }],
         "payment float": [OFFICE, { ...money, direction: "in" }],
         writeOff: [MANAGERS, { ...here, ...withCustomer, amount: 10, settles }],
+        note: [MANAGERS, { ...here, ...withCustomer, amount: 10, settles: [], reason: "Fee" }],
+        "reverse note": [MANAGERS, reversing(await addNote(shop, { ...ten, amount: -1, reason: "Rebate" }))],
         "reverse payment": [OFFICE, reversing(await recordPayment(shop, ten))],
         "reverse writeOff": [MANAGERS, reversing(await writeOff(shop, ten))],
         "saveContact newCustomer": [MANAGERS, create(newCustomer)],
