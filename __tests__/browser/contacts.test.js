@@ -84,7 +84,8 @@ test("a round goes from the area's list through its reminders and its sheet to i
     for (const name of ["Skip", "Done", "Collection sheet"]) await tap(page, name);
     await see(page, "Tap a customer to record what they paid.");
     await look(page, "contacts sheet");
-    const printed = await printedBy(page, "Print");
+    await tap(page, "Print");
+const printed = await page.locator("iframe").getAttribute("srcdoc");
     expect(printed).toMatch(/Hill Road.*Ada Stores.*Bola Kiosk.*\$150\.00/s);
     expect(printed).not.toContain("Chidi");
 

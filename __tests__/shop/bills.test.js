@@ -160,7 +160,7 @@ test("records from before recoveries keep their balance, whole or as partial cop
         of(4, { kind: "payment", direction: "in", amount: 70, settles: [] }),
     ];
     const partial = whole.map(({ settles: named, amount, ...doc }) => ({
-        partial: true,
+        partial: true, movements: [], counts: [],
         entries: [{ ...doc, amount: named ? -amount : amount, bills: named?.length ? ["d1"] : null }],
     }));
     for (const docs of [whole, partial]) {

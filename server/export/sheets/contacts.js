@@ -34,6 +34,11 @@ export default (numbers, facts) => {
                 Reference: field("reference"),
             },
         },
+        notes: {
+            source: "documents",
+            kinds: ["note"],
+            columns: { ...heading, Amount: money("amount"), Reason: field("reason") },
+        },
         ledger: {
             source: "documents",
             parts: entriesOf,
