@@ -1,8 +1,5 @@
 import { saveBusiness } from "../../src/Api/business/business.js";
-import {
-    getAccount,
-    saveContact,
-} from "../../src/Api/contacts/contacts.js";
+import { getAccount, saveContact } from "../../src/Api/contacts/contacts.js";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
 import { listOpenBills } from "../../src/Api/contacts/ledger.js";
 import { button, fill, goTo, look, see, setUpApp, synced, tap } from "../support/browser.js";
@@ -57,8 +54,12 @@ test("a debt is written, and paid in full, in three taps each from the contact's
 
 test("a round goes from the area's list through its reminders and its sheet to its payments", async () => {
     const { owner: shop } = await app.seed();
-    await saveBusiness(shop, { howToPay: "M-Pesa till 555 123", methods: [{ id: "m_pesa", name: "M-Pesa" }] });
-    const debtor = (name, area, opening, openingDate, phone) => addCustomer(shop, { name, area, opening, openingDate, phone });
+    await saveBusiness(shop, {
+        howToPay: "M-Pesa till 555 123",
+        methods: [{ id: "m_pesa", name: "M-Pesa" }],
+    });
+    const debtor = (name, area, opening, openingDate, phone) =>
+        addCustomer(shop, { name, area, opening, openingDate, phone });
     const ada = await debtor("Ada Stores", "Hill Road", 12_000, "2025-01-01", "2025550101");
     const bola = await debtor("Bola Kiosk", "hill road", 3000, "2025-06-01", "2025550102");
     for (const name of ["Chidi", "Dayo", "Efe", "Femi", "Gozie"]) await debtor(name, "Quay", 700);
@@ -85,7 +86,7 @@ test("a round goes from the area's list through its reminders and its sheet to i
     await see(page, "Tap a customer to record what they paid.");
     await look(page, "contacts sheet");
     await tap(page, "Print");
-const printed = await page.locator("iframe").getAttribute("srcdoc");
+    const printed = await page.locator("iframe").getAttribute("srcdoc");
     expect(printed).toMatch(/Hill Road.*Ada Stores.*Bola Kiosk.*\$150\.00/s);
     expect(printed).not.toContain("Chidi");
 
@@ -96,10 +97,14 @@ const printed = await page.locator("iframe").getAttribute("srcdoc");
     await fill(page, "Reference", "QK71XY");
     await tap(page, "Save payment · $70.00");
     for (const text of ["M-Pesa", "QK71XY"]) await see(page, text);
-    for (const name of ["Done", /^Bola Kiosk/, "Save payment · $30.00", "Done"]) await tap(page, name);
+    for (const name of ["Done", /^Bola Kiosk/, "Save payment · $30.00", "Done"])
+        await tap(page, name);
     await button(page, /^Bola Kiosk/).waitFor({ state: "detached" });
     await button(page, /^Ada Stores.*\$50\.00/).waitFor();
-    expect([await balanceAfterSync(page, shop, ada), (await getAccount(shop, bola.id)).balance]).toEqual([5000, 0]);
+    expect([
+        await balanceAfterSync(page, shop, ada),
+        (await getAccount(shop, bola.id)).balance,
+    ]).toEqual([5000, 0]);
 });
 
 test("credit sales, a part payment of a ticked bill, the statement and a reversal", async () => {
@@ -166,7 +171,11 @@ test("a supplier is paid for a delivery", async () => {
 });
 
 test("a duplicate is merged, has its opening balance corrected, and is parted again", async () => {
-    const { shop } = await withDebtor([10], { phone: "202 555 0123", area: "Hill Road", opening: 500 });
+    const { shop } = await withDebtor([10], {
+        phone: "202 555 0123",
+        area: "Hill Road",
+        opening: 500,
+    });
     const page = await app.signIn(shop);
     await goTo(page, "Customers");
     await tap(page, "Add customer");
@@ -190,7 +199,10 @@ test("a duplicate is merged, has its opening balance corrected, and is parted ag
     await fill(page, "Opening balance (Hill Kiosk)", "-2");
     await tap(page, "Save");
     await see(page, "Type it without a minus, and choose who owes.");
-    await choose(page.getByRole("radiogroup", { name: "Who owes (Hill Kiosk)" }), "They are in credit");
+    await choose(
+        page.getByRole("radiogroup", { name: "Who owes (Hill Kiosk)" }),
+        "They are in credit",
+    );
     await look(page, "contacts openings");
     await tap(page, "Save");
     await see(page.getByTestId("balance"), "$13.00");

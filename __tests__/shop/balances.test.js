@@ -24,17 +24,28 @@ import { addCustomer, addProduct, here, sellUnits, withServer } from "../support
 const context = withServer();
 
 const ACTIONS = {
-    sell: ({ shop, product, customer, size, money }) => sellUnits(shop, product, size, { customer, date: money.date, tenders: { cash: (size % 2) * 30 } }),
+    sell: ({ shop, product, customer, size, money }) =>
+        sellUnits(shop, product, size, {
+            customer,
+            date: money.date,
+            tenders: { cash: (size % 2) * 30 },
+        }),
     pay: ({ shop, money }) => recordPayment(shop, money),
     payNewest: async ({ shop, money, customer }) => {
         const billIds = (await listOpenBills(shop, customer.id)).slice(-2).map(bill => bill.id);
         return recordPayment(shop, { ...money, billIds });
     },
     advance: ({ shop, money }) => recordPayment(shop, { ...money, advance: true }),
-    note: ({ shop, money, size }) => addNote(shop, { ...money, amount: (size - 5) * 40, reason: "Agreed" }),
+    note: ({ shop, money, size }) =>
+        addNote(shop, { ...money, amount: (size - 5) * 40, reason: "Agreed" }),
     refund: ({ shop, money }) => recordPayment(shop, { ...money, direction: "out" }),
     writeOff: async ({ shop, money, size }) =>
- writeOff(shop, size % 2 ? money : { ...money, amount: (await getStanding(shop, money.contactId)).balance }),
+        writeOff(
+            shop,
+            size % 2
+                ? money
+                : { ...money, amount: (await getStanding(shop, money.contactId)).balance },
+        ),
     opening: ({ shop, customer, size }) =>
         saveContact(shop, { id: customer.id, opening: (size - 4) * 90 }),
     reverse: ({ shop, earlier, size }) =>
@@ -51,8 +62,16 @@ const ACTIONS = {
 };
 
 const step = fc.record({
-    action: fc.constantFrom(...Object.keys(ACTIONS), "sell", "sell", "pay", "writeOff", "sync", "sync"),
- daysAgo: fc.constantFrom(0, 0, 0, 1, 3),
+    action: fc.constantFrom(
+        ...Object.keys(ACTIONS),
+        "sell",
+        "sell",
+        "pay",
+        "writeOff",
+        "sync",
+        "sync",
+    ),
+    daysAgo: fc.constantFrom(0, 0, 0, 1, 3),
     device: fc.nat(1),
     who: fc.nat(1),
     size: fc.integer({ min: 1, max: 9 }),
@@ -70,7 +89,9 @@ const booksOn = async shop => {
         const { opening, lines, closing } = await getStatement(shop, id);
         expect([opening, closing, standing.balance]).toEqual([0, balance, balance]);
         const then = rows.find(row => row.id === id) ?? { balance: 0, owed: 0 };
-        expect([(await getStatement(shop, id, { from: shop.today() })).opening, then.owed]).toEqual([then.balance, Math.max(0, then.balance)]);
+        expect([(await getStatement(shop, id, { from: shop.today() })).opening, then.owed]).toEqual(
+            [then.balance, Math.max(0, then.balance)],
+        );
         expect([sum(bills, bill => bill.open), sum(standing.ageing)]).toEqual(
             Array(2).fill(Math.max(0, balance)),
         );
@@ -99,7 +120,12 @@ test("any order of entries and syncs gives one balance everywhere", async () => 
             for (const { action, device, who, size, daysAgo } of steps) {
                 const shop = team.devices[device];
                 const [customer, other] = who ? customers : customers.toReversed();
-                const money = { contactId: customer.id, locationId: here(shop), amount: size * 70, date: addDays(shop.today(), -daysAgo) };
+                const money = {
+                    contactId: customer.id,
+                    locationId: here(shop),
+                    amount: size * 70,
+                    date: addDays(shop.today(), -daysAgo),
+                };
                 const earlier = made.at(-1 - (size % 3));
                 try {
                     const doc = await ACTIONS[action]({

@@ -57,36 +57,50 @@ test("a payment after a write-off recovers it, until it bounces; an advance does
         ...["recovery 500 = 500", "payment -600 = -100"],
         ...["reversal 600 = 500", "recovery -500 = 0", "payment -50 = -50"],
     ]);
-    expect([await a.gain(2), await a.gain(3), await a.status(sale)]).toEqual([500, -500, "writtenOff"]);
+    expect([await a.gain(2), await a.gain(3), await a.status(sale)]).toEqual([
+        500,
+        -500,
+        "writtenOff",
+    ]);
     await checkCaches(a.shop);
 });
 
-test.each([true, false])("a payment and a write-off made at once net out (paid first: %s)", async paidFirst => {
-    const a = await openAccount();
-    await a.pay(100);
-    await a.bill(500);
-    await a.bill(300);
-    const other = await a.team.addMember("manager");
-    await a.team.syncAll();
-    if (paidFirst) await a.pay(400, {}, other);
-    await a.giveUp(400);
-    if (!paidFirst) await a.pay(400, {}, other);
-    await a.team.syncAll();
-    const cashier = await a.team.addMember("cashier");
-    expect([await a.open(), await a.gain(1)]).toEqual([[300], 800]);
-    expect((await getAccount(cashier, a.contact.id)).balance).toBe(300);
-});
+test.each([true, false])(
+    "a payment and a write-off made at once net out (paid first: %s)",
+    async paidFirst => {
+        const a = await openAccount();
+        await a.pay(100);
+        await a.bill(500);
+        await a.bill(300);
+        const other = await a.team.addMember("manager");
+        await a.team.syncAll();
+        if (paidFirst) await a.pay(400, {}, other);
+        await a.giveUp(400);
+        if (!paidFirst) await a.pay(400, {}, other);
+        await a.team.syncAll();
+        const cashier = await a.team.addMember("cashier");
+        expect([await a.open(), await a.gain(1)]).toEqual([[300], 800]);
+        expect((await getAccount(cashier, a.contact.id)).balance).toBe(300);
+    },
+);
 
-test.each([true, false])("money for a voided sale is credit, not a recovery (written off first: %s)", async first => {
-    const a = await openAccount();
-    const [lost, wrong] = [await a.bill(300), await a.bill(500)];
-    await a.pay(100);
-    if (first) await a.giveUp(200);
-    await a.pay(500, { billIds: [wrong.id] });
-    if (!first) await a.giveUp(200);
-    await a.undo(wrong);
-    expect([await a.balance(), await a.status(lost), await a.gain(1)]).toEqual([-500, "writtenOff", 100]);
-});
+test.each([true, false])(
+    "money for a voided sale is credit, not a recovery (written off first: %s)",
+    async first => {
+        const a = await openAccount();
+        const [lost, wrong] = [await a.bill(300), await a.bill(500)];
+        await a.pay(100);
+        if (first) await a.giveUp(200);
+        await a.pay(500, { billIds: [wrong.id] });
+        if (!first) await a.giveUp(200);
+        await a.undo(wrong);
+        expect([await a.balance(), await a.status(lost), await a.gain(1)]).toEqual([
+            -500,
+            "writtenOff",
+            100,
+        ]);
+    },
+);
 
 test("an old slip reaches no later bill, prints its own day's balance, and recovers a later write-off", async () => {
     const a = await openAccount();
@@ -96,7 +110,9 @@ test("an old slip reaches no later bill, prints its own day's balance, and recov
     const newer = await a.bill(300);
     a.toDay(9);
     const slip = { date: march(5) };
-    await expect(a.pay(200, { ...slip, billIds: [newer.id] })).rejects.toMatchObject({ code: "beforeBill" });
+    await expect(a.pay(200, { ...slip, billIds: [newer.id] })).rejects.toMatchObject({
+        code: "beforeBill",
+    });
     const payment = await a.pay(200, slip);
     expect(payment).toMatchObject({ date: march(5), balanceBefore: 500 });
     expect(await listSettledBills(a.shop, payment.id)).toMatchObject([{ id: old.id, amount: 200 }]);
@@ -104,7 +120,9 @@ test("an old slip reaches no later bill, prints its own day's balance, and recov
 
     const year = { code: "impossibleYear" };
     await expect(a.pay(1, { date: "1926-03-05" })).rejects.toMatchObject(year);
-    await expect(a.pay(1, { date: "1926-03-05", contactId: null, direction: "in" })).rejects.toMatchObject(year);
+    await expect(
+        a.pay(1, { date: "1926-03-05", contactId: null, direction: "in" }),
+    ).rejects.toMatchObject(year);
     await expect(
         saveContact(a.shop, { id: a.contact.id, opening: 5, openingDate: "1026-03-01" }),
     ).rejects.toMatchObject({ ...year, field: "openingDate" });
@@ -122,7 +140,12 @@ test("figures of a past day ignore a later bounce, and lose a mistake and a corr
     await addNote(a.shop, { ...a.on, amount: -10, reason: "Rebate", date: march(2) });
 
     const period = { to: march(10) };
-    expect(await a.lines(period)).toEqual(["opening 90 = 90", "sale 500 = 590", "payment -60 = 530", "note -10 = 520"]);
+    expect(await a.lines(period)).toEqual([
+        "opening 90 = 90",
+        "sale 500 = 590",
+        "payment -60 = 530",
+        "note -10 = 520",
+    ]);
     const statement = await getStatement(a.shop, a.contact.id, period);
     expect(statement).toMatchObject({ agedOn: march(10), ageing: [0, 520, 0, 0, 0] });
     expect(statement.lines.find(line => line.id === cheque.id).reversedOn).toBe(march(20));
@@ -134,9 +157,14 @@ test("figures of a past day ignore a later bounce, and lose a mistake and a corr
 
 test("a sale that was partly paid down shows its whole total, and that payment", async () => {
     const a = await openAccount();
-    await sellUnits(a.shop, await addProduct(a.shop), 40, { customer: a.contact, tenders: { cash: 1500 } });
+    await sellUnits(a.shop, await addProduct(a.shop), 40, {
+        customer: a.contact,
+        tenders: { cash: 1500 },
+    });
     expect(await a.lines()).toEqual(["sale 4000 = 4000", "paidDown -1500 = 2500"]);
-    expect((await listAccountPayments(a.shop, a.on)).items).toMatchObject([{ amount: -1500, methods: ["cash"] }]);
+    expect((await listAccountPayments(a.shop, a.on)).items).toMatchObject([
+        { amount: -1500, methods: ["cash"] },
+    ]);
 });
 
 test("a usual sale or payment does not depend on the account's old entries", async () => {
@@ -151,7 +179,14 @@ test("a usual sale or payment does not depend on the account's old entries", asy
 });
 
 test("records from before recoveries keep their balance, whole or as partial copies", () => {
-    const of = (at, fields) => ({ id: `d${at}`, at, date: march(1), contactId: "c", party: "customer", ...fields });
+    const of = (at, fields) => ({
+        id: `d${at}`,
+        at,
+        date: march(1),
+        contactId: "c",
+        party: "customer",
+        ...fields,
+    });
     const settles = [{ id: "d1", contactId: "c", amount: 500 }];
     const whole = [
         of(1, { kind: "opening", amount: 500 }),
@@ -160,10 +195,18 @@ test("records from before recoveries keep their balance, whole or as partial cop
         of(4, { kind: "payment", direction: "in", amount: 70, settles: [] }),
     ];
     const partial = whole.map(({ settles: named, amount, ...doc }) => ({
-        partial: true, movements: [], counts: [],
-        entries: [{ ...doc, amount: named ? -amount : amount, bills: named?.length ? ["d1"] : null }],
+        partial: true,
+        movements: [],
+        counts: [],
+        entries: [
+            { ...doc, amount: named ? -amount : amount, bills: named?.length ? ["d1"] : null },
+        ],
     }));
     for (const docs of [whole, partial]) {
-        expect(replay(docs.map(toFormat3.document).flatMap(entriesOf))).toMatchObject({ balance: -570, bills: [], recoveries: [] });
+        expect(replay(docs.map(toFormat3.document).flatMap(entriesOf))).toMatchObject({
+            balance: -570,
+            bills: [],
+            recoveries: [],
+        });
     }
 });

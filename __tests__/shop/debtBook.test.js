@@ -1,8 +1,19 @@
-import { getContactToEdit, mergeContacts, saveContact, searchContacts, unmergeContact } from "../../src/Api/contacts/contacts.js";
+import {
+    getContactToEdit,
+    mergeContacts,
+    saveContact,
+    searchContacts,
+    unmergeContact,
+} from "../../src/Api/contacts/contacts.js";
 import { findLookalikes, listDuplicates, listMergedIn } from "../../src/Api/contacts/duplicates.js";
 import { getMonthlyTotals, listUsualProducts } from "../../src/Api/contacts/habits.js";
 import { historyGap, listAccountPayments, listHistory } from "../../src/Api/contacts/history.js";
-import { getOwed, getStanding, getStatement, listSettledBills } from "../../src/Api/contacts/ledger.js";
+import {
+    getOwed,
+    getStanding,
+    getStatement,
+    listSettledBills,
+} from "../../src/Api/contacts/ledger.js";
 import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import { listAreas } from "../../src/Api/contacts/rounds.js";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
@@ -81,18 +92,24 @@ test("a kept contact is restored, borrows its duplicate's details and is found b
     const kept = await addCustomer(shop, { name: "Ada", phone: "202 555 0100", archived: true });
     const details = { name: "Zebra Stores", phone: "202 555 0177", area: "Quay", creditLimit: 900 };
     const twin = await addCustomer(shop, { ...details, opening: 500 });
-    const found = async options => names((await searchContacts(shop, { kind: "customer", ...options })).items);
+    const found = async options =>
+        names((await searchContacts(shop, { kind: "customer", ...options })).items);
     await mergeContacts(shop, { fromId: twin.id, intoId: kept.id });
     await saveContact(shop, { id: kept.id, notes: "Pays on Fridays" });
 
     for (const options of [{ query: "zebra" }, { query: "555 0177" }, { area: "quay" }])
         expect(await found(options)).toBe("Ada");
-    expect(await getStanding(shop, kept.id)).toMatchObject({ phone2: "+12025550177", creditLeft: 400 });
+    expect(await getStanding(shop, kept.id)).toMatchObject({
+        phone2: "+12025550177",
+        creditLeft: 400,
+    });
     const { contact, openings } = await getContactToEdit(shop, kept.id);
     expect([contact.area, names(openings)]).toEqual([undefined, "Zebra Stores"]);
 
     await unmergeContact(shop, twin.id);
-    expect([await found({ query: "zebra" }), await found({ area: "Quay" })]).toEqual(Array(2).fill("Zebra Stores"));
+    expect([await found({ query: "zebra" }), await found({ area: "Quay" })]).toEqual(
+        Array(2).fill("Zebra Stores"),
+    );
     expect((await getStanding(shop, kept.id)).creditLeft).toBeNull();
 });
 
@@ -120,11 +137,19 @@ test("history is searched by product, invoice number and reference", async () =>
         await recordPayment(shop, { contactId, locationId: here(shop), amount: 5, reference });
 
     const search = async (list, query) => (await list(shop, { contactId, query })).items;
-    expect(await search(listHistory, "CREME")).toMatchObject([{ found: [{ qty: 2000, price: 35 }] }]);
+    expect(await search(listHistory, "CREME")).toMatchObject([
+        { found: [{ qty: 2000, price: 35 }] },
+    ]);
     expect(await search(listHistory, "inv-77")).toMatchObject([{ invoiceNumber: "INV-77" }]);
     expect(await search(listHistory, "%")).toEqual([]);
-    expect(await search(listAccountPayments, "cheque")).toMatchObject([{ reference: "Cheque 0042" }]);
-    const data = { statement: await getStatement(shop, contactId), period: {}, business: shop.business };
+    expect(await search(listAccountPayments, "cheque")).toMatchObject([
+        { reference: "Cheque 0042" },
+    ]);
+    const data = {
+        statement: await getStatement(shop, contactId),
+        period: {},
+        business: shop.business,
+    };
     const paper = JSON.stringify(statementContent(data, formatFor(shop.business, "en-US")));
     expect(paper).toMatch(/Invoice INV-77.*Cash · Cheque 0042/);
 });

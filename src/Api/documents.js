@@ -26,7 +26,7 @@ export const statusAdder = shop => {
     return (doc, { reversed, open, writtenOff }) => {
         doc.reversed = reversed === 1;
         doc.open = open ?? 0;
-doc.writtenOff = writtenOff ?? 0;
+        doc.writtenOff = writtenOff ?? 0;
         if (doc.kind !== "sale" && doc.kind !== "delivery") return doc;
         const known = historyReady || doc.paid === doc.total;
         doc.status = doc.reversed ? "voided" : known ? billStatus(doc, today) : null;
@@ -50,7 +50,8 @@ export const getDocument = async (shop, id) => {
     if (!stored) return null;
     const own = withStatus(shop)(stored);
     const { kind, date, reversed } = own;
-    if (!mayOpen(shop, own)) return { id, kind, date, reversed, partial: true, reversal: null, returns: [] };
+    if (!mayOpen(shop, own))
+        return { id, kind, date, reversed, partial: true, reversal: null, returns: [] };
     const linked = await linkedDocuments(shop.db, id);
     return {
         ...own,

@@ -32,7 +32,11 @@ export const balancesContent = (balances, format) => {
         ...heading(t(`${kind}.balances`), balances, format),
         table: {
             labelled: true,
-            columns: [{ label: t(`${kind}.one`) }, { label: t("overdue") }, figure("paper.balance")],
+            columns: [
+                { label: t(`${kind}.one`) },
+                { label: t("overdue") },
+                figure("paper.balance"),
+            ],
             rows: rows.map(row => [
                 { text: row.name, note: dotted(format.phone(row.phone), row.area) },
                 lateness(row).join("; "),
@@ -68,7 +72,10 @@ export const collectionContent = (balances, format) => ({
             ...["overdue", "paper.balance", "round.collected"].map(figure),
         ],
         rows: balances.rows.map(row => [
-            { text: row.name, note: dotted(format.phone(row.phone), row.address, !balances.area && row.area) },
+            {
+                text: row.name,
+                note: dotted(format.phone(row.phone), row.address, !balances.area && row.area),
+            },
             { text: "", note: billTexts(row.bills, MOST_BILLS, row.kind, format).join("\n") },
             row.overdue > 0 ? format.money(row.overdue) : "",
             format.money(row.balance),

@@ -20,7 +20,10 @@ const nameKey = ({ kind, amount }, party) => {
 /** "Sale A-12", "Reversed: Payment A-P3": a ledger entry of a customer or supplier, in words. */
 export const entryName = (entry, party) => {
     const { targetKind: kind, number, amount } = entry;
-    if (kind) return t("entries.reversalOf", { entry: entryName({ kind, number, amount: -amount }, party) });
+    if (kind)
+        return t("entries.reversalOf", {
+            entry: entryName({ kind, number, amount: -amount }, party),
+        });
     return [t(`entries.${nameKey(entry, party)}`), number].filter(Boolean).join(" ");
 };
 
@@ -38,9 +41,12 @@ export const lineDetails = ({ note, invoiceNumber, methods, reference, reversedO
 
 /** A line of text for each of the `most` oldest open bills, and one for all the others. */
 export const billTexts = (bills, most, party, format) => {
-    const texts = bills.slice(0, most).map(
-        bill => `${entryName(bill, party)}, ${format.date(bill.date)}: ${format.money(bill.open)}`,
-    );
+    const texts = bills
+        .slice(0, most)
+        .map(
+            bill =>
+                `${entryName(bill, party)}, ${format.date(bill.date)}: ${format.money(bill.open)}`,
+        );
     const others = bills.slice(most);
     if (others.length === 0) return texts;
     const amount = format.money(sum(others, bill => bill.open));

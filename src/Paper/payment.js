@@ -12,7 +12,10 @@ const balancePairs = (doc, recovered, format) => {
     return [
         { label: t("receipt.before"), value: balanceText(doc.balanceBefore, format) },
         putBack > 0 && { label: t("receipt.recovered"), value: format.money(putBack) },
-        { label: t("receipt.after"), value: balanceText(doc.balanceBefore + change + putBack, format) },
+        {
+            label: t("receipt.after"),
+            value: balanceText(doc.balanceBefore + change + putBack, format),
+        },
     ].filter(Boolean);
 };
 
@@ -45,7 +48,9 @@ export const paymentContent = ({ doc, bills, recovered, maker }, format) => {
                 format.money(bill.amount),
             ]),
         },
-        totals: [{ label: t("payment.amount"), value: format.money(Math.abs(doc.amount)), strong: true }],
+        totals: [
+            { label: t("payment.amount"), value: format.money(Math.abs(doc.amount)), strong: true },
+        ],
         summary: balancePairs(doc, recovered, format),
     };
 };

@@ -10,13 +10,20 @@ export const statementContent = ({ statement, period, today, business }, format)
         format.date(line.date),
         {
             text: entryName(line, account.kind),
-            note: dotted(lineDetails(line, format), line.due && `${t("paper.due")} ${format.date(line.due)}`),
+            note: dotted(
+                lineDetails(line, format),
+                line.due && `${t("paper.due")} ${format.date(line.due)}`,
+            ),
         },
         line.amount > 0 ? format.money(line.amount) : "",
         line.amount < 0 ? format.money(-line.amount) : "",
         balanceText(line.balance, format),
     ];
-    const open = { label: t("paper.openOn", { date: format.date(agedOn) }), value: format.money(owed), strong: true };
+    const open = {
+        label: t("paper.openOn", { date: format.date(agedOn) }),
+        value: format.money(owed),
+        strong: true,
+    };
     return {
         name: `${t("statement.title")} ${account.name}`,
         title: t("statement.title"),
@@ -36,11 +43,19 @@ export const statementContent = ({ statement, period, today, business }, format)
                 ...["billed", "credited", "balance"].map(figure),
             ],
             rows: [
-                [format.date(period.from), t("statement.opening"), "", "", balanceText(opening, format)],
+                [
+                    format.date(period.from),
+                    t("statement.opening"),
+                    "",
+                    "",
+                    balanceText(opening, format),
+                ],
                 ...lines.filter(line => !line.mistaken).map(rowOf),
             ],
         },
-        totals: [{ label: t("statement.closing"), value: balanceText(closing, format), strong: true }],
+        totals: [
+            { label: t("statement.closing"), value: balanceText(closing, format), strong: true },
+        ],
         summary: owed > 0 ? [open, ...ageingPairs(ageing, format)] : [],
         footer: account.kind === "customer" && closing > 0 && howToPayText(business),
     };

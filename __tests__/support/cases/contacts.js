@@ -17,7 +17,10 @@ export default async ({ shop, here, stamp, customer, supplier, onCredit }) => {
         "payment float": [OFFICE, { ...money, direction: "in" }],
         writeOff: [MANAGERS, { ...here, ...withCustomer, amount: 10, settles }],
         note: [MANAGERS, { ...here, ...withCustomer, amount: 10, settles: [], reason: "Fee" }],
-        "reverse note": [MANAGERS, reversing(await addNote(shop, { ...ten, amount: -1, reason: "Rebate" }))],
+        "reverse note": [
+            MANAGERS,
+            reversing(await addNote(shop, { ...ten, amount: -1, reason: "Rebate" })),
+        ],
         "reverse payment": [OFFICE, reversing(await recordPayment(shop, ten))],
         "reverse writeOff": [MANAGERS, reversing(await writeOff(shop, ten))],
         "saveContact newCustomer": [MANAGERS, create(newCustomer)],

@@ -23,7 +23,10 @@ const HAS_MOVED = `(borrowed IS NOT NULL
 const accountsToRead = (shop, { kind, area, date }) => {
     const { sql, params } = accountsIn(shop, { kind, area });
     if (date >= shop.today())
-        return shop.db.all(`SELECT id, 0 AS moved FROM contacts WHERE ${sql} AND balance <> 0`, params);
+        return shop.db.all(
+            `SELECT id, 0 AS moved FROM contacts WHERE ${sql} AND balance <> 0`,
+            params,
+        );
     return shop.db.all(
         `SELECT id, ${HAS_MOVED} AS moved FROM contacts WHERE ${sql} AND (balance <> 0 OR moved)`,
         [date, ...params],
@@ -41,11 +44,18 @@ const readBatch = async (db, batch, date) => {
     );
     const bills = groupBy(stored, bill => bill.accountId);
     const wanted = [...idsOf(0), ...[...then.keys()].filter(id => then.get(id).balance !== 0)];
-    const rows = await db.all(`SELECT ${CONTACT_COLUMNS}, sortName FROM contacts WHERE id ${IN_LIST}`, [list(wanted)]);
+    const rows = await db.all(
+        `SELECT ${CONTACT_COLUMNS}, sortName FROM contacts WHERE id ${IN_LIST}`,
+        [list(wanted)],
+    );
     return rows.map(row => {
         const account = contactOf(row);
         const own = then.get(account.id) ?? { ...account, bills: bills.get(account.id) ?? [] };
-        const figures = { balance: own.balance, bills: own.bills, oldestDue: oldestDueOf(own.bills) };
+        const figures = {
+            balance: own.balance,
+            bills: own.bills,
+            oldestDue: oldestDueOf(own.bills),
+        };
         return Object.assign(account, figures, { sortName: row.sortName });
     });
 };

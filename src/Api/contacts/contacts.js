@@ -90,7 +90,10 @@ export const getContactToEdit = async (shop, id) => {
         all.push({ id: one.id, name: one.name, opening: await getOpening(shop, one.id) });
     }
     const inForce = all.filter(one => one.opening?.amount);
-    return { contact: visible(shop, contact), openings: inForce.length > 0 ? inForce : all.slice(0, 1) };
+    return {
+        contact: visible(shop, contact),
+        openings: inForce.length > 0 ? inForce : all.slice(0, 1),
+    };
 };
 
 /** Creates a contact or, given `id`, edits it. `opening` is an amount of either sign, on `openingDate`. */

@@ -20,7 +20,11 @@ const SEARCHED_AT_ONCE = 200;
 
 /** The SQL condition for an account's documents of one kind in a period; the kind is bound last. */
 export const historyScope = async (shop, { contactId, ...period }) => {
-    const { id: accountId, kind, contactIds: ids } = visible(shop, await accountOf(shop.db, contactId));
+    const {
+        id: accountId,
+        kind,
+        contactIds: ids,
+    } = visible(shop, await accountOf(shop.db, contactId));
     const maker = byPerson(shop.can("seeAllSales") ? null : shop.personId);
     return {
         ...KINDS[kind],
@@ -93,7 +97,8 @@ export const listHistory = async (shop, options) => {
     if (words.length === 0) return pagedSql(shop.db, options, query, values, itemOf);
     return searched(
         options,
-        ({ offset, limit }) => shop.db.all(`${query} ${LIMIT} OFFSET ?`, [...values, limit, offset]),
+        ({ offset, limit }) =>
+            shop.db.all(`${query} ${LIMIT} OFFSET ?`, [...values, limit, offset]),
         rows => withWords(shop.db, rows.map(itemOf), words),
     );
 };
@@ -119,7 +124,9 @@ export const listAccountPayments = async (shop, options) => {
     const lineOf = entry => (entry.paid ? paidDownOf(entry) : entry);
     const words = wordsOf(options.query ?? "");
     if (words.length === 0) return paged(options, read, lineOf);
-    return searched(options, read, rows => rows.map(lineOf).filter(line => lineMatches(line, words)));
+    return searched(options, read, rows =>
+        rows.map(lineOf).filter(line => lineMatches(line, words)),
+    );
 };
 
 /** Why this member's purchase history is only a part: "ownSales", "ownLocations" or null. */

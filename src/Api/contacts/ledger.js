@@ -17,7 +17,9 @@ export const listOpenBills = async (shop, contactId) =>
     );
 
 const duesOf = (db, accountId) =>
-    db.all("SELECT due, sum(open) AS open FROM bills WHERE accountId = ? GROUP BY due", [accountId]);
+    db.all("SELECT due, sum(open) AS open FROM bills WHERE accountId = ? GROUP BY due", [
+        accountId,
+    ]);
 
 /**
  * The account with its `ageing`, `overdue`, `creditLeft` (null without a limit), and what is
@@ -49,7 +51,9 @@ export const getOwed = async (shop, kind, { area, date = shop.today() } = {}) =>
 export const listLatestLines = (shop, contactId, count) =>
     shop.db.transaction(async tx => {
         const { balance } = visible(shop, await readAccount(tx, contactId));
-        const entries = await readEntries(shop, tx, await accountOf(tx, contactId), { limit: count });
+        const entries = await readEntries(shop, tx, await accountOf(tx, contactId), {
+            limit: count,
+        });
         return countedBack(entries, balance).lines;
     });
 
@@ -68,7 +72,10 @@ export const getStatement = async (shop, contactId, { from, to } = {}) => {
             isPast
                 ? await accountOn(tx, now.id, to)
                 : { balance: now.balance, bills: await duesOf(tx, now.id) },
-            await readEntries(shop, tx, await accountOf(tx, now.id), { from, to: isPast ? to : null }),
+            await readEntries(shop, tx, await accountOf(tx, now.id), {
+                from,
+                to: isPast ? to : null,
+            }),
         ];
     });
     const { lines, opening } = countedBack(entries, end.balance);

@@ -72,7 +72,18 @@ export const readEntries = async (shop, db, account, options) => {
 };
 
 const beside = ({ id, number, date, at, hidden, mistaken }, kind, amount) => {
-    return { key: `${id} ${kind}`, id, kind, number, date, at, hidden, mistaken, amount, methods: [] };
+    return {
+        key: `${id} ${kind}`,
+        id,
+        kind,
+        number,
+        date,
+        at,
+        hidden,
+        mistaken,
+        amount,
+        methods: [],
+    };
 };
 
 /** What was paid at the till on a sale whose rest went on credit. */

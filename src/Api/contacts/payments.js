@@ -27,7 +27,12 @@ const billsFor = async (shop, tx, account, { amount, billIds = [], date }) => {
     if (!(date < shop.today())) return bills;
 
     needHistory(shop);
-    insist(first.every(bill => bill.date <= date), "beforeBill", {}, "date");
+    insist(
+        first.every(bill => bill.date <= date),
+        "beforeBill",
+        {},
+        "date",
+    );
     const openNow = new Map(open.map(bill => [bill.id, bill.open]));
     const settledSince = (await accountOn(tx, account.id, date)).bills.map(bill => ({
         ...bill,

@@ -34,7 +34,11 @@ const recompute = async (change, ids) => {
     const entries = await entriesByAccount(tx, ids);
     const accounts = [...entries].map(([id, own]) => ({ id, party: own[0].party, ...replay(own) }));
     const figures = accounts.map(({ id, balance, bills }) => [id, balance, oldestDueOf(bills)]);
-    await replaceBills(tx, ids, accounts.flatMap(account => account.bills));
+    await replaceBills(
+        tx,
+        ids,
+        accounts.flatMap(account => account.bills),
+    );
     await replaceWriteOffs(change, ids, accounts);
     await tx.run(
         `UPDATE contacts SET balance = 0, oldestDue = NULL WHERE id ${IN_LIST} AND balance <> 0`,

@@ -8,7 +8,9 @@ import { writtenOffOf } from "./writeOffs.js";
 // The cache of open bills. Triggers keep `dues` in step with its inserts and deletes, so a bill
 // that changes is deleted and inserted again.
 
-const COLUMNS = "accountId id contactId party kind number date at due amount open claimed".split(" ");
+const COLUMNS = "accountId id contactId party kind number date at due amount open claimed".split(
+    " ",
+);
 
 const rowOf = bill => COLUMNS.map(column => bill[column]);
 
@@ -31,7 +33,11 @@ export const replaceBills = async (tx, accountIds, bills) => {
         `SELECT json_array(${COLUMNS}) AS bill FROM bills WHERE accountId ${IN_LIST}`,
         [list(accountIds)],
     );
-    await rewrite(tx, stored.map(({ bill }) => bill), bills);
+    await rewrite(
+        tx,
+        stored.map(({ bill }) => bill),
+        bills,
+    );
 };
 
 /** The open bills that a credit of `amount` can reach, oldest first: the oldest ones, and `ids`. */
@@ -71,13 +77,22 @@ const carryOn = async (tx, account, parts) => {
     const entries = inTimeOrder(parts);
     if (entries.some(entry => entry.reverses || entry.kind === "writeOff")) return false;
     if (!(await areLatest(tx, account.id, entries[0], parts.length))) return false;
-    const state = await stateFor(tx, account, entries.filter(entry => entry.amount < 0));
+    const state = await stateFor(
+        tx,
+        account,
+        entries.filter(entry => entry.amount < 0),
+    );
     const book = new BillBook(state);
-    for (const entry of entries) book.post({ ...entry, accountId: account.id, party: account.kind });
+    for (const entry of entries)
+        book.post({ ...entry, accountId: account.id, party: account.kind });
     if (book.recovered > 0) return false;
 
     const bills = [...book.open];
-    await rewrite(tx, state.bills.map(bill => JSON.stringify(rowOf(bill))), bills);
+    await rewrite(
+        tx,
+        state.bills.map(bill => JSON.stringify(rowOf(bill))),
+        bills,
+    );
     const { due } =
         state.bills.length > 0
             ? await tx.get("SELECT min(due) AS due FROM bills WHERE accountId = ?", [account.id])

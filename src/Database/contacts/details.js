@@ -31,7 +31,9 @@ export const refreshDetails = async (tx, ids = []) => {
         if (Object.keys(columns).every(name => columns[name] === stored[name])) continue;
         const update = "UPDATE contacts SET search = ?, area = ?, borrowed = ? WHERE key = ?";
         await tx.run(update, [...Object.values(columns), stored.key]);
-        await tx.run(`DELETE FROM ${stored.kind}Search WHERE rowid = CAST(? AS INTEGER)`, [stored.key]);
+        await tx.run(`DELETE FROM ${stored.kind}Search WHERE rowid = CAST(? AS INTEGER)`, [
+            stored.key,
+        ]);
         changed[stored.kind].push(stored.key);
     }
     for (const [kind, keys] of Object.entries(changed)) {

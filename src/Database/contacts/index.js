@@ -25,11 +25,11 @@ export const caches = [
         post: postEntries,
         finish: settleAccounts,
         async rebuilt(change) {
- const { tx } = change;
- change.entries = [];
+            const { tx } = change;
+            change.entries = [];
             await tx.run("UPDATE contacts SET balance = 0, oldestDue = NULL");
             await replayAccounts(change, await activeContactIds(tx));
-await refreshDetails(tx);
+            await refreshDetails(tx);
         },
     },
 ];

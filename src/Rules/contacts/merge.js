@@ -53,7 +53,9 @@ export const borrowedDetails = (kept, others) => {
         if (lender) borrowed[name] = lender[name];
     }
     const phonesOf = contact => PHONES.map(name => contact[name]).filter(Boolean);
-    const spare = [...new Set(others.flatMap(phonesOf))].filter(one => !phonesOf(kept).includes(one));
+    const spare = [...new Set(others.flatMap(phonesOf))].filter(
+        one => !phonesOf(kept).includes(one),
+    );
     for (const name of PHONES) if (!kept[name] && spare.length > 0) borrowed[name] = spare.shift();
     return borrowed;
 };

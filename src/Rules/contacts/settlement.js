@@ -15,7 +15,12 @@ export const ledgerFields = {
     amount: f.positiveAmount,
     /** Its share of each bill that it reached when it was made. bills.js explains `claimed`. */
     settles: f.list(
-        v.strictObject({ id: f.recordId, contactId: f.id, amount: f.amount, claimed: v.optional(f.amount) }),
+        v.strictObject({
+            id: f.recordId,
+            contactId: f.id,
+            amount: f.amount,
+            claimed: v.optional(f.amount),
+        }),
         LIMITS.billsPerEntry,
     ),
 };

@@ -20,7 +20,13 @@ const checkClearable = async (world, share, effects) => {
 };
 
 const writeOff = {
-    schema: v.strictObject({ ...ledgerFields, contactId: f.id, party: f.party, reason: p.note, noRecovery: f.flag }),
+    schema: v.strictObject({
+        ...ledgerFields,
+        contactId: f.id,
+        party: f.party,
+        reason: p.note,
+        noRecovery: f.flag,
+    }),
     needs: "editContacts",
     async run(world, id, payload, effects) {
         await checkAccounts(world, payload);

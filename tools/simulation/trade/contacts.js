@@ -53,15 +53,15 @@ export const trade = (shop, choices) => {
                     "'payment', 'writeOff', 'note', 'delivery', 'supplierReturn'",
                 );
                 return reverse(shop, { targetId, reason: "Wrong", mistake: oneIn(2) });
-},
-],
+            },
+        ],
         [
             1,
             () =>
                 saveContact(shop, {
                     kind: pick(["customer", "supplier"]),
                     name: `Shop ${between(1, 99)}`,
-area: pick(["Hill", "Quay", null]),
+                    area: pick(["Hill", "Quay", null]),
                 }),
         ],
         [
@@ -109,4 +109,6 @@ export const check = async (shop, { documents, rows }) => {
         assert.equal((await getOwed(shop, kind)).owed, owed[kind]);
 };
 
-export const caches = { accounts: "SELECT id, rootId, balance, oldestDue, search, area, borrowed FROM contacts" };
+export const caches = {
+    accounts: "SELECT id, rootId, balance, oldestDue, search, area, borrowed FROM contacts",
+};

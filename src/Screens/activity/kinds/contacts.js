@@ -9,7 +9,14 @@ export default {
             context: doc.contactName ? undefined : "plain",
         }),
         amount: doc.amount,
-        details: [dotted(doc.number, format.method(doc.method), doc.reference, doc.advance && t("advance"))],
+        details: [
+            dotted(
+                doc.number,
+                format.method(doc.method),
+                doc.reference,
+                doc.advance && t("advance"),
+            ),
+        ],
         opens: ["PaymentReceipt", doc.id],
     }),
     writeOff: (doc, { t }) => ({

@@ -56,7 +56,10 @@ const ContactForm = ({ contact, openings }) => {
             const save = (fields, part) =>
                 saveContact(shop, { ...fields, ...part?.fields }).catch(part?.rethrow);
             const details = Object.fromEntries(FIELDS.map(name => [name, form.changed[name]]));
-            const saved = await save({ ...details, ...(id ? { id } : { kind, name: values.name }) }, own);
+            const saved = await save(
+                { ...details, ...(id ? { id } : { kind, name: values.name }) },
+                own,
+            );
             for (const other of changed) if (other !== own) await save({ id: other.id }, other);
             toast(t("saved"));
             if (id) navigation.goBack();
@@ -85,13 +88,27 @@ const ContactForm = ({ contact, openings }) => {
             <AreaField kind={kind} {...form.field("area")} />
             {shop.can("editContacts") && (
                 <>
-{levels.length > 0 && (<SelectField options={[{ value: null, label: t("form.ordinaryPrices") }, ...namedOptions(levels)]} {...field("levelId")} />)}
+                    {levels.length > 0 && (
+                        <SelectField
+                            options={[
+                                { value: null, label: t("form.ordinaryPrices") },
+                                ...namedOptions(levels),
+                            ]}
+                            {...field("levelId")}
+                        />
+                    )}
                     <Text role="heading" aria-level={2} variant="heading">
                         {t("form.credit")}
                     </Text>
-{openings.map((holder, n) => (
-<OpeningFields key={holder.id ?? n} form={form} n={n} kind={kind} name={(openings.length > 1 || holder.id !== id) && holder.name} />
-))}
+                    {openings.map((holder, n) => (
+                        <OpeningFields
+                            key={holder.id ?? n}
+                            form={form}
+                            n={n}
+                            kind={kind}
+                            name={(openings.length > 1 || holder.id !== id) && holder.name}
+                        />
+                    ))}
                     <AmountField hint={t("form.limitHint")} {...field("creditLimit")} />
                     <TextField
                         kind="integer"

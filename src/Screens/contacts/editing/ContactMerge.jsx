@@ -1,6 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getAccount, getOpening, mergeContacts, saveContact, unmergeContact } from "../../../Api/contacts/contacts";
+import {
+    getAccount,
+    getOpening,
+    mergeContacts,
+    saveContact,
+    unmergeContact,
+} from "../../../Api/contacts/contacts";
 import { findLookalikes, listMergedIn } from "../../../Api/contacts/duplicates";
 import { Button, Card, confirm, ListRow, Loaded, Notice, Page, toast } from "../../../Components";
 import { useAction, useFormat, useShop, useShopQuery } from "../../../Hooks";
@@ -26,7 +32,10 @@ const Merges = ({ kept, suggested, merged }) => {
         if (!amount || amount !== (await getOpening(shop, kept.id))?.amount) return false;
         return confirm({
             title: t("twice"),
-            message: t("twiceMessage", { amount: format.money(Math.abs(amount)), name: other.name }),
+            message: t("twiceMessage", {
+                amount: format.money(Math.abs(amount)),
+                name: other.name,
+            }),
             confirmLabel: t("once"),
             cancelLabel: t("both"),
         });
@@ -39,7 +48,12 @@ const Merges = ({ kept, suggested, merged }) => {
         });
         const question = {
             title: t("confirm", { from: other.name, into: kept.name }),
-            message: [t("result", { balance: together.text }), kept.archived && !other.archived && t("restores", { name: kept.name })].filter(Boolean).join(" "),
+            message: [
+                t("result", { balance: together.text }),
+                kept.archived && !other.archived && t("restores", { name: kept.name }),
+            ]
+                .filter(Boolean)
+                .join(" "),
             confirmLabel: t("title"),
         };
         if (!(await confirm(question))) return undefined;

@@ -12,11 +12,23 @@ const OpeningFields = ({ form, n, kind, name }) => {
     const sides = ["owes", "ahead"].map(value => ({ value, label: t(`${kind}.${value}`) }));
     return (
         <>
-            <AmountField label={labelOf("fields.opening")} hint={t("form.openingHint")} {...form.field(amount)} />
+            <AmountField
+                label={labelOf("fields.opening")}
+                hint={t("form.openingHint")}
+                {...form.field(amount)}
+            />
             {Boolean(form.values[amount]) && (
                 <>
-                    <ChoiceField label={labelOf("form.side")} options={sides} {...form.field(side)} />
-                    <DateField label={labelOf("fields.openingDate")} max={today} {...form.field(date)} />
+                    <ChoiceField
+                        label={labelOf("form.side")}
+                        options={sides}
+                        {...form.field(side)}
+                    />
+                    <DateField
+                        label={labelOf("fields.openingDate")}
+                        max={today}
+                        {...form.field(date)}
+                    />
                 </>
             )}
         </>

@@ -2,7 +2,11 @@ import { insist } from "../../../Rules/Refusal";
 
 // A merged account can have several opening balances. The form numbers their fields.
 
-export const openingNames = n => ({ amount: `opening${n}`, side: `side${n}`, date: `openingDate${n}` });
+export const openingNames = n => ({
+    amount: `opening${n}`,
+    side: `side${n}`,
+    date: `openingDate${n}`,
+});
 
 export const openingTypes = openings =>
     Object.fromEntries(openings.map((_, n) => [openingNames(n).amount, "amount"]));

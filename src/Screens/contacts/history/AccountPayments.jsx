@@ -6,7 +6,11 @@ import StatementLine from "../statement/StatementLine";
 
 const AccountPayments = ({ account, scope }) => {
     const { t } = useTranslation("contacts");
-    const empty = { icon: "cash", title: t("history.noPayments"), hint: scope.from && t("history.widen") };
+    const empty = {
+        icon: "cash",
+        title: t("history.noPayments"),
+        hint: scope.from && t("history.widen"),
+    };
     return (
         <PagedList
             query={usePagedQuery(listAccountPayments, scope)}

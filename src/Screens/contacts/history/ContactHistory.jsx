@@ -30,9 +30,20 @@ const ContactHistory = ({ route }) => {
                 value={tab}
                 onChange={show}
             />
-            {tab !== "usual" && (<>
-<SearchBox placeholder={t(tab === "bought" ? `${query.data.kind}.searchHistory` : "history.searchPayments")} value={text} onChange={setText} />
-<DateRange allowAll value={range} onChange={setRange} /></>)}
+            {tab !== "usual" && (
+                <>
+                    <SearchBox
+                        placeholder={t(
+                            tab === "bought"
+                                ? `${query.data.kind}.searchHistory`
+                                : "history.searchPayments",
+                        )}
+                        value={text}
+                        onChange={setText}
+                    />
+                    <DateRange allowAll value={range} onChange={setRange} />
+                </>
+            )}
         </>
     );
     return (
@@ -46,8 +57,13 @@ const ContactHistory = ({ route }) => {
                 {account => (
                     <Shown
                         account={account}
-                        scope={{ contactId: account.id, from: range.from, to: range.to, query: text.trim() }}
-onProduct={name => show("bought", name)}
+                        scope={{
+                            contactId: account.id,
+                            from: range.from,
+                            to: range.to,
+                            query: text.trim(),
+                        }}
+                        onProduct={name => show("bought", name)}
                     />
                 )}
             </Loaded>

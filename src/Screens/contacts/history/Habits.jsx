@@ -36,7 +36,7 @@ const Habits = ({ account, onProduct }) => {
                 date: format.date(date),
             })}
             value={format.money(price)}
-onPress={() => onProduct(name)}
+            onPress={() => onProduct(name)}
         />
     );
     return (

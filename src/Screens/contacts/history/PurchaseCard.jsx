@@ -32,9 +32,15 @@ const PurchaseCard = ({ doc, account }) => {
                 }
                 onPress={() => navigate(isSale ? "Receipt" : "Delivery", { id })}
             />
-{doc.found?.map((line, n) => (
-<Text key={n} variant="label">{t("history.found", { name: line.name, qty: lineQuantity(format, line), price: format.money(line.price) })}</Text>
-))}
+            {doc.found?.map((line, n) => (
+                <Text key={n} variant="label">
+                    {t("history.found", {
+                        name: line.name,
+                        qty: lineQuantity(format, line),
+                        price: format.money(line.price),
+                    })}
+                </Text>
+            ))}
             <Row spread wrap>
                 {status && <Pill {...statusPill(doc)} />}
                 {isSale && !account.archived && shop.can("sell") && (

@@ -11,7 +11,8 @@ const Purchases = ({ account, scope }) => {
     const format = useFormat();
     const query = usePagedQuery(listHistory, scope);
     const { data: totals } = useSteadyQuery(!scope.query && getHistoryTotals, scope);
-    const figures = historyReady && !scope.query &&
+    const figures = historyReady &&
+        !scope.query &&
         totals && [
             { label: t(`${account.kind}.bought`), value: format.count(totals.count) },
             {
@@ -28,11 +29,13 @@ const Purchases = ({ account, scope }) => {
                     <HistoryGap />
                 </>
             }
-            empty={!scope.query && {
-                icon: "receipt-text-outline",
-                title: t(`${account.kind}.noHistory`),
-                hint: scope.from && t("history.widen"),
-            }}
+            empty={
+                !scope.query && {
+                    icon: "receipt-text-outline",
+                    title: t(`${account.kind}.noHistory`),
+                    hint: scope.from && t("history.widen"),
+                }
+            }
             renderItem={doc => <PurchaseCard doc={doc} account={account} />}
         />
     );

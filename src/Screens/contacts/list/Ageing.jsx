@@ -2,13 +2,22 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getBalances } from "../../../Api/contacts/balances";
 import { reportCsv } from "../../../Api/reports/reportCsv";
-import { Button, Card, Chips, DateField, Loaded, Notice, Page, PagedList } from "../../../Components";
+import {
+    Button,
+    Card,
+    Chips,
+    DateField,
+    Loaded,
+    Notice,
+    Page,
+    PagedList,
+} from "../../../Components";
 import { useAction, useFormat, useShop, useShopQuery } from "../../../Hooks";
 import { balancesContent, balancesTable } from "../../../Paper/balances";
 import { isDate } from "../../../Rules/dates";
 import PaperButtons from "../../paper/PaperButtons";
 import { usePaper } from "../../paper/usePaper";
-import { shareCsv } from "../../reports/shareCsv";
+import { shareFile } from "../../../Device/share";
 import AgeingBar from "./AgeingBar";
 import ContactCard from "./ContactCard";
 import OwedHero from "./OwedHero";
@@ -33,10 +42,17 @@ const Ageing = ({ route }) => {
     const asked = { kind, area, date: isDate(date ?? "") ? date : shop.today() };
     const query = useShopQuery(shop.historyReady && getBalances, asked);
     const { data } = query;
-    const sorted = useMemo(() => data && { ...data, rows: [...data.rows].sort(SORTS[sort]) }, [data, sort]);
+    const sorted = useMemo(
+        () => data && { ...data, rows: [...data.rows].sort(SORTS[sort]) },
+        [data, sort],
+    );
     const title = t(`${kind}.balances`);
     const exporting = useAction(() =>
-        shareCsv({ title, to: sorted.date, place: area, text: reportCsv(shop, balancesTable(sorted)) }),
+        shareFile({
+            name: `${title} ${sorted.date}.csv`,
+            mimeType: "text/csv",
+            text: reportCsv(shop, balancesTable(sorted)),
+        }),
     );
     const sorts = Object.keys(SORTS).map(value => ({ value, label: t(`list.sorts.${value}`) }));
     const isEmpty = !data?.rows.length;
@@ -52,7 +68,14 @@ const Ageing = ({ route }) => {
                             <AgeingBar ageing={data.ageing} />
                         </Card>
                     )}
-                    {!isEmpty && <Chips label={t("list.sort")} options={sorts} value={sort} onChange={setSort} />}
+                    {!isEmpty && (
+                        <Chips
+                            label={t("list.sort")}
+                            options={sorts}
+                            value={sort}
+                            onChange={setSort}
+                        />
+                    )}
                 </>
             }
             empty={{ icon: "check-circle-outline", hue: "green", title: t(`${kind}.nothingOwed`) }}
@@ -64,9 +87,20 @@ const Ageing = ({ route }) => {
             scroll={!shop.historyReady}
             title={title}
             subtitle={area}
-            top={<DateField label={t("ageing.asOf")} max={shop.today()} value={date} onChange={setDate} />}
+            top={
+                <DateField
+                    label={t("ageing.asOf")}
+                    max={shop.today()}
+                    value={date}
+                    onChange={setDate}
+                />
+            }
             footer={
-                <PaperButtons paper={paper} disabled={isEmpty} content={() => balancesContent(sorted, format)}>
+                <PaperButtons
+                    paper={paper}
+                    disabled={isEmpty}
+                    content={() => balancesContent(sorted, format)}
+                >
                     {shop.can("seeReports") && (
                         <Button
                             grow
@@ -82,7 +116,11 @@ const Ageing = ({ route }) => {
                 </PaperButtons>
             }
         >
-            {shop.historyReady ? <Loaded query={query}>{list}</Loaded> : <Notice text={t("stillLoading")} />}
+            {shop.historyReady ? (
+                <Loaded query={query}>{list}</Loaded>
+            ) : (
+                <Notice text={t("stillLoading")} />
+            )}
         </Page>
     );
 };

@@ -12,11 +12,19 @@ const AreaFilter = ({ kind, value, onChange }) => {
     if (areas.length === 0 && !value) return null;
     return (
         <>
-            <Button small kind={value ? "solid" : "tint"} title={t("fields.area")} onPress={() => setOpen(true)} />
+            <Button
+                small
+                kind={value ? "solid" : "tint"}
+                title={t("fields.area")}
+                onPress={() => setOpen(true)}
+            />
             <OptionSheet
                 visible={open}
                 title={t("fields.area")}
-                options={[{ value: null, label: t("list.allAreas") }, ...areas.map(area => ({ value: area, label: area }))]}
+                options={[
+                    { value: null, label: t("list.allAreas") },
+                    ...areas.map(area => ({ value: area, label: area })),
+                ]}
                 value={value}
                 onChange={onChange}
                 onClose={() => setOpen(false)}

@@ -22,10 +22,15 @@ const ContactList = ({ kind, query, filter, area, sort, onFilter }) => {
     ].filter(Boolean);
 
     const empty = () => {
-        if (filter !== "all") return { title: t("list.noneFiltered"), hint: t("list.noneFilteredHint") };
+        if (filter !== "all")
+            return { title: t("list.noneFiltered"), hint: t("list.noneFilteredHint") };
         const action = (key, onPress) => ({ title: t(key), kind: "outline", onPress });
         if (totals?.owed > 0)
-            return { icon: "archive-outline", title: t("list.allArchived"), action: action("list.showBalances", () => onFilter("owing")) };
+            return {
+                icon: "archive-outline",
+                title: t("list.allArchived"),
+                action: action("list.showBalances", () => onFilter("owing")),
+            };
         return {
             icon: "account-group-outline",
             title: t(`${kind}.none`),
@@ -41,7 +46,14 @@ const ContactList = ({ kind, query, filter, area, sort, onFilter }) => {
             {offered.length > 0 && (
                 <Row wrap>
                     {offered.map(({ label, onPress }) => (
-                        <Button key={label} grow small kind="tint" title={label} onPress={onPress} />
+                        <Button
+                            key={label}
+                            grow
+                            small
+                            kind="tint"
+                            title={label}
+                            onPress={onPress}
+                        />
                     ))}
                 </Row>
             )}

@@ -30,7 +30,11 @@ const Contacts = ({ navigation: { navigate }, route }) => {
         archived: "list.archived",
     };
     const edits = shop.can("editContacts");
-    const tool = (key, icon, screen, params = { kind }) => ({ label: t(key), icon, onPress: () => navigate(screen, params) });
+    const tool = (key, icon, screen, params = { kind }) => ({
+        label: t(key),
+        icon,
+        onPress: () => navigate(screen, params),
+    });
 
     return (
         <Page
@@ -48,12 +52,20 @@ const Contacts = ({ navigation: { navigate }, route }) => {
             top={
                 <>
                     <Row>
-                        <SearchBox grow placeholder={t("list.search")} value={query} onChange={setQuery} />
+                        <SearchBox
+                            grow
+                            placeholder={t("list.search")}
+                            value={query}
+                            onChange={setQuery}
+                        />
                         <AreaFilter kind={kind} value={area} onChange={setArea} />
                     </Row>
                     <Chips
                         label={t("list.filter")}
-                        options={Object.entries(filters).map(([value, key]) => ({ value, label: t(key) }))}
+                        options={Object.entries(filters).map(([value, key]) => ({
+                            value,
+                            label: t(key),
+                        }))}
                         value={filter}
                         onChange={setFilter}
                     />
@@ -61,7 +73,11 @@ const Contacts = ({ navigation: { navigate }, route }) => {
             }
             footer={
                 mayAdd(shop, kind) && (
-                    <Button icon="account-plus-outline" title={t(`${kind}.add`)} onPress={() => navigate("ContactEdit", { kind })} />
+                    <Button
+                        icon="account-plus-outline"
+                        title={t(`${kind}.add`)}
+                        onPress={() => navigate("ContactEdit", { kind })}
+                    />
                 )
             }
         >

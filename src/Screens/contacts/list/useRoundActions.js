@@ -8,9 +8,14 @@ export const useRoundActions = (kind, area) => {
     const { navigate } = useNavigation();
     const shop = useShop();
     if (kind !== "customer" || !shop.historyReady) return {};
-    const action = (key, icon, screen) => ({ label: t(key), icon, onPress: () => navigate(screen, { area }) });
+    const action = (key, icon, screen) => ({
+        label: t(key),
+        icon,
+        onPress: () => navigate(screen, { area }),
+    });
     return {
         sheet: action("round.title", "clipboard-list-outline", "CollectionSheet"),
-        reminders: shop.can("takePayments") && action("reminder.all", "bell-ring-outline", "Reminders"),
+        reminders:
+            shop.can("takePayments") && action("reminder.all", "bell-ring-outline", "Reminders"),
     };
 };

@@ -18,8 +18,14 @@ const loadPage = async (shop, id) => {
     const account = await getStanding(shop, id);
     const lines = shop.historyReady ? await listLatestLines(shop, id, LATEST) : [];
     // Someone who always pays at once has no entries, and their purchases are shown instead.
-    const history = lines.length === 0 && (await listHistory(shop, { contactId: id, limit: LATEST }));
-    return { account, lines, purchases: history.items ?? [], merged: await listMergedIn(shop, account.id) };
+    const history =
+        lines.length === 0 && (await listHistory(shop, { contactId: id, limit: LATEST }));
+    return {
+        account,
+        lines,
+        purchases: history.items ?? [],
+        merged: await listMergedIn(shop, account.id),
+    };
 };
 
 const Contact = ({ navigation, route }) => {
@@ -35,7 +41,9 @@ const Contact = ({ navigation, route }) => {
             more={useRareActions(query.data?.account)}
             footer={
                 kind &&
-                mayPay(shop, kind) && <Button icon="cash" title={t("payment.title")} onPress={pay} />
+                mayPay(shop, kind) && (
+                    <Button icon="cash" title={t("payment.title")} onPress={pay} />
+                )
             }
         >
             <Loaded query={query}>

@@ -19,13 +19,23 @@ const ContactActions = ({ account }) => {
     const open = (screen, params) => () => navigate(screen, params);
     const sells = kind === "customer" && !archived && shop.can("sell");
     const buys = kind === "supplier" && shop.can("manageStock");
-    const reminds = kind === "customer" && account.balance > 0 && shop.historyReady && shop.can("takePayments");
+    const reminds =
+        kind === "customer" && account.balance > 0 && shop.historyReady && shop.can("takePayments");
     const tiles = [
         sells && tile("customer.trade", "cart-outline", "green", open("Sell", { customerId: id })),
-        sells && tile("debt.title", "notebook-edit-outline", "indigo", open("Debt", { contactId: id })),
+        sells &&
+            tile("debt.title", "notebook-edit-outline", "indigo", open("Debt", { contactId: id })),
         reminds && tile("reminder.title", "bell-ring-outline", "orange", reminding.run),
-        buys && !archived && tile("supplier.trade", "truck-outline", "teal", open("Receive", { supplierId: id })),
-        buys && tile("page.sendBack", "keyboard-return", "orange", open("SupplierReturn", { supplierId: id })),
+        buys &&
+            !archived &&
+            tile("supplier.trade", "truck-outline", "teal", open("Receive", { supplierId: id })),
+        buys &&
+            tile(
+                "page.sendBack",
+                "keyboard-return",
+                "orange",
+                open("SupplierReturn", { supplierId: id }),
+            ),
         tile("history.title", "history", "grey", open("ContactHistory", { id })),
     ].filter(Boolean);
 

@@ -32,14 +32,30 @@ const Details = ({ account, merged }) => {
                         onPress={() => call(account[name])}
                     />
                 ))}
-{Boolean(account.email) && (<ListRow icon="email-outline" hue="purple" title={account.email} subtitle={t("fields.email")} onPress={() => email(account.email)} />)}
+            {Boolean(account.email) && (
+                <ListRow
+                    icon="email-outline"
+                    hue="purple"
+                    title={account.email}
+                    subtitle={t("fields.email")}
+                    onPress={() => email(account.email)}
+                />
+            )}
             {Object.entries(facts)
                 .filter(([, value]) => value)
                 .map(([name, value]) => (
                     <LabelValue key={name} label={t(`fields.${name}`)} value={value} />
                 ))}
-{merged.map(({ id, name, phone }) => (<LabelValue key={id} label={t("page.alsoKnown")} value={dotted(name, format.phone(phone))} />))}
-{Boolean(remindedAt) && (<LabelValue label={t("page.reminded")} value={format.dateTime(remindedAt)} />)}
+            {merged.map(({ id, name, phone }) => (
+                <LabelValue
+                    key={id}
+                    label={t("page.alsoKnown")}
+                    value={dotted(name, format.phone(phone))}
+                />
+            ))}
+            {Boolean(remindedAt) && (
+                <LabelValue label={t("page.reminded")} value={format.dateTime(remindedAt)} />
+            )}
             {Boolean(notes) && <Text>{notes}</Text>}
         </Card>
     );

@@ -35,7 +35,9 @@ const Latest = ({ account, lines, purchases }) => {
                         </Fragment>
                     ))}
                     {lines.length === 0 && (
-                        <Text tone="muted">{t(historyReady ? "page.noEntries" : "stillLoading")}</Text>
+                        <Text tone="muted">
+                            {t(historyReady ? "page.noEntries" : "stillLoading")}
+                        </Text>
                     )}
                 </Column>
             </RowCard>

@@ -24,13 +24,29 @@ const Profile = ({ account }) => {
             <Row wrap>
                 <Column gap="xxs" style={[styles.words, { flexBasis: scaled(sizes.words) }]}>
                     <Text variant="name">{name}</Text>
-                    {Boolean(summary) && <Text variant="caption" tone="muted">{summary}</Text>}
+                    {Boolean(summary) && (
+                        <Text variant="caption" tone="muted">
+                            {summary}
+                        </Text>
+                    )}
                 </Column>
                 {Boolean(phone) && (
-                    <IconButton tinted icon="phone" tone="blue" label={t("page.call")} onPress={() => call(phone)} />
+                    <IconButton
+                        tinted
+                        icon="phone"
+                        tone="blue"
+                        label={t("page.call")}
+                        onPress={() => call(phone)}
+                    />
                 )}
                 {phone?.startsWith("+") && (
-                    <IconButton tinted icon="whatsapp" tone="green" label={t("page.whatsApp")} onPress={() => whatsApp(phone)} />
+                    <IconButton
+                        tinted
+                        icon="whatsapp"
+                        tone="green"
+                        label={t("page.whatsApp")}
+                        onPress={() => whatsApp(phone)}
+                    />
                 )}
             </Row>
             <Divider />
@@ -47,17 +63,24 @@ const Profile = ({ account }) => {
                     <Column gap="xs" style={styles.pills}>
                         {overdue > 0 && pill("overdue", overdue, "red")}
                         {creditLeft < 0 && pill("page.overLimit", creditLeft, "red")}
-                        {creditLeft !== null && creditLeft >= 0 && pill("page.creditLeft", creditLeft, "green")}
+                        {creditLeft !== null &&
+                            creditLeft >= 0 &&
+                            pill("page.creditLeft", creditLeft, "green")}
                     </Column>
                 )}
             </Row>
             <Text variant="caption" tone="muted">
-                {syncedAt ? t("page.synced", { when: format.ago(syncedAt) }) : t("page.neverSynced")}
+                {syncedAt
+                    ? t("page.synced", { when: format.ago(syncedAt) })
+                    : t("page.neverSynced")}
             </Text>
         </Card>
     );
 };
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1 }, pills: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+    words: { flexGrow: 1, flexShrink: 1 },
+    pills: { flexShrink: 1 },
+});
 
 export default Profile;

@@ -16,7 +16,8 @@ export const useRareActions = account => {
             message: t("page.archiveMessage"),
             confirmLabel: t("page.archive"),
         };
-        if (archived || (await confirm(question))) await saveContact(shop, { id, archived: !archived });
+        if (archived || (await confirm(question)))
+            await saveContact(shop, { id, archived: !archived });
     });
     if (!account || !shop.can("editContacts")) return [];
 

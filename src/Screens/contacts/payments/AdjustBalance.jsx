@@ -13,7 +13,9 @@ const AdjustBalance = ({ route }) => {
     const title = t("payment.adjust");
     return (
         <LoadedPage title={title} query={useShopQuery(getDebt, contactId)}>
-            {account => <EntryForm title={title} account={account} types={TYPES} start={{ type }} />}
+            {account => (
+                <EntryForm title={title} account={account} types={TYPES} start={{ type }} />
+            )}
         </LoadedPage>
     );
 };

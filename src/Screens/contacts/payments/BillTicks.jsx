@@ -23,7 +23,7 @@ const BillTicks = ({ bills, ticked, onChange }) => {
                     title={`${entryName(bill, bill.party)} · ${format.money(bill.open)}`}
                     subtitle={dotted(
                         format.date(bill.date),
- invoiceText(bill.invoiceNumber),
+                        invoiceText(bill.invoiceNumber),
                         bill.open < bill.amount &&
                             t("payment.of", { amount: format.money(bill.amount) }),
                         bill.due < today

@@ -2,9 +2,26 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { debtTotal, writeDebt } from "../../../Api/contacts/debts";
 import { getStanding } from "../../../Api/contacts/ledger";
-import { AmountField, Button, DateField, LabelValue, LoadedPage, Notice, Page, TextField, toast } from "../../../Components";
+import {
+    AmountField,
+    Button,
+    DateField,
+    LabelValue,
+    LoadedPage,
+    Notice,
+    Page,
+    TextField,
+    toast,
+} from "../../../Components";
 import { dotted } from "../../../Config/phrases";
-import { useForm, useFormat, useLocation, useRecordId, useShop, useShopQuery } from "../../../Hooks";
+import {
+    useForm,
+    useFormat,
+    useLocation,
+    useRecordId,
+    useShop,
+    useShopQuery,
+} from "../../../Hooks";
 import { LIMITS } from "../../../Rules/limits";
 import { useApproval } from "../../counter/useApproval";
 import { balanceOf } from "../describeContact";
@@ -45,7 +62,11 @@ const DebtForm = ({ account }) => {
             title={t("debt.title")}
             subtitle={account.name}
             footer={
-                <Button title={dotted(t("debt.save"), total > 0 && format.money(total))} busy={form.busy} onPress={form.submit} />
+                <Button
+                    title={dotted(t("debt.save"), total > 0 && format.money(total))}
+                    busy={form.busy}
+                    onPress={form.submit}
+                />
             }
         >
             <LabelValue strong label={now.words} value={now.amount} tone={now.tone} />
@@ -53,12 +74,26 @@ const DebtForm = ({ account }) => {
                 required
                 autoFocus
                 label={t("payment.amount")}
-                hint={total === amount ? undefined : t("debt.comesTo", { amount: format.money(total) })}
+                hint={
+                    total === amount
+                        ? undefined
+                        : t("debt.comesTo", { amount: format.money(total) })
+                }
                 {...form.field("amount")}
             />
-            <TextField label={t("debt.what")} maxLength={LIMITS.name} onSubmitEditing={() => form.submit()} {...form.field("note")} />
-            <Notice hue="orange" text={over > 0 && t("debt.overLimit", { amount: format.money(over) })} />
-            {shop.can("giveDates") && <DateField label={t("date")} max={shop.today()} {...form.field("date")} />}
+            <TextField
+                label={t("debt.what")}
+                maxLength={LIMITS.name}
+                onSubmitEditing={() => form.submit()}
+                {...form.field("note")}
+            />
+            <Notice
+                hue="orange"
+                text={over > 0 && t("debt.overLimit", { amount: format.money(over) })}
+            />
+            {shop.can("giveDates") && (
+                <DateField label={t("date")} max={shop.today()} {...form.field("date")} />
+            )}
             {approval.sheet}
         </Page>
     );
@@ -68,7 +103,10 @@ const DebtForm = ({ account }) => {
 const Debt = ({ route }) => {
     const { t } = useTranslation("contacts");
     return (
-        <LoadedPage title={t("debt.title")} query={useShopQuery(getStanding, route.params.contactId)}>
+        <LoadedPage
+            title={t("debt.title")}
+            query={useShopQuery(getStanding, route.params.contactId)}
+        >
             {account => <DebtForm account={account} />}
         </LoadedPage>
     );

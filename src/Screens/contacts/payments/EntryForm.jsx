@@ -1,10 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AmountField, Button, ChoiceField, DateField, LabelValue, Notice, Page, SwitchField, Tabs, TextField } from "../../../Components";
+import {
+    AmountField,
+    Button,
+    ChoiceField,
+    DateField,
+    LabelValue,
+    Notice,
+    Page,
+    SwitchField,
+    Tabs,
+    TextField,
+} from "../../../Components";
 import { methodOptions } from "../../../Config/options";
 import { dotted } from "../../../Config/phrases";
-import { useForm, useFormat, useLocation, useLocationName, useRecordId, useShop } from "../../../Hooks";
+import {
+    useForm,
+    useFormat,
+    useLocation,
+    useLocationName,
+    useRecordId,
+    useShop,
+} from "../../../Hooks";
 import { sum } from "../../../Rules/arithmetic";
 import { insist } from "../../../Rules/Refusal";
 import { balanceOf } from "../describeContact";
@@ -71,7 +89,9 @@ const EntryForm = ({ title, account, types, start }) => {
     const bills = billsOn(entryDate.chosen(form.values.date));
     const amount = Math.max(0, form.values.amount ?? 0);
     const isPaying = type === "pay" && shop.historyReady;
-    const recoverable = isPaying ? Math.min(account.writtenOff, Math.max(0, amount - openOn(bills))) : 0;
+    const recoverable = isPaying
+        ? Math.min(account.writtenOff, Math.max(0, amount - openOn(bills)))
+        : 0;
     const recovered = form.values.advance ? 0 : recoverable;
     const ahead = isPaying ? amount - recovered - Math.max(balance, 0) : 0;
     const now = balanceOf(shop, format, account);
@@ -88,7 +108,10 @@ const EntryForm = ({ title, account, types, start }) => {
                 types.length > 1 && (
                     <Tabs
                         label={t("payment.type")}
-                        options={types.map(value => ({ value, label: t(ENTRY_TYPES[value].words(kind)[0]) }))}
+                        options={types.map(value => ({
+                            value,
+                            label: t(ENTRY_TYPES[value].words(kind)[0]),
+                        }))}
                         value={type}
                         onChange={next => choose(next, billIds)}
                     />
@@ -116,11 +139,19 @@ const EntryForm = ({ title, account, types, start }) => {
             <Notice text={say("payment.recovers", recovered)} />
             <Notice text={say("payment.advance", ahead)} />
             {recoverable > 0 && (
-                <SwitchField label={t("payment.keepAsAdvance")} hint={t("payment.keepAsAdvanceHint")} {...form.field("advance")} />
+                <SwitchField
+                    label={t("payment.keepAsAdvance")}
+                    hint={t("payment.keepAsAdvanceHint")}
+                    {...form.field("advance")}
+                />
             )}
             {isMoney ? (
                 <>
-                    <ChoiceField label={t("payment.method")} options={methodOptions(shop.business)} {...form.field("method")} />
+                    <ChoiceField
+                        label={t("payment.method")}
+                        options={methodOptions(shop.business)}
+                        {...form.field("method")}
+                    />
                     <TextField label={t("payment.reference")} {...form.field("reference")} />
                 </>
             ) : (
@@ -129,7 +160,9 @@ const EntryForm = ({ title, account, types, start }) => {
             {isDated && shop.can("giveDates") && (
                 <DateField label={t("date")} max={shop.today()} {...form.field("date")} />
             )}
-            {sign < 0 && <BillTicks bills={bills} ticked={billIds} onChange={ids => choose(type, ids)} />}
+            {sign < 0 && (
+                <BillTicks bills={bills} ticked={billIds} onChange={ids => choose(type, ids)} />
+            )}
         </Page>
     );
 };

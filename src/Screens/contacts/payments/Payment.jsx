@@ -15,7 +15,9 @@ const Payment = ({ route }) => {
     const title = t("payment.title");
     return (
         <LoadedPage title={title} query={useShopQuery(getDebt, contactId)}>
-            {account => <EntryForm {...{ title, account, types }} start={{ ...start, type: "pay" }} />}
+            {account => (
+                <EntryForm {...{ title, account, types }} start={{ ...start, type: "pay" }} />
+            )}
         </LoadedPage>
     );
 };

@@ -7,7 +7,13 @@ import PaymentView from "./PaymentView";
 
 const loadReceipt = async (shop, id) => {
     const doc = await getDocument(shop, id);
-    return doc && { doc, bills: await listSettledBills(shop, id), recovered: await getRecovered(shop, doc) };
+    return (
+        doc && {
+            doc,
+            bills: await listSettledBills(shop, id),
+            recovered: await getRecovered(shop, doc),
+        }
+    );
 };
 
 /** A payment, a write-off or a note. It is `fresh` when it has just been saved. */

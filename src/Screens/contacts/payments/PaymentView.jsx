@@ -22,10 +22,15 @@ const PaymentView = ({ receipt, fresh }) => {
     const [reversing, setReversing] = useState(false);
     const content = paymentContent({ ...receipt, maker: shop.nameOf(doc) }, format);
     const isCollected = doc.party === "customer" && doc.direction === "in";
-    useHandOver(paper, { fresh, cash: doc.method === "cash", content: isCollected ? () => content : undefined });
+    useHandOver(paper, {
+        fresh,
+        cash: doc.method === "cash",
+        content: isCollected ? () => content : undefined,
+    });
 
     const { reversal } = doc;
-    const mayReverse = !doc.reversed && !doc.closeId && shop.can(DOCUMENTS[doc.kind].reversal.needs);
+    const mayReverse =
+        !doc.reversed && !doc.closeId && shop.can(DOCUMENTS[doc.kind].reversal.needs);
     const pairs = all => all.map(pair => <LabelValue key={pair.label} {...pair} />);
     return (
         <Page
@@ -35,7 +40,10 @@ const PaymentView = ({ receipt, fresh }) => {
                 <>
                     <PaperButtons paper={paper} content={() => content}>
                         {Boolean(doc.contactId) && doc.kind !== "writeOff" && (
-                            <WhatsAppButton contactId={doc.contactId} text={() => paper.asText(content)} />
+                            <WhatsAppButton
+                                contactId={doc.contactId}
+                                text={() => paper.asText(content)}
+                            />
                         )}
                     </PaperButtons>
                     <Button title={t("done")} onPress={navigation.goBack} />
@@ -47,10 +55,17 @@ const PaymentView = ({ receipt, fresh }) => {
                 hue="orange"
                 text={
                     reversal &&
-                    t(reversal.mistake ? "receipt.mistakeOn" : reversal.reason ? "receipt.reversedOn" : "entries.reversedOn", {
-                        date: format.date(reversal.date),
-                        reason: reversal.reason,
-                    })
+                    t(
+                        reversal.mistake
+                            ? "receipt.mistakeOn"
+                            : reversal.reason
+                              ? "receipt.reversedOn"
+                              : "entries.reversedOn",
+                        {
+                            date: format.date(reversal.date),
+                            reason: reversal.reason,
+                        },
+                    )
                 }
             />
             <Card>
@@ -64,7 +79,13 @@ const PaymentView = ({ receipt, fresh }) => {
             </Card>
             <PaperSize />
             {mayReverse && (
-                <Button kind="text" hue="red" icon="undo" title={t("receipt.reverse")} onPress={() => setReversing(true)} />
+                <Button
+                    kind="text"
+                    hue="red"
+                    icon="undo"
+                    title={t("receipt.reverse")}
+                    onPress={() => setReversing(true)}
+                />
             )}
             {reversing && <ReverseSheet doc={doc} onClose={() => setReversing(false)} />}
         </Page>

@@ -22,7 +22,14 @@ const ReverseSheet = ({ doc, onClose }) => {
         <Sheet
             title={t("receipt.reverseTitle", { number: doc.number })}
             onClose={onClose}
-            footer={<Button hue="red" title={t("receipt.reverse")} busy={form.busy} onPress={form.submit} />}
+            footer={
+                <Button
+                    hue="red"
+                    title={t("receipt.reverse")}
+                    busy={form.busy}
+                    onPress={form.submit}
+                />
+            }
         >
             <ChoiceField
                 required
@@ -30,7 +37,10 @@ const ReverseSheet = ({ doc, onClose }) => {
                 hint={way && t(`receipt.${way}Hint`)}
                 options={[
                     { value: "mistake", label: t("entries.mistake") },
-                    { value: "dated", label: t(doc.kind === "payment" ? "receipt.bounced" : "receipt.cancelled") },
+                    {
+                        value: "dated",
+                        label: t(doc.kind === "payment" ? "receipt.bounced" : "receipt.cancelled"),
+                    },
                 ]}
                 {...form.field("way")}
             />

@@ -45,11 +45,17 @@ const CollectionSheet = ({ navigation, route }) => {
                             <>
                                 <OwedHero kind="customer" area={area} totals={sheet} />
                                 {collect && sheet.rows.length > 0 && (
-                                    <Text variant="caption" tone="muted">{t("round.hint")}</Text>
+                                    <Text variant="caption" tone="muted">
+                                        {t("round.hint")}
+                                    </Text>
                                 )}
                             </>
                         }
-                        empty={{ icon: "check-circle-outline", hue: "green", title: t("customer.nothingOwed") }}
+                        empty={{
+                            icon: "check-circle-outline",
+                            hue: "green",
+                            title: t("customer.nothingOwed"),
+                        }}
                         renderItem={row => <ContactCard contact={row} onPress={collect} />}
                     />
                 )}

@@ -41,7 +41,14 @@ const Reminder = ({ debt, onSent }) => {
             />
             <Grid columns={ways.length}>
                 {ways.map(([key, icon, hue, send]) => (
-                    <ActionTile key={key} solid hue={hue} icon={icon} label={t(key)} onPress={() => run(send)} />
+                    <ActionTile
+                        key={key}
+                        solid
+                        hue={hue}
+                        icon={icon}
+                        label={t(key)}
+                        onPress={() => run(send)}
+                    />
                 ))}
             </Grid>
         </>

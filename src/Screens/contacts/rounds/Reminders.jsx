@@ -16,7 +16,11 @@ const Reminders = ({ navigation, route }) => {
     const query = useShopQuery(historyReady && nextToRemind, { area, skipped });
     const { next, left } = query.data ?? {};
     const footer = next ? (
-        <Button kind="outline" title={t("reminder.skip")} onPress={() => setSkipped([...skipped, next.id])} />
+        <Button
+            kind="outline"
+            title={t("reminder.skip")}
+            onPress={() => setSkipped([...skipped, next.id])}
+        />
     ) : (
         <Button title={t("done")} onPress={navigation.goBack} />
     );

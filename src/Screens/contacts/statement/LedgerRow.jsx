@@ -16,7 +16,11 @@ const SCREENS = {
     note: "PaymentReceipt",
 };
 
-const UNDONE = { sale: "billStatus.voided", paidDown: "billStatus.voided", opening: "entries.corrected" };
+const UNDONE = {
+    sale: "billStatus.voided",
+    paidDown: "billStatus.voided",
+    opening: "entries.corrected",
+};
 
 /** A line of an account, which opens its record. One that was a mistake is greyed, and moves no balance. */
 const LedgerRow = ({ line, party }) => {
@@ -26,7 +30,11 @@ const LedgerRow = ({ line, party }) => {
     const screen = line.hidden ? undefined : SCREENS[line.kind];
     const amount = format.money(Math.abs(line.amount));
     const figure = line.mistaken
-        ? { value: amount, valueTone: "muted", valueCaption: t(UNDONE[line.kind] ?? "entries.mistake") }
+        ? {
+              value: amount,
+              valueTone: "muted",
+              valueCaption: t(UNDONE[line.kind] ?? "entries.mistake"),
+          }
         : {
               value: `${line.amount > 0 ? "+" : "−"}${amount}`,
               valueTone: line.amount > 0 ? "text" : "green",

@@ -26,7 +26,11 @@ const Statement = ({ route }) => {
             subtitle={query.data?.account.name}
             top={
                 <>
-                    <SearchBox placeholder={t("statement.search")} value={text} onChange={setText} />
+                    <SearchBox
+                        placeholder={t("statement.search")}
+                        value={text}
+                        onChange={setText}
+                    />
                     <DateRange allowAll value={period} onChange={setPeriod} />
                 </>
             }
