@@ -4,7 +4,7 @@ import { rootOf } from "../../src/Rules/contacts/ledger.js";
 /** A business has few of these, and nearly every line names one, so they stay in memory. */
 const COMMON_KINDS = ["location", "member", "staff"];
 
-export const NAMED_KINDS = [...COMMON_KINDS, "category", "product", "contact"];
+export const NAMED_KINDS = ["business", ...COMMON_KINDS, "category", "product", "contact"];
 
 /** What the files need of each other: names, balances, and which records were reversed. */
 export const openFacts = db => {
@@ -31,6 +31,7 @@ export const openFacts = db => {
 
     return {
         addRow(kind, row) {
+            for (const method of row.methods ?? []) commonNames.set(method.id, method.name);
             const [id, name] = [row.userId ?? row.id, row.name ?? row.email];
             if (COMMON_KINDS.includes(kind)) commonNames.set(id, name);
             else putName.run(id, name);
@@ -44,6 +45,7 @@ export const openFacts = db => {
             }
         },
         nameOf: id => commonNames.get(id) ?? findName(id),
+        methodName: id => commonNames.get(id) ?? id,
         balanceOf: id => findBalance(id) ?? 0,
         isReversed: id => Boolean(findReversed(id)),
     };

@@ -33,15 +33,16 @@ const listProducts = (shop, { limit = -1, ...filter }, { columns, shown = column
 };
 
 /**
- * The products that were sold with no cost in the period, and did not get one within it: the `revenue`
- * in all, and `rows` with each one's part as `uncosted`.
+ * What was sold with no cost in the period, and did not get one within it: the `revenue` in all, the
+ * part of it that was `amountOnly` lines, and `rows` with each product's part as `uncosted`.
  */
 export const getUncostedSales = async (shop, filter) => {
     need(shop, "seeReports");
-    if (!(await totalsIn(shop, filter)).uncosted) return { revenue: 0, rows: [] };
+    const totals = await totalsIn(shop, filter);
+    const amountOnly = Math.max(0, totals.amountOnly ?? 0);
     const query = { columns: ["uncosted"], where: "uncosted > 0", by: "uncosted" };
-    const rows = await listProducts(shop, filter, query);
-    return { revenue: sum(rows, row => row.uncosted), rows };
+    const rows = totals.uncosted ? await listProducts(shop, filter, query) : [];
+    return { revenue: amountOnly + sum(rows, row => row.uncosted), amountOnly, rows };
 };
 
 export const TOP_SORTS = ["revenue", "grossProfit", "sold"];

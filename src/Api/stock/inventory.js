@@ -3,6 +3,7 @@ import { stockAt } from "../../Database/stock/levels.js";
 import { addDays } from "../../Rules/dates.js";
 import { EXPIRING_DAYS } from "../../Rules/stock/stock.js";
 import { searchProducts } from "../products/products.js";
+import { shownStock } from "./productHistory.js";
 
 /** The SQL condition for a product that is low at the location that is its parameter. */
 export const IS_LOW =
@@ -51,7 +52,8 @@ const FILTERS = {
 /** A page of products with their `qty` and `batches` at a location. `filter` is low or expiring. */
 export const searchInventory = async (shop, { filter, ...options }) => {
     const { locationId } = options;
-    const page = await searchProducts(shop, options, await FILTERS[filter]?.(shop, locationId));
+    const where = await FILTERS[filter]?.(shop, locationId);
+    const page = await searchProducts(shop, { ...options, tracked: true }, where);
     const stock = await stockAt(
         shop.db,
         locationId,
@@ -59,6 +61,9 @@ export const searchInventory = async (shop, { filter, ...options }) => {
     );
     return {
         ...page,
-        items: page.items.map(product => ({ ...product, ...stock.get(product.id) })),
+        items: page.items.map(product => ({
+            ...product,
+            ...shownStock(shop, stock.get(product.id)),
+        })),
     };
 };

@@ -87,8 +87,10 @@ const countLines = async (tx, locationId, typed, { at: now, date }) => {
         insist(product, "notFound", {}, `lines.${n}.productId`);
         checkTracked(product, `lines.${n}.productId`);
         const { name } = product;
-        insist(!expiry || expiry >= date, "foundExpired", { name }, `lines.${n}.expiry`);
-        return { productId, name, at, counted, expected: levels[n], expiry };
+        const isFit = expiry >= date;
+        const isFound = counted > levels[n];
+        insist(!(expiry && isFound) || isFit, "foundExpired", { name }, `lines.${n}.expiry`);
+        return { productId, name, at, counted, expected: levels[n], expiry: isFit ? expiry : null };
     });
 };
 

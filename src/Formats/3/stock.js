@@ -75,6 +75,8 @@ export default {
         transfer: doc => ({ ...withPrice(doc), value: amountOf(doc.qty, doc.unitCost) }),
         reversal: doc => (doc.target.lines ? { ...doc, ...DESPITE_COUNTS } : doc),
     },
+    // Waiting alerts were bare texts, which nothing could end. Home still shows their counts.
+    draft: (body, name) => (name === "alerts/waiting" ? [] : body),
     payloads: {
         count: withBareCounts,
         // It is restated once it has synced.

@@ -1,5 +1,6 @@
 import { getSlowMovers } from "../../Api/reports/productReports";
-import { Card, Hero, ListRow, Text } from "../../Components";
+import { Hero, Text } from "../../Components";
+import StockValueCard from "../stock/StockValueCard";
 import { money, quantity, text } from "./columns";
 
 export default {
@@ -23,16 +24,5 @@ export default {
             </Text>
         </>
     ),
-    row: (product, { t, format }) => (
-        <Card>
-            <ListRow
-                title={product.name}
-                subtitle={product.sku}
-                value={format.money(product.value)}
-                valueCaption={t("slow.inStock", {
-                    quantity: format.quantity(product.qty, product.unit),
-                })}
-            />
-        </Card>
-    ),
+    row: product => <StockValueCard product={product} />,
 };

@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { adjustStock } from "../../Api/stock/stock";
-import { Button, ChoiceField, DateField, Page, QuantityField, TextField } from "../../Components";
+import { Button, ChoiceField, Page, QuantityField, TextField } from "../../Components";
 import { useLocationName } from "../../Hooks";
 import { ADJUST_REASONS } from "../../Rules/stock/stock";
 import ProductField from "../products/ProductField";
+import BatchChips from "./BatchChips";
+import ExpiryField from "./ExpiryField";
 import LevelChange from "./LevelChange";
 import { useMoveForm } from "./useMoveForm";
 
@@ -12,12 +14,19 @@ const signed = ({ way, qty }) => (way === "off" && qty > 0 ? -qty : qty);
 
 const Adjust = () => {
     const { t } = useTranslation("stock");
-    const { form, product } = useMoveForm({
-        initial: { way: "off", reason: null, note: "", expiry: null },
-        move: (shop, values) => adjustStock(shop, { ...values, qty: signed(values) }),
+    const { form, product, productField } = useMoveForm({
+        initial: { way: "off", reason: null, note: "", addedExpiry: null },
+        taken: values => -signed(values),
+        move: (shop, values) => {
+            const qty = signed(values);
+            const expiry = qty > 0 ? values.addedExpiry : values.expiry;
+            return adjustStock(shop, { ...values, qty, expiry });
+        },
+        aliases: { expiryNeeded: "addedExpiry" },
         done: ({ name }) => t("adjust.done", { name }),
     });
     const by = signed(form.values);
+    const adds = form.values.way === "on" && !(by < 0);
     const optionsOf = (group, values) =>
         values.map(value => ({ value, label: t(`adjust.${group}.${value}`) }));
     return (
@@ -32,7 +41,7 @@ const Adjust = () => {
                 </>
             }
         >
-            <ProductField product={product} {...form.field("productId")} />
+            <ProductField {...productField} />
             <ChoiceField
                 label={t("adjust.way")}
                 options={optionsOf("ways", ["off", "on"])}
@@ -45,8 +54,9 @@ const Adjust = () => {
                 unit={product?.unit}
                 {...form.field("qty")}
             />
-            {form.values.way === "on" && Boolean(product?.tracksExpiry) && (
-                <DateField required label={t("expiryDate")} {...form.field("expiry")} />
+            {!adds && <BatchChips batches={product?.batches} {...form.field("expiry")} />}
+            {adds && Boolean(product?.tracksExpiry) && (
+                <ExpiryField batches={product.batches} {...form.field("addedExpiry")} />
             )}
             <ChoiceField
                 required

@@ -1,19 +1,21 @@
 import { useTranslation } from "react-i18next";
 import { Pill, Row, Text } from "../../Components";
+import { inPacks } from "../../Config/packText";
 import { useFormat, useShop } from "../../Hooks";
 import { daysBetween } from "../../Rules/dates";
 import { EXPIRING_DAYS } from "../../Rules/stock/stock";
 
-const BatchRow = ({ batch, unit }) => {
+const BatchRow = ({ batch: { expiry, qty }, product }) => {
     const { t } = useTranslation("stock");
     const format = useFormat();
-    const days = daysBetween(useShop().today(), batch.expiry);
+    const today = useShop().today();
+    const days = expiry ? daysBetween(today, expiry) : Infinity;
     return (
         <Row spread wrap gap="xs">
             <Text variant="caption" tone="muted">
-                {t("batch.line", {
-                    quantity: format.quantity(batch.qty, unit),
-                    date: format.date(batch.expiry),
+                {t(expiry ? "batch.line" : "batch.undatedLine", {
+                    quantity: inPacks(format, qty, product),
+                    date: format.date(expiry),
                 })}
             </Text>
             {days < 0 && <Pill hue="red" text={t("batch.expired")} />}

@@ -1,21 +1,35 @@
 import { useTranslation } from "react-i18next";
-import { convertStock } from "../../Api/stock/stock";
+import { checkExpiry, convertStock } from "../../Api/stock/stock";
 import { Button, Page, QuantityField, Text } from "../../Components";
-import { useLocationName } from "../../Hooks";
+import { useLocationName, useShop } from "../../Hooks";
+import { sum } from "../../Rules/arithmetic";
+import { sellingOrder, sliceBatches } from "../../Rules/stock/stock";
 import ProductField from "../products/ProductField";
+import ExpiryField from "./ExpiryField";
 import LevelChange from "./LevelChange";
 import { useMoveForm, useStockedProduct } from "./useMoveForm";
 
+/** Whether some of what would be used has no expiry date to pass on. */
+const usesUndated = ({ batches }, qty, today) => {
+    const used = qty > 0 ? qty : 1;
+    return sum(sliceBatches(sellingOrder(batches, today), 0, used) ?? [], b => b.qty) < used;
+};
+
 const Convert = () => {
     const { t } = useTranslation("stock");
-    const { form, product } = useMoveForm({
-        initial: { targetId: null, targetQty: null },
+    const today = useShop().today();
+    const { form, product, productField } = useMoveForm({
+        initial: { targetId: null, targetQty: null, targetExpiry: null },
         types: { targetQty: "quantity" },
-        move: convertStock,
+        move: (shop, { targetExpiry, ...values }) => {
+            if (needsDate) checkExpiry(target, targetExpiry, "targetExpiry");
+            return convertStock(shop, needsDate ? { ...values, targetExpiry } : values);
+        },
         done: ({ name, targetName }) => t("convert.done", { name, targetName }),
     });
     const { locationId, qty, targetId, targetQty } = form.values;
     const target = useStockedProduct(targetId, locationId);
+    const needsDate = Boolean(product && target?.tracksExpiry) && usesUndated(product, qty, today);
     return (
         <Page
             form
@@ -30,11 +44,7 @@ const Convert = () => {
             }
         >
             <Text tone="muted">{t("convert.hint")}</Text>
-            <ProductField
-                label={t("convert.from")}
-                product={product}
-                {...form.field("productId")}
-            />
+            <ProductField label={t("convert.from")} {...productField} />
             <QuantityField
                 required
                 autoFocus
@@ -42,13 +52,21 @@ const Convert = () => {
                 unit={product?.unit}
                 {...form.field("qty")}
             />
-            <ProductField label={t("convert.into")} product={target} {...form.field("targetId")} />
+            <ProductField
+                label={t("convert.into")}
+                product={target}
+                params={productField.params}
+                {...form.field("targetId")}
+            />
             <QuantityField
                 required
                 label={t("convert.made")}
                 unit={target?.unit}
                 {...form.field("targetQty")}
             />
+            {needsDate && (
+                <ExpiryField batches={target.batches} min={today} {...form.field("targetExpiry")} />
+            )}
         </Page>
     );
 };

@@ -1,10 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { countDifferences, discardCount, keepFigure } from "../../Api/stock/counting";
-import { searchProducts } from "../../Api/products/products";
+import { countDifferences, discardCount, isBlank, keepFigure } from "../../Api/stock/counting";
+import { findByScan, getProduct } from "../../Api/products/products";
+import { searchInventory } from "../../Api/stock/inventory";
 import {
     Button,
     confirm,
+    IconButton,
     LocationSwitcher,
     Page,
     PagedList,
@@ -15,6 +17,7 @@ import {
 } from "../../Components";
 import { useAction, useFormat, usePagedQuery, useShop } from "../../Hooks";
 import CategoryChips, { ALL } from "../products/CategoryChips";
+import ScanSheet from "../products/ScanSheet";
 import CountReview from "./CountReview";
 import CountRow from "./CountRow";
 import { readFigure } from "./readFigure";
@@ -28,33 +31,54 @@ const CountSheet = ({ locationId, kept }) => {
     const [text, setText] = useState("");
     const [category, setCategory] = useState(ALL);
     const [review, setReview] = useState(null);
-    const query = usePagedQuery(searchProducts, {
+    const [scanning, setScanning] = useState(false);
+    // One product that is shown alone, since it was scanned or its figure needs mending.
+    const [singled, setSingled] = useState(null);
+    const query = usePagedQuery(searchInventory, {
         locationId,
         query: text,
         categoryId: category === ALL ? null : category,
     });
     const count = Object.keys(figures).length;
 
-    const type = ({ id, name, qty }, typed) => {
-        const figure = { productId: id, name, text: typed, expected: qty, at: shop.now() };
+    const search = typed => {
+        setText(typed);
+        setSingled(null);
+    };
+    const singleOut = async id => {
+        const product = await getProduct(shop, id, locationId);
+        setText(product.name);
+        setSingled(product);
+    };
+    const scan = useAction(async code => {
+        const product = await findByScan(shop, code);
+        if (product?.tracksStock && !product.archived) return singleOut(product.id);
+        const key = product ? "count.notCounted" : "count.unknownCode";
+        return toast(t(key, { code, name: product?.name }), { error: true });
+    });
+
+    const keep = figure => {
+        const { productId: id } = figure;
         setFigures(({ [id]: _, ...others }) =>
-            typed.trim() ? { ...others, [id]: figure } : others,
+            isBlank(figure) ? others : { ...others, [id]: figure },
         );
         keepFigure(shop, locationId, figure).catch(showFailure);
     };
+    const type = ({ id, name, qty }, typed) =>
+        keep({ ...figures[id], ...typed, productId: id, name, expected: qty, at: shop.now() });
+    const askToMend = async (key, { productId, name }) => {
+        await singleOut(productId);
+        toast(t(key, { name }), { error: true });
+    };
     const check = useAction(async () => {
-        const lines = Object.values(figures).map(figure => ({
-            ...figure,
-            ...readFigure(figure.text, format),
-        }));
+        const lines = Object.values(figures).map(one => ({ ...one, ...readFigure(one, format) }));
         const faulty = lines.find(line => line.error);
-        if (faulty) {
-            setCategory(ALL);
-            setText(faulty.name);
-            toast(t("count.unreadable", { name: faulty.name }), { error: true });
-        } else {
-            setReview({ lines, differences: await countDifferences(shop, locationId, lines) });
-        }
+        if (faulty) return askToMend("count.unreadable", faulty);
+        const differences = await countDifferences(shop, locationId, lines);
+        const undated = differences.find(line => line.needsDate);
+        if (!undated) return setReview({ lines, differences });
+        keep({ ...figures[undated.productId], expected: undated.expected });
+        return askToMend("count.undated", undated);
     });
     const discard = useAction(async () => {
         if (
@@ -81,7 +105,20 @@ const CountSheet = ({ locationId, kept }) => {
                     onPress: discard.run,
                 },
             ]}
-            top={<SearchBox label={t("products:searchLabel")} value={text} onChange={setText} />}
+            top={
+                <SearchBox
+                    label={t("products:searchLabel")}
+                    value={text}
+                    onChange={search}
+                    right={
+                        <IconButton
+                            icon="barcode-scan"
+                            label={t("products:scan")}
+                            onPress={() => setScanning(true)}
+                        />
+                    }
+                />
+            }
             footer={
                 <Button
                     title={count > 0 ? t("count.reviewSome", { count }) : t("count.review")}
@@ -93,6 +130,7 @@ const CountSheet = ({ locationId, kept }) => {
         >
             <PagedList
                 query={query}
+                items={singled ? [singled] : undefined}
                 extraData={figures}
                 empty={
                     !text && {
@@ -111,9 +149,16 @@ const CountSheet = ({ locationId, kept }) => {
                     </>
                 }
                 renderItem={product => (
-                    <CountRow product={product} figure={figures[product.id]} onType={type} />
+                    <CountRow
+                        product={product}
+                        figure={figures[product.id]}
+                        autoFocus={product === singled}
+                        onType={type}
+                        onDate={expiry => keep({ ...figures[product.id], expiry })}
+                    />
                 )}
             />
+            {scanning && <ScanSheet onScan={scan.run} onClose={() => setScanning(false)} />}
             {review && (
                 <CountReview locationId={locationId} {...review} onClose={() => setReview(null)} />
             )}

@@ -5,13 +5,22 @@ import {
     Button,
     Chips,
     Loading,
-    LocationSwitcher,
+    OptionSheet,
     Page,
     PagedList,
     Row,
     SearchBox,
 } from "../../Components";
-import { useFormat, useLocation, usePagedQuery, useShop, useShopQuery } from "../../Hooks";
+import { namedOptions } from "../../Config/options";
+import {
+    useFormat,
+    useLocation,
+    useLocationName,
+    usePagedQuery,
+    useShop,
+    useShopQuery,
+} from "../../Hooks";
+import { chooseLocation } from "../../stores/session";
 import { useEmptyCatalogue } from "../products/useEmptyCatalogue";
 import InventoryCard from "./InventoryCard";
 
@@ -22,6 +31,7 @@ const Inventory = ({ navigation, route }) => {
     const locationId = useLocation().id;
     const [filter, setFilter] = useState(route.params?.filter ?? "all");
     const [text, setText] = useState("");
+    const [choosing, setChoosing] = useState(false);
     const query = usePagedQuery(searchInventory, { filter, locationId, query: text });
     const counts = useShopQuery(shop.historyReady && getStockAlerts, locationId).data;
     const noProducts = useEmptyCatalogue();
@@ -47,8 +57,14 @@ const Inventory = ({ navigation, route }) => {
     return (
         <Page
             title={t("title")}
+            subtitle={useLocationName(locationId)}
             scroll={false}
             actions={[
+                shop.locations.length > 1 && {
+                    icon: "store-marker-outline",
+                    label: t("reports:chooseLocation"),
+                    onPress: () => setChoosing(true),
+                },
                 shop.can("seeSuppliers") && {
                     icon: "truck-check-outline",
                     label: t("purchasing:deliveries.title"),
@@ -57,7 +73,6 @@ const Inventory = ({ navigation, route }) => {
             ]}
             top={
                 <>
-                    <LocationSwitcher />
                     <SearchBox label={t("products:searchLabel")} value={text} onChange={setText} />
                     <Chips
                         label={t("filters.label")}
@@ -99,6 +114,14 @@ const Inventory = ({ navigation, route }) => {
             ) : (
                 <Loading text={t("stillLoading")} />
             )}
+            <OptionSheet
+                visible={choosing}
+                title={t("location")}
+                options={namedOptions(shop.locations)}
+                value={locationId}
+                onChange={chooseLocation}
+                onClose={() => setChoosing(false)}
+            />
         </Page>
     );
 };

@@ -1,95 +1,63 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Beside, Card, Icon, Pill, Row, scaled, Text, Touchable } from "../../Components";
-import { hues, radii, sizes, space } from "../../Config/theme";
+import { Beside, Card, Text, Touchable } from "../../Components";
+import { inPacks } from "../../Config/packText";
+import { sizes, space } from "../../Config/theme";
 import { useFormat, useShop } from "../../Hooks";
+import { addDays } from "../../Rules/dates";
+import { EXPIRING_DAYS } from "../../Rules/stock/stock";
 import BatchRow from "./BatchRow";
 import { levelLook } from "./levelLook";
+import MoveButtons from "./MoveButtons";
 
-// In pairs, so that large text makes two even rows of them.
-const MOVES = [
-    [
-        { key: "receive", screen: "Receive", icon: "tray-arrow-down", hue: "green" },
-        { key: "adjust", screen: "Adjust", icon: "plus-minus-variant", hue: "orange" },
-    ],
-    [
-        { key: "transfer", screen: "Transfer", icon: "swap-horizontal", hue: "blue" },
-        { key: "convert", screen: "Convert", icon: "package-variant", hue: "purple" },
-    ],
-];
-
-const PAIR_WIDTH = 3 * sizes.target;
-
+/** It lists only the batches that need attention. The product's page has them all. */
 const InventoryCard = ({ product }) => {
     const { t } = useTranslation("stock");
-    const shop = useShop();
     const format = useFormat();
     const { navigate } = useNavigation();
-    const { id, name, sku, unit, qty, reorderLevel, batches } = product;
+    const soon = addDays(useShop().today(), EXPIRING_DAYS);
+    const { id, name, sku, qty, reorderLevel, batches } = product;
     const { key, hue } = levelLook(product);
     const level = (
         <>
-            <Text variant="amount" tone={qty < 0 ? "red" : "text"} align="right">
-                {format.quantity(qty, unit)}
+            <Text variant="strong" tone={qty < 0 ? "red" : "text"} align="right">
+                {inPacks(format, qty, product)}
             </Text>
-            <Pill hue={hue} solid={qty < 0} text={t(`level.${key}`)} />
+            <Text variant="tag" tone={hue} align="right">
+                {t(`level.${key}`)}
+            </Text>
         </>
     );
-    const renderMove = move => (
-        <Touchable
-            key={move.key}
-            label={t(`${move.key}.of`, { name })}
-            onPress={() => navigate(move.screen, { productId: id })}
-            style={[styles.move, { backgroundColor: hues[move.hue].tint }]}
-        >
-            <Icon name={move.icon} size="md" tone={move.hue} />
-            <Text variant="tag" tone={move.hue}>
-                {t(`${move.key}.action`)}
-            </Text>
-        </Touchable>
-    );
     return (
-        <Card role="group" aria-label={name}>
-            <Beside align="flex-start" figure={level}>
-                <Text variant="strong">{name}</Text>
-                <Text variant="caption" tone="muted">
-                    {reorderLevel > 0
-                        ? t("skuAndLevel", { sku, quantity: format.quantity(reorderLevel) })
-                        : sku}
-                </Text>
-            </Beside>
-            {batches
-                .filter(batch => batch.expiry)
-                .map(batch => (
-                    <BatchRow key={batch.expiry} batch={batch} unit={unit} />
-                ))}
-            {shop.can("manageStock") && (
-                <Row wrap gap="xs">
-                    {MOVES.map(pair => (
-                        <Row
-                            key={pair[0].key}
-                            gap="xs"
-                            style={[styles.pair, { minWidth: scaled(PAIR_WIDTH) }]}
-                        >
-                            {pair.map(renderMove)}
-                        </Row>
+        <Card role="group" aria-label={name} stripe={hue} style={styles.card}>
+            <Touchable onPress={() => navigate("Product", { id })} style={styles.facts}>
+                <Beside align="flex-start" figure={level}>
+                    <Text variant="strong">{name}</Text>
+                    <Text variant="caption" tone="muted">
+                        {reorderLevel > 0
+                            ? t("skuAndLevel", { sku, quantity: format.quantity(reorderLevel) })
+                            : sku}
+                    </Text>
+                </Beside>
+                {batches
+                    .filter(batch => batch.expiry && batch.expiry <= soon)
+                    .map(batch => (
+                        <BatchRow key={batch.expiry} batch={batch} product={product} />
                     ))}
-                </Row>
-            )}
+            </Touchable>
+            <MoveButtons product={product} />
         </Card>
     );
 };
 
 const styles = StyleSheet.create({
-    pair: { flex: 1 },
-    move: {
-        flex: 1,
-        minHeight: sizes.control,
-        alignItems: "center",
-        justifyContent: "center",
+    card: { padding: 0, gap: 0, borderWidth: 0 },
+    facts: {
+        minHeight: sizes.target,
+        gap: space.xs,
+        paddingHorizontal: space.ms,
         paddingVertical: space.xs,
-        borderRadius: radii.sm,
     },
 });
 

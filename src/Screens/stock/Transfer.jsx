@@ -1,20 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { transferStock } from "../../Api/stock/stock";
-import { Button, EmptyState, Page, QuantityField, SelectField } from "../../Components";
+import { Button, Page, QuantityField, SelectField } from "../../Components";
 import { namedOptions } from "../../Config/options";
 import { useLocation, useShop } from "../../Hooks";
+import { sellingOrder } from "../../Rules/stock/stock";
 import ProductField from "../products/ProductField";
+import BatchChips from "./BatchChips";
 import LevelChange from "./LevelChange";
 import { useMoveForm, useStockedProduct } from "./useMoveForm";
 
-const Transfer = ({ navigation }) => {
+const Transfer = () => {
     const { t } = useTranslation("stock");
     const shop = useShop();
     const here = useLocation();
     const active = shop.allLocations.filter(location => !location.archived);
     const others = active.filter(location => location.id !== here.id);
     const nameOf = id => active.find(location => location.id === id)?.name;
-    const { form, product } = useMoveForm({
+    const { form, product, productField } = useMoveForm({
         initial: { toLocationId: others.length === 1 ? others[0].id : null },
         move: transferStock,
         done: ({ name, toLocationId }) =>
@@ -26,22 +28,6 @@ const Transfer = ({ navigation }) => {
         toLocationId !== locationId && shop.locations.some(({ id }) => id === toLocationId);
     const there = useStockedProduct(known && productId, toLocationId);
 
-    if (active.length < 2) {
-        const action = shop.can("manageBusiness")
-            ? { title: t("transfer.addLocation"), onPress: () => navigation.navigate("Locations") }
-            : null;
-        return (
-            <Page title={t("transfer.title")}>
-                <EmptyState
-                    icon="store-plus-outline"
-                    hue="blue"
-                    title={t("transfer.alone")}
-                    hint={t("transfer.aloneHint")}
-                    action={action}
-                />
-            </Page>
-        );
-    }
     return (
         <Page
             form
@@ -54,7 +40,7 @@ const Transfer = ({ navigation }) => {
                 </>
             }
         >
-            <ProductField product={product} {...form.field("productId")} />
+            <ProductField {...productField} />
             <SelectField
                 required
                 label={t("transfer.from")}
@@ -73,6 +59,10 @@ const Transfer = ({ navigation }) => {
                 label={t("quantity")}
                 unit={product?.unit}
                 {...form.field("qty")}
+            />
+            <BatchChips
+                batches={product && sellingOrder(product.batches, shop.today())}
+                {...form.field("expiry")}
             />
         </Page>
     );
