@@ -1,44 +1,44 @@
-import { findDocument, NOT_REVERSED } from "../../Database/documents.js";
-import { stockAt } from "../../Database/stock/levels.js";
-import { bodyOf, findRows } from "../../Database/rows.js";
 import { dueDate } from "../../Rules/contacts/ledger.js";
-import { insist } from "../../Rules/Refusal.js";
-import { takeFrom } from "../../Rules/stock/stock.js";
+import { claimsTax } from "../../Rules/purchasing/bill.js";
 import { act } from "../act.js";
 import { readAccount } from "../contacts/contacts.js";
 import { checkExpiry } from "../stock/stock.js";
+import { billLineOf, costPrice, productsOfLines, untrackedFlag } from "./lines.js";
+import { planSendingBack } from "./sendingBack.js";
 
-/** Names each `{ productId, qty, unitCost? }` and fills in its cost; `more` adds to it. */
-export const costedLines = async (tx, lines, more) => {
-    const products = await findRows(
-        tx,
-        "product",
-        lines.map(line => line.productId),
-    );
-    return lines.map((line, index) => {
-        const product = products.get(line.productId);
-        insist(product, "required", {}, `lines.${index}.productId`);
-        const { productId, qty, unitCost = product.cost } = line;
-        return { productId, name: product.name, qty, unitCost, ...more?.(line, product, index) };
+/** Leaves out the fields that are blank or zero, so that a plain delivery stays a small record. */
+const used = fields => Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
+
+const deliveryLines = async (tx, { locationId, lines }) =>
+    (await productsOfLines(tx, locationId, lines)).map((product, index) => {
+        const { free, expiry } = lines[index];
+        checkExpiry(product, expiry, `lines.${index}.expiry`);
+        return {
+            ...billLineOf(product, lines[index], costPrice(product)),
+            ...used({ free, expiry, untracked: untrackedFlag(product) }),
+        };
     });
-};
 
-/** Goods in. Lines may have an `expiry`; `tenders` is what was paid on the spot, by method. */
+/**
+ * Goods in, on an earlier `date` if one is given. Lines may have `free` goods and an `expiry`, and the
+ * bill a `discount`, `charges`, `tax` and a `photoId`. `tenders` is what was paid on the spot, by method.
+ */
 export const receiveGoods = (shop, input) =>
     act(
         shop,
         "delivery",
-        async ({ tx, stamp, number }) => {
+        async ({ tx, stampOn, number }) => {
             const { locationId, supplierId, invoiceNumber, orderId, tenders = {} } = input;
-            const lines = await costedLines(tx, input.lines, ({ expiry }, product, index) => {
-                checkExpiry(product, expiry, `lines.${index}.expiry`);
-                return { expiry };
-            });
+            const { discount, charges, tax, photoId, reference } = input;
+            const lines = await deliveryLines(tx, input);
             const supplier = supplierId && (await readAccount(tx, supplierId));
-            const when = stamp();
+            const when = await stampOn(input.date, { locationId });
+            const taxClaimed = tax > 0 && claimsTax(shop.business);
             return {
                 ...when,
-                ...{ locationId, number: number("D"), invoiceNumber, orderId, lines, tenders },
+                ...{ locationId, number: number("D"), invoiceNumber, orderId, lines },
+                ...used({ discount, charges, tax, taxClaimed, photoId, reference }),
+                tenders: used(tenders),
                 ...(supplier && {
                     contactId: supplier.id,
                     contactName: supplier.name,
@@ -49,34 +49,24 @@ export const receiveGoods = (shop, input) =>
         input.id,
     );
 
-/** The returns that stand against a delivery, oldest first. */
-export const returnsOf = async (db, deliveryId) => {
-    const sql = `SELECT body FROM links JOIN documents ON id = documentId
-        WHERE targetId = ? AND documents.kind = 'supplierReturn' AND ${NOT_REVERSED} ORDER BY at`;
-    return (await db.all(sql, [deliveryId])).map(bodyOf);
-};
-
-/** Goods back to a supplier. With a `deliveryId`, the credit settles that delivery first. */
+/**
+ * Goods back to a supplier, at what they charged and with its tax, unless those are given. With a
+ * `deliveryId`, the goods leave that delivery's batches and the credit settles it first; more than
+ * came in it needs `moreThanCame`. A line's `expiry` chooses its batch.
+ */
 export const returnToSupplier = (shop, input) =>
     act(
         shop,
         "supplierReturn",
         async ({ tx, stamp, number }) => {
-            const { locationId, supplierId, deliveryId, reason } = input;
-            insist(supplierId, "required", {}, "supplierId");
-            const supplier = await readAccount(tx, supplierId);
-            const delivery = deliveryId ? await findDocument(tx, deliveryId) : null;
-            const stock = await stockAt(
-                tx,
-                locationId,
-                input.lines.map(line => line.productId),
-            );
-            const lines = await costedLines(tx, input.lines, ({ productId, qty }) => ({
-                batches: takeFrom(stock.get(productId).batches, qty),
-            }));
+            const { locationId, deliveryId, reason } = input;
+            const plan = await planSendingBack(tx, shop.business, input);
+            const { supplier, delivery, lines, tax } = plan;
+            const moreThanCame = input.moreThanCame && plan.beyond.length > 0;
             return {
-                ...stamp(delivery ?? undefined),
+                ...stamp(delivery),
                 ...{ locationId, number: number("B"), deliveryId, reason, lines },
+                ...used({ tax, taxClaimed: tax > 0 && plan.taxClaimed, moreThanCame }),
                 ...{ contactId: delivery?.contactId ?? supplier.id, contactName: supplier.name },
             };
         },

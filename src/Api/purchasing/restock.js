@@ -1,20 +1,23 @@
-import { NOT_REVERSED } from "../../Database/documents.js";
 import { findRows } from "../../Database/rows.js";
 import { addDays } from "../../Rules/dates.js";
-import { outstandingLines } from "../../Rules/purchasing/purchasing.js";
+import { sizeOf } from "../../Rules/products/packs.js";
+import { outstandingLines } from "../../Rules/purchasing/order.js";
 import { RESTOCK_DAYS, restockQty } from "../../Rules/stock/stock.js";
+import { need } from "../act.js";
 import { IS_LOW } from "../stock/inventory.js";
 import { saveOrder } from "./orders.js";
 import { stockedProduct, WITH_LEVEL } from "../products/products.js";
 import { openOrdersAt } from "./purchases.js";
+import { STANDS } from "./supplies.js";
 
 /** A longer order cannot be checked on a phone. What is left over stays suggested. */
 export const RESTOCK_ORDER_LINES = 100;
 
-const LAST_SUPPLIER = `(SELECT coalesce(rootId, contactId) FROM movements
-    CROSS JOIN documents ON documents.id = documentId CROSS JOIN contacts ON contacts.id = contactId
-    WHERE productId = products.id AND type = 'receive' AND documents.${NOT_REVERSED}
-    ORDER BY movements.at DESC LIMIT 1)`;
+const LAST_SUPPLY = `(SELECT json_array(supplier.id, packId) FROM supplies
+    CROSS JOIN contacts ON contacts.id = supplierId
+    CROSS JOIN contacts AS supplier ON supplier.id = coalesce(contacts.rootId, contacts.id)
+    WHERE productId = products.id AND qty > 0 AND supplier.archived = 0 AND ${STANDS}
+    ORDER BY supplies.at DESC, documentId DESC LIMIT 1)`;
 
 const recentSales = async (shop, locationId) => {
     const rows = await shop.db.all(
@@ -37,11 +40,13 @@ const onOrderAt = async (shop, locationId) => {
 
 /**
  * Low products with a `suggested` quantity, best sellers first, in `groups` by their last supplier
- * (null for those that have had none). `covered` counts those that open orders already see to.
+ * who is not archived (null if there is none). What last came in a `pack` is suggested in whole packs.
+ * `covered` counts the products that open orders already see to.
  */
 export const getRestock = async (shop, locationId) => {
+    need(shop, "seeSuppliers");
     const rows = await shop.db.all(
-        `SELECT ${WITH_LEVEL}, ${LAST_SUPPLIER} AS supplierId FROM products
+        `SELECT ${WITH_LEVEL}, ${LAST_SUPPLY} AS supply FROM products
         WHERE archived = 0 AND ${IS_LOW} ORDER BY sortName`,
         [locationId, locationId],
     );
@@ -52,8 +57,11 @@ export const getRestock = async (shop, locationId) => {
             const product = stockedProduct(stored);
             const sold = sales.get(product.id) ?? 0;
             const onOrder = waiting.get(product.id) ?? 0;
-            const suggested = restockQty({ ...product, sold, onOrder });
-            return { ...product, sold, onOrder, suggested, supplierId: stored.supplierId };
+            const [supplierId = null, packId] = JSON.parse(stored.supply ?? "[]");
+            const pack = product.packs.find(({ id }) => id === packId);
+            const size = sizeOf({ pack });
+            const suggested = Math.ceil(restockQty({ ...product, sold, onOrder }) / size) * size;
+            return { ...product, sold, onOrder, suggested, pack, supplierId };
         })
         .filter(product => product.suggested > 0)
         .sort((a, b) => b.sold - a.sold);
@@ -74,5 +82,5 @@ export const draftRestockOrder = (shop, { locationId, supplierId, products }) =>
         supplierId,
         lines: products
             .slice(0, RESTOCK_ORDER_LINES)
-            .map(product => ({ productId: product.id, qty: product.suggested })),
+            .map(({ id, suggested, pack }) => ({ productId: id, qty: suggested, pack })),
     });

@@ -1,4 +1,5 @@
 import { orderStatus } from "../../Rules/purchasing/order.js";
+import { deliveryList, supplies } from "./caches.js";
 
 export const rows = {
     order: {
@@ -11,4 +12,4 @@ export const rows = {
     },
 };
 
-export const caches = [];
+export const caches = [supplies, deliveryList];

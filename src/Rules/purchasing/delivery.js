@@ -1,41 +1,14 @@
 import * as v from "valibot";
-import { sum } from "../arithmetic.js";
 import { posting } from "../contacts/entries.js";
 import * as f from "../fields.js";
 import { partId } from "../ids.js";
-import { LIMITS } from "../limits.js";
+import { dayTotals } from "../money/totals.js";
 import { derivedEdit } from "../records/edits.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
-import { lineCost, tendered } from "../selling/pricing.js";
-import { eachLine, received } from "../stock/movements.js";
-import { costAfterReceiving, costAfterUndoing } from "../stock/stock.js";
-
-export const goods = { productId: f.id, name: f.name, qty: f.positiveQty, unitCost: f.amount };
-
-export const totalOf = lines => {
-    const total = sum(lines, lineCost);
-    insist(total <= LIMITS.amount, "tooLarge");
-    return total;
-};
-
-const valuationsOf = (world, lines) => world.valuations(lines.map(line => line.productId));
-
-const costEdits = (valuations, at) =>
-    [...valuations].map(([id, { cost }]) => derivedEdit("product", id, { cost }, at));
-
-/** Averages each line into its product's cost. The line remembers enough to be undone. */
-export const receiveLines = async (world, lines, at) => {
-    const valuations = await valuationsOf(world, lines);
-    const received = lines.map(line => {
-        const before = valuations.get(line.productId);
-        const cost = costAfterReceiving(before, line.qty, line.unitCost);
-        const stock = before.stock + line.qty;
-        valuations.set(line.productId, { cost, stock });
-        return { ...line, costBefore: before.cost, costAfter: cost, stockAfter: stock };
-    });
-    return { lines: received, edits: costEdits(valuations, at) };
-};
+import { tendered } from "../selling/pricing.js";
+import { received } from "../stock/movements.js";
+import { billLine, billTax, checkBill, claimedTax, lineValues, qtyWithFree } from "./bill.js";
 
 export const receivedEdit = (order, lines, sign, at) => {
     const received = new Map(Object.entries(order.received));
@@ -50,16 +23,6 @@ const orderEdits = async (world, { orderId, lines }, sign, at) => {
     return order ? [receivedEdit(order, lines, sign, at)] : [];
 };
 
-const undoDeliveryEdits = async (world, doc, { at }) => {
-    const valuations = await valuationsOf(world, doc.lines);
-    for (const line of [...doc.lines].reverse()) {
-        const now = valuations.get(line.productId);
-        const cost = costAfterUndoing(now, line);
-        valuations.set(line.productId, { cost, stock: now.stock - line.qty });
-    }
-    return [...costEdits(valuations, at), ...(await orderEdits(world, doc, -1, at))];
-};
-
 /** Money paid on the spot is a payment of its own, which outlives a reversal of the delivery. */
 const spotPayments = (world, doc) =>
     Object.keys(doc.tenders)
@@ -71,7 +34,7 @@ const spotPayments = (world, doc) =>
                 ...p.stampFrom(doc),
                 ...{ number, locationId, contactId, contactName, party, amount, method },
                 direction: "out",
-                reference: doc.invoiceNumber,
+                reference: doc.reference ?? doc.invoiceNumber,
                 settles: contactId ? [{ id: doc.id, contactId, amount }] : [],
             });
         });
@@ -84,8 +47,20 @@ const delivery = {
         due: v.optional(f.date),
         invoiceNumber: p.note,
         orderId: f.maybe(f.id),
-        lines: f.lines({ ...goods, expiry: f.maybe(f.date) }),
+        lines: f.lines({
+            ...billLine,
+            qty: f.qty,
+            free: v.optional(f.qty),
+            expiry: f.maybe(f.date),
+            untracked: f.flag,
+        }),
+        discount: v.optional(f.amount),
+        charges: v.optional(f.amount),
+        ...billTax,
+        photoId: v.optional(f.id),
         tenders: f.tenders,
+        /** The reference of what was paid on the spot, such as a cheque's number. */
+        reference: v.optional(f.shortText),
     }),
     needs: "manageStock",
     movesMoney: payload => tendered(payload.tenders) > 0,
@@ -97,14 +72,13 @@ const delivery = {
         // Money that was paid does not wait for its order, which counts the goods when it arrives.
         if (payload.orderId && !(paid > 0 && world.isServer)) p.present(world, order);
         if (order) p.permitReach(world, order.locationId);
-        const total = totalOf(payload.lines);
+        const total = checkBill(payload);
         insist(paid <= total, "overpaidDelivery", {}, "paid");
-        const { lines, edits } = await receiveLines(world, payload.lines, payload.at);
         const party = payload.contactId && "supplier";
-        const doc = p.newDocument(world, id, "delivery", { ...payload, party, lines, total });
+        const doc = p.newDocument(world, id, "delivery", { ...payload, party, total });
         return {
             documents: [doc, ...spotPayments(world, doc)],
-            edits: [...edits, ...(await orderEdits(world, doc, 1, doc.at))],
+            edits: await orderEdits(world, doc, 1, doc.at),
         };
     },
 };
@@ -114,15 +88,18 @@ export default {
     group: "stock",
     sheet: "purchases",
     operations: { delivery },
-    movements: eachLine((doc, line, index) =>
-        received(doc, line, { index, qty: line.qty, value: lineCost(line) }),
-    ),
+    movements: doc =>
+        lineValues(doc).flatMap((value, index) => {
+            const line = doc.lines[index];
+            return received(doc, line, { index, qty: qtyWithFree(line), value });
+        }),
+    totals: doc => dayTotals(doc, { taxPaid: claimedTax(doc) }),
     entries: doc => posting(doc, doc.total),
     links: doc => (doc.orderId ? [doc.orderId] : []),
     reversal: {
         needs: "manageStock",
         check: async (world, { id }) =>
             insist(await p.noneInForce(world, id, "supplierReturn"), "deliveryHasReturn"),
-        edits: undoDeliveryEdits,
+        edits: (world, doc, { at }) => orderEdits(world, doc, -1, at),
     },
 };

@@ -2,6 +2,8 @@ import * as v from "valibot";
 import * as f from "../fields.js";
 import * as p from "../records/parts.js";
 import { saving } from "../records/saving.js";
+import { insist } from "../Refusal.js";
+import { billLine, checkBill, priceOfLines } from "./bill.js";
 import { receivedEdit } from "./delivery.js";
 
 const orderFields = {
@@ -9,7 +11,7 @@ const orderFields = {
     supplierId: f.id,
     locationId: f.id,
     lines: v.pipe(
-        f.lines({ productId: f.id, name: f.name, qty: f.positiveQty, unitCost: f.amount }),
+        f.lines(billLine),
         v.check(all => new Set(all.map(l => l.productId)).size === all.length, "repeatedLine"),
     ),
     expectedDate: v.nullable(f.date),
@@ -17,6 +19,23 @@ const orderFields = {
 };
 
 const defaults = { status: "draft", received: {} };
+
+export const OPEN_ORDER_STATUSES = ["draft", "sent", "partial"];
+
+export const hasArrivals = order => Object.values(order.received).some(Boolean);
+
+/** What has yet to arrive of an order, each line with the `price` at which it was ordered. */
+export const outstandingLines = ({ lines, received }) =>
+    lines
+        .map(line => {
+            const { productId, name, pack } = line;
+            const qty = line.qty - (received[productId] ?? 0);
+            return { productId, name, pack, qty, price: priceOfLines([line]) };
+        })
+        .filter(line => line.qty > 0);
+
+export const isOverReceived = ({ lines, received }) =>
+    lines.some(line => received[line.productId] > line.qty);
 
 export const orderStatus = ({ status, lines, received }) => {
     const arrived = line => received[line.productId] ?? 0;
@@ -33,6 +52,9 @@ const saveOrder = saving({
     async check(world, next, current) {
         await p.checkLocations(world, next, current);
         await p.checkParty(world, next.supplierId, "supplier");
+        const keepsSupplier = !current || next.supplierId === current.supplierId;
+        insist(keepsSupplier || !hasArrivals(current), "orderSupplierFixed", {}, "supplierId");
+        checkBill(next);
     },
     async catchUp(world, order) {
         const lines = (await p.inForce(world, order.id, "delivery")).flatMap(doc => doc.lines);

@@ -1,22 +1,22 @@
+import * as v from "valibot";
 import { minus } from "../arithmetic.js";
 import { posting } from "../contacts/entries.js";
 import * as f from "../fields.js";
+import { dayTotals } from "../money/totals.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
-import { eachLine, sentBack } from "../stock/movements.js";
-import { goods, totalOf } from "./delivery.js";
-import { leftToSendBack } from "./purchasing.js";
+import { sentBack } from "../stock/movements.js";
+import { billLine, billTax, checkBill, claimedTax, lineValues } from "./bill.js";
+import { leftToSendBack, linesBeyond } from "./sendingBack.js";
 
-const checkLeft = async (world, { deliveryId, lines }) => {
+const checkLeft = async (world, { deliveryId, lines, moreThanCame }) => {
     const came = p.present(world, await world.document(deliveryId));
     insist(came.kind === "delivery", "notReversible");
     insist(!(await p.isReversed(world, deliveryId)), "alreadyReversed");
+    if (moreThanCame) return;
     const left = leftToSendBack(came, await p.inForce(world, deliveryId, "supplierReturn"));
-    const room = new Map(left.map(line => [line.productId, line.qty]));
-    lines.forEach(({ productId, name, qty }, index) => {
-        room.set(productId, (room.get(productId) ?? 0) - qty);
-        insist(room.get(productId) >= 0, "sendBackTooMuch", { name }, `lines.${index}.qty`);
-    });
+    const [line] = linesBeyond(lines, left);
+    insist(!line, "sendBackTooMuch", { name: line?.name }, `lines.${lines.indexOf(line)}.qty`);
 };
 
 const supplierReturn = {
@@ -25,7 +25,10 @@ const supplierReturn = {
         contactId: f.id,
         contactName: f.name,
         deliveryId: f.maybe(f.id),
-        lines: f.lines({ ...goods, batches: f.batches }),
+        lines: f.lines({ ...billLine, batches: f.batches, untracked: f.flag }),
+        ...billTax,
+        /** Whoever sent it back knew that it is more than came. */
+        moreThanCame: f.flag,
         reason: p.note,
     }),
     needs: "manageStock",
@@ -34,7 +37,7 @@ const supplierReturn = {
         await p.checkParty(world, payload.contactId, "supplier");
         for (const line of payload.lines) p.checkBatches(line.batches, line.qty);
         if (payload.deliveryId) await checkLeft(world, payload);
-        const fields = { ...payload, party: "supplier", total: totalOf(payload.lines) };
+        const fields = { ...payload, party: "supplier", total: checkBill(payload) };
         return { documents: [p.newDocument(world, id, "supplierReturn", fields)] };
     },
 };
@@ -44,9 +47,11 @@ export default {
     group: "stock",
     sheet: "purchases",
     operations: { supplierReturn },
-    movements: eachLine((doc, line, index) =>
-        sentBack(doc, line, { index, value: lineCost(line) }),
-    ),
+    movements: doc =>
+        lineValues(doc).flatMap((value, index) =>
+            sentBack(doc, doc.lines[index], { index, value }),
+        ),
+    totals: doc => dayTotals(doc, { taxPaid: minus(claimedTax(doc)) }),
     entries: doc => posting(doc, minus(doc.total), doc.deliveryId && { bills: [doc.deliveryId] }),
     links: doc => (doc.deliveryId ? [doc.deliveryId] : []),
     reversal: { needs: "manageStock" },

@@ -1,10 +1,10 @@
 import { saveExpense } from "../../../src/Api/money/expenses.js";
 import { getCashPosition, getProfitAndLoss } from "../../../src/Api/reports/reports.js";
-import { filterOf, pick } from "../parts.js";
+import { filterOf, methodId, pick } from "../parts.js";
 
 export const actions = {
     expense: ({ shop, locationId }, { amount, category, method }) =>
-        saveExpense(shop, { locationId, amount, category, method }),
+        saveExpense(shop, { locationId, amount, category, method: methodId(shop, method) }),
 };
 
 export const reads = {
