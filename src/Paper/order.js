@@ -1,4 +1,5 @@
-import { lineCost } from "../Rules/selling/pricing.js";
+import { lineQuantity } from "../Config/packText.js";
+import { costOfOne, lineAmount } from "../Rules/purchasing/bill.js";
 
 /** A purchase order as the supplier reads it. `t` translates the purchasing strings. */
 export const orderContent = (order, { t, format, date, location }) => ({
@@ -20,12 +21,13 @@ export const orderContent = (order, { t, format, date, location }) => ({
             })),
         ],
         rows: order.lines.map(line => {
-            const { barcode, unit } = order.products[line.productId] ?? {};
+            const { barcode, unit, packs = [] } = order.products[line.productId] ?? {};
+ const pack = packs.find(({ id }) => id === line.pack?.id);
             return [
-                { text: line.name, note: barcode },
-                format.quantity(line.qty, unit),
-                format.money(line.unitCost),
-                format.money(lineCost(line)),
+                { text: line.name, note: pack?.barcode ?? barcode },
+                lineQuantity(format, { ...line, unit }),
+                format.money(line.unitCost ?? costOfOne(line, line)),
+                format.money(lineAmount(line)),
             ];
         }),
     },

@@ -1,15 +1,20 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listDeliveries } from "../../Api/purchasing/purchases";
-import { Button, Chips, LocationSwitcher, Page, PagedList } from "../../Components";
-import { useLocation, usePagedQuery, useShop } from "../../Hooks";
+import { Button, Chips, DateRange, LocationSwitcher, Page, PagedList, SearchBox } from "../../Components";
+import { useDateRange, useLocation, usePagedQuery, useShop } from "../../Hooks";
 import DeliveryCard from "./DeliveryCard";
 
 const Deliveries = ({ navigation }) => {
     const { t } = useTranslation("purchasing");
     const shop = useShop();
     const [kind, setKind] = useState("delivery");
-    const query = usePagedQuery(listDeliveries, { kind, locationId: useLocation().id });
+    const [text, setText] = useState("");
+    const [range, setRange] = useDateRange("all");
+    const { from, to } = range;
+    const locationId = useLocation().id;
+    const query = usePagedQuery(listDeliveries, { kind, locationId, from, to, query: text });
+    const isNarrowed = Boolean(text.trim() || from);
     const options = ["delivery", "supplierReturn"].map(value => ({
         value,
         label: t(`deliveries.${value}.label`),
@@ -21,6 +26,8 @@ const Deliveries = ({ navigation }) => {
             top={
                 <>
                     <LocationSwitcher />
+                    <SearchBox label={t("deliveries.search")} value={text} onChange={setText} />
+                    <DateRange allowAll value={range} onChange={setRange} />
                     <Chips
                         label={t("stock:filters.label")}
                         options={options}
@@ -44,8 +51,8 @@ const Deliveries = ({ navigation }) => {
                 empty={{
                     icon: "truck-outline",
                     hue: "teal",
-                    title: t(`deliveries.${kind}.none`),
-                    hint: t(`deliveries.${kind}.hint`),
+                    title: t(isNarrowed ? "noMatches" : `deliveries.${kind}.none`),
+                    hint: t(isNarrowed ? "deliveries.noMatchesHint" : `deliveries.${kind}.hint`),
                 }}
                 renderItem={doc => (
                     <DeliveryCard

@@ -13,7 +13,7 @@ const DeliveryCard = ({ doc, onPress }) => {
             icon={kind === "delivery" ? "truck-check-outline" : "keyboard-return"}
             hue="teal"
             title={contactName ?? t("delivery.noSupplier")}
-            subtitle={`${number}\n${format.dateTime(at)}`}
+            subtitle={`${number}\n${doc.enteredAt ? format.date(doc.date) : format.dateTime(at)}`}
             value={format.money(total)}
             pills={[
                 reversed && { text: t("delivery.reversed"), hue: "red" },

@@ -1,31 +1,34 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { reverse } from "../../Api/contacts/payments";
 import {
     askReason,
     Button,
-    Card,
     LabelValue,
-    ListRow,
     Notice,
     Page,
     Row,
     toast,
 } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
-import { METHODS } from "../../Rules/money/methods";
+import { sum } from "../../Rules/arithmetic";
 import { insist } from "../../Rules/Refusal";
-import { tendered } from "../../Rules/selling/pricing";
+import PhotoViewer from "../products/PhotoViewer";
 import DeliveryCard from "./DeliveryCard";
 import LinesCard from "./LinesCard";
+import RelatedCard from "./RelatedCard";
 
 const DeliveryView = ({ doc }) => {
     const { t } = useTranslation("purchasing");
     const shop = useShop();
     const format = useFormat();
-    const { navigate, push } = useNavigation();
-    const { id, kind, contactId, tenders = {}, reversal, sentBack, open } = doc;
-    const paid = tendered(tenders);
+    const { navigate } = useNavigation();
+    const { id, kind, contactId, payments, reversal, sentBack, open } = doc;
+    const [viewing, setViewing] = useState(false);
+    const unreversed = payments.filter(payment => !payment.reversed);
+    const paid = sum(unreversed, payment => payment.amount);
     const paymentStays =
         paid > 0
             ? t(contactId ? "delivery.paymentStays" : "delivery.cashStays", {
@@ -75,31 +78,42 @@ const DeliveryView = ({ doc }) => {
             )}
         </Row>
     );
-    const links = [
+    const related = [
+ doc.photoId && { icon: "paperclip", title: t("bill.photoId"), onPress: () => setViewing(true) },
         contactId && {
             icon: "truck-outline",
             title: t("delivery.openSupplier"),
-            to: ["Contact", { id: contactId }],
+            opens: ["Contact", contactId],
         },
         doc.orderId &&
             shop.can("manageStock") && {
                 icon: "clipboard-list-outline",
                 title: t("order.title"),
-                to: ["Order", { id: doc.orderId }],
+                opens: ["Order", doc.orderId],
             },
         doc.deliveryId && {
             icon: "truck-check-outline",
             title: t("delivery.original"),
-            to: ["Delivery", { id: doc.deliveryId }],
+            opens: ["Delivery", doc.deliveryId],
         },
         ...sentBack.map(back => ({
             icon: "keyboard-return",
             title: t("delivery.kinds.supplierReturn"),
             subtitle: back.number,
             value: format.money(back.total),
-            to: ["Delivery", { id: back.id }],
+            opens: ["Delivery", back.id],
         })),
-    ].filter(Boolean);
+        ...payments.map(payment => ({
+            icon: "cash",
+            title: t(payment.reversed ? "delivery.paymentReversed" : "delivery.payment"),
+            subtitle: dotted(format.method(payment.method), doc.reference),
+            value: format.money(payment.amount),
+            valueTone: payment.reversed ? "muted" : undefined,
+            opens: ["PaymentReceipt", payment.id],
+        })),
+    ];
+    const expiries = ({ expiry, batches = [{ expiry }] }) =>
+        dotted(...batches.map(batch => batch.expiry && t("lines.expires", { date: format.date(batch.expiry) })));
 
     return (
         <Page
@@ -118,17 +132,12 @@ const DeliveryView = ({ doc }) => {
                 />
             )}
             <DeliveryCard doc={doc} />
-            <LinesCard
-                record={doc}
-                noteOf={line =>
-                    line.expiry && t("lines.expires", { date: format.date(line.expiry) })
-                }
-            >
-                {METHODS.filter(method => tenders[method] > 0).map(method => (
+            <LinesCard record={doc} noteOf={expiries}>
+                {unreversed.map(({ method, amount }) => (
                     <LabelValue
                         key={method}
-                        label={t("delivery.paidBy", { method: t(`methods.${method}`) })}
-                        value={format.money(tenders[method])}
+                        label={t("delivery.paidBy", { method: format.method(method) })}
+                        value={format.money(amount)}
                     />
                 ))}
                 {open > 0 && (
@@ -147,17 +156,12 @@ const DeliveryView = ({ doc }) => {
                         hue="green"
                         icon="cash"
                         title={t("delivery.pay")}
-                        onPress={() => navigate("Payment", { contactId, billId: id })}
+                        onPress={() => navigate("Payment", { contactId, billId: id, locationId: doc.locationId })}
                     />
                 )}
             </LinesCard>
-            {links.length > 0 && (
-                <Card>
-                    {links.map(({ to, ...row }) => (
-                        <ListRow key={to[1].id} hue="teal" {...row} onPress={() => push(...to)} />
-                    ))}
-                </Card>
-            )}
+            <RelatedCard rows={related} />
+            <PhotoViewer id={doc.photoId} title={t("bill.photoId")} visible={viewing} onClose={() => setViewing(false)} />
         </Page>
     );
 };

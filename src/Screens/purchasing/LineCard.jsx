@@ -11,14 +11,22 @@ import {
     Text,
 } from "../../Components";
 import { useFormat, useShop } from "../../Hooks";
+import { costOfOne, lineAmount } from "../../Rules/purchasing/bill";
 import { isExpired } from "../../Rules/stock/stock";
-import { amountSoFar } from "./useLines";
+import PackChips from "../products/PackChips";
+import BatchChips from "../stock/BatchChips";
+import { lineSoFar } from "./typedLines";
 
-const LineCard = ({ line, errors, dated, autoFocus, onChange, onRemove }) => {
+/** One typed line of a `kind` of form: see LinesEditor. */
+const LineCard = ({ kind, line, errors, autoFocus, onChange, onRemove }) => {
     const { t } = useTranslation("purchasing");
     const format = useFormat();
     const today = useShop().today();
-    const amount = amountSoFar(format, line);
+    const read = lineSoFar(format, line);
+    const amount = read && lineAmount(read);
+    const price = line.amount === undefined ? line.price : read;
+    const unit = line.pack?.name ?? line.unit;
+    const isDelivery = kind === "delivery";
     const field = name => ({
         label: t(`lines.${name}`),
         value: line[name],
@@ -27,7 +35,7 @@ const LineCard = ({ line, errors, dated, autoFocus, onChange, onRemove }) => {
     });
     return (
         <Card role="group" aria-label={line.name}>
-            <Row>
+            <Row gap="xxs">
                 <Column grow gap="xxs">
                     <Text variant="name">{line.name}</Text>
                     {Boolean(line.note) && (
@@ -35,7 +43,21 @@ const LineCard = ({ line, errors, dated, autoFocus, onChange, onRemove }) => {
                             {line.note}
                         </Text>
                     )}
+                    {isDelivery && Boolean(line.archived) && (
+                        <Text variant="caption" tone="orange">
+                            {t("lines.archived")}
+                        </Text>
+                    )}
                 </Column>
+                {!line.detailed && (
+                    <IconButton
+                        icon="dots-horizontal"
+                        label={t(isDelivery ? "lines.moreWithFree" : "lines.more", {
+                            name: line.name,
+                        })}
+                        onPress={() => onChange({ detailed: true })}
+                    />
+                )}
                 <IconButton
                     icon="delete-outline"
                     tone="red"
@@ -43,18 +65,43 @@ const LineCard = ({ line, errors, dated, autoFocus, onChange, onRemove }) => {
                     onPress={onRemove}
                 />
             </Row>
+            <PackChips product={line} value={line.pack} onChange={pack => onChange({ pack })} />
+            {kind === "sendBack" && (
+                <BatchChips
+                    batches={line.batches}
+                    value={line.expiry}
+                    onChange={expiry => onChange({ expiry })}
+                />
+            )}
             <Row wrap align="flex-start" gap="ms">
-                <QuantityField grow autoFocus={autoFocus} unit={line.unit} {...field("qty")} />
-                <AmountField grow {...field("unitCost")} />
+                <QuantityField grow autoFocus={autoFocus} unit={unit} {...field("qty")} />
+                <AmountField
+                    grow
+                    {...field("unitCost")}
+                    label={t(line.pack ? "lines.packCost" : "lines.unitCost", { pack: unit })}
+                    value={line.unitCost ?? format.amountText(price && costOfOne(line, price))}
+                    onChange={unitCost => onChange({ unitCost, amount: undefined })}
+                />
             </Row>
-            {dated && Boolean(line.tracksExpiry || errors.expiry || line.expiry) && (
+            {Boolean(line.detailed) && (
+                <Row wrap align="flex-start" gap="ms">
+                    {isDelivery && <QuantityField grow unit={unit} {...field("free")} />}
+                    <AmountField
+                        grow
+                        {...field("amount")}
+                        value={line.amount ?? format.amountText(amount)}
+                        onChange={typed => onChange({ amount: typed, unitCost: undefined })}
+                    />
+                </Row>
+            )}
+            {isDelivery && Boolean(line.tracksExpiry || errors.expiry || line.expiry) && (
                 <DateField
                     required
-                    hint={isExpired(line, today) ? t("lines.pastExpiry") : undefined}
+                    hint={line.expiry && isExpired(line, today) ? t("lines.pastExpiry") : undefined}
                     {...field("expiry")}
                 />
             )}
-            {amount > 0 && (
+            {!line.detailed && amount > 0 && (
                 <LabelValue label={t("lines.amount")} tone="blue" value={format.money(amount)} />
             )}
         </Card>

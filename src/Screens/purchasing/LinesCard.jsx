@@ -1,30 +1,51 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Divider, LabelValue, ListRow } from "../../Components";
+import { lineQuantity } from "../../Config/packText";
+import { dotted } from "../../Config/phrases";
 import { useFormat } from "../../Hooks";
-import { lineCost } from "../../Rules/selling/pricing";
+import { lineAmount, linesTotal } from "../../Rules/purchasing/bill";
 
 /** The lines and total of a delivery, a return or an order. `noteOf(line)` adds to a line's words. */
 const LinesCard = ({ record, noteOf, children }) => {
     const { t } = useTranslation("purchasing");
     const format = useFormat();
+    const { lines, products, discount, charges, tax, taxClaimed } = record;
     const wordsOf = line => {
-        const quantity = format.quantity(line.qty, record.products[line.productId]?.unit);
-        return [t("lines.times", { quantity, cost: format.money(line.unitCost) }), noteOf(line)]
-            .filter(Boolean)
-            .join("\n");
+        const { pack, unitCost, free } = line;
+        const quantityOf = qty =>
+            lineQuantity(format, { qty, pack, unit: products[line.productId]?.unit });
+        const quantity = quantityOf(line.qty);
+        const paidFor =
+            unitCost === undefined
+                ? quantity
+                : t("lines.times", { quantity, cost: format.money(unitCost) });
+        const goods = dotted(
+            line.qty > 0 && paidFor,
+            free && t("lines.freeGoods", { quantity: quantityOf(free) }),
+        );
+        return [goods, noteOf(line)].filter(Boolean).join("\n");
     };
+    const extras = [
+        ["discount", -discount],
+        ["charges", charges],
+        [taxClaimed && record.kind === "delivery" ? "claimedTax" : "tax", tax],
+    ].filter(([, amount]) => amount);
+    const sums = extras.length > 0 ? [["lines", linesTotal(lines)], ...extras] : [];
     return (
         <Card title={t("lines.title")}>
-            {record.lines.map((line, index) => (
+            {lines.map((line, index) => (
                 <Fragment key={index}>
                     <ListRow
                         title={line.name}
                         subtitle={wordsOf(line)}
-                        value={format.money(lineCost(line))}
+                        value={format.money(lineAmount(line))}
                     />
                     <Divider />
                 </Fragment>
+            ))}
+            {sums.map(([name, amount]) => (
+                <LabelValue key={name} label={t(`bill.${name}`)} value={format.money(amount)} />
             ))}
             <LabelValue strong label={t("total")} value={format.money(record.total)} />
             {children}

@@ -1,18 +1,22 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { findByScan, getProduct } from "../../Api/products/products";
-import { Button, Column, Row, showFailure, Text, toast } from "../../Components";
+import { findByScan, getProduct, saveProduct } from "../../Api/products/products";
+import { getStartingPrice } from "../../Api/purchasing/lines";
+import { Button, Column, confirm, Row, showFailure, Text, toast } from "../../Components";
 import { useAction, useFormat, useShop } from "../../Hooks";
 import ProductPicker from "../products/ProductPicker";
 import ScanSheet from "../products/ScanSheet";
 import LineCard from "./LineCard";
-import { typedLine } from "./useLines";
+import { typedLine } from "./typedLines";
 
-const FIELDS = ["qty", "unitCost", "expiry"];
+const FIELDS = ["qty", "unitCost", "amount", "free", "expiry"];
 
-/** Edits a form's `lines`. `dated` lines take expiry dates, and a `closed` list takes no other products. */
-const LinesEditor = ({ form, dated = false, closed = false }) => {
+/**
+ * Edits a form's `lines`. Its `kind` is "delivery", "order", "sendBack", or "fromDelivery" for goods
+ * that go back from one delivery, which takes no other products.
+ */
+const LinesEditor = ({ kind, form, locationId, supplierId }) => {
     const { t } = useTranslation("purchasing");
     const shop = useShop();
     const format = useFormat();
@@ -27,16 +31,36 @@ const LinesEditor = ({ form, dated = false, closed = false }) => {
         const flagged = Object.keys(form.errors).filter(name => name.startsWith("lines."));
         form.set({ ...Object.fromEntries(flagged.map(name => [name, null])), lines: next });
     };
-    const add = product => {
-        const anotherBatch = dated && product.tracksExpiry;
-        if (!anotherBatch && lines.some(line => line.productId === product.id))
-            toast(t("lines.already", { name: product.name }));
-        else setLines([...lines, typedLine(format, product)]);
+    // A line is added after a look-up, to the lines as they are by then.
+    const latest = useRef(lines);
+    useEffect(() => {
+        latest.current = lines;
+    });
+    const add = async (productId, pack) => {
+        const [product, price] = await Promise.all([
+            getProduct(shop, productId, locationId),
+            getStartingPrice(shop, { locationId, supplierId, productId }),
+        ]);
+        const now = latest.current;
+        const mayRepeat = kind !== "order" && (product.tracksExpiry || product.packs.length > 0);
+        if (!mayRepeat && now.some(line => line.productId === productId))
+            return toast(t("lines.already", { name: product.name }));
+        const line = typedLine(format, product, { pack, price });
+        return setLines([...now, { ...line, isAdded: true, detailed: now.at(-1)?.detailed }]);
+    };
+    const restore = async ({ id, name }) => {
+        const sure = await confirm({
+            title: t("lines.restoreTitle", { name }),
+            message: t("lines.restoreMessage"),
+            confirmLabel: t("lines.restore"),
+        });
+        return sure && saveProduct(shop, { id, archived: false });
     };
     const scan = useAction(async code => {
         const product = await findByScan(shop, code);
-        if (product) add(product);
-        else toast(t("products:unknownCode", { code }), { error: true });
+        if (!product) toast(t("products:unknownCode", { code }), { error: true });
+        else if (!product.archived || kind === "sendBack" || (await restore(product)))
+            await add(product.id, product.pack);
     });
     const create = name => {
         close();
@@ -46,9 +70,8 @@ const LinesEditor = ({ form, dated = false, closed = false }) => {
     const createdId = route.params?.addProductId;
     const addCreated = useEffectEvent(add);
     useEffect(() => {
-        if (createdId)
-            getProduct(shop, createdId).then(product => addCreated(product), showFailure);
-    }, [shop, createdId]);
+        if (createdId) addCreated(createdId).catch(showFailure);
+    }, [createdId]);
 
     return (
         <Column gap="ms">
@@ -56,8 +79,8 @@ const LinesEditor = ({ form, dated = false, closed = false }) => {
                 <LineCard
                     key={line.key}
                     line={line}
-                    dated={dated}
-                    autoFocus={lines.length === 1 && !line.qty}
+                    kind={kind}
+                    autoFocus={!line.qty && (lines.length === 1 || line.isAdded)}
                     errors={Object.fromEntries(
                         FIELDS.map(name => [name, form.field(`lines.${index}.${name}`).error]),
                     )}
@@ -74,7 +97,7 @@ const LinesEditor = ({ form, dated = false, closed = false }) => {
                     {error}
                 </Text>
             )}
-            {!closed && (
+            {kind !== "fromDelivery" && (
                 <Row>
                     <Button
                         grow={2}
@@ -92,7 +115,7 @@ const LinesEditor = ({ form, dated = false, closed = false }) => {
                     />
                 </Row>
             )}
-            <ProductPicker visible={sheet === "pick"} onPick={add} onAdd={create} onClose={close} />
+            <ProductPicker visible={sheet === "pick"} params={{ locationId }} onPick={product => add(product.id).catch(showFailure)} onAdd={kind === "sendBack" ? undefined : create} onClose={close} />
             {sheet === "scan" && <ScanSheet onScan={scan.run} onClose={close} />}
         </Column>
     );

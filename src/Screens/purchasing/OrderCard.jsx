@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
-import { OPEN_ORDER_STATUSES } from "../../Rules/purchasing/purchasing";
+import { isOverReceived, OPEN_ORDER_STATUSES } from "../../Rules/purchasing/order";
 
 export const STATUS_HUES = {
     draft: "grey",
@@ -27,6 +27,7 @@ const OrderCard = ({ order, supplierName, onPress }) => {
             value={format.money(total)}
             pills={[
                 { text: t(`order.status.${status}`), hue: STATUS_HUES[status] },
+                isOverReceived(order) && { text: t("order.over"), hue: "red" },
                 awaited && {
                     text: t("order.expectedOn", { date: format.date(expectedDate) }),
                     hue: expectedDate < today ? "red" : "grey",

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { saveOrder } from "../../Api/purchasing/orders";
-import { Button, confirm, Page, Row } from "../../Components";
+import { Button, confirm, Notice, Page, Row } from "../../Components";
+import { inPacks } from "../../Config/packText";
 import { useAction, useFormat, useShop } from "../../Hooks";
-import { OPEN_ORDER_STATUSES } from "../../Rules/purchasing/purchasing";
+import { isOverReceived, OPEN_ORDER_STATUSES } from "../../Rules/purchasing/order";
 import LinesCard from "./LinesCard";
 import OrderCard from "./OrderCard";
+import RelatedCard from "./RelatedCard";
 import { useSendOrder } from "./useSendOrder";
 
 const OrderView = ({ order }) => {
@@ -13,7 +15,7 @@ const OrderView = ({ order }) => {
     const shop = useShop();
     const format = useFormat();
     const { navigate } = useNavigation();
-    const { id, number, status, received } = order;
+    const { id, number, status, received, deliveries, products } = order;
     const isOpen = OPEN_ORDER_STATUSES.includes(status);
     const send = useSendOrder(order);
     const cancel = useAction(async () => {
@@ -28,7 +30,7 @@ const OrderView = ({ order }) => {
     });
     const arrived = ({ productId }) =>
         received[productId] > 0 &&
-        t("order.arrived", { quantity: format.quantity(received[productId]) });
+        t("order.arrived", { quantity: inPacks(format, received[productId], products[productId] ?? {}) });
 
     return (
         <Page
@@ -63,7 +65,10 @@ const OrderView = ({ order }) => {
             }
         >
             <OrderCard order={order} supplierName={order.supplier?.name} />
+            <Notice hue="orange" text={isOverReceived(order) && deliveries.length > 1 && t("order.overHint")} />
             <LinesCard record={order} noteOf={arrived} />
+            <RelatedCard rows={deliveries.map(doc => ({
+                icon: "truck-check-outline", title: doc.number, subtitle: format.date(doc.date), value: format.money(doc.total), opens: ["Delivery", doc.id] }))} />
             {isOpen && (
                 <Button kind="text" hue="red" title={t("order.cancel")} onPress={cancel.run} />
             )}

@@ -1,13 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { AmountField, ChoiceField } from "../../Components";
-import { methodOptions } from "../../Config/options";
-import { useShop } from "../../Hooks";
+import MethodFields from "../money/MethodFields";
 
 export const paidOf = ({ paying, paid }, total) => ({ nothing: 0, part: paid, all: total })[paying];
 
 const PaidFields = ({ form }) => {
     const { t } = useTranslation("purchasing");
-    const shop = useShop();
     const { paying, supplierId } = form.values;
     const shares = ["nothing", "part", "all"].map(value => ({
         value,
@@ -25,11 +23,7 @@ const PaidFields = ({ form }) => {
                 <AmountField required label={t("receive.amountPaid")} {...form.field("paid")} />
             )}
             {paying !== "nothing" && (
-                <ChoiceField
-                    label={t("receive.method")}
-                    options={methodOptions(shop.business)}
-                    {...form.field("method")}
-                />
+<MethodFields method={form.field("method")} reference={form.field("reference")} />
             )}
         </>
     );

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { receiveGoods } from "../../Api/purchasing/deliveries";
 import { findInvoice, getOrder } from "../../Api/purchasing/purchases";
-import { LocationSwitcher, Notice, Page, TextField, toast } from "../../Components";
+import { confirm, LocationSwitcher, Notice, Page, TextField, toast } from "../../Components";
 import {
     useAction,
     useForm,
@@ -13,106 +13,105 @@ import {
     useShop,
     useShopQuery,
 } from "../../Hooks";
-import { METHODS } from "../../Rules/money/methods";
-import { outstandingLines } from "../../Rules/purchasing/purchasing";
+import { offeredMethods } from "../../Rules/money/methods";
+import { billTotal, linesTotal } from "../../Rules/purchasing/bill";
 import { insist } from "../../Rules/Refusal";
 import ContactField from "../contacts/ContactField";
 import BalanceAfter from "./BalanceAfter";
+import BillFields, { paperMismatch } from "./BillFields";
 import LinesEditor from "./LinesEditor";
 import LinesFooter from "./LinesFooter";
 import OrderField from "./OrderField";
 import PaidFields, { paidOf } from "./PaidFields";
-import { totalSoFar, typedLine, typedLinesOf, useLines } from "./useLines";
+import { linesSoFar, typedLine } from "./typedLines";
+import { useLines } from "./useLines";
+import { useLinkedOrder } from "./useLinkedOrder";
 
-const ReceiveForm = ({ product, order, supplierId: givenSupplierId = null }) => {
+const AMOUNTS = ["paid", "discount", "charges", "tax", "paperTotal"];
+
+const forAmounts = value => Object.fromEntries(AMOUNTS.map(name => [name, value]));
+
+const ReceiveForm = ({ product, price, order: givenOrder, supplierId: givenSupplierId = null }) => {
     const { t } = useTranslation("purchasing");
     const shop = useShop();
     const format = useFormat();
     const navigation = useNavigation();
     const id = useRecordId();
+    const { fieldsFor, mayReceive } = useLinkedOrder();
 
-    const fromOrder = linked => ({
-        orderId: linked.id,
-        orderLocationId: linked.locationId,
-        supplierId: linked.supplierId,
-        lines: typedLinesOf(format, linked, outstandingLines(linked), line => ({
-            note: t("receive.awaited", { quantity: format.quantity(line.qty) }),
-        })),
-    });
+    const mayDiffer = paperTotal => {
+        const message = paperMismatch(t, format, total, paperTotal);
+        const confirmLabel = t("receive.anyway");
+        return !message || confirm({ title: t("bill.differs"), message, confirmLabel });
+    };
+
+    const save = async (values, lines) => {
+        const paid = paidOf(values, total);
+        insist(paid !== null, "required", {}, "paid");
+        if (!(await mayDiffer(values.paperTotal))) return false;
+        if (order && !(await mayReceive(order))) return false;
+        const delivery = await receiveGoods(shop, {
+            ...values,
+            ...{ id, locationId, lines, orderId: order?.id, tenders: { [values.method]: paid } },
+            reference: paid > 0 && values.method !== "cash" ? values.reference : null,
+        });
+        toast(t("receive.done", { number: delivery.number }));
+        return navigation.goBack();
+    };
 
     const form = useForm({
         initial: {
-            supplierId: givenSupplierId,
-            orderId: null,
-            invoiceNumber: "",
-            paying: "nothing",
-            paid: null,
-            method: "cash",
-            lines: product ? [typedLine(format, product)] : [],
-            ...(order && fromOrder(order)),
+            ...forAmounts(null),
+            ...{ supplierId: givenSupplierId, order: null, invoiceNumber: "", photoId: null },
+            ...{ date: undefined, paying: "nothing", method: "cash", reference: "" },
+            lines: product ? [typedLine(format, product, { price })] : [],
+            ...(givenOrder && fieldsFor(givenOrder)),
         },
-        types: { paid: "amount" },
-        aliases: Object.fromEntries(METHODS.map(method => [`tenders.${method}`, "paid"])),
-        onSubmit: values =>
-            withLines(values.lines, async lines => {
-                const paid = paidOf(values, totalSoFar(format, values.lines));
-                insist(paid !== null, "required", {}, "paid");
-                const delivery = await receiveGoods(shop, {
-                    ...values,
-                    id,
-                    locationId,
-                    lines,
-                    tenders: { [values.method]: paid },
-                });
-                toast(t("receive.done", { number: delivery.number }));
-                navigation.goBack();
-            }),
+        types: forAmounts("amount"),
+        aliases: Object.fromEntries(
+            offeredMethods(shop.business).map(method => [`tenders.${method}`, "paid"]),
+        ),
+        onSubmit(values) {
+            // The date is undefined for today, and null while it is only half typed.
+            insist(values.date !== null, "required", {}, "date");
+            return withLines(values.lines, lines => save(values, lines));
+        },
     });
-    const { supplierId, orderId, orderLocationId, invoiceNumber, lines } = form.values;
-    const withLines = useLines({ optional: Boolean(orderId) });
-    const locationId = useLocation(orderId && orderLocationId).id;
-    const total = totalSoFar(format, lines);
+    const { supplierId, order, invoiceNumber, lines } = form.values;
+    const withLines = useLines({ optional: Boolean(order) });
+    const locationId = useLocation(order?.locationId).id;
+    const bill = { ...form.values, lines: linesSoFar(format, lines) };
+    const total = Math.max(0, billTotal(bill));
     const twin = useShopQuery(
         supplierId && invoiceNumber.trim() && !form.busy && findInvoice,
         supplierId,
         invoiceNumber,
     ).data;
 
-    const link = useAction(async chosenId => {
-        if (!chosenId)
-            return form.set({ orderId: null, lines: lines.map(line => ({ ...line, note: null })) });
-        const linked = fromOrder(await getOrder(shop, chosenId));
-        // Quantities that have been typed stay as they are.
-        return form.set(lines.some(line => line.qty) ? { ...linked, lines } : linked);
-    });
+    const unlinked = () => ({ order: null, lines: lines.map(line => ({ ...line, note: null })) });
+    const link = useAction(async orderId =>
+        form.set(orderId ? fieldsFor(await getOrder(shop, orderId), lines) : unlinked()),
+    );
 
     return (
         <Page
             form
             title={t("receive.title")}
-            subtitle={useLocationName(orderId && locationId)}
-            footer={<LinesFooter form={form} title={t("receive.title")} />}
+            subtitle={useLocationName(order && locationId)}
+            footer={<LinesFooter form={form} total={total} title={t("receive.title")} />}
         >
-            {!orderId && <LocationSwitcher />}
-            <Notice text={orderId && t("receive.orderHint")} />
-            <LinesEditor dated form={form} />
+            {!order && <LocationSwitcher />}
+            <Notice text={order && t("receive.orderHint")} />
+            <LinesEditor kind="delivery" {...{ form, locationId, supplierId }} />
             <ContactField
                 kind="supplier"
                 label={t("supplier")}
                 {...form.field("supplierId")}
                 onChange={chosen =>
-                    form.set({
-                        supplierId: chosen,
-                        orderId: chosen === supplierId ? orderId : null,
-                    })
+                    form.set({ supplierId: chosen, ...(chosen !== supplierId && unlinked()) })
                 }
             />
-            <OrderField
-                locationId={locationId}
-                supplierId={supplierId}
-                {...form.field("orderId")}
-                onChange={link.run}
-            />
+            <OrderField {...{ locationId, supplierId, order }} onChange={link.run} />
             <TextField kind="code" label={t("invoiceNumber")} {...form.field("invoiceNumber")} />
             <Notice
                 hue="orange"
@@ -120,6 +119,7 @@ const ReceiveForm = ({ product, order, supplierId: givenSupplierId = null }) => 
                     twin && t("receive.twin", { number: twin.number, date: format.date(twin.date) })
                 }
             />
+            <BillFields form={form} linesTotal={linesTotal(bill.lines)} total={total} />
             <PaidFields form={form} />
             {total > 0 && (
                 <BalanceAfter supplierId={supplierId} by={total - paidOf(form.values, total)} />

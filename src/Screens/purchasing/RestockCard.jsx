@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { RESTOCK_ORDER_LINES } from "../../Api/purchasing/restock";
 import { Button, Card, ListRow, Text } from "../../Components";
+import { lineQuantity } from "../../Config/packText";
 import { useFormat } from "../../Hooks";
 import { RESTOCK_DAYS } from "../../Rules/stock/stock";
 
@@ -8,7 +9,8 @@ const SHOWN = 8;
 
 const RestockCard = ({ supplier, products, busy, onOrder }) => {
     const { t } = useTranslation("purchasing");
-    const { quantity } = useFormat();
+    const format = useFormat();
+    const { quantity } = format;
     const title = supplier?.name ?? t("restock.noSupplier");
     const why = ({ qty, sold, onOrder: waiting }) =>
         t(waiting > 0 ? "restock.whyWaiting" : "restock.why", {
@@ -24,7 +26,7 @@ const RestockCard = ({ supplier, products, busy, onOrder }) => {
                     key={product.id}
                     title={product.name}
                     subtitle={why(product)}
-                    value={quantity(product.suggested, product.unit)}
+                    value={lineQuantity(format, { ...product, qty: product.suggested })}
                     valueTone="blue"
                     valueCaption={t("restock.toOrder")}
                 />
