@@ -1,14 +1,54 @@
+import { byPerson } from "../../Database/counter/people.js";
+import { reversalId } from "../../Rules/ids.js";
 import { need } from "../act.js";
-import { STATUS_COLUMNS, withStatus } from "../documents.js";
+import { IS_REVERSED, STATUS_COLUMNS, withStatus } from "../documents.js";
 import { pagedSql, within } from "../paging.js";
+import { totalsIn } from "../reports/totals.js";
 
-/** A page of `{ from, to, locationId }`'s payments and their reversals, newest first. */
-export const listPayments = async (shop, options) => {
+// Each of these takes `{ from, to, locationId, personId }`.
+
+/** SQL for whether a document has been reversed as entered by mistake. */
+export const IS_MISTAKE = `EXISTS (SELECT 1 FROM documents AS undoing
+    WHERE undoing.id = documents.id || '${reversalId("")}' AND undoing.body ->> 'mistake')`;
+
+/** SQL for the reversal of a payment that bounced or was handed back, which counts on its own day. */
+export const IS_BOUNCE = `kind = 'reversal' AND body ->> '$.target.kind' = 'payment'
+    AND body ->> 'mistake' IS NULL`;
+
+const paymentsIn = (shop, filter) => {
     need(shop, "recordMoney");
-    const { sql, params } = within(shop, options);
-    const select = `SELECT ${STATUS_COLUMNS}, date, at FROM documents INDEXED BY documentsByKind`;
-    const query = `${select} WHERE kind = 'payment' AND ${sql}
-        UNION ALL ${select} WHERE kind = 'reversal' AND ${sql} AND body ->> '$.target.kind' = 'payment'
-        ORDER BY date DESC, at DESC`;
-    return pagedSql(shop.db, options, query, [...params, ...params], withStatus(shop));
+    const [scope, person] = [within(shop, filter), byPerson(filter.personId)];
+    return {
+        from: `FROM documents INDEXED BY documentsByKind WHERE ${scope.sql} AND ${person.sql}`,
+        params: [...scope.params, ...person.params],
+    };
+};
+
+/** A page of payments, newest first. One that bounced has a second line, and a mistake has none. */
+export const listPayments = async (shop, options) => {
+    const { from, params } = paymentsIn(shop, options);
+    const select = `SELECT ${STATUS_COLUMNS}, ${IS_MISTAKE} AS isMistake, date, at ${from}`;
+    const query = `${select} AND kind = 'payment'
+        UNION ALL ${select} AND ${IS_BOUNCE} ORDER BY date DESC, at DESC`;
+    const toDocument = withStatus(shop);
+    return pagedSql(shop.db, options, query, [...params, ...params], stored => ({
+        ...toDocument(stored),
+        isMistake: stored.isMistake === 1,
+    }));
+};
+
+/** All that was `paidIn` and `paidOut`. One person's figures leave out what has been reversed since. */
+export const getPaymentTotals = async (shop, filter) => {
+    const { from, params } = paymentsIn(shop, filter);
+    if (!filter.personId) {
+        const { paidIn, paidOut } = await totalsIn(shop, filter);
+        return { paidIn, paidOut };
+    }
+    const rows = await shop.db.all(
+        `SELECT body ->> 'direction' AS direction, sum(total) AS amount ${from}
+        AND kind = 'payment' AND NOT ${IS_REVERSED} GROUP BY 1`,
+        params,
+    );
+    const paid = direction => rows.find(row => row.direction === direction)?.amount ?? 0;
+    return { paidIn: paid("in"), paidOut: paid("out") };
 };

@@ -8,3 +8,6 @@ export const offeredMethods = ({ methods = [], hiddenMethods = [] }) => [
     ...METHODS.filter(id => !hiddenMethods.includes(id)),
     ...methods.filter(method => !method.archived).map(method => method.id),
 ];
+
+/** The methods to list: those that are offered, and any other that is among the `used` ones. */
+export const methodsShown = (business, used) => [...new Set([...offeredMethods(business), ...used])];

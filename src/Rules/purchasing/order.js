@@ -43,6 +43,12 @@ export const orderStatus = ({ status, lines, received }) => {
     return status !== "cancelled" && lines.some(line => arrived(line) > 0) ? "partial" : status;
 };
 
+/** The edit that works out again what has been received of an order, from its deliveries. */
+export const receivedAfresh = async (world, order) => {
+    const lines = (await p.inForce(world, order.id, "delivery")).flatMap(doc => doc.lines);
+    return receivedEdit({ ...order, received: {} }, lines, 1, order.createdAt);
+};
+
 const saveOrder = saving({
     kind: "order",
     fields: orderFields,
@@ -57,8 +63,8 @@ const saveOrder = saving({
         checkBill(next);
     },
     async catchUp(world, order) {
-        const lines = (await p.inForce(world, order.id, "delivery")).flatMap(doc => doc.lines);
-        return lines.length > 0 ? [receivedEdit(order, lines, 1, order.createdAt)] : [];
+        const edit = await receivedAfresh(world, order);
+        return hasArrivals(edit.patch) ? [edit] : [];
     },
 });
 

@@ -6,7 +6,7 @@ const ofProduct = (lines, productId) => lines.filter(line => line.productId === 
 /** What a delivery charged for a product, or for one batch of it. Nothing if it was not on it. */
 export const priceOn = (delivery, { productId, expiry }) => {
     const lines = ofProduct(delivery.lines, productId);
-    const batch = lines.filter(line => expiry && line.expiry === expiry);
+    const batch = lines.filter(line => line.expiry === expiry);
     return lines.length > 0 ? priceOfLines(batch.length > 0 ? batch : lines) : undefined;
 };
 

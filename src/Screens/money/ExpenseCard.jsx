@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { useFormat, useLocationName } from "../../Hooks";
 
-const ExpenseCard = ({ expense }) => {
+const ExpenseCard = ({ expense, onPress }) => {
     const { t } = useTranslation("money");
-    const { navigate } = useNavigation();
     const format = useFormat();
     const location = useLocationName(expense.locationId);
     return (
@@ -16,7 +15,7 @@ const ExpenseCard = ({ expense }) => {
             value={format.money(expense.amount)}
             valueTone="text"
             pills={[
-                { text: t(`methods.${expense.method}`), hue: "blue" },
+                { text: dotted(format.method(expense.method), expense.reference), hue: "blue" },
                 location && { text: location },
                 expense.photoId && {
                     text: t("expenses.hasPhoto"),
@@ -24,7 +23,7 @@ const ExpenseCard = ({ expense }) => {
                     icon: "paperclip",
                 },
             ]}
-            onPress={() => navigate("ExpenseEdit", { id: expense.id })}
+            onPress={onPress}
         />
     );
 };

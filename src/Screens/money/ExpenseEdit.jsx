@@ -3,6 +3,7 @@ import { getExpense } from "../../Api/money/expenses";
 import { LoadedPage } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import ExpenseForm from "./ExpenseForm";
+import RemovedExpense from "./RemovedExpense";
 
 const ExpenseEdit = ({ route: { params: { id, locationId } = {} } }) => {
     const { t } = useTranslation("money");
@@ -10,7 +11,7 @@ const ExpenseEdit = ({ route: { params: { id, locationId } = {} } }) => {
     if (!id) return <ExpenseForm preferredLocationId={locationId} />;
     return (
         <LoadedPage query={query} title={t("expenses.edit")}>
-            {expense => <ExpenseForm expense={expense} />}
+            {expense => expense.archived ? <RemovedExpense expense={expense} /> : <ExpenseForm expense={expense} />}
         </LoadedPage>
     );
 };

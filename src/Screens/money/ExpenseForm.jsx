@@ -6,22 +6,23 @@ import {
     Chips,
     Column,
     confirm,
-    Notice,
     Page,
     Text,
     TextField,
     toast,
 } from "../../Components";
 import { useAction, useShop, useShopQuery } from "../../Hooks";
+import { categoryKey } from "../../Rules/money/expense";
 import PhotoField from "../products/PhotoField";
 import MoneyFields from "./MoneyFields";
 import { useMoneyForm } from "./useMoneyForm";
 
 const initialOf = expense => {
-    const { category = "", note, photoId = null, amount, method, date, locationId } = expense ?? {};
+    const { category = "", note, reference, photoId = null, amount, method, date, locationId } = expense ?? {};
     return {
         category,
         note: note ?? "",
+        reference: reference ?? "",
         photoId,
         ...(expense && { amount, method, date, locationId }),
     };
@@ -31,28 +32,12 @@ const ExpenseForm = ({ expense, preferredLocationId }) => {
     const { t } = useTranslation("money");
     const navigation = useNavigation();
     const shop = useShop();
-    const { data: used } = useShopQuery(listUsedCategories);
-    const categories = [
-        ...new Set([...(used ?? []), ...t("expenses.usual", { returnObjects: true })]),
-    ];
-
-    const form = useMoneyForm({
-        initial: initialOf(expense),
-        required: ["category"],
-        preferredLocationId,
-        async onSubmit(values) {
-            // "rent" and "Rent" would otherwise be two lines in the profit and loss.
-            const input = expense ? { ...form.changed, id: expense.id } : values;
-            const typed = input.category?.trim().toLowerCase();
-            const known = categories.find(
-                name => name !== expense?.category && name.toLowerCase() === typed,
-            );
-            await saveExpense(shop, { ...input, ...(known && { category: known }) });
-            toast(t("expenses.saved"));
-            navigation.goBack();
-        },
-    });
-    const category = form.field("category");
+    const used = useShopQuery(listUsedCategories).data ?? [];
+    const spellingIn = (names, typed) =>
+        names.find(name => categoryKey(name) === categoryKey(typed));
+    const usual = t("expenses.usual", { returnObjects: true }).filter(
+        name => !spellingIn(used, name),
+    );
 
     const removing = useAction(async () => {
         const question = { title: t("expenses.removeTitle"), message: t("expenses.removeMessage") };
@@ -61,7 +46,24 @@ const ExpenseForm = ({ expense, preferredLocationId }) => {
         toast(t("expenses.removed"));
         navigation.goBack();
     });
-    const restoring = useAction(() => saveExpense(shop, { id: expense.id, archived: false }));
+
+    const form = useMoneyForm({
+        initial: initialOf(expense),
+        required: ["category"],
+        preferredLocationId,
+        guard: !removing.busy,
+        async onSubmit(values) {
+            const input = expense ? { ...form.changed, id: expense.id } : values;
+            await saveExpense(shop, {
+                ...input,
+                category: input.category && (spellingIn(usual, input.category) ?? input.category),
+                ...(values.method === "cash" && { reference: null }),
+            });
+            toast(t("expenses.saved"));
+            navigation.goBack();
+        },
+    });
+    const category = form.field("category");
 
     return (
         <Page
@@ -69,16 +71,11 @@ const ExpenseForm = ({ expense, preferredLocationId }) => {
             title={t(expense ? "expenses.edit" : "expenses.add")}
             footer={<Button title={t("expenses.save")} busy={form.busy} onPress={form.submit} />}
         >
-            <Notice
-                hue="orange"
-                text={expense?.archived && t("expenses.wasRemoved")}
-                action={{ title: t("expenses.restore"), onPress: restoring.run }}
-            />
             <Column gap="xs">
                 <TextField required label={t("expenses.category")} {...category} />
                 <Chips
                     label={t("expenses.suggestions")}
-                    options={categories.map(name => ({ value: name, label: name }))}
+                    options={[...used, ...usual].map(name => ({ value: name, label: name }))}
                     value={category.value}
                     onChange={category.onChange}
                 />
@@ -86,10 +83,10 @@ const ExpenseForm = ({ expense, preferredLocationId }) => {
                     {t("expenses.notStock")}
                 </Text>
             </Column>
-            <MoneyFields fields={form.moneyFields} />
+            <MoneyFields fields={{ ...form.moneyFields, reference: form.field("reference") }} />
             <TextField multiline label={t("note")} {...form.field("note")} />
             <PhotoField owner="expense" label={t("expenses.photo")} {...form.field("photoId")} />
-            {expense && !expense.archived && (
+            {expense && (
                 <Button
                     kind="tint"
                     hue="red"

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { listExpenses } from "../../Api/money/expenses";
 import { getCashPosition } from "../../Api/reports/reports";
@@ -7,6 +8,7 @@ import ExpenseCard from "./ExpenseCard";
 
 const Expenses = ({ filter }) => {
     const { t } = useTranslation("money");
+    const { navigate } = useNavigation();
     const format = useFormat();
     const query = usePagedQuery(listExpenses, filter);
     const { data: totals } = useShopQuery(getCashPosition, filter);
@@ -28,7 +30,7 @@ const Expenses = ({ filter }) => {
                 title: t("expenses.empty"),
                 hint: t("expenses.emptyHint"),
             }}
-            renderItem={expense => <ExpenseCard expense={expense} />}
+            renderItem={expense => <ExpenseCard expense={expense} onPress={() => navigate("ExpenseEdit", { id: expense.id })} />}
         />
     );
 };

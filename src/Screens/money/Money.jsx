@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Tabs } from "../../Components";
 import { useDateRange } from "../../Hooks";
+import PersonFilter from "../counter/PersonFilter";
 import FilteredPage from "../reports/FilteredPage";
 import { useBookFilter } from "../reports/useBookFilter";
 import CashPosition from "./CashPosition";
@@ -17,6 +18,7 @@ const TABS = {
 const Money = ({ navigation, route: { params } }) => {
     const { t } = useTranslation("money");
     const [tab, setTab] = useState(params?.tab ?? "expenses");
+    const [personId, setPersonId] = useState(null);
     const { Body, adds } = TABS[tab];
     const lists = useBookFilter(params);
     // The position is a running total, so it has a period of its own that starts as all time.
@@ -30,12 +32,12 @@ const Money = ({ navigation, route: { params } }) => {
             scroll={tab === "cash"}
             filter={filter}
             top={
-                <Tabs
+<><Tabs
                     label={t("tabs.label")}
                     options={Object.keys(TABS).map(value => ({ value, label: t(`tabs.${value}`) }))}
                     value={tab}
                     onChange={setTab}
-                />
+                />{tab === "payments" && <PersonFilter value={personId} onChange={setPersonId} />}</>
             }
             footer={
                 adds && (
@@ -47,7 +49,7 @@ const Money = ({ navigation, route: { params } }) => {
                 )
             }
         >
-            <Body filter={{ from, to, locationId: filter.locationId }} />
+            <Body filter={{ from, to, locationId: filter.locationId, ...(tab === "payments" && { personId }) }} />
         </FilteredPage>
     );
 };

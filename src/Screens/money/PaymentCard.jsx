@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
-import { useFormat, useLocationName } from "../../Hooks";
+import { dotted } from "../../Config/phrases";
+import { useFormat, useLocationName, useShop } from "../../Hooks";
 
 const LOOKS = {
     in: { icon: "arrow-bottom-left", hue: "green" },
@@ -16,19 +17,20 @@ const PaymentCard = ({ doc }) => {
     const format = useFormat();
     const payment = doc.target ?? doc;
     const location = useLocationName(payment.locationId);
+    const name = useShop().nameOf(doc);
     const look = LOOKS[doc.target ? "reversal" : payment.direction];
     return (
         <TransactionCard
             {...look}
             title={payment.contactName ?? payment.reference ?? payment.number}
-            subtitle={[format.date(doc.date), doc.reason].filter(Boolean).join("\n")}
+            subtitle={[dotted(format.date(doc.date), name && t("payments.by", { name })), doc.reason].filter(Boolean).join("\n")}
             value={format.money(doc.target ? -payment.amount : payment.amount)}
             valueTone={doc.reversed ? "muted" : look.hue}
             valueCaption={t(`payments.${payment.direction}`)}
             pills={[
                 doc.target && { text: t("payments.reversal"), hue: "red" },
-                doc.reversed && { text: t("payments.reversed"), hue: "red" },
-                { text: t(`methods.${payment.method}`), hue: "blue" },
+                doc.reversed && { text: t(doc.isMistake ? "payments.mistake" : "payments.reversed"), hue: "red" },
+                { text: dotted(format.method(payment.method), payment.contactName && payment.reference), hue: "blue" },
                 location && { text: location },
             ]}
             onPress={() => navigate("PaymentReceipt", { id: payment.id })}

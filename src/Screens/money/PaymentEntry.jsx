@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { recordPayment } from "../../Api/contacts/payments";
 import {
@@ -24,7 +24,9 @@ const PaymentEntry = ({ navigation, route }) => {
     const shop = useShop();
     const id = useRecordId();
     const [picking, setPicking] = useState(null);
+    const [handover, setHandover] = useState(null);
     const form = useMoneyForm({
+        guard: !handover,
         initial: { direction: "in", reference: "" },
         preferredLocationId: route.params?.locationId,
         async onSubmit(values) {
@@ -44,8 +46,13 @@ const PaymentEntry = ({ navigation, route }) => {
     );
     const payFor = contact => {
         setPicking(null);
-        navigation.replace("Payment", { contactId: contact.id });
+        const { locationId, amount } = form.values;
+        setHandover({ contactId: contact.id, locationId, amount: amount > 0 ? amount : undefined });
     };
+    // The typed amount goes along, so this waits until the form no longer guards it.
+    useEffect(() => {
+        if (handover) navigation.replace("Payment", handover);
+    }, [navigation, handover]);
     return (
         <Page
             form

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { listPayments } from "../../Api/money/cashBook";
-import { getCashPosition } from "../../Api/reports/reports";
+import { getPaymentTotals, listPayments } from "../../Api/money/cashBook";
 import { Hero, PagedList } from "../../Components";
 import { useFormat, usePagedQuery, useShopQuery } from "../../Hooks";
 import PaymentCard from "./PaymentCard";
@@ -9,10 +8,10 @@ const Payments = ({ filter }) => {
     const { t } = useTranslation("money");
     const format = useFormat();
     const query = usePagedQuery(listPayments, filter);
-    const { data: totals } = useShopQuery(getCashPosition, filter);
+    const { data: totals } = useShopQuery(getPaymentTotals, filter);
     const figures = totals && [
-        { label: t("payments.in"), value: format.money(totals.paymentsIn) },
-        { label: t("payments.out"), value: format.money(totals.paymentsOut) },
+        { label: t("payments.in"), value: format.money(totals.paidIn) },
+        { label: t("payments.out"), value: format.money(totals.paidOut) },
     ];
     return (
         <PagedList

@@ -2,7 +2,7 @@ import { useForm, useLocation, useShop } from "../../Hooks";
 import { insist } from "../../Rules/Refusal";
 
 /** A form for an expense or a payment. Its `moneyFields` go to MoneyFields. */
-export const useMoneyForm = ({ initial, required = [], preferredLocationId, onSubmit }) => {
+export const useMoneyForm = ({ initial, required = [], preferredLocationId, guard, onSubmit }) => {
     const shop = useShop();
     const location = useLocation(preferredLocationId);
     const form = useForm({
@@ -14,6 +14,7 @@ export const useMoneyForm = ({ initial, required = [], preferredLocationId, onSu
             ...initial,
         },
         types: { amount: "amount" },
+        guard,
         onSubmit(values) {
             for (const name of [...required, "amount", "date"])
                 insist((values[name] ?? "") !== "", "required", {}, name);

@@ -2,13 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { reportCsv } from "../../Api/reports/reportCsv";
 import { Chips, EmptyState, Loaded, offerUpgrade, PagedList } from "../../Components";
-import { shareFile } from "../../Device/share";
 import { useAction, useFormat, useShop, useShopQuery } from "../../Hooks";
 import { isPro } from "../../Rules/business/plans";
 import branches from "./branches";
 import daily from "./dailySummary";
 import FilteredPage from "./FilteredPage";
 import profit from "./profitAndLoss";
+import registers from "./registers";
+import { shareCsv } from "./shareCsv";
 import slow from "./slowMovers";
 import tax from "./tax";
 import top from "./topProducts";
@@ -16,9 +17,9 @@ import { useBookFilter } from "./useBookFilter";
 
 /**
  * Each report gives its Api `read`, draws its `header(data, view)` and each `row(item, view)`, and
- * names its CSV `columns`.
+ * names its CSV `columns`, as a list or as a function of `(data, view)`.
  */
-const REPORTS = { daily, profit, top, slow, tax, branches };
+const REPORTS = { daily, profit, top, slow, tax, branches, registers };
 
 const Reports = ({ navigation, route: { params } }) => {
     const { t } = useTranslation("reports");
@@ -31,24 +32,18 @@ const Reports = ({ navigation, route: { params } }) => {
     const isLocked = one => one.pro && !isPro(shop.business);
     const asked = { ...filter.query, sort };
     const query = useShopQuery(shop.historyReady && !isLocked(report) && report.read, asked);
-    const view = { t, format, navigation, filter, sort, setSort };
+    const place = shop.allLocations.find(({ id }) => id === filter.locationId)?.name;
+    const share = (title, text) => shareCsv({ title, ...filter.query, place, text });
+    const view = { t, shop, format, navigation, filter, sort, setSort, share };
 
     const exporting = useAction(async () => {
         const data = await report.read(shop, asked);
+        const columns = Array.isArray(report.columns) ? report.columns : report.columns(data, view);
         const text = reportCsv(shop, {
-            columns: report.columns.map(column => ({
-                ...column,
-                heading: t(`figures.${column.key}`),
-            })),
+            columns: columns.map(column => ({ heading: t(`figures.${column.key}`), ...column })),
             rows: report.csvRows?.(data, view) ?? data.rows,
         });
-        const place = shop.allLocations.find(({ id }) => id === filter.locationId)?.name;
-        const parts = [t(`names.${name}`), place, filter.range.from, filter.range.to];
-        await shareFile({
-            name: `${parts.filter(Boolean).join(" ")}.csv`,
-            text,
-            mimeType: "text/csv",
-        });
+        await share(t(`names.${name}`), text);
     });
 
     const drawReport = data => {
@@ -73,12 +68,14 @@ const Reports = ({ navigation, route: { params } }) => {
         );
     };
 
+    const body = report.read ? <Loaded query={query}>{drawReport}</Loaded> : drawReport({});
+
     return (
         <FilteredPage
             title={t("menu.reports.label")}
             scroll={false}
             filter={filter}
-            action={{ icon: "tray-arrow-down", label: t("export"), onPress: exporting.run }}
+            action={report.columns && { icon: "tray-arrow-down", label: t("export"), onPress: exporting.run }}
             top={
                 <Chips
                     label={t("choose")}
@@ -104,7 +101,7 @@ const Reports = ({ navigation, route: { params } }) => {
                     }}
                 />
             ) : (
-                <Loaded query={query}>{drawReport}</Loaded>
+                body
             )}
         </FilteredPage>
     );

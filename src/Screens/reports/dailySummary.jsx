@@ -1,35 +1,24 @@
 import { getDailySummary } from "../../Api/reports/reports";
 import { Card, Hero, ListRow } from "../../Components";
-import { money, text } from "./columns";
+import { methodColumns, money, text } from "./columns";
 import SalesChart from "./SalesChart";
 import Sums from "./Sums";
 
-const withTakings = totals => {
-    const { cash = 0, card = 0, transfer = 0 } = totals.by.takings;
-    return { ...totals, cashSales: cash, cardSales: card, transferSales: transfer };
-};
+const paidBy = (totals, view) => [
+    ...methodColumns(totals, view).map(({ heading, cell }) => ({ label: heading, amount: cell(totals) })),
+    { label: view.t("figures.credit"), amount: totals.credit },
+];
 
 export default {
-    async read(shop, filter) {
-        const { totals, rows } = await getDailySummary(shop, filter);
-        return { totals: withTakings(totals), rows: rows.map(withTakings) };
-    },
-    columns: [
+    read: getDailySummary,
+    columns: ({ totals }, view) => [
         text("period"),
         text("saleCount"),
-        ...[
-            "sales",
-            "returns",
-            "discount",
-            "tax",
-            "grossProfit",
-            "cashSales",
-            "cardSales",
-            "transferSales",
-            "credit",
-        ].map(money),
+        ...["sales", "returns", "discount", "tax", "grossProfit"].map(money),
+        ...methodColumns(totals, view),
+        money("credit"),
     ],
-    header: ({ totals, rows }, { t, format, filter }) => (
+    header: ({ totals, rows }, { t, shop, format, filter }) => (
         <>
             <Hero
                 figures={["sales", "grossProfit"].map(name => ({
@@ -40,10 +29,7 @@ export default {
             <SalesChart days={rows} period={filter.range} />
             <Sums
                 title={t("daily.paid", { sales: t("saleCount", { count: totals.saleCount }) })}
-                lines={["cashSales", "cardSales", "transferSales", "credit"].map(name => ({
-                    label: t(`figures.${name}`),
-                    amount: totals[name],
-                }))}
+lines={paidBy(totals, { t, shop, format })}
             />
         </>
     ),

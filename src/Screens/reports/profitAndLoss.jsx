@@ -1,6 +1,7 @@
 import { getProfitAndLoss } from "../../Api/reports/reports";
 import { Hero, Text } from "../../Components";
 import { minus } from "../../Rules/arithmetic";
+import UncostedNotice from "../stock/UncostedNotice";
 import { money, text } from "./columns";
 import Sums from "./Sums";
 
@@ -8,8 +9,16 @@ const statementOf = (figures, t) => {
     const line = (name, more) => ({ label: t(`figures.${name}`), amount: figures[name], ...more });
     const less = name => line(name, { amount: minus(figures[name]) });
     const total = name => line(name, { total: true });
+    const beneath = figures.beneath.map(({ measure, amount }) => ({
+        label: t(`beneath.${measure}.${amount < 0 ? "loss" : "gain"}`),
+        amount,
+    }));
+    const hasGain = beneath.some(one => one.amount > 0);
+    const hasLoss = beneath.some(one => one.amount < 0);
+    const after = hasGain ? (hasLoss ? "both" : "gains") : "losses";
+    const last = { ...total("afterLosses"), label: t(`profit.profitAfter.${after}`) };
     return {
-        trading: [line("sales"), less("tax"), less("cost"), total("grossProfit")],
+        trading: [line("sales"), figures.tax !== 0 && less("tax"), less("cost"), total("grossProfit")].filter(Boolean),
         running: [
             line("grossProfit"),
             ...figures.byCategory.map(({ name, amount }) => ({
@@ -18,7 +27,8 @@ const statementOf = (figures, t) => {
             })),
             total("profit"),
         ],
-        losses: [less("stockLosses"), less("writeOffs"), total("afterLosses")],
+        beneath: beneath.length > 0 ? [line("profit"), ...beneath, last] : [],
+ beneathTitle: t(`profit.beneath.${after}`),
     };
 };
 
@@ -26,11 +36,11 @@ export default {
     read: getProfitAndLoss,
     columns: [text("label"), money("amount")],
     csvRows(figures, { t }) {
-        const { trading, running, losses } = statementOf(figures, t);
-        return [...trading, ...running.slice(1), ...losses];
+        const { trading, running, beneath } = statementOf(figures, t);
+        return [...trading, ...running.slice(1), ...beneath.slice(1)];
     },
-    header(figures, { t, format }) {
-        const { trading, running, losses } = statementOf(figures, t);
+    header(figures, { t, format, filter }) {
+        const { trading, running, beneath, beneathTitle } = statementOf(figures, t);
         const { returns, discount, profit } = figures;
         return (
             <>
@@ -42,6 +52,7 @@ export default {
                         },
                     ]}
                 />
+                <UncostedNotice filter={filter.query} />
                 <Sums title={t("profit.trading")} lines={trading}>
                     {returns + discount !== 0 && (
                         <Text variant="caption" tone="muted">
@@ -53,7 +64,7 @@ export default {
                     )}
                 </Sums>
                 <Sums title={t("profit.running")} lines={running} />
-                <Sums title={t("profit.losses")} lines={losses} />
+                {beneath.length > 0 && <Sums title={beneathTitle} lines={beneath} />}
             </>
         );
     },

@@ -1,0 +1,59 @@
+import { methodColumns, rateColumns } from "./columns.js";
+
+/** Each register's columns, from the period's totals. They read `{ doc, contact, figures }`. */
+export const registerColumns = view => {
+    const { t, shop, format } = view;
+    const fact = (name, cell) => ({ heading: t(`registers.columns.${name}`), cell });
+    // A reversal's facts are those of what it reversed.
+    const field = (name, read = doc => doc[name]) =>
+        fact(name, ({ doc }) => read(doc.target ?? doc));
+    const ofFigures = ({ heading, cell }) => ({
+        heading,
+        type: "money",
+        cell: ({ figures }) => figures && cell(figures),
+    });
+    const figure = (name, key = name) => ofFigures(fact(name, figures => figures[key]));
+
+    const kinds = t("registers.kinds", { returnObjects: true });
+    const undone = t("registers.undone", { returnObjects: true });
+    const places = new Map(shop.allLocations.map(({ id, name }) => [id, name]));
+    const framed = (party, middle) => [
+        fact("date", ({ doc }) => doc.date),
+        field("number"),
+        fact("kind", ({ doc, figures }) => (figures ? kinds : undone)[doc.kind]),
+        field("location", doc => places.get(doc.locationId)),
+        fact(party, ({ doc, contact }) => contact?.name ?? doc.contactName),
+        ...middle,
+        fact("by", ({ doc }) => shop.nameOf(doc)),
+    ];
+    const taxNumber = fact(
+        "taxNumber",
+        ({ doc, contact }) => doc.contactTaxNumber ?? contact?.taxNumber,
+    );
+
+    return {
+        sales: totals =>
+            framed("customer", [
+                taxNumber,
+                figure("discount"),
+                ofFigures(fact("beforeTax", ({ sales, tax, rounding }) => sales - tax - rounding)),
+                ...rateColumns(totals, view).map(ofFigures),
+                ...[figure("tax"), figure("rounding"), figure("total", "sales")],
+                ...methodColumns(totals, view).map(ofFigures),
+                figure("credit"),
+                field("reference", doc => doc.reference ?? Object.values(doc.references ?? {}).join(", ")),
+            ]),
+        purchases: () =>
+            framed("supplier", [
+                taxNumber,
+                field("invoiceNumber"),
+                ...["goods", "discount", "charges", "tax", "total", "taxPaid"].map(name => figure(name)),
+            ]),
+        payments: () =>
+            framed("contact", [
+                field("method", doc => format.method(doc.method)),
+                field("reference"),
+                ...[figure("paidIn"), figure("paidOut")],
+            ]),
+    };
+};

@@ -1,0 +1,3 @@
+import RegisterRows from "./RegisterRows";
+
+export default { pro: true, header: (_, view) => <RegisterRows view={view} /> };
