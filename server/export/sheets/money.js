@@ -11,6 +11,7 @@ export default (numbers, facts) => {
                 Category: field("category"),
                 Amount: money("amount"),
                 Method: field("method"),
+                Reference: field("reference"),
                 Note: field("note"),
                 Photo: field("photoId"),
                 Removed: flag("archived"),

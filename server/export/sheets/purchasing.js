@@ -1,8 +1,24 @@
-import { columnsOf, field, ofRecord } from "../columns.js";
+import { columnsOf, field, flag, ofRecord } from "../columns.js";
+import { lineAmount, linesTotal, lineValues } from "../../../src/Rules/purchasing/bill.js";
 import { orderStatus } from "../../../src/Rules/purchasing/order.js";
 
+const PURCHASES = { source: "documents", kinds: ["delivery", "supplierReturn"] };
+
+const valuedLines = doc => lineValues(doc).map((value, index) => ({ ...doc.lines[index], value }));
+
 export default (numbers, facts) => {
-    const { nameAt, goods, heading } = columnsOf(numbers, facts);
+    const { money, quantity, nameAt, heading } = columnsOf(numbers, facts);
+    // Quantities are in the product's own unit. With a pack, the cost is that of one pack.
+    const goods = {
+        "Product id": field("productId"),
+        Product: field("name"),
+        Quantity: quantity("qty"),
+        Pack: line => line.pack?.name,
+        "Pack size": line => numbers.quantity(line.pack?.size),
+        "Unit cost": money("unitCost"),
+        Amount: line => numbers.money(lineAmount(line)),
+    };
+    const bill = { ...heading, Kind: field("kind"), "Supplier's invoice": field("invoiceNumber") };
     return {
         "purchase-orders": {
             source: "order",
@@ -19,18 +35,30 @@ export default (numbers, facts) => {
                 Received: (line, order) => numbers.quantity(order.received[line.productId] ?? 0),
             },
         },
-        purchases: {
-            source: "documents",
-            kinds: ["delivery", "supplierReturn"],
-            parts: field("lines"),
+        "purchase-bills": {
+            ...PURCHASES,
             columns: {
-                ...ofRecord({
-                    ...heading,
-                    Kind: field("kind"),
-                    "Supplier's invoice": field("invoiceNumber"),
-                }),
+                ...bill,
+                Goods: doc => numbers.money(linesTotal(doc.lines)),
+                Discount: money("discount"),
+                Charges: money("charges"),
+                Tax: money("tax"),
+                "Tax claimed back": flag("taxClaimed"),
+                Total: money("total"),
+                Due: field("due"),
+                Reason: field("reason"),
+                Photo: field("photoId"),
+            },
+        },
+        purchases: {
+            ...PURCHASES,
+            parts: valuedLines,
+            columns: {
+                ...ofRecord(bill),
                 ...goods,
-                Expiry: field("expiry"),
+                Free: quantity("free"),
+                "Cost with its share of the bill": money("value"),
+                Expiry: line => line.expiry ?? line.batches?.map(batch => batch.expiry).join(" "),
             },
         },
     };

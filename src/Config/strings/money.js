@@ -29,6 +29,7 @@ export default {
         in: "Money in",
         out: "Money out",
         reversed: "Reversed",
+        till: { in: "Till over", out: "Till short" },
         mistake: "Entered by mistake",
         by: "By {{name}}",
         reversal: "Reversal",

@@ -17,12 +17,13 @@ const PaymentCard = ({ doc }) => {
     const format = useFormat();
     const payment = doc.target ?? doc;
     const location = useLocationName(payment.locationId);
+    const { closeId } = payment;
     const name = useShop().nameOf(doc);
     const look = LOOKS[doc.target ? "reversal" : payment.direction];
     return (
         <TransactionCard
             {...look}
-            title={payment.contactName ?? payment.reference ?? payment.number}
+            title={closeId ? t(`payments.till.${payment.direction}`) : (payment.contactName ?? payment.reference ?? payment.number)}
             subtitle={[dotted(format.date(doc.date), name && t("payments.by", { name })), doc.reason].filter(Boolean).join("\n")}
             value={format.money(doc.target ? -payment.amount : payment.amount)}
             valueTone={doc.reversed ? "muted" : look.hue}
@@ -33,7 +34,7 @@ const PaymentCard = ({ doc }) => {
                 { text: dotted(format.method(payment.method), payment.contactName && payment.reference), hue: "blue" },
                 location && { text: location },
             ]}
-            onPress={() => navigate("PaymentReceipt", { id: payment.id })}
+            onPress={() => navigate(closeId ? "TillClose" : "PaymentReceipt", { id: closeId ?? payment.id })}
         />
     );
 };

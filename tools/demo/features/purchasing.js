@@ -2,14 +2,23 @@ import { listOpenBills } from "../../../src/Api/contacts/ledger.js";
 import { recordPayment } from "../../../src/Api/contacts/payments.js";
 import { receiveGoods, returnToSupplier } from "../../../src/Api/purchasing/deliveries.js";
 import { saveOrder } from "../../../src/Api/purchasing/orders.js";
-import { sum } from "../../../src/Rules/arithmetic.js";
+import { HUNDRED_PERCENT, scale, sum } from "../../../src/Rules/arithmetic.js";
 import { addDays } from "../../../src/Rules/dates.js";
+import { linesTotal } from "../../../src/Rules/purchasing/bill.js";
 import { TIDY_DAY, lookAtShelves } from "../shelves.js";
 
 const fullShelf = product => (product.demand * 7 + 6) * 1000;
 
 const rangeOf = (products, supplier) =>
     products.filter(product => supplier.supplies.includes(product.category));
+
+/** The distributor's paper has free goods, a discount, freight and tax. */
+const distributorsBill = ({ business }, [first, ...others]) => {
+    const lines = [{ ...first, free: 1000 }, ...others];
+    const [discount, charges] = [scale(linesTotal(lines), 2, 100), 350];
+    const tax = scale(linesTotal(lines) - discount + charges, business.taxRate, HUNDRED_PERCENT);
+    return { lines, discount, charges, tax };
+};
 
 /** The week's deliveries. Late on, some products are left to run low. */
 const restock = async ({ owner, products, suppliers, chance }, branch, daysLeft) => {
@@ -19,13 +28,14 @@ const restock = async ({ owner, products, suppliers, chance }, branch, daysLeft)
             .filter(product => !(product.runsOut && daysLeft < 35))
             .map(product => ({
                 productId: product.id,
+                unitCost: product.cost,
                 qty: Math.floor((fullShelf(product) - stock.get(product.id)) / 6000) * 6000,
                 expiry: product.shelfDays && addDays(owner.today(), product.shelfDays),
             }))
             .filter(line => line.qty > 0);
         if (lines.length === 0) continue;
         const invoiceNumber = `INV-${chance.between(10_000, 99_999)}`;
-        await receiveGoods(owner, { locationId, supplierId: supplier.id, invoiceNumber, lines });
+        await receiveGoods(owner, { locationId, supplierId: supplier.id, invoiceNumber, ...(supplier === suppliers[2] ? distributorsBill(owner, lines) : { lines }) });
     }
 };
 
