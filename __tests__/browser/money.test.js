@@ -1,7 +1,11 @@
 import { saveLocation } from "../../src/Api/business/business.js";
+import { listPayments } from "../../src/Api/money/cashBook.js";
 import { listExpenses, saveExpense } from "../../src/Api/money/expenses.js";
-import { expectAccessible, fill, goTo, see, setUpApp, synced, tap } from "../support/browser.js";
+import { addDays } from "../../src/Rules/dates.js";
+import { expectAccessible, fill, goTo, look, see, setUpApp, synced, tap } from "../support/browser.js";
 import { addCustomer, addProduct, sellUnits } from "../support/shop.js";
+import { expectOnServer } from "../support/stockroom.js";
+import { choose } from "../support/till.js";
 
 const app = setUpApp();
 
@@ -44,6 +48,7 @@ test("an expense is added, corrected and removed, and the cash position follows"
     await expectAccessible(page);
     await openTab(page, "Expenses");
     await card(page, /^Transport/).click();
+    await fill(page, "Note", "Typed, and not worth keeping");
     await tap(page, "Remove expense");
     await tap(page, "Remove");
     await see(page, "No expenses in this period");
@@ -51,9 +56,9 @@ test("an expense is added, corrected and removed, and the cash position follows"
     await see(page, "$100.00");
 });
 
-test("an accountant records drawings, and reaches a customer's own payment screen", async () => {
-    const team = await app.seed();
-    await addCustomer(team.owner);
+test("an accountant records drawings, and a customer's payment at a second location", async () => {
+    const team = await app.seed({ locations: ["Main", "Annex"] });
+    await addCustomer(team.owner, { opening: 5000 });
     await team.syncAll();
     const page = await app.signIn(await team.addMember("accountant"));
     await goTo(page, "Money");
@@ -61,17 +66,65 @@ test("an accountant records drawings, and reaches a customer's own payment scree
     await tap(page, "Record payment");
     await page.getByRole("radio", { name: "Money out" }).click();
     await fill(page, "Amount", "25");
-    await fill(page, "What it is for", "Drawings");
+    await fill(page, "What it is for, or its reference", "Drawings");
     await expectAccessible(page);
     await tap(page, "Save payment");
-    await card(page, /^Drawings.*\$25\.00 Money out/).waitFor();
-    await expectAccessible(page);
+    await card(page, /^Drawings.*By Accountant.*\$25\.00 Money out/).waitFor();
+    await look(page, "payments");
 
+    await tap(page, "Choose location");
+    await page.getByRole("dialog").getByText("Annex").click();
     await tap(page, "Record payment");
+    await fill(page, "Amount", "7");
     await card(page, "From a customer").click();
     await page.getByRole("dialog").getByText("Hill Kiosk").click();
-    await card(page, "From a customer").waitFor({ state: "detached" });
-    await see(page, "Hill Kiosk");
+    await card(page, /^Save.*\$7\.00/).click();
+    await expectOnServer(team.owner, () => listPayments(team.owner, { locationId: team.locationId("Annex") }), {
+        items: [{ amount: 700, contactName: "Hill Kiosk" }],
+    });
+});
+
+test("the owner names a method, hides card, and closes the books", async () => {
+    const { owner } = await app.seed();
+    const yesterday = addDays(owner.today(), -1);
+    const page = await app.signIn(owner);
+    await goTo(page, "Settings");
+    await tap(page, /^Payment methods/);
+    await page.getByRole("switch", { name: "Card" }).click();
+    await tap(page, "Add a method");
+    await fill(page, "Name", "M-Pesa");
+    await tap(page, "Save");
+    await card(page, "M-Pesa").waitFor();
+    await look(page, "methods");
+    await tap(page, "Back");
+    await tap(page, /^Close the books/);
+    await page.getByLabel("Close up to").fill(owner.today());
+    await tap(page, "Close the books");
+    await see(page, "The books can be closed up to yesterday at most.");
+    await look(page, "close-books");
+    await page.getByLabel("Close up to").fill(yesterday);
+    await tap(page, "Close the books");
+    await card(page, /^Payment methods/).waitFor();
+    await tap(page, "Back");
+
+    await goTo(page, "Money");
+    await tap(page, "Add expense");
+    await choose(page, "Rent");
+    await fill(page, "Amount", "12");
+    await choose(page, "M-Pesa");
+    expect(await page.getByRole("radio", { name: "Card" }).count()).toBe(0);
+    await fill(page, "Reference", "QX9");
+    await page.getByLabel("Date", { exact: true }).fill(yesterday);
+    await tap(page, "Save expense");
+    await see(page, /^The books are closed up to .* in Settings\.$/);
+    await look(page, "expense");
+    await page.getByLabel("Date", { exact: true }).fill(owner.today());
+    await tap(page, "Save expense");
+    await see(page, "M-Pesa · QX9");
+    await openTab(page, "Cash position");
+    const { y, height } = await page.getByText("M-Pesa", { exact: true }).boundingBox();
+    expect(y + height).toBeLessThan(page.viewportSize().height);
+    await look(page, "cash");
 });
 
 test("an expense at an archived location still names it", async () => {

@@ -1,11 +1,15 @@
 import { jest } from "@jest/globals";
 import { saveLocation } from "../../src/Api/business/business.js";
 import { getAccount, saveContact } from "../../src/Api/contacts/contacts.js";
+import { reverse } from "../../src/Api/contacts/payments.js";
+import { listPayments } from "../../src/Api/money/cashBook.js";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
 import { saveOrder } from "../../src/Api/purchasing/orders.js";
-import { listOrders } from "../../src/Api/purchasing/purchases.js";
+import { listDeliveries, listOrders } from "../../src/Api/purchasing/purchases.js";
 import { submitCount } from "../../src/Api/stock/stock.js";
-import { button, fill, goTo, look, see, setUpApp, tap } from "../support/browser.js";
+import { getPhoto } from "../../src/Api/sync/photos.js";
+import { addDays } from "../../src/Rules/dates.js";
+import { button, fill, goOffline, goOnline, goTo, look, see, setUpApp, tap } from "../support/browser.js";
 import { addProduct, here, sellUnits } from "../support/shop.js";
 import {
     addStocked,
@@ -90,6 +94,71 @@ test("a delivery raises the supplier's balance, and its payment outlives a rever
     await look(page, "delivery-reversed");
     await expectBalance(-3000);
     await expectProduct(owner, rice, { qty: 0, cost: 50 });
+
+    const [{ id }] = (await listPayments(owner, {})).items;
+    await reverse(owner, { targetId: id, reason: "Never paid", mistake: true });
+    await owner.sync.run();
+    await page.reload();
+    await openDelivery(page);
+    await see(page, "Payment reversed");
+    expect(await page.getByText(/paid on the spot/i).count()).toBe(0);
+});
+
+test("a ten-line supplier's bill is entered to the paper's total", async () => {
+    const { owner, expectBalance } = await seed({ taxRate: 10_000 });
+    const carton = { id: "c", name: "Carton", size: 24_000, price: 2000, barcode: null, prices: {} };
+    const cola = await addProduct(owner, { name: "Cola", unit: "pcs", packs: [carton] });
+    const plain = ["Beans", "Flour", "Jam", "Oil", "Rice", "Salt", "Sugar", "Yeast"];
+    for (const name of [...plain, "Tea"]) await addProduct(owner, { name, cost: 250 });
+    const date = addDays(owner.today(), -3);
+    const page = await app.signIn(owner);
+    await tap(page, "Receive");
+    for (const name of plain) await addLine(page, name, "2");
+    await addLine(page, "Cola", "2");
+    await choose(group(page, "Cola"), "Carton");
+    await fill(page, "Cost per Carton", "20");
+    await tap(page, "Free goods or amount of Cola");
+    await fill(page, "Free", "0.5");
+    await addLine(page, "Tea", "7");
+    await fill(group(page, "Tea"), "Amount", "20");
+    await look(page, "bill-lines");
+
+    await chooseMill(page);
+    await fill(page, "Supplier's invoice number", "VM-2041");
+    await tap(page, "More");
+    await page.getByLabel("Date of the bill").fill(date);
+    await fill(page, "Discount", "5");
+    await fill(page, "Tax", "11");
+    await fill(page, "Total on the paper", "121");
+    await tap(page, "Receive stock");
+    await see(question(page), "This comes to $106.00, which is $15.00 less than the paper.");
+    await tap(question(page), "Cancel");
+    await fill(page, "Freight and charges", "15");
+    await see(page, "This matches the paper.");
+    const chooser = page.waitForEvent("filechooser");
+    const buffer = await page.screenshot();
+    await tap(page, "Choose photo");
+    await (await chooser).setFiles({ name: "bill.png", mimeType: "image/png", buffer });
+    await button(page, "Remove photo").waitFor();
+    await look(page, "bill-totals");
+    await tap(page, "Receive stock");
+    await expectBalance(12_100);
+    await expectProduct(owner, cola, { qty: 60_000, value: 4400 });
+
+    await goTo(page, "Inventory");
+    await tap(page, "Deliveries");
+    await page.getByRole("searchbox").fill("2042");
+    await see(page, "Nothing found");
+    await page.getByRole("searchbox").fill("2041");
+    await tap(page, /Valley Mill/);
+    await button(page, "Photo of the bill").scrollIntoViewIfNeeded();
+    await see(page, "2 Carton × $20.00 · 0.5 Carton free");
+    await look(page, "bill-saved");
+    await tap(page, "Photo of the bill");
+    await page.getByRole("dialog").getByRole("img", { name: "Photo of the bill" }).first().waitFor();
+    const [saved] = (await listDeliveries(owner, { kind: "delivery", locationId: here(owner) })).items;
+    expect([saved.date, saved.lines.length]).toEqual([date, 10]);
+    expect(await getPhoto(owner, saved.photoId)).toMatch(/^\/9j\//);
 });
 
 test("reversing a delivery warns only if its goods have been counted since", async () => {
@@ -122,17 +191,21 @@ test("part of a delivery goes back, and an accountant can only read it", async (
         supplierId: mill.id,
         invoiceNumber: "INV-7",
         lines,
+        tax: 100,
     });
     const page = await app.signIn(owner);
     await openDelivery(page);
     await tap(page, "Send goods back");
     await fill(group(page, "Rice"), "Quantity", "11");
     await tap(page, "Send goods back");
-    await see(group(page, "Rice"), "That is more Rice than is left of this delivery.");
-    await look(page, "send-back");
+    await see(question(page), "Rice: 10 left of this delivery.");
+    await look(page, "send-back-more");
+    await tap(question(page), "Cancel");
     await fill(group(page, "Rice"), "Quantity", "4");
+    await see(page, "$2.20");
+    await look(page, "send-back");
     await tap(page, "Send goods back");
-    await expectBalance(800);
+    await expectBalance(880);
     await expectProduct(owner, rice, { qty: 6000 });
     await expectProduct(owner, salt, { qty: 10_000 });
 
@@ -190,6 +263,38 @@ test("an order goes from draft to sent to part received, and the rest is cancell
     await expectOnServer(owner, () => listOrders(owner, { status: "cancelled" }), {
         items: [{ total: 600 }],
     });
+});
+
+test("Receive keeps its product when linked, and asks about an archived scan and a received order", async () => {
+    const { owner, mill } = await seed();
+    const rice = await addProduct(owner);
+    await addProduct(owner, { name: "Salt" });
+    await addProduct(owner, { name: "Jam", barcode: "55501", archived: true });
+    const goods = { locationId: here(owner), supplierId: mill.id, lines: [{ productId: rice.id, qty: 10_000 }] };
+    const { id: orderId, number } = await saveOrder(owner, goods);
+    const page = await app.signIn(owner);
+    await goTo(page, "Inventory");
+    await tap(page, /^Receive.*Salt/);
+    await tap(page, "Purchase order");
+    await pickFromSheet(page, number);
+    await see(group(page, "Rice"), "10 on order");
+    await group(page, "Salt").last().getByRole("textbox", { name: "Quantity" }).waitFor();
+
+    await tap(page, "Scan");
+    await page.getByRole("dialog").getByRole("textbox").fill("55501");
+    await page.keyboard.press("Enter");
+    await see(page, "Jam is archived");
+    await tap(page, "Restore and add");
+    await fill(group(page, "Jam").last(), "Quantity", "1");
+
+    await goOffline(page);
+    await receiveGoods(owner, { ...goods, orderId });
+    await owner.sync.run();
+    await goOnline(page);
+    await see(page, "You owe $5.00");
+    await tap(page, "Receive stock");
+    await see(page, `${number} has just been received`);
+    await look(page, "receive-twice");
 });
 
 test("a low product becomes a draft order for its last supplier", async () => {
