@@ -2,7 +2,16 @@ import { saveLocation } from "../../src/Api/business/business.js";
 import { listPayments } from "../../src/Api/money/cashBook.js";
 import { listExpenses, saveExpense } from "../../src/Api/money/expenses.js";
 import { addDays } from "../../src/Rules/dates.js";
-import { expectAccessible, fill, goTo, look, see, setUpApp, synced, tap } from "../support/browser.js";
+import {
+    expectAccessible,
+    fill,
+    goTo,
+    look,
+    see,
+    setUpApp,
+    synced,
+    tap,
+} from "../support/browser.js";
 import { addCustomer, addProduct, sellUnits } from "../support/shop.js";
 import { expectOnServer } from "../support/stockroom.js";
 import { choose } from "../support/till.js";
@@ -79,9 +88,13 @@ test("an accountant records drawings, and a customer's payment at a second locat
     await card(page, "From a customer").click();
     await page.getByRole("dialog").getByText("Hill Kiosk").click();
     await card(page, /^Save.*\$7\.00/).click();
-    await expectOnServer(team.owner, () => listPayments(team.owner, { locationId: team.locationId("Annex") }), {
-        items: [{ amount: 700, contactName: "Hill Kiosk" }],
-    });
+    await expectOnServer(
+        team.owner,
+        () => listPayments(team.owner, { locationId: team.locationId("Annex") }),
+        {
+            items: [{ amount: 700, contactName: "Hill Kiosk" }],
+        },
+    );
 });
 
 test("the owner names a method, hides card, and closes the books", async () => {

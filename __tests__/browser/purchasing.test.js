@@ -9,7 +9,17 @@ import { listDeliveries, listOrders } from "../../src/Api/purchasing/purchases.j
 import { submitCount } from "../../src/Api/stock/stock.js";
 import { getPhoto } from "../../src/Api/sync/photos.js";
 import { addDays } from "../../src/Rules/dates.js";
-import { button, fill, goOffline, goOnline, goTo, look, see, setUpApp, tap } from "../support/browser.js";
+import {
+    button,
+    fill,
+    goOffline,
+    goOnline,
+    goTo,
+    look,
+    see,
+    setUpApp,
+    tap,
+} from "../support/browser.js";
 import { addProduct, here, sellUnits } from "../support/shop.js";
 import {
     addStocked,
@@ -106,7 +116,14 @@ test("a delivery raises the supplier's balance, and its payment outlives a rever
 
 test("a ten-line supplier's bill is entered to the paper's total", async () => {
     const { owner, expectBalance } = await seed({ taxRate: 10_000 });
-    const carton = { id: "c", name: "Carton", size: 24_000, price: 2000, barcode: null, prices: {} };
+    const carton = {
+        id: "c",
+        name: "Carton",
+        size: 24_000,
+        price: 2000,
+        barcode: null,
+        prices: {},
+    };
     const cola = await addProduct(owner, { name: "Cola", unit: "pcs", packs: [carton] });
     const plain = ["Beans", "Flour", "Jam", "Oil", "Rice", "Salt", "Sugar", "Yeast"];
     for (const name of [...plain, "Tea"]) await addProduct(owner, { name, cost: 250 });
@@ -155,8 +172,13 @@ test("a ten-line supplier's bill is entered to the paper's total", async () => {
     await see(page, "2 Carton × $20.00 · 0.5 Carton free");
     await look(page, "bill-saved");
     await tap(page, "Photo of the bill");
-    await page.getByRole("dialog").getByRole("img", { name: "Photo of the bill" }).first().waitFor();
-    const [saved] = (await listDeliveries(owner, { kind: "delivery", locationId: here(owner) })).items;
+    await page
+        .getByRole("dialog")
+        .getByRole("img", { name: "Photo of the bill" })
+        .first()
+        .waitFor();
+    const [saved] = (await listDeliveries(owner, { kind: "delivery", locationId: here(owner) }))
+        .items;
     expect([saved.date, saved.lines.length]).toEqual([date, 10]);
     expect(await getPhoto(owner, saved.photoId)).toMatch(/^\/9j\//);
 });
@@ -270,7 +292,11 @@ test("Receive keeps its product when linked, and asks about an archived scan and
     const rice = await addProduct(owner);
     await addProduct(owner, { name: "Salt" });
     await addProduct(owner, { name: "Jam", barcode: "55501", archived: true });
-    const goods = { locationId: here(owner), supplierId: mill.id, lines: [{ productId: rice.id, qty: 10_000 }] };
+    const goods = {
+        locationId: here(owner),
+        supplierId: mill.id,
+        lines: [{ productId: rice.id, qty: 10_000 }],
+    };
     const { id: orderId, number } = await saveOrder(owner, goods);
     const page = await app.signIn(owner);
     await goTo(page, "Inventory");

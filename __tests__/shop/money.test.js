@@ -22,7 +22,11 @@ import { addCustomer, addProduct, here, sellUnits, withServer } from "../support
 const site = withServer();
 
 const register = async (shop, name) => {
-    const view = { shop, t: i18next.getFixedT(null, "reports"), format: formatFor(shop.business, "en-US") };
+    const view = {
+        shop,
+        t: i18next.getFixedT(null, "reports"),
+        format: formatFor(shop.business, "en-US"),
+    };
     const text = await registerCsv(shop, name, {}, registerColumns(view)[name]);
     return Papa.parse(text, { header: true, skipEmptyLines: true, dynamicTyping: true }).data;
 };
@@ -39,13 +43,20 @@ test("any period's totals are the sum of its days, in whatever order the days we
     const filter = fc.record({ from: end, to: end, locationId: fc.constantFrom("a", undefined) });
     const written = [];
     for (let round = 1; round <= 20; round++) {
-        const rows = fc.sample(row, { seed: round, numRuns: 30 }).filter(({ date }) => date < addDays("2023-12-20", round * 25));
+        const rows = fc
+            .sample(row, { seed: round, numRuns: 30 })
+            .filter(({ date }) => date < addDays("2023-12-20", round * 25));
         await owner.books.change(change => addToDays(change, rows));
         written.push(...rows);
         for (const asked of fc.sample(filter, { seed: round, numRuns: 20 })) {
             const { from = "0", to = "9", locationId } = asked;
-            const counts = one => one.date >= from && one.date <= to && one.locationId === (locationId ?? one.locationId);
-            expect((await totalsIn(owner, asked)).sales).toBe(sum(written.filter(counts), one => one.amount));
+            const counts = one =>
+                one.date >= from &&
+                one.date <= to &&
+                one.locationId === (locationId ?? one.locationId);
+            expect((await totalsIn(owner, asked)).sales).toBe(
+                sum(written.filter(counts), one => one.amount),
+            );
         }
     }
     expect(await owner.db.all("SELECT DISTINCT date FROM months")).toHaveLength(17);
@@ -55,20 +66,28 @@ test("an expense keeps to one spelling, a possible year, and stays removed", asy
     const team = await site.open();
     const { owner } = team;
     const second = await team.addDevice(owner.account);
-    const spend = (shop, category, more) => saveExpense(shop, { locationId: here(shop), category, amount: 10, ...more });
+    const spend = (shop, category, more) =>
+        saveExpense(shop, { locationId: here(shop), category, amount: 10, ...more });
     for (const letter of "ABCDEFGHIABCDEFGHI") await spend(owner, letter, { amount: 1 });
     const { id } = await spend(owner, "Water");
     expect(await spend(owner, " water")).toMatchObject({ category: "Water" });
     await spend(second, "WATER");
     await team.syncAll();
-    expect((await getProfitAndLoss(owner, {})).byCategory[0]).toEqual({ name: "Water", amount: 30 });
+    expect((await getProfitAndLoss(owner, {})).byCategory[0]).toEqual({
+        name: "Water",
+        amount: 30,
+    });
 
     const long = { date: "1026-03-02" };
     const refusal = { code: "impossibleYear", field: "date" };
     await expect(spend(owner, "Rent", long)).rejects.toMatchObject(refusal);
-    await expect(recordPayment(owner, { ...long, locationId: here(owner), direction: "in", amount: 5 })).rejects.toMatchObject(refusal);
+    await expect(
+        recordPayment(owner, { ...long, locationId: here(owner), direction: "in", amount: 5 }),
+    ).rejects.toMatchObject(refusal);
     await saveExpense(owner, { id, archived: true });
-    await expect(saveExpense(owner, { id, amount: 7 })).rejects.toMatchObject({ code: "expenseRemoved" });
+    await expect(saveExpense(owner, { id, amount: 7 })).rejects.toMatchObject({
+        code: "expenseRemoved",
+    });
 });
 
 test("methods are named once each, and an archived name comes back with its id", async () => {
@@ -92,14 +111,31 @@ test("the registers list every record, and add up to the tax report and the paym
     const customer = await addCustomer(owner, { name: "=Kiosk", taxNumber: "T-1" });
     const mill = await saveContact(owner, { kind: "supplier", name: "Mill" });
     const bought = { locationId, supplierId: mill.id };
-    await receiveGoods(owner, { ...bought, invoiceNumber: "INV-7", lines: [{ productId: soap.id, qty: 20_000 }], tax: 180 });
+    await receiveGoods(owner, {
+        ...bought,
+        invoiceNumber: "INV-7",
+        lines: [{ productId: soap.id, qty: 20_000 }],
+        tax: 180,
+    });
     await returnToSupplier(owner, { ...bought, lines: [{ productId: soap.id, qty: 2000 }] });
     const lines = [soap, tea].map(({ id }) => ({ productId: id, qty: 2000 }));
-    const sale = await sellUnits(owner, soap, 1, { customer, lines, tenders: { [mobile]: 400 }, references: { [mobile]: "QX9" } });
-    await returnGoods(owner, { saleId: sale.id, locationId, restock: true, lines: [{ line: 1, qty: 1000 }] });
-    const undo = async (made, more) => reverse(owner, { targetId: (await made).id, reason: "No", ...more });
+    const sale = await sellUnits(owner, soap, 1, {
+        customer,
+        lines,
+        tenders: { [mobile]: 400 },
+        references: { [mobile]: "QX9" },
+    });
+    await returnGoods(owner, {
+        saleId: sale.id,
+        locationId,
+        restock: true,
+        lines: [{ line: 1, qty: 1000 }],
+    });
+    const undo = async (made, more) =>
+        reverse(owner, { targetId: (await made).id, reason: "No", ...more });
     await undo(sellUnits(owner, soap, 1, { customer }));
-    const pay = (shop, amount) => recordPayment(shop, { locationId, contactId: customer.id, amount });
+    const pay = (shop, amount) =>
+        recordPayment(shop, { locationId, contactId: customer.id, amount });
     await undo(pay(owner, 7), { mistake: true });
     await undo(pay(owner, 8));
     await team.syncAll();
@@ -108,11 +144,22 @@ test("the registers list every record, and add up to the tax report and the paym
     await team.syncAll();
 
     expect((await getTaxReport(owner, {})).totals).toMatchObject({
-        byRate: [{ rate: 5000, base: 100, tax: 5 }, { rate: 18_000, base: 200, tax: 36 }],
+        byRate: [
+            { rate: 5000, base: 100, tax: 5 },
+            { rate: 18_000, base: 200, tax: 36 },
+        ],
         ...{ untaxed: 0, taxPaid: 162, taxDue: -121 },
     });
     expect(await register(owner, "sales")).toMatchObject([
-        { Customer: "'=Kiosk", "Tax number": "T-1", "Tax at 18%": 36, Total: 446, MoMo: 400, "On credit": 46, Reference: "QX9" },
+        {
+            Customer: "'=Kiosk",
+            "Tax number": "T-1",
+            "Tax at 18%": 36,
+            Total: 446,
+            MoMo: 400,
+            "On credit": 46,
+            Reference: "QX9",
+        },
         { Kind: "Return", "Sales at 5%": -100, "Tax at 5%": -5, Total: -105 },
         { Kind: "Voided sale", Total: null },
     ]);
@@ -120,7 +167,12 @@ test("the registers list every record, and add up to the tax report and the paym
         { Supplier: "Mill", "Supplier's invoice": "INV-7", Total: 1180, "Tax claimed back": 180 },
         { Kind: "Goods sent back", Goods: -100, Total: -118, "Tax claimed back": -18 },
     ]);
-    expect((await register(owner, "payments")).map(line => line["Money in"])).toEqual([null, 8, -8, 9]);
+    expect((await register(owner, "payments")).map(line => line["Money in"])).toEqual([
+        null,
+        8,
+        -8,
+        9,
+    ]);
 
     const theirs = { personId: accountant.userId };
     expect((await listPayments(owner, theirs)).items).toMatchObject([{ amount: 9 }]);

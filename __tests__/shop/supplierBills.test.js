@@ -16,7 +16,14 @@ import * as bills from "../../src/Rules/purchasing/bill.js";
 import { addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const site = withServer();
-const CARTON = { id: "carton", name: "Carton", size: 24_000, price: 2000, barcode: null, prices: {} };
+const CARTON = {
+    id: "carton",
+    name: "Carton",
+    size: 24_000,
+    price: 2000,
+    barcode: null,
+    prices: {},
+};
 
 const openShop = async (business, fields) => {
     const time = { now: Date.parse("2025-03-10T09:00:00Z") };
@@ -64,7 +71,10 @@ test.each([
     const { time, team, shop, bill, figures } = await openShop();
     await saveBusiness(shop, details);
     const extras = { discount: 50, charges: 150, tax: 110 };
-    const came = await receiveGoods(shop, bill([{ qty: 10_000, free: 2000, unitCost: 100 }], extras));
+    const came = await receiveGoods(
+        shop,
+        bill([{ qty: 10_000, free: 2000, unitCost: 100 }], extras),
+    );
     expect(await figures()).toMatchObject({ ...expected, qty: 12_000, balance: 1210 });
 
     await saveBusiness(shop, { taxRate: expected.taxPaid ? 0 : 5000, taxNumber: null });
@@ -95,7 +105,9 @@ test("a bill that cannot be right is refused at its field", async () => {
     ]) {
         await expect(receiveGoods(shop, given)).rejects.toMatchObject({ code, field });
     }
-    await expect(closeBooks(shop, { date: "2025-03-10" })).rejects.toMatchObject({ code: "closeTooLate" });
+    await expect(closeBooks(shop, { date: "2025-03-10" })).rejects.toMatchObject({
+        code: "closeTooLate",
+    });
     await reopenBooks(shop);
     expect(await receiveGoods(shop, bill([line], { date: "2025-03-05" }))).toMatchObject({
         date: "2025-03-05",
@@ -122,13 +134,19 @@ test("goods from a delivery leave its own batches, and others the batch that is 
     const { team, shop, bill, figures } = await openShop({}, { tracksExpiry: true });
     const batch = (expiry, units, unitCost) => ({ expiry, qty: units * 1000, unitCost });
     await receiveGoods(shop, bill([batch("2025-04-01", 4, 50)]));
-    const { id: deliveryId } = await receiveGoods(shop, bill([batch("2026-01-01", 5, 50), batch("2027-01-01", 5, 90)]));
+    const { id: deliveryId } = await receiveGoods(
+        shop,
+        bill([batch("2026-01-01", 5, 50), batch("2027-01-01", 5, 90)]),
+    );
     const sendBack = (line, more) => returnToSupplier(shop, bill([line], more));
     expect(await sendBack(batch("2027-01-01", 2), { deliveryId })).toMatchObject({ total: 180 });
     await sendBack({ qty: 1000 }, { deliveryId });
     await sendBack(batch("2026-01-01", 1));
     expect((await figures()).batches.map(one => one.qty)).toEqual([4000, 3000, 3000]);
-    expect((await getDelivery(shop, deliveryId)).left).toMatchObject([{ qty: 4000 }, { qty: 3000 }]);
+    expect((await getDelivery(shop, deliveryId)).left).toMatchObject([
+        { qty: 4000 },
+        { qty: 3000 },
+    ]);
     await sendBack({ qty: 8000 }, { deliveryId, moreThanCame: true });
     await team.syncAll();
     expect(shop.sync.status).toMatchObject({ pending: 0, refused: 0 });
@@ -157,10 +175,15 @@ test("deliveries are found by period, supplier, invoice, reference and product",
     const lines = [{ qty: 1000 }];
     await receiveGoods(shop, bill(lines, { date: "2025-02-01", invoiceNumber: "INV_7" }));
     await saveProduct(shop, { id: rice.id, name: "Café" });
-    await receiveGoods(shop, bill(lines, { supplierId: null, tenders: { card: 5 }, reference: "QX9" }));
+    await receiveGoods(
+        shop,
+        bill(lines, { supplierId: null, tenders: { card: 5 }, reference: "QX9" }),
+    );
     await saveContact(shop, { id: mill.id, name: "Valley Flour" });
     const found = async options =>
-        (await listDeliveries(shop, { kind: "delivery", locationId: here(shop), ...options })).items.map(doc => doc.number.at(-1)).join("");
+        (await listDeliveries(shop, { kind: "delivery", locationId: here(shop), ...options })).items
+            .map(doc => doc.number.at(-1))
+            .join("");
     for (const [options, numbers] of [
         [{}, "21"],
         [{ to: "2025-02-28" }, "1"],

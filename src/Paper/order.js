@@ -22,7 +22,7 @@ export const orderContent = (order, { t, format, date, location }) => ({
         ],
         rows: order.lines.map(line => {
             const { barcode, unit, packs = [] } = order.products[line.productId] ?? {};
- const pack = packs.find(({ id }) => id === line.pack?.id);
+            const pack = packs.find(({ id }) => id === line.pack?.id);
             return [
                 { text: line.name, note: pack?.barcode ?? barcode },
                 lineQuantity(format, { ...line, unit }),

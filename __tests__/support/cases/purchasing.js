@@ -9,7 +9,14 @@ export default async ({ shop, here, product, supplier }) => {
     return {
         delivery: [
             MANAGERS,
-            { ...bill, ...taxed, discount: 2, charges: 3, lines: [{ ...line, free: 1000, expiry: "2030-01-01" }], tenders: { cash: 5 } },
+            {
+                ...bill,
+                ...taxed,
+                discount: 2,
+                charges: 3,
+                lines: [{ ...line, free: 1000, expiry: "2030-01-01" }],
+                tenders: { cash: 5 },
+            },
         ],
         supplierReturn: [MANAGERS, { ...bill, ...taxed }],
         "reverse delivery": [MANAGERS, reversing(await receiveGoods(shop, goods))],

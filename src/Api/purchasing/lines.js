@@ -1,6 +1,5 @@
 import { findRows } from "../../Database/rows.js";
 import { stockAt } from "../../Database/stock/levels.js";
-import { ONE } from "../../Rules/arithmetic.js";
 import { packCopy } from "../../Rules/products/packs.js";
 import { atPrice } from "../../Rules/purchasing/bill.js";
 import { priceOn } from "../../Rules/purchasing/sendingBack.js";
@@ -12,16 +11,17 @@ import { lastDelivery } from "./supplies.js";
 export const productsOfLines = async (db, locationId, lines) => {
     const ids = lines.map(line => line.productId);
     const products = await findRows(db, "product", ids);
-    ids.forEach((id, index) => insist(products.has(id), "required", {}, `lines.${index}.productId`));
+    ids.forEach((id, index) =>
+        insist(products.has(id), "required", {}, `lines.${index}.productId`),
+    );
     const stock = await stockAt(db, locationId, ids);
     return ids.map(id => ({ ...products.get(id), stock: stock.get(id) }));
 };
 
 /** A product's cost price, for when no supplier's own price is known. */
-export const costPrice = ({ stock, cost }) => ({
-    ...(stock.qty > 0 && stock.value > 0
-        ? { amount: stock.value, qty: stock.qty }
-        : { amount: stock.unitCost ?? cost, qty: ONE }),
+export const costPrice = ({ stock: { costBasis } }) => ({
+    amount: costBasis.value,
+    qty: costBasis.per,
     isEstimate: true,
 });
 

@@ -2,6 +2,7 @@ import { IN_LIST, list } from "../../Database/connection.js";
 import { NOT_REVERSED } from "../../Database/documents.js";
 import { bodyOf, findRow, findRows } from "../../Database/rows.js";
 import { termsOf } from "../../Database/search.js";
+import { isCountedSince } from "../../Database/stock/levels.js";
 import { partId } from "../../Rules/ids.js";
 import { linesTotal } from "../../Rules/purchasing/bill.js";
 import { OPEN_ORDER_STATUSES, orderStatus } from "../../Rules/purchasing/order.js";
@@ -20,14 +21,6 @@ const productsOf = async (shop, lines) =>
             shop.db,
             "product",
             lines.map(line => line.productId),
-        ),
-    );
-
-const isCountedSince = async (db, { lines, locationId, at }) =>
-    Boolean(
-        await db.get(
-            `SELECT 1 FROM counts WHERE productId ${IN_LIST} AND locationId = ? AND at > ? LIMIT 1`,
-            [list(lines.map(line => line.productId)), locationId, at],
         ),
     );
 
@@ -51,7 +44,12 @@ export const getDelivery = async (shop, id) => {
         ...doc,
         sentBack,
         payments: (await spotPaymentsOf(shop, doc)).filter(Boolean),
-        countedSince: await isCountedSince(shop.db, doc),
+        countedSince: await isCountedSince(
+            shop.db,
+            doc.locationId,
+            doc.lines.map(line => line.productId),
+            doc.at,
+        ),
         left: doc.kind === "delivery" ? leftToSendBack(doc, sentBack) : [],
         products: await productsOf(shop, doc.lines),
     };

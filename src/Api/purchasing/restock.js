@@ -1,4 +1,5 @@
 import { findRows } from "../../Database/rows.js";
+import { soldSince } from "../../Database/stock/levels.js";
 import { addDays } from "../../Rules/dates.js";
 import { sizeOf } from "../../Rules/products/packs.js";
 import { outstandingLines } from "../../Rules/purchasing/order.js";
@@ -18,15 +19,6 @@ const LAST_SUPPLY = `(SELECT json_array(supplier.id, packId) FROM supplies
     CROSS JOIN contacts AS supplier ON supplier.id = coalesce(contacts.rootId, contacts.id)
     WHERE productId = products.id AND qty > 0 AND supplier.archived = 0 AND ${STANDS}
     ORDER BY supplies.at DESC, documentId DESC LIMIT 1)`;
-
-const recentSales = async (shop, locationId) => {
-    const rows = await shop.db.all(
-        `SELECT productId, sum(sold) AS sold FROM movements
-        WHERE date > ? AND locationId = ? AND sold <> 0 GROUP BY productId`,
-        [addDays(shop.today(), -RESTOCK_DAYS), locationId],
-    );
-    return new Map(rows.map(row => [row.productId, Math.max(0, row.sold)]));
-};
 
 const onOrderAt = async (shop, locationId) => {
     const waiting = new Map();
@@ -50,7 +42,7 @@ export const getRestock = async (shop, locationId) => {
         WHERE archived = 0 AND ${IS_LOW} ORDER BY sortName`,
         [locationId, locationId],
     );
-    const sales = await recentSales(shop, locationId);
+    const sales = await soldSince(shop.db, locationId, addDays(shop.today(), 1 - RESTOCK_DAYS));
     const waiting = await onOrderAt(shop, locationId);
     const wanted = rows
         .map(stored => {

@@ -4,7 +4,7 @@ import { amountAt } from "../../Rules/products/packs.js";
 import { atPrice, claimsTax, costOfOne, lineAmount } from "../../Rules/purchasing/bill.js";
 import * as back from "../../Rules/purchasing/sendingBack.js";
 import { insist } from "../../Rules/Refusal.js";
-import { takeFrom } from "../../Rules/stock/stock.js";
+import { takeBatches } from "../../Rules/stock/stock.js";
 import { need } from "../act.js";
 import { readAccount } from "../contacts/contacts.js";
 import { billLineOf, costPrice, productsOfLines, untrackedFlag } from "./lines.js";
@@ -67,7 +67,7 @@ export const planSendingBack = async (db, business, input) => {
         const line = billLineOf(products[n], given, charged ?? costPrice(products[n]));
         if (charged && isDearer(line, charged))
             dearer.push({ ...line, charged: costOfOne(line, charged) });
-        const batches = expiry ? [{ expiry, qty }] : takeFrom(batchesOf(products[n]), qty);
+        const batches = takeBatches(batchesOf(products[n]), qty, expiry);
         return { ...line, batches, untracked: untrackedFlag(products[n]) };
     });
     const taxed = bills.filter(bill => bill?.tax);

@@ -38,10 +38,7 @@ const REGISTERS = {
         figuresOf: billFigures,
     },
     payments: {
-        sources: [
-            "kind = 'payment'",
-            IS_BOUNCE,
-        ],
+        sources: ["kind = 'payment'", IS_BOUNCE],
         isUndone: IS_MISTAKE,
         figuresOf: dayFigures,
     },
@@ -77,7 +74,11 @@ export const registerCsv = async (shop, name, filter, columnsOf) => {
     const register = REGISTERS[name];
     const csv = csvWriter(shop, columnsOf(await totalsIn(shop, filter)));
     const parts = [csv.start];
-    let page = await pageAfter(shop, register, filter, { date: rangeOf(filter)[0], at: -1, key: 0 });
+    let page = await pageAfter(shop, register, filter, {
+        date: rangeOf(filter)[0],
+        at: -1,
+        key: 0,
+    });
     while (page.length > 0) {
         parts.push(csv.linesOf(await linesOf(shop.db, page, register.figuresOf)));
         // A sale goes ahead of the next page.

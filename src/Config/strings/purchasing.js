@@ -13,7 +13,8 @@ export default {
         moreWithFree: "Free goods or amount of {{name}}",
         archived: "Archived: it cannot be sold until it is restored.",
         restoreTitle: "{{name}} is archived",
-        restoreMessage: "Restore it to buy it again. It will be back in your lists and at the till.",
+        restoreMessage:
+            "Restore it to buy it again. It will be back in your lists and at the till.",
         restore: "Restore and add",
         expiry: "Expiry date",
         pastExpiry: "This date has already passed",
@@ -38,7 +39,8 @@ export default {
         done: "Stock received as {{number}}",
         received: {
             title: "{{number}} has just been received",
-            message: "It was entered as {{numbers}}. Receiving it again adds the goods and the bill a second time.",
+            message:
+                "It was entered as {{numbers}}. Receiving it again adds the goods and the bill a second time.",
         },
         cancelled: {
             title: "{{number}} has been cancelled",
@@ -113,9 +115,11 @@ export default {
         hint: "These goods leave your stock, and their cost comes off what you owe.",
         fromDelivery: "Type how much of {{number}} is going back. Leave the rest blank.",
         upTo: "Up to {{quantity}}",
-        discounted: "That bill had a discount of {{amount}}. Lower the cost if the supplier takes it into account.",
+        discounted:
+            "That bill had a discount of {{amount}}. Lower the cost if the supplier takes it into account.",
         tax: "Tax taken back",
-        taxHint: "{{amount}} is in proportion to their bill. Type another figure if they credit that.",
+        taxHint:
+            "{{amount}} is in proportion to their bill. Type another figure if they credit that.",
         moreTitle: "Send back more than came?",
         beyond: "{{name}}: {{quantity}} came from this supplier, less what has gone back.",
         beyondDelivery: "{{name}}: {{quantity}} left of this delivery.",
@@ -152,7 +156,8 @@ export default {
         },
         arrived: "{{quantity}} received",
         over: "More than ordered",
-        overHint: "More has been received than was ordered. If a delivery below was entered twice, open it and reverse it.",
+        overHint:
+            "More has been received than was ordered. If a delivery below was entered twice, open it and reverse it.",
         send: "Send PDF",
         receive: "Receive",
         cancel: "Cancel order",

@@ -1,7 +1,8 @@
 import { qtyWithFree } from "../../Rules/purchasing/bill.js";
 import { searchText } from "../../Rules/search.js";
 
-const isPurchase = doc => (doc.kind === "delivery" || doc.kind === "supplierReturn") && !doc.partial;
+const isPurchase = doc =>
+    (doc.kind === "delivery" || doc.kind === "supplierReturn") && !doc.partial;
 
 /** A table of `rowsOf(doc)` for each delivery and return to a supplier. A row starts with its `key`. */
 const cache = (table, key, rowsOf) => ({

@@ -10,4 +10,6 @@ export const offeredMethods = ({ methods = [], hiddenMethods = [] }) => [
 ];
 
 /** The methods to list: those that are offered, and any other that is among the `used` ones. */
-export const methodsShown = (business, used) => [...new Set([...offeredMethods(business), ...used])];
+export const methodsShown = (business, used) => [
+    ...new Set([...offeredMethods(business), ...used]),
+];

@@ -56,7 +56,8 @@ export const checkBill = bill => {
     return total;
 };
 
-// A `price` is an `amount` for a `qty`, so that 2,000 for 7 stays exact.
+// A `price` is an `amount` for a `qty`, so that 2,000 for 7 stays exact. One that nobody charged,
+// such as the average cost, says `isEstimate`.
 
 /** The cost of one of a line's units or packs at a price, rounded. */
 export const costOfOne = (line, price) => scale(sizeOf(line), price.amount, price.qty);

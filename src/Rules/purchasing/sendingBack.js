@@ -14,7 +14,13 @@ const leftOfProduct = (came, gone) => {
     const batches = [...new Set(came.map(line => line.expiry))].map(expiry => {
         const lines = came.filter(line => line.expiry === expiry);
         const { productId, name } = lines[0];
-        return { productId, name, expiry, qty: sum(lines, qtyWithFree), price: priceOfLines(lines) };
+        return {
+            productId,
+            name,
+            expiry,
+            qty: sum(lines, qtyWithFree),
+            price: priceOfLines(lines),
+        };
     });
     let unplaced = sum(gone, line => line.qty);
     const take = (batch, wanted) => {

@@ -1,4 +1,3 @@
-import * as v from "valibot";
 import { minus } from "../arithmetic.js";
 import { posting } from "../contacts/entries.js";
 import * as f from "../fields.js";

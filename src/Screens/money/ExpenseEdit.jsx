@@ -11,7 +11,13 @@ const ExpenseEdit = ({ route: { params: { id, locationId } = {} } }) => {
     if (!id) return <ExpenseForm preferredLocationId={locationId} />;
     return (
         <LoadedPage query={query} title={t("expenses.edit")}>
-            {expense => expense.archived ? <RemovedExpense expense={expense} /> : <ExpenseForm expense={expense} />}
+            {expense =>
+                expense.archived ? (
+                    <RemovedExpense expense={expense} />
+                ) : (
+                    <ExpenseForm expense={expense} />
+                )
+            }
         </LoadedPage>
     );
 };

@@ -1,16 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { listUsedCategories, saveExpense } from "../../Api/money/expenses";
-import {
-    Button,
-    Chips,
-    Column,
-    confirm,
-    Page,
-    Text,
-    TextField,
-    toast,
-} from "../../Components";
+import { Button, Chips, Column, confirm, Page, Text, TextField, toast } from "../../Components";
 import { useAction, useShop, useShopQuery } from "../../Hooks";
 import { categoryKey } from "../../Rules/money/expense";
 import PhotoField from "../products/PhotoField";
@@ -18,7 +9,16 @@ import MoneyFields from "./MoneyFields";
 import { useMoneyForm } from "./useMoneyForm";
 
 const initialOf = expense => {
-    const { category = "", note, reference, photoId = null, amount, method, date, locationId } = expense ?? {};
+    const {
+        category = "",
+        note,
+        reference,
+        photoId = null,
+        amount,
+        method,
+        date,
+        locationId,
+    } = expense ?? {};
     return {
         category,
         note: note ?? "",

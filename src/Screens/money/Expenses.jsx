@@ -30,7 +30,12 @@ const Expenses = ({ filter }) => {
                 title: t("expenses.empty"),
                 hint: t("expenses.emptyHint"),
             }}
-            renderItem={expense => <ExpenseCard expense={expense} onPress={() => navigate("ExpenseEdit", { id: expense.id })} />}
+            renderItem={expense => (
+                <ExpenseCard
+                    expense={expense}
+                    onPress={() => navigate("ExpenseEdit", { id: expense.id })}
+                />
+            )}
         />
     );
 };

@@ -32,12 +32,18 @@ const Money = ({ navigation, route: { params } }) => {
             scroll={tab === "cash"}
             filter={filter}
             top={
-<><Tabs
-                    label={t("tabs.label")}
-                    options={Object.keys(TABS).map(value => ({ value, label: t(`tabs.${value}`) }))}
-                    value={tab}
-                    onChange={setTab}
-                />{tab === "payments" && <PersonFilter value={personId} onChange={setPersonId} />}</>
+                <>
+                    <Tabs
+                        label={t("tabs.label")}
+                        options={Object.keys(TABS).map(value => ({
+                            value,
+                            label: t(`tabs.${value}`),
+                        }))}
+                        value={tab}
+                        onChange={setTab}
+                    />
+                    {tab === "payments" && <PersonFilter value={personId} onChange={setPersonId} />}
+                </>
             }
             footer={
                 adds && (
@@ -49,7 +55,14 @@ const Money = ({ navigation, route: { params } }) => {
                 )
             }
         >
-            <Body filter={{ from, to, locationId: filter.locationId, ...(tab === "payments" && { personId }) }} />
+            <Body
+                filter={{
+                    from,
+                    to,
+                    locationId: filter.locationId,
+                    ...(tab === "payments" && { personId }),
+                }}
+            />
         </FilteredPage>
     );
 };

@@ -23,18 +23,38 @@ const PaymentCard = ({ doc }) => {
     return (
         <TransactionCard
             {...look}
-            title={closeId ? t(`payments.till.${payment.direction}`) : (payment.contactName ?? payment.reference ?? payment.number)}
-            subtitle={[dotted(format.date(doc.date), name && t("payments.by", { name })), doc.reason].filter(Boolean).join("\n")}
+            title={
+                closeId
+                    ? t(`payments.till.${payment.direction}`)
+                    : (payment.contactName ?? payment.reference ?? payment.number)
+            }
+            subtitle={[
+                dotted(format.date(doc.date), name && t("payments.by", { name })),
+                doc.reason,
+            ]
+                .filter(Boolean)
+                .join("\n")}
             value={format.money(doc.target ? -payment.amount : payment.amount)}
             valueTone={doc.reversed ? "muted" : look.hue}
             valueCaption={t(`payments.${payment.direction}`)}
             pills={[
                 doc.target && { text: t("payments.reversal"), hue: "red" },
-                doc.reversed && { text: t(doc.isMistake ? "payments.mistake" : "payments.reversed"), hue: "red" },
-                { text: dotted(format.method(payment.method), payment.contactName && payment.reference), hue: "blue" },
+                doc.reversed && {
+                    text: t(doc.isMistake ? "payments.mistake" : "payments.reversed"),
+                    hue: "red",
+                },
+                {
+                    text: dotted(
+                        format.method(payment.method),
+                        payment.contactName && payment.reference,
+                    ),
+                    hue: "blue",
+                },
                 location && { text: location },
             ]}
-            onPress={() => navigate(closeId ? "TillClose" : "PaymentReceipt", { id: closeId ?? payment.id })}
+            onPress={() =>
+                navigate(closeId ? "TillClose" : "PaymentReceipt", { id: closeId ?? payment.id })
+            }
         />
     );
 };

@@ -35,7 +35,11 @@ const BillFields = ({ form, linesTotal, total }) => {
     const field = name => ({ label: t(`bill.${name}`), ...form.field(name) });
     return (
         <>
-            <DateField max={shop.today()} {...field("date")} value={date === undefined ? shop.today() : date} />
+            <DateField
+                max={shop.today()}
+                {...field("date")}
+                value={date === undefined ? shop.today() : date}
+            />
             <LabelValue label={t("bill.lines")} value={format.money(linesTotal)} />
             <Row wrap align="flex-start" gap="ms">
                 <AmountField grow {...field("discount")} />

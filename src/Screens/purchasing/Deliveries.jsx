@@ -1,7 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listDeliveries } from "../../Api/purchasing/purchases";
-import { Button, Chips, DateRange, LocationSwitcher, Page, PagedList, SearchBox } from "../../Components";
+import {
+    Button,
+    Chips,
+    DateRange,
+    LocationSwitcher,
+    Page,
+    PagedList,
+    SearchBox,
+} from "../../Components";
 import { useDateRange, useLocation, usePagedQuery, useShop } from "../../Hooks";
 import DeliveryCard from "./DeliveryCard";
 

@@ -1,21 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { reverse } from "../../Api/contacts/payments";
-import {
-    askReason,
-    Button,
-    LabelValue,
-    Notice,
-    Page,
-    Row,
-    toast,
-} from "../../Components";
+import { askReason, Button, LabelValue, Notice, Page, Row, toast } from "../../Components";
 import { dotted } from "../../Config/phrases";
 import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
 import { sum } from "../../Rules/arithmetic";
 import { insist } from "../../Rules/Refusal";
-import PhotoViewer from "../products/PhotoViewer";
 import DeliveryCard from "./DeliveryCard";
 import LinesCard from "./LinesCard";
 import RelatedCard from "./RelatedCard";
@@ -26,7 +16,6 @@ const DeliveryView = ({ doc }) => {
     const format = useFormat();
     const { navigate } = useNavigation();
     const { id, kind, contactId, payments, reversal, sentBack, open } = doc;
-    const [viewing, setViewing] = useState(false);
     const unreversed = payments.filter(payment => !payment.reversed);
     const paid = sum(unreversed, payment => payment.amount);
     const paymentStays =
@@ -79,7 +68,6 @@ const DeliveryView = ({ doc }) => {
         </Row>
     );
     const related = [
- doc.photoId && { icon: "paperclip", title: t("bill.photoId"), onPress: () => setViewing(true) },
         contactId && {
             icon: "truck-outline",
             title: t("delivery.openSupplier"),
@@ -113,7 +101,11 @@ const DeliveryView = ({ doc }) => {
         })),
     ];
     const expiries = ({ expiry, batches = [{ expiry }] }) =>
-        dotted(...batches.map(batch => batch.expiry && t("lines.expires", { date: format.date(batch.expiry) })));
+        dotted(
+            ...batches.map(
+                batch => batch.expiry && t("lines.expires", { date: format.date(batch.expiry) }),
+            ),
+        );
 
     return (
         <Page
@@ -156,12 +148,17 @@ const DeliveryView = ({ doc }) => {
                         hue="green"
                         icon="cash"
                         title={t("delivery.pay")}
-                        onPress={() => navigate("Payment", { contactId, billId: id, locationId: doc.locationId })}
+                        onPress={() =>
+                            navigate("Payment", {
+                                contactId,
+                                billId: id,
+                                locationId: doc.locationId,
+                            })
+                        }
                     />
                 )}
             </LinesCard>
             <RelatedCard rows={related} />
-            <PhotoViewer id={doc.photoId} title={t("bill.photoId")} visible={viewing} onClose={() => setViewing(false)} />
         </Page>
     );
 };

@@ -115,7 +115,13 @@ const LinesEditor = ({ kind, form, locationId, supplierId }) => {
                     />
                 </Row>
             )}
-            <ProductPicker visible={sheet === "pick"} params={{ locationId }} onPick={product => add(product.id).catch(showFailure)} onAdd={kind === "sendBack" ? undefined : create} onClose={close} />
+            <ProductPicker
+                visible={sheet === "pick"}
+                params={{ locationId }}
+                onPick={product => add(product.id).catch(showFailure)}
+                onAdd={kind === "sendBack" ? undefined : create}
+                onClose={close}
+            />
             {sheet === "scan" && <ScanSheet onScan={scan.run} onClose={close} />}
         </Column>
     );

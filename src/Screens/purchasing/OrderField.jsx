@@ -23,7 +23,7 @@ const OrderField = ({ locationId, supplierId, order: linked, onChange }) => {
             placeholder={t("receive.noOrder")}
             options={options}
             value={linked?.id}
- text={linked && dotted(linked.number, linked.supplier?.name)}
+            text={linked && dotted(linked.number, linked.supplier?.name)}
             onChange={onChange}
             onClear={() => onChange(null)}
         />

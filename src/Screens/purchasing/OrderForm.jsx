@@ -47,14 +47,23 @@ const OrderForm = ({ order }) => {
             footer={<LinesFooter form={form} total={total} title={t("order.save")} />}
         >
             {!order && <LocationSwitcher />}
-            {order && hasArrivals(order) ? <LabelValue label={t("supplier")} value={order.supplier?.name} /> : <ContactField
-                required
-                kind="supplier"
-                label={t("supplier")}
-                {...form.field("supplierId")}
-            />}
+            {order && hasArrivals(order) ? (
+                <LabelValue label={t("supplier")} value={order.supplier?.name} />
+            ) : (
+                <ContactField
+                    required
+                    kind="supplier"
+                    label={t("supplier")}
+                    {...form.field("supplierId")}
+                />
+            )}
             <DateField clearable label={t("order.expected")} {...form.field("expectedDate")} />
-            <LinesEditor kind="order" form={form} locationId={order?.locationId ?? here.id} supplierId={form.values.supplierId} />
+            <LinesEditor
+                kind="order"
+                form={form}
+                locationId={order?.locationId ?? here.id}
+                supplierId={form.values.supplierId}
+            />
         </Page>
     );
 };

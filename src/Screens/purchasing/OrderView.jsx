@@ -30,7 +30,9 @@ const OrderView = ({ order }) => {
     });
     const arrived = ({ productId }) =>
         received[productId] > 0 &&
-        t("order.arrived", { quantity: inPacks(format, received[productId], products[productId] ?? {}) });
+        t("order.arrived", {
+            quantity: inPacks(format, received[productId], products[productId] ?? {}),
+        });
 
     return (
         <Page
@@ -65,10 +67,20 @@ const OrderView = ({ order }) => {
             }
         >
             <OrderCard order={order} supplierName={order.supplier?.name} />
-            <Notice hue="orange" text={isOverReceived(order) && deliveries.length > 1 && t("order.overHint")} />
+            <Notice
+                hue="orange"
+                text={isOverReceived(order) && deliveries.length > 1 && t("order.overHint")}
+            />
             <LinesCard record={order} noteOf={arrived} />
-            <RelatedCard rows={deliveries.map(doc => ({
-                icon: "truck-check-outline", title: doc.number, subtitle: format.date(doc.date), value: format.money(doc.total), opens: ["Delivery", doc.id] }))} />
+            <RelatedCard
+                rows={deliveries.map(doc => ({
+                    icon: "truck-check-outline",
+                    title: doc.number,
+                    subtitle: format.date(doc.date),
+                    value: format.money(doc.total),
+                    opens: ["Delivery", doc.id],
+                }))}
+            />
             {isOpen && (
                 <Button kind="text" hue="red" title={t("order.cancel")} onPress={cancel.run} />
             )}

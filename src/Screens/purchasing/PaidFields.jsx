@@ -23,7 +23,7 @@ const PaidFields = ({ form }) => {
                 <AmountField required label={t("receive.amountPaid")} {...form.field("paid")} />
             )}
             {paying !== "nothing" && (
-<MethodFields method={form.field("method")} reference={form.field("reference")} />
+                <MethodFields method={form.field("method")} reference={form.field("reference")} />
             )}
         </>
     );

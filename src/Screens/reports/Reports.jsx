@@ -75,7 +75,13 @@ const Reports = ({ navigation, route: { params } }) => {
             title={t("menu.reports.label")}
             scroll={false}
             filter={filter}
-            action={report.columns && { icon: "tray-arrow-down", label: t("export"), onPress: exporting.run }}
+            action={
+                report.columns && {
+                    icon: "tray-arrow-down",
+                    label: t("export"),
+                    onPress: exporting.run,
+                }
+            }
             top={
                 <Chips
                     label={t("choose")}

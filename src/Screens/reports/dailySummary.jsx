@@ -5,7 +5,10 @@ import SalesChart from "./SalesChart";
 import Sums from "./Sums";
 
 const paidBy = (totals, view) => [
-    ...methodColumns(totals, view).map(({ heading, cell }) => ({ label: heading, amount: cell(totals) })),
+    ...methodColumns(totals, view).map(({ heading, cell }) => ({
+        label: heading,
+        amount: cell(totals),
+    })),
     { label: view.t("figures.credit"), amount: totals.credit },
 ];
 
@@ -29,7 +32,7 @@ export default {
             <SalesChart days={rows} period={filter.range} />
             <Sums
                 title={t("daily.paid", { sales: t("saleCount", { count: totals.saleCount }) })}
-lines={paidBy(totals, { t, shop, format })}
+                lines={paidBy(totals, { t, shop, format })}
             />
         </>
     ),

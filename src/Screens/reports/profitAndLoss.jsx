@@ -1,7 +1,6 @@
 import { getProfitAndLoss } from "../../Api/reports/reports";
 import { Hero, Text } from "../../Components";
 import { minus } from "../../Rules/arithmetic";
-import UncostedNotice from "../stock/UncostedNotice";
 import { money, text } from "./columns";
 import Sums from "./Sums";
 
@@ -18,7 +17,12 @@ const statementOf = (figures, t) => {
     const after = hasGain ? (hasLoss ? "both" : "gains") : "losses";
     const last = { ...total("afterLosses"), label: t(`profit.profitAfter.${after}`) };
     return {
-        trading: [line("sales"), figures.tax !== 0 && less("tax"), less("cost"), total("grossProfit")].filter(Boolean),
+        trading: [
+            line("sales"),
+            figures.tax !== 0 && less("tax"),
+            less("cost"),
+            total("grossProfit"),
+        ].filter(Boolean),
         running: [
             line("grossProfit"),
             ...figures.byCategory.map(({ name, amount }) => ({
@@ -28,7 +32,7 @@ const statementOf = (figures, t) => {
             total("profit"),
         ],
         beneath: beneath.length > 0 ? [line("profit"), ...beneath, last] : [],
- beneathTitle: t(`profit.beneath.${after}`),
+        beneathTitle: t(`profit.beneath.${after}`),
     };
 };
 
@@ -39,7 +43,7 @@ export default {
         const { trading, running, beneath } = statementOf(figures, t);
         return [...trading, ...running.slice(1), ...beneath.slice(1)];
     },
-    header(figures, { t, format, filter }) {
+    header(figures, { t, format }) {
         const { trading, running, beneath, beneathTitle } = statementOf(figures, t);
         const { returns, discount, profit } = figures;
         return (
@@ -52,7 +56,6 @@ export default {
                         },
                     ]}
                 />
-                <UncostedNotice filter={filter.query} />
                 <Sums title={t("profit.trading")} lines={trading}>
                     {returns + discount !== 0 && (
                         <Text variant="caption" tone="muted">

@@ -41,13 +41,18 @@ export const registerColumns = view => {
                 ...[figure("tax"), figure("rounding"), figure("total", "sales")],
                 ...methodColumns(totals, view).map(ofFigures),
                 figure("credit"),
-                field("reference", doc => doc.reference ?? Object.values(doc.references ?? {}).join(", ")),
+                field(
+                    "reference",
+                    doc => doc.reference ?? Object.values(doc.references ?? {}).join(", "),
+                ),
             ]),
         purchases: () =>
             framed("supplier", [
                 taxNumber,
                 field("invoiceNumber"),
-                ...["goods", "discount", "charges", "tax", "total", "taxPaid"].map(name => figure(name)),
+                ...["goods", "discount", "charges", "tax", "total", "taxPaid"].map(name =>
+                    figure(name),
+                ),
             ]),
         payments: () =>
             framed("contact", [

@@ -35,7 +35,12 @@ const restock = async ({ owner, products, suppliers, chance }, branch, daysLeft)
             .filter(line => line.qty > 0);
         if (lines.length === 0) continue;
         const invoiceNumber = `INV-${chance.between(10_000, 99_999)}`;
-        await receiveGoods(owner, { locationId, supplierId: supplier.id, invoiceNumber, ...(supplier === suppliers[2] ? distributorsBill(owner, lines) : { lines }) });
+        await receiveGoods(owner, {
+            locationId,
+            supplierId: supplier.id,
+            invoiceNumber,
+            ...(supplier === suppliers[2] ? distributorsBill(owner, lines) : { lines }),
+        });
     }
 };
 

@@ -5,7 +5,8 @@ import { getDelivery } from "../../../src/Api/purchasing/purchases.js";
 import { addDays } from "../../../src/Rules/dates.js";
 
 export const trade = (shop, choices) => {
-    const { between, oneIn, pick, any, contact, recent, goods, expiry, method, locationId } = choices;
+    const { between, oneIn, pick, any, contact, recent, goods, expiry, method, locationId } =
+        choices;
     const sometimes = value => (oneIn(3) ? value : undefined);
 
     const inAnyPack = async () => {

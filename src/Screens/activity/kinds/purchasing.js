@@ -8,7 +8,10 @@ const billOf = (doc, words) => {
         name => doc[name] && t(`billPart.${name}`, { amount: format.money(doc[name]) }),
     );
     return [
-        goodsList(words, doc.lines.filter(line => line.qty > 0)),
+        goodsList(
+            words,
+            doc.lines.filter(line => line.qty > 0),
+        ),
         free.length > 0 && t("freeGoods", { goods: goodsList(words, free) }),
         dotted(doc.invoiceNumber && t("supplierInvoice", { number: doc.invoiceNumber }), ...parts),
     ];
