@@ -1,8 +1,10 @@
 import { readFileSync, rmSync } from "node:fs";
 import { createServer } from "node:http";
 import { fileURLToPath, pathToFileURL } from "node:url";
+import { Platform } from "react-native";
 import { pickFile } from "../../src/Device/files";
 import { startUp } from "../../src/Device/phone/startUp";
+import { printHtml } from "../../src/Device/print";
 import { shareDownload, shareFile, shareImage, sharePdf, shareText } from "../../src/Device/share";
 import { cache, cachedFiles, fileSystem, leaveInCache } from "./hardware/fileSystem";
 import { services } from "./hardware/services";
@@ -46,6 +48,26 @@ describe("sharing", () => {
         sheet.open.mockResolvedValueOnce({ success: false, message: "CANCELED" });
         expect(await shareText("You owe 5")).toBe("cancelled");
         expect(sheet.open.mock.lastCall[0].message).toBe("You owe 5");
+    });
+
+    test("iOS gets a PDF's margins once, as padding", async () => {
+        await sharePdf({ ...receipt, html: "<head></head>", marginMm: 14 });
+        expect(converter.convert.mock.lastCall[0]).toMatchObject({
+            padding: 40,
+            html: "<head><style>@page { margin: 0 }</style></head>",
+        });
+    });
+
+    test("only iOS can tell whether a share or a print was finished", async () => {
+        expect(await printHtml("<p>Paid</p>")).toBe("printed");
+        services.RNPrint.print.mockResolvedValueOnce(null);
+        expect(await printHtml("<p>Paid</p>")).toBe("cancelled");
+
+        const os = jest.replaceProperty(Platform, "OS", "android");
+        sheet.open.mockResolvedValueOnce({ success: false, message: "CANCELED" });
+        const outcomes = [await shareText("Order 7"), await printHtml("<p>Paid</p>")];
+        os.restore();
+        expect(outcomes).toEqual(["offered", "offered"]);
     });
 });
 
