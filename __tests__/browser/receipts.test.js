@@ -107,10 +107,19 @@ test("a bill prints as text on a roll of its own length, as an invoice, and goes
         ...{ address: "12 Market Road", taxNumber: "99-1234", receiptFooter: "Thank you!" },
         howToPay: "First Bank 0123456789\nor at the counter",
     });
-    const names = [markup, "Golden Harvest extra long grain parboiled rice, 50 kg sack", "துவரம் பருப்பு"];
+    const names = [
+        markup,
+        "Golden Harvest extra long grain parboiled rice, 50 kg sack",
+        "துவரம் பருப்பு",
+    ];
     const lines = [];
     for (const name of names) {
-        const { id } = await addProduct(shop, { name, unit: "bag", price: 1_234_567, taxCode: "1006" });
+        const { id } = await addProduct(shop, {
+            name,
+            unit: "bag",
+            price: 1_234_567,
+            taxCode: "1006",
+        });
         for (let qty = 1000; qty <= 9000; qty += 1000) lines.push({ productId: id, qty });
     }
     const details = { phone: "+12025550143", address: "4 Hill Road", taxNumber: "77-5678" };

@@ -9,6 +9,9 @@ import { readEscPos } from "../support/escPos.cjs";
 import { air, bluetooth } from "./hardware/bluetooth";
 import { services } from "./hardware/services";
 
+jest.mock("@react-native-async-storage/async-storage", () =>
+    require("@react-native-async-storage/async-storage/jest"),
+);
 // Metro picks one of these files for each platform, and Jest always picks the one for iOS.
 jest.mock("../../src/Device/printer", () => {
     const files = { android: "printer.js", ios: "printer.ios.js" };
@@ -62,7 +65,11 @@ describe.each(["android", "ios"])("on %s", os => {
             "--------------------------------",
             "Total                      $3.00",
         ]);
-        expect([commands[0], commands[1], commands.at(-1)]).toEqual(["cashdraw", "initialize", "cut"]);
+        expect([commands[0], commands[1], commands.at(-1)]).toEqual([
+            "cashdraw",
+            "initialize",
+            "cut",
+        ]);
         expect(air.connected).toBe(true);
         await jest.advanceTimersByTimeAsync(20_000);
         expect(air.connected).toBe(false);
@@ -122,6 +129,8 @@ describe.each(["android", "ios"])("on %s", os => {
         jest.spyOn(services.RNViewShot, "captureRef").mockResolvedValue(
             Buffer.from(png).toString("base64"),
         );
+        // A view has no native tag in Jest.
+        jest.spyOn(require("react-native"), "findNodeHandle", "get").mockReturnValue(() => 7);
         render(<Easel />);
         const printPicture = async () => {
             const job = runPrinter({ parts: slip("Garri", "₦300") });

@@ -144,7 +144,11 @@ test("Sales lists returns too, and finds both by number or customer", async () =
     const { owner: shop } = await context.open();
     const rice = await addProduct(shop);
     await takeBack(shop, await sellUnits(shop, rice, 2), 2000);
-    await takeBack(shop, await sellUnits(shop, rice, 2, { customer: await addCustomer(shop) }), 500);
+    await takeBack(
+        shop,
+        await sellUnits(shop, rice, 2, { customer: await addCustomer(shop) }),
+        500,
+    );
     await sellUnits(shop, rice, 1);
 
     expect((await listSales(shop, {})).items.map(doc => [doc.number, doc.returned])).toEqual([

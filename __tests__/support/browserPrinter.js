@@ -48,7 +48,10 @@ const standIn = () => {
     const serial = { requestPort: () => chooser(port), getPorts: async () => [port] };
 
     window.printer = printer;
-    Object.defineProperties(navigator, { bluetooth: { value: bluetooth }, serial: { value: serial } });
+    Object.defineProperties(navigator, {
+        bluetooth: { value: bluetooth },
+        serial: { value: serial },
+    });
 };
 
 export const attachPrinter = async page => {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { LateButton, Page } from "../../Components";
+import { Button, Page } from "../../Components";
 import { shareImage } from "../../Device/share";
 import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
 import { describeReceipt } from "../../Paper/receipt";
@@ -53,7 +53,7 @@ const ReceiptView = ({ doc, fresh }) => {
                         />
                     </PaperButtons>
                     {shop.can("sell") && (
-                        <LateButton
+                        <Button
                             icon="plus"
                             title={t("receipt.newSale")}
                             onPress={() => navigation.popTo("Sell")}

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { quoteReturn, returnGoods } from "../../Api/selling/selling";
-import { ChoiceField, LabelValue, LateButton, Notice, Sheet, TextField } from "../../Components";
+import { Button, ChoiceField, LabelValue, Notice, Sheet, TextField } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { useForm, useFormat, useLocation, useRecordId, useShop, useSteadyQuery } from "../../Hooks";
 import { offeredMethods } from "../../Rules/money/methods";
@@ -70,7 +70,7 @@ const RefundSheet = ({ sale, lines, onDone, onClose }) => {
                     value={format.money(rest)}
                 />
             )}
-            <LateButton
+            <Button
                 title={t("returning.confirm")}
                 busy={form.busy}
                 disabled={!quote}
