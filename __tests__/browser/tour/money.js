@@ -1,7 +1,15 @@
 import { choice, stop } from "../stops.js";
 import { OFFICE } from "../../support/items.js";
 
-const REPORTS = ["Profit and loss", "Top products", "Slow movers", "Tax", "Branch comparison"];
+const REPORTS = [
+    "Profit and loss",
+    "Top products",
+    "Stock value",
+    "Slow movers",
+    "Tax",
+    "Branch comparison",
+    "Registers",
+];
 
 export default [
     stop(

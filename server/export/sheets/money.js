@@ -10,7 +10,7 @@ export default (numbers, facts) => {
                 Location: nameAt("locationId"),
                 Category: field("category"),
                 Amount: money("amount"),
-                Method: field("method"),
+                Method: expense => facts.methodName(expense.method),
                 Reference: field("reference"),
                 Note: field("note"),
                 Photo: field("photoId"),

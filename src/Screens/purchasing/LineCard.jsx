@@ -14,6 +14,7 @@ import { useFormat, useShop } from "../../Hooks";
 import { costOfOne, lineAmount } from "../../Rules/purchasing/bill";
 import { isExpired } from "../../Rules/stock/stock";
 import PackChips from "../products/PackChips";
+import BatchChips from "../stock/BatchChips";
 import { lineSoFar } from "./typedLines";
 
 /** One typed line of a `kind` of form: see LinesEditor. */
@@ -65,7 +66,13 @@ const LineCard = ({ kind, line, errors, autoFocus, onChange, onRemove }) => {
                 />
             </Row>
             <PackChips product={line} value={line.pack} onChange={pack => onChange({ pack })} />
-
+            {kind === "sendBack" && (
+                <BatchChips
+                    batches={line.batches}
+                    value={line.expiry}
+                    onChange={expiry => onChange({ expiry })}
+                />
+            )}
             <Row wrap align="flex-start" gap="ms">
                 <QuantityField grow autoFocus={autoFocus} unit={unit} {...field("qty")} />
                 <AmountField

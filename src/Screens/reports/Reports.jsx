@@ -11,15 +11,17 @@ import profit from "./profitAndLoss";
 import registers from "./registers";
 import { shareCsv } from "./shareCsv";
 import slow from "./slowMovers";
+import stockValue from "./stockValue";
 import tax from "./tax";
 import top from "./topProducts";
 import { useBookFilter } from "./useBookFilter";
 
 /**
  * Each report gives its Api `read`, draws its `header(data, view)` and each `row(item, view)`, and
- * names its CSV `columns`, as a list or as a function of `(data, view)`.
+ * names its CSV `columns`, as a list or as a function of `(data, view)`. One that draws only its
+ * first rows has `readAll` for the CSV.
  */
-const REPORTS = { daily, profit, top, slow, tax, branches, registers };
+const REPORTS = { daily, profit, top, value: stockValue, slow, tax, branches, registers };
 
 const Reports = ({ navigation, route: { params } }) => {
     const { t } = useTranslation("reports");
@@ -37,7 +39,7 @@ const Reports = ({ navigation, route: { params } }) => {
     const view = { t, shop, format, navigation, filter, sort, setSort, share };
 
     const exporting = useAction(async () => {
-        const data = await report.read(shop, asked);
+        const data = await (report.readAll ?? report.read)(shop, asked);
         const columns = Array.isArray(report.columns) ? report.columns : report.columns(data, view);
         const text = reportCsv(shop, {
             columns: columns.map(column => ({ heading: t(`figures.${column.key}`), ...column })),
@@ -49,7 +51,7 @@ const Reports = ({ navigation, route: { params } }) => {
     const drawReport = data => {
         const { rows } = data;
         const emptyKey = report.emptyKey ?? "noSales";
-        if (rows?.length === 0)
+        if (report.isEmpty?.(data) ?? rows?.length === 0)
             return (
                 <EmptyState
                     icon="chart-bar"

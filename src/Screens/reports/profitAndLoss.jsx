@@ -1,6 +1,7 @@
 import { getProfitAndLoss } from "../../Api/reports/reports";
 import { Hero, Text } from "../../Components";
 import { minus } from "../../Rules/arithmetic";
+import UncostedNotice from "../stock/UncostedNotice";
 import { money, text } from "./columns";
 import Sums from "./Sums";
 
@@ -43,7 +44,7 @@ export default {
         const { trading, running, beneath } = statementOf(figures, t);
         return [...trading, ...running.slice(1), ...beneath.slice(1)];
     },
-    header(figures, { t, format }) {
+    header(figures, { t, format, filter }) {
         const { trading, running, beneath, beneathTitle } = statementOf(figures, t);
         const { returns, discount, profit } = figures;
         return (
@@ -56,6 +57,7 @@ export default {
                         },
                     ]}
                 />
+                <UncostedNotice filter={filter.query} />
                 <Sums title={t("profit.trading")} lines={trading}>
                     {returns + discount !== 0 && (
                         <Text variant="caption" tone="muted">
