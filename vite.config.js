@@ -1,6 +1,7 @@
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vite";
 import { offlineReload } from "./web/offlineReload.js";
+import { smallFonts } from "./web/smallFonts.js";
 
 const inProject = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -10,7 +11,7 @@ const moduleTypes = { ".js": "jsx" };
 
 export default defineConfig(({ mode }) => ({
     root: inProject("web"),
-    plugins: [offlineReload()],
+    plugins: [smallFonts(inProject(".")), offlineReload()],
     define: { global: "globalThis", __DEV__: String(mode !== "production") },
     resolve: {
         extensions,

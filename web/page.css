@@ -1,26 +1,26 @@
 @font-face {
     font-family: "Poppins-Regular";
-    src: url("../assets/fonts/Poppins-Regular.ttf");
+    src: url("@fonts/Poppins-Regular.woff2");
     font-display: swap;
 }
 @font-face {
     font-family: "Poppins-Medium";
-    src: url("../assets/fonts/Poppins-Medium.ttf");
+    src: url("@fonts/Poppins-Medium.woff2");
     font-display: swap;
 }
 @font-face {
     font-family: "Poppins-SemiBold";
-    src: url("../assets/fonts/Poppins-SemiBold.ttf");
+    src: url("@fonts/Poppins-SemiBold.woff2");
     font-display: swap;
 }
 @font-face {
     font-family: "Poppins-Bold";
-    src: url("../assets/fonts/Poppins-Bold.ttf");
+    src: url("@fonts/Poppins-Bold.woff2");
     font-display: swap;
 }
 @font-face {
     font-family: "MaterialDesignIcons";
-    src: url("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf");
+    src: url("@fonts/MaterialDesignIcons.woff2");
 }
 
 html,
