@@ -47,8 +47,12 @@ export default [
                     message:
                         "FlashList changes its layouts as it renders, so a render that React abandons crashes it.",
                 },
-{ selector: ":matches(JSXAttribute[name.name='icon'], Property[key.name='icon'], JSXOpeningElement[name.name='Icon']) TemplateLiteral",
-message: "Write an icon's whole name in quotes, or the browser build leaves it out." },
+                {
+                    selector:
+                        ":matches(JSXAttribute[name.name='icon'], Property[key.name='icon'], JSXOpeningElement[name.name='Icon']) TemplateLiteral",
+                    message:
+                        "Write an icon's whole name in quotes, or the browser build leaves it out.",
+                },
             ],
             "prefer-const": "error",
             "no-duplicate-imports": "error",
