@@ -11,8 +11,12 @@ const TOUR = AREAS.flatMap(area => area.default);
 export const tour = async (page, role, inspect) => {
     const ownOf = async (scope, stops) => {
         const offered = [];
-        for (const { name, sheet } of stops.filter(({ roles }) => !roles.includes(role)))
-            if (await button(scope, sheet ?? name).count()) offered.push(name);
+        for (const { name, sheet } of stops.filter(({ roles }) => !roles.includes(role))) {
+            if (sheet && !(await button(scope, sheet).count())) continue;
+            if (sheet) await tap(page, sheet);
+            if (await button(scope, name).count()) offered.push(name);
+            if (sheet) await tap(page, "Close");
+        }
         expect({ role, offered }).toEqual({ role, offered: [] });
         return stops.filter(({ roles }) => roles.includes(role));
     };

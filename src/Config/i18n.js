@@ -33,7 +33,7 @@ i18next.use(initReactI18next).init({
             account,
             activity,
             common,
-            contacts: { ...contacts, ...importing },
+            contacts,
             counter,
             home,
             importing,
