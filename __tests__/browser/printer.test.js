@@ -7,7 +7,7 @@ import { choose, confirmSale, ringUp, seedTill } from "../support/till.js";
 const app = setUpApp();
 
 const openPrinterSettings = async shop => {
-    const page = await app.signIn(shop, { deviceScaleFactor: 2 });
+    const page = await app.signIn(shop);
     await attachPrinter(page);
     await goTo(page, "Settings");
     await tap(page, /^Receipt printer/);
@@ -80,12 +80,12 @@ test("a Bluetooth printer prints after every sale, and its faults stop no sale",
 test("on a serial printer, a receipt in other scripts goes as a picture of the paper's width", async () => {
     const { shop, rice } = await seedTill(app, { taxRate: 5000 });
     await saveBusiness(shop, { address: "12 Market Road\nMadurai", receiptFooter: "Thank you!" });
-    const ponni = await addProduct(shop, { name: "பொன்னி அரிசி, ஐந்து கிலோ மூட்டை", unit: "kg" });
+    const samba = await addProduct(shop, { name: "சம்பா அரிசி, ஐந்து கிலோ மூட்டை", unit: "kg" });
     const dates = await addProduct(shop, { name: "تمر المدينة (₦ ₹)", unit: "علبة" });
     await sellUnits(shop, rice, 2, { tenders: { cash: 500 } });
-    await sellUnits(shop, ponni, 1, {
+    await sellUnits(shop, samba, 1, {
         customer: await addCustomer(shop, { name: "محمد عبد الله" }),
-        lines: [ponni, dates].map(({ id }) => ({ productId: id, qty: 2000 })),
+        lines: [samba, dates].map(({ id }) => ({ productId: id, qty: 2000 })),
     });
     const page = await openPrinterSettings(shop);
     await tap(page, "Use a paired or cabled printer");

@@ -70,7 +70,9 @@ test("past sales are voided, corrected and returned by the carton and the piece"
     await look(page, "refund");
     await tap(page, "Confirm return");
     await see(page, "Paid back (M-Pesa)");
-    expect(await wordsOn(page)).toMatch(/1 5\/24 Carton × \$12.00 \$14.50 .* M-Pesa ref. QX12/);
+    expect(await wordsOn(page)).toMatch(
+        /1 Carton, 5 pcs × \$12.00\/Carton \$14.50 .* M-Pesa ref. QX12/,
+    );
     await look(page, "return receipt");
     await tap(page, "Back");
     await tap(page, "Back");

@@ -75,7 +75,7 @@ test("with a tax number, A4 is a tax invoice, and a return's is a credit note", 
     expect(invoice.facts).toEqual(
         expect.arrayContaining([
             { label: "Address", value: "4 Hill Road" },
-            { label: "Their tax no.", value: "33BBB" },
+            { label: "Customer's tax no.", value: "33BBB" },
         ]),
     );
     expect(invoice.table.rows.map(row => row.slice(1))).toEqual([
@@ -102,7 +102,7 @@ test("with a tax number, A4 is a tax invoice, and a return's is a credit note", 
 
     const back = await takeBack(shop, sale, 29_000, { method: "m_upi" });
     expect(await textOf(shop, back, { sheet: true })).toMatch(
-        /Credit note[^]*Invoice: A-0001 · [^]*1 5\/24 Carton × ₹216.00: ₹261.00/,
+        /Credit note[^]*Invoice: A-0001 · [^]*1 Carton, 5 pcs × ₹216.00\/Carton: ₹261.00/,
     );
     expect(await textOf(shop, sale)).toContain("Returned (A-R0001): ₹274.00");
 });
@@ -189,7 +189,7 @@ test("Sales filters by person, and cashiers and staff get only their own", async
     await sellUnits(shop, rice, 1);
     expect(await numbers(shop, { personId: shop.userId })).toEqual(["A-0002"]);
     expect(await numbers(shop, { query: "1" })).toEqual([]);
-    expect(await getReceipt(shop, owners.id)).toEqual({ id: owners.id, partial: true });
+    expect(await getReceipt(shop, owners.id)).not.toHaveProperty("total");
 
     await shop.counter.unlock({ pin: "1379" });
     expect(await numbers(shop, { personId: ada.id })).toEqual(["A-0002"]);

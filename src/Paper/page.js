@@ -78,6 +78,8 @@ const rollRow = row => {
     return html`<p class="${classes.join(" ")}">${texts.map(isolated)}</p>`;
 };
 
+export const rollBody = rows => html`${rows.map(rollRow)}`;
+
 // A phone cannot measure HTML, so a roll is set in a typewriter face, whose lines can be counted.
 const rollLengthMm = (rows, { widthMm, marginMm, fontPt, columns }) => {
     const lines = sum(rows, row => {
@@ -94,7 +96,7 @@ export const laidOut = (content, size = "a4") => {
     const paper = { ...PAPER_SIZES[size] };
     const rows = paper.roll && rollRows(content);
     if (rows) paper.heightMm = rollLengthMm(rows, paper);
-    const body = rows ? html`${rows.map(rollRow)}` : sheetBody(content);
+    const body = rows ? rollBody(rows) : sheetBody(content);
     const head = html`<meta charset="utf-8" /><title>${content.title}</title>`;
     return {
         ...paper,

@@ -1,11 +1,9 @@
-import { lineQuantity } from "../Config/packText.js";
+import { inPacks, lineQuantity } from "../Config/packText.js";
 import { dotted } from "../Config/phrases.js";
 import { sum } from "../Rules/arithmetic.js";
 import { lineAmount, lineNet } from "../Rules/selling/pricing.js";
 import { rateOf, taxParts } from "../Rules/selling/tax.js";
 import { receiptTotals } from "./receiptTotals.js";
-
-export { breakdownOf } from "./receiptTotals.js";
 
 /** A sale that was given an earlier date has no time of day. */
 export const whenOf = (doc, format) =>
@@ -30,14 +28,16 @@ const factsOf = (doc, { t, format, location, servedBy, invoice }) =>
         .filter(([, value]) => value)
         .map(([key, value]) => ({ label: t(key), value }));
 
-/** Five pieces of a carton of 24 are "5/24 Carton", which multiplies out exactly; 0.208 would not. */
-const quantityOf = (format, line) => {
-    const { qty, pack } = line;
-    if (!pack || (qty * 100) % pack.size === 0) return lineQuantity(format, line);
-    const whole = Math.floor(qty / pack.size);
-    const part = `${format.quantity(qty % pack.size)}/${format.quantity(pack.size, pack.name)}`;
-    return whole > 0 ? `${format.count(whole)} ${part}` : part;
-};
+// Five pieces of a carton of 24 have no short decimal, so such a line is written in packs and units.
+const splitsPack = ({ qty, pack }) => Boolean(pack) && (qty * 100) % pack.size !== 0;
+
+const quantityOf = (format, line) =>
+    splitsPack(line)
+        ? inPacks(format, line.qty, { packs: [line.pack], unit: line.unit })
+        : lineQuantity(format, line);
+
+const priceOf = (format, line) =>
+    format.money(line.unitPrice) + (splitsPack(line) ? `/${line.pack.name}` : "");
 
 const linesTable = (doc, { t, format, invoice }) => {
     const discountOf = ({ discount, share = 0 }) =>
@@ -53,7 +53,7 @@ const linesTable = (doc, { t, format, invoice }) => {
         ],
         invoice && ["taxRate", taxRateOf, { figure: true, sheetOnly: true }],
         ["qty", line => line.productId && quantityOf(format, line), { figure: true }],
-        ["price", line => line.productId && format.money(line.unitPrice), { figure: true }],
+        ["price", line => line.productId && priceOf(format, line), { figure: true }],
         ["amount", line => format.money(lineAmount(line)), { figure: true }],
     ].filter(Boolean);
     return {

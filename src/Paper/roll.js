@@ -8,7 +8,7 @@ const KINDS = {
     title: { centre: true, strong: true },
     mark: { centre: true, strong: true, large: true },
     heading: { strong: true },
-    item: {},
+    item: { strong: true },
     note: {},
     pair: {},
     text: {},
@@ -16,12 +16,13 @@ const KINDS = {
 };
 
 const RULE = { kind: "rule" };
-const CONTROL_CODES = /[^\P{Cc}\n]/gu;
+/** Control codes, but for the line break, and what is no character at all. */
+const UNPRINTABLE = /[^\P{Cc}\n]|[\p{Cs}\ufffe\uffff]/gu;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 
 const clean = text =>
     String(text ?? "")
-        .replace(CONTROL_CODES, " ")
+        .replace(UNPRINTABLE, " ")
         .trim();
 
 const row = (kind, text) => Boolean(text) && { kind, ...KINDS[kind], text: clean(text) };
@@ -38,15 +39,18 @@ export const filled = (pairs = []) => pairs.filter(one => one?.value);
 
 const textOf = cell => cell?.text ?? cell;
 
-/** Keeps an Arabic unit from reordering the figures beside it. */
-const isolated = text => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
+/** Left-to-right marks keep an Arabic unit from reordering the figures beside it. */
+const joined = (texts, joiner) =>
+    texts.some(text => RIGHT_TO_LEFT.test(text))
+        ? `\u200e${texts.join(joiner.replace(" ", " \u200e"))}`
+        : texts.join(joiner);
 
 const tableRows = ({ columns, rows, joiner = " × ", labelled }) => {
     const onRoll = cells => cells.filter((_, n) => !columns[n]?.sheetOnly);
     const labels = onRoll(columns).map(column => column.label);
     return rows.map(onRoll).map(cells => {
         const [first, ...rest] = cells.map(textOf);
-        const middle = rest.slice(0, -1).filter(Boolean).map(isolated).join(joiner);
+        const middle = joined(rest.slice(0, -1).filter(Boolean), joiner);
         const figures = labelled
             ? filled(rest.map((value, n) => ({ label: labels[n + 1], value })))
             : [{ label: middle || first, value: rest.at(-1) }];

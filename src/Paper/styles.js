@@ -8,6 +8,8 @@ export const PAPER_SIZES = {
 export const LINE_HEIGHT = 1.35;
 /** How much larger a roll's large rows are. */
 export const LARGE = 1.5;
+/** The size of the text in a picture for a receipt printer, which has eight dots to a millimetre. */
+export const PICTURE_FONT_DOTS = 24;
 
 // The device's own fonts cover the scripts and currency signs that its user types.
 const COMMON = `
@@ -42,6 +44,9 @@ const SHEET = `
     th { text-align: left; border-bottom-color: #000; }
     .totals { width: 50%; margin-left: auto; padding-right: 0.5em; }
     footer { text-align: center; }`;
+
+export const PICTURE_STYLES = `${COMMON} ${ROLL} .rule { border-width: 2px; }
+    div { font: ${PICTURE_FONT_DOTS}px/${LINE_HEIGHT} sans-serif; overflow-wrap: anywhere; }`;
 
 const PAGE_NUMBER =
     "@bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; }";

@@ -1,5 +1,4 @@
 import ReceiptPrinterEncoder from "@point-of-sale/receipt-printer-encoder";
-import { decode } from "fast-png";
 import { linesOf } from "../Paper/typeset.js";
 
 /** Every printer has this many dots to a letter of its first font. */
@@ -66,7 +65,7 @@ const bandOf = (picture, top, width) => {
 const sendAsPictures = async (rows, { columns, draw, send }) => {
     const width = columns * DOTS_PER_COLUMN;
     for (let first = 0; first < rows.length; first += ROWS_PER_PICTURE) {
-        const picture = decode(await draw(rows.slice(first, first + ROWS_PER_PICTURE), width));
+        const picture = await draw(rows.slice(first, first + ROWS_PER_PICTURE), width);
         for (let top = 0; top < picture.height; top += BAND_DOTS)
             await send(
                 newEncoder(columns)
@@ -78,7 +77,7 @@ const sendAsPictures = async (rows, { columns, draw, send }) => {
 
 /**
  * Prints one slip from `parts`, each a list of a roll's rows, on paper of `columns` letters. Rows that
- * cannot go as text are given to `draw(rows, dots)` for a PNG. The bytes go to `send`.
+ * cannot go as text are given to `draw(rows, dots)` for their pixels. The bytes go to `send`.
  */
 export const sendSlip = async (parts, printer) => {
     const { columns, send } = printer;

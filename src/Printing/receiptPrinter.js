@@ -1,13 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import pTimeout from "p-timeout";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { drawRows } from "./drawRows";
 import { loadEscPos } from "./loadEscPos";
 import { withPrinter } from "./queue";
 
 /** Letters to a line, by the paper's width in millimetres. */
-export const PRINTER_COLUMNS = { 58: 32, 80: 48 };
-const DRAWING_MS = 30_000;
+const PRINTER_COLUMNS = { 58: 32, 80: 48 };
 
 // The printer belongs to the device, so it outlives a sign-out.
 export const usePrinter = create(
@@ -16,19 +15,6 @@ export const usePrinter = create(
         storage: createJSONStorage(() => AsyncStorage),
     }),
 );
-
-/** The rows that the Easel is to draw, with what to call once it has. */
-export const useDrawing = create(() => ({ drawing: null }));
-let drawings = 0;
-
-const draw = (rows, dots) => {
-    const drawn = new Promise((resolve, reject) =>
-        useDrawing.setState({ drawing: { key: ++drawings, rows, dots, resolve, reject } }),
-    );
-    return pTimeout(drawn, { milliseconds: DRAWING_MS }).finally(() =>
-        useDrawing.setState({ drawing: null }),
-    );
-};
 
 /**
  * Opens the `drawer` and prints a slip of `parts`, each a list of a roll's rows. Either may be left out.
@@ -41,6 +27,6 @@ export const runPrinter = ({ parts, drawer, mayAsk = true }) => {
         const escPos = await loadEscPos();
         if (afterDrop) await send(escPos.afterDrop(columns));
         if (drawer) await send(escPos.drawerPulse());
-        if (parts) await escPos.sendSlip(parts, { columns, draw, send });
+        if (parts) await escPos.sendSlip(parts, { columns, draw: drawRows, send });
     });
 };

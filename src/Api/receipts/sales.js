@@ -2,7 +2,6 @@ import { IN_LIST, LIMIT, list } from "../../Database/connection.js";
 import { accountOf } from "../../Database/contacts/accounts.js";
 import { byPerson } from "../../Database/counter/people.js";
 import { bodyOf } from "../../Database/rows.js";
-import { madeBy } from "../../Rules/records/stamp.js";
 import { takingsDifference } from "../../Rules/selling/pricing.js";
 import { remainingQuantities } from "../../Rules/selling/returns.js";
 import { searchContacts } from "../contacts/contacts.js";
@@ -96,12 +95,11 @@ export const listSales = async (shop, options) => {
 
 /**
  * A sale or a return as `getDocument` gives it, and whether it was `returned`. A correction has the
- * `difference` that it took or handed back, by method. Someone else's is `partial` to cashiers and staff.
+ * `difference` that it took or handed back, by method.
  */
 export const getReceipt = async (shop, id) => {
     const doc = await getDocument(shop, id);
     if (!doc || doc.partial) return doc;
-    if (!shop.can("seeAllSales") && madeBy(doc) !== shop.personId) return { id, partial: true };
     const corrected = doc.corrects && (await getDocument(shop, doc.corrects));
     return {
         ...doc,

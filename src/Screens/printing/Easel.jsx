@@ -1,12 +1,12 @@
 import { useRef } from "react";
 import { PixelRatio, StyleSheet, Text, View } from "react-native";
 import { colors } from "../../Config/theme";
-import { pictureOf } from "../../Device/printerPicture";
-import { useDrawing } from "../../Printing/receiptPrinter";
+import { pictureOf } from "../../Device/phone/pictureOf";
+import { LARGE, LINE_HEIGHT, PICTURE_FONT_DOTS } from "../../Paper/styles";
+import { useDrawing } from "../../Printing/drawRows";
 
 /** In the printer's dots, eight to a millimetre. */
-const DOTS = { text: 24, large: 36, gap: 12, rule: 2, aroundRule: 10 };
-const LINE_HEIGHT = 1.4;
+const DOTS = { gap: 12, rule: 2, aroundRule: 10 };
 
 /** One of the screen's pixels becomes one dot, so the picture needs no resizing. */
 const inPoints = dots => dots / PixelRatio.get();
@@ -16,7 +16,7 @@ const DrawnRow = ({ kind, text, value, centre, strong, large }) => {
         const size = { height: inPoints(DOTS.rule), marginVertical: inPoints(DOTS.aroundRule) };
         return <View style={[styles.rule, size]} />;
     }
-    const fontSize = inPoints(large ? DOTS.large : DOTS.text);
+    const fontSize = inPoints(PICTURE_FONT_DOTS * (large ? LARGE : 1));
     const face = [
         styles.ink,
         strong && styles.strong,
