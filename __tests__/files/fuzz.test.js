@@ -62,7 +62,7 @@ test.each([
     const property = fc.property(files, content => {
         let rows = [];
         const refused = refusalOf(() => ({ rows } = previewOf(content)));
-        const codes = [refused, ...rows.map(row => row.reason?.code)].filter(Boolean);
+        const codes = [refused, ...rows.map(row => row.notes[0]?.code)].filter(Boolean);
         expect(codes.filter(code => !messages[code])).toEqual([]);
         for (const { contact } of rows.filter(row => row.status === "new")) {
             expect(contact.name).toMatch(/\S/);

@@ -23,6 +23,20 @@ test("reads version 2.1, with quoted-printable text, a photo and a nested card",
     ]);
 });
 
+test("version 2.1 keeps the space at a fold, and is read in the character set that it names", () => {
+    const text = card(
+        "2.1",
+        "FN;CHARSET=ISO-8859-1:Zoé",
+        " Obi",
+        "NOTE;CHARSET=WINDOWS-1251:\xc4\xe0",
+    );
+    const inUtf8 = Buffer.from(card("2.1", "FN:Adé"));
+    expect(outcomesOf(Buffer.concat([Buffer.from(text, "latin1"), inUtf8]))).toEqual([
+        { name: "Zoé Obi", notes: "Да" },
+        { name: "Adé" },
+    ]);
+});
+
 test("reads version 3.0, with folds, groups and escapes", () => {
     const text = card(
         "3.0",
@@ -56,7 +70,7 @@ test("reads version 4.0, with tel: values and quoted parameters", () => {
 
 test("reports a card by the line on which it begins", () => {
     const { rows } = previewOf(card("3.0", "FN:Ada") + card("3.0", "TEL:222"));
-    expect(rows[1]).toMatchObject({ line: 5, reason: { code: "importNoName" } });
+    expect(rows[1]).toMatchObject({ line: 5, notes: [{ code: "importNoName" }] });
 });
 
 test("refuses a file that was cut short", () => {

@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from "fflate";
-import { readFile } from "../../src/Files/reading/file.js";
-import { previewRows } from "../../src/Files/reading/preview.js";
+import { readImportFile, runImport } from "../../src/Api/importing/importing.js";
+import { judgeEntries, readEntries, readSheets } from "../../src/Files/importing/preview.js";
+import { cellNumbers, csvLines } from "../../src/Files/spreadsheet.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 
 const finish = steps => {
@@ -24,18 +25,31 @@ export const refusalOf = work => {
 /** Previews text or bytes for a Nigerian shop, unless the options say otherwise. */
 export const previewOf = (content, options = {}) => {
     const { kind = "customer", currency = "NGN", country = "NG", existing = [] } = options;
-    const file = finish(readFile(typeof content === "string" ? strToU8(content) : content));
-    const business = { currency, country };
-    return finish(
-        previewRows({ file, kind, business, today: "2026-06-30", existing, choices: options }),
-    );
+    const { locations = [{ id: "main", name: "Main" }] } = options;
+    const file = finish(readSheets(typeof content === "string" ? strToU8(content) : content, kind));
+    const business = { name: "Corner Store", currency, country, taxRate: 0, ...options.business };
+    const job = { file, kind, business, locations, today: "2026-06-30", choices: options };
+    return finish(judgeEntries(finish(readEntries(job)), { ...job, existing }));
 };
 
 /** Each row's contact if it is new, else the code of its reason. */
 export const outcomesOf = (content, options) =>
     previewOf(content, options).rows.map(row =>
-        row.status === "new" ? row.contact : row.reason.code,
+        row.status === "new" ? row.contact : row.notes[0].code,
     );
+
+export const fileOf = (shop, kind, text) =>
+    readImportFile(shop, { name: "list.csv", bytes: strToU8(text), kind });
+
+export const importText = async (shop, kind, text, choices) =>
+    runImport(shop, { file: await fileOf(shop, kind, text), choices });
+
+/** Imports contacts that are given as `{ name, phone, opening }`. */
+export const addContacts = (shop, { kind, contacts }) => {
+    const { money } = cellNumbers(shop.business.currency);
+    const lines = contacts.map(({ name, phone, opening }) => [name, phone, money(opening)]);
+    return importText(shop, kind, csvLines([["Name", "Phone", "Balance"], ...lines]));
+};
 
 const cellXml = cell => {
     if (cell === null) return "<c/>";

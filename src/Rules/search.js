@@ -17,3 +17,6 @@ export const fold = text => {
 export const wordsOf = query => fold(query).split(" ").filter(Boolean);
 
 export const searchText = parts => fold(parts.filter(Boolean).join(" "));
+
+/** One key for the names that differ only in case, accents or spaces. */
+export const nameKey = name => wordsOf(name).join(" ");

@@ -1,87 +1,103 @@
-import { party, parse } from "../../Rules/fields.js";
-import { readFile } from "../../Files/reading/file.js";
-import { previewRows } from "../../Files/reading/preview.js";
-import { createRegister } from "../../Files/reading/register.js";
-import { LIMITS } from "../../Rules/limits.js";
+import { judgeEntries, readEntries, readSheets } from "../../Files/importing/preview.js";
+import { isWritable } from "../../Rules/business/plans.js";
 import { Refusal, insist } from "../../Rules/Refusal.js";
-import { addContacts, contactKeys } from "../contacts/contacts.js";
+import { need, needHistory } from "../act.js";
+import contacts from "./contacts.js";
+import products from "./products.js";
+import { giveWay, inSteps } from "./steps.js";
 
-export { IMPORT_FIELDS, REPEATABLE_FIELDS } from "../../Files/reading/columns.js";
 export { IMPORT_LIMITS } from "../../Files/reading/limits.js";
 
-const BUSY_MS = 30;
-
-const letScreenDraw = () => new Promise(resolve => setTimeout(resolve, 0));
-
-// Runs one of the rules' generators to its end, pausing often enough for the screen to stay alive.
-const inSteps = async (steps, onProgress) => {
-    let since = Date.now();
-    for (;;) {
-        const { done, value } = steps.next();
-        if (done) return value;
-        if (Math.abs(Date.now() - since) < BUSY_MS) continue;
-        if (value !== undefined) onProgress?.(value);
-        await letScreenDraw();
-        since = Date.now();
-    }
-};
-
-/** Reads a CSV, XLSX or vCard file from a Uint8Array. Throws a Refusal if it cannot be used. */
-export const readContactFile = async ({ name, bytes }) => ({
-    name,
-    ...(await inSteps(readFile(bytes))),
-});
+const KINDS = { customer: contacts, supplier: contacts, product: products };
 
 /**
- * Says what importing `file` would do, and changes nothing. `onProgress` gets 0 to 1.
+ * Reads a CSV, XLSX or vCard file from a Uint8Array, as a list of one `kind`: customer, supplier or
+ * product. Throws a Refusal if it cannot be used.
+ */
+export const readImportFile = async (shop, { name, bytes, kind }) => {
+    insist(Object.hasOwn(KINDS, kind), "invalid", { path: "kind" });
+    return { name, kind, ...(await inSteps(shop, readSheets(bytes, kind))) };
+};
+
+// Reading the rows is the slow stage, so a file's last reading is kept for as long as it holds.
+const readings = new WeakMap();
+
+const entriesOf = async (shop, job, onProgress) => {
+    const { file, choices, ...rest } = job;
+    const { picks, debtAge, ...ofLayout } = choices;
+    const key = JSON.stringify([ofLayout, rest]);
+    if (readings.get(file)?.key === key) return readings.get(file).reading;
+    const reading = await inSteps(shop, readEntries(job), onProgress);
+    readings.set(file, { key, reading });
+    return reading;
+};
+
+/**
+ * Says what importing `file` would do, and changes nothing. `onProgress` gets 0 to 1, and
+ * `locationId` is where stock goes unless the file says otherwise.
  *
- * Choices, all optional: `sheet` (an index), `headerLine` (null for no header), `columns` (a field
- * of IMPORT_FIELDS or null for each column), and the answer to each question under its `key`.
+ * `choices`, all optional: `sheet` (an index), `headerLine` (null for no header), `columns` (one of the
+ * preview's `fields`, or null, for each column), the answer to each question under its `key`, and
+ * `picks`: skip, update or add for each row to be checked, by its line.
  *
  * Gives `{ kind, sheets, sheet, headerLine }` and:
  * - `columns`: `[{ heading, field, example }]`
- * - `questions`: `[{ key, code, params, message, options: [{ value, label }], answer }]`
+ * - `questions`: `[{ key, message, options: [{ value, label or word }], answer }]`
  * - `blocker`: the reason why the import cannot start yet, or null
- * - `counts`: `{ new, existing, faulty }`, and `balances`: `{ owed, inCredit }` of the new rows
- * - `rows`: `[{ line, status, name, contact, reason }]`; on a new row, a reason is only a warning
+ * - `rows`: `[{ line, status, name, notes, known, write }]`, with `counts` by status. `known` is the
+ *   shop's own record, and `write` is what the row would change. `total` counts the rows that have one.
  *
- * A reason is a Refusal's `{ code, params, field, message }`.
+ * A reason or a note is a Refusal's `{ code, params, field, message }`.
  */
-export const previewImport = async (shop, { file, kind = "customer", onProgress, ...choices }) => {
-    insist(shop.can("editContacts"), "forbidden");
-    const existing = await contactKeys(shop, parse(party, kind));
+export const previewImport = async (shop, options) => {
+    const { file, choices = {}, locationId = shop.locations[0]?.id, onProgress } = options;
+    const { kind } = file;
+    need(shop, KINDS[kind].needs);
+    needHistory(shop);
     const { business } = shop;
-    const steps = previewRows({ file, kind, business, today: shop.today(), existing, choices });
-    return inSteps(steps, onProgress);
+    const locations = shop.locations.filter(({ id }) =>
+        isWritable(business, shop.allLocations, id),
+    );
+    const job = { file, kind, choices, business, locations, locationId, today: shop.today() };
+    const reading = await entriesOf(shop, job, onProgress);
+    const existing = await KINDS[kind].readExisting(shop, job);
+    return inSteps(shop, judgeEntries(reading, { ...job, existing }));
 };
 
-const addNewRows = async (shop, { preview: { kind, rows, blocker }, onProgress, signal }) => {
-    if (blocker) throw Refusal.from(blocker);
-    // The preview may be stale: it may have been run before, in whole or in part.
-    const register = await inSteps(createRegister(await contactKeys(shop, kind)));
-    const planned = rows.filter(row => row.status === "new").map(row => row.contact);
-    let [done, added] = [0, 0];
-    while (done < planned.length && !signal?.aborted) {
-        const chunk = planned.slice(done, done + LIMITS.importChunk);
-        const contacts = chunk.filter(contact => register.find(contact) === undefined);
-        if (contacts.length > 0) await addContacts(shop, { kind, contacts });
-        added += contacts.length;
+const writeRows = async (shop, { onProgress, signal, ...request }) => {
+    // The shop may have changed since the preview, so the rows are judged against it afresh.
+    const preview = await previewImport(shop, request);
+    if (preview.blocker) throw Refusal.from(preview.blocker);
+    const { chunk: size, write } = KINDS[preview.kind];
+    const rows = preview.rows.filter(row => row.write);
+    let done = 0;
+    while (done < rows.length && !signal?.aborted) {
+        const chunk = rows.slice(done, done + size);
+        // An edit is stamped later than the version that it edits.
+        const after = { at: Math.max(...chunk.map(({ known }) => known?.updatedAt ?? 0)) };
+        await write(
+            shop,
+            preview,
+            chunk.map(row => row.write),
+            after,
+        );
         done += chunk.length;
-        onProgress?.({ done, total: planned.length });
-        await letScreenDraw();
+        onProgress?.({ done, total: rows.length });
+        await giveWay(shop);
     }
-    return { added, skipped: done - added, stopped: done < planned.length };
+    const changed = rows.slice(0, done).filter(row => row.write.id === row.known?.id).length;
+    return { added: done - changed, changed, stopped: done < rows.length };
 };
 
 const latestRuns = new WeakMap();
 
 /**
- * Adds a preview's new rows, one outbox item per chunk, and gives `{ added, skipped, stopped }`.
- * `onProgress` gets `{ done, total }`, and an aborted `signal` stops it after the current chunk.
+ * Does what `previewImport` shows for the same options, one outbox item per chunk, and gives `{ added,
+ * changed, stopped }`. `onProgress` gets `{ done, total }`, and an aborted `signal` stops it after a chunk.
  */
 export const runImport = (shop, options) => {
-    // Runs take turns, so that a double tap finds the first run's contacts already there.
-    const run = () => addNewRows(shop, options);
+    // Runs take turns, so that a double tap finds the first run's rows already there.
+    const run = () => writeRows(shop, options);
     const result = (latestRuns.get(shop) ?? Promise.resolve()).then(run, run);
     latestRuns.set(shop, result);
     return result;

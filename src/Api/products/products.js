@@ -1,12 +1,14 @@
-import { codeOwner, WITH_CODE } from "../../Database/products/codes.js";
+import { WITH_CODE } from "../../Database/products/codes.js";
 import { stockAt } from "../../Database/stock/levels.js";
 import { allRows, bodyOf, findRow } from "../../Database/rows.js";
 import { searchPage, termsOf } from "../../Database/search.js";
 import { barcodeOfScan } from "../../Rules/products/barcodes.js";
 import { codeKey, codesOf, keysOfScan } from "../../Rules/products/codes.js";
-import { mustFind } from "../act.js";
+import { insist } from "../../Rules/Refusal.js";
+import { mustFind, need } from "../act.js";
 import { paged } from "../paging.js";
 import { saveRow } from "../saving.js";
+import { freeSkus } from "./skus.js";
 
 /** A product's columns with its level at the location that is the query's first parameter. */
 export const WITH_LEVEL =
@@ -14,18 +16,31 @@ export const WITH_LEVEL =
 
 export const stockedProduct = stored => ({ ...bodyOf(stored), qty: stored.level ?? 0 });
 
-const freeSku = async ({ tx, number }) => {
-    for (;;) {
-        const sku = number("S");
-        if (!(await codeOwner(tx, codeKey(sku)))) return sku;
+/** Whether a cost differs from the unit cost at any of this member's locations. */
+const isNewCost = async (shop, tx, id, cost) => {
+    for (const location of shop.locations) {
+        if ((await stockAt(tx, location.id, [id])).get(id).unitCost !== cost) return true;
     }
+    return false;
 };
 
-/** Creates a product or, given `id`, edits the given fields. A blank SKU is generated. */
-export const saveProduct = (shop, product) =>
-    saveRow(shop, "saveProduct", product, async (tools, current, fields) => {
-        const blank = !(fields.sku === undefined ? current?.sku : fields.sku?.trim());
-        return { fields: blank ? { ...fields, sku: await freeSku(tools) } : fields };
+/**
+ * Creates a product or, given `id`, edits the given fields. A blank SKU is generated. A `cost` sets
+ * the unit cost from now on, and a new product may start with `stock`: `{ locationId, qty, expiry }`.
+ */
+export const saveProduct = (shop, { cost, stock, ...product }) =>
+    saveRow(shop, "saveProduct", product, async (tools, current, given) => {
+        const fields = { ...given };
+        if (!(given.sku === undefined ? current?.sku : given.sku?.trim())) {
+            [fields.sku] = await freeSkus(tools, 1);
+        }
+        const isCosted = current
+            ? cost !== undefined && (await isNewCost(shop, tools.tx, current.id, cost))
+            : cost;
+        const isStocked = stock && !current && given.tracksStock !== false;
+        if (isStocked && given.tracksExpiry) insist(stock.expiry, "required", {}, "expiry");
+        const extra = { ...(isCosted && { cost }), ...(isStocked && { stock: [stock] }) };
+        return { fields, extra: isCosted || isStocked ? extra : undefined };
     });
 
 /** Gives a scanned code to a product's unit, or to one of its packs in place of the pack's own. */
@@ -40,22 +55,49 @@ export const addBarcode = async (shop, id, scan, packId = null) => {
     return saveProduct(shop, { id, packs: recoded });
 };
 
-/** With a `locationId`, it also has its `qty`, `batches` and unit `cost` there. */
+/**
+ * With a `locationId`, it also has its `qty` and `batches` there and, for those who see costs, its
+ * `value` and unit `cost`.
+ */
 export const getProduct = async (shop, id, locationId) => {
     const product = await findRow(shop.db, "product", id);
     if (!product || !locationId) return product;
     const stock = (await stockAt(shop.db, locationId, [id])).get(id);
-    return { ...product, ...stock, cost: stock.unitCost ?? product.cost };
+    const { qty, batches, unitCost } = stock;
+    return { ...product, qty, batches, ...(shop.can("seeCosts") && { ...stock, cost: unitCost }) };
 };
 
-/** `where` narrows it further, as SQL with its parameters. */
+/** A product's `qty` and `value` over all the locations that this device knows. */
+export const stockHeld = (shop, id) => {
+    need(shop, "seeCosts");
+    const sql = "SELECT total(qty) AS qty, total(value) AS value FROM levels WHERE productId = ?";
+    return shop.db.get(sql, [id]);
+};
+
+/** The products with their `qty` and unit `cost` at a location, for those who see costs. */
+export const withCosts = async (shop, products, locationId) => {
+    if (!locationId || !shop.can("seeCosts")) return products;
+    const stock = await stockAt(
+        shop.db,
+        locationId,
+        products.map(({ id }) => id),
+    );
+    return products.map(product => ({
+        ...product,
+        qty: stock.get(product.id).qty,
+        cost: stock.get(product.id).unitCost,
+    }));
+};
+
+/** `tracked` leaves out what tracks no stock. `where` narrows it further, as SQL with its parameters. */
 export const searchProducts = (shop, options = {}, where = { sql: "1", params: [] }) => {
-    const { query, categoryId, archived, locationId = null } = options;
+    const { query, categoryId, archived, tracked, locationId = null } = options;
     const search = {
         table: "products",
         index: "productSearch",
         columns: WITH_LEVEL,
-        where: `archived = ? ${categoryId ? "AND categoryId = ?" : ""} AND ${where.sql}`,
+        where: `archived = ? ${categoryId ? "AND categoryId = ?" : ""} ${tracked ? "AND tracksStock = 1" : ""}
+            AND ${where.sql}`,
         params: [
             locationId,
             archived ? 1 : 0,
@@ -65,6 +107,12 @@ export const searchProducts = (shop, options = {}, where = { sql: "1", params: [
         terms: termsOf(query),
     };
     return paged(options, page => searchPage(shop.db, search, page), stockedProduct);
+};
+
+/** Like `searchProducts`, with each product's unit `cost`. */
+export const listProducts = async (shop, options) => {
+    const page = await searchProducts(shop, options);
+    return { ...page, items: await withCosts(shop, page.items, options.locationId) };
 };
 
 // Until a clash of codes is fixed, this device's own product is the one meant.

@@ -1,4 +1,4 @@
-import { codesOf } from "../../Rules/products/codes.js";
+import { keysOf } from "../../Rules/products/codes.js";
 import { productSearchText } from "../../Rules/products/searchText.js";
 import { fold } from "../../Rules/search.js";
 
@@ -7,18 +7,14 @@ export const rows = {
     product: {
         table: "products",
         index: () => "productSearch",
-        columns: row => {
-            const keys = [...new Set(codesOf(row).map(({ key }) => key))];
-            return {
-                sortName: fold(row.name),
-                search: productSearchText(row),
-                codes: JSON.stringify(keys),
-                skuCode: keys[0],
-                barcodeCode: keys[1] ?? null,
-                categoryId: row.categoryId ?? null,
-                reorderLevel: row.reorderLevel,
-            };
-        },
+        columns: row => ({
+            sortName: fold(row.name),
+            search: productSearchText(row),
+            codes: JSON.stringify(keysOf(row)),
+            categoryId: row.categoryId ?? null,
+            reorderLevel: row.reorderLevel,
+            tracksStock: row.tracksStock ? 1 : 0,
+        }),
     },
 };
 

@@ -1,7 +1,8 @@
+import { minus } from "../../Rules/arithmetic.js";
 import { CURRENCIES, decimalsOf } from "../../Rules/currencies.js";
 import { formatMoney, scaleDigits } from "../../Rules/numbers.js";
 import { latinNumerals, readDigits, sameDigits } from "../../Rules/numerals.js";
-import { Refusal } from "../../Rules/Refusal.js";
+import { Refusal, insist } from "../../Rules/Refusal.js";
 
 const LONGEST_AMOUNT = 60;
 const SPREADSHEET_DIGITS = 15;
@@ -9,6 +10,10 @@ const SPREADSHEET_DIGITS = 15;
 const DUST_DECIMALS = 6;
 // From here on, a spreadsheet shows an exponent because it has dropped digits.
 const SHORTENED_FROM = 1e11;
+const THOUSANDTHS = 3;
+// The signs that may stand before and after a number's digits.
+const POSITIVE = ["|", "+|"];
+const NEGATIVE = ["-|", "|-", "(|)"];
 
 // How people write their own currency, besides its code and its sign.
 const WRITTEN_AS = {
@@ -89,7 +94,32 @@ export const markEvidence = cell => {
     return [point ? "." : ","];
 };
 
-/** Gives `read(cell, mark, heading)`: a filled cell's amount in minor units, positive for a debt. */
+/** Without `onRounded`, further decimals are refused. With it they are rounded, and it is called. */
+const scaled = ({ whole, fraction }, decimals, negative, onRounded) => {
+    if (!onRounded || !/[1-9]/.test(fraction.slice(decimals))) {
+        return scaleDigits({ whole, fraction }, decimals, negative);
+    }
+    onRounded();
+    const cut = scaleDigits({ whole, fraction: fraction.slice(0, decimals) }, decimals, false);
+    const size = fraction[decimals] >= "5" ? cut + 1 : cut;
+    return negative ? minus(size) : size;
+};
+
+/** A filled cell's plain number, rounded to thousandths. */
+export const readThousandths = (cell, mark) => {
+    const rounded = (digits, negative) => scaled(digits, THOUSANDTHS, negative, () => {});
+    if (typeof cell === "number") return rounded(digitsOfNumber(cell), cell < 0);
+    const parts = splitAmount(cell);
+    const signs = parts && `${parts.before}|${parts.after}`.replace(/ /g, "");
+    const digits = parts && digitsOfText(parts.digits, mark);
+    insist(digits && [...POSITIVE, ...NEGATIVE].includes(signs), "importNotANumber");
+    return rounded(digits, NEGATIVE.includes(signs));
+};
+
+/**
+ * Gives `read(cell, mark, heading, onRounded)`: a filled cell's amount in minor units, positive for
+ * a debt.
+ */
 export const createAmountReader = ({ currency, kind }) => {
     const decimals = decimalsOf(currency);
     const ownSigns = signsOf(currency);
@@ -97,16 +127,17 @@ export const createAmountReader = ({ currency, kind }) => {
     const negativeSide = kind === "supplier" ? "dr" : "cr";
 
     const checkSign = sign => {
-        if (ownSigns.has(signKey(sign))) return;
+        if (sign === "" || ownSigns.has(signKey(sign))) return;
         throw new Refusal(isCurrency(sign) ? "importOtherCurrency" : "importNotAnAmount", {
             currency,
         });
     };
 
-    return (cell, mark, heading) => {
+    return (cell, mark, heading, onRounded) => {
         const stated = /\(([A-Z]{3}|\p{Sc})\)/u.exec(heading.slice(0, LONGEST_AMOUNT))?.[1];
         if (stated && isCurrency(stated)) checkSign(stated);
-        if (typeof cell === "number") return scaleDigits(digitsOfNumber(cell), decimals, cell < 0);
+        if (typeof cell === "number")
+            return scaled(digitsOfNumber(cell), decimals, cell < 0, onRounded);
         const parts = splitAmount(cell);
         if (!parts) {
             // Accounting formats show zero as a dash, after the currency's sign.
@@ -118,15 +149,16 @@ export const createAmountReader = ({ currency, kind }) => {
         const side = /\b(dr|cr)\.?$/i.exec(parts.after);
         const around = `${parts.before}|${parts.after.slice(0, side?.index)}`;
         const signs = around.replace(/[^-+()|]/g, "");
-        const negative = ["-|", "|-", "(|)"].includes(signs);
+        const negative = NEGATIVE.includes(signs);
         const digits = digitsOfText(parts.digits, mark);
-        if (!digits || !(negative ? !side : ["|", "+|"].includes(signs))) {
+        if (!digits || !(negative ? !side : POSITIVE.includes(signs))) {
             throw new Refusal("importNotAnAmount");
         }
         around
             .replace(/[-+()]/g, "")
             .split("|")
             .forEach(checkSign);
-        return scaleDigits(digits, decimals, negative || side?.[1].toLowerCase() === negativeSide);
+        const isBelowZero = negative || side?.[1].toLowerCase() === negativeSide;
+        return scaled(digits, decimals, isBelowZero, onRounded);
     };
 };

@@ -1,6 +1,5 @@
 import Papa from "papaparse";
 import { Refusal } from "../../Rules/Refusal.js";
-import { findHeader } from "./columns.js";
 import { IMPORT_LIMITS } from "./limits.js";
 import { createRowCollector } from "./table.js";
 
@@ -14,12 +13,12 @@ const closeUpQuotes = (text, delimiter) =>
 
 // Papa Parse's own guess goes by even row lengths, which titles and decimal commas mislead. So the
 // delimiter that reveals the most column names comes first.
-const chooseDelimiter = start => {
+const chooseDelimiter = (start, findHeader) => {
     const options = { newline: "\n", preview: IMPORT_LIMITS.headerRows };
     const scores = DELIMITERS.map(delimiter => {
         const { data } = Papa.parse(closeUpQuotes(start, delimiter), { ...options, delimiter });
         const header = findHeader(data.map(cells => ({ cells })));
-        return header ? header.known + header.cells.length / WINDOW : 0;
+        return header ? header.score + header.cells.length / WINDOW : 0;
     });
     const best = Math.max(...scores);
     if (best > 0) return DELIMITERS[scores.indexOf(best)];
@@ -28,10 +27,10 @@ const chooseDelimiter = start => {
 };
 
 /** Reads delimited text in steps. Lines are numbered as a spreadsheet numbers its rows. */
-export function* readCsv(source) {
+export function* readCsv(source, findHeader) {
     const declared = /^"?sep=([,;\t|])"?\n/i.exec(source);
     const text = declared ? source.slice(declared[0].length) : source;
-    const delimiter = declared?.[1] ?? chooseDelimiter(text.slice(0, WINDOW));
+    const delimiter = declared?.[1] ?? chooseDelimiter(text.slice(0, WINDOW), findHeader);
     const sheet = { name: "", rows: [] };
     const collect = createRowCollector();
     let line = 0;

@@ -43,6 +43,15 @@ export const readDay = (cell, order) => {
     return monthFirst ? dayOf(c, month(a), b) : dayOf(c, month(b), a);
 };
 
+/** The last day of a month written as on a medicine: 03/2027, 03/27, Mar-27 or 2027-03. Else null. */
+export const readMonthEnd = cell => {
+    const text = latinNumerals(String(cell)).toLowerCase();
+    const [, a, b] = /^(\d{4}|\d\d?|[a-z]{3,9})[-/. ]+(\d{4}|\d\d)$/.exec(text) ?? [];
+    if (!a || typeof cell === "number") return null;
+    const [year, month] = /^\d{4}$/.test(a) ? [a, b] : [b, monthOf(a) || a];
+    return [31, 30, 29, 28].map(day => dayOf(year, Number(month), day)).find(Boolean) ?? null;
+};
+
 /** The orders under which a cell is a date, or null if the order makes no difference. */
 export const orderEvidence = cell => {
     const [dayFirst, monthFirst] = [readDay(cell, "dayFirst"), readDay(cell, "monthFirst")];

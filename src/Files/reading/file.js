@@ -1,4 +1,5 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import { strFromU8 } from "fflate";
 import { Refusal } from "../../Rules/Refusal.js";
 import { readCsv } from "./csv.js";
 import { IMPORT_LIMITS, MEGABYTE } from "./limits.js";
@@ -34,26 +35,32 @@ function* withPlainLineEnds(text) {
     return pieces.join("");
 }
 
-function* readSheets(bytes) {
+function* readSheets(bytes, findHeader) {
     if (startsWith(bytes, COMPOUND_FILE)) throw new Refusal("importOldWorkbook");
     if (startsWith(bytes, ZIP)) return { format: "xlsx", sheets: yield* readXlsx(bytes) };
 
     const text = yield* withPlainLineEnds(legacyHookDecode(bytes, "utf-8"));
     const start = text.slice(0, SAMPLE);
-    if (/^\s*BEGIN:VCARD/i.test(start)) return { format: "vcard", sheets: yield* readVcards(text) };
+    if (/^\s*BEGIN:VCARD/i.test(start)) {
+        // Version 2.1 names a character set for each value, so its bytes are decoded value by value.
+        const isBytes = text.includes("\ufffd") && !bytes.includes(0);
+        const source = isBytes ? yield* withPlainLineEnds(strFromU8(bytes, true)) : text;
+        return { format: "vcard", sheets: yield* readVcards(source, isBytes) };
+    }
     if (isOtherFormat(start)) throw new Refusal("importUnknownFormat");
-    return { format: "csv", sheets: yield* readCsv(text) };
+    return { format: "csv", sheets: yield* readCsv(text, findHeader) };
 }
 
 /**
  * Reads a file into `{ format, sheets: [{ name, rows }] }`, going by its content and not its name.
+ * `findHeader(rows)` gives the best header's `{ score, cells }`, which decides a CSV's delimiter.
  * Like the other long tasks here it is a generator, which yields wherever its caller may pause.
  */
-export function* readFile(bytes) {
+export function* readFile(bytes, findHeader) {
     if (bytes.length > IMPORT_LIMITS.fileBytes) {
         throw new Refusal("importFileTooLarge", { megabytes: IMPORT_LIMITS.fileBytes / MEGABYTE });
     }
-    const { format, sheets } = yield* readSheets(bytes);
+    const { format, sheets } = yield* readSheets(bytes, findHeader);
     const filled = sheets.filter(sheet => sheet.rows.length > 0);
     if (filled.length === 0) throw new Refusal("importEmpty");
     return { format, sheets: filled };

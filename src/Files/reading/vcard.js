@@ -1,4 +1,5 @@
 import { TextDecoder, normalizeEncoding } from "@exodus/bytes/encoding-lite.js";
+import { strToU8 } from "fflate";
 import { Refusal } from "../../Rules/Refusal.js";
 import { createRowCollector } from "./table.js";
 
@@ -18,6 +19,8 @@ const UNREADABLE = "\ufffd";
 // Joins folded lines, and version 2.1's quoted-printable lines, which end in = to go on.
 function* logicalLines(text) {
     let current = null;
+    // Version 2.1 folds at a space of the text, and later versions add a space of their own.
+    let foldWidth = 1;
     for (let start = 0, line = 1; start < text.length; line += 1) {
         const found = text.indexOf("\n", start);
         const end = found < 0 ? text.length : found;
@@ -26,10 +29,11 @@ function* logicalLines(text) {
         const softBreak = current?.open && !/^END:VCARD/i.test(physical);
         if (softBreak || (current && /^[ \t](?!\s*(BEGIN|END):VCARD)/i.test(physical))) {
             // Photos run to megabytes, and are never joined.
-            if (current.wanted) current.text += softBreak ? physical : physical.slice(1);
+            if (current.wanted) current.text += softBreak ? physical : physical.slice(foldWidth);
         } else {
             if (current?.wanted) yield current;
             const opening = physical.trimStart();
+            if (/^VERSION:/i.test(opening)) foldWidth = opening.includes("2.1") ? 0 : 1;
             const printable = /^[^:]*QUOTED-PRINTABLE/i.test(opening);
             current = { line, text: opening, wanted: WANTED.test(opening), printable };
         }
@@ -43,30 +47,36 @@ function* logicalLines(text) {
     if (current?.wanted) yield current;
 }
 
-const unquote = (value, parameters) => {
-    const charset = normalizeEncoding(/CHARSET=([\w-]+)/.exec(parameters)?.[1] ?? "utf-8");
-    return value.replace(/=\n/g, "").replace(/(?:=[0-9a-f]{2})+/gi, run => {
-        const pairs = run.slice(1).split("=");
+/** Decodes a value's quoted-printable bytes or, if it `isBytes`, every one of its letters. */
+const decodeValue = (value, { parameters, printable, isBytes }) => {
+    const charset = normalizeEncoding(/CHARSET="?([\w-]+)/.exec(parameters)?.[1] ?? "utf-8");
+    const decode = bytes => {
         try {
-            return new TextDecoder(charset).decode(
-                Uint8Array.from(pairs, hex => parseInt(hex, 16)),
-            );
+            return new TextDecoder(charset).decode(strToU8(bytes, true));
         } catch {
             // The card names a character set that the decoder lacks. Its row gets reported.
             return UNREADABLE;
         }
-    });
+    };
+    const unquote = run => {
+        const bytes = run.replace(/=(..)/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+        return isBytes ? bytes : decode(bytes);
+    };
+    const text = printable
+        ? value.replace(/=\n/g, "").replace(/(?:=[0-9a-f]{2})+/gi, unquote)
+        : value;
+    return isBytes && /[\x80-\xff]/.test(text) ? decode(text) : text;
 };
 
 const unescape = value =>
     value.replace(/\\([nN,;:\\])/g, (_, letter) => (/n/i.test(letter) ? "\n" : letter)).trim();
 
-const readProperty = ({ text, printable }) => {
+const readProperty = ({ text, printable }, isBytes) => {
     // A colon inside a quoted parameter does not start the value.
     const colon = text.replace(/"[^"]*"/g, quoted => " ".repeat(quoted.length)).indexOf(":");
     const parameters = text.slice(0, colon).toUpperCase();
     const raw = colon < 0 ? "" : text.slice(colon + 1);
-    const decode = value => unescape(printable ? unquote(value, parameters) : value);
+    const decode = value => unescape(decodeValue(value, { parameters, printable, isBytes }));
     const parts = () => raw.replace(/\\[\\;]|;/g, mark => (mark === ";" ? "\0" : mark)).split("\0");
     return {
         name: WANTED.exec(text)[1].toUpperCase(),
@@ -97,8 +107,11 @@ const cardCells = card => {
     ];
 };
 
-/** Reads vCard 2.1, 3.0 and 4.0 in steps, as a sheet with a row for each card. */
-export function* readVcards(text) {
+/**
+ * Reads vCard 2.1, 3.0 and 4.0 in steps, as a sheet with a row for each card. With `isBytes`, each
+ * letter of `text` stands for one byte of the file.
+ */
+export function* readVcards(text, isBytes) {
     const sheet = { name: "", rows: [] };
     const collect = createRowCollector();
     collect(sheet, 0, HEADER);
@@ -112,7 +125,7 @@ export function* readVcards(text) {
             yield;
             continue;
         }
-        const property = readProperty(logical);
+        const property = readProperty(logical, isBytes);
         const ofCard = property.value.toUpperCase() === "VCARD";
         if (property.name === "BEGIN" && ofCard) {
             depth += 1;

@@ -1,4 +1,4 @@
-import { insist } from "../Refusal.js";
+import { insist, Refusal } from "../Refusal.js";
 import { barcodeKey, scanKeys } from "./barcodes.js";
 
 // A scan may be a SKU or a barcode, so both kinds of code share one set of keys.
@@ -22,6 +22,8 @@ export const codesOf = ({ sku, barcode, barcodes = [], packs = [] }) =>
         .filter(({ code }) => code)
         .map(one => ({ ...one, key: codeKey(one.code) }));
 
+export const keysOf = product => [...new Set(codesOf(product).map(({ key }) => key))];
+
 /** The fields of a product that has given up the codes with these keys. */
 export const withoutCodes = (product, keys) => {
     const kept = code => (code && !keys.has(codeKey(code)) ? code : null);
@@ -38,12 +40,14 @@ export const withoutCodes = (product, keys) => {
  * editable when it shares a code that was allowed at the time.
  */
 export const checkCodes = async (world, product, before) => {
-    const held = new Set(before && codesOf(before).map(({ key }) => key));
+    const held = before ? keysOf(before) : [];
+    const owners = await world.codeOwners(keysOf(product).filter(key => !held.includes(key)));
     const codes = codesOf(product);
     for (const { field, code, key, pack } of codes) {
         insist(codes.find(one => one.key === key).pack === pack, "codeTwice", { code }, field);
-        const owner = !held.has(key) && (await world.codeOwner(key, product.id));
-        const taken = field === "sku" ? "skuTaken" : "barcodeTaken";
-        insist(!owner, taken, { code, name: owner?.name }, field);
+        const ownerId = owners.get(key)?.find(id => id !== product.id);
+        if (!ownerId) continue;
+        const { name } = await world.row("product", ownerId);
+        throw new Refusal(field === "sku" ? "skuTaken" : "barcodeTaken", { code, name }, field);
     }
 };

@@ -4,7 +4,10 @@ import * as f from "../fields.js";
 import { LIMITS } from "../limits.js";
 import * as p from "../records/parts.js";
 import { saving } from "../records/saving.js";
+import { insist } from "../Refusal.js";
+import { nameKey } from "../search.js";
 import { checkCodes } from "./codes.js";
+import { figureDocuments, openingStock } from "./openingFigures.js";
 
 export const MOST_PACKS = 10;
 export const MOST_BARCODES = 20;
@@ -22,16 +25,27 @@ const pack = v.strictObject({
     prices: v.optional(prices, () => ({})),
 });
 
+const isNamesake = (a, b) => a.id !== b.id && nameKey(a.name) === nameKey(b.name);
+
+/** A pack as it will be saved beside a product's other `packs`. */
+export const checkedPack = (given, packs) => {
+    const checked = f.parse(pack, given);
+    insist(!packs.some(other => isNamesake(checked, other)), "packNameTaken", {}, "name");
+    return checked;
+};
+
 export const productFields = {
     name: f.name,
     sku: f.requiredText(LIMITS.code),
     barcode: f.optionalText(LIMITS.code),
     /** Further barcodes for one unit. */
     barcodes: f.list(f.requiredText(LIMITS.code), MOST_BARCODES),
-    packs: f.list(pack, MOST_PACKS),
+    packs: v.pipe(
+        f.list(pack, MOST_PACKS),
+        v.check(packs => !packs.some(a => packs.some(b => isNamesake(a, b))), "packNameTaken"),
+    ),
     categoryId: v.nullable(f.id),
     unit: f.optionalText(20),
-    cost: f.amount,
     /** 0 is no price, and the till asks for one. */
     price: f.amount,
     prices,
@@ -46,10 +60,9 @@ export const productFields = {
     archived: v.boolean(),
 };
 
-const defaults = {
+export const productDefaults = {
     barcodes: [],
     packs: [],
-    cost: 0,
     price: 0,
     prices: {},
     taxable: true,
@@ -61,20 +74,24 @@ const defaults = {
 const saveProduct = saving({
     kind: "product",
     fields: productFields,
-    defaults,
+    defaults: productDefaults,
     required: ["name", "sku"],
+    // Cost and stock are no fields of the product: each writes a document of its own.
+    extra: { cost: v.optional(f.amount), stock: openingStock },
     needs: "manageProducts",
-    async check(world, next, current) {
+    async check(world, next, current, payload, id) {
         await checkCodes(world, next, current);
         if (p.becomesActive(next, current)) {
             await p.checkRoom(world, "product", FREE_LIMITS.products, "productLimit");
         }
+        const { cost, stock } = payload;
+        return figureDocuments(world, id, payload, [{ product: next, current, cost, stock }]);
     },
 });
 
 export default {
     kind: "product",
-    defaults,
+    defaults: productDefaults,
     operations: { saveProduct },
     cashierFields: [
         ...["name", "sku", "barcode", "categoryId", "unit", "price", "taxable", "reorderLevel"],

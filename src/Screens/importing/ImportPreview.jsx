@@ -1,108 +1,79 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-    Card,
-    Chips,
-    ChoiceField,
-    LabelValue,
-    ListRow,
-    Notice,
-    PagedList,
-    SelectField,
-    Text,
-} from "../../Components";
-import { dotted } from "../../Config/phrases";
+import { Card, Chips, PagedList, Text } from "../../Components";
 import { useFormat } from "../../Hooks";
+import ContactRow from "./ContactRow";
 import ImportColumns from "./ImportColumns";
+import ImportSummary from "./ImportSummary";
+import ProductRow from "./ProductRow";
 
-const HUES = { new: "green", existing: "grey", faulty: "red" };
+const HUES = { check: "orange", new: "green", changed: "blue", noRoom: "orange", faulty: "red" };
+
+const isNoted = row => Boolean(row.write) && row.status !== "check" && row.notes.length > 0;
 
 const ImportPreview = ({ preview, onRevise }) => {
-    const { kind, sheets, columns, questions, blocker, counts, balances } = preview;
-    const { t } = useTranslation("contacts", { keyPrefix: "import" });
+    const { t } = useTranslation("importing");
     const format = useFormat();
-    const [status, setStatus] = useState(Object.keys(HUES).find(one => counts[one] > 0) ?? "new");
+    const [chosenTab, setTab] = useState(null);
     const [mapping, setMapping] = useState(false);
+    const noted = useMemo(() => preview.rows.filter(isNoted), [preview]);
+    const tabs = Object.entries({ ...preview.counts, noted: noted.length })
+        .filter(([, count]) => count > 0)
+        .map(([value, count]) => ({
+            value,
+            label: t("tab", { label: t(`tabs.${value}`), rows: format.count(count) }),
+        }));
+    const tab = (tabs.find(({ value }) => value === chosenTab) ?? tabs[0])?.value;
     const rows = useMemo(
-        () => preview.rows.filter(row => row.status === status),
-        [preview, status],
+        () => (tab === "noted" ? noted : preview.rows.filter(row => row.status === tab)),
+        [preview, noted, tab],
     );
-    const used = columns.filter(column => column.field).length;
-    const statuses = Object.keys(HUES).map(value => ({
-        value,
-        label: t("tab", { label: t(value), rows: format.count(counts[value]) }),
-    }));
+    const Details = preview.kind === "product" ? ProductRow : ContactRow;
 
-    const header = (
-        <>
-            {sheets.length > 1 && (
-                <SelectField
-                    label={t("sheet")}
-                    options={sheets.map((label, value) => ({ label, value }))}
-                    value={preview.sheet}
-                    onChange={sheet => onRevise({ sheet })}
+    const drawRow = row => (
+        <Card stripe={HUES[row.status] ?? "grey"}>
+            <Details row={row} preview={preview} />
+            {row.notes.map(({ message }, n) => (
+                <Text key={n} variant="caption" tone={row.status === "faulty" ? "red" : "orange"}>
+                    {message}
+                </Text>
+            ))}
+            {row.picks && (
+                <Chips
+                    wrap
+                    label={t("pickFor", { name: row.name })}
+                    options={row.picks.map(value => ({ value, label: t(`picks.${value}`) }))}
+                    value={row.pick}
+                    onChange={pick => onRevise({ picks: { [row.line]: pick } })}
                 />
             )}
-            {questions.map(({ key, message, options, answer }) => (
-                <ChoiceField
-                    key={key}
-                    label={message}
-                    options={options}
-                    value={answer}
-                    onChange={value => onRevise({ [key]: value })}
-                />
-            ))}
-            <Notice
-                hue="orange"
-                text={!questions.some(({ code }) => code === blocker?.code) && blocker?.message}
-            />
-            <Card>
-                {columns.length > 0 && (
-                    <ListRow
-                        icon="table-column"
-                        title={t("columns")}
-                        subtitle={t("columnsUsed", { used, count: columns.length })}
-                        onPress={() => setMapping(true)}
-                    />
-                )}
-                <LabelValue label={t("owed")} value={format.money(balances.owed)} />
-                {balances.inCredit !== 0 && (
-                    <LabelValue
-                        label={t("inCredit")}
-                        value={format.money(Math.abs(balances.inCredit))}
-                    />
-                )}
-            </Card>
-            <Chips wrap label={t("rows")} options={statuses} value={status} onChange={setStatus} />
-        </>
+        </Card>
     );
-    const drawRow = ({ line, name, contact, reason }) => {
-        const opening =
-            status === "new" && contact.opening ? format.balance(contact.opening, kind) : null;
-        return (
-            <Card stripe={HUES[status]}>
-                <ListRow
-                    title={name || t("line", { line })}
-                    subtitle={dotted(name && t("line", { line }), format.phone(contact?.phone))}
-                    value={opening?.amount}
-                    valueTone={opening?.tone}
-                    valueCaption={opening?.words}
-                />
-                {reason && (
-                    <Text variant="caption" tone={status === "faulty" ? "red" : "orange"}>
-                        {reason.message}
-                    </Text>
-                )}
-            </Card>
-        );
-    };
     return (
         <>
             <PagedList
                 items={rows}
-                keyOf={(_, n) => `${status} ${n}`}
-                header={header}
-                empty={{ title: t("noRows") }}
+                keyOf={row => `${tab} ${row.line}`}
+                header={
+                    <>
+                        <ImportSummary
+                            preview={preview}
+                            noted={noted}
+                            onRevise={onRevise}
+                            onColumns={() => setMapping(true)}
+                        />
+                        {tabs.length > 0 && (
+                            <Chips
+                                wrap
+                                label={t("rows")}
+                                options={tabs}
+                                value={tab}
+                                onChange={setTab}
+                            />
+                        )}
+                    </>
+                }
+                empty={{ title: t("noRows"), hint: t("noRowsHint") }}
                 renderItem={drawRow}
             />
             {mapping && (

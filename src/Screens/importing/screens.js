@@ -1,3 +1,6 @@
-import ContactImport from "./ContactImport";
+import Import from "./Import";
 
-export default [{ name: "ContactImport", component: ContactImport, permission: "editContacts" }];
+export default [
+    { name: "ContactImport", component: Import, permission: "editContacts" },
+    { name: "ProductImport", component: Import, permission: "manageProducts" },
+];

@@ -2,15 +2,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { addPhoto } from "../../Api/sync/photos";
-import { Button, Column, Icon, Row, Sheet, Text, Touchable } from "../../Components";
+import { Button, Column, Icon, Row, Touchable } from "../../Components";
 import Field from "../../Components/fields/Field";
-import { colors, radii, sizes, space, strokes } from "../../Config/theme";
+import { colors, radii, sizes, strokes } from "../../Config/theme";
 import { pickPhoto } from "../../Device/photos";
 import { useAction, useShop } from "../../Hooks";
 import CameraSheet from "./CameraSheet";
 import Photo from "./Photo";
+import PhotoViewer from "./PhotoViewer";
 
-/** `owner` is "product" or "expense", and `value` is the photo's id. */
+/** `owner` is "product", "expense" or "delivery", and `value` is the photo's id. */
 const PhotoField = ({ owner, label, value, onChange, error }) => {
     const { t } = useTranslation("products");
     const shop = useShop();
@@ -23,11 +24,6 @@ const PhotoField = ({ owner, label, value, onChange, error }) => {
         onChange(await addPhoto(shop, { owner, data }));
         close();
     });
-    const waiting = (
-        <Text variant="caption" tone="muted" align="center" style={styles.waiting}>
-            {t("photo.waiting")}
-        </Text>
-    );
 
     return (
         <Field label={title} error={error}>
@@ -38,7 +34,7 @@ const PhotoField = ({ owner, label, value, onChange, error }) => {
                         onPress={() => setSheet("view")}
                         style={styles.frame}
                     >
-                        <Photo id={value} label={title} style={styles.picture} fallback={waiting} />
+                        <Photo id={value} label={title} style={styles.picture} />
                     </Touchable>
                 ) : (
                     <View style={[styles.frame, styles.vacant]}>
@@ -75,15 +71,7 @@ const PhotoField = ({ owner, label, value, onChange, error }) => {
             {sheet === "camera" && (
                 <CameraSheet busy={keep.busy} onObtain={keep.run} onClose={close} />
             )}
-            <Sheet visible={sheet === "view"} title={title} onClose={close}>
-                <Photo
-                    id={value}
-                    label={title}
-                    resizeMode="contain"
-                    style={styles.large}
-                    fallback={waiting}
-                />
-            </Sheet>
+            <PhotoViewer visible={sheet === "view"} id={value} title={title} onClose={close} />
         </Field>
     );
 };
@@ -100,8 +88,6 @@ const styles = StyleSheet.create({
     },
     vacant: { borderWidth: strokes.medium, borderStyle: "dashed", borderColor: colors.fieldBorder },
     picture: { width: sizes.photo, height: sizes.photo },
-    large: { width: "100%", aspectRatio: 3 / 4 },
-    waiting: { padding: space.sm },
 });
 
 export default PhotoField;

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Amount, Beside, Card, Column, Pill, Row, Text, TintedIcon } from "../../Components";
+import { inPacks } from "../../Config/packText";
 import { dotted } from "../../Config/phrases";
-import { radii, sizes } from "../../Config/theme";
+import { radii, sizes, space } from "../../Config/theme";
 import { useFormat, useLocation, useShop } from "../../Hooks";
 import { levelLook } from "../stock/levelLook";
 import Photo from "./Photo";
@@ -15,26 +16,32 @@ const ProductCard = ({ product, onPress }) => {
     const stock = shop.historyReady
         ? {
               hue: levelLook(product).hue,
-              text: t("inStock", { quantity: format.quantity(product.qty, product.unit) }),
+              text: t("inStock", { quantity: inPacks(format, product.qty, product) }),
           }
         : { hue: "grey", text: t("loading") };
     const facts = dotted(
         product.sku,
-        shop.can("seeCosts") && t("costIs", { amount: format.money(product.cost) }),
+        product.cost > 0 && t("costIs", { amount: format.money(product.cost) }),
     );
     return (
-        <Card onPress={onPress}>
-            <Row gap="ms" align="flex-start">
+        <Card onPress={onPress} style={styles.card}>
+            <Row gap="ms">
                 <Photo
                     id={product.photoId}
                     label={product.name}
                     style={styles.photo}
                     fallback={<TintedIcon name={product.name} hue="pink" />}
                 />
-                <Column grow gap="xs">
+                <Column grow gap="xxs">
                     <Beside
                         align="flex-start"
-                        figure={<Amount value={product.price} variant="strong" tone="green" />}
+                        figure={
+                            product.price > 0 ? (
+                                <Amount value={product.price} variant="strong" tone="green" />
+                            ) : (
+                                <Text tone="muted">{t("noPrice")}</Text>
+                            )
+                        }
                     >
                         <Text variant="strong">{product.name}</Text>
                     </Beside>
@@ -42,7 +49,7 @@ const ProductCard = ({ product, onPress }) => {
                         <Text variant="caption" tone="muted" style={styles.facts}>
                             {facts}
                         </Text>
-                        {location && <Pill {...stock} />}
+                        {location && product.tracksStock && <Pill {...stock} />}
                     </Row>
                 </Column>
             </Row>
@@ -51,6 +58,7 @@ const ProductCard = ({ product, onPress }) => {
 };
 
 const styles = StyleSheet.create({
+    card: { paddingVertical: space.sm, paddingHorizontal: space.ms },
     photo: { width: sizes.target, height: sizes.target, borderRadius: radii.md },
     facts: { flexShrink: 1 },
 });

@@ -2,20 +2,21 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getProduct } from "../../Api/products/products";
 import { Button, EmptyState, LoadedPage, Page } from "../../Components";
-import { useShopQuery } from "../../Hooks";
+import { useFormat, useLocation, useShopQuery } from "../../Hooks";
 import ProductForm from "./ProductForm";
 
 /** With a screen's name in `addTo`, a new product goes back there as `addProductId`. */
 const ProductEdit = ({ navigation, route }) => {
     const { t } = useTranslation("products");
-    const { id, name, barcode, addTo } = route.params ?? {};
-    const query = useShopQuery(id && getProduct, id);
+    const format = useFormat();
+    const { id, name, barcode, addTo, refusal } = route.params ?? {};
+    const query = useShopQuery(id && getProduct, id, useLocation()?.id);
     const [added, setAdded] = useState(null);
 
     if (id)
         return (
             <LoadedPage query={query} title={t("editProduct")}>
-                {product => <ProductForm product={product} />}
+                {product => <ProductForm product={product} refusal={refusal} />}
             </LoadedPage>
         );
     if (!added) {
@@ -23,19 +24,24 @@ const ProductEdit = ({ navigation, route }) => {
             navigation.popTo(addTo, { addProductId: product.id }, { merge: true });
         return <ProductForm product={{ name, barcode }} onAdded={addTo ? handBack : setAdded} />;
     }
+    const { tracksStock, qty, unit } = added;
+    const isEmpty = tracksStock && qty === 0;
+    const stock = tracksStock && t("inStock", { quantity: format.quantity(qty, unit) });
     return (
         <Page form title={t("addProduct")}>
             <EmptyState
                 icon="check"
                 hue="green"
                 title={t("added.title", { name: added.name })}
-                hint={t("added.hint")}
+                hint={isEmpty ? t("added.hint") : stock}
             />
-            <Button
-                icon="tray-arrow-down"
-                title={t("added.receive")}
-                onPress={() => navigation.replace("Receive", { productId: added.id })}
-            />
+            {isEmpty && (
+                <Button
+                    icon="tray-arrow-down"
+                    title={t("added.receive")}
+                    onPress={() => navigation.replace("Receive", { productId: added.id })}
+                />
+            )}
             <Button
                 kind="tint"
                 title={t("added.another")}

@@ -1,16 +1,17 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PickerField } from "../../Components";
+import { inPacks } from "../../Config/packText";
 import { useFormat } from "../../Hooks";
 import ProductPicker from "./ProductPicker";
 
 /** `value` is the id, and `product` is that product with its level once it has been read. */
-const ProductField = ({ value, product, onChange, ...field }) => {
+const ProductField = ({ value, product, params, onChange, ...field }) => {
     const { t } = useTranslation("products");
     const format = useFormat();
     const [open, setOpen] = useState(false);
     const detail =
-        product && t("inStock", { quantity: format.quantity(product.qty, product.unit) });
+        product?.tracksStock && t("inStock", { quantity: inPacks(format, product.qty, product) });
     return (
         <>
             <PickerField
@@ -24,6 +25,7 @@ const ProductField = ({ value, product, onChange, ...field }) => {
             />
             <ProductPicker
                 visible={open}
+                params={params}
                 selectedId={value}
                 onPick={picked => onChange(picked.id)}
                 onClose={() => setOpen(false)}

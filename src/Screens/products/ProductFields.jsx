@@ -1,62 +1,61 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
     AmountField,
-    IconButton,
+    DateField,
     Notice,
     QuantityField,
     Row,
     SwitchField,
     TextField,
 } from "../../Components";
+import { useLocationName } from "../../Hooks";
+import BarcodeField from "./BarcodeField";
 import CategoryField from "./CategoryField";
 import PhotoField from "./PhotoField";
-import ScanSheet from "./ScanSheet";
 
-const ProductFields = ({ form }) => {
+/** With `stockAt`, a location's id, it also asks for the stock that the product starts with there. */
+const ProductFields = ({ form, field, stockAt }) => {
     const { t } = useTranslation("products");
-    const [scanning, setScanning] = useState(false);
-    const { price, cost } = form.values;
-    const field = name => ({ label: t(`fields.${name}`), ...form.field(name) });
+    const place = useLocationName(stockAt);
+    const { name, price, cost, unit, stock, asksPrice, tracksStock, tracksExpiry } = form.values;
+    const asksStock = Boolean(stockAt) && tracksStock;
     return (
         <>
-            <TextField required autoFocus={!form.values.name} kind="name" {...field("name")} />
+            <TextField required autoFocus={!name} kind="name" {...field("name")} />
             <Row wrap align="flex-start" gap="ms">
-                <AmountField grow required {...field("price")} />
+                {!asksPrice && <AmountField grow required {...field("price")} />}
                 <AmountField grow {...field("cost")} />
             </Row>
-            <Notice hue="orange" text={price !== null && price < cost && t("fields.belowCost")} />
-            <TextField
-                kind="code"
-                right={
-                    <IconButton
-                        icon="barcode-scan"
-                        tone="blue"
-                        label={t("scan")}
-                        onPress={() => setScanning(true)}
-                    />
-                }
-                {...field("barcode")}
+            <Notice
+                hue="orange"
+                text={!asksPrice && price > 0 && price < cost && t("fields.belowCost")}
             />
+            {asksStock && (
+                <QuantityField
+                    unit={unit}
+                    hint={place && t("fields.stockAt", { place })}
+                    {...field("stock")}
+                />
+            )}
+            <BarcodeField {...field("barcode")} />
             <Row align="flex-start" gap="ms">
                 <TextField grow kind="code" hint={t("fields.skuHint")} {...field("sku")} />
                 <TextField grow kind="code" hint={t("fields.unitHint")} {...field("unit")} />
             </Row>
             <CategoryField {...form.field("categoryId")} />
-            <QuantityField
-                unit={form.values.unit}
-                hint={t("fields.reorderHint")}
-                {...field("reorderLevel")}
-            />
-            <SwitchField {...field("taxable")} />
-            <SwitchField hint={t("fields.expiryHint")} {...field("tracksExpiry")} />
-            <PhotoField owner="product" {...form.field("photoId")} />
-            {scanning && (
-                <ScanSheet
-                    onScan={barcode => form.set({ barcode })}
-                    onClose={() => setScanning(false)}
+            {tracksStock && (
+                <QuantityField
+                    unit={unit}
+                    hint={t("fields.reorderHint")}
+                    {...field("reorderLevel")}
                 />
             )}
+            <SwitchField {...field("taxable")} />
+            {tracksStock && (
+                <SwitchField hint={t("fields.expiryHint")} {...field("tracksExpiry")} />
+            )}
+            {asksStock && tracksExpiry && stock > 0 && <DateField required {...field("expiry")} />}
+            <PhotoField owner="product" {...form.field("photoId")} />
         </>
     );
 };

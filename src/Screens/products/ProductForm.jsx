@@ -1,66 +1,80 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { saveProduct } from "../../Api/products/products";
+import { saveProduct, stockHeld } from "../../Api/products/products";
 import { Button, confirm, Notice, Page, toast } from "../../Components";
+import { inPacks } from "../../Config/packText";
 import { askToNotify } from "../../Device/alerts";
-import { useForm, useShop } from "../../Hooks";
+import { useForm, useFormat, useLocation, useShop } from "../../Hooks";
+import { insist } from "../../Rules/Refusal";
+import MoreFields from "./MoreFields";
 import ProductFields from "./ProductFields";
+import { fieldsFrom, formFor, levelsOf, usesMore } from "./productValues";
+import SameProductButton from "./SameProductButton";
 
-const BLANK = {
-    name: "",
-    price: null,
-    cost: null,
-    barcode: "",
-    sku: "",
-    unit: "",
-    categoryId: null,
-    reorderLevel: null,
-    taxable: true,
-    tracksExpiry: false,
-    photoId: null,
-};
-const TYPES = { price: "amount", cost: "amount", reorderLevel: "quantity" };
-
-const valuesOf = product =>
-    Object.fromEntries(
-        Object.entries(BLANK).map(([name, blank]) => [name, product[name] ?? blank]),
-    );
-
-/** `product` is the saved one, or what is already known of a new one. */
-const ProductForm = ({ product, onAdded }) => {
+/**
+ * `product` is the saved one, or what is already known of a new one. `refusal` is the server's reason
+ * for not taking it, which stands beside its field until that is changed.
+ */
+const ProductForm = ({ product, refusal, onAdded }) => {
     const { t } = useTranslation("products");
     const shop = useShop();
+    const format = useFormat();
     const navigation = useNavigation();
+    const locationId = useLocation()?.id;
     const { id, name, archived } = product;
+    const [levels] = useState(() => levelsOf(shop.business));
+    const [showsMore, setShowsMore] = useState(usesMore(product));
 
+    /** Asks before a product is archived, and before its stock is forgotten. */
+    const agrees = async (archiving, fields) => {
+        if (!id || !(archiving || fields.tracksStock === false)) return true;
+        const { qty, value } = await stockHeld(shop, id);
+        if (!archiving && qty === 0) return true;
+        const step = archiving ? "archive" : "untrack";
+        const held =
+            qty > 0 &&
+            t(`${step}.held`, {
+                quantity: inPacks(format, qty, product),
+                value: format.money(value),
+            });
+        return confirm({
+            title: t(`${step}.title`, { name }),
+            message: [held, t(`${step}.message`)].filter(Boolean).join(" "),
+            confirmLabel: t(`${step}.action`),
+            danger: true,
+        });
+    };
+
+    const options = formFor(product, levels);
     const form = useForm({
-        initial: valuesOf(product),
-        types: TYPES,
-        onSubmit: async (values, archiving) => {
-            if (
-                archiving &&
-                !(await confirm({
-                    title: t("archive.title", { name }),
-                    message: t("archive.message"),
-                    confirmLabel: t("archive.action"),
-                    danger: true,
-                }))
-            )
-                return false;
-            const fields = id ? form.changed : values;
+        ...options,
+        onSubmit: async ({ stock, expiry }, archiving) => {
+            const fields = fieldsFrom(form, product, levels);
+            insist(fields.name?.trim() !== "", "required", {}, "name");
+            insist(fields.price !== null, "required", {}, "price");
+            if (!(await agrees(archiving, fields))) return false;
             const saved = await saveProduct(shop, {
                 id,
                 ...fields,
-                ...(fields.cost === null && { cost: 0 }),
-                ...(fields.reorderLevel === null && { reorderLevel: 0 }),
                 archived: archiving,
+                ...(stock && { stock: { locationId, qty: stock, expiry } }),
             });
             if (saved.reorderLevel > 0 || saved.tracksExpiry) askToNotify().catch(console.error);
-            if (!id) return onAdded(saved);
+            if (!id) return onAdded({ ...saved, qty: stock ?? 0 });
             toast(t({ true: "archive.done", false: "archive.restored" }[archiving] ?? "saved"));
             return navigation.goBack();
         },
     });
+    const refused = refusal && (options.aliases[refusal.field] ?? refusal.field);
+    const field = own => {
+        const stands = own === refused && !(own in form.changed);
+        return {
+            label: t(`fields.${own}`),
+            ...form.field(own),
+            ...(stands && { error: refusal.message }),
+        };
+    };
 
     return (
         <Page
@@ -73,7 +87,18 @@ const ProductForm = ({ product, onAdded }) => {
                 text={archived && t("archive.notice")}
                 action={{ title: t("archive.restore"), onPress: () => form.submit(false) }}
             />
-            <ProductFields form={form} />
+            {refusal && <SameProductButton id={id} onDone={navigation.goBack} />}
+            <ProductFields form={form} field={field} stockAt={!id && locationId} />
+            {showsMore ? (
+                <MoreFields form={form} field={field} levels={levels} />
+            ) : (
+                <Button
+                    kind="text"
+                    icon="chevron-down"
+                    title={t("more")}
+                    onPress={() => setShowsMore(true)}
+                />
+            )}
             {Boolean(id) && !archived && (
                 <Button
                     kind="outline"

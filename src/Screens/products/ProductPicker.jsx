@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { searchProducts } from "../../Api/products/products";
 import { PickerSheet } from "../../Components";
+import { inPacks } from "../../Config/packText";
 import { useFormat, useLocation } from "../../Hooks";
 
-/** Takes PickerSheet's `visible`, `selectedId`, `onPick`, `onClose` and `onAdd`. */
-const ProductPicker = props => {
+/** Takes PickerSheet's props. `params` go to `searchProducts`, such as another `locationId`. */
+const ProductPicker = ({ params, ...props }) => {
     const { t } = useTranslation("products");
     const format = useFormat();
     const location = useLocation();
@@ -12,11 +13,11 @@ const ProductPicker = props => {
         <PickerSheet
             title={t("pick")}
             search={searchProducts}
-            params={{ locationId: location?.id }}
+            params={{ locationId: location?.id, ...params }}
             describe={product => ({
                 title: product.name,
                 subtitle: product.sku,
-                value: format.quantity(product.qty, product.unit),
+                value: product.tracksStock && inPacks(format, product.qty, product),
             })}
             addLabel={t("newProduct")}
             empty={{ icon: "tag-outline", title: t("empty.title"), hint: t("empty.hint") }}

@@ -1,8 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { searchProducts } from "../../Api/products/products";
+import { productCsv } from "../../Api/products/productCsv";
+import { listProducts } from "../../Api/products/products";
 import { Button, Page, PagedList, SearchBox } from "../../Components";
-import { useLocation, useLocationName, usePagedQuery, useShop } from "../../Hooks";
+import { useAction, useLocation, useLocationName, usePagedQuery, useShop } from "../../Hooks";
+import { shareCsv } from "../reports/shareCsv";
 import CategoryChips, { ALL } from "./CategoryChips";
 import ProductCard from "./ProductCard";
 import { useEmptyCatalogue } from "./useEmptyCatalogue";
@@ -11,18 +13,26 @@ const ARCHIVED = "archived";
 
 const Products = ({ navigation }) => {
     const { t } = useTranslation("products");
-    const mayEdit = useShop().can("manageProducts");
+    const shop = useShop();
+    const mayEdit = shop.can("manageProducts");
     const locationId = useLocation()?.id;
     const [text, setText] = useState("");
-    const [shelf, setShelf] = useState(ALL);
-    const archived = shelf === ARCHIVED;
-    const query = usePagedQuery(searchProducts, {
+    const [filter, setFilter] = useState(ALL);
+    const archived = filter === ARCHIVED;
+    const query = usePagedQuery(listProducts, {
         query: text,
         locationId,
         archived,
-        categoryId: archived || shelf === ALL ? null : shelf,
+        categoryId: archived || filter === ALL ? null : filter,
     });
-    const noProducts = { ...useEmptyCatalogue(), action: null };
+    const openImport = () => navigation.navigate("ProductImport");
+    const noProducts = {
+        ...useEmptyCatalogue(),
+        action: mayEdit && { title: t("importing:fromFile"), kind: "tint", onPress: openImport },
+    };
+    const saveCsv = useAction(async () =>
+        shareCsv({ title: t("title"), to: shop.today(), text: await productCsv(shop, locationId) }),
+    );
 
     return (
         <Page
@@ -36,12 +46,24 @@ const Products = ({ navigation }) => {
                     onPress: () => navigation.navigate("Categories"),
                 },
             ]}
+            more={[
+                mayEdit && {
+                    icon: "file-import-outline",
+                    label: t("importing:fromFile"),
+                    onPress: openImport,
+                },
+                shop.can("seeCosts") && {
+                    icon: "file-delimited-outline",
+                    label: t("saveCsv"),
+                    onPress: saveCsv.run,
+                },
+            ]}
             top={
                 <>
                     <SearchBox label={t("searchLabel")} value={text} onChange={setText} />
                     <CategoryChips
-                        value={shelf}
-                        onChange={setShelf}
+                        value={filter}
+                        onChange={setFilter}
                         extra={mayEdit ? [{ value: ARCHIVED, label: t("archived") }] : []}
                     />
                 </>
@@ -60,7 +82,7 @@ const Products = ({ navigation }) => {
                 query={query}
                 empty={
                     !text &&
-                    (shelf === ALL
+                    (filter === ALL
                         ? noProducts
                         : {
                               icon: "tag-outline",
@@ -71,11 +93,7 @@ const Products = ({ navigation }) => {
                 renderItem={product => (
                     <ProductCard
                         product={product}
-                        onPress={
-                            mayEdit
-                                ? () => navigation.navigate("ProductEdit", { id: product.id })
-                                : undefined
-                        }
+                        onPress={() => navigation.navigate("Product", { id: product.id })}
                     />
                 )}
             />

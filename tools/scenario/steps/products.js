@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
-import { previewImport, readContactFile, runImport } from "../../../src/Api/importing/importing.js";
+import { readImportFile, runImport } from "../../../src/Api/importing/importing.js";
 import {
     findBySku,
     getProduct,
@@ -8,9 +8,7 @@ import {
     searchProducts,
 } from "../../../src/Api/products/products.js";
 import { newId } from "../../../src/Rules/ids.js";
-import { everyPage, pick, thousandths } from "../parts.js";
-
-const levelId = (shop, name) => shop.business.priceLevels.find(level => level.name === name).id;
+import { everyPage, levelId, pick, thousandths } from "../parts.js";
 
 const pricesOf = (shop, prices) =>
     prices &&
@@ -37,12 +35,10 @@ export const actions = {
         });
     },
 
-    async import({ shop, folder }, { file: name, kind = "customer" }) {
-        const file = await readContactFile({
-            name,
-            bytes: await readFile(path.join(folder, name)),
-        });
-        return runImport(shop, { preview: await previewImport(shop, { file, kind }) });
+    async import({ shop, folder, locationId }, { file: name, kind = "customer" }) {
+        const bytes = await readFile(path.resolve(folder, name));
+        const file = await readImportFile(shop, { name, bytes, kind });
+        return runImport(shop, { file, locationId });
     },
 };
 

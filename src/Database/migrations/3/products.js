@@ -1,4 +1,4 @@
-import { codesOf } from "../../../Rules/products/codes.js";
+import { keysOf } from "../../../Rules/products/codes.js";
 
 const ADD = "INSERT INTO productCodes SELECT value, new.key FROM json_each(new.codes);";
 const REMOVE = `DELETE FROM productCodes
@@ -6,16 +6,22 @@ const REMOVE = `DELETE FROM productCodes
 
 const fillCodes = async tx => {
     const products = await tx.all("SELECT key, body FROM products");
-    const keysOf = body => new Set(codesOf(JSON.parse(body)).map(({ key }) => key));
     await tx.runValues(
         "UPDATE products SET codes = new.column2 FROM (",
-        products.map(({ key, body }) => [key, JSON.stringify([...keysOf(body)])]),
+        products.map(({ key, body }) => [key, JSON.stringify(keysOf(JSON.parse(body)))]),
         ") AS new WHERE products.key = new.column1",
     );
 };
 
 // A product lists the keys of its codes in `codes`, and triggers keep `productCodes` as their index.
 export default [
+    "DROP INDEX productsBySku",
+    "DROP INDEX productsByBarcode",
+    "DROP INDEX productsToWatch",
+    "ALTER TABLE products DROP COLUMN skuCode",
+    "ALTER TABLE products DROP COLUMN barcodeCode",
+    "ALTER TABLE products ADD COLUMN tracksStock INTEGER NOT NULL DEFAULT 1",
+    "CREATE INDEX productsToWatch ON products (id, reorderLevel, tracksStock) WHERE archived = 0",
     "ALTER TABLE products ADD COLUMN codes TEXT NOT NULL DEFAULT '[]'",
     `CREATE TABLE productCodes (code TEXT NOT NULL, productKey INTEGER NOT NULL,
         PRIMARY KEY (code, productKey)) WITHOUT ROWID`,

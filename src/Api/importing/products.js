@@ -1,0 +1,51 @@
+import { IN_LIST, list } from "../../Database/connection.js";
+import { allRows } from "../../Database/rows.js";
+import { movedProducts } from "../../Database/stock/levels.js";
+import { worldOf } from "../../Database/world.js";
+import { roomForProducts } from "../../Rules/products/productImport.js";
+import { act } from "../act.js";
+import { withCosts } from "../products/products.js";
+import { freeSkus } from "../products/skus.js";
+import { everyRow } from "./steps.js";
+
+const HELD = `SELECT productId FROM levels WHERE productId ${IN_LIST} AND qty <> 0`;
+
+const readExisting = async (shop, { locationId }) => {
+    const { db } = shop;
+    const products = await everyRow(shop, "products", async page => {
+        const ids = page.map(({ row }) => row.id);
+        const moved = await movedProducts(db, ids);
+        const held = new Set((await db.all(HELD, [list(ids)])).map(level => level.productId));
+        const costed = await withCosts(
+            shop,
+            page.map(({ row }) => row),
+            locationId,
+        );
+        return costed.map(row => ({
+            ...row,
+            hasMoved: moved.has(row.id),
+            isHeld: held.has(row.id),
+        }));
+    });
+    const room = await roomForProducts(worldOf(db, shop));
+    return { products, categories: await allRows(db, "category"), room };
+};
+
+const write = (shop, preview, lines, after) =>
+    act(shop, "importProducts", async tools => {
+        const lacksSku = ({ isNew, patch }) => isNew && !patch.sku;
+        const skus = await freeSkus(tools, lines.filter(lacksSku).length, preview.skus);
+        const categoryIds = new Set(lines.map(({ patch }) => patch.categoryId).filter(Boolean));
+        return {
+            ...tools.stamp(after),
+            categories: [...categoryIds].map(id => ({ id, name: preview.categories.get(id) })),
+            products: lines.map(line => {
+                const { cost, ...patch } = line.patch;
+                if (lacksSku(line)) patch.sku = skus.shift();
+                return { ...line, patch, cost };
+            }),
+        };
+    });
+
+// A product takes more to write than a contact, and a sale waits for the chunk under way.
+export default { needs: "manageProducts", chunk: 200, readExisting, write };
