@@ -353,7 +353,7 @@ test("a payment made from a delivery settles that bill, and not an older one", a
     await addStocked(owner, 10, { name: "Salt" }, { supplierId: mill.id });
     const page = await app.signIn(owner);
     await openDelivery(page, "$5.00");
-    for (const name of ["Record payment", "Save payment", "Done"]) await tap(page, name);
+    for (const name of ["Record payment", /^Save payment/, "Done"]) await tap(page, name);
     await see(page, "Paid");
     await expectBalance(5000);
 });
