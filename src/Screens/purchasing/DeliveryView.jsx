@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { reverse } from "../../Api/contacts/payments";
 import { askReason, Button, LabelValue, Notice, Page, Row, toast } from "../../Components";
@@ -6,6 +7,7 @@ import { dotted } from "../../Config/phrases";
 import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
 import { sum } from "../../Rules/arithmetic";
 import { insist } from "../../Rules/Refusal";
+import PhotoViewer from "../products/PhotoViewer";
 import DeliveryCard from "./DeliveryCard";
 import LinesCard from "./LinesCard";
 import RelatedCard from "./RelatedCard";
@@ -16,6 +18,7 @@ const DeliveryView = ({ doc }) => {
     const format = useFormat();
     const { navigate } = useNavigation();
     const { id, kind, contactId, payments, reversal, sentBack, open } = doc;
+    const [viewing, setViewing] = useState(false);
     const unreversed = payments.filter(payment => !payment.reversed);
     const paid = sum(unreversed, payment => payment.amount);
     const paymentStays =
@@ -68,6 +71,11 @@ const DeliveryView = ({ doc }) => {
         </Row>
     );
     const related = [
+        doc.photoId && {
+            icon: "paperclip",
+            title: t("bill.photoId"),
+            onPress: () => setViewing(true),
+        },
         contactId && {
             icon: "truck-outline",
             title: t("delivery.openSupplier"),
@@ -159,6 +167,12 @@ const DeliveryView = ({ doc }) => {
                 )}
             </LinesCard>
             <RelatedCard rows={related} />
+            <PhotoViewer
+                id={doc.photoId}
+                title={t("bill.photoId")}
+                visible={viewing}
+                onClose={() => setViewing(false)}
+            />
         </Page>
     );
 };
