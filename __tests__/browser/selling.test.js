@@ -1,5 +1,5 @@
 import { jest } from "@jest/globals";
-import { addContacts, getContact, saveContact } from "../../src/Api/contacts/contacts.js";
+import { getContact, saveContact } from "../../src/Api/contacts/contacts.js";
 import { getProduct, saveProduct } from "../../src/Api/products/products.js";
 import { getDailySummary } from "../../src/Api/reports/reports.js";
 import {
@@ -14,6 +14,7 @@ import {
     setUpApp,
     tap,
 } from "../support/browser.js";
+import { addContacts } from "../support/importing.js";
 import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
 import {
     choose,

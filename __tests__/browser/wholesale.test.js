@@ -50,7 +50,7 @@ test("a three-line wholesale bill on credit takes ten taps from Home, and can be
     await tap(page, "Sell");
     await tap(page, /^Customer/);
     await tap(sheet(page), /Hill Kiosk/);
-    await tap(page, "Carton of Cola, $18.00");
+    await ringUp(page, "Carton · Cola");
     await ringUp(page, "Rice");
     await ringUp(page, "Oil");
     await look(page, "wholesale");
@@ -94,7 +94,7 @@ test("a tablet shows the cart beside a grid, and a debtor's change goes toward t
     await tap(cart, /^Customer/);
     await tap(sheet(page), /Hill Kiosk/);
     await ringUp(page, "Oil");
-    await tap(page, "Carton of Cola, $18.00");
+    await ringUp(page, "Carton · Cola");
     await tap(cart, /^One more Cola/);
     await see(cart, "Last paid $11.00");
     await look(page, "tablet");

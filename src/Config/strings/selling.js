@@ -8,7 +8,6 @@ export default {
     addToCart: "Add to cart",
     noPrice: "Ask price",
     packOf: "of {{qty}}",
-    packLabel: "{{pack}} of {{name}}, {{price}}",
     inStock: "{{qty}} in stock",
     outOfStock: "Out of stock",
     noProducts: "No products yet",

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { sum } from "../arithmetic.js";
 import { posting } from "../contacts/entries.js";
 import * as f from "../fields.js";
 import { LIMITS } from "../limits.js";
@@ -99,6 +100,7 @@ export default {
             saleCount: 1,
             sales: doc.total,
             discount: doc.discount,
+            amountOnly: sum(doc.lines, line => (line.productId ? 0 : lineRevenue(line, doc))),
             rounding: doc.rounding,
             ...taxTotals(doc, 1),
             credit: doc.total - doc.paid,

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { sum } from "../arithmetic.js";
 import { can, reaches } from "../business/roles.js";
 import { posting } from "../contacts/entries.js";
 import * as f from "../fields.js";
@@ -69,6 +70,7 @@ export default {
         dayTotals(doc, {
             returns: doc.total,
             sales: -doc.total,
+            amountOnly: -sum(doc.lines, line => (line.productId ? 0 : line.revenue)),
             rounding: -doc.rounding,
             ...taxTotals(doc, -1),
             credit: doc.refund - doc.total,

@@ -1,10 +1,12 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon, Pill, Row, Text, Touchable } from "../../../Components";
-import { inPacks, lineQuantity } from "../../../Config/packText";
-import { colors, hues, sizes, space, strokes } from "../../../Config/theme";
+import { Icon, Row, scaled, Text, Touchable } from "../../../Components";
+import { inPacks } from "../../../Config/packText";
+import { dotted } from "../../../Config/phrases";
+import { colors, hues, radii, sizes, space, strokes } from "../../../Config/theme";
 import { useFormat, useShop } from "../../../Hooks";
+import { countOf } from "../../../Rules/selling/cart";
 import { levelOf, priceOf } from "../../../Rules/selling/prices";
 import { linesOfProduct, lineToAddTo, quantityTaken } from "../../../stores/selling/cartState";
 import Stepper from "../cart/Stepper";
@@ -34,26 +36,24 @@ const Face = ({ product, pack, typedPrice, isTile }) => {
         : historyReady && product.tracksStock && stockNote(t, format, product, isShort);
     return (
         <Touchable
-            label={
-                pack &&
-                t("packLabel", { pack: pack.name, name: product.name, price: format.money(price) })
-            }
             repeats
             accessibilityHint={t("addHint")}
             onPress={() => till.tap(product, pack)}
             style={[styles.face, isTile && !pack && styles.tileFace]}
         >
-            <Text variant={pack ? "label" : "strong"}>{(pack ?? product).name}</Text>
-            <Row wrap style={styles.facts}>
+            <Text variant={pack ? "label" : "strong"} lines={pack ? 1 : undefined}>
+                {dotted(pack?.name, product.name)}
+            </Text>
+            <Row wrap gap="xs" style={styles.facts}>
+                {product.bestSeller && !pack && <Icon name="star" size="sm" tone="orange" />}
                 <Text variant="strong" tone={price === usual ? "green" : "orange"}>
                     {price === 0 && usual === 0 ? t("noPrice") : format.money(price)}
                 </Text>
                 {note && (
-                    <Text variant="caption" tone={note.tone}>
+                    <Text variant="caption" tone={note.tone} lines={1} style={styles.note}>
                         {note.text}
                     </Text>
                 )}
-                {product.bestSeller && !pack && <Icon name="star" size="sm" tone="orange" />}
             </Row>
         </Touchable>
     );
@@ -73,7 +73,9 @@ const Offer = ({ product, pack, isTile }) => {
             {!isTile && <Stepper line={line} onFirst={() => till.tap(product, pack)} />}
             {isTile && line && (
                 <View style={styles.count}>
-                    <Pill hue="blue" text={lineQuantity(format, line)} />
+                    <Text variant="tag" tone="white">
+                        {format.quantity(countOf(line))}
+                    </Text>
                 </View>
             )}
         </View>
@@ -81,12 +83,22 @@ const Offer = ({ product, pack, isTile }) => {
 };
 
 const styles = StyleSheet.create({
-    offer: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
+    // With large text, the stepper moves beneath the name.
+    offer: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "flex-end",
+        alignContent: "stretch",
+        alignItems: "center",
+        paddingRight: space.xs,
+    },
     unit: { flexGrow: 1 },
     pack: { borderTopWidth: strokes.thin, borderTopColor: colors.divider },
     inCart: { backgroundColor: hues.blue.tint },
     face: {
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: scaled(sizes.photo),
         alignSelf: "stretch",
         justifyContent: "center",
         minHeight: sizes.control + space.xs,
@@ -94,9 +106,19 @@ const styles = StyleSheet.create({
         paddingRight: space.xs,
         paddingVertical: space.xs,
     },
-    tileFace: { minHeight: sizes.emblem, paddingVertical: space.sm },
+    tileFace: { minHeight: sizes.emblem, paddingVertical: space.md },
     facts: { rowGap: 0 },
-    count: { position: "absolute", right: space.xs, bottom: space.xs, pointerEvents: "none" },
+    note: { flexGrow: 1, flexBasis: sizes.target, paddingLeft: space.xs },
+    count: {
+        position: "absolute",
+        top: 0,
+        right: 0,
+        paddingHorizontal: space.sm,
+        paddingVertical: space.xxs,
+        borderBottomLeftRadius: radii.sm,
+        backgroundColor: colors.primaryDeep,
+        pointerEvents: "none",
+    },
 });
 
 export default Offer;
