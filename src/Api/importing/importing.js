@@ -19,8 +19,9 @@ export const readImportFile = async (shop, { name, bytes, kind }) => {
     return { name, kind, ...(await inSteps(shop, readSheets(bytes, kind))) };
 };
 
-// Reading the rows is the slow stage, so a file's last reading is kept for as long as it holds.
+// Each file's last reading and last preview are kept for as long as they hold.
 const readings = new WeakMap();
+const previews = new WeakMap();
 
 const entriesOf = async (shop, job, onProgress) => {
     const { file, choices, ...rest } = job;
@@ -30,6 +31,22 @@ const entriesOf = async (shop, job, onProgress) => {
     const reading = await inSteps(shop, readEntries(job), onProgress);
     readings.set(file, { key, reading });
     return reading;
+};
+
+const previewOf = async (shop, job, reading) => {
+    const { file, choices } = job;
+    const last = previews.get(file);
+    if (last?.preview && last.reading === reading && last.choices === choices) return last.preview;
+    const own = { reading, choices };
+    previews.set(file, own);
+    const unsubscribe = shop.subscribe(({ type }) => {
+        if (type !== "change") return;
+        unsubscribe();
+        previews.delete(file);
+    });
+    const existing = await KINDS[job.kind].readExisting(shop, job);
+    own.preview = await inSteps(shop, judgeEntries(reading, { ...job, existing }));
+    return own.preview;
 };
 
 /**
@@ -59,13 +76,11 @@ export const previewImport = async (shop, options) => {
         isWritable(business, shop.allLocations, id),
     );
     const job = { file, kind, choices, business, locations, locationId, today: shop.today() };
-    const reading = await entriesOf(shop, job, onProgress);
-    const existing = await KINDS[kind].readExisting(shop, job);
-    return inSteps(shop, judgeEntries(reading, { ...job, existing }));
+    return previewOf(shop, job, await entriesOf(shop, job, onProgress));
 };
 
 const writeRows = async (shop, { onProgress, signal, ...request }) => {
-    // The shop may have changed since the preview, so the rows are judged against it afresh.
+    // If the shop has changed since the preview, the rows are judged against it afresh.
     const preview = await previewImport(shop, request);
     if (preview.blocker) throw Refusal.from(preview.blocker);
     const { chunk: size, write } = KINDS[preview.kind];

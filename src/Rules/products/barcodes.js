@@ -1,6 +1,7 @@
 const GTIN_LENGTH = 14;
 // What a scanner may put first to name the symbology, such as ]d2 for GS1 DataMatrix.
 const SYMBOLOGY = /^\][A-Za-z]\d/;
+const TOO_SHORT_FOR_GTIN = /^[\w-]{1,7}$/;
 const GROUP_SEPARATOR = "\u001d";
 
 // GS1 elements that need no separator after them: their whole length, by their first two digits.
@@ -52,8 +53,9 @@ const gs1Gtin = text =>
 /** The keys to look a scan up by, the likeliest first. None for a blank. */
 export const scanKeys = scan => {
     const text = String(scan ?? "").trim();
+    if (TOO_SHORT_FOR_GTIN.test(text)) return [text];
     const code = text.replace(SYMBOLOGY, "");
-    const gtins = fullForms(gs1Gtin(code) ?? code)
+    const gtins = fullForms(code.length > GTIN_LENGTH ? (gs1Gtin(code) ?? code) : code)
         .filter(checksOut)
         .map(gtin => gtin.padStart(GTIN_LENGTH, "0"));
     return [...new Set([...gtins, code, text])].filter(Boolean);

@@ -65,7 +65,7 @@ export const createFigureReader = (reader, app) => {
                         note,
                     ),
                     prices: levelPrices(cells, own("packPrice"), note),
-                    barcode: barcodesIn(cellAt(cells, own("packBarcode")[0]))?.[0],
+                    barcode: barcodesIn(cellAt(cells, own("packBarcode")[0]), app)?.at(-1),
                 });
             });
 

@@ -105,7 +105,7 @@ export function* match({ entries, app }, { existing, choices, business }) {
             { holder, sku: found.sku },
             { catalogue, categories },
         );
-        const next = { ...productDefaults, ...known, ...patch };
+        const next = Object.assign({}, known ?? productDefaults, patch);
         const verdict = { known, notes, status: known ? "changed" : "new" };
         if (!known) {
             const code = next.sku ?? next.barcode;
@@ -131,22 +131,19 @@ export function* match({ entries, app }, { existing, choices, business }) {
 
         // Further batches join this list, and so the write.
         const batches = [...entry.stock];
-        catalogue.claim(holder, { ...entry, batches }, next);
+        catalogue.claim(holder, Object.assign({ batches }, entry), next);
         const stock = known?.hasMoved || !next.tracksStock ? [] : batches;
         if (Object.keys(patch).length + stock.length === 0)
             return { ...verdict, status: "existing" };
         if (becomesActive(next, known) && (room -= 1) < 0)
             return { known, status: "noRoom", notes: [] };
-        return {
-            ...verdict,
-            cost: next.cost ?? 0,
-            write: { id: next.id, isNew: !known, patch, stock },
-        };
+        const write = { id: next.id, isNew: !known, patch, stock };
+        return Object.assign(verdict, { cost: next.cost ?? 0, write });
     };
 
     const rowOf = entry => {
         try {
-            return entry.status ? entry : { ...entry, ...judge(entry) };
+            return entry.status ? entry : Object.assign({}, entry, judge(entry));
         } catch (error) {
             if (!(error instanceof Refusal)) throw error;
             return { ...entry, status: "faulty", notes: [error.toJSON()] };

@@ -1,49 +1,52 @@
 import * as f from "../../../Rules/fields.js";
 import { newId } from "../../../Rules/ids.js";
-import { codeKey } from "../../../Rules/products/codes.js";
+import { codeKey, keysOf } from "../../../Rules/products/codes.js";
 import { MOST_BARCODES, productFields } from "../../../Rules/products/product.js";
 import { nameKey } from "../../../Rules/search.js";
 
-const isSame = (a, b) => JSON.stringify(a ?? false) === JSON.stringify(b ?? false);
+const isSame = (given, held) =>
+    typeof given === "object"
+        ? JSON.stringify(given) === JSON.stringify(held)
+        : given === (held ?? false);
+
+/** A row's packs change those of the same name, and are added to the others. */
+const mergedPacks = (held, given, isFresh) => {
+    const packs = [...held];
+    for (const pack of given) {
+        const place = packs.findIndex(({ name }) => nameKey(name) === nameKey(pack.name));
+        const old = packs[place] ?? { id: newId(), price: 0 };
+        packs[place < 0 ? packs.length : place] = {
+            ...old,
+            ...pack,
+            barcode: pack.barcode && isFresh(pack.barcode) ? pack.barcode : old.barcode,
+            prices: { ...old.prices, ...pack.prices },
+        };
+    }
+    return f.parse(productFields.packs, packs);
+};
 
 /**
  * The fields that a row changes on `known`, which for a new product is the defaults. `mayUse(code)`
  * says whether a barcode is free for it.
  */
-export const patchFor = (known, { barcodes, packs, prices, ...given }, mayUse) => {
-    const codesOfPacks = list =>
-        list.filter(pack => pack.barcode).map(pack => codeKey(pack.barcode));
-    const used = new Set(
-        [known.barcode, ...known.barcodes]
-            .filter(Boolean)
-            .map(codeKey)
-            .concat(codesOfPacks(known.packs)),
-    );
-    const isFresh = code =>
-        Boolean(code) && !used.has(codeKey(code)) && mayUse(code) && used.add(codeKey(code));
-    const keepsFirst = barcodes.some(code => codeKey(code) === codeKey(known.barcode ?? ""));
+export const patchFor = (known, { barcodes, packs, prices, ...fields }, mayUse) => {
+    const used = new Set(keysOf({ barcode: known.barcode, barcodes: known.barcodes, packs: known.packs }));
+    const isFresh = code => !used.has(codeKey(code)) && mayUse(code) && used.add(codeKey(code));
     const fresh = barcodes.filter(isFresh);
-    const barcode = keepsFirst ? undefined : fresh.shift();
-
-    used.add(codeKey(given.sku ?? known.sku ?? ""));
-    const merged = [...known.packs];
-    for (const pack of packs) {
-        const place = merged.findIndex(({ name }) => nameKey(name) === nameKey(pack.name));
-        const old = merged[place] ?? { id: newId(), price: 0 };
-        merged[place < 0 ? merged.length : place] = {
-            ...old,
-            ...pack,
-            barcode: isFresh(pack.barcode) ? pack.barcode : old.barcode,
-            prices: { ...old.prices, ...pack.prices },
-        };
+    if (fresh.length > 0) {
+        const isListed = known.barcode && barcodes.map(codeKey).includes(codeKey(known.barcode));
+        if (!isListed) fields.barcode = fresh.shift();
+        fields.barcodes = [...known.barcodes, ...fresh].slice(0, MOST_BARCODES);
     }
-    const next = {
-        ...given,
-        barcode,
-        barcodes: [...known.barcodes, ...fresh].slice(0, MOST_BARCODES),
-        packs: packs.length > 0 ? f.parse(productFields.packs, merged) : undefined,
-        prices: prices && { ...known.prices, ...prices },
-    };
-    const changed = ([field, value]) => value !== undefined && !isSame(value, known[field]);
-    return Object.fromEntries(Object.entries(next).filter(changed));
+    if (packs.length > 0) {
+        used.add(codeKey(fields.sku ?? known.sku ?? ""));
+        fields.packs = mergedPacks(known.packs, packs, isFresh);
+    }
+    if (prices) fields.prices = { ...known.prices, ...prices };
+
+    const patch = {};
+    for (const name in fields) {
+        if (fields[name] !== undefined && !isSame(fields[name], known[name])) patch[name] = fields[name];
+    }
+    return patch;
 };

@@ -80,7 +80,7 @@ export const createReader = ({ columns, app }, { kind, business }) => {
 
     const codesOf = (cells, note) => {
         const whole = (cell, read) =>
-            read(cell) ?? note("importCodeShortened", { value: shorten(cell) });
+            read(cell, app) ?? note("importCodeShortened", { value: shorten(cell) });
         const barcodes = all(cells, "barcode").flatMap(cell => whole(cell, barcodesIn) ?? []);
         return { sku: whole(cellAt(cells, column("sku")), codeIn), barcodes };
     };

@@ -18,7 +18,7 @@ export const codeIn = cell => {
 };
 
 /** The barcodes of a cell that may list several, or null if a spreadsheet cut its digits. */
-export const barcodesIn = cell => {
+export const barcodesIn = (cell, app) => {
     const text = codeIn(cell);
     if (text === null) return null;
     const isGrouped = /^\d{1,3}([,.' ]\d{2,3})+[,.' ]\d{3}([.,]00?)?$/.test(latinNumerals(text));
@@ -31,8 +31,8 @@ export const barcodesIn = cell => {
         .flatMap(code => {
             // A spreadsheet drops the zeros that a UPC starts with, and its check digit shows that.
             const padded = code.padStart(12, "0");
-            return /^\d{10,11}$/.test(code) && barcodeKey(padded) !== padded
-                ? [padded, code]
+            return app !== "shopPos" && /^\d{10,11}$/.test(code) && barcodeKey(padded) !== padded
+                ? [code, padded]
                 : [code];
         });
 };
