@@ -6,7 +6,11 @@ const preview = (content, { products = [], room = Infinity, ...options } = {}) =
     previewOf(content, {
         kind: "product",
         currency: "USD",
-        existing: { products: products.map(one => ({ ...productDefaults, ...one })), categories: [], room },
+        existing: {
+            products: products.map(one => ({ ...productDefaults, ...one })),
+            categories: [],
+            room,
+        },
         ...options,
     });
 
@@ -19,7 +23,12 @@ const outcomes = (content, options) => {
         if (!write) return [status, ...codes].join(" ");
         const { categoryId, ...patch } = write.patch;
         const stock = write.stock.map(({ qty }) => qty / 1000).join() || undefined;
-        return { ...patch, category: categories.get(categoryId), stock, notes: codes.join() || undefined };
+        return {
+            ...patch,
+            category: categories.get(categoryId),
+            stock,
+            notes: codes.join() || undefined,
+        };
     });
 };
 
@@ -34,13 +43,45 @@ top,101,Top,Clothes,,N,Size,Small,,,,,4.125,4006381333931,,,Y,Y,9.00,12.000,5.00
 top,102,,,,,,Large,,,,,5.00,4006381333931,,,,Y,variable,-1.000,,,
 ,,,,,,,,,,,,,,101,2.000,,,,,,,`;
 const TOPS = [
-    { name: "Top, Small", sku: "101", barcode: "4006381333931", category: "Clothes", price: 900, cost: 413, stock: "12", reorderLevel: 5000, taxRate: 7500 },
-    { name: "Top, Large", sku: "102", category: "Clothes", cost: 500, taxRate: 7500, notes: "importStockBelowZero,importBarcodeTaken" },
+    {
+        name: "Top, Small",
+        sku: "101",
+        barcode: "4006381333931",
+        category: "Clothes",
+        price: 900,
+        cost: 413,
+        stock: "12",
+        reorderLevel: 5000,
+        taxRate: 7500,
+    },
+    {
+        name: "Top, Large",
+        sku: "102",
+        category: "Clothes",
+        cost: 500,
+        taxRate: 7500,
+        notes: "importStockBelowZero,importBarcodeTaken",
+    },
     "skipped importNoNameOrPrice",
 ];
 const MUGS = [
-    { name: "Mug", sku: "M-1", barcode: "96385074", barcodes: ["5901234123457"], category: "Kitchen", price: 800, stock: "3" },
-    { name: "Mug, Tall", category: "Kitchen", price: 900, taxable: false, tracksStock: false, notes: "importSkuTaken" },
+    {
+        name: "Mug",
+        sku: "M-1",
+        barcode: "96385074",
+        barcodes: ["5901234123457"],
+        category: "Kitchen",
+        price: 800,
+        stock: "3",
+    },
+    {
+        name: "Mug, Tall",
+        category: "Kitchen",
+        price: 900,
+        taxable: false,
+        tracksStock: false,
+        notes: "importSkuTaken",
+    },
     "skipped importNoNameOrPrice",
     { name: "Lamp", category: "Lamps", price: 100, archived: true },
 ];
@@ -77,7 +118,14 @@ test.each([
 T1,Tea,Large,"Drinks > Hot, Offers",3.00,1.00,Large,1.250,9,2,3.50,Y,Y
 T2,Tip,Regular,,variable,,,,,,,N,N`,
         [
-            { name: "Tea, Large", category: "Hot", price: 350, stock: "1.25", reorderLevel: 2000, taxRate: 7250 },
+            {
+                name: "Tea, Large",
+                category: "Hot",
+                price: 350,
+                stock: "1.25",
+                reorderLevel: 2000,
+                taxRate: 7250,
+            },
             { name: "Tip", taxable: false },
         ],
     ],
@@ -87,7 +135,16 @@ T2,Tip,Regular,,variable,,,,,,,N,N`,
 1000000000000001,Flour,1101,USD 12.505,5.000000,9,Active,bag,USD 9.00,40,360,2.5000,Inventory
 1000000000000002,Milling,,USD 1.00,,,Inactive,,,,,,Sales`,
         [
-            { name: "Flour", taxCode: "1101", price: 1251, taxRate: 5000, unit: "bag", cost: 900, stock: "2.5", notes: "importPriceRounded" },
+            {
+                name: "Flour",
+                taxCode: "1101",
+                price: 1251,
+                taxRate: 5000,
+                unit: "bag",
+                cost: 900,
+                stock: "2.5",
+                notes: "importPriceRounded",
+            },
             { name: "Milling", price: 100, archived: true, tracksStock: false },
         ],
     ],
@@ -98,7 +155,14 @@ Soap,300,240,120,2.5,GST@18%,Y,BOX,PIECES,24
 Dal,,90,,,Exempt,,KILOGRAMS,GRAMMES,1000`,
         [
             {
-                ...{ name: "Soap", unit: "PIECES", price: 1000, cost: 500, stock: "60", taxRate: 18_000 },
+                ...{
+                    name: "Soap",
+                    unit: "PIECES",
+                    price: 1000,
+                    cost: 500,
+                    stock: "60",
+                    taxRate: 18_000,
+                },
                 packs: [expect.objectContaining({ name: "BOX", size: 24_000, price: 24_000 })],
                 notes: "importPriceWithTax",
             },
@@ -112,16 +176,35 @@ Dal,,90,,,Exempt,,KILOGRAMS,GRAMMES,1000`,
 
 test("each shop's stock goes to the location that is chosen for it", () => {
     const text = "Name,Stock [Quay],Stock [market],Stock [Van]\nRice,1,2,4";
-    const locations = [{ id: "m", name: "Market" }, { id: "h", name: "Home" }];
+    const locations = [
+        { id: "m", name: "Market" },
+        { id: "h", name: "Home" },
+    ];
     const stockOf = options => preview(text, { locations, ...options }).rows[0].write.stock;
-    expect(preview(text, { locations }).questions.map(({ answer }) => answer)).toEqual(["h", "m", "none"]);
-    expect(stockOf({ "shop Van": "m" })).toMatchObject([{ locationId: "h", qty: 1000 }, { locationId: "m", qty: 6000 }]);
+    expect(preview(text, { locations }).questions.map(({ answer }) => answer)).toEqual([
+        "h",
+        "m",
+        "none",
+    ]);
+    expect(stockOf({ "shop Van": "m" })).toMatchObject([
+        { locationId: "h", qty: 1000 },
+        { locationId: "m", qty: 6000 },
+    ]);
 });
 
 test("what is unclear is asked or reported, and never guessed", () => {
-    expect(preview("Name,Price (old),Price (new)\nRice,1,2").blocker.code).toBe("importAskPriceColumn");
+    expect(preview("Name,Price (old),Price (new)\nRice,1,2").blocker.code).toBe(
+        "importAskPriceColumn",
+    );
     expect(preview("Name;Price\nRice;1.250").blocker.code).toBe("importAskDecimalMark");
-    const rows = ["A,ask,,,", "B,1,3 boxes,,", "C,1,,0.16,", "D,-1,,,", "Total,9,,,", "E,1,3 pcs,16,5.90123E+12"];
+    const rows = [
+        "A,ask,,,",
+        "B,1,3 boxes,,",
+        "C,1,,0.16,",
+        "D,-1,,,",
+        "Total,9,,,",
+        "E,1,3 pcs,16,5.90123E+12",
+    ];
     expect(outcomes(`Name,Price,Stock,VAT,Barcode\n${rows.join("\n")}`)).toEqual([
         "faulty importNotAnAmount",
         "faulty importNotANumber",
@@ -134,12 +217,24 @@ test("what is unclear is asked or reported, and never guessed", () => {
 
 describe("a row and the shop's products", () => {
     const products = [
-        { id: "r", name: "Rice", sku: "R1", barcode: "012345678905", price: 100, cost: 50, qty: 0, hasMoved: true },
+        {
+            id: "r",
+            name: "Rice",
+            sku: "R1",
+            barcode: "012345678905",
+            price: 100,
+            cost: 50,
+            qty: 0,
+            hasMoved: true,
+        },
         { id: "o", name: "Oil", sku: "A-S0001", price: 100, cost: 0 },
     ];
     const rowOf = cells => {
         const text = `Name,SKU,Barcode,Price,Cost,Stock\n${cells}`;
-        return [preview(text, { products }).rows.at(-1).known?.id, outcomes(text, { products }).at(-1)];
+        return [
+            preview(text, { products }).rows.at(-1).known?.id,
+            outcomes(text, { products }).at(-1),
+        ];
     };
 
     test.each([
@@ -149,7 +244,11 @@ describe("a row and the shop's products", () => {
         ["Rice,77,012345678905,,,", "r", { sku: "77" }],
         ["Oil,,,,0.9,7", "o", { cost: 90, stock: "7" }],
         ["Oil,O2,,,,", undefined, { name: "Oil", sku: "O2" }],
-        ["Tea,T1,012345678905,,,", undefined, { name: "Tea", sku: "T1", notes: "importBarcodeTaken" }],
+        [
+            "Tea,T1,012345678905,,,",
+            undefined,
+            { name: "Tea", sku: "T1", notes: "importBarcodeTaken" },
+        ],
         ["Tea,,,1,,\nTEA,,,1,,", undefined, "existing importRepeated"],
         ["Tea,,,1,,\nTea,,,2,,", undefined, "check importNamesake"],
         ["Tea,T1,,1,,\nTea,t1,,2,,", undefined, "faulty importRepeatedProduct"],
@@ -158,7 +257,10 @@ describe("a row and the shop's products", () => {
     });
 
     test("only active products need room on the free plan", () => {
-        const { counts } = preview("Name,Price,Archived\nA,1,\nB,1,\nC,1,yes\nOil,2,", { products, room: 1 });
+        const { counts } = preview("Name,Price,Archived\nA,1,\nB,1,\nC,1,yes\nOil,2,", {
+            products,
+            room: 1,
+        });
         expect(counts).toMatchObject({ new: 2, noRoom: 1, changed: 1 });
     });
 });

@@ -25,7 +25,7 @@ const addProducts = async owner => {
                 reorderLevel: demand * 1000,
                 tracksExpiry: Boolean(shelfDays),
             });
-            products.push({ ...saved, category, demand, shelfDays, weighed, runsOut });
+            products.push({ ...fields, ...saved, category, demand, shelfDays, weighed, runsOut });
         }
     }
     return products;

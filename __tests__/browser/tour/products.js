@@ -1,4 +1,4 @@
-import { stop } from "../stops.js";
+import { stop, underMore } from "../stops.js";
 import { EVERYONE, MANAGERS } from "../../support/items.js";
 
 export default [
@@ -7,6 +7,7 @@ export default [
         "Products",
         "Products",
         stop(MANAGERS, "Categories", "Categories"),
-        stop(MANAGERS, /Industrial/, "ProductEdit"),
+        underMore(MANAGERS, "Import from a file", "ProductImport"),
+        stop(EVERYONE, /Industrial/, "Product", stop(MANAGERS, /^Edit/, "ProductEdit")),
     ),
 ];

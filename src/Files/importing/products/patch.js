@@ -30,7 +30,9 @@ const mergedPacks = (held, given, isFresh) => {
  * says whether a barcode is free for it.
  */
 export const patchFor = (known, { barcodes, packs, prices, ...fields }, mayUse) => {
-    const used = new Set(keysOf({ barcode: known.barcode, barcodes: known.barcodes, packs: known.packs }));
+    const used = new Set(
+        keysOf({ barcode: known.barcode, barcodes: known.barcodes, packs: known.packs }),
+    );
     const isFresh = code => !used.has(codeKey(code)) && mayUse(code) && used.add(codeKey(code));
     const fresh = barcodes.filter(isFresh);
     if (fresh.length > 0) {
@@ -46,7 +48,8 @@ export const patchFor = (known, { barcodes, packs, prices, ...fields }, mayUse) 
 
     const patch = {};
     for (const name in fields) {
-        if (fields[name] !== undefined && !isSame(fields[name], known[name])) patch[name] = fields[name];
+        if (fields[name] !== undefined && !isSame(fields[name], known[name]))
+            patch[name] = fields[name];
     }
     return patch;
 };
