@@ -75,6 +75,13 @@ test("a Bluetooth printer prints after every sale, and its faults stop no sale",
     expect(await page.evaluate(() => window.printer.choosers)).toBe(0);
     await tap(page, "Try again");
     expect((await tearOff(page, "58 reloaded")).text).toContain("B-0003");
+
+    await setPrinter(page, { switchedOn: false });
+    await tap(page, "Print");
+    await tap(page, "New sale");
+    await ringUp(page, "Rice");
+    await page.evaluate(() => window.printer.giveUp());
+    await see(page, /^Receipt B-0003 did not print. The printer is off/);
 });
 
 test("on a serial printer, a receipt in other scripts goes as a picture of the paper's width", async () => {

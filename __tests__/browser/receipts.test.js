@@ -95,8 +95,8 @@ test("past sales are voided, corrected and returned by the carton and the piece"
     await ringUp(page, "Rice");
     await tap(page, /^Charge/);
     await tap(page, "Confirm");
-    await see(page, "Take: Cash");
-    expect(await wordsOn(page)).toMatch(/\$0.80 Take: Cash .* Corrects A-0003/);
+    await see(page, "Take (Cash)");
+    expect(await wordsOn(page)).toMatch(/\$0.80 Take \(Cash\) .* Corrects A-0003/);
     await look(page, "correction");
     await salesOnServer(page, shop);
     expect((await getDailySummary(shop, {})).totals.sales).toBe(950 + 320 + 80);

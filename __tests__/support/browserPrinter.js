@@ -24,7 +24,11 @@ const standIn = () => {
         return uuid.startsWith("49535343") ? service : fail("NotFoundError");
     };
     const gatt = {
-        connect: async () => (printer.switchedOn ? { getPrimaryService } : fail("NetworkError")),
+        async connect() {
+            if (printer.switchedOn) return { getPrimaryService };
+            await new Promise(resolve => (printer.giveUp = resolve));
+            return fail("NetworkError");
+        },
         disconnect() {},
     };
     const bluetooth = {

@@ -50,14 +50,19 @@ const tableRows = ({ columns, rows, joiner = " × ", labelled }) => {
     const labels = onRoll(columns).map(column => column.label);
     return rows.map(onRoll).map(cells => {
         const [first, ...rest] = cells.map(textOf);
+        const notes = cells.map(cell => row("note", cell?.note));
+        if (labelled) {
+            const named = (value, n) => [
+                value && pair({ label: labels[n + 1], value }),
+                notes[n + 1],
+            ];
+            return [row("item", first), notes[0], rest.map(named)];
+        }
         const middle = joined(rest.slice(0, -1).filter(Boolean), joiner);
-        const figures = labelled
-            ? filled(rest.map((value, n) => ({ label: labels[n + 1], value })))
-            : [{ label: middle || first, value: rest.at(-1) }];
         return [
-            (labelled || middle) && row("item", first),
-            figures.map(pair),
-            cells.map(cell => row("note", cell?.note)),
+            middle && row("item", first),
+            pair({ label: middle || first, value: rest.at(-1) }),
+            notes,
         ];
     });
 };

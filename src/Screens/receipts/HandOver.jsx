@@ -17,12 +17,15 @@ const HandOver = ({ doc }) => {
     if (doc.difference) {
         const figures = Object.entries(doc.difference).map(([id, amount]) => {
             const method = format.method(id);
-            return figure(t(amount > 0 ? "receipt.take" : "receipt.handBack", { method }), amount);
+            return figure(
+                t(amount > 0 ? "correcting.take" : "correcting.handBack", { method }),
+                amount,
+            );
         });
         return figures.length > 0 ? (
             <Hero figures={figures} />
         ) : (
-            <Notice hue="green" text={t("receipt.noDifference")} />
+            <Notice hue="green" title={t("sales.corrected")} text={t("correcting.noDifference")} />
         );
     }
     const first = [
