@@ -5,6 +5,7 @@ import { madeBy } from "../Rules/records/stamp.js";
 import { openClock } from "../Sync/clock.js";
 import { createSync } from "../Sync/engine.js";
 import { openCounter } from "./counter/counter.js";
+import { restateCrossings } from "./stock/restating.js";
 
 /** One user's working copy of one business. Every other Api function takes it first. */
 export const openShop = async ({
@@ -30,7 +31,7 @@ export const openShop = async ({
     sync = createSync({ books, request, storage, cursorKey, clock, time, emit });
     const [counter] = await Promise.all([openCounter({ books, storage, clock }), sync.load()]);
 
-    return {
+    const shop = {
         userId,
         businessId,
         books,
@@ -94,4 +95,6 @@ export const openShop = async ({
             await sync.exclusively(books.db.close);
         },
     };
+    sync.whenSynced(() => restateCrossings(shop));
+    return shop;
 };

@@ -1,5 +1,5 @@
 import { stop } from "../stops.js";
-import { EVERYONE, OFFICE, OWNER } from "../../support/items.js";
+import { EVERYONE, OFFICE, OWNER, SELLERS } from "../../support/items.js";
 
 export default [
     stop(OFFICE, "Activity", "Activity"),
@@ -14,6 +14,7 @@ export default [
         stop(OWNER, /^Staff/, "Staff"),
         stop(OWNER, /^What cashiers may do/, "CashierLimits"),
         stop(EVERYONE, /^Receipt printer/, "Printer"),
+        stop(SELLERS, /^Your PIN/, "OwnPin"),
         stop(OWNER, /^Delete business/, "DeleteBusiness"),
         stop(EVERYONE, "Sync status", "SyncStatus"),
     ),

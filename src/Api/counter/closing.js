@@ -26,7 +26,7 @@ const isAtCounter = ({ type }) => COUNTER_TYPES.includes(type);
 export const getTillPeriod = async shop => {
     need(shop, "sell");
     const now = { at: shop.now(), date: shop.today() };
-    const period = await readTillPeriod(shop.db, shop.books.meta, now, shop.business.timeZone);
+    const period = await readTillPeriod(shop.db, shop, now);
     if (shop.can("seeReports")) return period;
     return { ...period, flows: null, cashRecords: period.cashRecords.filter(isAtCounter) };
 };
@@ -44,7 +44,7 @@ export const closeTill = (shop, input) => {
         async ({ tx, change: { meta }, stamp, number }) => {
             needHistory(shop);
             const now = stamp();
-            const period = await readTillPeriod(tx, meta, now, shop.business.timeZone);
+            const period = await readTillPeriod(tx, shop, now);
             meta.lastClose = { id, at: now.at, float };
             return {
                 ...now,

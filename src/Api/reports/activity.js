@@ -29,11 +29,11 @@ export const listActivity = async (shop, options = {}) => {
     return pagedSql(
         shop.db,
         options,
-        // A close says its own difference, so the payment that books it is left out.
+        // Left out are what an upgrade wrote, and the payment that books a close's difference.
         `SELECT body, outboxSeq FROM documents INDEXED BY documentsByTime
         WHERE kind <> 'partial' AND ${MADE_AT} BETWEEN ? AND ?
             ${kinds.length ? `AND kind IN (${kinds.map(() => "?")})` : ""}
-            AND ${person.sql} AND NOT instr(id, '.difference')
+            AND ${person.sql} AND userId IS NOT NULL AND NOT instr(id, '.difference')
         ORDER BY ${MADE_AT} DESC, kind DESC`,
         [since, until, ...kinds, ...person.params],
         stored => ({ ...bodyOf(stored), unsynced: stored.outboxSeq !== null }),

@@ -13,14 +13,14 @@ export const useLockAction = () => {
     const navigation = useNavigation();
     const { name } = useRoute();
     const shop = useShop();
-    const { isHandedOver, hasPin, lock } = shop.counter;
-    if (!LOCKABLE.includes(name) || !(isHandedOver || staffHere(shop).length > 0)) return null;
+    const { counter } = shop;
+    if (!LOCKABLE.includes(name) || !(counter.isHandedOver || staffHere(shop).length > 0)) return null;
     return {
         icon: "lock-outline",
         label: t("lock.action"),
         onPress: () =>
-            isHandedOver || hasPin
-                ? lock().catch(showFailure)
+            counter.isHandedOver || counter.hasPin
+                ? counter.lock().catch(showFailure)
                 : navigation.navigate("OwnPin", { thenLock: true }),
     };
 };

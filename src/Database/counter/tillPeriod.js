@@ -60,7 +60,7 @@ const recordsBetween = async (db, meta, since, until) => {
  * The money recorded on this device between its last close and `now`, which has `at` and `date`.
  * Its first close covers only that business day.
  */
-export const readTillPeriod = async (db, meta, now, timeZone) => {
+export const readTillPeriod = async (db, { books: { meta }, business: { timeZone } }, now) => {
     const { close, reopenedAt } = await lastCloseOf(db, meta);
     const since = close?.at ?? reopenedAt ?? endOfDay(addDays(now.date, -1), timeZone);
     const records = await recordsBetween(db, meta, since, now.at);

@@ -1,0 +1,129 @@
+import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
+import * as closing from "../../src/Api/counter/closing.js";
+import { saveStaff } from "../../src/Api/counter/staff.js";
+import { saveExpense } from "../../src/Api/money/expenses.js";
+import { getCashPosition, getProfitAndLoss } from "../../src/Api/reports/reports.js";
+import { returnGoods } from "../../src/Api/selling/selling.js";
+import { addDays, DAY_MS } from "../../src/Rules/dates.js";
+import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
+
+const site = withServer();
+
+const close = (shop, fields) => closing.closeTill(shop, { locationId: here(shop), counted: 0, ...fields });
+
+/** A shop at noon ten days ago, whose clock `nextDay` moves. */
+const openShop = async () => {
+    let now = (Math.floor(Date.now() / DAY_MS) - 9.5) * DAY_MS;
+    const team = await site.open({ clock: () => now });
+    const { owner } = team;
+    const rice = await addProduct(owner);
+    return { team, owner, rice, locationId: here(owner), nextDay: () => (now += DAY_MS) };
+};
+
+test("a close expects all cash recorded here since the last one, whatever its date", async () => {
+    const { team, owner, rice, locationId, nextDay } = await openShop();
+    const customer = await addCustomer(owner);
+    const yesterdays = await sellUnits(owner, rice, 1);
+    nextDay();
+    const date = addDays(owner.today(), -3);
+    const sale = await sellUnits(owner, rice, 20, { tenders: { cash: 5000 } });
+    await sellUnits(owner, rice, 9, { customer, tenders: { cash: 200, card: 300 } });
+    await sellUnits(owner, rice, 4, { date });
+    await recordPayment(owner, { locationId, contactId: customer.id, amount: 50 });
+    await returnGoods(owner, { saleId: sale.id, locationId, lines: [{ line: 0, qty: 3000 }] });
+    await reverse(owner, { targetId: yesterdays.id, reason: "Wrong" });
+    const rent = await saveExpense(owner, { locationId, category: "Rent", amount: 900, date });
+    await saveExpense(owner, { id: rent.id, amount: 90 });
+    await saveExpense(owner, { locationId, category: "Power", amount: 70, method: "card" });
+    const atHome = await recordPayment(owner, { locationId, direction: "out", amount: 600 });
+    await team.syncAll();
+    await sellUnits(await team.addMember("cashier"), rice, 7);
+    await team.syncAll();
+
+    const first = await close(owner, {
+        ...{ counted: 2100, float: 500, untickedIds: [atHome.id] },
+        elsewhere: [{ name: "Refund", amount: -30 }],
+        payOuts: [{ name: "Tea", amount: 8 }],
+    });
+    const expected = 2000 + 200 + 400 + 50 - 300 - 100 - 90 - 30 - 8;
+    expect(first).toMatchObject({ expected, difference: 2100 - expected });
+    expect(first.flows.filter(flow => flow.method !== "cash")).toMatchObject([
+        { type: "sales", method: "credit", amount: 400 },
+        { type: "sales", method: "card", amount: 300 },
+        { type: "expenses", method: "card", amount: -70 },
+    ]);
+
+    await team.syncAll();
+    nextDay();
+    const wrong = await sellUnits(owner, rice, 2);
+    await saveExpense(owner, { id: rent.id, archived: true });
+    nextDay();
+    await sellUnits(owner, rice, 3, { corrects: wrong.id });
+    expect(await close(owner)).toMatchObject({ start: 500, expected: 500 + 300 + 90 });
+});
+
+test.each([
+    ["typed as the start", { before: [2000], start: 2000 }, 2100],
+    ["left as a payment", { before: [2000] }, 2100],
+    ["recorded late", { after: [2000, 300], start: 2000 }, 2400],
+    ["recorded in part", { before: [500], start: 2000 }, 2100],
+    ["topped up later in the day", { after: [500], start: 2000 }, 2600],
+    ["added to what was left", { left: 500, before: [1500], start: 2000 }, 2100],
+])("a float that is %s is expected once", async (_, story, expected) => {
+    const { left, before = [], after = [], start } = story;
+    const { owner, rice, locationId } = await openShop();
+    if (left) await close(owner, { counted: left, float: left });
+    for (const amount of before) await recordPayment(owner, { locationId, direction: "in", amount });
+    await sellUnits(owner, rice, 1);
+    for (const amount of after) await recordPayment(owner, { locationId, direction: "in", amount });
+    expect((await close(owner, { start })).expected).toBe(expected);
+});
+
+test("a manager reverses only a till's latest close, and its next covers the same records", async () => {
+    const { team, owner, rice, nextDay } = await openShop();
+    await team.syncAll();
+    const cashier = await team.addMember("cashier");
+    await sellUnits(cashier, rice, 5);
+    const first = await close(cashier, { counted: 40, payOuts: [{ name: "Tea", amount: 60 }] });
+    const second = await close(cashier);
+    await team.syncAll();
+    const books = async () => {
+        const { expenses, tillDifference } = await getProfitAndLoss(owner, {});
+        const { position } = await getCashPosition(owner);
+        return [position, expenses, tillDifference, (await closing.listShortages(owner)).length];
+    };
+    expect(await books()).toEqual([40, 60, -400, 1]);
+
+    const reversing = (shop, { id }) => closing.reverseClose(shop, { id, reason: "Miscounted" });
+    await expect(reversing(cashier, second)).rejects.toMatchObject({ code: "forbidden" });
+    await expect(reversing(owner, first)).rejects.toMatchObject({ code: "notLatestClose" });
+    await expect(reversing(owner, { id: `${first.id}.difference` })).rejects.toMatchObject({ code: "notReversible" });
+    nextDay();
+    await reversing(owner, second);
+    await reversing(owner, first);
+    await team.syncAll();
+    expect(await books()).toEqual([500, 0, 0, 0]);
+    expect([(await close(cashier)).expected, (await close(owner)).expected]).toEqual([500, 0]);
+});
+
+test("staff count first, and a close shows them none of the owner's spending", async () => {
+    const { owner, rice, locationId } = await openShop();
+    const { id: staffId } = await saveStaff(owner, { name: "Ada", pin: "1234" });
+    await saveExpense(owner, { locationId, category: "Rent", amount: 900, method: "transfer" });
+    await saveExpense(owner, { locationId, category: "Wages", amount: 30 });
+    await owner.counter.setPin("9090");
+    await owner.counter.lock();
+    await owner.counter.unlock({ staffId, pin: "1234" });
+    await sellUnits(owner, rice, 1);
+
+    expect(await closing.getTillPeriod(owner)).toMatchObject({ flows: null, cashRecords: [{ type: "sales" }] });
+    const { id } = await close(owner, { counted: 70 });
+    expect(await closing.getClose(owner, id)).toMatchObject({
+        ...{ staffId, expected: 70, difference: 0 },
+        flows: [
+            { type: "other", method: "cash", amount: -30 },
+            { type: "sales", method: "cash", amount: 100, personId: staffId },
+        ],
+    });
+    await expect(closing.listCloses(owner)).rejects.toMatchObject({ code: "forbidden" });
+});
