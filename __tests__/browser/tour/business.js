@@ -15,6 +15,8 @@ export default [
         stop(OWNER, /^What cashiers may do/, "CashierLimits"),
         stop(EVERYONE, /^Receipt printer/, "Printer"),
         stop(SELLERS, /^Your PIN/, "OwnPin"),
+        stop(OWNER, /^Payment methods/, "PaymentMethods"),
+        stop(OWNER, /^Close the books/, "CloseBooks"),
         stop(OWNER, /^Delete business/, "DeleteBusiness"),
         stop(EVERYONE, "Sync status", "SyncStatus"),
     ),

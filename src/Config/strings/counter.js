@@ -144,7 +144,5 @@ export default {
             title: "Prices and rounding",
             hint: "Price levels, and rounding of totals",
         },
-        PaymentMethods: { title: "Payment methods", hint: "Mobile money, cheques and cards" },
-        CloseBooks: { title: "Close the books", hint: "Keep past dates from changing" },
     },
 };

@@ -11,7 +11,7 @@ const groupsOn = plan => ({
     ],
     "counter:groups.selling": [
         ["Printer", "printer-pos-outline", "grey"],
-        ["PaymentMethods", "cellphone-check", "green"],
+        ["PaymentMethods", "wallet-outline", "green", "money:ways.title", "money:ways.row"],
         ["TillSettings", "tag-multiple-outline", "pink"],
         [
             "CloseTill",
