@@ -1,7 +1,18 @@
 import { saveStaff } from "../../src/Api/counter/staff.js";
 import { saveExpense } from "../../src/Api/money/expenses.js";
 import {
-    atHome, button, fill, goOffline, goOnline, goTo, look, see, setUpApp, submitSignIn, synced, tap,
+    atHome,
+    button,
+    fill,
+    goOffline,
+    goOnline,
+    goTo,
+    look,
+    see,
+    setUpApp,
+    submitSignIn,
+    synced,
+    tap,
 } from "../support/browser.js";
 import { addCustomer, here } from "../support/shop.js";
 import { choose, confirmSale, ringUp, seedTill, sheet } from "../support/till.js";
@@ -163,9 +174,11 @@ test("an assistant finds no cost, report or setting, and a sign-in resets a forg
     await tap(page, "Open menu");
     const menu = page.getByRole("navigation");
     await button(menu, "Products").waitFor();
-    expect(await menu.textContent()).not.toMatch(/Reports|Money|Suppliers|Settings|Switch|Sign out|@/);
+    expect(await menu.textContent()).not.toMatch(
+        /Reports|Money|Suppliers|Settings|Switch|Sign out|@/,
+    );
     await tap(menu, "Products");
-    await tap(page, /^Oil/);
+    await ringUp(page, "Oil");
     await page.getByTestId("screen Product").getByText("$12.50").first().waitFor();
     await look(page, "staff product");
     await expectNoSecret();
@@ -181,7 +194,10 @@ test("an assistant finds no cost, report or setting, and a sign-in resets a forg
     await tap(page, "Owner");
     await tap(page, "Forgot your PIN?");
     await tap(page, "Sign out");
-    await page.getByRole("alert").getByText(/No connection/).waitFor();
+    await page
+        .getByRole("alert")
+        .getByText(/No connection/)
+        .waitFor();
     await goOnline(page);
     await tap(page, "Forgot your PIN?");
     await tap(page, "Sign out");

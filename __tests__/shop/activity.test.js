@@ -4,7 +4,6 @@ import {
     noteReminder,
     saveContact,
     unmergeContact,
-    addContacts,
 } from "../../src/Api/contacts/contacts.js";
 import { saveExpense } from "../../src/Api/money/expenses.js";
 import { recordPayment, reverse, writeOff } from "../../src/Api/contacts/payments.js";
@@ -14,6 +13,7 @@ import { setPlan } from "../../src/Api/business/team.js";
 import { formatFor } from "../../src/Config/format.js";
 import { DAY_MS } from "../../src/Rules/dates.js";
 import { describe as inWords } from "../../src/Screens/activity/describe.js";
+import { addContacts } from "../support/importing.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const site = withServer();

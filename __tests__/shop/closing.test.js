@@ -9,7 +9,8 @@ import { addCustomer, addProduct, here, sellUnits, withServer } from "../support
 
 const site = withServer();
 
-const close = (shop, fields) => closing.closeTill(shop, { locationId: here(shop), counted: 0, ...fields });
+const close = (shop, fields) =>
+    closing.closeTill(shop, { locationId: here(shop), counted: 0, ...fields });
 
 /** A shop at noon ten days ago, whose clock `nextDay` moves. */
 const openShop = async () => {
@@ -73,7 +74,8 @@ test.each([
     const { left, before = [], after = [], start } = story;
     const { owner, rice, locationId } = await openShop();
     if (left) await close(owner, { counted: left, float: left });
-    for (const amount of before) await recordPayment(owner, { locationId, direction: "in", amount });
+    for (const amount of before)
+        await recordPayment(owner, { locationId, direction: "in", amount });
     await sellUnits(owner, rice, 1);
     for (const amount of after) await recordPayment(owner, { locationId, direction: "in", amount });
     expect((await close(owner, { start })).expected).toBe(expected);
@@ -97,7 +99,9 @@ test("a manager reverses only a till's latest close, and its next covers the sam
     const reversing = (shop, { id }) => closing.reverseClose(shop, { id, reason: "Miscounted" });
     await expect(reversing(cashier, second)).rejects.toMatchObject({ code: "forbidden" });
     await expect(reversing(owner, first)).rejects.toMatchObject({ code: "notLatestClose" });
-    await expect(reversing(owner, { id: `${first.id}.difference` })).rejects.toMatchObject({ code: "notReversible" });
+    await expect(reversing(owner, { id: `${first.id}.difference` })).rejects.toMatchObject({
+        code: "notReversible",
+    });
     nextDay();
     await reversing(owner, second);
     await reversing(owner, first);
@@ -116,7 +120,10 @@ test("staff count first, and a close shows them none of the owner's spending", a
     await owner.counter.unlock({ staffId, pin: "1234" });
     await sellUnits(owner, rice, 1);
 
-    expect(await closing.getTillPeriod(owner)).toMatchObject({ flows: null, cashRecords: [{ type: "sales" }] });
+    expect(await closing.getTillPeriod(owner)).toMatchObject({
+        flows: null,
+        cashRecords: [{ type: "sales" }],
+    });
     const { id } = await close(owner, { counted: 70 });
     expect(await closing.getClose(owner, id)).toMatchObject({
         ...{ staffId, expected: 70, difference: 0 },

@@ -19,7 +19,11 @@ import { addCustomer, addProduct, here, sellUnits, withServer } from "../support
 const site = withServer();
 const [OWN, ADAS] = ["9090", "1234"];
 
-const codeOf = promise => promise.then(() => "done", error => error.code ?? error);
+const codeOf = promise =>
+    promise.then(
+        () => "done",
+        error => error.code ?? error,
+    );
 
 const handOver = async ({ counter }, staff) => {
     if (!counter.isHandedOver) await counter.setPin(OWN);
@@ -38,14 +42,22 @@ const openWithStaff = async options => {
 test("staff on the owner's phone sell in their own name, and reach no cost, report or setting", async () => {
     const { team, owner, ada, rice } = await openWithStaff();
     const locationId = here(owner);
-    await receiveGoods(owner, { locationId, lines: [{ productId: rice.id, qty: 2000, unitCost: 4321 }] });
+    await receiveGoods(owner, {
+        locationId,
+        lines: [{ productId: rice.id, qty: 2000, unitCost: 4321 }],
+    });
     await saveBusiness(owner, { cashiersKeepBook: true });
     const customer = await addCustomer(owner);
     await recordPayment(owner, { locationId, contactId: customer.id, amount: 7 });
     await handOver(owner, ada);
 
     const sale = await sellUnits(owner, rice, 1);
-    await recordPayment(owner, { locationId, contactId: customer.id, amount: 2000, method: "card" });
+    await recordPayment(owner, {
+        locationId,
+        contactId: customer.id,
+        amount: 2000,
+        method: "card",
+    });
     const seen = await Promise.all([
         getProduct(owner, rice.id, locationId),
         searchProducts(owner, { locationId }),
@@ -100,7 +112,11 @@ test("staff never have more than the member, and leave the counter when they are
 test("a name and a PIN are checked, and only the owner names another member", async () => {
     const { team, owner } = await openWithStaff();
     const adding = fields => codeOf(saveStaff(owner, { name: "Bo", ...fields }));
-    expect([await adding({}), await adding({ pin: "12a4" }), await adding({ name: " ada", pin: ADAS })]).toEqual(["required", "badPin", "staffNameTaken"]);
+    expect([
+        await adding({}),
+        await adding({ pin: "12a4" }),
+        await adding({ name: " ada", pin: ADAS }),
+    ]).toEqual(["required", "badPin", "staffNameTaken"]);
 
     const first = await team.addMember("manager");
     const second = await team.addMember("manager");
@@ -134,9 +150,17 @@ test("wrong tries slow down across restarts, and only a sign-in gets round the m
         await restart();
         expect(await codeOf(shop.counter.lock())).toBe("pinNeeded");
         await handOver(shop, ada);
-        expect([await trying("0001"), await trying(ADAS), await trying("0003")]).toEqual(["wrongPin", "wrongPin", "pinWaitSeconds"]);
+        expect([await trying("0001"), await trying(ADAS), await trying("0003")]).toEqual([
+            "wrongPin",
+            "wrongPin",
+            "pinWaitSeconds",
+        ]);
         await restart();
-        expect([shop.personId, shop.can("seeCosts"), await trying(OWN)]).toEqual([ada.id, false, "pinWaitSeconds"]);
+        expect([shop.personId, shop.can("seeCosts"), await trying(OWN)]).toEqual([
+            ada.id,
+            false,
+            "pinWaitSeconds",
+        ]);
         await handOver(shop, ada);
         now += 16_000;
         expect([await trying(OWN), shop.can("seeCosts")]).toEqual(["done", true]);
@@ -159,7 +183,10 @@ test("the owner's limits stop a cashier's till, and the member's PIN approves on
     const { team, owner, ada, rice } = await openWithStaff();
     const milk = await addProduct(owner, { name: "Milk", tracksExpiry: true });
     const expiry = addDays(owner.today(), -1);
-    await receiveGoods(owner, { locationId: here(owner), lines: [{ productId: milk.id, qty: 9000, unitCost: 50, expiry }] });
+    await receiveGoods(owner, {
+        locationId: here(owner),
+        lines: [{ productId: milk.id, qty: 9000, unitCost: 50, expiry }],
+    });
     const customer = await addCustomer(owner, { creditLimit: 5000 });
     await team.syncAll();
     const cashier = await team.addMember("cashier");
@@ -182,7 +209,12 @@ test("the owner's limits stop a cashier's till, and the member's PIN approves on
         owner: await codeOf(selling(owner, { unitPrice: 1 })),
     }).toEqual({
         ...{ within: "done", above: "discountLimit", typedLower: "discountLimit" },
-        ...{ together: "discountLimit", credit: "creditLimitKept", expired: "expiredLimit", owner: "done" },
+        ...{
+            together: "discountLimit",
+            credit: "creditLimitKept",
+            expired: "expiredLimit",
+            owner: "done",
+        },
     });
 
     await saveBusiness(owner, { cashierLimits: { fixedPrices: true } });
@@ -192,5 +224,8 @@ test("the owner's limits stop a cashier's till, and the member's PIN approves on
     expect(await codeOf(owner.counter.approve("passLimits", ADAS))).toBe("wrongPin");
     const approved = await owner.counter.approve("passLimits", OWN);
     expect(await approved(dearer)).toMatchObject({ staffId: ada.id, approved: true });
-    expect([await codeOf(approved(dearer)), await codeOf(dearer())]).toEqual(["forbidden", "priceLimit"]);
+    expect([await codeOf(approved(dearer)), await codeOf(dearer())]).toEqual([
+        "forbidden",
+        "priceLimit",
+    ]);
 });

@@ -17,6 +17,7 @@ export default [
         stop(SELLERS, /^Your PIN/, "OwnPin"),
         stop(OWNER, /^Payment methods/, "PaymentMethods"),
         stop(OWNER, /^Close the books/, "CloseBooks"),
+        stop(OWNER, /^Prices and rounding/, "TillSettings"),
         stop(OWNER, /^Delete business/, "DeleteBusiness"),
         stop(EVERYONE, "Sync status", "SyncStatus"),
     ),

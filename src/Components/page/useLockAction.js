@@ -14,7 +14,8 @@ export const useLockAction = () => {
     const { name } = useRoute();
     const shop = useShop();
     const { counter } = shop;
-    if (!LOCKABLE.includes(name) || !(counter.isHandedOver || staffHere(shop).length > 0)) return null;
+    if (!LOCKABLE.includes(name) || !(counter.isHandedOver || staffHere(shop).length > 0))
+        return null;
     return {
         icon: "lock-outline",
         label: t("lock.action"),

@@ -137,7 +137,6 @@ export default {
         prices: "Prices by level",
         taxCode: "Tax code",
         tracksStock: "Stock tracking",
-        sameAs: "Same product",
         levelId: "Price level",
     },
 };

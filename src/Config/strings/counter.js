@@ -142,7 +142,7 @@ export default {
         Printer: { title: "Receipt printer", hint: "Bluetooth printer and cash drawer" },
         TillSettings: {
             title: "Prices and rounding",
-            hint: "Price levels, and rounding of totals",
+            hint: "Wholesale prices, and rounded totals",
         },
     },
 };

@@ -14,7 +14,7 @@ const verbOf = ({ entity, isNew, userId, patch = {} }, member) => {
 
 const SCREENS = {
     contact: "Contact",
-    product: "ProductEdit",
+    product: "Product",
     order: "Order",
     expense: "ExpenseEdit",
 };

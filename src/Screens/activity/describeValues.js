@@ -1,7 +1,7 @@
 // How the value of each row field reads. One that is not listed is text, a whole number or a switch.
 
 /** These hold ids or long lists, which say nothing to a reader. */
-const OPAQUE = ["categoryId", "supplierId", "photoId", "lines", "sameAs", "pin"];
+const OPAQUE = ["categoryId", "supplierId", "photoId", "lines", "pin"];
 
 const listed = texts => texts.filter(Boolean).join(", ");
 

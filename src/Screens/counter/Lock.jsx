@@ -52,9 +52,8 @@ const Lock = () => {
             {people.map(person => (
                 <Card key={person.staffId} label={person.name} onPress={() => setChosen(person)}>
                     <ListRow
-                        avatar
                         chevron
-                        icon={person.staffId ? undefined : "account-key-outline"}
+                        icon={person.staffId ? "account-outline" : "account-key-outline"}
                         hue={person.staffId ? "blue" : "purple"}
                         title={person.name}
                     />

@@ -15,7 +15,9 @@ import { useExport } from "./useExport";
 import { useScreenRows } from "./useScreenRows";
 import { useSyncSummary } from "../sync/useSyncSummary";
 
-const BOOKS = [["CloseBooks", "book-lock-outline", "purple", "money:books.title", "money:books.row"]];
+const BOOKS = [
+    ["CloseBooks", "book-lock-outline", "purple", "money:books.title", "money:books.row"],
+];
 const PIN = [["OwnPin", "dialpad", "purple", "counter:ownPin.title", "counter:ownPin.hint"]];
 
 const Settings = ({ navigation }) => {

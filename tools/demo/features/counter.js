@@ -12,7 +12,10 @@ const FLOAT = 5000;
 export const setUp = async demo => {
     for (const [role, name] of Object.entries(NAMES)) {
         const shop = demo[role];
-        await nameMember(shop, { id: shop.people.find(({ id }) => id === shop.userId).rowId, name });
+        await nameMember(shop, {
+            id: shop.people.find(({ id }) => id === shop.userId).rowId,
+            name,
+        });
     }
     demo.staff = await saveStaff(demo.owner, STAFF);
     await demo.cashier.counter.setPin(CASHIERS_PIN);
@@ -28,7 +31,10 @@ export const morning = async ({ cashier: { counter }, staff }, { daysAgo }) => {
 
 export const evening = async ({ cashier: shop }, { daysAgo }) => {
     if (daysAgo === 0 || daysAgo > DAYS_CLOSED) return;
-    const { floatBefore, flows } = await readTillPeriod(shop.db, shop, { at: shop.now(), date: shop.today() });
+    const { floatBefore, flows } = await readTillPeriod(shop.db, shop, {
+        at: shop.now(),
+        date: shop.today(),
+    });
     const counted = Math.max(0, floatBefore + cashIn(flows) - (daysAgo === 1 ? 850 : 0));
     await closeTill(shop, {
         locationId: shop.locations[0].id,

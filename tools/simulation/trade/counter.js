@@ -27,7 +27,9 @@ const scenes = new Map();
 const close = async (shop, input) => {
     const { meta } = shop.books;
     const stored = await shop.db.all("SELECT body FROM documents WHERE kind <> 'partial'");
-    const held = stored.map(bodyOf).filter(doc => prefixesOf(meta).includes(doc.deviceId) && cashOf(doc));
+    const held = stored
+        .map(bodyOf)
+        .filter(doc => prefixesOf(meta).includes(doc.deviceId) && cashOf(doc));
     const made = await closeTill(shop, input);
     const covered = held.filter(doc => madeAt(doc) > made.since && madeAt(doc) <= made.at);
     assert.deepEqual(
@@ -53,7 +55,10 @@ export const trade = (shop, { between, oneIn, any, recent, goods, locationId }) 
             }),
     ],
     [1, async () => reverseClose(shop, { id: await recent("'close'"), reason: "Miscounted" })],
-    [1, async () => nameMember(shop, { id: await any("members"), name: `Member ${between(1, 9)}` })],
+    [
+        1,
+        async () => nameMember(shop, { id: await any("members"), name: `Member ${between(1, 9)}` }),
+    ],
     [
         1,
         async () => {
