@@ -116,7 +116,7 @@ test("credit sales, a part payment of a ticked bill, the statement and a reversa
     };
     const { shop, customer, sales } = await withDebtor([100, 200], details);
     const page = await open(shop, "Customers", "Hill Kiosk");
-    await see(page, "Credit left");
+    await see(page, "Credit left $200.00");
     await look(page, "contacts page");
     await tap(page, "Record payment");
     await fill(page, "Amount", "300");

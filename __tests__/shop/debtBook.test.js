@@ -84,6 +84,7 @@ test("duplicates are found by name or either phone, until they are merged", asyn
 
     await mergeContacts(shop, { fromId: twin.id, intoId: ada.id });
     expect(await duplicates()).toBe("Joséjose");
+    expect(names(await findLookalikes(shop, { kind: "customer", name: "Zed" }))).toBe("Ada");
     expect(names(await listMergedIn(shop, ada.id))).toBe("Zed");
 });
 

@@ -1,4 +1,4 @@
-import { NAMED, columnsOf, field } from "../columns.js";
+import { NAMED, columnsOf, field, flag, ofRecord } from "../columns.js";
 import { entriesOf } from "../../../src/Rules/records/effects.js";
 
 export default (numbers, facts) => {
@@ -17,6 +17,7 @@ export default (numbers, facts) => {
             "Tax number": field("taxNumber"),
             Notes: field("notes"),
             "Credit limit": money("creditLimit"),
+            "Price level": nameAt("levelId"),
             "Terms (days)": field("termsDays"),
             Balance: contact => numbers.money(facts.balanceOf(contact.id)),
             "Merged into": field("mergedInto"),
@@ -30,14 +31,25 @@ export default (numbers, facts) => {
                 ...heading,
                 Direction: field("direction"),
                 Amount: money("amount"),
-                Method: field("method"),
-                Reference: field("reference"),
+                Method: doc => facts.methodName(doc.method),
+Reference: field("reference"),
+Advance: flag("advance"),
             },
         },
         notes: {
             source: "documents",
             kinds: ["note"],
             columns: { ...heading, Amount: money("amount"), Reason: field("reason") },
+        },
+        bill_shares: {
+            source: "documents",
+            kinds: ["payment", "writeOff", "note"],
+            parts: doc => doc.settles ?? [],
+            columns: {
+                ...ofRecord({ Id: field("id"), Number: field("number"), Kind: field("kind") }),
+                "Bill id": field("id"),
+                Amount: money("amount"),
+            },
         },
         ledger: {
             source: "documents",
@@ -50,6 +62,10 @@ export default (numbers, facts) => {
                 Number: field("number"),
                 Amount: money("amount"),
                 Due: field("due"),
+Reference: (_, doc) => doc.invoiceNumber ?? doc.reference,
+Id: field("id"),
+Reverses: field("reverses"),
+Mistake: flag("mistake"),
             },
         },
         customers: contacts("customer"),

@@ -1,6 +1,6 @@
 import { normalisePhone } from "../../Rules/contacts/phones.js";
 import { fold } from "../../Rules/search.js";
-import { CONTACT_COLUMNS, contactOf } from "./contacts.js";
+import { accountsIn, CONTACT_COLUMNS, contactOf } from "./contacts.js";
 import { pagedSql } from "../paging.js";
 
 const MOST_LOOKALIKES = 5;
@@ -9,16 +9,21 @@ const MOST_LOOKALIKES = 5;
 const PHONE = "body ->> 'phone'";
 const SECOND_PHONE = "body ->> 'phone2'";
 
-/** Other contacts of the kind, archived ones too, that have this name or one of these phones. */
+/**
+ * Other accounts of the kind, archived ones too, that have this name or one of these phones, or that
+ * hold a merged contact who has.
+ */
 export const findLookalikes = async (shop, { id, kind, name, phone, phone2 }) => {
     const phones = [phone, phone2].map(one => normalisePhone(one, shop.business.country) || null);
+    const { sql, params } = accountsIn(shop, { kind });
     const rows = await shop.db.all(
-        `SELECT ${CONTACT_COLUMNS} FROM contacts WHERE key IN (
-            SELECT key FROM contacts WHERE kind = ? AND archived IN (0, 1) AND sortName = ?
-            UNION SELECT key FROM contacts WHERE ${PHONE} IN (?, ?)
-            UNION SELECT key FROM contacts WHERE ${SECOND_PHONE} IN (?, ?))
-        AND +kind = ? AND +rootId IS NULL AND id IS NOT ? LIMIT ${MOST_LOOKALIKES}`,
-        [kind, fold((name ?? "").trim()), ...phones, ...phones, kind, id ?? null],
+        `SELECT ${CONTACT_COLUMNS} FROM (
+            SELECT DISTINCT coalesce(rootId, id) AS accountId FROM contacts WHERE key IN (
+                SELECT key FROM contacts WHERE kind = ? AND archived IN (0, 1) AND sortName = ?
+                UNION SELECT key FROM contacts WHERE ${PHONE} IN (?, ?)
+                UNION SELECT key FROM contacts WHERE ${SECOND_PHONE} IN (?, ?)))
+        CROSS JOIN contacts ON id = accountId WHERE ${sql} AND id IS NOT ? LIMIT ${MOST_LOOKALIKES}`,
+        [kind, fold((name ?? "").trim()), ...phones, ...phones, ...params, id ?? null],
     );
     return rows.map(contactOf);
 };

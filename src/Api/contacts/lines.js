@@ -98,7 +98,7 @@ const linesOf = entry => {
     const { paid, recovered } = entry;
     if (paid) return [paidDownOf(entry), { ...entry, amount: entry.amount + paid }];
     if (!recovered) return [entry];
-    const recovery = beside(entry, "recovery", recovered);
+    const recovery = { ...beside(entry, "recovery", recovered), number: null };
     return recovered > 0 ? [entry, recovery] : [recovery, entry];
 };
 

@@ -74,7 +74,6 @@ export default {
         sort: "Sort",
         sorts: { name: "Name", balance: "Largest balance", overdue: "Longest overdue" },
         allAreas: "All areas",
-        import: "Import from a file",
         allArchived: "Everyone with a balance is archived",
         showBalances: "Show them",
         noneFiltered: "Nobody here",

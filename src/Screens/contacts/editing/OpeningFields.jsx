@@ -10,6 +10,8 @@ const OpeningFields = ({ form, n, kind, name }) => {
     const { amount, side, date } = openingNames(n);
     const labelOf = key => (name ? t("form.of", { label: t(key), name }) : t(key));
     const sides = ["owes", "ahead"].map(value => ({ value, label: t(`${kind}.${value}`) }));
+    // Once the side is chosen, a minus that was typed has nothing left to say.
+    const chooseSide = value => form.set({ [side]: value, [amount]: Math.abs(form.values[amount]) });
     return (
         <>
             <AmountField
@@ -22,7 +24,7 @@ const OpeningFields = ({ form, n, kind, name }) => {
                     <ChoiceField
                         label={labelOf("form.side")}
                         options={sides}
-                        {...form.field(side)}
+                        {...form.field(side)} onChange={chooseSide}
                     />
                     <DateField
                         label={labelOf("fields.openingDate")}

@@ -17,7 +17,7 @@ import { balancesContent, balancesTable } from "../../../Paper/balances";
 import { isDate } from "../../../Rules/dates";
 import PaperButtons from "../../paper/PaperButtons";
 import { usePaper } from "../../paper/usePaper";
-import { shareFile } from "../../../Device/share";
+import { shareCsv } from "../../reports/shareCsv";
 import AgeingBar from "./AgeingBar";
 import ContactCard from "./ContactCard";
 import OwedHero from "./OwedHero";
@@ -48,10 +48,7 @@ const Ageing = ({ route }) => {
     );
     const title = t(`${kind}.balances`);
     const exporting = useAction(() =>
-        shareFile({
-            name: `${title} ${sorted.date}.csv`,
-            mimeType: "text/csv",
-            text: reportCsv(shop, balancesTable(sorted)),
+        shareCsv({ title, to: sorted.date, place: area, text: reportCsv(shop, balancesTable(sorted)),
         }),
     );
     const sorts = Object.keys(SORTS).map(value => ({ value, label: t(`list.sorts.${value}`) }));

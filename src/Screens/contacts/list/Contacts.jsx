@@ -46,7 +46,7 @@ const Contacts = ({ navigation: { navigate }, route }) => {
                 tool(`${kind}.balances`, "clock-alert-outline", "Ageing", { kind, area }),
                 sheet,
                 reminders,
-                edits && tool("list.import", "file-import-outline", "ContactImport"),
+                edits && tool("importing:fromFile", "file-import-outline", "ContactImport"),
                 edits && tool("merge.find", "account-multiple-check-outline", "Duplicates"),
             ]}
             top={

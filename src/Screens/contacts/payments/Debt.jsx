@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { debtTotal, writeDebt } from "../../../Api/contacts/debts";
+import { writeDebt } from "../../../Api/contacts/debts";
 import { getStanding } from "../../../Api/contacts/ledger";
+import { quoteAmount } from "../../../Api/selling/selling";
 import {
     AmountField,
     Button,
@@ -53,7 +54,7 @@ const DebtForm = ({ account }) => {
     });
 
     const amount = Math.max(0, form.values.amount ?? 0);
-    const total = debtTotal(shop, account, amount);
+    const { total } = quoteAmount(shop, amount, account);
     const over = total > 0 && account.creditLeft !== null ? total - account.creditLeft : 0;
     const now = balanceOf(shop, format, account);
     return (

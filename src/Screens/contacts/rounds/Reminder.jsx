@@ -33,7 +33,7 @@ const Reminder = ({ debt, onSent }) => {
         <>
             <TextField
                 multiline
-                numberOfLines={9}
+                numberOfLines={11}
                 label={t("reminder.message")}
                 hint={phoneOf(debt) ? undefined : t("reminder.noPhone")}
                 value={text}
