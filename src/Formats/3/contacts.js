@@ -7,7 +7,9 @@ const withoutRecovery = record => (record.contactId ? { ...record, noRecovery: t
 // A payment with an earlier date recorded the balance of the day on which it was entered. A day and a
 // half after its midnight in UTC, a date has ended in every time zone.
 const payment = ({ balanceBefore, ...rest }) =>
-    withoutRecovery(rest.at - Date.parse(rest.date) > 1.5 * DAY_MS ? rest : { ...rest, balanceBefore });
+    withoutRecovery(
+        rest.at - Date.parse(rest.date) > 1.5 * DAY_MS ? rest : { ...rest, balanceBefore },
+    );
 
 // An entry named its bills without amounts, and gave each as much as it could take.
 const entry = ({ bills, reverses, ...rest }) => ({

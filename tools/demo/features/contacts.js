@@ -5,19 +5,34 @@ import { addNote, recordPayment, reverse, writeOff } from "../../../src/Api/cont
 import { addDays } from "../../../src/Rules/dates.js";
 
 export const setUp = ({ owner }) =>
-    saveBusiness(owner, { howToPay: "By transfer to account 0123 4567, with your name as the reference." });
+    saveBusiness(owner, {
+        howToPay: "By transfer to account 0123 4567, with your name as the reference.",
+    });
 
 /** What happens in the debt book, by how many days ago. `on(contact)` places an entry on an account. */
 const EVENTS = {
     50: async ({ owner, customers }, on) => {
         const { area } = customers[0];
         const old = { opening: 8400, openingDate: addDays(owner.today(), -200) };
-        const gone = await saveContact(owner, { kind: "customer", name: "Old Mill Diner", area, ...old });
+        const gone = await saveContact(owner, {
+            kind: "customer",
+            name: "Old Mill Diner",
+            area,
+            ...old,
+        });
         await writeOff(owner, { ...on(gone), amount: old.opening, reason: "Closed down" });
-        await recordPayment(owner, { ...on(gone), amount: 3000, reference: "From the former owner" });
+        await recordPayment(owner, {
+            ...on(gone),
+            amount: 3000,
+            reference: "From the former owner",
+        });
     },
     20: async ({ owner, customers: [, kept] }, on) => {
-        const twin = await saveContact(owner, { kind: "customer", name: `${kept.name} (van)`, phone: kept.phone });
+        const twin = await saveContact(owner, {
+            kind: "customer",
+            name: `${kept.name} (van)`,
+            phone: kept.phone,
+        });
         await writeDebt(owner, { ...on(twin), amount: 1800, note: "Bread and milk" });
         await mergeContacts(owner, { fromId: twin.id, intoId: kept.id });
     },
@@ -34,7 +49,11 @@ const EVENTS = {
     1: async ({ owner, customers: [customer] }, on) => {
         const date = addDays(owner.today(), -1);
         await writeDebt(owner, { ...on(customer), amount: 1200, note: "Vegetables", date });
-        const typo = await recordPayment(owner, { ...on(customer), amount: 1000, method: "transfer" });
+        const typo = await recordPayment(owner, {
+            ...on(customer),
+            amount: 1000,
+            method: "transfer",
+        });
         await reverse(owner, { targetId: typo.id, reason: "Wrong customer", mistake: true });
     },
 };
@@ -50,5 +69,8 @@ export const morning = async (demo, { day, daysAgo }) => {
         const method = chance.pick(["cash", "cash", "transfer"]);
         await recordPayment(owner, { contactId: id, locationId, amount, method });
     }
-    await EVENTS[daysAgo]?.(demo, ({ id }) => ({ contactId: id, locationId: branches[0].locationId }));
+    await EVENTS[daysAgo]?.(demo, ({ id }) => ({
+        contactId: id,
+        locationId: branches[0].locationId,
+    }));
 };

@@ -11,7 +11,8 @@ const OpeningFields = ({ form, n, kind, name }) => {
     const labelOf = key => (name ? t("form.of", { label: t(key), name }) : t(key));
     const sides = ["owes", "ahead"].map(value => ({ value, label: t(`${kind}.${value}`) }));
     // Once the side is chosen, a minus that was typed has nothing left to say.
-    const chooseSide = value => form.set({ [side]: value, [amount]: Math.abs(form.values[amount]) });
+    const chooseSide = value =>
+        form.set({ [side]: value, [amount]: Math.abs(form.values[amount]) });
     return (
         <>
             <AmountField
@@ -24,7 +25,8 @@ const OpeningFields = ({ form, n, kind, name }) => {
                     <ChoiceField
                         label={labelOf("form.side")}
                         options={sides}
-                        {...form.field(side)} onChange={chooseSide}
+                        {...form.field(side)}
+                        onChange={chooseSide}
                     />
                     <DateField
                         label={labelOf("fields.openingDate")}

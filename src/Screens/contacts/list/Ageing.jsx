@@ -48,7 +48,11 @@ const Ageing = ({ route }) => {
     );
     const title = t(`${kind}.balances`);
     const exporting = useAction(() =>
-        shareCsv({ title, to: sorted.date, place: area, text: reportCsv(shop, balancesTable(sorted)),
+        shareCsv({
+            title,
+            to: sorted.date,
+            place: area,
+            text: reportCsv(shop, balancesTable(sorted)),
         }),
     );
     const sorts = Object.keys(SORTS).map(value => ({ value, label: t(`list.sorts.${value}`) }));

@@ -35,7 +35,9 @@ const ContactList = ({ kind, query, filter, area, sort, onFilter }) => {
             icon: "account-group-outline",
             title: t(`${kind}.none`),
             hint: mayImport && t(`${kind}.noneHint`),
-            action: mayImport && action("importing:fromFile", () => navigate("ContactImport", { kind })),
+            action:
+                mayImport &&
+                action("importing:fromFile", () => navigate("ContactImport", { kind })),
         };
     };
     const header = (
