@@ -25,8 +25,8 @@ export const buildApp = async (vault, settings) => {
         logger: loggerOptions(settings.logger),
         logController: new LogController({ disableRequestLogging: true }),
         bodyLimit: BODY_BYTES,
-        // Time enough to upload a full batch over a poor mobile connection.
-        requestTimeout: 5 * MINUTE,
+        // Time enough to upload the largest photo at 16 kbit/s.
+        requestTimeout: 30 * MINUTE,
         frameworkErrors: answerError,
     });
     app.decorate("vault", vault);
@@ -49,6 +49,6 @@ export const buildApp = async (vault, settings) => {
         await app.register(routes);
     }
     await addWebApp(app, settings.webDir);
-    scheduleHousekeeping(app);
+    scheduleHousekeeping(app, settings);
     return app;
 };

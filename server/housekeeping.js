@@ -1,3 +1,4 @@
+import { backUpDaily } from "./backup/daily.js";
 import { HOUR } from "./durations.js";
 import { EXPIRING_TABLES } from "./storage/tables.js";
 import { purgeDeleted } from "./team/deletion.js";
@@ -11,12 +12,23 @@ export const tidyUp = async app => {
     }
 };
 
-/** Tidies up when the server starts and every hour after. */
-export const scheduleHousekeeping = app => {
-    let running;
+/** When the server starts and every hour after, tidies up and sees to the day's backup. */
+export const scheduleHousekeeping = (app, settings) => {
+    let running = Promise.resolve();
     let timer;
-    const run = () =>
-        (running = tidyUp(app).catch(err => app.log.error({ err }, "housekeeping failed")));
+    const inTurn = (work, failure) =>
+        (running = running.then(work).catch(err => app.log.error({ err }, failure)));
+
+    const backUp = async () => {
+        const file = settings.backupDir && (await backUpDaily(app, settings));
+        if (file) app.log.info({ file }, "wrote and checked the daily backup");
+    };
+
+    const run = async () => {
+        const tidied = inTurn(() => tidyUp(app), "housekeeping failed");
+        inTurn(backUp, "the daily backup failed");
+        await tidied;
+    };
 
     app.addHook("onReady", async () => {
         await run();

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { startSession } from "../../server/signIn/sessions.js";
 import { userIdOf } from "../../server/signIn/users.js";
 import { startServer } from "../../server/start.js";
+import { PROTOCOL_HEADERS } from "../../src/Protocol/version.js";
 import { createTestStorage, POSTGRES_URL } from "./database.js";
 
 export const PASSWORD = "correct horse battery";
@@ -23,6 +24,7 @@ export const callServer = async (url, method, path, { body, as, headers } = {}) 
         method,
         body: body === undefined ? undefined : JSON.stringify(body),
         headers: {
+            ...PROTOCOL_HEADERS,
             ...(body !== undefined && { "content-type": "application/json" }),
             ...(as && { authorization: `Bearer ${as.accessToken}` }),
             ...(as?.businessId && { "x-business-id": as.businessId }),

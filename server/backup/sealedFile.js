@@ -20,7 +20,7 @@ const keyOf = masterKey => deriveKey(masterKey, "backup");
 const damaged = file =>
     new OperatorError(`${file} is cut short, damaged or not a backup. Nothing was changed.`);
 
-/** Streams `lines` into `file`, which appears under its name only once it is whole and on disk. */
+/** Streams `lines` into `file`, which appears under its name only once it is whole, on disk and checked. */
 export const writeSealedFile = async (file, masterKey, lines) => {
     const nonce = randomBytes(NONCE_BYTES);
     const cipher = createCipheriv(CIPHER, keyOf(masterKey), nonce);
@@ -35,6 +35,7 @@ export const writeSealedFile = async (file, masterKey, lines) => {
     try {
         const output = createWriteStream(draft, { mode: 0o600, flush: true });
         await pipeline(lines, createGzip({ level: 1 }), cipher, framed, output);
+        await verifySealedFile(draft, masterKey);
         await rename(draft, file);
     } finally {
         await rm(draft, { force: true });

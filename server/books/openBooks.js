@@ -1,44 +1,42 @@
-import { codesOf } from "../../src/Rules/products/codes.js";
 import { dayOf } from "../../src/Rules/dates.js";
 import { newId } from "../../src/Rules/ids.js";
-import { editDocument } from "../../src/Rules/records/saving.js";
+import { codesOf } from "../../src/Rules/products/codes.js";
 import {
     applyEdit,
     derivedEdit,
     effectiveStamp,
     standInFor,
 } from "../../src/Rules/records/edits.js";
+import { runOperation } from "../../src/Rules/records/operations.js";
 import { ROWS } from "../../src/Rules/records/registry.js";
+import { editDocument } from "../../src/Rules/records/saving.js";
+import { holdsAmounts } from "../../src/Rules/sync/currency.js";
 import { prepared } from "../storage/prepared.js";
-import { openCosting } from "./costing.js";
 import { openRecords } from "./sealedRecords.js";
 
 const codeKeysOf = product => (product ? codesOf(product).map(({ key }) => key) : []);
 
-const createBooks = (records, costing, businessId, time) => {
+const createBooks = (records, { businessId, time, hadAmounts }) => {
     const now = time.now();
+    let hasAmounts = hadAmounts;
     const row = async (kind, id) => (await records.findRows(kind, [id]))[0];
 
-    const putProduct = async (current, next, edit) => {
-        // Goods can be received before their product arrives; the cost they set then stands.
-        const [received] = current ? [] : await costing.costsAt([next.id], Infinity);
-        const product = { ...next, cost: received ?? next.cost };
-        if (product.cost !== current?.cost) await costing.setCost(next.id, product.cost, edit.at);
-        await records.moveCodes(product.id, codeKeysOf(current), codeKeysOf(product));
-        records.putRow("product", product);
+    const putRow = async (kind, next) => {
+        const current = await row(kind, next.id);
+        if (kind === "product") {
+            await records.moveCodes(next.id, codeKeysOf(current), codeKeysOf(next));
+        }
+        if (current?.photoId && current.photoId !== next.photoId) {
+            records.dropPhoto(current.photoId, kind);
+        }
+        records.putRow(kind, next);
+        return next;
     };
 
     const putEdit = async edit => {
         const current = await row(edit.kind, edit.id);
-        const at = Math.min(edit.at, now);
-        if (edit.derived && !current) return costing.setCost(edit.id, edit.patch.cost, at);
-        const next = applyEdit(
-            current,
-            { ...edit, at: effectiveStamp(current, { ...edit, at }) },
-            ROWS[edit.kind].defaults,
-        );
-        if (edit.kind === "product") return putProduct(current, next, { ...edit, at });
-        return records.putRow(edit.kind, next);
+        const at = effectiveStamp(current, { ...edit, at: Math.min(edit.at, time.now()) });
+        return putRow(edit.kind, applyEdit(current, { ...edit, at }, ROWS[edit.kind].defaults));
     };
 
     return {
@@ -46,12 +44,11 @@ const createBooks = (records, costing, businessId, time) => {
         isServer: true,
         now,
         hear: time.hear,
+        runOperation,
         row,
         rows: records.allRows,
         activeCount: records.activeCount,
         linked: records.linked,
-        costsAt: costing.costsAt,
-        valuations: costing.valuations,
         document: async id => (await records.findDocuments([id]))[0],
         rowsById: async (kind, ids) => (await records.findRows(kind, ids)).filter(Boolean),
         codeOwners: records.codeOwners,
@@ -59,42 +56,30 @@ const createBooks = (records, costing, businessId, time) => {
             const id = (await records.codeOwners([key])).get(key)?.[0];
             return id && id !== exceptId ? row("product", id) : null;
         },
-        async hasAmounts() {
-            for await (const { doc } of records.documentsAfter(0)) {
-                if (!["business", "location", "member", "category"].includes(doc.entity))
-                    return true;
-            }
-            return false;
-        },
+        hasAmounts: async () => hasAmounts,
 
         records,
+        putRow,
 
-        /** Writes what an operation returned. */
+        /** Writes what an operation returned. A document that is stored already stays as it is. */
         async write({ documents, edits }) {
             const known = await records.findDocuments(documents.map(doc => doc.id));
-            for (const doc of documents.filter((_, n) => !known[n])) {
-                records.appendDocument(doc);
-                if (doc.kind === "sale") await costing.noteUncosted(doc);
-            }
+            const fresh = new Map(documents.filter((_, n) => !known[n]).map(doc => [doc.id, doc]));
+            for (const doc of fresh.values()) records.appendDocument(doc);
             for (const edit of edits) await putEdit(edit);
-            const [first] = documents;
-            if (first.contactId && first.party && !(await row("contact", first.contactId))) {
-                await putEdit(standInFor(first));
+            for (const doc of fresh.values()) {
+                hasAmounts ||= holdsAmounts(doc);
+                const lacksContact = doc.contactId && doc.party && !(await row("contact", doc.contactId));
+                if (lacksContact) await putEdit(standInFor(doc));
             }
         },
 
         /** Creates or edits a row on the server's own authority, and logs it for Activity. */
-        async change({ userId, kind, id, patch }) {
+        async change({ userId, kind, id, patch, at = now }) {
             const current = await row(kind, id);
             // The salt keeps the ids of imported contacts from giving their names away.
             const own = kind === "business" && !current ? { salt: newId() } : {};
-            const edit = derivedEdit(kind, id, { ...patch, ...own }, now);
-            const next = applyEdit(
-                current,
-                { ...edit, at: effectiveStamp(current, edit) },
-                ROWS[kind].defaults,
-            );
-            records.putRow(kind, next);
+            const next = await putEdit(derivedEdit(kind, id, { ...patch, ...own }, at));
             const { timeZone } = await row("business", businessId);
             const stamp = { at: now, date: dayOf(now, timeZone) };
             const logged = { kind, row: next, current, patch, isNew: !current };
@@ -108,11 +93,11 @@ const counterRow = (trx, businessId) => trx.updateTable("businesses").where("id"
 const lockCounters = prepared((trx, businessId) =>
     counterRow(trx, businessId)
         .set(eb => ({ version: eb.ref("version") }))
-        .returning(["version", "foldedVersion"]),
+        .returning(["version", "hasAmounts"]),
 );
 
-const saveCounters = prepared((trx, businessId, version, foldedVersion) =>
-    counterRow(trx, businessId).set({ version, foldedVersion }),
+const saveCounters = prepared((trx, businessId, version, hasAmounts) =>
+    counterRow(trx, businessId).set({ version, hasAmounts }),
 );
 
 /**
@@ -120,17 +105,14 @@ const saveCounters = prepared((trx, businessId, version, foldedVersion) =>
  * commit, so versions become visible in order and a pull can never skip one.
  */
 export const changeBooks = async (vault, trx, businessId, work) => {
-    const [{ version, foldedVersion }] = await lockCounters(trx, businessId);
-    const records = openRecords({
-        trx,
-        keys: await vault.keysFor(businessId),
-        businessId,
-        version,
-    });
-    const costing = openCosting(records, foldedVersion);
-    const result = await work(createBooks(records, costing, businessId, vault.timeOf(businessId)));
+    const [{ version, hasAmounts }] = await lockCounters(trx, businessId);
+    const keys = await vault.keysFor(businessId);
+    const records = openRecords({ trx, keys, businessId, version });
+    const time = vault.timeOf(businessId);
+    const books = createBooks(records, { businessId, time, hadAmounts: hasAmounts === 1 });
+    const result = await work(books);
     await records.save();
-    await saveCounters(trx, businessId, records.version, costing.foldedVersion);
+    await saveCounters(trx, businessId, records.version, Number(await books.hasAmounts()));
     return result;
 };
 

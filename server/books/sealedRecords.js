@@ -13,9 +13,6 @@ export const inChunks = async (items, work) => {
     }
 };
 
-/** Rows of this kind are the server's own working figures. They have version 0, so no pull sees them. */
-export const COSTING = "costing";
-
 const isActive = row => Boolean(row) && !row.archived;
 
 const among = (trx, table, businessId, ids) =>
@@ -50,7 +47,7 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
     const documents = new Map();
     const codes = new Map();
     const activeChange = new Map();
-    const changed = { rows: new Map(), codes: new Map(), replaced: [], documents: [], links: [] };
+    const changed = { rows: new Map(), codes: new Map(), photos: [], documents: [], links: [] };
 
     const from = table => trx.selectFrom(table).where("businessId", "=", businessId);
     const open = ({ sealed }) => JSON.parse(keys.unseal(sealed));
@@ -83,14 +80,11 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
                 .execute(),
         );
 
-    const hold = doc => {
-        documents.set(doc.id, doc);
-        changed.documents.push({ doc, version: ++records.version });
-    };
-
     const records = {
         version,
         bytesHeld: 0,
+        /** The new documents, as `{ doc, text }`. */
+        appended: changed.documents,
 
         findRows: (kind, ids) =>
             load(rowsOf(kind), ids, chunk => rowsAmong(trx, businessId, kind, chunk)),
@@ -120,8 +114,7 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
             const change = Number(isActive(row)) - Number(isActive(rowsOf(kind).get(row.id)));
             activeChange.set(kind, (activeChange.get(kind) ?? 0) + change);
             rowsOf(kind).set(row.id, row);
-            const rowVersion = kind === COSTING ? 0 : ++records.version;
-            changed.rows.set(`${kind} ${row.id}`, { kind, row, version: rowVersion });
+            changed.rows.set(`${kind} ${row.id}`, { kind, row, version: ++records.version });
         },
 
         findDocuments: ids => load(documents, ids, chunk => documentsAmong(trx, businessId, chunk)),
@@ -137,39 +130,15 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
             return stored;
         },
 
-        /** Documents after a version, in order, the unsaved ones included. */
-        async *documentsAfter(after, { since = 0 } = {}) {
-            let position = after;
-            while (position < version) {
-                const page = await from("documents")
-                    .select(["id", "version", "sealed"])
-                    .where("version", ">", position)
-                    .where("at", ">=", since)
-                    .orderBy("version")
-                    .limit(CHUNK)
-                    .execute();
-                for (const stored of page) {
-                    if (changed.replaced.includes(stored.id)) continue;
-                    yield { version: stored.version, doc: open(stored) };
-                }
-                position = page.length === CHUNK ? page.at(-1).version : version;
-            }
-            yield* changed.documents.filter(held => held.version > after && held.doc.at >= since);
-        },
-
         appendDocument(doc) {
-            hold(doc);
+            changed.documents.push({ doc, text: JSON.stringify(doc), version: ++records.version });
             for (const targetId of linksOf(doc)) {
                 changed.links.push({ businessId, targetId, documentId: doc.id });
             }
         },
 
-        /** Gives a document a new version, so that devices pull it again. */
-        replaceDocument(doc) {
-            changed.replaced.push(doc.id);
-            changed.documents = changed.documents.filter(held => held.doc.id !== doc.id);
-            hold(doc);
-        },
+        /** A row's photo goes when the row takes another. */
+        dropPhoto: (id, owner) => changed.photos.push({ businessId, id, owner }),
 
         async linked(targetId) {
             const stored = await from("links")
@@ -205,16 +174,13 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
         },
 
         async save() {
-            await remove("documents", "id", changed.replaced);
             await inChunks(changed.documents, chunk => {
-                const tuples = chunk.map(({ doc, version: own }) => [
-                    own,
-                    doc.id,
-                    doc.at,
-                    seal(doc),
-                ]);
+                const tuples = chunk.map(({ doc, text, version: own }) => [own, doc.id, doc.at, keys.seal(text)]);
                 return insertDocuments(trx, businessId, tuples);
             });
+            for (const photo of changed.photos) {
+                await trx.deleteFrom("photos").where(eb => eb.and(photo)).execute();
+            }
             await insert("links", changed.links);
             await insert(
                 "rows",

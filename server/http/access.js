@@ -8,15 +8,16 @@ const membershipsOfSession = prepared((db, sessionId) =>
     db
         .selectFrom("sessions")
         .leftJoin("memberships", "memberships.userId", "sessions.userId")
-        .select(["businessId", "role", "locationIds", "status"])
+        .select(["memberships.id", "businessId", "role", "locationIds", "status"])
         .where("sessions.id", "=", sessionId),
 );
 
-const chooseMembership = (memberships, businessId) => {
+const chooseMembership = (memberships, businessId, takesRemoved) => {
     const candidates = memberships.filter(row => !businessId || row.businessId === businessId);
     const active = candidates.filter(row => row.status === "active");
     if (active.length === 1) return active[0];
     if (active.length > 1) throw new Refusal("businessNotChosen");
+    if (takesRemoved && businessId && candidates[0]?.status === "removed") return candidates[0];
     const deleted = candidates.some(row => row.status === "deleted");
     throw new Refusal(deleted ? "businessDeleted" : "notAMember");
 };
@@ -46,14 +47,18 @@ export const addAccessControl = async app => {
         if (!request.session) throw signedOut();
     });
 
-    app.decorate("requireMember", async request => {
+    const findMember = takesRemoved => async request => {
         const { sessionId, userId } = claimsOf(request);
         const memberships = await membershipsOfSession(db, sessionId);
         if (memberships.length === 0) throw signedOut();
-        const chosen = chooseMembership(memberships, request.headers["x-business-id"]);
-        const { businessId, role, locationIds } = chosen;
-        request.member = { userId, businessId, role, locationIds: JSON.parse(locationIds) };
-    });
+        const { id, businessId, role, locationIds, status } = chooseMembership(memberships, request.headers["x-business-id"], takesRemoved);
+        request.member = { id, userId, businessId, role, locationIds: JSON.parse(locationIds), isRemoved: status === "removed" };
+    };
+
+    app.decorate("requireMember", findMember(false));
+
+    /** Also lets in a member who has been removed, whose device still has to hand in its work. */
+    app.decorate("requireAnyMember", findMember(true));
 
     app.decorate("requireOwner", [
         app.requireMember,

@@ -1,3 +1,4 @@
+import { gunzip } from "node:zlib";
 import { parse } from "../../src/Rules/fields.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 
@@ -26,17 +27,29 @@ const nestsTooDeep = bytes => {
     return false;
 };
 
-/** Bodies are JSON or empty, and a route's `schema` holds valibot schemas. */
+/** A compressed body may inflate to its route's limit, and no further. */
+const inflate = ({ headers, routeOptions }, bytes, done) => {
+    if (headers["content-encoding"] !== "gzip") return done(null, bytes);
+    gunzip(bytes, { maxOutputLength: routeOptions.bodyLimit }, (error, inflated) => {
+        const isTooLarge = error?.code === "ERR_BUFFER_TOO_LARGE";
+        done(error && new Refusal(isTooLarge ? "requestTooLarge" : "malformedRequest"), inflated);
+    });
+};
+
+/** Bodies are JSON, gzipped JSON or empty, and a route's `schema` holds valibot schemas. */
 export const addBodyRules = app => {
     const parseJson = app.getDefaultJsonParser("remove", "remove");
     const asBytes = { parseAs: "buffer" };
 
     app.removeAllContentTypeParsers();
-    app.addContentTypeParser("application/json", asBytes, (request, bytes, done) => {
-        if (bytes.length === 0) done(null, {});
-        else if (nestsTooDeep(bytes)) done(new Refusal("malformedRequest"));
-        else parseJson(request, bytes.toString("utf8"), done);
-    });
+    app.addContentTypeParser("application/json", asBytes, (request, sent, done) =>
+        inflate(request, sent, (error, bytes) => {
+            if (error) done(error);
+            else if (bytes.length === 0) done(null, {});
+            else if (nestsTooDeep(bytes)) done(new Refusal("malformedRequest"));
+            else parseJson(request, bytes.toString("utf8"), done);
+        }),
+    );
     app.addContentTypeParser("*", asBytes, (_request, bytes, done) => {
         done(bytes.length === 0 ? null : new Refusal("notJson"), {});
     });

@@ -1,13 +1,13 @@
 import { sql } from "kysely";
 import { OperatorError } from "../OperatorError.js";
 import { wrongKeyError } from "./masterKey.js";
-import { MIGRATIONS } from "./migrations.js";
+import { MIGRATIONS } from "./migrations/index.js";
 import { readSetting, writeSetting } from "./settings.js";
 
 const MIGRATION_LOCK = 0x73686f70;
 
 /** Checks the key, then brings the tables up to date. One transaction, one process at a time. */
-export const migrate = (db, { dialect, fingerprint }) =>
+export const migrate = (db, { dialect, fingerprint, keysFor }) =>
     db.transaction().execute(async trx => {
         if (dialect === "postgres") {
             await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
@@ -29,6 +29,9 @@ export const migrate = (db, { dialect, fingerprint }) =>
         }
         if (version === MIGRATIONS.length) return;
 
-        for (const migration of MIGRATIONS.slice(version)) await migration(trx, dialect);
+        for (const migration of MIGRATIONS.slice(version)) {
+            await migration.alter(trx, dialect);
+            await migration.convert?.(trx, keysFor);
+        }
         await writeSetting(trx, "formatVersion", String(MIGRATIONS.length));
     });

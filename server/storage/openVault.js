@@ -4,7 +4,6 @@ import { createMasterKey, findMasterKey, newMasterKey, requireMasterKey } from "
 import { migrate } from "./migrate.js";
 import { postgresBackend } from "./postgres.js";
 import { createKeys, deriveKey, fingerprintOf } from "./sealing.js";
-import { readSetting } from "./settings.js";
 import { sharedCommits } from "./sharedCommits.js";
 import { sqliteBackend } from "./sqlite.js";
 
@@ -28,18 +27,19 @@ export const openVault = async settings => {
     const backend = backendOf(settings);
     const { dialect } = backend;
     const masterKey = await obtainMasterKey(settings, backend);
-    const { db, aside } = backend.open(masterKey);
-    try {
-        await migrate(db, { dialect, fingerprint: fingerprintOf(masterKey) });
-    } catch (error) {
-        await db.destroy();
-        throw error;
-    }
-
     const businessKeys = new LRUCache({
         max: 10_000,
         memoMethod: businessId => createKeys(masterKey, `business ${businessId}`),
     });
+    const keysFor = async businessId => businessKeys.memo(businessId);
+
+    const { db, aside } = backend.open(masterKey);
+    try {
+        await migrate(db, { dialect, fingerprint: fingerprintOf(masterKey), keysFor });
+    } catch (error) {
+        await db.destroy();
+        throw error;
+    }
 
     const transaction = work => db.transaction().execute(work);
 
@@ -48,7 +48,7 @@ export const openVault = async settings => {
         dialect,
         accountKeys: createKeys(masterKey, "accounts"),
         tokenSecret: deriveKey(masterKey, "tokens"),
-        keysFor: async businessId => businessKeys.memo(businessId),
+        keysFor,
         timeOf: businessTime(settings.clock),
         transaction,
         /** For the writes that come in crowds. PostgreSQL shares its flushes by itself. */
@@ -57,8 +57,6 @@ export const openVault = async settings => {
         snapshot: work => snapshotOn(db, work),
         /** The same on a connection of its own, which holds up no request and leaves the cache alone. */
         longSnapshot: work => aside(reader => snapshotOn(reader, work)),
-        /** Never cached, because another process may restore a backup at any time. */
-        epoch: async (trx = db) => (await readSetting(trx, "epoch")) ?? "",
         close: () => db.destroy(),
     };
 };

@@ -17,7 +17,7 @@ export const LASTING_TABLES = {
 };
 
 /** Rows with an `expiresAt`. No backup holds them, so a restore signs everyone out. */
-export const EXPIRING_TABLES = ["sessions", "signInLinks", "attempts"];
+export const EXPIRING_TABLES = ["sessions", "signInLinks", "attempts", "moveCodes"];
 
 export const emptyAllTables = async trx => {
     for (const table of [...Object.keys(LASTING_TABLES), ...EXPIRING_TABLES]) {

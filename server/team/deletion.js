@@ -8,11 +8,10 @@ const PURGE_DELAY = DAY;
  * Closes a business at once. Each membership stays as a marker that outlives the purge, so that
  * a device which has been away for months still learns to wipe its copy.
  */
-export const requestDeletion = ({ vault, clock }, businessId) =>
-    vault.transaction(async trx => {
+export const closeBusiness = async (trx, businessId, now) => {
         await trx
             .updateTable("businesses")
-            .set({ deletionRequestedAt: clock() })
+            .set({ deletionRequestedAt: now })
             .where("id", "=", businessId)
             .execute();
 
@@ -34,7 +33,10 @@ export const requestDeletion = ({ vault, clock }, businessId) =>
             .set({ inviteeId: null, tokenHash: null, expiresAt: null })
             .where("businessId", "=", businessId)
             .execute();
-    });
+    };
+
+export const requestDeletion = ({ vault, clock }, businessId) =>
+    vault.transaction(trx => closeBusiness(trx, businessId, clock()));
 
 export const deletedBusinessIdsOf = async (db, userId) => {
     const markers = await db
@@ -60,7 +62,7 @@ export const purgeDeleted = async ({ vault, clock }) => {
                 .where("id", "=", id)
                 .where("deletionRequestedAt", "is not", null)
                 .executeTakeFirst();
-            // Another process has purged it, or a restore has brought it back.
+            // Another process has purged it.
             if (numDeletedRows === 0n) return;
             for (const table of Object.keys(BUSINESS_TABLES)) {
                 await trx.deleteFrom(table).where("businessId", "=", id).execute();

@@ -17,7 +17,7 @@ export const changeTeam = (vault, trx, { businessId, userId }, work) =>
                 .where(eb => eb.and({ businessId, ...filter }))
                 .executeTakeFirst();
 
-        const save = async (id, patch, invite = {}) => {
+        const save = async (id, patch, invite = {}, at = undefined) => {
             const member = { ...(await books.row("member", id)), ...patch };
             const values = {
                 ...Object.fromEntries(COLUMNS.map(column => [column, member[column]])),
@@ -29,7 +29,7 @@ export const changeTeam = (vault, trx, { businessId, userId }, work) =>
                 .values({ businessId, id, ...values })
                 .onConflict(conflict => conflict.columns(["businessId", "id"]).doUpdateSet(values))
                 .execute();
-            await books.change({ userId, kind: "member", id, patch });
+            await books.change({ userId, kind: "member", id, patch, at });
         };
 
         return work({ books, find, save });

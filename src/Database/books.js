@@ -7,7 +7,7 @@ import { countItems } from "./outbox.js";
 import { rebuildCaches } from "./rebuild.js";
 import { allRows } from "./rows.js";
 import { oldestFirst } from "../Rules/business/plans.js";
-import { newId } from "../Rules/ids.js";
+import { insist } from "../Rules/Refusal.js";
 
 const SETUP_KINDS = ["business", "location", "member", "staff"];
 
@@ -39,6 +39,7 @@ export const openBooks = async (driver, emit) => {
         let after;
         let events;
         const run = async tx => {
+            insist(!(isLocal && books.meta.isRemoved), "notAMember");
             const change = {
                 tx,
                 isLocal,
@@ -56,7 +57,9 @@ export const openBooks = async (driver, emit) => {
             await writeMeta(tx, Object.fromEntries(altered));
             const setup = SETUP_KINDS.some(kind => kinds.has(kind)) ? await readSetup(tx) : {};
             const alerts = [];
-            if (books.meta.historyReady && meta.historyReady) {
+            // History that is being filled in passes through levels that nobody need hear of.
+            const isRefill = !isLocal && (books.meta.isRefilling || meta.isRefilling);
+            if (books.meta.historyReady && !isRefill) {
                 for (const { events: of } of CACHES) if (of) alerts.push(...(await of(change)));
             }
             after = { meta, counts, ...setup };
@@ -79,7 +82,5 @@ export const openBooks = async (driver, emit) => {
             return rebuildCaches(change);
         });
     }
-    // A cursor kept outside this file is good only for the generation that it was made with.
-    if (!books.meta.generation) await books.change(({ meta }) => (meta.generation = newId()));
     return books;
 };

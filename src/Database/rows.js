@@ -27,6 +27,13 @@ const layOver = (base, edits) =>
         return applyEdit(row, { ...edit, at: Math.max(edit.at, row.updatedAt) });
     }, base);
 
+/** A server that has gone back in time may have only a stand-in for a row that this device holds. */
+const newerCopy = (heldText, pulled) => {
+    if (pulled !== undefined && !pulled?.standIn) return pulled;
+    const held = JSON.parse(heldText);
+    return pulled && (!held || held.standIn) ? pulled : held;
+};
+
 const reindex = async (tx, kind, changes) => {
     const { table, index } = KINDS[kind];
     const altered = changes.filter(({ old, columns }) => old?.search !== columns?.search);
@@ -57,7 +64,7 @@ const refreshRows = async (change, kind, ids, pulled = new Map()) => {
 
     const changes = [...ids].map(id => {
         const old = olds.get(id);
-        const base = pulled.has(id) ? pulled.get(id) : JSON.parse(old?.base ?? old?.body ?? null);
+        const base = newerCopy(old?.base ?? old?.body ?? null, pulled.get(id));
         const row = layOver(base, edits.get(id)?.map(bodyOf) ?? []);
         const columns = row && {
             id,

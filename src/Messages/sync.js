@@ -1,6 +1,13 @@
 export default {
+    409: {
+        staleCursor: "The server's data or your access has changed. Sync again.",
+        handedIn: "This device has already handed in its work.",
+        businessKnown: "This server already has this shop, or it was deleted here.",
+    },
     422: {
         unknownOperation: "The server does not know this action. It may need an update.",
+        badMoveCode: "That code is wrong, used or expired. Ask the server's operator for another.",
+        notWhole: "This device does not hold the whole shop yet.",
         offline: "No connection",
         serverFault: "The server could not answer. Try again in a moment.",
         newerData: "This shop's data was saved by a newer version of the app. Update the app.",

@@ -1,20 +1,25 @@
 import { emptyLog } from "../Database/journal.js";
+import { recordFailure } from "../Database/outbox.js";
+import { dropUnusedPhotos } from "../Database/sync/photos.js";
+import { DAY_MS } from "../Rules/dates.js";
+import { newId } from "../Rules/ids.js";
+import { heardVersion, openChannel } from "./channel.js";
+import { exchange } from "./exchange.js";
 import { sendPhotos } from "./photos.js";
-import { pull } from "./pull.js";
-import { push } from "./push.js";
+import { openWitness } from "./witness.js";
 
-const AFTER_WRITE_MS = 400;
-const INTERVAL_MS = 30_000;
 const LULL_MS = 20_000;
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 120_000;
 
-const ACCESS = { notAMember: "removed", businessDeleted: "deleted" };
+// Each wait is twice the last, from the first to the longest.
+const IDLE = { firstMs: 30_000, longestMs: 180_000 };
+const RETRY = { firstMs: 2000, longestMs: 120_000 };
 
-const claimPrefix = async ({ books, request }) => {
-    const { prefix } = await request({ method: "post", url: "/sync/device", data: {} });
-    await books.change(({ meta }) => (meta.prefix = prefix));
-};
+const backOff = ({ firstMs, longestMs }, times) => Math.min(longestMs, firstMs * 2 ** times);
+
+/** How long a device waits after so many syncs in a row that found nothing new. */
+export const idleWaitMs = times => backOff(IDLE, times);
+
+const ACCESS = { notAMember: "unknown", businessDeleted: "deleted" };
 
 /** Keeps one device and the server in step. Failures are retried for ever, with backoff. */
 export const createSync = ({ books, request, storage, cursorKey, clock, time, emit }) => {
@@ -32,60 +37,76 @@ export const createSync = ({ books, request, storage, cursorKey, clock, time, em
     let queued = null;
     let timer = null;
     let started = false;
-    let failures = 0;
-    let lastWriteAt = clock();
+    let isSendingPhotos = false;
+    let [failures, idleRuns] = [0, 0];
+    let [lastWriteAt, lastSweepAt] = [clock(), -Infinity];
 
     const report = update => {
         state = { ...state, ...update };
         emit({ type: "status", status: sync.status });
     };
-    const channel = { books, request, storage, cursorKey, time, report };
-
-    const exchange = async () => {
-        if (!books.meta.prefix) await claimPrefix(channel);
-        let serverNow = null;
-        while (serverNow === null) {
-            const { accepted, waiting } = await push(channel);
-            // What an item waited for may have been later in the same queue.
-            if (accepted > 0 && waiting > 0) continue;
-            serverNow = await pull(channel);
-            if (serverNow === null) continue;
-            const { pending } = books.counts;
-            for (const work of followUps) await work();
-            if (books.counts.pending > pending) serverNow = null;
-        }
-        const lastSyncedAt = clock();
-        await storage.setItem(syncedKey, String(lastSyncedAt));
-        report({ lastSyncedAt });
-        await sendPhotos(channel);
-    };
+    const channel = openChannel({ books, request, time, report });
+    const witness = openWitness({ books, storage, cursorKey });
 
     const schedule = delay => {
         clearTimeout(timer);
         if (started) timer = setTimeout(sync.run, delay);
     };
 
+    const fail = error => {
+        const access = ACCESS[error.code] ?? state.access;
+        report({ offline: error.code === "offline", lastError: error, access });
+        schedule(backOff(RETRY, failures++) * (0.5 + Math.random() / 2));
+    };
+
     const runOnce = async () => {
         queued = null;
         report({ syncing: true });
+        const before = heardVersion(books.meta);
         try {
-            await exchange();
-            failures = 0;
-            report({ syncing: false, offline: false, lastError: null, access: "ok" });
-            schedule(INTERVAL_MS);
+            await exchange(channel, followUps).finally(witness.update);
+            const lastSyncedAt = clock();
+            await storage.setItem(syncedKey, String(lastSyncedAt));
+            [failures, idleRuns] = [0, heardVersion(books.meta) === before ? idleRuns + 1 : 0];
+            const well = { offline: false, lastError: null, access: "ok", progress: null };
+            report({ ...well, syncing: false, lastSyncedAt });
+            schedule(idleWaitMs(idleRuns));
         } catch (error) {
-            const access = ACCESS[error.code] ?? state.access;
-            report({ syncing: false, offline: error.code === "offline", lastError: error, access });
-            const wait = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
-            schedule(wait * (0.5 + Math.random() / 2));
+            // On a full disk these fail too, and nothing is lost by that.
+            await recordFailure(books.db, error).catch(() => {});
+            state = { ...state, syncing: false };
+            fail(error);
         }
-        // If this fails, as on a full disk, the log keeps its pages and nothing is lost.
         if (clock() - lastWriteAt > LULL_MS) await emptyLog(books.db).catch(() => {});
+    };
+
+    /** Photos travel outside the syncs' turns, so that no sale waits for one. */
+    const tendPhotos = async () => {
+        if (isSendingPhotos || state.lastError || books.meta.isRemoved) return;
+        isSendingPhotos = true;
+        try {
+            await sendPhotos(channel, () => state.syncing);
+            if (Math.abs(clock() - lastSweepAt) < DAY_MS) return;
+            lastSweepAt = clock();
+            await dropUnusedPhotos(books.db, newId(time.read() - DAY_MS));
+        } catch (error) {
+            fail(error);
+        } finally {
+            isSendingPhotos = false;
+        }
     };
 
     const sync = {
         get status() {
-            return { ...state, ...books.counts, wrongClock: time.isWrong() };
+            const { isRemoved, isHandedIn = false, wentBack = false } = books.meta;
+            return {
+                ...state,
+                ...books.counts,
+                ...(isRemoved && state.access !== "deleted" && { access: "removed" }),
+                handedIn: isHandedIn,
+                wentBack,
+                wrongClock: time.isWrong(),
+            };
         },
 
         /** Runs `work` while no sync is under way. */
@@ -96,7 +117,7 @@ export const createSync = ({ books, request, storage, cursorKey, clock, time, em
         },
 
         /** Pushes, then pulls. It never throws: `status.lastError` tells how it went. */
-        run: () => (queued ??= sync.exclusively(runOnce)),
+        run: () => (queued ??= sync.exclusively(runOnce).then(tendPhotos)),
 
         /** Runs `work` whenever this device has all that the server has. What it writes goes in the same sync. */
         whenSynced: work => void followUps.push(work),
@@ -111,20 +132,19 @@ export const createSync = ({ books, request, storage, cursorKey, clock, time, em
             clearTimeout(timer);
         },
 
-        /** A write goes out soon, unless the last try failed: then it waits for the retry. */
+        /** A write goes out at once and waits for no timer, since the screen may lock at any moment. */
         afterWrite() {
             lastWriteAt = clock();
+            channel.noteWrite();
+            witness.update();
             report();
-            if (failures > 0) return;
-            if (started && state.syncing) sync.run();
-            else schedule(AFTER_WRITE_MS);
+            if (started) sync.run();
         },
 
         async load() {
-            state.lastSyncedAt = Number(await storage.getItem(syncedKey)) || null;
+            const [syncedAt] = await Promise.all([storage.getItem(syncedKey), witness.check()]);
+            state.lastSyncedAt = Number(syncedAt) || null;
         },
-
-        forget: () => Promise.all([storage.removeItem(cursorKey), storage.removeItem(syncedKey)]),
 
         channel,
     };

@@ -1,9 +1,13 @@
 import axios from "axios";
-import { PULL_PAGE } from "../Rules/limits.js";
+import { readCursor, versionOf, writeRuns } from "../Protocol/cursor.js";
 import { readPage } from "../Protocol/pullPage.js";
+import { PULL_PAGE } from "../Rules/limits.js";
 import { insist } from "../Rules/Refusal.js";
 
 const SOON_MS = 100;
+
+/** The smallest page cannot shrink, so it gets the time that one huge record needs on a poor link. */
+const SMALLEST_PAGE_MS = 600_000;
 
 const sleep = ms => new Promise(resolve => setTimeout(resolve, ms));
 
@@ -13,24 +17,28 @@ const transformResponse = [
 ];
 
 /** A failure shrinks the next page, in case a slow link cannot carry so much in time. */
-const fetchPage = async (channel, since) => {
-    const limit = channel.pageRecords ?? PULL_PAGE.most;
+const fetchPage = async (channel, after) => {
+    const limit = channel.pageRecords;
     channel.pageRecords = Math.max(PULL_PAGE.fewest, Math.ceil(limit / 4));
-    const page = await channel.time.timing(() =>
-        channel.request({
-            url: "/sync/pull",
-            params: { since, limit },
-            transformResponse,
-        }),
-    );
+    const page = await channel.ask({
+        url: "/sync/pull",
+        params: {
+            since: channel.since(after),
+            skip: writeRuns(channel.skip),
+            limit: limit < PULL_PAGE.most ? limit : undefined,
+        },
+        ...(limit === PULL_PAGE.fewest && { timeout: SMALLEST_PAGE_MS }),
+        transformResponse,
+    });
     insist(page, "serverFault");
     channel.pageRecords = Math.min(2 * limit, PULL_PAGE.most);
-    return page;
+    const reached = readCursor(page.cursor);
+    return { ...page, reached, version: versionOf(reached.mark) };
 };
 
-/** The pages after a cursor, a few records at a time. The next page travels while this one is read. */
-export const openPages = async (channel, cursor) => {
-    let coming = fetchPage(channel, cursor);
+/** The pages after the file's cursor, a few records at a time. The next travels while this one is read. */
+export const openPages = async channel => {
+    let coming = fetchPage(channel);
     let taken;
 
     const pages = {
@@ -48,20 +56,17 @@ export const openPages = async (channel, cursor) => {
             };
         },
 
-        /** Whether the next page is here, or nearly, and is of the same epoch and scope. */
-        async followsSoon() {
-            const next = await Promise.race([coming.catch(() => null), sleep(SOON_MS)]);
-            return next?.epoch === pages.current.epoch && next.scope === pages.current.scope;
-        },
+        /** Whether the next page is here, or nearly. */
+        followsSoon: () => Promise.race([coming.catch(() => null), sleep(SOON_MS)]),
 
         async turn() {
             [pages.current, taken] = [await coming, 0];
             if (!pages.current.more) return;
-            coming = fetchPage(channel, pages.current.cursor);
+            coming = fetchPage(channel, pages.current.reached);
             // Its failure is met at the next turn.
             coming.catch(() => {});
             // Lets the request leave.
-            await sleep(0);
+            await channel.unlessWrite(sleep(0));
         },
     };
     await pages.turn();

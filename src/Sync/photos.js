@@ -1,13 +1,21 @@
-/** Photos go after the books, one at a time, so that they never hold up a sale. */
-export const sendPhotos = async ({ books, request }) => {
-    for (const { id } of await books.db.all("SELECT id FROM photos WHERE unsent = 1")) {
-        const data = await books.db.get("SELECT data, owner FROM photos WHERE id = ?", [id]);
-        try {
-            await request({ method: "put", url: `/photos/${id}`, data });
-        } catch (error) {
-            // One that the server will never take stays on this device only.
-            if (!error.reply || [401, 429].includes(error.status)) throw error;
-        }
-        await books.db.run("UPDATE photos SET unsent = 0 WHERE id = ?", [id]);
+import { PHOTO_USE } from "../Database/sync/photos.js";
+import { heardVersion, packed } from "./channel.js";
+
+/** With these the server says that it will never take a photo, which then stays on this device only. */
+const FINAL = ["forbidden", "notJpeg", "photoTaken", "photoTooLarge", "requestTooLarge"];
+
+const NEXT = `SELECT id, data, ${PHOTO_USE} AS use FROM photos WHERE unsent = 1 AND use IS NOT NULL LIMIT 1`;
+
+/** Sends the photos that a record shows, one at a time. It stops for a sync, which starts it again. */
+export const sendPhotos = async ({ books, ask }, isSyncing) => {
+    const { db } = books;
+    for (let photo = await db.get(NEXT); photo && !isSyncing(); photo = await db.get(NEXT)) {
+        const { id, data, use: owner } = photo;
+        const request = { ...packed(JSON.stringify({ data, owner })), method: "put" };
+        await ask({ ...request, url: `/photos/${id}` }).catch(error => {
+            if (!error.reply || !FINAL.includes(error.code)) throw error;
+        });
+        const sent = "UPDATE photos SET unsent = 0, version = ? WHERE id = ?";
+        await db.run(sent, [heardVersion(books.meta), id]);
     }
 };

@@ -1,112 +1,88 @@
 import { activeContactIds, replayAccounts } from "../Database/contacts/accounts.js";
 import { putPulledDocuments } from "../Database/documents.js";
 import { whileFilling } from "../Database/journal.js";
-import { requeue, settleAccepted } from "../Database/outbox.js";
-import { forgetPulled } from "../Database/rebuild.js";
 import { putPulledRows } from "../Database/rows.js";
-import { newId } from "../Rules/ids.js";
+import { DOCUMENTS, ROWS } from "../Rules/records/registry.js";
+import { insist } from "../Rules/Refusal.js";
+import { noteMark } from "./channel.js";
 import { longChange, STEP } from "./longChange.js";
+import { passUsedNumbers } from "./numbers.js";
 import { openPages } from "./pages.js";
+import { push } from "./push.js";
 
-const readCursor = async ({ storage, cursorKey, books }) => {
-    const saved = JSON.parse(await storage.getItem(cursorKey));
-    return saved?.generation === books.meta.generation ? saved.cursor : undefined;
+/** A kind that this app does not know stops the pull, so that the cursor never passes it. */
+const parsed = (texts, kinds) =>
+    texts.map(text => {
+        const record = JSON.parse(text);
+        insist(kinds[record.kind], "appOutdated");
+        return record;
+    });
+
+const writeRecords = async (change, texts) => {
+    const rows = parsed(texts.rows, ROWS);
+    const docs = parsed(texts.documents, DOCUMENTS);
+    await putPulledRows(change, rows);
+    await putPulledDocuments(change, docs, texts.documents);
+    passUsedNumbers(change.meta, [...rows.map(({ row }) => row), ...docs]);
+    return rows.length + docs.length > 0;
 };
 
-// Saved after its page has committed: a crash in between only repeats a page, which is harmless.
-const saveCursor = ({ storage, cursorKey, books }, cursor) =>
-    storage.setItem(cursorKey, JSON.stringify({ generation: books.meta.generation, cursor }));
-
-/** The server has been restored from a backup, and may have lost what it once accepted. */
-const resendAccepted = (change, { epoch }) => {
-    Object.assign(change.meta, { epoch, scope: null });
-    return Promise.all([
-        change.tx.run("UPDATE photos SET unsent = 1 WHERE owner IS NOT NULL"),
-        requeue(change, "state IN ('accepted', 'settled')"),
-    ]);
-};
-
-/** The member may now see more, or less. What was refused for lack of access gets another try. */
-const startAgain = async (change, { epoch, scope, member }) => {
-    Object.assign(change.meta, { epoch, scope, member, generation: newId() });
-    Object.assign(change.meta, { rowsReady: false, historyReady: false });
-    await forgetPulled(change);
-    await requeue(change, "state = 'refused' AND lastError ->> 'status' = 403");
-};
-
-const writeRecords = async (change, { rows, documents }) => {
-    const parsed = texts => texts.map(text => JSON.parse(text));
-    const docs = parsed(documents);
-    await putPulledRows(change, parsed(rows));
-    await putPulledDocuments(change, docs, documents);
-    return rows.length + documents.length > 0;
-};
-
-/** Writes as much as suits one transaction. Returns the last page that it finished, if any. */
-const writeSome = async ({ books, time }, pages) => {
+/** Writes as much as suits one transaction, with the cursor. Returns the last page that it finished, if any. */
+const writeSome = async (channel, pages) => {
     let finished = null;
     let altered = false;
-    await longChange(books, async change => {
+    await longChange(channel, async change => {
         const { meta } = change;
         if (await writeRecords(change, pages.take(STEP))) altered = true;
         change.quiet = !altered;
         if (!pages.isRead()) return true;
         finished = pages.current;
-        await time.save(change);
-        const { more, moreRows, version, now } = finished;
-        const opensTill = !moreRows && !meta.rowsReady;
+        const { rows, documents, mark } = finished.reached;
+        meta.position = { rows, documents };
+        noteMark(meta, mark);
+        const opensTill = rows === finished.version && !meta.rowsReady;
         if (opensTill) meta.rowsReady = true;
-        if (!more && (await settleAccepted(change, version, now))) change.quiet = false;
-        if (!more || opensTill || !(await pages.followsSoon())) return false;
+        if (!finished.more || opensTill || !(await pages.followsSoon())) return false;
         await pages.turn();
         return true;
     });
     return finished;
 };
 
-const finishFirstSync = async books => {
-    const ids = await activeContactIds(books.db);
+const finishFirstSync = async channel => {
+    const ids = await activeContactIds(channel.books.db);
     while (ids.length > 0) {
-        await longChange(books, async change => {
+        await longChange(channel, async change => {
             change.quiet = true;
             await replayAccounts(change, ids.splice(-STEP));
             return ids.length > 0;
         });
     }
-    await books.change(({ meta }) => (meta.historyReady = true));
+    await channel.books.change(({ meta }) => (meta.historyReady = true));
 };
 
-const writeAll = async (channel, pages, cursor) => {
+const writeAll = async (channel, pages) => {
     const { books } = channel;
     for (;;) {
-        const page = pages.current;
-        const { epoch, scope } = books.meta;
-        if (epoch !== undefined && page.epoch !== epoch) {
-            await books.change(change => resendAccepted(change, page));
-            return null;
-        }
-        if (page.scope !== scope) {
-            await books.change(change => startAgain(change, page));
-            if (epoch !== undefined) return null;
-        }
         const finished = await writeSome(channel, pages);
+        if (finished && !finished.more) break;
+        // A sale does not wait for the end of a long pull.
+        if (channel.hasWrite) await push(channel);
         if (!finished) continue;
-        if (finished.cursor !== cursor) await saveCursor(channel, finished.cursor);
-        if (!finished.more && !books.meta.historyReady) await finishFirstSync(books);
-        channel.report({ progress: books.meta.historyReady ? null : finished.progress });
-        if (!finished.more) return finished.now;
+        if (!books.meta.historyReady || books.meta.isRefilling) {
+            channel.report({ progress: finished.reached.documents / finished.version });
+        }
         if (finished === pages.current) await pages.turn();
     }
+    if (!books.meta.historyReady) await finishFirstSync(channel);
 };
 
-/**
- * Pulls until this device has everything, and returns the server's time. Returns null when the
- * outbox has been refilled and must be pushed first.
- */
+/** Pulls until this device has everything. */
 export const pull = async channel => {
     const { db, meta } = channel.books;
-    const cursor = await readCursor(channel);
-    const pages = await openPages(channel, cursor);
-    const write = () => writeAll(channel, pages, cursor);
-    return pages.current.more && !meta.historyReady ? whileFilling(db, write) : write();
+    const pages = await openPages(channel);
+    const write = () => writeAll(channel, pages);
+    if (pages.current.cursor === channel.since() && meta.historyReady) return;
+    await (pages.current.more && !meta.historyReady ? whileFilling(db, write) : write());
+    channel.skip = [];
 };

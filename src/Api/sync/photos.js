@@ -1,9 +1,10 @@
 import { newId } from "../../Rules/ids.js";
+import { heardVersion } from "../../Sync/channel.js";
 
-/** Keeps a base64 JPEG for a "product" or an "expense", and returns the id to save on that row. */
+/** Keeps a base64 JPEG for a "product", an "expense" or a "delivery", and returns the id to save there. */
 export const addPhoto = async (shop, { owner, data }) => {
     const id = newId(shop.now());
-    await shop.db.run("INSERT INTO photos VALUES (?, ?, 1, ?)", [id, owner, data]);
+    await shop.db.run("INSERT INTO photos VALUES (?, ?, 1, ?, 0)", [id, owner, data]);
     return id;
 };
 
@@ -12,6 +13,6 @@ export const getPhoto = async (shop, id) => {
     const stored = await shop.db.get("SELECT data FROM photos WHERE id = ?", [id]);
     if (stored) return stored.data;
     const { data } = await shop.request({ url: `/photos/${id}` });
-    await shop.db.run("INSERT OR IGNORE INTO photos VALUES (?, NULL, 0, ?)", [id, data]);
+    await shop.db.run("INSERT OR IGNORE INTO photos VALUES (?, NULL, 0, ?, ?)", [id, data, heardVersion(shop.books.meta)]);
     return data;
 };

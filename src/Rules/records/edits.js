@@ -1,7 +1,7 @@
 // Editable records ("rows") change by edits, field by field.
 
 /** When a field was last set. Only edited fields carry a stamp, and any edit beats a stand-in. */
-const stampOf = (row, field) => row.stamps?.[field] ?? (row.standIn ? 0 : row.createdAt);
+export const stampOf = (row, field) => row.stamps?.[field] ?? (row.standIn ? 0 : row.createdAt);
 
 /**
  * The contact that a document names, for as long as the real one is refused or has not arrived, so
@@ -33,6 +33,18 @@ export const applyEdit = (row, edit, defaults) => {
         next.stamps[field] = at;
     }
     return next;
+};
+
+const BOOKKEEPING = ["id", "createdAt", "updatedAt", "stamps", "standIn"];
+
+/** Two copies of one row become one: each field is taken from `other` where it was set later there. */
+export const mergeRows = (row, other) => {
+    if (!row) return other;
+    if (row.standIn && !other.standIn) return mergeRows(other, row);
+    return Object.keys(other)
+        .filter(field => !BOOKKEEPING.includes(field) && stampOf(other, field) > stampOf(row, field))
+        .map(field => ({ patch: { [field]: other[field] }, at: stampOf(other, field) }))
+        .reduce((merged, edit) => applyEdit(merged, edit), row);
 };
 
 /** An edit that follows from other records, and so always takes effect. */

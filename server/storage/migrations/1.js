@@ -3,7 +3,7 @@ import { sql } from "kysely";
 const required = column => column.notNull();
 const counter = column => column.notNull().defaultTo(0);
 
-const createFirstTables = async ({ schema }, dialect) => {
+const alter = async ({ schema }, dialect) => {
     const bytes = dialect === "postgres" ? "bytea" : "blob";
     const table = (name, key) =>
         schema.createTable(name).addPrimaryKeyConstraint(`${name}_key`, key);
@@ -94,5 +94,4 @@ const createFirstTables = async ({ schema }, dialect) => {
     for (const statement of statements) await statement.execute();
 };
 
-/** Append only: a database's format version is the number of these that it has been through. */
-export const MIGRATIONS = [createFirstTables];
+export default { alter };

@@ -1,0 +1,82 @@
+import * as v from "valibot";
+import { runOperation } from "../../src/Rules/records/operations.js";
+import { OPERATIONS } from "../../src/Rules/records/registry.js";
+import { Refusal } from "../../src/Rules/Refusal.js";
+import { holdsAmounts } from "../../src/Rules/sync/currency.js";
+import { HELD, heldDocument, withFormerRights } from "../../src/Rules/sync/held.js";
+
+const FORBIDDEN = 403;
+
+export const operationOf = ({ op }) =>
+    typeof op === "string" && Object.hasOwn(OPERATIONS, op) ? OPERATIONS[op] : null;
+
+/** Two devices' voids of one sale share an id, so each is held under its own moment. */
+export const heldIdOf = item =>
+    (operationOf(item)?.idOf ? `${item.id}.${Number(item.payload?.at)}` : item.id) + HELD;
+
+const isUnknownField = issue => issue.type === "strict_object" && issue.expected === "never";
+
+/** An action or a field that this server does not know comes from a newer app, and waits for an update. */
+const verdictOf = (item, error) => {
+    const operation = operationOf(item);
+    const isNewer =
+        !operation || v.safeParse(operation.schema, item.payload).issues?.every(isUnknownField);
+    if (isNewer) return { status: "waiting", error: new Refusal("serverOutdated").toJSON() };
+    return { status: error.code === "waiting" ? "waiting" : "refused", error: error.toJSON() };
+};
+
+/** An owner's device can give a row back before the item that created it is sent again. */
+const runOnce = async (world, item) => {
+    const { kind } = operationOf(item) ?? {};
+    const { isNew, rowId, at } = item.payload ?? {};
+    const stored = kind && isNew && typeof rowId === "string" && (await world.row(kind, rowId));
+    if (!stored || stored.standIn || stored.createdAt !== at) return runOperation(world, item);
+    const row = (of, id) => (id === rowId ? null : world.row(of, id));
+    const outcome = await runOperation({ ...world, row }, item);
+    return { ...outcome, edits: outcome.edits.filter(edit => edit.id !== rowId) };
+};
+
+const attempt = (world, item) =>
+    runOnce(world, item).then(
+        outcome => ({ outcome }),
+        error => (error instanceof Refusal ? { error } : Promise.reject(error)),
+    );
+
+const isForbidden = ({ error }) => error?.status === FORBIDDEN;
+
+/** Whether the member may once have had the right that they lack now. */
+const mayHaveHadRight = async (world, item, sender) => {
+    const { business } = world;
+    if (sender.hasChangedAccess) return true;
+    if (!business.stamps?.cashiersKeepBook) return false;
+    const keepingBook = { ...world, business: { ...business, cashiersKeepBook: true } };
+    return !isForbidden(await attempt(keepingBook, item));
+};
+
+const hold = async (world, item, why) => {
+    const tried = await attempt(await withFormerRights(world, world.member.userId), item);
+    const isSound = tried.outcome || v.is(operationOf(item)?.schema ?? v.never(), item.payload);
+    if (!isSound || isForbidden(tried)) return { verdict: verdictOf(item, tried.error) };
+    const held = heldDocument(world, heldIdOf(item), { item, why, outcome: tried.outcome });
+    return { verdict: { status: "held" }, outcome: { documents: [held], edits: [] } };
+};
+
+/** Gives a new item's `verdict`, and the `outcome` to write if there is one. */
+export const judge = async (world, item, sender) => {
+    if (world.member.isRemoved) return hold(world, item, "removed");
+    const tried = await attempt(world, item);
+    const { outcome, error } = tried;
+    if (outcome) {
+        const { currency = world.business.currency } = outcome.payload;
+        const isForeign = currency !== world.business.currency;
+        if (isForeign && outcome.documents.some(holdsAmounts) && item.op !== "decide") {
+            return hold(world, item, "currency");
+        }
+        return { verdict: { status: "accepted" }, outcome };
+    }
+    const isLostMoney =
+        isForbidden(tried) &&
+        operationOf(item).movesMoney?.(item.payload) &&
+        (await mayHaveHadRight(world, item, sender));
+    return isLostMoney ? hold(world, item, "access") : { verdict: verdictOf(item, error) };
+};

@@ -1,0 +1,88 @@
+import { KINDS } from "../Database/areas.js";
+import { IN_LIST, LIMIT, list } from "../Database/connection.js";
+import { requeue } from "../Database/outbox.js";
+import { versionOf } from "../Protocol/cursor.js";
+import { LIMITS } from "../Rules/limits.js";
+import { noteMark, packed } from "./channel.js";
+
+// A server that has gone back in time, by a restore, a copied folder or being new, gets back what it
+// lacks. How far this has come is kept in the file, so it carries on after any interruption.
+
+/** Small enough for a poor link. */
+const CHARACTERS = 250_000;
+
+const compare = (channel, records) =>
+    channel.post("/sync/compare", packed(JSON.stringify({ ids: records.map(({ id }) => id) })));
+
+/** The first records of a page that fit one request. */
+const fitting = records => {
+    let room = CHARACTERS;
+    return records.filter(({ size }, n) => (room -= size) >= 0 || n === 0);
+};
+
+// Rows go first, since tills need them. The server merges each with its own copy, field by field.
+const SOURCES = [
+    ...Object.entries(KINDS).map(([kind, { table }]) => ({
+        field: "rows",
+        from: `${table} WHERE base IS NOT 'null'`,
+        text: `'{"kind":"${kind}","row":' || coalesce(base, body) || '}'`,
+    })),
+    { field: "documents", from: "documents WHERE outboxSeq IS NULL", text: "body" },
+];
+
+/** An owner's device holds every record whole, so it gives back other people's too. */
+const giveSomeBack = async channel => {
+    const { books } = channel;
+    const { step, after } = books.meta.givingBack;
+    const { field, from, text } = SOURCES[step];
+    const page = await books.db.all(
+        `SELECT key, id, length(body) AS size FROM ${from} AND key > ? ORDER BY key ${LIMIT}`,
+        [after, LIMITS.pushItems],
+    );
+    let reply = field === "documents" && (await compare(channel, page));
+    const lacking = reply && new Set(reply.lacking);
+    const wanted = lacking ? page.filter(({ id }) => lacking.has(id)) : page;
+    const given = fitting(wanted);
+    if (given.length > 0) {
+        const sql = `SELECT ${text} AS text FROM ${from} AND key ${IN_LIST} ORDER BY key`;
+        const texts = await books.db.all(sql, [list(given.map(({ key }) => key))]);
+        const parcel = packed(`{"${field}":[${texts.map(one => one.text)}]}`);
+        reply = await channel.post("/sync/give-back", parcel, reply.mark);
+    }
+    const isCut = given.length < wanted.length;
+    const next =
+        isCut || page.length === LIMITS.pushItems
+            ? { step, after: (isCut ? given : page).at(-1).key }
+            : { step: step + 1, after: 0 };
+    await books.change(change => {
+        change.quiet = true;
+        if (reply) noteMark(change.meta, reply.mark);
+        change.meta.givingBack = next.step < SOURCES.length ? next : null;
+    });
+};
+
+const IN_DOUBT = `SELECT seq, id FROM outbox
+    WHERE +state IN ('accepted', 'settled') AND version IS NULL AND seq > ? ORDER BY seq ${LIMIT}`;
+
+/** This device's own items that the server lacks go again, to be judged as usual. */
+const requeueLacking = async channel => {
+    const { books } = channel;
+    const itemsAfter = seq => books.db.all(IN_DOUBT, [seq, LIMITS.pushItems]);
+    for (let items = await itemsAfter(0); items.length > 0; items = await itemsAfter(items.at(-1).seq)) {
+        const { lacking, mark } = await compare(channel, items);
+        const seqs = list(items.map(item => item.seq));
+        await books.change(async change => {
+            noteMark(change.meta, mark);
+            await change.tx.run(`UPDATE outbox SET version = ? WHERE seq ${IN_LIST}`, [versionOf(mark), seqs]);
+            await requeue(change, `seq ${IN_LIST} AND id ${IN_LIST}`, [seqs, list(lacking)]);
+        });
+    }
+};
+
+export const reconcile = async channel => {
+    const { books } = channel;
+    if (!books.meta.hasDoubts) return;
+    while (books.meta.givingBack) await giveSomeBack(channel);
+    await requeueLacking(channel);
+    await books.change(({ meta }) => (meta.hasDoubts = false));
+};
