@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { openShop } from "../src/Api/shop.js";
+import { insist } from "../src/Rules/Refusal.js";
 import { createClient } from "../src/Sync/client.js";
 import { openNodeSqlite } from "./nodeSqlite.js";
 
@@ -27,3 +28,22 @@ export const openNodeDevice = async ({
     storage = memoryStorage(),
     ...who
 }) => openShop({ driver: await openNodeSqlite({ path, key }), storage, ...who });
+
+/** Syncs on a link that fails once it has carried so many pages of a pull. Only another failure is thrown. */
+export const syncUntilSignalDrops = async (shop, pages) => {
+    const { channel } = shop.sync;
+    const { ask } = channel;
+    let left = pages;
+    let isDown = false;
+    channel.ask = async config => {
+        const isPull = config.url === "/sync/pull";
+        insist(!isDown && !(isPull && left === 0), "offline");
+        const reply = await ask(config);
+        isDown = isPull && --left === 0;
+        return reply;
+    };
+    await shop.sync.run();
+    channel.ask = ask;
+    const { lastError, offline } = shop.sync.status;
+    if (lastError && !offline) throw lastError;
+};

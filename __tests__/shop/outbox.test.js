@@ -220,8 +220,8 @@ describe("booking as a payment out", () => {
         await loser(second, sale);
         await sync();
         const [item] = await itemsOf(second);
-        await outbox.bookAsPaymentOut(second, item.seq);
-        await expect(outbox.bookAsPaymentOut(second, item.seq)).rejects.toMatchObject({
+        await outbox.bookAsPayment(second, item.seq);
+        await expect(outbox.bookAsPayment(second, item.seq)).rejects.toMatchObject({
             code: "notFlagged",
         });
         await sync();

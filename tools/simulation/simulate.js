@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { saveBusiness } from "../../src/Api/business/business.js";
 import { saveContact } from "../../src/Api/contacts/contacts.js";
-import { bookAsPaymentOut, discardItem, listOutbox, retryItem } from "../../src/Api/sync/outbox.js";
+import { bookAsPayment, discardItem, listOutbox, retryItem } from "../../src/Api/sync/outbox.js";
 import { saveProduct } from "../../src/Api/products/products.js";
 import { dropItem } from "../../src/Database/outbox.js";
 import { allRows } from "../../src/Database/rows.js";
@@ -63,7 +63,7 @@ const setUp = async host => {
 /** What a person does with a flagged item: fix it if it can be fixed, and otherwise give it up. */
 const resolve = async (shop, item) => {
     if (item.payOut > 0) {
-        return bookAsPaymentOut(shop, item.seq).catch(() => discardItem(shop, item.seq));
+        return bookAsPayment(shop, item.seq).catch(() => discardItem(shop, item.seq));
     }
     if (item.error.code === "skuTaken" && shop.can("manageProducts")) {
         return saveProduct(shop, {

@@ -1,42 +1,39 @@
+import { KINDS } from "../../Database/areas.js";
 import { linkedDocuments } from "../../Database/documents.js";
 import { dropItem, enqueue, requeue, UNACCEPTED } from "../../Database/outbox.js";
 import { findRow } from "../../Database/rows.js";
 import { worldOf } from "../../Database/world.js";
 import { sum } from "../../Rules/arithmetic.js";
-import { METHODS } from "../../Rules/money/methods.js";
-import { newId } from "../../Rules/ids.js";
 import { dueDate } from "../../Rules/contacts/ledger.js";
-import { OPERATIONS } from "../../Rules/records/registry.js";
+import { newId } from "../../Rules/ids.js";
 import { runOperation } from "../../Rules/records/operations.js";
+import { OPERATIONS } from "../../Rules/records/registry.js";
 import { insist, Refusal } from "../../Rules/Refusal.js";
-import { takings } from "../../Rules/selling/pricing.js";
-import { toolsFor } from "../act.js";
+import { handedBack } from "../../Rules/sync/handedBack.js";
+import { need, toolsFor } from "../act.js";
 import { saveLocation } from "../business/business.js";
 import { pagedSql } from "../paging.js";
 import { archiveRefusedProduct } from "../products/twins.js";
 
-const ITEM = `SELECT seq, id, op, state, attempts, lastError, payload,
-    (SELECT body FROM documents WHERE documents.id = outbox.id AND kind <> 'partial') AS document
-    FROM outbox`;
+const wholeDocument = id =>
+    `(SELECT body FROM documents WHERE documents.id = ${id} AND kind <> 'partial')`;
 
-/** The money that a void or a return gave back, by method. */
-const handedBack = doc => {
-    if (doc?.kind === "return") return doc.refund > 0 ? [[doc.method, doc.refund]] : [];
-    if (doc?.kind !== "void") return [];
-    const kept = takings(doc.target);
-    return METHODS.filter(method => kept[method] > 0).map(method => [method, kept[method]]);
-};
+const ITEM = `SELECT seq, id, op, coalesce(remark, state) AS state, attempts, lastError, payload,
+    ${wholeDocument("outbox.id")} AS document, ${wholeDocument("payload ->> 'corrects'")} AS corrected
+    FROM outbox`;
 
 const FORBIDDEN = 403;
 
-/** What would get a refused item through, besides trying again. Nothing mends a lack of access. */
-const remediesOf = ({ op, state, error, payload, document }) => {
+/** What would get a flagged item through, besides trying again. Nothing mends a lack of access. */
+const remediesOf = ({ op, state, error, payload, document, corrected }) => {
     const mendable = state === "refused" && error.status !== FORBIDDEN;
     const pastLimit = ["productLimit", "locationLimit"].includes(error?.code);
+    const parts = mendable || state === "doubled" ? handedBack(document, corrected) : [];
     return {
         edit: (mendable && OPERATIONS[op].kind) || null,
-        archive: mendable && (pastLimit || (op === "saveProduct" && payload.isNew)),
-        payOut: mendable ? sum(handedBack(document), ([, amount]) => amount) : 0,
+        archive: mendable && Boolean(OPERATIONS[op].kind) && (pastLimit || (op === "saveProduct" && payload.isNew)),
+        payOut: sum(parts, ([, amount]) => Math.max(0, amount)),
+        payIn: sum(parts, ([, amount]) => Math.max(0, -amount)),
     };
 };
 
@@ -49,8 +46,15 @@ const itemOf = stored => {
             stored.lastError &&
             Refusal.from({ code: "serverFault", ...JSON.parse(stored.lastError) }),
         document: JSON.parse(stored.document),
+        corrected: JSON.parse(stored.corrected),
     };
     return { ...item, remedies: remediesOf(item) };
+};
+
+/** Staff see that the member's own work waits, and nothing of what it is. */
+const forStaff = stored => {
+    const item = itemOf(stored);
+    return item.op === "sale" ? item : { ...item, document: null, payload: { at: item.payload.at } };
 };
 
 /** Syncs, and throws whatever went wrong. */
@@ -60,16 +64,18 @@ export const syncNow = async shop => {
 };
 
 /**
- * What the server has not accepted yet, refused first: `{ seq, op, state, attempts, error, payload,
- * document, remedies: { edit (the kind of row), archive, payOut (an amount) } }`.
+ * What the server has not accepted yet, with what needs an answer first: `{ seq, op, state, attempts,
+ * error, payload, document, remedies: { edit (the kind of row), archive, payOut, payIn (amounts) } }`.
  */
 export const listOutbox = (shop, options = {}) =>
     pagedSql(
         shop.db,
         options,
-        `${ITEM} WHERE ${UNACCEPTED} ORDER BY state <> 'refused', state = 'pending', seq`,
+        `${ITEM} WHERE seq IN (SELECT seq FROM outbox WHERE ${UNACCEPTED}
+            UNION ALL SELECT seq FROM outbox WHERE remark = 'doubled')
+        ORDER BY outbox.state = 'pending', outbox.state = 'waiting', seq`,
         [],
-        itemOf,
+        shop.can("useSettings") ? itemOf : forStaff,
     );
 
 /** Only what the server has said it does not hold can be changed, and only between syncs. */
@@ -77,8 +83,9 @@ const withFlagged = (shop, seq, work) =>
     shop.sync.exclusively(() =>
         shop.books.change(
             async change => {
+                need(shop, "useSettings");
                 const stored = await change.tx.get(`${ITEM} WHERE seq = ?`, [seq]);
-                insist(["refused", "waiting"].includes(stored?.state), "notFlagged");
+                insist(["refused", "waiting", "doubled"].includes(stored?.state), "notFlagged");
                 return work(change, itemOf(stored));
             },
             { isLocal: true },
@@ -90,6 +97,25 @@ export const retryItem = (shop, seq) =>
 
 export const retryRefused = shop =>
     shop.books.change(change => requeue(change, "state = 'refused'"), { isLocal: true });
+
+/** Throws the clash, with its field, for which the server would refuse this row again as it is now. */
+export const insistFixed = async (shop, kind, id) => {
+    const items = await shop.db.all(
+        `SELECT outbox.id, op, payload FROM edits JOIN outbox ON seq = outboxSeq
+        WHERE kind = ? AND edits.id = ? AND lastError ->> 'field' IS NOT NULL`,
+        [kind, id],
+    );
+    if (items.length === 0) return;
+    const { base } = await shop.db.get(`SELECT base FROM ${KINDS[kind].table} WHERE id = ?`, [id]);
+    const world = worldOf(shop.db, shop);
+    const onServer = (of, rowId) => (rowId === id ? JSON.parse(base) : world.row(of, rowId));
+    for (const item of items) {
+        const payload = JSON.parse(item.payload);
+        await runOperation({ ...world, row: onServer }, { ...item, payload }).catch(error => {
+            if (error.field || !(error instanceof Refusal)) throw error;
+        });
+    }
+};
 
 /** Gets a refused product or location onto the server, for the sake of the records that use it. */
 export const saveAsArchived = async (shop, seq) => {
@@ -128,29 +154,27 @@ export const discardItem = (shop, seq) =>
         }
     });
 
-/** Fixes a void or return that clashed: it is withdrawn, and the money that left is a payment out. */
-export const bookAsPaymentOut = (shop, seq) =>
-    withFlagged(shop, seq, async (change, item) => {
-        insist(item.remedies.payOut > 0, "notReversible");
-        const doc = item.document;
+/** Fixes a void, return or correction that clashed: it is withdrawn, and its money is booked as payments. */
+export const bookAsPayment = (shop, seq) =>
+    withFlagged(shop, seq, async (change, { remedies, document: doc, corrected }) => {
+        insist(remedies.payOut + remedies.payIn > 0, "notReversible");
         await dropItem(change, seq);
         const { stamp, number } = toolsFor(shop, change);
-        const { locationId, contactId, date } = doc;
+        const { locationId, contactId = null, party } = doc;
         const contact = await findRow(change.tx, "contact", contactId);
-        for (const [method, amount] of handedBack(doc)) {
+        for (const [method, amount] of handedBack(doc, corrected)) {
+            const now = stamp(doc);
             const payload = {
-                ...stamp(doc),
-                ...{ date, number: number("P"), locationId, direction: "out", amount, method },
-                ...{
-                    contactId,
-                    party: contactId && "customer",
-                    due: contact ? dueDate(date, contact) : undefined,
-                    reference: doc.number,
-                    settles: [],
-                },
+                ...{ ...now, number: number("P"), locationId, method, reference: doc.number },
+                ...{ direction: amount > 0 ? "out" : "in", amount: Math.abs(amount) },
+                ...{ contactId, party: contactId && party, settles: [] },
                 contactName: (doc.target ?? doc).contactName,
+                ...(contact && (amount > 0 ? { due: dueDate(now.date, contact) } : { advance: true })),
             };
             const payment = { id: newId(payload.at), op: "payment", payload };
             await enqueue(change, payment, await runOperation(worldOf(change.tx, shop), payment));
         }
     });
+
+/** The user has read that this device's file had gone back in time. */
+export const dismissWentBack = shop => shop.books.change(({ meta }) => (meta.wentBack = false));

@@ -6,22 +6,29 @@ import { isWritable } from "../../Rules/business/plans";
 import { useSession } from "../../stores/session";
 import Text from "../display/Text";
 
-const factsOf = ({ offline, wrongClock, progress }) => ({ offline, wrongClock, progress });
+const UPDATE_NEEDED = 426;
+
+/** `stoppage` names what keeps sync from working until someone acts. */
+const factsOf = ({ offline, wrongClock, progress, access, lastError }) => {
+    const stoppage = access === "unknown" ? access : lastError?.status === UPDATE_NEEDED && lastError.code;
+    return { offline, wrongClock, progress, stoppage };
+};
 
 const StatusStrips = () => {
     const { t } = useTranslation();
     const demo = useSession(session => session.demo);
-    const { offline, wrongClock, progress } = useSyncStatus(factsOf);
+    const { offline, wrongClock, progress, stoppage } = useSyncStatus(factsOf);
     const { business, allLocations } = useShop();
     const here = useLocation();
     const strips = [
         demo && { name: "demo", hue: "purple" },
         here && !isWritable(business, allLocations, here.id) && { name: "readOnly", hue: "orange" },
         offline && { name: "offline", hue: "grey" },
+        stoppage && !offline && { name: stoppage, hue: "orange", group: "sync:strips" },
         wrongClock && { name: "clock", hue: "orange" },
         Number.isFinite(progress) && !offline && { name: "history", hue: "blue" },
     ];
-    return strips.filter(Boolean).map(({ name, hue }) => (
+    return strips.filter(Boolean).map(({ name, hue, group = "notices" }) => (
         <Text
             key={name}
             variant="tag"
@@ -29,7 +36,7 @@ const StatusStrips = () => {
             align="center"
             style={[styles.strip, { backgroundColor: hues[hue].tint }]}
         >
-            {t(`notices.${name}`, { percent: Math.floor(progress * 100), location: here?.name })}
+            {t(`${group}.${name}`, { percent: Math.floor(progress * 100), location: here?.name })}
         </Text>
     ));
 };

@@ -6,10 +6,11 @@ import Icon from "../display/Icon";
 import Pill from "../display/Pill";
 import Touchable from "../buttons/Touchable";
 
-export const lookOf = ({ refused, pending, offline, syncing, lastError }) => {
+export const lookOf = ({ refused, doubled, pending, offline, syncing, lastError }) => {
     const icon = offline ? "cloud-off-outline" : "cloud-upload-outline";
     if (refused)
         return { state: "refused", count: refused, hue: "red", icon: "cloud-alert-outline" };
+    if (doubled) return { state: "doubled", count: doubled, hue: "red", icon: "cloud-alert-outline" };
     if (pending) return { state: "pending", count: pending, hue: "orange", icon };
     if (offline) return { state: "offline", hue: "grey", icon };
     if (lastError) return { state: "failing", hue: "orange", icon: "cloud-alert-outline" };
@@ -23,7 +24,7 @@ const SyncBadge = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { state, count, hue, icon } = useSyncStatus(lookOf);
-    const text = t(`sync.${state}`, { count });
+    const text = t(state === "doubled" ? "sync:badge.doubled" : `sync.${state}`, { count });
     return (
         <Touchable
             label={t("labelled", { label: t("sync.label"), value: text })}

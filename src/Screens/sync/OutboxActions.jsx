@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { bookAsPaymentOut, discardItem, retryItem, saveAsArchived } from "../../Api/sync/outbox";
+import { bookAsPayment, discardItem, retryItem, saveAsArchived } from "../../Api/sync/outbox";
 import { Button, Column, confirm, Row } from "../../Components";
+import { errorText } from "../../Config/errorText";
 import { useAction, useFormat, useShop } from "../../Hooks";
 import { isPlanRefusal } from "../../stores/failures";
 
@@ -17,7 +18,7 @@ const EDITORS = {
 
 /** What can be done about an item that is refused or waiting. */
 const OutboxActions = ({ item: { seq, error, remedies, payload, document }, title }) => {
-    const { t } = useTranslation("settings");
+    const { t } = useTranslation("sync");
     const navigation = useNavigation();
     const shop = useShop();
     const format = useFormat();
@@ -50,14 +51,15 @@ const OutboxActions = ({ item: { seq, error, remedies, payload, document }, titl
             : opening(EDITORS[remedies.edit], t("sync.fix"), {
                   id: payload.rowId,
                   kind: document?.party,
+                  refusal: { field: error.field, message: errorText(error) },
               }),
         remedies.archive &&
             asking("archive", saveAsArchived, {
                 further: remedies.edit === "product" && t("sync.archive.codes"),
             }),
-        remedies.payOut > 0 &&
-            asking("payOut", bookAsPaymentOut, {
-                further: customer && t("sync.payOut.owed", { name: customer }),
+        remedies.payOut + remedies.payIn > 0 &&
+            asking(payload.corrects ? "difference" : "payOut", bookAsPayment, {
+                further: !payload.corrects && customer && t("sync.payOut.owed", { name: customer }),
             }),
     ].filter(Boolean);
     const shared = { small: true, disabled: busy };

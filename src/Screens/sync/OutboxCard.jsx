@@ -3,12 +3,13 @@ import { Notice, Text, TransactionCard } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { useFormat, useShop } from "../../Hooks";
 import { describe } from "../activity/describe";
+import DoubledQuestion from "./DoubledQuestion";
 import OutboxActions from "./OutboxActions";
 
-const STATE_HUES = { pending: "orange", waiting: "purple", refused: "red" };
+const STATE_HUES = { pending: "orange", waiting: "purple", refused: "red", doubled: "orange" };
 
 const OutboxCard = ({ item }) => {
-    const { t } = useTranslation("settings");
+    const { t } = useTranslation("sync");
     const shop = useShop();
     const format = useFormat();
     const { state, attempts, error, document, payload } = item;
@@ -16,7 +17,7 @@ const OutboxCard = ({ item }) => {
     const { title, details, amount, icon, hue } = document
         ? describe(document, { shop, format })
         : { title: t("sync.unnamed"), details: [] };
-    const isFlagged = state !== "pending";
+    const isFlagged = state === "waiting" || state === "refused";
     return (
         <TransactionCard
             icon={icon}
@@ -30,7 +31,8 @@ const OutboxCard = ({ item }) => {
             ]}
         >
             {isFlagged && <Notice hue={STATE_HUES[state]} text={errorText(error)} />}
-            {isFlagged && <OutboxActions key={item.seq} item={item} title={title} />}
+            {isFlagged && shop.can("useSettings") && <OutboxActions key={item.seq} item={item} title={title} />}
+{state === "doubled" && <DoubledQuestion key={item.seq} item={item} />}
             {!isFlagged && Boolean(error) && (
                 <Text variant="caption" tone="muted">
                     {t("sync.lastError", { error: errorText(error) })}

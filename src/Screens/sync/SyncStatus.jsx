@@ -1,17 +1,18 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { listOutbox, retryRefused, syncNow } from "../../Api/sync/outbox";
-import { Button, Card, ListRow, Notice, Page, PagedList, Text } from "../../Components";
+import { Button, Card, Column, ListRow, Notice, Page, PagedList, Text } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { useAction, useFormat, usePagedQuery, useShop, useSyncStatus } from "../../Hooks";
 import OutboxCard from "./OutboxCard";
+import SyncNotices from "./SyncNotices";
 import { useSyncSummary } from "./useSyncSummary";
 
 const SyncStatus = () => {
-    const { t } = useTranslation("settings");
+    const { t } = useTranslation("sync");
     const shop = useShop();
     const format = useFormat();
-    const { syncing, offline, refused, lastSyncedAt, lastError } = useSyncStatus();
+    const { syncing, offline, refused, lastSyncedAt, lastError, access } = useSyncStatus();
     const query = usePagedQuery(listOutbox);
     const { refetch } = query;
     const sync = useAction(() => syncNow(shop));
@@ -31,13 +32,13 @@ const SyncStatus = () => {
                         : t("sync.never")
                 }
             />
-            <Notice hue="orange" text={lastError && !offline && errorText(lastError)} />
+            <Notice hue="orange" text={lastError && !offline && access === "ok" && errorText(lastError)} />
             {refused > 0 && (
                 <Text variant="caption" tone="muted">
                     {t("sync.refusedHint")}
                 </Text>
             )}
-            {refused > 1 && (
+            {refused > 1 && shop.can("useSettings") && (
                 <Button small kind="tint" title={t("sync.retryAll")} onPress={retryAll.run} />
             )}
         </Card>
@@ -53,7 +54,7 @@ const SyncStatus = () => {
         >
             <PagedList
                 query={query}
-                header={summary}
+                header={<Column>{summary}<SyncNotices /></Column>}
                 empty={{ icon: "tray", title: t("sync.empty"), hint: t("sync.emptyHint") }}
                 renderItem={item => <OutboxCard item={item} />}
             />

@@ -4,8 +4,8 @@ import { useSyncStatus } from "../../Hooks";
 
 /** The state of sync in a sentence, with its icon and hue. */
 export const useSyncSummary = () => {
-    const { t } = useTranslation("settings");
+    const { t } = useTranslation("sync");
     const status = useSyncStatus();
-    const { state, icon, hue = "green" } = lookOf({ ...status, syncing: false });
-    return { icon, hue, title: t(`sync.${state}`, { count: status.refused || status.pending }) };
+    const { state, count, icon, hue = "green" } = lookOf({ ...status, syncing: false });
+    return { icon, hue, title: t(`sync.${state}`, { count }) };
 };

@@ -1,0 +1,41 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { dismissWentBack } from "../../Api/sync/outbox";
+import { countWithOwner } from "../../Api/sync/review";
+import { Notice } from "../../Components";
+import { useAction, useShop, useShopQuery, useSyncStatus } from "../../Hooks";
+import MoveSheet from "./MoveSheet";
+import ReviewNotice from "./ReviewNotice";
+
+const factsOf = ({ access, wentBack }) => ({ isUnknown: access === "unknown", wentBack });
+
+/** What sync has to tell, on Home and in Sync status. It usually draws nothing. */
+const SyncNotices = () => {
+    const { t } = useTranslation("sync");
+    const shop = useShop();
+    const { isUnknown, wentBack } = useSyncStatus(factsOf);
+    const isOwner = shop.can("manageBusiness");
+    const { data: count } = useShopQuery(!isOwner && countWithOwner);
+    const [isMoving, setMoving] = useState(false);
+    const dismiss = useAction(() => dismissWentBack(shop));
+    const context = isOwner ? undefined : "member";
+    return (
+        <>
+            <Notice
+                hue="orange"
+                title={t("unknown.title", { context })}
+                text={isUnknown && t("unknown.text", { context })}
+                action={isOwner && { title: t("move.title"), onPress: () => setMoving(true) }}
+            />
+            <Notice
+                hue="orange"
+                text={wentBack && t("sync.wentBack")}
+                action={{ title: t("close"), onPress: dismiss.run }}
+            />
+            {isOwner ? <ReviewNotice /> : <Notice text={count > 0 && t("sync.withOwner", { count })} />}
+            {isMoving && <MoveSheet onClose={() => setMoving(false)} />}
+        </>
+    );
+};
+
+export default SyncNotices;
