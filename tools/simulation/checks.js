@@ -1,7 +1,13 @@
 import assert from "node:assert/strict";
 import { openReader } from "../../server/export/reading.js";
+import { sell } from "../../src/Api/selling/selling.js";
 import { CACHES, KINDS } from "../../src/Database/areas.js";
+import { removeDocuments } from "../../src/Database/documents.js";
 import { rebuildCaches } from "../../src/Database/rebuild.js";
+import { bodyOf, putPulledRows } from "../../src/Database/rows.js";
+import { isWritable } from "../../src/Rules/business/plans.js";
+import { rowFor } from "../../src/Rules/records/visibility.js";
+import { HELD } from "../../src/Rules/sync/held.js";
 import AREAS from "./trade/index.js";
 
 const TABLES = CACHES.flatMap(cache => cache.tables);
@@ -44,18 +50,75 @@ export const readBooks = async (vault, businessId) => {
     return { documents, rows };
 };
 
-/** Every confirmed sale and payment is in the books once, unchanged, or flagged on its device. */
+/** Every confirmed sale and payment is in the books once and unchanged, with the owner, or flagged on its device. */
 export const checkNothingLost = async (books, confirmed) => {
     for (const { phone, doc } of confirmed) {
         const copies = books.documents.filter(
             one => one.kind === doc.kind && one.number === doc.number,
         );
-        const flagged = "SELECT 1 FROM outbox WHERE id = ? AND state = 'refused'";
-        if (copies.length === 0 && (await phone.shop.db.get(flagged, [doc.id]))) continue;
+        const isHeld = books.documents.some(one => one.id === doc.id + HELD);
+        const flagged = "SELECT 1 FROM outbox WHERE id = ? AND state IN ('refused', 'waiting') AND lastError ->> 'status' <> 403";
+        if (copies.length === 0 && (isHeld || (await phone.shop.db.get(flagged, [doc.id])))) continue;
         const money = ({ id, total, paid, amount }) => ({ id, total, paid, amount });
         assert.deepEqual(copies.map(money), [money(doc)], `${doc.number} is not in the books once`);
     }
 };
+
+/** The confirmed records of which a copy is left: on the server, in their maker's outbox, or on the owner's device. */
+export const survivors = async (confirmed, vault, owner) => {
+    const idsIn = async (shop, table) => (await shop.db.all(`SELECT id FROM ${table}`)).map(({ id }) => id);
+    const stored = await vault.db.selectFrom("documents").select("id").execute();
+    const left = new Set([...stored.map(({ id }) => id), ...(await idsIn(owner.shop, "documents"))]);
+    for (const { shop } of new Set(confirmed.map(({ phone }) => phone))) {
+        for (const id of await idsIn(shop, "outbox")) left.add(id);
+    }
+    return confirmed.filter(({ doc }) => left.has(doc.id) || left.has(doc.id + HELD));
+};
+
+class TakenBack extends Error {}
+
+/** Makes a cash sale, up to the moment of its commit, on a till whose member may sell and that ever could. */
+export const checkCanSell = async (phone, productId) => {
+    const { shop } = phone;
+    assert.ok(shop.ready || !phone.couldSell, "a till has closed");
+    phone.couldSell = shop.ready;
+    if (!shop.ready || !shop.can("sell")) return;
+    const location = shop.locations.find(({ id }) => isWritable(shop.business, shop.allLocations, id));
+    if (!location) return;
+    const change = (work, options) =>
+        shop.books.change(async made => {
+            await work(made);
+            throw new TakenBack();
+        }, options);
+    const trying = Object.create(shop, { books: { value: { ...shop.books, change } } });
+    const cart = { locationId: location.id, lines: [{ productId, qty: 1000 }], tenders: { cash: 10 ** 9 } };
+    const outcome = await sell(trying, cart).catch(error => error);
+    assert.ok(outcome instanceof TakenBack, `a till cannot sell: ${outcome.message}`);
+};
+
+/**
+ * A device never drops a record, so after a server has gone back in time it may hold one whose every
+ * other copy is lost. Only an owner's device may give such a record back. This drops them from another,
+ * so that the rest can be compared, and returns how many there were.
+ */
+export const dropOrphans = (shop, books) =>
+    shop.books.change(async change => {
+        const { tx, meta } = change;
+        const ids = new Set(books.documents.map(doc => doc.id));
+        const orphans = (await tx.all("SELECT id, body FROM documents")).filter(({ id }) => !ids.has(id));
+        await removeDocuments(change, orphans);
+        const rows = [];
+        for (const [kind, { table }] of Object.entries(KINDS)) {
+            for (const own of (await tx.all(`SELECT body FROM ${table}`)).map(bodyOf)) {
+                const stored = books.rows[kind].find(({ id }) => id === own.id);
+                if (stored?.updatedAt >= own.updatedAt && stored.standIn === own.standIn) continue;
+                await putPulledRows(change, [{ kind, row: { id: own.id, gone: true } }]);
+                rows.push({ kind, row: stored && rowFor(meta.member, kind, stored) });
+            }
+        }
+        await putPulledRows(change, rows.filter(({ row }) => row));
+        return orphans.length + rows.length;
+    });
 
 export const checkCaches = async shop => {
     const before = await snapshot(shop, CACHED);
@@ -74,7 +137,8 @@ export const checkAgreement = async (shop, fresh, books) => {
 export const checkNoCosts = async shop => {
     const held = JSON.stringify(await snapshot(shop, RECORDS));
     assert.doesNotMatch(held, /cost\w*\\+":\d{1,9}\b|"supplier\\/i, "a cashier holds a cost");
-    const spent =
-        "SELECT 1 FROM movements WHERE cost UNION SELECT 1 FROM counts WHERE unitCost UNION SELECT 1 FROM days WHERE measure = 'cost' AND amount";
+    const spent = `SELECT 1 FROM movements WHERE cost OR value UNION SELECT 1 FROM levels WHERE value
+        UNION SELECT 1 FROM costPrices WHERE body ->> 'value'
+        UNION SELECT 1 FROM days WHERE measure = 'cost' AND amount`;
     assert.equal(await shop.db.get(spent), undefined, "a cashier holds a cost");
 };

@@ -1,14 +1,34 @@
+import { cpSync, rmSync } from "node:fs";
 import path from "node:path";
 import { sql } from "kysely";
+import { createTestStorage, queryPostgres } from "../../__tests__/support/database.js";
 import { backUp } from "../../server/backup/backup.js";
 import { restore } from "../../server/backup/restore.js";
 import { startServer } from "../../server/start.js";
+import { EXPIRING_TABLES, LASTING_TABLES } from "../../server/storage/tables.js";
 
-/** The real server, on a network and a disk that fail when told to. */
-export const startHost = async (folder, chance) => {
-    const settings = { dataDir: path.join(folder, "server") };
+const TABLES = [...Object.keys(LASTING_TABLES), ...EXPIRING_TABLES];
+
+/** Copies a stopped server's data, sessions and all, as a snapshot does. Returns what puts the copy back. */
+const copyByHand = async ({ settings, schema }, name, folder) => {
+    if (settings.databaseUrl) {
+        const forAll = statement =>
+            queryPostgres(TABLES.map(table => statement(`${schema}."${table}"`, `${schema}."${name}-${table}"`)).join(";"));
+        await forAll((table, copy) => `create table ${copy} as table ${table}`);
+        return () => forAll((table, copy) => `delete from ${table}; insert into ${table} table ${copy}`);
+    }
+    cpSync(settings.dataDir, path.join(folder, name), { recursive: true });
+    return () => {
+        rmSync(settings.dataDir, { recursive: true });
+        cpSync(path.join(folder, name), settings.dataDir, { recursive: true });
+    };
+};
+
+/** The real server, on a network and a disk that fail when told to. TEST_DATABASE_URL puts it on PostgreSQL. */
+export const startHost = async ({ folder, chance, clock }) => {
+    const storage = await createTestStorage();
+    const { settings } = storage;
     const backups = [];
-    let clockAhead = 0;
 
     const prepare = app => {
         const cut = request => {
@@ -27,38 +47,38 @@ export const startHost = async (folder, chance) => {
     };
 
     const start = async port => {
-        const clock = () => Date.now() + clockAhead;
         const mailer = { send: async () => {} };
-        host.server = await startServer({
-            ...settings,
-            port,
-            clock,
-            mailer,
-            prepare,
-            limits: false,
-        });
+        host.server = await startServer({ ...settings, port, clock, mailer, prepare, limits: false });
     };
 
+    const whileStopped = async work => {
+        await host.server.close();
+        const result = await work();
+        await start(Number(new URL(host.server.url).port));
+        return result;
+    };
+
+    // PostgreSQL has no such switch.
     const limitPages = async pages => {
+        if (settings.databaseUrl) return;
         await sql`pragma max_page_count = ${sql.lit(pages)}`.execute(host.server.vault.db);
     };
 
     const host = {
         flaky: false,
         serverErrors: [],
-        close: () => host.server.close(),
-        async restart() {
-            await host.close();
-            await start(Number(new URL(host.server.url).port));
-        },
-        expireTokens: () => (clockAhead += 3_600_000),
+        close: () => host.server.close().then(storage.remove),
+        restart: () => whileStopped(() => {}),
         fillDisk: () => limitPages(1),
         freeDisk: () => limitPages(2 ** 30),
         async backUp() {
-            backups.push(path.join(folder, `backup-${backups.length}`));
-            await backUp(settings, backups.at(-1));
+            const file = path.join(folder, `backup-${backups.length}`);
+            await backUp(settings, file);
+            const putBack = await whileStopped(() => copyByHand(storage, `copy-${backups.length}`, folder));
+            backups.push({ file, putBack });
         },
-        restore: () => restore(settings, chance.pick(backups)),
+        restore: () => restore(settings, chance.pick(backups).file),
+        copyBack: () => whileStopped(chance.pick(backups).putBack),
     };
     await start(0);
     return host;

@@ -1,3 +1,4 @@
+import { copyFileSync } from "node:fs";
 import { signIn } from "../../src/Api/signIn/users.js";
 import { openShop } from "../../src/Api/shop.js";
 import { memoryStorage, nodeClient } from "../nodeDevice.js";
@@ -7,7 +8,8 @@ export class Killed extends Error {}
 
 /**
  * One member's device, which can be killed between any two statements, run out of disk, keep the
- * wrong time, and send a request twice. `tamper(sql)` rewrites statements, to plant a fault.
+ * wrong time, send a request twice, go back to an old copy of its file, and be lost.
+ * `tamper(sql)` rewrites statements, to plant a fault.
  */
 export const startPhone = async ({
     account,
@@ -18,7 +20,7 @@ export const startPhone = async ({
     clock,
     tamper,
 }) => {
-    const saved = memoryStorage();
+    let saved = memoryStorage();
     const client = nodeClient(serverUrl, await account.client.tokens.read());
     let sqlite;
 
@@ -43,6 +45,8 @@ export const startPhone = async ({
         clockError: 0,
         repeats: false,
         offlineUntil: 0,
+        hasCopy: false,
+        couldSell: false,
 
         async open() {
             phone.stepsLeft = Infinity;
@@ -64,6 +68,30 @@ export const startPhone = async ({
 
         async reviveIfKilled() {
             if (phone.stepsLeft < 0) await phone.open();
+        },
+
+        async copyFile() {
+            await phone.shop.close();
+            copyFileSync(path, `${path}.copy`);
+            phone.hasCopy = true;
+            await phone.open();
+        },
+
+        async putCopyBack() {
+            if (!phone.hasCopy) return;
+            await phone.shop.close();
+            copyFileSync(`${path}.copy`, path);
+            await phone.open();
+            phone.couldSell = phone.shop.ready;
+        },
+
+        /** Its member gets an empty one. */
+        async lose() {
+            await phone.shop.close();
+            await sqlite.destroy();
+            saved = memoryStorage();
+            Object.assign(phone, { hasCopy: false, couldSell: false });
+            await phone.open();
         },
 
         fillDisk: () => limitPages(1),
