@@ -1,4 +1,5 @@
 import { LIMITS } from "../Rules/limits.js";
+import { OPERATIONS } from "../Rules/records/registry.js";
 import { IN_LIST, list } from "./connection.js";
 import { putLocalDocuments, removeDocuments } from "./documents.js";
 import { refreshEdited } from "./rows.js";
@@ -27,7 +28,8 @@ export const enqueue = async (change, { id, op }, { payload, documents, edits })
     const { tx } = change;
     await tx.run(
         "INSERT INTO outbox (id, op, state, revision, payload) VALUES (?, ?, 'pending', ?, ?)",
-        [id, op, newRevision(), JSON.stringify(payload)],
+        // Only an id that is derived can have been refused before.
+        [id, op, OPERATIONS[op].idOf ? newRevision() : 0, JSON.stringify(payload)],
     );
     const { seq } = await tx.get("SELECT last_insert_rowid() AS seq");
     await putLocalDocuments(change, documents, seq);

@@ -1,4 +1,5 @@
 import { cpSync, rmSync } from "node:fs";
+import { globalAgent } from "node:http";
 import path from "node:path";
 import { sql } from "kysely";
 import { createTestStorage, queryPostgres } from "../../__tests__/support/database.js";
@@ -53,6 +54,8 @@ export const startHost = async ({ folder, chance, clock }) => {
 
     const whileStopped = async work => {
         await host.server.close();
+        // Devices in this process would otherwise try their closed connections once more.
+        globalAgent.destroy();
         const result = await work();
         await start(Number(new URL(host.server.url).port));
         return result;

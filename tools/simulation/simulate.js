@@ -59,7 +59,7 @@ const setUp = async (host, clock) => {
 
 /** Syncs the phones in turn, on a sound network, until the server hears nothing new. */
 const syncToRest = async phones => {
-    // The first round may still meet a connection that a restart has closed.
+    // The first round may still meet a connection that the flaky network has cut.
     for (const phone of phones) await phone.sync();
     const marks = () => new Set(phones.map(({ shop }) => shop.books.meta.marks[0]));
     for (let [round, quiet] = [0, 0]; quiet < 2; round++) {
