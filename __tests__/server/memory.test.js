@@ -22,7 +22,7 @@ test("in a 256 MB heap, the largest sales can be pushed, all voided at once, and
                 total,
                 tenders: { cash: total },
             });
-            const line = { ...item.payload.lines[0], name: "x".repeat(LIMITS.name), unitCost: 1 };
+            const line = { ...item.payload.lines[0], name: "x".repeat(LIMITS.name) };
             item.payload.lines = Array(LIMITS.lines).fill(line);
             return item;
         };

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { sql } from "kysely";
 import { BODY_BYTES, MAX_NESTING, SMALL_BODY_BYTES } from "../../server/http/bodies.js";
+import { PROTOCOL_HEADERS } from "../../src/Protocol/version.js";
 import { createTestStorage, POSTGRES_URL, queryPostgres } from "../support/database.js";
 import { cleanUpAfterEach, jpegOf, openBusiness, putPhoto, refused } from "../support/people.js";
 import { sendRaw } from "../support/rawRequest.js";
@@ -18,6 +19,7 @@ describe("malformed requests", () => {
 
     const send = (method, url, payload, extraHeaders) => {
         const headers = {
+            ...PROTOCOL_HEADERS,
             "content-type": "application/json",
             authorization: `Bearer ${owner.accessToken}`,
             "x-business-id": owner.businessId,
@@ -82,6 +84,10 @@ describe("malformed requests", () => {
         ["POST", "/invites/accept", () => ({ token: "x", inviteId: "x" })],
         ["PATCH", "/members/x", () => ({ role: "cashier", locationIds: owner.locationIds })],
         ["POST", "/plan", () => ({ plan: "pro" })],
+        ["POST", "/sync/hello", () => ({ marks: ["1.x"], wantsPrefix: false })],
+        ["POST", "/sync/compare", () => ({ ids: ["x"] })],
+        ["POST", "/sync/give-back", () => ({ rows: [], documents: [] })],
+        ["POST", "/sync/hand-in", () => ({ items: [], deviceId: "A" })],
         ["PUT", "/photos/x", () => ({ data: jpegOf("x"), owner: "product" })],
     ])("%s %s never fails on any value in any field", async (method, path, validBody) => {
         const valid = validBody();
@@ -141,7 +147,7 @@ describe("storage faults", () => {
                 app.get("/interrupted", () =>
                     app.vault.transaction(async trx => {
                         await cutConnections();
-                        return app.vault.epoch(trx);
+                        return sql`select 1`.execute(trx);
                     }),
                 );
             const server = await keep(startTestServer({ ...settings, prepare }));

@@ -21,7 +21,7 @@ const OPEN_ROUTES = [
     "POST /auth/register",
     "POST /invites/describe",
 ];
-const USER_ROUTES = ["GET /me", "POST /auth/password", "POST /businesses", "POST /invites/accept"];
+const USER_ROUTES = ["GET /me", "POST /auth/password", "POST /businesses", "POST /invites/accept", "POST /sync/move-in"];
 
 let server;
 let stranger;
@@ -96,6 +96,7 @@ describe.each(
         ["GET", "/photos/receipt", OFFICE],
         ["PUT", "/photos/new-product", ["owner", "manager"], () => photo("product")],
         ["PUT", "/photos/new-expense", OFFICE, () => photo("expense")],
+        ["POST", "/sync/give-back", OWNER],
         ["POST", "/export", OWNER],
         ["GET", "/export", OWNER],
         ["POST", "/plan", OWNER, () => ({ plan: "pro" })],

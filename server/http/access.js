@@ -47,18 +47,14 @@ export const addAccessControl = async app => {
         if (!request.session) throw signedOut();
     });
 
-    const findMember = takesRemoved => async request => {
+    // A route that `takesRemoved` lets a removed member in, whose device has yet to hand in its work.
+    app.decorate("requireMember", async request => {
         const { sessionId, userId } = claimsOf(request);
         const memberships = await membershipsOfSession(db, sessionId);
         if (memberships.length === 0) throw signedOut();
-        const { id, businessId, role, locationIds, status } = chooseMembership(memberships, request.headers["x-business-id"], takesRemoved);
+        const { id, businessId, role, locationIds, status } = chooseMembership(memberships, request.headers["x-business-id"], request.routeOptions.config.takesRemoved);
         request.member = { id, userId, businessId, role, locationIds: JSON.parse(locationIds), isRemoved: status === "removed" };
-    };
-
-    app.decorate("requireMember", findMember(false));
-
-    /** Also lets in a member who has been removed, whose device still has to hand in its work. */
-    app.decorate("requireAnyMember", findMember(true));
+    });
 
     app.decorate("requireOwner", [
         app.requireMember,

@@ -36,18 +36,20 @@ const cursorOf = query => query.since && cursors.readCursor(query.since);
 export default async function syncRoutes(app) {
     const { vault } = app;
     app.addHook("onRequest", requireProtocol);
+    const forMembers = { onRequest: app.requireMember };
+    const forAnyMember = { ...forMembers, config: { takesRemoved: true } };
 
-    const post = (url, onRequest, { body, ...schema }, answer) =>
+    const post = (url, guard, { body, ...schema }, answer) =>
         app.post(
             url,
-            { onRequest, schema: { ...schema, querystring: v.object({ since }), body: v.strictObject(body) } },
+            { ...guard, schema: { ...schema, querystring: v.object({ since }), body: v.strictObject(body) } },
             ({ member, query, body: given, log }) =>
                 answer(vault, member, { ...given, cursor: cursorOf(query) }, log),
         );
 
     post(
         "/sync/hello",
-        app.requireAnyMember,
+        forAnyMember,
         {
             summary: "Learn the protocol, one's access, and the newest mark that still holds",
             body: {
@@ -61,14 +63,14 @@ export default async function syncRoutes(app) {
 
     post(
         "/sync/push",
-        app.requireMember,
+        forMembers,
         { summary: "Send outbox items", body: { items, hasChangedAccess: f.flag }, reply: VERDICTS },
         push,
     );
 
     post(
         "/sync/hand-in",
-        app.requireAnyMember,
+        forAnyMember,
         {
             summary: "Hand a removed member's outbox in for review, once for each device",
             body: { items, deviceId: f.requiredText(20), isLast: f.flag },
@@ -79,7 +81,7 @@ export default async function syncRoutes(app) {
 
     post(
         "/sync/compare",
-        app.requireAnyMember,
+        forAnyMember,
         {
             summary: "Ask which of these documents the server lacks",
             body: { ids: f.list(v.pipe(v.string(), v.regex(/^[\w.:-]{1,200}$/)), LIMITS.pushItems) },
@@ -90,7 +92,7 @@ export default async function syncRoutes(app) {
 
     post(
         "/sync/give-back",
-        app.requireOwner,
+        { onRequest: app.requireOwner },
         {
             summary: "Give back records that the server has lost (owner)",
             body: {
@@ -105,7 +107,7 @@ export default async function syncRoutes(app) {
     app.get(
         "/sync/pull",
         {
-            onRequest: app.requireMember,
+            ...forMembers,
             schema: {
                 summary: "Fetch one page of the changes after a cursor",
                 querystring: v.object({

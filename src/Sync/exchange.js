@@ -38,8 +38,8 @@ const round = async (channel, followUps) => {
     return books.counts.pending > pending;
 };
 
-/** What the server says when it has something to tell in a hello. */
-const NEWS = ["staleCursor", "notAMember"];
+/** A hello follows these at once. The server has news, or has only closed an idle connection. */
+const WORTH_A_HELLO = ["staleCursor", "notAMember", "offline"];
 
 /** One whole sync: see docs/sync.md. After any failure the next starts with a hello. */
 export const exchange = async (channel, followUps) => {
@@ -49,7 +49,7 @@ export const exchange = async (channel, followUps) => {
         const wasGreeted = channel.isGreeted;
         isDue = await round(channel, followUps).catch(error => {
             channel.isGreeted = false;
-            if (wasGreeted && NEWS.includes(error.code)) return true;
+            if (wasGreeted && WORTH_A_HELLO.includes(error.code)) return true;
             throw error;
         });
     }

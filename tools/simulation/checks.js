@@ -126,11 +126,14 @@ export const checkCaches = async shop => {
     assert.deepEqual(before, await snapshot(shop, CACHED), "caches differ from their records");
 };
 
-/** A device that has been through everything equals a new one, and both agree with the books. */
-export const checkAgreement = async (shop, fresh, books) => {
+/** A device that has been through everything equals a new one. */
+export const checkAgreement = async (shop, fresh) => {
     const all = { ...RECORDS, ...CACHED };
     assert.deepEqual(await snapshot(shop, all), await snapshot(fresh, all), "devices disagree");
+};
 
+/** A synced device's figures are those that follow from the server's records. */
+export const checkFigures = async (shop, books) => {
     for (const area of AREAS) await area.check?.(shop, books);
 };
 

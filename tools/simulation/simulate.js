@@ -91,7 +91,8 @@ const checkEnd = async ({ host, phones, businessId, confirmed, hasGoneBack, cloc
         const { client, userId } = shop;
         const fresh = await openNodeDevice({ client, userId, businessId, clock });
         await syncOrThrow(fresh);
-        await checks.checkAgreement(shop, fresh, books).finally(fresh.close);
+        await checks.checkAgreement(shop, fresh).finally(fresh.close);
+        await checks.checkFigures(shop, books);
         if (shop.member.role === "cashier") await checks.checkNoCosts(shop);
     }
 };
