@@ -94,9 +94,17 @@ test("a restore under a running server goes back, signs everyone out, and keeps 
     expect((await register(server, "newcomer@example.com")).user.id).toBe(newcomer.user.id);
 
     await succeed(server, "POST", "/deletion-request", { as: (await logIn(server, OWNER)).body });
-    expect(await restore(settings, file)).toMatchObject({ businesses: 0, keptDeleted: [owner.businessId] });
+    expect(await restore(settings, file)).toMatchObject({
+        businesses: 0,
+        keptDeleted: [owner.businessId],
+    });
     await tidyUp(server.app);
-    expect(await contentsOf(server)).toMatchObject({ businesses: [], rows: [], documents: [], photos: [] });
+    expect(await contentsOf(server)).toMatchObject({
+        businesses: [],
+        rows: [],
+        documents: [],
+        photos: [],
+    });
 });
 
 test("a server takes a backup each day, and keeps none for as long as the deletion promise", async () => {
@@ -115,7 +123,9 @@ test("a server takes a backup each day, and keeps none for as long as the deleti
     }
     expect(await backUpDaily(server.app, settings)).toBeNull();
     const kept = readdirSync(settings.backupDir).sort();
-    expect(kept.map(name => Number(name.slice(14, 16)))).toEqual([8, 15, 22, 23, 24, 25, 26, 27, 28]);
+    expect(kept.map(name => Number(name.slice(14, 16)))).toEqual([
+        8, 15, 22, 23, 24, 25, 26, 27, 28,
+    ]);
     const newest = path.join(settings.backupDir, kept.at(-1));
     expect(await restore(await emptyPlace(), newest)).toMatchObject({ businesses: 1 });
 });

@@ -21,7 +21,13 @@ const OPEN_ROUTES = [
     "POST /auth/register",
     "POST /invites/describe",
 ];
-const USER_ROUTES = ["GET /me", "POST /auth/password", "POST /businesses", "POST /invites/accept", "POST /sync/move-in"];
+const USER_ROUTES = [
+    "GET /me",
+    "POST /auth/password",
+    "POST /businesses",
+    "POST /invites/accept",
+    "POST /sync/move-in",
+];
 
 let server;
 let stranger;

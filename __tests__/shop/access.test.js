@@ -63,7 +63,10 @@ test("money from a cashier who was moved, or lost the debt book, waits for the o
 
 test("of two owner's devices that decide at once, the first stands, in closed books too", async () => {
     await stockUp();
-    const [manager, second] = [await team.addMember("manager"), await team.addDevice(owner.account)];
+    const [manager, second] = [
+        await team.addMember("manager"),
+        await team.addDevice(owner.account),
+    ];
     const date = "2020-01-05";
     await sellUnits(manager, product, 2, { date });
     await changeAccess(owner, manager, { role: "accountant" });
@@ -82,7 +85,10 @@ test("what was recorded in the old currency does not count in the new one unaske
     await saveBusiness(owner, { currency: "UGX" });
     await team.syncAll();
     expect(await salesOf(owner)).toBe(0);
-    expect((await waiting()).at(-1)).toMatchObject({ why: "currency", summary: { amount: 1000, currency: "USD" } });
+    expect((await waiting()).at(-1)).toMatchObject({
+        why: "currency",
+        summary: { amount: 1000, currency: "USD" },
+    });
 
     await saveBusiness(owner, { currency: "USD" });
     await review.acceptAllHeld(owner);
@@ -102,22 +108,41 @@ test("a removed member's device remembers it, and hands in its whole outbox once
     await manager.sync.run();
     context.server.switches.refusal = null;
     const { db: driver, client, userId, businessId } = manager;
-    const restarted = await openShop({ driver, client, userId, businessId, storage: memoryStorage() });
+    const restarted = await openShop({
+        driver,
+        client,
+        userId,
+        businessId,
+        storage: memoryStorage(),
+    });
     expect(restarted.sync.status).toMatchObject({ access: "removed", handedIn: false, pending: 4 });
     await expect(sellUnits(restarted, product, 1)).rejects.toMatchObject({ code: "notAMember" });
     await syncOrThrow(restarted);
     expect(restarted.sync.status).toMatchObject({ access: "removed", handedIn: true, pending: 0 });
 
-    const data = { deviceId: manager.books.meta.prefix, items: [saleItem(product.id, { locationId: main })] };
+    const data = {
+        deviceId: manager.books.meta.prefix,
+        items: [saleItem(product.id, { locationId: main })],
+    };
     const { results } = await manager.request({ method: "post", url: "/sync/hand-in", data });
     expect(results).toMatchObject([{ error: { code: "handedIn" } }]);
-    await expect(manager.request({ url: "/sync/pull" })).rejects.toMatchObject({ code: "notAMember" });
+    await expect(manager.request({ url: "/sync/pull" })).rejects.toMatchObject({
+        code: "notAMember",
+    });
 
     await syncOrThrow(owner);
-    expect((await waiting()).map(held => held.item.op)).toEqual(["saveProduct", "sale", "reverse", "sale"]);
+    expect((await waiting()).map(held => held.item.op)).toEqual([
+        "saveProduct",
+        "sale",
+        "reverse",
+        "sale",
+    ]);
     await review.acceptAllHeld(owner);
     await syncOrThrow(owner);
-    expect([await salesOf(owner), (await getProduct(owner, product.id)).name]).toEqual([400, "Basmati"]);
+    expect([await salesOf(owner), (await getProduct(owner, product.id)).name]).toEqual([
+        400,
+        "Basmati",
+    ]);
 });
 
 test("a change of access takes away at once what the member may not see, and nothing that the till needs", async () => {
@@ -129,7 +154,10 @@ test("a change of access takes away at once what the member may not see, and not
     await team.syncAll();
     let balance = 1000;
 
-    for (const access of [{ role: "cashier", locationIds: [main] }, { locationIds: [main, branch] }]) {
+    for (const access of [
+        { role: "cashier", locationIds: [main] },
+        { locationIds: [main, branch] },
+    ]) {
         await changeAccess(owner, shop, access);
         for (const pages of [1, 2]) {
             shop.sync.channel.pageRecords = 2;
@@ -142,5 +170,7 @@ test("a change of access takes away at once what the member may not see, and not
         await team.syncAll();
         await checkAgreement(shop, await team.addDevice(shop.account));
     }
-    expect(await shop.db.get("SELECT 1 FROM outbox WHERE instr(payload, ':77777')")).toBeUndefined();
+    expect(
+        await shop.db.get("SELECT 1 FROM outbox WHERE instr(payload, ':77777')"),
+    ).toBeUndefined();
 });

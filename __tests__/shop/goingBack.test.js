@@ -35,7 +35,9 @@ beforeEach(async () => {
 const goBack = async way => {
     await host[way]();
     for (const { client, email, password } of team.accounts) {
-        await signIn(client, { email, password }).catch(() => register(client, { email, password }));
+        await signIn(client, { email, password }).catch(() =>
+            register(client, { email, password }),
+        );
     }
 };
 
@@ -156,14 +158,19 @@ test("with the operator's code, an owner's device puts the shop on a new server,
     const server = await keep(startTestServer());
     const arrive = async (name, { email, password }) => {
         const client = nodeClient(server.url);
-        return keep(deviceOn(name, { client, userId: (await register(client, { email, password })).id }));
+        return keep(
+            deviceOn(name, { client, userId: (await register(client, { email, password })).id }),
+        );
     };
     const [phone, till] = [await arrive("phone", owner.account), await arrive("till", cashier)];
     await phone.sync.run();
     expect(phone.sync.status.access).toBe("unknown");
     const code = await issueMoveCode(server.vault);
     await expect(putOnServer(till, code)).rejects.toMatchObject({ code: "forbidden" });
-    await expect(putOnServer(phone, "AAAA")).rejects.toMatchObject({ code: "badMoveCode", field: "code" });
+    await expect(putOnServer(phone, "AAAA")).rejects.toMatchObject({
+        code: "badMoveCode",
+        field: "code",
+    });
     await putOnServer(phone, code.toLowerCase());
     await expect(putOnServer(phone, code)).rejects.toMatchObject({ code: "badMoveCode" });
     await syncOrThrow(phone);
@@ -186,24 +193,29 @@ test("with the operator's code, an owner's device puts the shop on a new server,
 test.each([
     ["alone", false],
     ["with all else on its phone", true],
-])("a device's file that goes back %s gets its sales again, and repeats no number", async (_, isAll) => {
-    let storage = memoryStorage();
-    const session = async work => {
-        const shop = await deviceOn("till", owner, storage);
-        await work(shop);
-        await syncOrThrow(shop).finally(shop.close);
-    };
-    await session(shop => syncOrThrow(shop).then(() => sellOnCredit(shop, 4)));
-    copyFileSync(path.join(folder, "till"), path.join(folder, "copy"));
-    await session(shop => sellOnCredit(shop, 10));
-    copyFileSync(path.join(folder, "copy"), path.join(folder, "till"));
-    if (isAll) storage = memoryStorage();
+])(
+    "a device's file that goes back %s gets its sales again, and repeats no number",
+    async (_, isAll) => {
+        let storage = memoryStorage();
+        const session = async work => {
+            const shop = await deviceOn("till", owner, storage);
+            await work(shop);
+            await syncOrThrow(shop).finally(shop.close);
+        };
+        await session(shop => syncOrThrow(shop).then(() => sellOnCredit(shop, 4)));
+        copyFileSync(path.join(folder, "till"), path.join(folder, "copy"));
+        await session(shop => sellOnCredit(shop, 10));
+        copyFileSync(path.join(folder, "copy"), path.join(folder, "till"));
+        if (isAll) storage = memoryStorage();
 
-    await session(async shop => {
-        if (isAll) await syncOrThrow(shop);
-        expect(shop.sync.status.wentBack).toBe(true);
-        await sellOnCredit(shop, 1);
-        await syncOrThrow(shop);
-        expect([await salesOf(shop), await balanceOn(shop), await numbersOn(shop)]).toEqual([1500, 1500, 15]);
-    });
-});
+        await session(async shop => {
+            if (isAll) await syncOrThrow(shop);
+            expect(shop.sync.status.wentBack).toBe(true);
+            await sellOnCredit(shop, 1);
+            await syncOrThrow(shop);
+            expect([await salesOf(shop), await balanceOn(shop), await numbersOn(shop)]).toEqual([
+                1500, 1500, 15,
+            ]);
+        });
+    },
+);

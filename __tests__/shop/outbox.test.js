@@ -1,5 +1,6 @@
 import { saveLocation } from "../../src/Api/business/business.js";
 import { getContact } from "../../src/Api/contacts/contacts.js";
+import { insistFixed } from "../../src/Api/sync/fixing.js";
 import * as outbox from "../../src/Api/sync/outbox.js";
 import { reverse } from "../../src/Api/contacts/payments.js";
 import { getProduct, saveProduct } from "../../src/Api/products/products.js";
@@ -67,7 +68,7 @@ describe("fixing by editing", () => {
         expect((await itemsOf(second)).map(item => item.state)).toEqual(["refused", "waiting"]);
         const fixWith = async fields => {
             await saveProduct(second, { id: product.id, ...fields });
-            await outbox.insistFixed(second, "product", product.id);
+            await insistFixed(second, "product", product.id);
         };
         for (const fields of [{}, { name: "Red tea" }]) {
             await expect(fixWith(fields)).rejects.toMatchObject({ code: "skuTaken", field: "sku" });
@@ -211,7 +212,11 @@ describe("booking as a payment out", () => {
     });
 
     test("the second till to void a sale is told, and can book what it handed back too", async () => {
-        const { first, second, sync, item } = await clash({ winner: voidIt, loser: voidIt, tenders: { cash: 300 } });
+        const { first, second, sync, item } = await clash({
+            winner: voidIt,
+            loser: voidIt,
+            tenders: { cash: 300 },
+        });
         expect(item).toMatchObject({ state: "doubled", remedies: { payOut: 300 } });
         for (const shop of [first, second]) {
             expect(await moneyOf(shop)).toEqual({ cashSales: 0, cashOut: 300, cardOut: 0 });
@@ -230,7 +235,11 @@ describe("booking as a payment out", () => {
     test("a correction that lost to a return books only the difference that changed hands", async () => {
         const correct = (shop, { id, lines: [{ productId }] }) =>
             sellUnits(shop, { id: productId }, 2, { corrects: id, tenders: { cash: 200 } });
-        const { first } = await clash({ winner: returnOne, loser: correct, tenders: { cash: 300 } });
+        const { first } = await clash({
+            winner: returnOne,
+            loser: correct,
+            tenders: { cash: 300 },
+        });
         expect(await moneyOf(first)).toEqual({ cashSales: 200, cashOut: 100, cardOut: 0 });
     });
 

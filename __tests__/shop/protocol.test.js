@@ -13,7 +13,10 @@ let meddle = {};
 const context = withServer({
     prepare(app) {
         app.addHook("onRequest", async (request, reply) => meddle.request?.(request, reply));
-        app.addHook("onSend", async (request, _reply, body) => meddle.reply?.(request, body) ?? body);
+        app.addHook(
+            "onSend",
+            async (request, _reply, body) => meddle.reply?.(request, body) ?? body,
+        );
     },
 });
 let team, shop, product;
@@ -26,7 +29,9 @@ beforeEach(async () => {
     shop = await team.addMember("cashier");
 });
 
-const speaking = version => ({ request: ({ headers }) => void (headers[PROTOCOL_HEADER] = version) });
+const speaking = version => ({
+    request: ({ headers }) => void (headers[PROTOCOL_HEADER] = version),
+});
 
 const firstRelease = {
     request(_request, reply) {
@@ -40,20 +45,30 @@ test.each([
     ["an older app", speaking(PROTOCOL - 1), "appOutdated"],
     ["a newer app", speaking(PROTOCOL + 1), "serverOutdated"],
     ["a server that names no version", firstRelease, "serverOutdated"],
-])("with %s, sync says which side to update, selling goes on, and all catches up", async (_, own, code) => {
-    meddle = own;
-    await shop.sync.run();
-    await sellUnits(shop, product, 2);
-    expect(await requestsDuring(shop, shop.sync.run)).toEqual([{ url: "/sync/hello" }]);
-    expect(shop.sync.status).toMatchObject({ pending: 1, refused: 0, lastError: { code, status: 426 } });
-    meddle = {};
-    await team.syncAll();
-    expect(await salesOf(team.owner)).toBe(200);
-});
+])(
+    "with %s, sync says which side to update, selling goes on, and all catches up",
+    async (_, own, code) => {
+        meddle = own;
+        await shop.sync.run();
+        await sellUnits(shop, product, 2);
+        expect(await requestsDuring(shop, shop.sync.run)).toEqual([{ url: "/sync/hello" }]);
+        expect(shop.sync.status).toMatchObject({
+            pending: 1,
+            refused: 0,
+            lastError: { code, status: 426 },
+        });
+        meddle = {};
+        await team.syncAll();
+        expect(await salesOf(team.owner)).toBe(200);
+    },
+);
 
 test("an action or field that the server does not know waits, and a kind that the app does not know stops its pull", async () => {
     const item = saleItem(product.id, { locationId: here(shop) });
-    const newer = [{ ...item, op: "layaway" }, { ...item, payload: { ...item.payload, voucher: 5 } }];
+    const newer = [
+        { ...item, op: "layaway" },
+        { ...item, payload: { ...item.payload, voucher: 5 } },
+    ];
     const waits = { status: "waiting", error: { code: "serverOutdated" } };
     expect(await pushItems(shop, newer)).toMatchObject([waits, waits]);
 
@@ -78,15 +93,23 @@ test("a device is not sent back what it has just pushed, unless the server's cop
     expect(await pulledWith(await sellUnits(shop, product, 1))).toEqual([others.id]);
 
     const sale = await sellUnits(shop, product, 1);
-    await shop.db.run("UPDATE documents SET body = json_set(body, '$.note', 'x') WHERE id = ?", [sale.id]);
+    await shop.db.run("UPDATE documents SET body = json_set(body, '$.note', 'x') WHERE id = ?", [
+        sale.id,
+    ]);
     expect(await pulledWith(sale)).toEqual([sale.id]);
 });
 
 test("with every timer stopped, as on a locked phone, a sale is sent, even from the middle of a pull", async () => {
     await sellUnits(team.owner, product, 1);
     await syncOrThrow(team.owner);
-    const heard = url => new Promise(resolve => (meddle = { reply: request => void (request.url.startsWith(url) && resolve()) }));
-    jest.useFakeTimers({ doNotFake: ["Date", "nextTick", "setImmediate", "queueMicrotask", "performance"] });
+    const heard = url =>
+        new Promise(
+            resolve =>
+                (meddle = { reply: request => void (request.url.startsWith(url) && resolve()) }),
+        );
+    jest.useFakeTimers({
+        doNotFake: ["Date", "nextTick", "setImmediate", "queueMicrotask", "performance"],
+    });
     try {
         shop.sync.start();
         shop.sync.run();
@@ -102,9 +125,15 @@ test("with every timer stopped, as on a locked phone, a sale is sent, even from 
 });
 
 test.each([
-    ["inflates past the limit", gzipSync(`{"items":[]}${" ".repeat(BODY_BYTES)}`), "requestTooLarge"],
+    [
+        "inflates past the limit",
+        gzipSync(`{"items":[]}${" ".repeat(BODY_BYTES)}`),
+        "requestTooLarge",
+    ],
     ["is cut short", gzipSync('{"items":[]}').subarray(0, 15), "malformedRequest"],
 ])("a compressed push that %s is refused", async (_, data, code) => {
     const headers = { "Content-Type": "application/json", "Content-Encoding": "gzip" };
-    await expect(shop.request({ method: "post", url: "/sync/push", data, headers })).rejects.toMatchObject({ code });
+    await expect(
+        shop.request({ method: "post", url: "/sync/push", data, headers }),
+    ).rejects.toMatchObject({ code });
 });

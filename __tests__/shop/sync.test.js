@@ -148,7 +148,12 @@ test("the currency is fixed by the first amount, on the device and on the server
     await expect(saveBusiness(shop, { currency: "JPY" })).rejects.toMatchObject({
         field: "currency",
     });
-    const payload = { ...stampNow(), rowId: shop.businessId, isNew: false, patch: { currency: "JPY" } };
+    const payload = {
+        ...stampNow(),
+        rowId: shop.businessId,
+        isNew: false,
+        patch: { currency: "JPY" },
+    };
     expect(await pushItems(shop, [{ id: newId(), op: "saveBusiness", payload }])).toMatchObject([
         { error: { code: "currencyFixed" } },
     ]);

@@ -5,7 +5,7 @@ import { MIGRATIONS } from "../storage/migrations/index.js";
 import { backendOf, openVault } from "../storage/openVault.js";
 import { pagesOf } from "../storage/pages.js";
 import { LASTING_TABLES } from "../storage/tables.js";
-import { verifySealedFile, writeSealedFile } from "./sealedFile.js";
+import { writeSealedFile } from "./sealedFile.js";
 
 const rowsPerPage = table => (table === "photos" ? 4 : 200);
 

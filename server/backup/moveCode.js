@@ -37,7 +37,10 @@ export const moveIn = (app, userId, { code, business, owner }) =>
         const businessId = business.id;
         await useCode(app, trx, code);
         // Memberships outlive the purge of a deleted business.
-        const known = trx.selectFrom("memberships").select("id").where("businessId", "=", businessId);
+        const known = trx
+            .selectFrom("memberships")
+            .select("id")
+            .where("businessId", "=", businessId);
         insist(!(await known.executeTakeFirst()), "businessKnown");
         // The owner's device has the first prefix already.
         await trx.insertInto("businesses").values({ id: businessId, devices: 1 }).execute();

@@ -23,7 +23,9 @@ const loadLines = async (vault, trx, lines) => {
     const due = MIGRATIONS.slice(formatVersion);
     for await (const line of lines) {
         const { table, rows } = JSON.parse(line);
-        const fitted = rows.map(row => due.reduce((old, { fit }) => fit(table, old), fromPortable(row)));
+        const fitted = rows.map(row =>
+            due.reduce((old, { fit }) => fit(table, old), fromPortable(row)),
+        );
         await trx.insertInto(table).values(fitted).execute();
     }
     for (const { convert } of due) await convert(trx, vault.keysFor);
@@ -35,7 +37,11 @@ const deleteAgain = async (trx, markers, openIds) => {
     const deletedIds = [...new Set(markers.map(marker => marker.businessId))];
     for (const id of deletedIds) await closeBusiness(trx, id, 0);
     for (const marker of markers) {
-        await trx.insertInto("memberships").values(marker).onConflict(conflict => conflict.doNothing()).execute();
+        await trx
+            .insertInto("memberships")
+            .values(marker)
+            .onConflict(conflict => conflict.doNothing())
+            .execute();
     }
     return deletedIds.filter(id => openIds.has(id));
 };
@@ -47,7 +53,11 @@ const replaceAll = (vault, file, masterKey) =>
                 trx,
             );
         }
-        const markers = await trx.selectFrom("memberships").selectAll().where("status", "=", "deleted").execute();
+        const markers = await trx
+            .selectFrom("memberships")
+            .selectAll()
+            .where("status", "=", "deleted")
+            .execute();
         await emptyAllTables(trx);
         const madeAt = await readSealedFile(file, masterKey, lines => loadLines(vault, trx, lines));
 

@@ -41,7 +41,8 @@ export const givenDocument = v.pipe(
     v.check(hasEffects),
 );
 
-export const anyRow = entries => shaped({ id: f.recordId, createdAt: f.moment, updatedAt: f.moment, ...entries });
+export const anyRow = entries =>
+    shaped({ id: f.recordId, createdAt: f.moment, updatedAt: f.moment, ...entries });
 
 const text = v.string();
 const NEEDED = {
@@ -78,7 +79,10 @@ const takeRows = async (vault, team, owner, rows) => {
         }
         const current = await books.row(kind, row.id);
         if (kind === "business" && !current) continue;
-        const merged = mergeRows(current, kind === "business" ? { ...row, ownerId: owner.userId } : row);
+        const merged = mergeRows(
+            current,
+            kind === "business" ? { ...row, ownerId: owner.userId } : row,
+        );
         if (merged === current) continue;
         await books.putRow(kind, merged);
         taken.push({ kind, id: row.id });
@@ -109,9 +113,19 @@ export const giveBack = (vault, owner, given) =>
             const count = await takeBack(vault, team, owner, given);
             if (records.version > before) {
                 const date = dayOf(at, (await row("business", businessId)).timeZone);
-                records.appendDocument({ id: newId(at), kind: "givenBack", userId, at, date, count });
+                records.appendDocument({
+                    id: newId(at),
+                    kind: "givenBack",
+                    userId,
+                    at,
+                    date,
+                    count,
+                });
             }
             return records.version;
         });
-        return { mark: await markAt(trx, businessId, version), now: vault.timeOf(businessId).now() };
+        return {
+            mark: await markAt(trx, businessId, version),
+            now: vault.timeOf(businessId).now(),
+        };
     });

@@ -52,10 +52,6 @@ const createBooks = (records, { businessId, time, hadAmounts }) => {
         document: async id => (await records.findDocuments([id]))[0],
         rowsById: async (kind, ids) => (await records.findRows(kind, ids)).filter(Boolean),
         codeOwners: records.codeOwners,
-        async codeOwner(key, exceptId) {
-            const id = (await records.codeOwners([key])).get(key)?.[0];
-            return id && id !== exceptId ? row("product", id) : null;
-        },
         hasAmounts: async () => hasAmounts,
 
         records,
@@ -69,7 +65,8 @@ const createBooks = (records, { businessId, time, hadAmounts }) => {
             for (const edit of edits) await putEdit(edit);
             for (const doc of fresh.values()) {
                 hasAmounts ||= holdsAmounts(doc);
-                const lacksContact = doc.contactId && doc.party && !(await row("contact", doc.contactId));
+                const lacksContact =
+                    doc.contactId && doc.party && !(await row("contact", doc.contactId));
                 if (lacksContact) await putEdit(standInFor(doc));
             }
         },

@@ -65,7 +65,10 @@ const takeItems = async (books, storage, member, batch, faulty) => {
         stamps?.currency ||
         (payload?.currency ?? currency) !== currency;
     const stored = await preload(records, [...sound], mayBeHeld);
-    const refusals = await openRefusals(storage, [...sound].map(item => item.id));
+    const refusals = await openRefusals(
+        storage,
+        [...sound].map(item => item.id),
+    );
     const handIn = member.isRemoved && (await openHandIn(storage.trx, member, batch));
     let world = { ...books, member, business: await readBusiness() };
 
@@ -86,14 +89,17 @@ const takeItems = async (books, storage, member, batch, faulty) => {
         if (judged.outcome) {
             await books.write(judged.outcome);
             for (const { id } of judged.outcome.documents) stored.add(id);
-            if (judged.outcome.edits.length > 0) world = { ...world, business: await readBusiness() };
+            if (judged.outcome.edits.length > 0)
+                world = { ...world, business: await readBusiness() };
         }
         return judged.verdict;
     };
 
     const results = [];
     for (const item of batch.items) {
-        const given = await verdictOn(item).catch(error => Promise.reject(new ItemFault(item, error)));
+        const given = await verdictOn(item).catch(error =>
+            Promise.reject(new ItemFault(item, error)),
+        );
         results.push({ id: sound.has(item) ? item.id : null, ...given });
     }
     await refusals.save();
@@ -118,7 +124,13 @@ const pushExcept = (vault, member, batch, faulty) =>
             const { records } = books;
             const after = records.version;
             await checkCursor({ db: trx, keys, member, version: after }, batch.cursor);
-            const results = await takeItems(books, { trx, keys, businessId }, member, batch, faulty);
+            const results = await takeItems(
+                books,
+                { trx, keys, businessId },
+                member,
+                batch,
+                faulty,
+            );
             return { results, after, records };
         });
         const { results, after, records } = taken;

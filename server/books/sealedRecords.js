@@ -175,11 +175,19 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
 
         async save() {
             await inChunks(changed.documents, chunk => {
-                const tuples = chunk.map(({ doc, text, version: own }) => [own, doc.id, doc.at, keys.seal(text)]);
+                const tuples = chunk.map(({ doc, text, version: own }) => [
+                    own,
+                    doc.id,
+                    doc.at,
+                    keys.seal(text),
+                ]);
                 return insertDocuments(trx, businessId, tuples);
             });
             for (const photo of changed.photos) {
-                await trx.deleteFrom("photos").where(eb => eb.and(photo)).execute();
+                await trx
+                    .deleteFrom("photos")
+                    .where(eb => eb.and(photo))
+                    .execute();
             }
             await insert("links", changed.links);
             await insert(

@@ -52,8 +52,19 @@ export const addAccessControl = async app => {
         const { sessionId, userId } = claimsOf(request);
         const memberships = await membershipsOfSession(db, sessionId);
         if (memberships.length === 0) throw signedOut();
-        const { id, businessId, role, locationIds, status } = chooseMembership(memberships, request.headers["x-business-id"], request.routeOptions.config.takesRemoved);
-        request.member = { id, userId, businessId, role, locationIds: JSON.parse(locationIds), isRemoved: status === "removed" };
+        const { id, businessId, role, locationIds, status } = chooseMembership(
+            memberships,
+            request.headers["x-business-id"],
+            request.routeOptions.config.takesRemoved,
+        );
+        request.member = {
+            id,
+            userId,
+            businessId,
+            role,
+            locationIds: JSON.parse(locationIds),
+            isRemoved: status === "removed",
+        };
     });
 
     app.decorate("requireOwner", [

@@ -42,7 +42,10 @@ export default async function syncRoutes(app) {
     const post = (url, guard, { body, ...schema }, answer) =>
         app.post(
             url,
-            { ...guard, schema: { ...schema, querystring: v.object({ since }), body: v.strictObject(body) } },
+            {
+                ...guard,
+                schema: { ...schema, querystring: v.object({ since }), body: v.strictObject(body) },
+            },
             ({ member, query, body: given, log }) =>
                 answer(vault, member, { ...given, cursor: cursorOf(query) }, log),
         );
@@ -53,7 +56,10 @@ export default async function syncRoutes(app) {
         {
             summary: "Learn the protocol, one's access, and the newest mark that still holds",
             body: {
-                marks: f.list(v.pipe(v.string(), v.regex(cursors.MARK_PATTERN)), cursors.MOST_MARKS),
+                marks: f.list(
+                    v.pipe(v.string(), v.regex(cursors.MARK_PATTERN)),
+                    cursors.MOST_MARKS,
+                ),
                 wantsPrefix: v.boolean(),
             },
             reply: "`{ protocol, member, isRemoved, scope, mark, agreed, prefix, now }`",
@@ -64,7 +70,11 @@ export default async function syncRoutes(app) {
     post(
         "/sync/push",
         forMembers,
-        { summary: "Send outbox items", body: { items, hasChangedAccess: f.flag }, reply: VERDICTS },
+        {
+            summary: "Send outbox items",
+            body: { items, hasChangedAccess: f.flag },
+            reply: VERDICTS,
+        },
         push,
     );
 
@@ -84,7 +94,9 @@ export default async function syncRoutes(app) {
         forAnyMember,
         {
             summary: "Ask which of these documents the server lacks",
-            body: { ids: f.list(v.pipe(v.string(), v.regex(/^[\w.:-]{1,200}$/)), LIMITS.pushItems) },
+            body: {
+                ids: f.list(v.pipe(v.string(), v.regex(/^[\w.:-]{1,200}$/)), LIMITS.pushItems),
+            },
             reply: "`{ lacking, mark, now }`",
         },
         compare,
@@ -139,7 +151,11 @@ export default async function syncRoutes(app) {
                 body: v.strictObject({
                     code: f.requiredText(LIMITS.code),
                     business: anyRow({ id: f.id, name, currency, timeZone }),
-                    owner: anyRow({ id: f.id, name: v.optional(f.name), locationIds: v.array(f.id) }),
+                    owner: anyRow({
+                        id: f.id,
+                        name: v.optional(f.name),
+                        locationIds: v.array(f.id),
+                    }),
                 }),
             },
         },

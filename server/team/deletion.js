@@ -9,31 +9,31 @@ const PURGE_DELAY = DAY;
  * a device which has been away for months still learns to wipe its copy.
  */
 export const closeBusiness = async (trx, businessId, now) => {
-        await trx
-            .updateTable("businesses")
-            .set({ deletionRequestedAt: now })
-            .where("id", "=", businessId)
-            .execute();
+    await trx
+        .updateTable("businesses")
+        .set({ deletionRequestedAt: now })
+        .where("id", "=", businessId)
+        .execute();
 
-        const members = trx
-            .selectFrom("memberships")
-            .select("userId")
-            .where("businessId", "=", businessId)
-            .where("status", "=", "active");
-        await trx.deleteFrom("sessions").where("userId", "in", members).execute();
+    const members = trx
+        .selectFrom("memberships")
+        .select("userId")
+        .where("businessId", "=", businessId)
+        .where("status", "=", "active");
+    await trx.deleteFrom("sessions").where("userId", "in", members).execute();
 
-        await trx
-            .deleteFrom("memberships")
-            .where("businessId", "=", businessId)
-            .where("userId", "is", null)
-            .execute();
-        await trx
-            .updateTable("memberships")
-            .set({ status: "deleted", role: "", locationIds: "[]" })
-            .set({ inviteeId: null, tokenHash: null, expiresAt: null })
-            .where("businessId", "=", businessId)
-            .execute();
-    };
+    await trx
+        .deleteFrom("memberships")
+        .where("businessId", "=", businessId)
+        .where("userId", "is", null)
+        .execute();
+    await trx
+        .updateTable("memberships")
+        .set({ status: "deleted", role: "", locationIds: "[]" })
+        .set({ inviteeId: null, tokenHash: null, expiresAt: null })
+        .where("businessId", "=", businessId)
+        .execute();
+};
 
 export const requestDeletion = ({ vault, clock }, businessId) =>
     vault.transaction(trx => closeBusiness(trx, businessId, clock()));

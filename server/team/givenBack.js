@@ -37,11 +37,17 @@ export const takeMemberBack = async (vault, team, given) => {
     if (JSON.stringify(current) === JSON.stringify(given)) return;
     const { name, stamps, createdAt } = given;
     // Written even if unchanged, so that the owner's device is sent the copy that counts.
-    books.records.putRow("member", name ? mergeRows(current, { name, stamps, createdAt }) : current);
+    books.records.putRow(
+        "member",
+        name ? mergeRows(current, { name, stamps, createdAt }) : current,
+    );
     for (const [field, value] of Object.entries(accessLost(current, given))) {
         // Someone who joined after the backup must still be told of their removal.
         const joined = field === "status" && !current.userId;
-        const patch = { [field]: value, ...(joined && { userId: await ifFree(team, given.userId) }) };
+        const patch = {
+            [field]: value,
+            ...(joined && { userId: await ifFree(team, given.userId) }),
+        };
         await team.save(given.id, patch, {}, stampOf(given, field));
     }
 };

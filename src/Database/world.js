@@ -1,6 +1,6 @@
 import { findDocument, linkedDocuments } from "./documents.js";
 import { KINDS } from "./areas.js";
-import { codeOwner, codeOwners } from "./products/codes.js";
+import { codeOwners } from "./products/codes.js";
 import { allRows, findRow, findRows } from "./rows.js";
 
 /** This device's view of the books, as operations ask for it (see Rules/records/operations.js). */
@@ -19,7 +19,6 @@ export const worldOf = (tx, { member, business }) => ({
         return (await tx.get(sql)).count;
     },
 
-    codeOwner: (key, exceptId) => codeOwner(tx, key, exceptId),
     codeOwners: keys => codeOwners(tx, keys),
 
     hasAmounts: async () => Boolean(await tx.get("SELECT 1 FROM meta WHERE name = 'hasAmounts'")),

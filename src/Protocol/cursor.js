@@ -7,7 +7,9 @@ export const MARK_PATTERN = new RegExp(`^${MARK}$`);
 
 export const versionOf = mark => Number.parseInt(mark, 10);
 
-export const CURSOR_PATTERN = new RegExp(String.raw`^(\w{1,12})\.(\d{1,15})\.(\d{1,15})\.(${MARK})$`);
+export const CURSOR_PATTERN = new RegExp(
+    String.raw`^(\w{1,12})\.(\d{1,15})\.(\d{1,15})\.(${MARK})$`,
+);
 
 /**
  * Where a device stands: the `scope` of what its member is sent, the versions up to which it has

@@ -2,7 +2,8 @@
 export const digestOf = texts => {
     let hash = 0x811c9dc5;
     for (const text of texts) {
-        for (let n = 0; n < text.length; n++) hash = Math.imul(hash ^ text.charCodeAt(n), 0x1000193);
+        for (let n = 0; n < text.length; n++)
+            hash = Math.imul(hash ^ text.charCodeAt(n), 0x1000193);
     }
     return hash >>> 0;
 };

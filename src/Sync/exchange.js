@@ -45,7 +45,7 @@ const WORTH_A_HELLO = ["staleCursor", "notAMember", "offline"];
 export const exchange = async (channel, followUps) => {
     if (channel.books.meta.isHandedIn) return;
     await dropUnseen(channel);
-    for (let isDue = true; isDue; ) {
+    for (let isDue = true; isDue;) {
         const wasGreeted = channel.isGreeted;
         isDue = await round(channel, followUps).catch(error => {
             channel.isGreeted = false;

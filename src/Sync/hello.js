@@ -41,7 +41,10 @@ export const sayHello = async channel => {
     const { books, time } = channel;
     const data = { marks: books.meta.marks ?? [], wantsPrefix: !books.meta.prefix };
     const reply = await channel.ask({ method: "post", url: "/sync/hello", data });
-    insist(reply.protocol === PROTOCOL, reply.protocol > PROTOCOL ? "appOutdated" : "serverOutdated");
+    insist(
+        reply.protocol === PROTOCOL,
+        reply.protocol > PROTOCOL ? "appOutdated" : "serverOutdated",
+    );
     channel.skip = [];
     await books.change(async change => {
         const { meta } = change;

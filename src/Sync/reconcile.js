@@ -68,12 +68,19 @@ const IN_DOUBT = `SELECT seq, id FROM outbox
 const requeueLacking = async channel => {
     const { books } = channel;
     const itemsAfter = seq => books.db.all(IN_DOUBT, [seq, LIMITS.pushItems]);
-    for (let items = await itemsAfter(0); items.length > 0; items = await itemsAfter(items.at(-1).seq)) {
+    for (
+        let items = await itemsAfter(0);
+        items.length > 0;
+        items = await itemsAfter(items.at(-1).seq)
+    ) {
         const { lacking, mark } = await compare(channel, items);
         const seqs = list(items.map(item => item.seq));
         await books.change(async change => {
             noteMark(change.meta, mark);
-            await change.tx.run(`UPDATE outbox SET version = ? WHERE seq ${IN_LIST}`, [versionOf(mark), seqs]);
+            await change.tx.run(`UPDATE outbox SET version = ? WHERE seq ${IN_LIST}`, [
+                versionOf(mark),
+                seqs,
+            ]);
             await requeue(change, `seq ${IN_LIST} AND id ${IN_LIST}`, [seqs, list(lacking)]);
         });
     }

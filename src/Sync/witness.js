@@ -20,7 +20,11 @@ export const openWitness = ({ books, storage, cursorKey }) => {
         /** A copy that could not be written is only out of date, so that is no failure. */
         async update() {
             const { meta } = books;
-            const facts = { prefix: meta.prefix, version: heardVersion(meta), counters: countersOf(meta) };
+            const facts = {
+                prefix: meta.prefix,
+                version: heardVersion(meta),
+                counters: countersOf(meta),
+            };
             if (JSON.stringify(facts) === kept) return;
             kept = JSON.stringify(facts);
             await storage.setItem(cursorKey, kept).catch(() => (kept = null));

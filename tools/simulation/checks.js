@@ -57,8 +57,10 @@ export const checkNothingLost = async (books, confirmed) => {
             one => one.kind === doc.kind && one.number === doc.number,
         );
         const isHeld = books.documents.some(one => one.id === doc.id + HELD);
-        const flagged = "SELECT 1 FROM outbox WHERE id = ? AND state IN ('refused', 'waiting') AND lastError ->> 'status' <> 403";
-        if (copies.length === 0 && (isHeld || (await phone.shop.db.get(flagged, [doc.id])))) continue;
+        const flagged =
+            "SELECT 1 FROM outbox WHERE id = ? AND state IN ('refused', 'waiting') AND lastError ->> 'status' <> 403";
+        if (copies.length === 0 && (isHeld || (await phone.shop.db.get(flagged, [doc.id]))))
+            continue;
         const money = ({ id, total, paid, amount }) => ({ id, total, paid, amount });
         assert.deepEqual(copies.map(money), [money(doc)], `${doc.number} is not in the books once`);
     }
@@ -66,9 +68,13 @@ export const checkNothingLost = async (books, confirmed) => {
 
 /** The confirmed records of which a copy is left: on the server, in their maker's outbox, or on the owner's device. */
 export const survivors = async (confirmed, vault, owner) => {
-    const idsIn = async (shop, table) => (await shop.db.all(`SELECT id FROM ${table}`)).map(({ id }) => id);
+    const idsIn = async (shop, table) =>
+        (await shop.db.all(`SELECT id FROM ${table}`)).map(({ id }) => id);
     const stored = await vault.db.selectFrom("documents").select("id").execute();
-    const left = new Set([...stored.map(({ id }) => id), ...(await idsIn(owner.shop, "documents"))]);
+    const left = new Set([
+        ...stored.map(({ id }) => id),
+        ...(await idsIn(owner.shop, "documents")),
+    ]);
     for (const { shop } of new Set(confirmed.map(({ phone }) => phone))) {
         for (const id of await idsIn(shop, "outbox")) left.add(id);
     }
@@ -83,7 +89,9 @@ export const checkCanSell = async (phone, productId) => {
     assert.ok(shop.ready || !phone.couldSell, "a till has closed");
     phone.couldSell = shop.ready;
     if (!shop.ready || !shop.can("sell")) return;
-    const location = shop.locations.find(({ id }) => isWritable(shop.business, shop.allLocations, id));
+    const location = shop.locations.find(({ id }) =>
+        isWritable(shop.business, shop.allLocations, id),
+    );
     if (!location) return;
     const change = (work, options) =>
         shop.books.change(async made => {
@@ -91,7 +99,11 @@ export const checkCanSell = async (phone, productId) => {
             throw new TakenBack();
         }, options);
     const trying = Object.create(shop, { books: { value: { ...shop.books, change } } });
-    const cart = { locationId: location.id, lines: [{ productId, qty: 1000 }], tenders: { cash: 10 ** 9 } };
+    const cart = {
+        locationId: location.id,
+        lines: [{ productId, qty: 1000 }],
+        tenders: { cash: 10 ** 9 },
+    };
     const outcome = await sell(trying, cart).catch(error => error);
     assert.ok(outcome instanceof TakenBack, `a till cannot sell: ${outcome.message}`);
 };
@@ -105,7 +117,9 @@ export const dropOrphans = (shop, books) =>
     shop.books.change(async change => {
         const { tx, meta } = change;
         const ids = new Set(books.documents.map(doc => doc.id));
-        const orphans = (await tx.all("SELECT id, body FROM documents")).filter(({ id }) => !ids.has(id));
+        const orphans = (await tx.all("SELECT id, body FROM documents")).filter(
+            ({ id }) => !ids.has(id),
+        );
         await removeDocuments(change, orphans);
         const rows = [];
         for (const [kind, { table }] of Object.entries(KINDS)) {
@@ -116,7 +130,10 @@ export const dropOrphans = (shop, books) =>
                 rows.push({ kind, row: stored && rowFor(meta.member, kind, stored) });
             }
         }
-        await putPulledRows(change, rows.filter(({ row }) => row));
+        await putPulledRows(
+            change,
+            rows.filter(({ row }) => row),
+        );
         return orphans.length + rows.length;
     });
 

@@ -14,9 +14,14 @@ const TABLES = [...Object.keys(LASTING_TABLES), ...EXPIRING_TABLES];
 const copyByHand = async ({ settings, schema }, name, folder) => {
     if (settings.databaseUrl) {
         const forAll = statement =>
-            queryPostgres(TABLES.map(table => statement(`${schema}."${table}"`, `${schema}."${name}-${table}"`)).join(";"));
+            queryPostgres(
+                TABLES.map(table =>
+                    statement(`${schema}."${table}"`, `${schema}."${name}-${table}"`),
+                ).join(";"),
+            );
         await forAll((table, copy) => `create table ${copy} as table ${table}`);
-        return () => forAll((table, copy) => `delete from ${table}; insert into ${table} table ${copy}`);
+        return () =>
+            forAll((table, copy) => `delete from ${table}; insert into ${table} table ${copy}`);
     }
     cpSync(settings.dataDir, path.join(folder, name), { recursive: true });
     return () => {
@@ -49,7 +54,14 @@ export const startHost = async ({ folder, chance, clock }) => {
 
     const start = async port => {
         const mailer = { send: async () => {} };
-        host.server = await startServer({ ...settings, port, clock, mailer, prepare, limits: false });
+        host.server = await startServer({
+            ...settings,
+            port,
+            clock,
+            mailer,
+            prepare,
+            limits: false,
+        });
     };
 
     const whileStopped = async work => {
@@ -77,7 +89,9 @@ export const startHost = async ({ folder, chance, clock }) => {
         async backUp() {
             const file = path.join(folder, `backup-${backups.length}`);
             await backUp(settings, file);
-            const putBack = await whileStopped(() => copyByHand(storage, `copy-${backups.length}`, folder));
+            const putBack = await whileStopped(() =>
+                copyByHand(storage, `copy-${backups.length}`, folder),
+            );
             backups.push({ file, putBack });
         },
         restore: () => restore(settings, chance.pick(backups).file),

@@ -83,7 +83,10 @@ const checkEnd = async ({ host, phones, businessId, confirmed, hasGoneBack, cloc
             await shop.books.change(change => dropItem(change, item.seq));
         }
         if (!hasGoneBack || shop.member.role === "owner") continue;
-        note("orphans", await checks.dropOrphans(shop, await checks.readBooks(host.server.vault, businessId)));
+        note(
+            "orphans",
+            await checks.dropOrphans(shop, await checks.readBooks(host.server.vault, businessId)),
+        );
     }
     await syncToRest(phones);
     const books = await checks.readBooks(host.server.vault, businessId);
@@ -112,7 +115,13 @@ export const simulate = async (seed, { plant } = {}) => {
         const { businessId, accounts, productId } = await setUp(host, clock);
         for (const account of accounts) {
             const phone = await startPhone({
-                ...{ account, businessId, clock, serverUrl: host.server.url, tamper: PLANTED[plant] },
+                ...{
+                    account,
+                    businessId,
+                    clock,
+                    serverUrl: host.server.url,
+                    tamper: PLANTED[plant],
+                },
                 path: path.join(folder, `${phones.length}.db`),
                 chance: seededChance(`${seed} ${phones.length}`),
             });
@@ -139,7 +148,8 @@ export const simulate = async (seed, { plant } = {}) => {
             }
             await phone.reviveIfKilled();
             // An event reaches no file but this phone's and the owner's.
-            for (const till of new Set([phone, story.owner])) await checks.checkCanSell(till, productId);
+            for (const till of new Set([phone, story.owner]))
+                await checks.checkCanSell(till, productId);
         }
 
         await checkEnd(story, note);

@@ -1,6 +1,7 @@
 import { columnsOf, field, timeOf } from "../columns.js";
 
-const eventOf = ({ kind, accepted }) => (kind === "held" ? kind : accepted ? "accepted" : "rejected");
+const eventOf = ({ kind, accepted }) =>
+    kind === "held" ? kind : accepted ? "accepted" : "rejected";
 
 export default (numbers, facts) => {
     const { heading } = columnsOf(numbers, facts);

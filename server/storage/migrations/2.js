@@ -29,7 +29,10 @@ const fit = (_table, { foldedVersion: _, ...row }) => row;
 /** A debt that was recorded for a refused customer is listed under a stand-in. */
 const addStandIns = async (records, docs) => {
     const named = docs.filter(doc => doc.contactId && doc.party);
-    await records.findRows("contact", named.map(doc => doc.contactId));
+    await records.findRows(
+        "contact",
+        named.map(doc => doc.contactId),
+    );
     for (const doc of named) {
         const [contact] = await records.findRows("contact", [doc.contactId]);
         if (!contact) records.putRow("contact", applyEdit(null, standInFor(doc)));
@@ -40,7 +43,11 @@ const addStandIns = async (records, docs) => {
 const addCodes = async (records, product) => {
     const codeKeys = codesOf(product).map(({ key }) => key);
     const taken = await records.codeOwners(codeKeys);
-    await records.moveCodes(product.id, [], codeKeys.filter(key => !taken.has(key)));
+    await records.moveCodes(
+        product.id,
+        [],
+        codeKeys.filter(key => !taken.has(key)),
+    );
 };
 
 const convertBusiness = async (trx, keys, { id: businessId, version: lastOld }) => {
@@ -66,17 +73,25 @@ const convertBusiness = async (trx, keys, { id: businessId, version: lastOld }) 
         }
     };
 
-    await rewrite("rows", ({ kind, old }) => toFormat3.row(kind, old), async (records, page) => {
-        const products = page.filter(({ kind }) => kind === "product").map(({ old }) => old);
-        for (const product of products) await addCodes(records, product);
-        products.map(costPriceOfProduct).filter(Boolean).forEach(records.appendDocument);
-    });
-    await rewrite("documents", ({ old }) => toFormat3.document(old), (records, page) => {
-        const docs = page.map(({ old }) => old);
-        if (docs.some(holdsAmounts)) counters.hasAmounts = 1;
-        docs.map(costPriceOfEdit).filter(Boolean).forEach(records.appendDocument);
-        return addStandIns(records, docs);
-    });
+    await rewrite(
+        "rows",
+        ({ kind, old }) => toFormat3.row(kind, old),
+        async (records, page) => {
+            const products = page.filter(({ kind }) => kind === "product").map(({ old }) => old);
+            for (const product of products) await addCodes(records, product);
+            products.map(costPriceOfProduct).filter(Boolean).forEach(records.appendDocument);
+        },
+    );
+    await rewrite(
+        "documents",
+        ({ old }) => toFormat3.document(old),
+        (records, page) => {
+            const docs = page.map(({ old }) => old);
+            if (docs.some(holdsAmounts)) counters.hasAmounts = 1;
+            docs.map(costPriceOfEdit).filter(Boolean).forEach(records.appendDocument);
+            return addStandIns(records, docs);
+        },
+    );
     await trx.updateTable("businesses").set(counters).where("id", "=", businessId).execute();
 };
 

@@ -21,8 +21,15 @@ export const putOnServer = async (shop, code) => {
  * device knows were deleted, its owner repeats the request. Returns whether it did, which signs them out.
  */
 export const repeatDeletions = async (client, account, deletedIds) => {
-    const revived = account.businesses.find(({ id, role }) => role === "owner" && deletedIds.includes(id));
+    const revived = account.businesses.find(
+        ({ id, role }) => role === "owner" && deletedIds.includes(id),
+    );
     if (!revived) return false;
-    await client.request({ method: "post", url: "/deletion-request", data: {}, businessId: revived.id });
+    await client.request({
+        method: "post",
+        url: "/deletion-request",
+        data: {},
+        businessId: revived.id,
+    });
     return true;
 };

@@ -1,4 +1,3 @@
-import { KINDS } from "../../Database/areas.js";
 import { linkedDocuments } from "../../Database/documents.js";
 import { dropItem, enqueue, requeue, UNACCEPTED } from "../../Database/outbox.js";
 import { findRow } from "../../Database/rows.js";
@@ -31,7 +30,10 @@ const remediesOf = ({ op, state, error, payload, document, corrected }) => {
     const parts = mendable || state === "doubled" ? handedBack(document, corrected) : [];
     return {
         edit: (mendable && OPERATIONS[op].kind) || null,
-        archive: mendable && Boolean(OPERATIONS[op].kind) && (pastLimit || (op === "saveProduct" && payload.isNew)),
+        archive:
+            mendable &&
+            Boolean(OPERATIONS[op].kind) &&
+            (pastLimit || (op === "saveProduct" && payload.isNew)),
         payOut: sum(parts, ([, amount]) => Math.max(0, amount)),
         payIn: sum(parts, ([, amount]) => Math.max(0, -amount)),
     };
@@ -54,7 +56,9 @@ const itemOf = stored => {
 /** Staff see that the member's own work waits, and nothing of what it is. */
 const forStaff = stored => {
     const item = itemOf(stored);
-    return item.op === "sale" ? item : { ...item, document: null, payload: { at: item.payload.at } };
+    return item.op === "sale"
+        ? item
+        : { ...item, document: null, payload: { at: item.payload.at } };
 };
 
 /** Syncs, and throws whatever went wrong. */
@@ -97,25 +101,6 @@ export const retryItem = (shop, seq) =>
 
 export const retryRefused = shop =>
     shop.books.change(change => requeue(change, "state = 'refused'"), { isLocal: true });
-
-/** Throws the clash, with its field, for which the server would refuse this row again as it is now. */
-export const insistFixed = async (shop, kind, id) => {
-    const items = await shop.db.all(
-        `SELECT outbox.id, op, payload FROM edits JOIN outbox ON seq = outboxSeq
-        WHERE kind = ? AND edits.id = ? AND lastError ->> 'field' IS NOT NULL`,
-        [kind, id],
-    );
-    if (items.length === 0) return;
-    const { base } = await shop.db.get(`SELECT base FROM ${KINDS[kind].table} WHERE id = ?`, [id]);
-    const world = worldOf(shop.db, shop);
-    const onServer = (of, rowId) => (rowId === id ? JSON.parse(base) : world.row(of, rowId));
-    for (const item of items) {
-        const payload = JSON.parse(item.payload);
-        await runOperation({ ...world, row: onServer }, { ...item, payload }).catch(error => {
-            if (error.field || !(error instanceof Refusal)) throw error;
-        });
-    }
-};
 
 /** Gets a refused product or location onto the server, for the sake of the records that use it. */
 export const saveAsArchived = async (shop, seq) => {
@@ -169,7 +154,8 @@ export const bookAsPayment = (shop, seq) =>
                 ...{ direction: amount > 0 ? "out" : "in", amount: Math.abs(amount) },
                 ...{ contactId, party: contactId && party, settles: [] },
                 contactName: (doc.target ?? doc).contactName,
-                ...(contact && (amount > 0 ? { due: dueDate(now.date, contact) } : { advance: true })),
+                ...(contact &&
+                    (amount > 0 ? { due: dueDate(now.date, contact) } : { advance: true })),
             };
             const payment = { id: newId(payload.at), op: "payment", payload };
             await enqueue(change, payment, await runOperation(worldOf(change.tx, shop), payment));

@@ -13,6 +13,10 @@ export const getPhoto = async (shop, id) => {
     const stored = await shop.db.get("SELECT data FROM photos WHERE id = ?", [id]);
     if (stored) return stored.data;
     const { data } = await shop.request({ url: `/photos/${id}` });
-    await shop.db.run("INSERT OR IGNORE INTO photos VALUES (?, NULL, 0, ?, ?)", [id, data, heardVersion(shop.books.meta)]);
+    await shop.db.run("INSERT OR IGNORE INTO photos VALUES (?, NULL, 0, ?, ?)", [
+        id,
+        data,
+        heardVersion(shop.books.meta),
+    ]);
     return data;
 };

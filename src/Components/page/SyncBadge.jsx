@@ -10,7 +10,8 @@ export const lookOf = ({ refused, doubled, pending, offline, syncing, lastError 
     const icon = offline ? "cloud-off-outline" : "cloud-upload-outline";
     if (refused)
         return { state: "refused", count: refused, hue: "red", icon: "cloud-alert-outline" };
-    if (doubled) return { state: "doubled", count: doubled, hue: "red", icon: "cloud-alert-outline" };
+    if (doubled)
+        return { state: "doubled", count: doubled, hue: "red", icon: "cloud-alert-outline" };
     if (pending) return { state: "pending", count: pending, hue: "orange", icon };
     if (offline) return { state: "offline", hue: "grey", icon };
     if (lastError) return { state: "failing", hue: "orange", icon: "cloud-alert-outline" };

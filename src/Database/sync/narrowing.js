@@ -55,14 +55,25 @@ export const narrowDocuments = async (change, count) => {
     );
     const docs = page.map(bodyOf);
     const entries = docs.flatMap(doc => (doc.partial ? doc.entries : []));
-    const contacts = await findRows(tx, "contact", entries.map(entry => entry.contactId));
+    const contacts = await findRows(
+        tx,
+        "contact",
+        entries.map(entry => entry.contactId),
+    );
     const views = docs.map(doc =>
         doc.partial ? narrowPartial(meta.member, doc, contacts) : documentFor(meta.member, doc),
     );
-    await removeDocuments(change, page.filter((_, n) => !views[n]));
+    await removeDocuments(
+        change,
+        page.filter((_, n) => !views[n]),
+    );
     const texts = views.map(view => JSON.stringify(view));
     const altered = texts.filter((text, n) => views[n] && text !== page[n].body);
-    await putPulledDocuments(change, altered.map(text => JSON.parse(text)), altered);
+    await putPulledDocuments(
+        change,
+        altered.map(text => JSON.parse(text)),
+        altered,
+    );
     meta.narrowBelow = page.length === count ? page.at(-1).key : null;
     if (!meta.narrowBelow) await dropUnusedPhotos(tx, "");
     return Boolean(meta.narrowBelow);

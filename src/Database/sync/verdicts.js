@@ -15,7 +15,8 @@ const HAS_SERVERS_COPY =
 
 /** An item that the server once had, and has not taken again, owns its effects anew. */
 const reclaimEffects = async (tx, { seq, id, op, payload }) => {
-    if (!(await tx.get(`SELECT 1 FROM outbox WHERE seq = ? AND ${HAS_SERVERS_COPY}`, [seq]))) return;
+    if (!(await tx.get(`SELECT 1 FROM outbox WHERE seq = ? AND ${HAS_SERVERS_COPY}`, [seq])))
+        return;
     await tx.run(
         `UPDATE documents SET outboxSeq = ?
         WHERE id = ? OR (id > ? AND id < ? AND NOT instr(id, ':'))`,
@@ -56,7 +57,8 @@ export const recordVerdicts = async (change, items, { results, version, now, isS
 export const settleAccepted = async (change, version) => {
     const { tx, meta } = change;
     // An owner's device may have given back what was refused here.
-    if (change.counts.refused > 0) await requeue(change, `state = 'refused' AND ${HAS_SERVERS_COPY}`);
+    if (change.counts.refused > 0)
+        await requeue(change, `state = 'refused' AND ${HAS_SERVERS_COPY}`);
     const due = "state = 'accepted' AND version <= ?";
     const done = await tx.all(`SELECT seq FROM outbox WHERE ${due}`, [version]);
     if (done.length === 0) return false;

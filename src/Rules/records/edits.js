@@ -42,7 +42,9 @@ export const mergeRows = (row, other) => {
     if (!row) return other;
     if (row.standIn && !other.standIn) return mergeRows(other, row);
     return Object.keys(other)
-        .filter(field => !BOOKKEEPING.includes(field) && stampOf(other, field) > stampOf(row, field))
+        .filter(
+            field => !BOOKKEEPING.includes(field) && stampOf(other, field) > stampOf(row, field),
+        )
         .map(field => ({ patch: { [field]: other[field] }, at: stampOf(other, field) }))
         .reduce((merged, edit) => applyEdit(merged, edit), row);
 };

@@ -17,10 +17,23 @@ const DoubledQuestion = ({ item: { seq, remedies, document } }) => {
     const shared = { small: true, kind: "tint", disabled: busy };
     return (
         <Column gap="sm">
-            <Notice hue="orange" text={asks && name ? `${text} ${t("sync.doneTwice.owed", { name })}` : text} />
-            {asks && <Button {...shared} title={t("sync.doneTwice.yes")} onPress={() => run(bookAsPayment)} />}
+            <Notice
+                hue="orange"
+                text={asks && name ? `${text} ${t("sync.doneTwice.owed", { name })}` : text}
+            />
+            {asks && (
+                <Button
+                    {...shared}
+                    title={t("sync.doneTwice.yes")}
+                    onPress={() => run(bookAsPayment)}
+                />
+            )}
             {shop.can("useSettings") && (
-                <Button {...shared} title={t(asks ? "sync.doneTwice.no" : "close")} onPress={() => run(discardItem)} />
+                <Button
+                    {...shared}
+                    title={t(asks ? "sync.doneTwice.no" : "close")}
+                    onPress={() => run(discardItem)}
+                />
             )}
         </Column>
     );

@@ -5,6 +5,7 @@ import { Button, Column, confirm, Row } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { useAction, useFormat, useShop } from "../../Hooks";
 import { isPlanRefusal } from "../../stores/failures";
+import SameProductButton from "../products/SameProductButton";
 
 const EDITORS = {
     product: "ProductEdit",
@@ -69,6 +70,9 @@ const OutboxActions = ({ item: { seq, error, remedies, payload, document }, titl
             {fixes.map((fix, index) => (
                 <Button key={fix.title} kind={index ? "tint" : "solid"} {...shared} {...fix} />
             ))}
+            {remedies.edit === "product" && payload.isNew && (
+                <SameProductButton id={payload.rowId} />
+            )}
             <Row>
                 <Button
                     grow

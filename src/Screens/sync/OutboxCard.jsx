@@ -31,8 +31,10 @@ const OutboxCard = ({ item }) => {
             ]}
         >
             {isFlagged && <Notice hue={STATE_HUES[state]} text={errorText(error)} />}
-            {isFlagged && shop.can("useSettings") && <OutboxActions key={item.seq} item={item} title={title} />}
-{state === "doubled" && <DoubledQuestion key={item.seq} item={item} />}
+            {isFlagged && shop.can("useSettings") && (
+                <OutboxActions key={item.seq} item={item} title={title} />
+            )}
+            {state === "doubled" && <DoubledQuestion key={item.seq} item={item} />}
             {!isFlagged && Boolean(error) && (
                 <Text variant="caption" tone="muted">
                     {t("sync.lastError", { error: errorText(error) })}

@@ -28,14 +28,22 @@ const Review = () => {
             scroll={false}
             footer={
                 offersAll && (
-                    <Button title={t("review.acceptAll", { count })} busy={acceptAll.busy} onPress={acceptAll.run} />
+                    <Button
+                        title={t("review.acceptAll", { count })}
+                        busy={acceptAll.busy}
+                        onPress={acceptAll.run}
+                    />
                 )
             }
         >
             <PagedList
                 query={query}
                 header={count > 0 && <Text tone="muted">{t("review.hint")}</Text>}
-                empty={{ icon: "check-circle-outline", title: t("review.empty"), hint: t("review.emptyHint") }}
+                empty={{
+                    icon: "check-circle-outline",
+                    title: t("review.empty"),
+                    hint: t("review.emptyHint"),
+                }}
                 renderItem={held => <ReviewCard held={held} />}
             />
         </Page>

@@ -10,7 +10,13 @@ const ReviewCard = ({ held }) => {
     const { t } = useTranslation("sync");
     const shop = useShop();
     const format = useFormat();
-    const { id, why, item, summary, documents: [doc] } = held;
+    const {
+        id,
+        why,
+        item,
+        summary,
+        documents: [doc],
+    } = held;
     const isForeign = Boolean(summary.currency) && summary.currency !== shop.business.currency;
     const asMade = isForeign ? formatFor({ ...shop.business, currency: summary.currency }) : format;
     const hasAmount = summary.amount !== undefined;
@@ -40,7 +46,9 @@ const ReviewCard = ({ held }) => {
             icon={icon}
             hue={hue}
             title={title}
-            subtitle={[dotted(format.dateTime(item.payload.at), locationName), ...details].filter(Boolean).join("\n")}
+            subtitle={[dotted(format.dateTime(item.payload.at), locationName), ...details]
+                .filter(Boolean)
+                .join("\n")}
             value={hasAmount ? asMade.money(summary.amount) : undefined}
             pills={[
                 name && { text: t("review.by", { name }) },
@@ -53,13 +61,26 @@ const ReviewCard = ({ held }) => {
                     isForeign &&
                     t("review.currency", {
                         currency: shop.business.currency,
-                        ...(hasAmount && { context: "amount", amount: format.money(summary.amount) }),
+                        ...(hasAmount && {
+                            context: "amount",
+                            amount: format.money(summary.amount),
+                        }),
                     })
                 }
             />
             <Row>
-                <Button {...shared} hue="red" title={t("review.reject")} onPress={() => run(false)} />
-                <Button {...shared} hue="green" title={t("review.accept")} onPress={() => run(true)} />
+                <Button
+                    {...shared}
+                    hue="red"
+                    title={t("review.reject")}
+                    onPress={() => run(false)}
+                />
+                <Button
+                    {...shared}
+                    hue="green"
+                    title={t("review.accept")}
+                    onPress={() => run(true)}
+                />
             </Row>
         </TransactionCard>
     );

@@ -32,7 +32,11 @@ const SyncNotices = () => {
                 text={wentBack && t("sync.wentBack")}
                 action={{ title: t("close"), onPress: dismiss.run }}
             />
-            {isOwner ? <ReviewNotice /> : <Notice text={count > 0 && t("sync.withOwner", { count })} />}
+            {isOwner ? (
+                <ReviewNotice />
+            ) : (
+                <Notice text={count > 0 && t("sync.withOwner", { count })} />
+            )}
             {isMoving && <MoveSheet onClose={() => setMoving(false)} />}
         </>
     );

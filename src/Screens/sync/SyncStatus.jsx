@@ -32,7 +32,10 @@ const SyncStatus = () => {
                         : t("sync.never")
                 }
             />
-            <Notice hue="orange" text={lastError && !offline && access === "ok" && errorText(lastError)} />
+            <Notice
+                hue="orange"
+                text={lastError && !offline && access === "ok" && errorText(lastError)}
+            />
             {refused > 0 && (
                 <Text variant="caption" tone="muted">
                     {t("sync.refusedHint")}
@@ -54,7 +57,12 @@ const SyncStatus = () => {
         >
             <PagedList
                 query={query}
-                header={<Column>{summary}<SyncNotices /></Column>}
+                header={
+                    <Column>
+                        {summary}
+                        <SyncNotices />
+                    </Column>
+                }
                 empty={{ icon: "tray", title: t("sync.empty"), hint: t("sync.emptyHint") }}
                 renderItem={item => <OutboxCard item={item} />}
             />

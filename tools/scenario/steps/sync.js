@@ -1,4 +1,9 @@
-import { changeMember, listMembers, removeMember, setPlan } from "../../../src/Api/business/team.js";
+import {
+    changeMember,
+    listMembers,
+    removeMember,
+    setPlan,
+} from "../../../src/Api/business/team.js";
 import { acceptAllHeld, countForReview } from "../../../src/Api/sync/review.js";
 import { syncOrThrow, syncUntilSignalDrops } from "../../nodeDevice.js";
 import { pick } from "../parts.js";
