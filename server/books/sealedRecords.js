@@ -13,6 +13,8 @@ export const inChunks = async (items, work) => {
     }
 };
 
+export const COSTING = "costing";
+
 const isActive = row => Boolean(row) && !row.archived;
 
 const among = (trx, table, businessId, ids) =>

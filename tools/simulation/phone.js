@@ -1,4 +1,4 @@
-import { copyFileSync } from "node:fs";
+import { copyFileSync, rmSync } from "node:fs";
 import { signIn } from "../../src/Api/signIn/users.js";
 import { openShop } from "../../src/Api/shop.js";
 import { memoryStorage, nodeClient } from "../nodeDevice.js";
@@ -88,7 +88,7 @@ export const startPhone = async ({
         /** Its member gets an empty one. */
         async lose() {
             await phone.shop.close();
-            await sqlite.destroy();
+            rmSync(path);
             saved = memoryStorage();
             Object.assign(phone, { hasCopy: false, couldSell: false });
             await phone.open();
