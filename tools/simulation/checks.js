@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { isDeepStrictEqual } from "node:util";
 import { openReader } from "../../server/export/reading.js";
 import { sell } from "../../src/Api/selling/selling.js";
 import { CACHES, KINDS } from "../../src/Database/areas.js";
@@ -9,6 +10,8 @@ import { isWritable } from "../../src/Rules/business/plans.js";
 import { rowFor } from "../../src/Rules/records/visibility.js";
 import { HELD } from "../../src/Rules/sync/held.js";
 import AREAS from "./trade/index.js";
+
+const ROWS_SHOWN = 3;
 
 const TABLES = CACHES.flatMap(cache => cache.tables);
 
@@ -31,6 +34,19 @@ const snapshot = async (shop, queries) => {
         tables[name] = (await shop.db.all(sql)).map(row => JSON.stringify(row)).sort();
     }
     return tables;
+};
+
+/** Fails with just the rows that are in one snapshot and not in the other. */
+const assertSame = (snapshots, failure) => {
+    const [first, second] = Object.values(snapshots);
+    const lines = Object.entries(snapshots).flatMap(([side, tables]) =>
+        Object.entries(tables).flatMap(([name, rows]) => {
+            const others = new Set((tables === first ? second : first)[name]);
+            const own = rows.filter(row => !others.has(row));
+            return own.slice(0, ROWS_SHOWN).map(row => `${side} ${name}: ${row}`);
+        }),
+    );
+    assert.ok(isDeepStrictEqual(first, second), [failure, ...lines].join("\n"));
 };
 
 const gather = async pages => {
@@ -140,13 +156,14 @@ export const dropOrphans = (shop, books) =>
 export const checkCaches = async shop => {
     const before = await snapshot(shop, CACHED);
     await shop.books.change(rebuildCaches);
-    assert.deepEqual(before, await snapshot(shop, CACHED), "caches differ from their records");
+    assertSame({ kept: before, rebuilt: await snapshot(shop, CACHED) }, "caches differ from their records");
 };
 
 /** A device that has been through everything equals a new one. */
 export const checkAgreement = async (shop, fresh) => {
     const all = { ...RECORDS, ...CACHED };
-    assert.deepEqual(await snapshot(shop, all), await snapshot(fresh, all), "devices disagree");
+    const snapshots = { old: await snapshot(shop, all), new: await snapshot(fresh, all) };
+    assertSame(snapshots, `a ${shop.member.role}'s devices disagree`);
 };
 
 /** A synced device's figures are those that follow from the server's records. */
