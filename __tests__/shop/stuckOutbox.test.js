@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { act } from "../../src/Api/act.js";
 import { getDocument } from "../../src/Api/documents.js";
 import { discardItem, listOutbox, syncNow } from "../../src/Api/sync/outbox.js";
@@ -33,7 +34,7 @@ test("an item that the server fails on waits, and the sales around it go", async
     await team.syncAll();
     await context.server.vault.db
         .updateTable("documents")
-        .set({ sealed: Buffer.alloc(64) })
+        .set({ sealed: sql`substr(sealed, 1, 64)` })
         .where("id", "=", damaged.id)
         .execute();
 
@@ -85,7 +86,13 @@ describe("photos", () => {
     const takePhoto = (shop, text) => addPhoto(shop, { owner: "product", data: jpegOf(text) });
     const idsOf = rows => rows.map(({ id }) => id);
     const onServer = async ({ businessId }) =>
-        idsOf(await context.server.vault.db.selectFrom("photos").select("id").where("businessId", "=", businessId).execute());
+        idsOf(
+            await context.server.vault.db
+                .selectFrom("photos")
+                .select("id")
+                .where("businessId", "=", businessId)
+                .execute(),
+        );
 
     test("one that is on its way holds up no sale, and a gateway's answer does not mark it as sent", async () => {
         const { owner } = await context.open();
@@ -117,11 +124,17 @@ describe("photos", () => {
         expect(await onServer(owner)).toEqual([first]);
 
         days = 2;
-        const [photoId, onOpenForm] = [await takePhoto(owner, "better"), await takePhoto(owner, "new")];
+        const [photoId, onOpenForm] = [
+            await takePhoto(owner, "better"),
+            await takePhoto(owner, "new"),
+        ];
         await saveProduct(owner, { id, photoId });
         await syncNow(owner);
         expect(await onServer(owner)).toEqual([photoId]);
-        expect(idsOf(await owner.db.all("SELECT id FROM photos ORDER BY id"))).toEqual([photoId, onOpenForm]);
+        expect(idsOf(await owner.db.all("SELECT id FROM photos ORDER BY id"))).toEqual([
+            photoId,
+            onOpenForm,
+        ]);
     });
 });
 

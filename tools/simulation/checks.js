@@ -156,7 +156,10 @@ export const dropOrphans = (shop, books) =>
 export const checkCaches = async shop => {
     const before = await snapshot(shop, CACHED);
     await shop.books.change(rebuildCaches);
-    assertSame({ kept: before, rebuilt: await snapshot(shop, CACHED) }, "caches differ from their records");
+    assertSame(
+        { kept: before, rebuilt: await snapshot(shop, CACHED) },
+        "caches differ from their records",
+    );
 };
 
 /** A device that has been through everything equals a new one. */
