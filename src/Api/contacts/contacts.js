@@ -149,12 +149,6 @@ export const searchContacts = (shop, options) => {
     return paged(options, page => fetch(shop.db, search, page), contactOf);
 };
 
-export const contactKeys = (shop, kind) =>
-    shop.db.all(
-        "SELECT body ->> 'name' AS name, body ->> 'phone' AS phone FROM contacts NOT INDEXED WHERE kind = ?",
-        [kind],
-    );
-
 /** The same row imported on two devices gets one id, and so makes one contact with one balance. */
 const importedId = ({ salt }, kind, { name, phone }) =>
     bytesToHex(sha256(utf8ToBytes(JSON.stringify([salt, kind, fold(name), phone ?? ""])))).slice(

@@ -87,22 +87,29 @@ export class BillBook {
         return left - recovered - this.settle(this.open, beyond - recovered, true);
     }
 
+    markWrittenOff(id, amount) {
+        const open = amount + (this.writtenOff.get(id)?.open ?? 0);
+        if (open > 0) this.writtenOff.set(id, { id, open });
+    }
+
     /** Returns the left-over credit that had settled its bills, and is now free again. */
     writeOff({ amount, shares, noRecovery }) {
         let left = -amount;
-        let freed = 0;
-        for (const [id, share, claimedThen = 0] of shares ?? []) {
+        const unsettled = (shares ?? []).map(([id, share, claimedThen = 0]) => {
             const bill = this.bills.get(id);
-            const meant = Math.min(share, left);
-            const claimedSince = bill ? Math.max(0, bill.claimed - claimedThen) : meant;
-            const unmet = meant - this.settle([bill], meant, true);
-            const open = meant + (this.writtenOff.get(id)?.open ?? 0);
-            if (open > 0) this.writtenOff.set(id, { id, open });
-            const paid = noRecovery ? 0 : Math.min(unmet, claimedSince);
-            freed += unmet - this.recover([this.writtenOff.get(id)], paid);
-            left -= meant;
-        }
-        return left + freed;
+            const claimedSince = bill ? Math.max(0, bill.claimed - claimedThen) : share;
+            const settled = this.settle([bill], Math.min(share, left), true);
+            this.markWrittenOff(id, settled);
+            left -= settled;
+            return { id, open: share - settled, claimedSince };
+        });
+        let recovered = 0;
+        offer(unsettled, left, ({ id, claimedSince }, part) => {
+            this.markWrittenOff(id, part);
+            if (noRecovery) return;
+            recovered += this.recover([this.writtenOff.get(id)], Math.min(part, claimedSince));
+        });
+        return left - recovered;
     }
 }
 
