@@ -27,14 +27,51 @@ export const postEntries = async (change, docs, sign) => {
     }
 };
 
+const entriesIn = ({ accountId, contactId, party, entries }) =>
+    JSON.parse(entries).map(row => {
+        const [
+            date,
+            at,
+            id,
+            kind,
+            number,
+            amount,
+            due,
+            shares,
+            beyond,
+            noRecovery,
+            reverses,
+            mistake,
+        ] = row;
+        return {
+            accountId,
+            contactId,
+            party,
+            date,
+            at,
+            id,
+            kind,
+            number,
+            amount,
+            due,
+            shares,
+            beyond,
+            noRecovery,
+            reverses,
+            mistake,
+        };
+    });
+
 /** A Map from each of these accounts that has entries up to `date`, to those entries. */
 export const entriesByAccount = async (db, accountIds, date = ALL_TIME.to) => {
+    // Each column of each row costs a driver more than parsing does, so a contact's entries come as one.
     const rows = await db.all(
-        `SELECT coalesce(rootId, contacts.id) AS accountId, contacts.kind AS party, entries.*
-        FROM contacts CROSS JOIN entries ON contactId = contacts.id AND date <= ?
-        WHERE (contacts.id ${IN_LIST} AND rootId IS NULL) OR rootId ${IN_LIST}`,
+        `SELECT coalesce(rootId, id) AS accountId, id AS contactId, kind AS party,
+            (SELECT json_group_array(json_array(date, at, id, kind, number, amount, due, json(shares),
+                beyond, noRecovery, reverses, mistake))
+            FROM entries WHERE contactId = contacts.id AND date <= ?) AS entries
+        FROM contacts WHERE (id ${IN_LIST} AND rootId IS NULL) OR rootId ${IN_LIST}`,
         [date, list(accountIds), list(accountIds)],
     );
-    for (const row of rows) row.shares &&= JSON.parse(row.shares);
-    return groupBy(rows, row => row.accountId);
+    return groupBy(rows.flatMap(entriesIn), entry => entry.accountId);
 };

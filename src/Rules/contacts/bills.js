@@ -48,7 +48,7 @@ export class BillBook {
 
     post(entry) {
         if (entry.amount > 0) {
-            const bill = { ...entry, open: entry.amount, claimed: 0 };
+            const bill = { open: entry.amount, claimed: 0, ...entry };
             this.bills.set(bill.id, bill);
             this.open.add(bill);
         } else {
