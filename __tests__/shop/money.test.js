@@ -135,7 +135,12 @@ test("the registers list every record, and add up to the tax report and the paym
         reverse(owner, { targetId: (await made).id, reason: "No", ...more });
     await undo(sellUnits(owner, soap, 1, { customer }));
     const pay = (shop, amount) =>
-        recordPayment(shop, { locationId, contactId: customer.id, amount });
+        recordPayment(shop, {
+            locationId,
+            contactId: customer.id,
+            amount,
+            reference: `CHQ-${amount}`,
+        });
     await undo(pay(owner, 7), { mistake: true });
     await undo(pay(owner, 8));
     await team.syncAll();
@@ -174,6 +179,10 @@ test("the registers list every record, and add up to the tax report and the paym
         9,
     ]);
 
+    expect((await listPayments(owner, { query: "chq-8 " })).items).toMatchObject([
+        { kind: "reversal" },
+        { amount: 8 },
+    ]);
     const theirs = { personId: accountant.userId };
     expect((await listPayments(owner, theirs)).items).toMatchObject([{ amount: 9 }]);
     for (const filter of [{}, theirs])

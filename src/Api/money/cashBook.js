@@ -5,7 +5,7 @@ import { IS_REVERSED, STATUS_COLUMNS, withStatus } from "../documents.js";
 import { pagedSql, within } from "../paging.js";
 import { totalsIn } from "../reports/totals.js";
 
-// Each of these takes `{ from, to, locationId, personId }`.
+// Each of these takes `{ from, to, locationId, personId }`, and a `query` for a number or reference.
 
 /** SQL for whether a document has been reversed as entered by mistake. */
 export const IS_MISTAKE = `EXISTS (SELECT 1 FROM documents AS undoing
@@ -15,12 +15,17 @@ export const IS_MISTAKE = `EXISTS (SELECT 1 FROM documents AS undoing
 export const IS_BOUNCE = `kind = 'reversal' AND body ->> '$.target.kind' = 'payment'
     AND body ->> 'mistake' IS NULL`;
 
+const HAS_TEXT = `instr(lower(number || ' ' ||
+    coalesce(body ->> 'reference', body ->> '$.target.reference', '')), lower(?))`;
+
 const paymentsIn = (shop, filter) => {
     need(shop, "recordMoney");
     const [scope, person] = [within(shop, filter), byPerson(filter.personId)];
+    const text = filter.query?.trim();
     return {
-        from: `FROM documents INDEXED BY documentsByKind WHERE ${scope.sql} AND ${person.sql}`,
-        params: [...scope.params, ...person.params],
+        from: `FROM documents INDEXED BY documentsByKind WHERE ${scope.sql} AND ${person.sql}
+            ${text ? `AND ${HAS_TEXT}` : ""}`,
+        params: [...scope.params, ...person.params, ...(text ? [text] : [])],
     };
 };
 

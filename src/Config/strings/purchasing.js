@@ -21,6 +21,7 @@ export default {
         expires: "Expiry {{date}}",
         amount: "Amount",
         times: "{{quantity}} × {{cost}}",
+        timesAbout: "{{quantity}} × about {{cost}}",
         add: "Add a product",
         scan: "Scan",
         remove: "Remove {{name}}",

@@ -77,7 +77,7 @@ export default {
         writeOffs: { loss: "Debts written off", gain: "Gained on write-offs" },
         recoveries: {
             gain: "Written-off debts recovered",
-            loss: "Write-offs paid or unpaid after all",
+            loss: "Recoveries paid out or taken back",
         },
         notes: {
             gain: "Gained on charges and credit notes",
@@ -145,6 +145,9 @@ export default {
             charges: "Charges",
             beforeTax: "Before tax",
             tax: "Tax",
+            cgst: "CGST",
+            sgst: "SGST",
+            igst: "IGST",
             rounding: "Rounding",
             total: "Total",
             taxPaid: "Tax claimed back",

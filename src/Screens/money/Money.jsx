@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Tabs } from "../../Components";
+import { Button, SearchBox, Tabs } from "../../Components";
 import { useDateRange } from "../../Hooks";
 import PersonFilter from "../counter/PersonFilter";
 import FilteredPage from "../reports/FilteredPage";
@@ -19,6 +19,9 @@ const Money = ({ navigation, route: { params } }) => {
     const { t } = useTranslation("money");
     const [tab, setTab] = useState(params?.tab ?? "expenses");
     const [personId, setPersonId] = useState(null);
+    // The search box is there only once it has been asked for.
+    const [query, setQuery] = useState(null);
+    const isPayments = tab === "payments";
     const { Body, adds } = TABS[tab];
     const lists = useBookFilter(params);
     // The position is a running total, so it has a period of its own that starts as all time.
@@ -31,6 +34,13 @@ const Money = ({ navigation, route: { params } }) => {
             title={t("menu.money.label")}
             scroll={tab === "cash"}
             filter={filter}
+            action={
+                isPayments && {
+                    icon: query === null ? "magnify" : "close",
+                    label: t(query === null ? "search" : "payments.stopSearch"),
+                    onPress: () => setQuery(query === null ? "" : null),
+                }
+            }
             top={
                 <>
                     <Tabs
@@ -42,7 +52,15 @@ const Money = ({ navigation, route: { params } }) => {
                         value={tab}
                         onChange={setTab}
                     />
-                    {tab === "payments" && <PersonFilter value={personId} onChange={setPersonId} />}
+                    {isPayments && <PersonFilter value={personId} onChange={setPersonId} />}
+                    {isPayments && query !== null && (
+                        <SearchBox
+                            autoFocus
+                            label={t("payments.search")}
+                            value={query}
+                            onChange={setQuery}
+                        />
+                    )}
                 </>
             }
             footer={
@@ -60,7 +78,7 @@ const Money = ({ navigation, route: { params } }) => {
                     from,
                     to,
                     locationId: filter.locationId,
-                    ...(tab === "payments" && { personId }),
+                    ...(isPayments && { personId, query }),
                 }}
             />
         </FilteredPage>

@@ -13,14 +13,15 @@ const Payments = ({ filter }) => {
         { label: t("payments.in"), value: format.money(totals.paidIn) },
         { label: t("payments.out"), value: format.money(totals.paidOut) },
     ];
+    const isNarrowed = filter.query || filter.personId;
     return (
         <PagedList
             query={query}
             header={figures && query.items.length > 0 && <Hero figures={figures} />}
             empty={{
                 icon: "cash-multiple",
-                title: t("payments.empty"),
-                hint: t("payments.emptyHint"),
+                title: t(isNarrowed ? "noMatches" : "payments.empty"),
+                hint: t(isNarrowed ? "payments.noMatchesHint" : "payments.emptyHint"),
             }}
             renderItem={doc => <PaymentCard doc={doc} />}
         />

@@ -79,7 +79,10 @@ const LineCard = ({ kind, line, errors, autoFocus, onChange, onRemove }) => {
                     grow
                     {...field("unitCost")}
                     label={t(line.pack ? "lines.packCost" : "lines.unitCost", { pack: unit })}
-                    value={line.unitCost ?? format.amountText(price && costOfOne(line, price))}
+                    value={
+                        line.unitCost ??
+                        format.amountText(price?.qty ? costOfOne(line, price) : null)
+                    }
                     onChange={unitCost => onChange({ unitCost, amount: undefined })}
                 />
             </Row>

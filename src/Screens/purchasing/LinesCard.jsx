@@ -4,7 +4,7 @@ import { Card, Divider, LabelValue, ListRow } from "../../Components";
 import { lineQuantity } from "../../Config/packText";
 import { dotted } from "../../Config/phrases";
 import { useFormat } from "../../Hooks";
-import { lineAmount, linesTotal } from "../../Rules/purchasing/bill";
+import { costOfOne, lineAmount, linesTotal } from "../../Rules/purchasing/bill";
 
 /** The lines and total of a delivery, a return or an order. `noteOf(line)` adds to a line's words. */
 const LinesCard = ({ record, noteOf, children }) => {
@@ -15,13 +15,13 @@ const LinesCard = ({ record, noteOf, children }) => {
         const { pack, unitCost, free } = line;
         const quantityOf = qty =>
             lineQuantity(format, { qty, pack, unit: products[line.productId]?.unit });
-        const quantity = quantityOf(line.qty);
-        const paidFor =
-            unitCost === undefined
-                ? quantity
-                : t("lines.times", { quantity, cost: format.money(unitCost) });
+        const paidFor = () =>
+            t(unitCost === undefined ? "lines.timesAbout" : "lines.times", {
+                quantity: quantityOf(line.qty),
+                cost: format.money(unitCost ?? costOfOne(line, line)),
+            });
         const goods = dotted(
-            line.qty > 0 && paidFor,
+            line.qty > 0 && paidFor(),
             free && t("lines.freeGoods", { quantity: quantityOf(free) }),
         );
         return [goods, noteOf(line)].filter(Boolean).join("\n");

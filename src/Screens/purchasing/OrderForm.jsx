@@ -9,8 +9,7 @@ import { hasArrivals } from "../../Rules/purchasing/order";
 import ContactField from "../contacts/ContactField";
 import LinesEditor from "./LinesEditor";
 import LinesFooter from "./LinesFooter";
-import { linesSoFar, typedLinesOf } from "./typedLines";
-import { useLines } from "./useLines";
+import { linesSoFar, typedLinesOf, withLines } from "./typedLines";
 
 const withPrice = line => ({ ...line, price: priceOfLines([line]) });
 
@@ -20,7 +19,6 @@ const OrderForm = ({ order }) => {
     const format = useFormat();
     const navigation = useNavigation();
     const here = useLocation();
-    const withLines = useLines();
     const [initial] = useState(() => ({
         supplierId: order?.supplierId ?? null,
         expectedDate: order?.expectedDate ?? null,
@@ -29,7 +27,7 @@ const OrderForm = ({ order }) => {
     const form = useForm({
         initial,
         onSubmit: values =>
-            withLines(values.lines, async lines => {
+            withLines(format, values.lines, async lines => {
                 const fields = order
                     ? { ...form.changed, id: order.id }
                     : { ...values, locationId: here.id };

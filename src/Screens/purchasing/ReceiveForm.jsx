@@ -23,8 +23,7 @@ import LinesEditor from "./LinesEditor";
 import LinesFooter from "./LinesFooter";
 import OrderField from "./OrderField";
 import PaidFields, { paidOf } from "./PaidFields";
-import { linesSoFar, typedLine } from "./typedLines";
-import { useLines } from "./useLines";
+import { linesSoFar, typedLine, withLines } from "./typedLines";
 import { useLinkedOrder } from "./useLinkedOrder";
 
 const AMOUNTS = ["paid", "discount", "charges", "tax", "paperTotal"];
@@ -74,11 +73,10 @@ const ReceiveForm = ({ product, price, order: givenOrder, supplierId: givenSuppl
         onSubmit(values) {
             // The date is undefined for today, and null while it is only half typed.
             insist(values.date !== null, "required", {}, "date");
-            return withLines(values.lines, lines => save(values, lines));
+            return withLines(format, values.lines, lines => save(values, lines));
         },
     });
     const { supplierId, order, invoiceNumber, lines } = form.values;
-    const withLines = useLines({ optional: Boolean(order) });
     const locationId = useLocation(order?.locationId).id;
     const bill = { ...form.values, lines: linesSoFar(format, lines) };
     const total = Math.max(0, billTotal(bill));

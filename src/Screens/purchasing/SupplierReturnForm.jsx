@@ -26,8 +26,7 @@ import { billTotal } from "../../Rules/purchasing/bill";
 import BalanceAfter from "./BalanceAfter";
 import LinesEditor from "./LinesEditor";
 import LinesFooter from "./LinesFooter";
-import { linesSoFar, typedLinesOf } from "./typedLines";
-import { useLines } from "./useLines";
+import { linesSoFar, typedLinesOf, withLines } from "./typedLines";
 
 const SupplierReturnForm = ({ supplierId, delivery }) => {
     const { t } = useTranslation("purchasing");
@@ -35,7 +34,6 @@ const SupplierReturnForm = ({ supplierId, delivery }) => {
     const format = useFormat();
     const navigation = useNavigation();
     const id = useRecordId();
-    const withLines = useLines({ optional: Boolean(delivery) });
     const locationId = useLocation(delivery?.locationId).id;
     const source = { locationId, supplierId, deliveryId: delivery?.id };
 
@@ -74,7 +72,7 @@ const SupplierReturnForm = ({ supplierId, delivery }) => {
         },
         types: { tax: "amount" },
         onSubmit: values =>
-            withLines(values.lines, async lines => {
+            withLines(format, values.lines, async lines => {
                 const quote = await quoteSendingBack(shop, { ...source, lines });
                 if (!(await isMeant(quote))) return false;
                 const sent = await returnToSupplier(shop, {

@@ -1,7 +1,8 @@
 import { nanoid } from "nanoid";
 import { ONE, scale } from "../../Rules/arithmetic";
 import { sizeOf } from "../../Rules/products/packs";
-import { atPrice } from "../../Rules/purchasing/bill";
+import { atPrice, qtyWithFree } from "../../Rules/purchasing/bill";
+import { Refusal } from "../../Rules/Refusal";
 
 // A form keeps its lines as typed. A line is charged at its starting `price` until someone types its
 // `unitCost` or its `amount`, and then by the one of those that was typed last.
@@ -10,7 +11,7 @@ const inUnits = (count, pack) => count && scale(count, sizeOf({ pack }), ONE);
 
 const inPack = (qty, pack) => qty && scale(qty, ONE, sizeOf({ pack }));
 
-/** `note` says what is special about the line, such as how much of it is on order. */
+/** A line that an order or a delivery suggests has a `note` of how much, and may be left blank. */
 export const typedLine = (format, product, { qty = null, pack: wanted, price, ...more }) => {
     // Five pieces of a carton of 24 have no exact figure in cartons.
     const pack = inUnits(inPack(qty, wanted), wanted) === qty ? (wanted ?? null) : null;
@@ -38,7 +39,7 @@ export const typedLinesOf = (format, { products }, lines) =>
     );
 
 /** A typed line as the Api takes it. A figure that cannot be read throws, naming its `field`. */
-export const readLine = (format, line) => {
+const readLine = (format, line) => {
     const read = (field, parse) => {
         try {
             return parse(line[field]);
@@ -63,7 +64,9 @@ export const lineSoFar = (format, line) => {
     try {
         const read = readLine(format, line);
         const figure = read.amount ?? read.unitCost;
-        return read.qty > 0 && Number.isInteger(figure) && figure >= 0 ? read : null;
+        return read.qty >= 0 && qtyWithFree(read) > 0 && Number.isInteger(figure) && figure >= 0
+            ? read
+            : null;
     } catch {
         return null;
     }
@@ -71,3 +74,23 @@ export const lineSoFar = (format, line) => {
 
 export const linesSoFar = (format, lines) =>
     lines.map(line => lineSoFar(format, line)).filter(Boolean);
+
+/** Calls `action` with the lines as numbers, and points a refusal at the typed line that it is about. */
+export const withLines = async (format, typed, action) => {
+    const kept = typed
+        .map((line, index) => {
+            try {
+                return { index, line: readLine(format, line) };
+            } catch (error) {
+                throw Object.assign(error, { field: `lines.${index}.${error.field}` });
+            }
+        })
+        .filter(({ index, line }) => !typed[index].note || line.qty || line.free);
+    if (kept.length === 0 && typed.length > 0) throw new Refusal("required", {}, "lines.0.qty");
+    try {
+        return await action(kept.map(({ line }) => line));
+    } catch (error) {
+        error.field &&= error.field.replace(/^lines\.(\d+)/, (_, n) => `lines.${kept[n].index}`);
+        throw error;
+    }
+};

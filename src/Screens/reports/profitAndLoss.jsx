@@ -16,7 +16,11 @@ const statementOf = (figures, t) => {
     const hasGain = beneath.some(one => one.amount > 0);
     const hasLoss = beneath.some(one => one.amount < 0);
     const after = hasGain ? (hasLoss ? "both" : "gains") : "losses";
-    const last = { ...total("afterLosses"), label: t(`profit.profitAfter.${after}`) };
+    const last = {
+        label: t(`profit.profitAfter.${after}`),
+        amount: figures.afterLosses,
+        total: true,
+    };
     return {
         trading: [
             line("sales"),

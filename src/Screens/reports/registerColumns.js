@@ -1,3 +1,5 @@
+import { minus, sum } from "../../Rules/arithmetic.js";
+import { taxParts } from "../../Rules/selling/tax.js";
 import { methodColumns, rateColumns } from "./columns.js";
 
 /** Each register's columns, from the period's totals. They read `{ doc, contact, figures }`. */
@@ -30,6 +32,14 @@ export const registerColumns = view => {
         "taxNumber",
         ({ doc, contact }) => doc.contactTaxNumber ?? contact?.taxNumber,
     );
+    const gstPart = name => ({
+        type: "money",
+        ...fact(name, ({ doc, figures }) => {
+            const tax = sum(taxParts(doc), part => (part.name === name ? part.tax : 0));
+            return figures && (doc.kind === "return" ? minus(tax) : tax);
+        }),
+    });
+    const hasGst = shop.business.country === "IN" && shop.business.taxNumber;
 
     return {
         sales: totals =>
@@ -38,6 +48,7 @@ export const registerColumns = view => {
                 figure("discount"),
                 ofFigures(fact("beforeTax", ({ sales, tax, rounding }) => sales - tax - rounding)),
                 ...rateColumns(totals, view).map(ofFigures),
+                ...(hasGst ? ["cgst", "sgst", "igst"].map(gstPart) : []),
                 ...[figure("tax"), figure("rounding"), figure("total", "sales")],
                 ...methodColumns(totals, view).map(ofFigures),
                 figure("credit"),

@@ -29,7 +29,7 @@ export const trade = (shop, choices) => {
 export const caches = {
     days: "SELECT * FROM days WHERE amount <> 0",
     // Devices may differ in which month is open, so this lists only month totals that are wrong.
-    wrongMonths: `SELECT * FROM months WHERE amount <> (SELECT total(amount) FROM days
+    months: `SELECT * FROM months WHERE amount <> (SELECT total(amount) FROM days
         WHERE days.date BETWEEN months.date AND substr(months.date, 1, 8) || '31'
         AND (days.locationId, days.measure, days.key) = (months.locationId, months.measure, months.key))`,
 };
