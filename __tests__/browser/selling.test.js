@@ -185,7 +185,7 @@ test("a cart with a new price and a discount is parked, resumed and paid in part
     await look(page, "parked");
     await sheet(page).getByRole("button", { name: /Oil/ }).click();
     await tap(page, "Charge $19.80");
-    await see(page, "No longer sold: Oil");
+    await see(page, /No longer sold: Oil/);
     await see(sheet(page), "Hill Kiosk is archived.");
     await choose(page, "Split");
     await fill(page, "Card", "25");
@@ -229,6 +229,6 @@ test("200 sold on credit is owed, and a payment of 200 settles it", async () => 
     const balance = page.getByTestId("balance");
     await see(balance, "Owes you");
     await see(balance, "$200.00");
-    for (const name of ["Record payment", "Save payment", "Done"]) await tap(page, name);
+    for (const name of ["Record payment", /^Save payment/, "Done"]) await tap(page, name);
     await see(balance, "Settled");
 });

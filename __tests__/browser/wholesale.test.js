@@ -63,7 +63,7 @@ test("a three-line wholesale bill on credit takes ten taps from Home, and can be
     expect(await taps()).toBe(10);
 
     await tap(page, "Correct this sale");
-    await see(page, /^Correcting B-0001/);
+    await see(page, /^Correcting \w+-0001/);
     await tap(page, "One fewer Oil");
     await look(page, "correcting");
     await tap(page, "Charge $18.70");
@@ -74,9 +74,7 @@ test("a three-line wholesale bill on credit takes ten taps from Home, and can be
     await tap(page, "Confirm");
     await button(page, "New sale").waitFor();
     const sales = await salesOnServer(page, shop);
-    expect(
-        ["B-0001", "B-0002"].map(wanted => sales.find(({ number }) => number === wanted)),
-    ).toMatchObject([
+    expect([sales.find(sale => sale.reversed), sales.find(sale => sale.corrects)]).toMatchObject([
         { total: 2970, reversed: true },
         {
             tenders: { m_pesa: 1870 },

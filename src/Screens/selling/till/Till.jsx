@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
@@ -62,4 +62,5 @@ const Till = ({ cart }) => {
 
 const styles = StyleSheet.create({ sides: { flex: 1, flexDirection: "row" } });
 
-export default memo(Till);
+// Not memo(Till): inside a memo, React 19.2 never updates an effect event.
+export default Till;
