@@ -14,6 +14,7 @@ import {
 } from "../../src/Api/contacts/ledger.js";
 import { addNote, recordPayment, reverse, writeOff } from "../../src/Api/contacts/payments.js";
 import { returnGoods } from "../../src/Api/selling/selling.js";
+import { putLocalDocuments, removeDocuments } from "../../src/Database/documents.js";
 import { sum } from "../../src/Rules/arithmetic.js";
 import { addDays } from "../../src/Rules/dates.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
@@ -103,6 +104,16 @@ const booksOn = async shop => {
     return shown;
 };
 
+/** Takes every document off a device, and gives them back one at a time in a shuffled order. */
+const receiveShuffled = async ({ db, books }, seed) => {
+    const stored = await db.all("SELECT * FROM documents WHERE contactId IS NOT NULL");
+    await books.change(change => removeDocuments(change, stored));
+    const shuffles = fc.shuffledSubarray(stored, { minLength: stored.length });
+    for (const { body } of fc.sample(shuffles, { seed, numRuns: 1 })[0]) {
+        await books.change(change => putLocalDocuments(change, [JSON.parse(body)], null));
+    }
+};
+
 test("any order of entries and syncs gives one balance everywhere", async () => {
     const property = fc.asyncProperty(
         fc.array(step, { minLength: 30, maxLength: 50 }),
@@ -153,6 +164,10 @@ test("any order of entries and syncs gives one balance everywhere", async () => 
                 if (shop.sync.status.refused + shop.sync.status.pending === 0)
                     expect(shown).toEqual(fresh);
             }
+            const last = team.devices.at(-1);
+            await receiveShuffled(last, steps.length);
+            expect(await booksOn(last)).toEqual(fresh);
+            await checkCaches(last);
         },
     );
     await fc.assert(property, { seed: 20_260_302, numRuns: 8 });

@@ -39,7 +39,7 @@ export const balancesContent = (balances, format) => {
             ],
             rows: rows.map(row => [
                 { text: row.name, note: dotted(format.phone(row.phone), row.area) },
-                lateness(row).join("; "),
+                lateness(row).join("\n"),
                 balanceText(row.balance, format),
             ]),
         },
@@ -76,7 +76,7 @@ export const collectionContent = (balances, format) => ({
                 text: row.name,
                 note: dotted(format.phone(row.phone), row.address, !balances.area && row.area),
             },
-            { text: "", note: billTexts(row.bills, MOST_BILLS, row.kind, format).join("\n") },
+            billTexts(row.bills, MOST_BILLS, row.kind, format).join("\n"),
             row.overdue > 0 ? format.money(row.overdue) : "",
             format.money(row.balance),
             "__________",

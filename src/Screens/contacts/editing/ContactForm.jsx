@@ -41,11 +41,13 @@ const valuesOf = (contact, openings, today) => ({
     ...openingValues(openings, today),
 });
 
-const ContactForm = ({ contact, openings }) => {
+const ContactForm = ({ contact, openings: loaded }) => {
     const { id, kind } = contact;
     const { t } = useTranslation("contacts");
     const navigation = useNavigation();
     const shop = useShop();
+    // The fields are numbered by this list, so a sync must not change it under them.
+    const [openings] = useState(loaded);
     const [initial] = useState(() => valuesOf(contact, openings, shop.today()));
     const form = useForm({
         initial,
