@@ -1,51 +1,52 @@
-import { getSlowMovers, getTopProducts } from "../../src/Api/reports/productReports.js";
+import { getSlowMovers, getStockValue, getTopProducts } from "../../src/Api/reports/productReports.js";
 import * as reports from "../../src/Api/reports/reports.js";
+import { amountAt, divide, plainCosts, total } from "./plainCosts.js";
 
 // The reports worked out the slow way, from the documents' own lines, with none of the app's rules.
 
-const divide = (a, b) => Math.sign(a) * Math.floor((Math.abs(a) * 2 + b) / (b * 2)) || 0;
-const times = (qty, price) => divide(qty * price, 1000);
-const total = (items, valueOf) => items.reduce((all, item) => all + valueOf(item), 0);
 const keyed = (rows, key) => Object.fromEntries(rows.map(row => [row[key], row]));
 
-const taxOf = (base, { taxRate, pricesIncludeTax }) =>
-    divide(base * taxRate, 100_000 + (pricesIncludeTax ? taxRate : 0));
+const taxOf = (base, rate, { pricesIncludeTax, gst }) => {
+    const parts = gst === "halves" ? 2 : 1;
+    return parts * divide(base * rate, parts * (100_000 + (pricesIncludeTax ? rate : 0)));
+};
 
 const saleFigures = sale => {
-    const net = line => times(line.qty, line.unitPrice) - line.discount;
-    const base = total(sale.lines, line => (line.taxable ? net(line) : 0));
-    const tax = taxOf(base, sale);
-    const inside = sale.pricesIncludeTax ? tax : 0;
-    const sales = total(sale.lines, net) + tax - inside;
-    const { cash = 0, card = 0, transfer = 0 } = sale.tenders;
-    const cashSales = Math.min(cash, sales - card - transfer);
-    const lines = sale.lines.map(line => ({
-        ...{ id: line.productId, sold: line.qty, cost: times(line.qty, line.unitCost) },
-        revenue: net(line) - (sale.pricesIncludeTax && line.taxable ? taxOf(net(line), sale) : 0),
-    }));
+    const net = line => amountAt(line, line.unitPrice) - line.discount;
+    const rateOf = line => (line.taxable ? (line.taxRate ?? sale.taxRate) : 0);
+    const inside = (amount, rate) => (sale.pricesIncludeTax ? taxOf(amount, rate, sale) : 0);
+    const rates = [...new Set(sale.lines.map(rateOf))].filter(Boolean);
+    const base = rate => total(sale.lines, line => (rateOf(line) === rate ? net(line) : 0));
+    const tax = total(rates, rate => taxOf(base(rate), rate, sale));
+    const exact = total(sale.lines, net) + (sale.pricesIncludeTax ? 0 : tax);
+    const sales = sale.roundTo ? divide(exact, sale.roundTo) * sale.roundTo : exact;
+    const { cash = 0, ...others } = sale.tenders;
+    const otherSales = total(Object.values(others), Number);
+    const cashSales = Math.min(cash, sales - otherSales);
     return {
-        ...{ saleCount: 1, sales, tax, taxBase: base - inside, cashSales, lines },
-        ...{ cardSales: card, transferSales: transfer, cost: total(lines, line => line.cost) },
-        credit: sales - cashSales - card - transfer,
+        ...{ saleCount: 1, sales, tax, cashSales, otherSales, rounding: sales - exact },
+        taxed: total(rates, rate => base(rate) - inside(base(rate), rate)),
+        credit: sales - cashSales - otherSales,
+        lines: sale.lines.map(line => {
+            const revenue = net(line) - inside(net(line), rateOf(line));
+            return { id: line.productId, sold: line.qty, revenue };
+        }),
     };
 };
 
 const returnFigures = back => ({
-    ...{ sales: -back.total, returns: back.total, tax: -back.tax, taxBase: -back.taxBase },
-    cost: back.restock ? -back.cost : 0,
+    ...{ sales: -back.total, returns: back.total, tax: -back.tax, rounding: -back.rounding },
+    taxed: -total(back.taxes, ({ rate, base }) => (rate ? base : 0)),
     credit: back.refund - back.total,
-    [`${back.method}Sales`]: -back.refund,
-    lines: back.lines.map(({ productId: id, qty, revenue, cost }) => ({
-        ...{ id, sold: -qty, revenue: -revenue, cost: back.restock ? -cost : 0 },
-    })),
+    [back.method === "cash" ? "cashSales" : "otherSales"]: -back.refund,
+    lines: back.lines.map(line => ({ id: line.productId, sold: -line.qty, revenue: -line.revenue })),
 });
 
-const SUMMED = "saleCount sales returns tax taxBase cost credit cashSales cardSales transferSales";
+const sumsOf = (items, names) =>
+    Object.fromEntries(names.split(" ").map(name => [name, total(items, one => one[name] ?? 0)]));
 
 const summed = trade => {
-    const sums = Object.fromEntries(
-        SUMMED.split(" ").map(name => [name, total(trade, one => one[name] ?? 0)]),
-    );
+    const sums = sumsOf(trade, "saleCount sales returns tax rounding cost credit cashSales otherSales");
     return { ...sums, grossProfit: sums.sales - sums.tax - sums.cost };
 };
 
@@ -53,43 +54,6 @@ const grouped = (items, keyOf, valueOf) => {
     const groups = {};
     for (const item of items) (groups[keyOf(item)] ??= []).push(item);
     return Object.fromEntries(Object.entries(groups).map(([key, own]) => [key, valueOf(own)]));
-};
-
-/** `[locationId, productId, qty]` for whatever a document moves, counts aside. */
-const movesOf = doc => {
-    const here = (productId, qty) => [doc.locationId, productId, qty];
-    const lines = sign => doc.lines.map(line => here(line.productId, sign * line.qty));
-    const undone = () => movesOf(doc.target).map(([at, id, qty]) => [at, id, -qty]);
-    const moves = {
-        sale: () => lines(-1),
-        return: () => lines(doc.restock ? 1 : 0),
-        delivery: () => lines(1),
-        supplierReturn: () => lines(-1),
-        adjust: () => [here(doc.productId, doc.qty)],
-        transfer: () => [here(doc.productId, -doc.qty), [doc.toLocationId, doc.productId, doc.qty]],
-        convert: () => [here(doc.productId, -doc.qty), here(doc.targetId, doc.targetQty)],
-        void: undone,
-        reversal: undone,
-    };
-    return moves[doc.kind]?.() ?? [];
-};
-
-/** Walks the stock in time order, and gives what is `held` at the end and each `loss` on the way. */
-const walkStock = docs => {
-    const held = {};
-    const losses = [];
-    for (const doc of docs) {
-        for (const [locationId, productId, qty] of movesOf(doc)) {
-            (held[locationId] ??= {})[productId] = (held[locationId][productId] ?? 0) + qty;
-        }
-        if (doc.kind === "adjust") losses.push({ ...doc, loss: times(-doc.qty, doc.unitCost) });
-        for (const { productId, counted, unitCost } of doc.kind === "count" ? doc.lines : []) {
-            const shelf = (held[doc.locationId] ??= {});
-            losses.push({ ...doc, loss: times((shelf[productId] ?? 0) - counted, unitCost) });
-            shelf[productId] = counted;
-        }
-    }
-    return { held, losses };
 };
 
 export const readBooks = async shop => {
@@ -100,6 +64,7 @@ export const readBooks = async shop => {
     const figures = { sale: saleFigures, return: returnFigures };
     return {
         docs,
+        stock: plainCosts(docs),
         trade: docs
             .filter(doc => figures[doc.kind] && !undone.has(doc.id))
             .map(doc => ({
@@ -112,53 +77,66 @@ export const readBooks = async shop => {
     };
 };
 
-const profitAndCash = (books, { from, to, locationId }) => {
-    const inScope = one =>
+const within =
+    ({ from = "", to, locationId }) =>
+    one =>
         one.date >= from && one.date <= to && one.locationId === (locationId ?? one.locationId);
-    // A reversal counts on its own day.
+
+const profitAndCash = (books, filter) => {
+    const inScope = within(filter);
+    // A mistake leaves its own day. Any other reversal counts on the day that it is made.
+    const dated = books.docs.map(doc => (doc.mistake ? { ...doc, date: doc.target.date } : doc));
     const booked = (kind, valueOf) =>
-        total(books.docs.filter(inScope), doc =>
+        total(dated.filter(inScope), doc =>
             doc.kind === kind ? valueOf(doc) : doc.target?.kind === kind ? -valueOf(doc.target) : 0,
         );
-    const trade = books.trade.filter(inScope);
+    const stock = books.stock.filter(inScope);
+    const trade = [...books.trade.filter(inScope), ...stock.filter(one => one.cost)];
     const sums = summed(trade);
     const expenses = total(books.expenses.filter(inScope), expense => expense.amount);
     const profit = sums.grossProfit - expenses;
-    const stockLosses = total(walkStock(books.docs).losses.filter(inScope), one => one.loss);
+    const { loss: stockLosses, gain: stockGains } = sumsOf(stock, "loss gain");
     const writeOffs = booked("writeOff", doc => (doc.party === "customer" ? 1 : -1) * doc.amount);
     const paid = booked("payment", doc => (doc.direction === "in" ? 1 : -1) * doc.amount);
-    const afterLosses = profit - stockLosses - writeOffs;
     return {
         trade,
         sums,
-        profit: { ...sums, expenses, profit, stockLosses, writeOffs, afterLosses },
+        profit: { ...sums, expenses, profit, stockLosses, stockGains, writeOffs },
         cash: {
             position: sums.cashSales + paid - expenses,
-            cardAndTransferSales: sums.cardSales + sums.transferSales,
+            cardAndTransferSales: sums.otherSales,
         },
     };
 };
 
+const addDays = (date, days) => new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
+
+/** Each product's `qty` and `value` at the end of the date `to`. */
+const heldOn = (books, { to, locationId }) =>
+    grouped(books.stock.filter(within({ to, locationId })), one => one.id, own => sumsOf(own, "qty value"));
+
+const withFigures = groups =>
+    Object.fromEntries(Object.entries(groups).filter(([, own]) => Object.values(own).some(Boolean)));
+
 const slowMovers = (books, { to, locationId }) => {
-    const here = id => id === (locationId ?? id);
-    const { held } = walkStock(books.docs.filter(doc => doc.date <= to));
-    const shelves = Object.keys(held).filter(here);
-    const daysAgo = date => (Date.parse(to) - Date.parse(date)) / 86_400_000;
-    const sold = new Set(
+    const [before, after] = [addDays(to, -60), to].map(day => heldOn(books, { to: day, locationId }));
+    const selling = new Set(
         books.trade
-            .filter(one => one.saleCount && here(one.locationId))
-            .filter(one => daysAgo(one.date) >= 0 && daysAgo(one.date) < 60)
-            .flatMap(one => one.lines.map(line => line.id)),
+            .filter(within({ from: addDays(to, -59), to, locationId }))
+            .flatMap(one => (one.saleCount ? one.lines.map(line => line.id) : [])),
     );
+    const conversions = books.docs.filter(within({ to, locationId })).filter(doc => doc.kind === "convert");
+    for (const id of selling) {
+        for (const doc of conversions) if (doc.targetId === id) selling.add(doc.productId);
+    }
     return books.products
-        .map(({ id, cost }) => ({ id, cost, qty: total(shelves, at => held[at][id] ?? 0) }))
-        .filter(({ id, qty }) => qty > 0 && !sold.has(id))
-        .map(({ id, qty, cost }) => ({ id, qty, value: times(qty, cost) }));
+        .filter(({ id }) => before[id]?.qty > 0 && after[id].qty > 0 && !selling.has(id))
+        .map(({ id }) => ({ id, ...after[id] }));
 };
 
 const flat = totals => {
-    const { cash = 0, card = 0, transfer = 0 } = totals.by?.takings ?? {};
-    return { ...totals, cashSales: cash, cardSales: card, transferSales: transfer };
+    const cashSales = totals.by?.takings.cash ?? 0;
+    return { ...totals, cashSales, otherSales: totals.takings - cashSales };
 };
 
 const expectRows = (rows, key, wanted) => {
@@ -166,10 +144,14 @@ const expectRows = (rows, key, wanted) => {
     expect(keyed(rows.map(flat), key)).toMatchObject(wanted);
 };
 
-/** Holds all six reports and the cash position to `books`, from `readBooks`. */
+/** Holds every report and the cash position to `books`, from `readBooks`. */
 export const expectReportsToAgree = async (shop, books, filter) => {
     const { trade, sums, profit, cash } = profitAndCash(books, filter);
-    expect(flat(await reports.getProfitAndLoss(shop, filter))).toMatchObject(profit);
+    const shown = flat(await reports.getProfitAndLoss(shop, filter));
+    // The debt book's and the till's own tests check these three.
+    const others = shown.recoveries + shown.notes + shown.tillDifference;
+    const beneath = profit.stockGains - profit.stockLosses - profit.writeOffs + others;
+    expect(shown).toMatchObject({ ...profit, afterLosses: profit.profit + beneath });
     expect(await reports.getCashPosition(shop, filter)).toMatchObject(cash);
 
     const daily = await reports.getDailySummary(shop, filter);
@@ -177,34 +159,35 @@ export const expectReportsToAgree = async (shop, books, filter) => {
     expectRows(
         daily.rows,
         "period",
-        grouped(trade, one => one.date, summed),
+        withFigures(grouped(trade, one => one.date, summed)),
     );
 
     const taxed = own => {
-        const { sales, tax, taxBase } = summed(own);
-        return { sales, tax, taxBase, untaxed: sales - tax - taxBase };
+        const { rounding, ...figures } = sumsOf(own, "sales tax taxed rounding");
+        return { ...figures, untaxed: figures.sales - rounding - figures.tax - figures.taxed };
     };
     const tax = await reports.getTaxReport(shop, filter);
     expect(tax.totals).toMatchObject(taxed(trade));
-    expectRows(
-        tax.rows,
-        "period",
-        grouped(trade, one => one.date.slice(0, 7), taxed),
-    );
+    const months = withFigures(grouped(trade, one => one.date.slice(0, 7), taxed));
+    expectRows(tax.rows.filter(row => row.sales || row.tax || row.taxed), "period", months);
 
     const perProduct = grouped(
-        trade.flatMap(one => one.lines),
+        trade.flatMap(one => one.lines ?? [one]).filter(line => line.id),
         line => line.id,
-        lines => ({
-            sold: total(lines, line => line.sold),
-            revenue: total(lines, line => line.revenue),
-            grossProfit: total(lines, line => line.revenue - line.cost),
-        }),
+        lines => {
+            const { sold, revenue, cost } = sumsOf(lines, "sold revenue cost");
+            return { sold, revenue, grossProfit: revenue - cost };
+        },
     );
-    const moved = Object.entries(perProduct).filter(([, own]) => Object.values(own).some(Boolean));
     const { rows: top } = await getTopProducts(shop, filter);
-    expectRows(top, "id", Object.fromEntries(moved));
+    expectRows(top, "id", withFigures(perProduct));
     expect(top.map(row => row.revenue)).toEqual(top.map(row => row.revenue).sort((a, b) => b - a));
+
+    const { opening, closing, rows: valued, ...changes } = await getStockValue(shop, filter);
+    const valueOn = to => total(Object.values(heldOn(books, { ...filter, to })), one => one.value);
+    expect([opening, closing]).toEqual([addDays(filter.from, -1), filter.to].map(valueOn));
+    expect(opening + total(Object.values(changes), Number)).toBe(closing);
+    expectRows(valued, "id", withFigures(heldOn(books, filter)));
 
     const { rows: slow } = await getSlowMovers(shop, filter);
     expectRows(slow, "id", keyed(slowMovers(books, filter), "id"));
