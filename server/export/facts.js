@@ -31,7 +31,9 @@ export const openFacts = db => {
 
     return {
         addRow(kind, row) {
-            for (const method of row.methods ?? []) commonNames.set(method.id, method.name);
+            for (const option of [...(row.methods ?? []), ...(row.priceLevels ?? [])]) {
+ commonNames.set(option.id, option.name);
+}
             const [id, name] = [row.userId ?? row.id, row.name ?? row.email];
             if (COMMON_KINDS.includes(kind)) commonNames.set(id, name);
             else putName.run(id, name);

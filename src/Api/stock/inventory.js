@@ -6,8 +6,8 @@ import { searchProducts } from "../products/products.js";
 import { shownStock } from "./productHistory.js";
 
 /** The SQL condition for a product that is low at the location that is its parameter. */
-export const IS_LOW =
-    "coalesce((SELECT qty FROM levels WHERE productId = id AND locationId = ?), 0) <= reorderLevel";
+export const IS_LOW = `(tracksStock AND
+    coalesce((SELECT qty FROM levels WHERE productId = id AND locationId = ?), 0) <= reorderLevel)`;
 
 /** Active products' batches that expire soon or have expired, earliest first. */
 export const listExpiringBatches = async (shop, locationId) => {

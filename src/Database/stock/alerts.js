@@ -5,7 +5,7 @@ import { bodyOf } from "../rows.js";
 
 /** Compares each level before and after the whole change, so an alert fires once per crossing. */
 export const lowStockAlerts = async ({ tx, stock, meta }) => {
-    const fallen = [...stock.places.values()].filter(
+    const fallen = stock.places.filter(
         ({ stored, holding, locationId }) =>
             holding.level < stored?.qty && reaches(meta.member, locationId),
     );

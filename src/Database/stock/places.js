@@ -1,5 +1,4 @@
 import { newHolding } from "../../Rules/stock/holding.js";
-import { placeOf } from "../../Rules/stock/movements.js";
 import { IN_LIST, list } from "../connection.js";
 import { holdingOfLevel, readLevels, restOfHolding } from "./stored.js";
 import { saveSums } from "./sums.js";
@@ -7,11 +6,16 @@ import { saveSums } from "./sums.js";
 // A long transaction moves the same products again and again, so it keeps their places in memory, and
 // reads and writes each one's level once.
 
+export const NONE = Object.freeze([]);
+
 /** What a transaction knows of stock. */
 export const newStockChange = () => ({
-    places: new Map(),
+    places: [],
+    byLocation: new Map(),
+    /** How many stored movements the last fold had to fold again. */
+    refolded: 0,
     // The rest is what waits to be folded.
-    disturbed: new Set(),
+    disturbed: [],
     /** The movements of each document that was posted. */
     posted: new Map(),
     /** The ids of the stored documents that were taken back. */
@@ -20,19 +24,40 @@ export const newStockChange = () => ({
     repriced: new Map(),
 });
 
-/** Notes that a place must be folded from the moment `at` on. */
-export const disturb = (stock, { productId, locationId, at }) => {
-    const name = placeOf({ productId, locationId });
-    let place = stock.places.get(name);
+// One literal, since a first sync is several times slower with objects that are spread together.
+const newPlace = (productId, locationId) => ({
+    productId,
+    locationId,
+    /** Its row in `levels` as the transaction began, and what has been `added` to that row's sums. */
+    stored: null,
+    added: [],
+    holding: null,
+    /** The key of its latest movement. */
+    last: null,
+    /** The moment of the latest movement or dated price that its holding has met. */
+    foldedAt: -Infinity,
+    /** The moment from which it is to be folded, and the `tail` and `prices` that follow that. */
+    since: Infinity,
+    tail: null,
+    prices: NONE,
+});
+
+export const placeFor = ({ places, byLocation }, { productId, locationId }) => {
+    const products = byLocation.get(locationId) ?? byLocation.set(locationId, new Map()).get(locationId);
+    let place = products.get(productId);
     if (!place) {
-        place = {
-            ...{ name, productId, locationId, since: at, tail: null, prices: [], added: [] },
-            ...{ stored: null, holding: null, last: null, foldedAt: -1 },
-        };
-        stock.places.set(name, place);
+        place = newPlace(productId, locationId);
+        products.set(productId, place);
+        places.push(place);
     }
-    if (at < place.since) place.since = at;
-    stock.disturbed.add(place);
+    return place;
+};
+
+/** Notes that a movement's place must be folded from its moment on. */
+export const disturb = (stock, movement) => {
+    const place = placeFor(stock, movement);
+    if (place.since === Infinity) stock.disturbed.push(place);
+    if (movement.at < place.since) place.since = movement.at;
 };
 
 /** Gives each disturbed place its holding. A product's new price disturbs all its places. */
@@ -40,24 +65,24 @@ export const loadPlaces = async (tx, stock) => {
     if (stock.repriced.size > 0) {
         const sql = `SELECT productId, locationId FROM levels WHERE productId ${IN_LIST}`;
         const stocked = await tx.all(sql, [list(stock.repriced.keys())]);
-        for (const { productId, locationId } of [...stocked, ...stock.places.values()]) {
+        for (const { productId, locationId } of [...stocked, ...stock.places]) {
             const at = stock.repriced.get(productId);
             if (at !== undefined) disturb(stock, { productId, locationId, at });
         }
     }
-    const unread = [...stock.disturbed].filter(place => !place.holding);
+    const unread = stock.disturbed.filter(place => !place.holding);
     if (unread.length === 0) return;
     for (const stored of await readLevels(tx, unread)) {
         const { last, foldedAt } = stored;
         const holding = holdingOfLevel(stored);
-        Object.assign(stock.places.get(placeOf(stored)), { stored, holding, last, foldedAt });
+        Object.assign(placeFor(stock, stored), { stored, holding, last, foldedAt });
     }
     for (const place of unread) place.holding ??= newHolding();
 };
 
-export const savePlaces = async (tx, stock) => {
-    const all = [...stock.places.values()];
-    const places = all.filter(place => place.last);
+export const savePlaces = async (tx, all) => {
+    // In the order of the tables' keys, so that each page is visited once.
+    const places = all.filter(place => place.last).sort((a, b) => (a.productId < b.productId ? -1 : 1));
     const sums = await saveSums(tx, places);
     await tx.runValues(
         "INSERT OR REPLACE INTO levels",

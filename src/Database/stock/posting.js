@@ -6,7 +6,7 @@ import { disturb, savePlaces } from "./places.js";
 import { foldPosted } from "./refold.js";
 
 /** A long transaction folds once this many documents wait, which bounds its memory and its last step. */
-const FOLD_AFTER = 1000;
+const FOLD_AFTER = 200;
 
 /** Maps the ids of the documents that these movements undo or restate to their moments. */
 const originMoments = async (tx, movements) => {
@@ -54,7 +54,7 @@ export const postStock = async (change, docs, sign) => {
     await postPrices(tx, prices, sign);
 
     // After a fold that had to go far back, more is gathered first, so that it does so seldom.
-    const enough = Math.max(FOLD_AFTER, stock.refolded ?? 0);
+    const enough = Math.max(FOLD_AFTER, stock.refolded);
     if (sign > 0 && (stock.posted.size >= enough || stock.repriced.size >= FOLD_AFTER)) {
         stock.refolded = await foldPosted(change);
     }
@@ -62,6 +62,6 @@ export const postStock = async (change, docs, sign) => {
 
 export const finishStock = async change => {
     const { tx, stock } = change;
-    if (stock.disturbed.size + stock.repriced.size > 0) await foldPosted(change);
-    if (stock.places.size > 0) await savePlaces(tx, stock);
+    if (stock.disturbed.length + stock.repriced.size > 0) await foldPosted(change);
+    if (stock.places.length > 0) await savePlaces(tx, stock.places);
 };

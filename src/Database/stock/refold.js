@@ -4,14 +4,12 @@ import { inTimeOrder, placeOf } from "../../Rules/stock/movements.js";
 import { valueTotals } from "../../Rules/stock/valueTotals.js";
 import { groupBy } from "../groupBy.js";
 import { addToDays } from "../money/days.js";
-import { disturb, loadPlaces } from "./places.js";
+import { disturb, loadPlaces, NONE, placeFor } from "./places.js";
 import { keyOf, movementRow, readOrigins, readPrices, readTails } from "./stored.js";
 import { addToSums } from "./sums.js";
 
 // A place whose new movements all come after its last one is folded on from its holding. Any other is
 // wound back to the moment of the earliest change, and folded again from there.
-
-const NONE = Object.freeze([]);
 
 const isLate = place => place.since <= place.foldedAt;
 
@@ -24,13 +22,13 @@ const isOfPrice = ({ type }) => type === "price" || type === "untrack";
 const loadTails = async (tx, stock) => {
     for (;;) {
         await loadPlaces(tx, stock);
-        const unread = [...stock.disturbed].filter(p => isLate(p) && p.tail?.since !== p.since);
+        const unread = stock.disturbed.filter(p => isLate(p) && p.tail?.since !== p.since);
         if (unread.length === 0) return;
         const all = await readTails(tx, unread);
         const tails = groupBy(all, ({ movement }) => placeOf(movement));
         for (const place of unread) {
             const { since } = place;
-            const stored = tails.get(place.name) ?? [];
+            const stored = tails.get(placeOf(place)) ?? [];
             const before = stored.at(-1)?.movement.at < since ? stored.pop() : null;
             place.tail = { since, stored, before };
         }
@@ -40,7 +38,7 @@ const loadTails = async (tx, stock) => {
     }
 };
 
-/** Sets each place's `holding`, `last` and `prices` to what they were before the change. */
+/** Sets each place back to before its earliest change. Returns the dated prices that it read. */
 const windBack = async (tx, stock, places) => {
     const needPrices = places.filter(p => p.tail || !p.last || stock.repriced.has(p.productId));
     const since = new Map();
@@ -49,9 +47,9 @@ const windBack = async (tx, stock, places) => {
         if (tail) {
             place.holding = tail.before?.holding ?? newHolding();
             place.last = tail.before && keyOf(tail.before.movement);
-            place.foldedAt = tail.before?.movement.at ?? -1;
+            place.foldedAt = tail.before?.movement.at ?? -Infinity;
         }
-        since.set(productId, Math.min(place.foldedAt, since.get(productId) ?? Infinity));
+        since.set(productId, Math.min(Math.max(0, place.foldedAt), since.get(productId) ?? Infinity));
     }
     const prices = await readPrices(tx, since);
     for (const place of needPrices) {
@@ -60,7 +58,11 @@ const windBack = async (tx, stock, places) => {
             before ? inTimeOrder(price, before) > 0 : price.at > place.foldedAt;
         place.prices = prices.get(place.productId)?.filter(isNew) ?? NONE;
     }
+    return [...prices.values()].flat();
 };
+
+const isSameTotal = (a, b) =>
+    a.measure === b.measure && a.date === b.date && a.locationId === b.locationId;
 
 /** Gathers what a fold reports, and writes only what differs from the `stored` movements. */
 const openWriter = (change, stored) => {
@@ -69,7 +71,11 @@ const openWriter = (change, stored) => {
     const totals = { [1]: [], [-1]: [] };
     const count = (place, movement, outcome, sign) => {
         addToSums(place, movement.date, outcome, sign);
-        for (const total of valueTotals(movement, outcome)) totals[sign].push(total);
+        for (const total of valueTotals(movement, outcome)) {
+            const before = totals[sign].at(-1);
+            if (before && isSameTotal(before, total)) before.amount += total.amount;
+            else totals[sign].push(total);
+        }
     };
     const isStored = (key, row) => {
         const was = stale.has(key) && Object.values(stale.get(key).row);
@@ -90,7 +96,7 @@ const openWriter = (change, stored) => {
         async write() {
             const { tx, stock } = change;
             for (const { movement, outcome } of stale.values()) {
-                count(stock.places.get(placeOf(movement)), movement, outcome, -1);
+                count(placeFor(stock, movement), movement, outcome, -1);
             }
             await tx.runValues(
                 "DELETE FROM movements WHERE (date, documentId, n, locationId) IN (SELECT * FROM (",
@@ -107,8 +113,8 @@ const openWriter = (change, stored) => {
 export const foldPosted = async change => {
     const { tx, stock } = change;
     await loadTails(tx, stock);
-    const places = [...stock.disturbed];
-    await windBack(tx, stock, places);
+    const places = stock.disturbed.splice(0);
+    const prices = await windBack(tx, stock, places);
 
     const stored = places.filter(place => place.tail).flatMap(place => place.tail.stored);
     const movements = stored
@@ -118,7 +124,7 @@ export const foldPosted = async change => {
         for (const movement of own) if (movement.locationId) movements.push(movement);
     }
     const referring = movements.filter(movement => movement.origin);
-    const undonePrices = places.flatMap(({ prices }) => prices.filter(price => price.origin));
+    const undonePrices = prices.filter(price => price.origin);
 
     const writer = openWriter(change, stored);
     const fold = openFold([...referring, ...undonePrices], writer.report);
@@ -126,15 +132,17 @@ export const foldPosted = async change => {
         if (!writer.isRefolded(movement)) fold.remember(movement, outcome);
     }
     for (const movement of movements.sort(inTimeOrder)) {
-        fold.add(stock.places.get(placeOf(movement)), movement);
+        fold.add(placeFor(stock, movement), movement);
     }
     for (const place of places) {
         fold.end(place);
-        place.foldedAt = Math.max(place.foldedAt, place.prices.at(-1)?.at ?? -1);
-        [place.since, place.tail, place.prices] = [Infinity, null, NONE];
+        for (const { at } of place.prices) place.foldedAt = Math.max(place.foldedAt, at);
+        place.since = Infinity;
+        place.tail = null;
+        place.prices = NONE;
     }
     await writer.write();
-    for (const notes of [stock.disturbed, stock.repriced, stock.posted, stock.removed])
+    for (const notes of [stock.repriced, stock.posted, stock.removed])
         notes.clear();
     return stored.length;
 };

@@ -7,8 +7,6 @@ import { groupBy } from "../groupBy.js";
 // first moves in a later month, those sums are copied to `monthEnds`. So a sale writes no totals of
 // its own, and any period's figures are the difference of two rows, give or take a few days.
 
-const SUMS = ["qty", "value", "sold", "revenue", "cost", "uncosted"];
-
 const noSums = month => ({ month, qty: 0, value: 0, sold: 0, revenue: 0, cost: 0, uncosted: 0 });
 
 const add = (sums, { qty, value, sold, revenue, cost, uncosted }, sign) => {
@@ -27,15 +25,25 @@ export const addToSums = ({ added }, date, outcome, sign) => {
     add(sums, outcome, sign);
 };
 
+const copyOf = (sums, month = sums.month) => {
+    const copy = noSums(month);
+    if (sums) add(copy, sums, 1);
+    return copy;
+};
+
 const withAdded = (stored, added) => {
-    const ends = stored.map(end => ({ ...end }));
+    const ends = stored.map(end => copyOf(end));
     for (const sums of added) {
         const { month } = sums;
         const n = ends.findLastIndex(end => end.month <= month);
-        if (ends[n]?.month !== month) ends.splice(n + 1, 0, { ...(ends[n] ?? noSums()), month });
+        if (ends[n]?.month !== month) ends.splice(n + 1, 0, copyOf(ends[n], month));
         for (const end of ends) if (end.month >= month) add(end, sums, 1);
     }
     return ends;
+};
+
+const rowOf = ({ productId, locationId }, { month, qty, value, sold, revenue, cost, uncosted }) => {
+    return [productId, locationId, month, qty, value, sold, revenue, cost, uncosted];
 };
 
 /** Writes the places' month ends. Gives the values with which each one's row in `levels` starts. */
@@ -47,12 +55,11 @@ export const saveSums = async (tx, places) => {
     const past = late.length > 0 ? await tx.all(sql, [list(late.map(p => p.productId))]) : [];
     const pastEnds = groupBy(past, placeOf);
     const monthEnds = [];
-    const latest = places.map(({ name, productId, locationId, stored, added }) => {
-        const rows = withAdded(stored ? [...(pastEnds.get(name) ?? []), stored] : [], added).map(
-            end => [productId, locationId, end.month, ...SUMS.map(sum => end[sum])],
-        );
-        monthEnds.push(...rows.slice(0, -1));
-        return rows.at(-1);
+    const latest = places.map(place => {
+        const earlierEnds = (past.length > 0 && pastEnds.get(placeOf(place))) || [];
+        const ends = withAdded(place.stored ? [...earlierEnds, place.stored] : [], place.added);
+        for (const end of ends) monthEnds.push(rowOf(place, end));
+        return monthEnds.pop();
     });
     await tx.runValues("INSERT OR REPLACE INTO monthEnds", monthEnds);
     return latest;

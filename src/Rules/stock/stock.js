@@ -1,5 +1,4 @@
 import { scale } from "../arithmetic.js";
-import { tidied, withUndated } from "./batches.js";
 
 export const EXPIRING_DAYS = 30;
 export const SLOW_MOVER_DAYS = 60;
@@ -52,8 +51,4 @@ export const restockQty = ({ qty, reorderLevel, sold, onOrder }) => {
     return Math.max(0, Math.ceil(wanted / 1000) * 1000);
 };
 
-// These go as soon as their last callers have.
-export const batchesOf = (level, sums) => withUndated(tidied(sums), level);
-export const costAfterReceiving = (_before, _qty, unitCost) => unitCost;
-export const costAfterUndoing = ({ cost }) => cost;
 export const comesAfter = (a, b) => a.at > b.at || (a.at === b.at && a.documentId > b.documentId);

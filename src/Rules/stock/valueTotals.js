@@ -20,8 +20,9 @@ const measuresOf = (type, { qty, value, cost, neverEntered = 0 }) => {
 /** What a folded movement adds to the day totals. */
 export const valueTotals = (movement, outcome) => {
     const { value, cost, uncosted } = outcome;
-    const others = value + cost !== 0 && measuresOf(movement.type, outcome);
-    return dayTotals(movement, { cost, uncosted: Math.max(0, uncosted), ...others });
+    const totals = dayTotals(movement, { cost, uncosted: Math.max(0, uncosted) });
+    if (value + cost === 0) return totals;
+    return [...totals, ...dayTotals(movement, measuresOf(movement.type, outcome))];
 };
 
 /** The lines of the Stock value report, each signed, from a period's day totals. */
