@@ -106,11 +106,18 @@ test("a sale takes from the batch that expires first, which is listed as expirin
 test("Inventory shows five rows, and a transfer of 3 from a chosen batch changes the levels by -3 and +3", async () => {
     const team = await app.seed({ locations: ["Main", "Annex"] });
     const rice = await addProduct(team.owner);
-    const lines = ["2040-01-31", "2041-06-30"].map(expiry => ({ productId: rice.id, qty: 5000, expiry }));
+    const lines = ["2040-01-31", "2041-06-30"].map(expiry => ({
+        productId: rice.id,
+        qty: 5000,
+        expiry,
+    }));
     await receiveGoods(team.owner, { locationId: here(team.owner), lines });
     for (const name of ["Beans", "Oil", "Salt", "Tea"]) await addStocked(team.owner, 3, { name });
     const page = await openInventory(team.owner);
-    const [fifth, footer] = [await group(page, "Tea").boundingBox(), await button(page, "Stock count").boundingBox()];
+    const [fifth, footer] = [
+        await group(page, "Tea").boundingBox(),
+        await button(page, "Stock count").boundingBox(),
+    ];
     await look(page, "inventory-five");
     expect(fifth.y + fifth.height).toBeLessThanOrEqual(footer.y - space.ms);
     await tap(page, "Transfer Rice");
@@ -124,7 +131,12 @@ test("Inventory shows five rows, and a transfer of 3 from a chosen batch changes
     await look(page, "transfer");
     await tap(page, "Transfer stock");
     await see(group(page, "Rice"), "7");
-    await expectProduct(team.owner, rice, { qty: 3000, batches: [{ expiry: "2041-06-30" }] }, team.locationId("Annex"));
+    await expectProduct(
+        team.owner,
+        rice,
+        { qty: 3000, batches: [{ expiry: "2041-06-30" }] },
+        team.locationId("Annex"),
+    );
     await expectProduct(team.owner, rice, { qty: 7000 });
 });
 
@@ -133,9 +145,14 @@ test("a count in units and cartons survives a reload, dates what it finds, and r
     const rice = await addStocked(owner, 8);
     const salt = await addStocked(owner, 3, { name: "Salt" });
     const expiry = "2040-01-31";
-    const packs = [{ id: "carton", name: "Carton", size: 24_000, price: 2000, barcode: null, prices: {} }];
+    const packs = [
+        { id: "carton", name: "Carton", size: 24_000, price: 2000, barcode: null, prices: {} },
+    ];
     const cola = await addProduct(owner, { name: "Cola", unit: "pcs", tracksExpiry: true, packs });
-    await receiveGoods(owner, { locationId: here(owner), lines: [{ productId: cola.id, qty: 50_000, expiry }] });
+    await receiveGoods(owner, {
+        locationId: here(owner),
+        lines: [{ productId: cola.id, qty: 50_000, expiry }],
+    });
     const page = await openInventory(owner);
     await see(group(page, "Cola"), "2 Carton, 2 pcs");
     await tap(page, "Stock count");

@@ -3,7 +3,12 @@ import { saveContact } from "../../src/Api/contacts/contacts.js";
 import { saveProduct } from "../../src/Api/products/products.js";
 import { receiveGoods, returnToSupplier } from "../../src/Api/purchasing/deliveries.js";
 import { returnGoods, sell } from "../../src/Api/selling/selling.js";
-import { adjustStock, convertStock, submitCount, transferStock } from "../../src/Api/stock/stock.js";
+import {
+    adjustStock,
+    convertStock,
+    submitCount,
+    transferStock,
+} from "../../src/Api/stock/stock.js";
 import { NOT_REVERSED } from "../../src/Database/documents.js";
 import { dropItem } from "../../src/Database/outbox.js";
 import { bodyOf } from "../../src/Database/rows.js";
@@ -35,8 +40,10 @@ const actionsOf = (shop, { between, oneIn, pick }, { products, supplierId }) => 
         if (found.length === 0) throw new Refusal("notFound");
         return bodyOf(pick(found));
     };
-    const undo = kind => async () => reverse(shop, { targetId: (await some(kind)).id, reason: "Typo" });
-    const sale = more => sell(shop, { locationId, lines: several(goods), tenders: { cash: 10 ** 7 }, ...more });
+    const undo = kind => async () =>
+        reverse(shop, { targetId: (await some(kind)).id, reason: "Typo" });
+    const sale = more =>
+        sell(shop, { locationId, lines: several(goods), tenders: { cash: 10 ** 7 }, ...more });
     const receive = () =>
         receiveGoods(shop, {
             ...{ locationId, supplierId, date, charges: between(0, 50) },
@@ -57,12 +64,34 @@ const actionsOf = (shop, { between, oneIn, pick }, { products, supplierId }) => 
             const first = await some("sale");
             return sale({ corrects: first.id, locationId: first.locationId });
         },
-        () => returnToSupplier(shop, { locationId, supplierId, lines: [{ ...goods(), unitCost: between(1, 200) }] }),
+        () =>
+            returnToSupplier(shop, {
+                locationId,
+                supplierId,
+                lines: [{ ...goods(), unitCost: between(1, 200) }],
+            }),
         () => adjustStock(shop, { ...goods(), locationId, reason: "other", expiry: expiry() }),
         () => adjustStock(shop, { ...goods(), locationId, reason: "loss", qty: -qty() }),
-        ...Array(3).fill(() => transferStock(shop, { ...goods(), locationId, toLocationId: pick(shop.allLocations).id })),
-        ...Array(2).fill(() => convertStock(shop, { ...goods(), locationId, targetId: pick(products).id, targetQty: qty() })),
-        () => submitCount(shop, { locationId, lines: [{ productId: pick(products).id, counted: qty() }] }),
+        ...Array(3).fill(() =>
+            transferStock(shop, {
+                ...goods(),
+                locationId,
+                toLocationId: pick(shop.allLocations).id,
+            }),
+        ),
+        ...Array(2).fill(() =>
+            convertStock(shop, {
+                ...goods(),
+                locationId,
+                targetId: pick(products).id,
+                targetQty: qty(),
+            }),
+        ),
+        () =>
+            submitCount(shop, {
+                locationId,
+                lines: [{ productId: pick(products).id, counted: qty() }],
+            }),
         () => saveProduct(shop, { id: pick(products).id, cost: between(1, 90) }),
     ];
 };
@@ -73,9 +102,17 @@ test.each(SEEDS)(
         const chance = seededChance(`stock ${seed}`);
         const { between, oneIn, pick } = chance;
         let now = Date.now() - 200 * DAY_MS;
-        const team = await context.open({ business: { locations: ["Main", "Quay"] }, clock: () => now });
+        const team = await context.open({
+            business: { locations: ["Main", "Quay"] },
+            clock: () => now,
+        });
         const { owner } = team;
-        const kinds = [{ cost: 0 }, { cost: 35 }, { cost: 0, tracksExpiry: true }, { tracksStock: false }];
+        const kinds = [
+            { cost: 0 },
+            { cost: 35 },
+            { cost: 0, tracksExpiry: true },
+            { tracksStock: false },
+        ];
         const products = [];
         for (const fields of kinds) products.push(await addProduct(owner, fields));
         const { id: supplierId } = await saveContact(owner, { kind: "supplier", name: "Mill" });
@@ -95,7 +132,9 @@ test.each(SEEDS)(
         await team.syncAll();
         // Clashing voids and returns are refused, and keep their effects until they are discarded.
         for (const shop of team.devices) {
-            for (const { seq } of await shop.db.all("SELECT seq FROM outbox WHERE state = 'refused'")) {
+            for (const { seq } of await shop.db.all(
+                "SELECT seq FROM outbox WHERE state = 'refused'",
+            )) {
                 await shop.books.change(change => dropItem(change, seq));
             }
         }
@@ -104,7 +143,10 @@ test.each(SEEDS)(
         const books = await readBooks(owner);
         expect(books.docs.filter(doc => doc.kind === "restatement")).not.toEqual([]);
         const start = addDays(from, between(30, 70));
-        const periods = [[from, owner.today()], ...[9, 26, 50].map(days => [start, addDays(start, days)])];
+        const periods = [
+            [from, owner.today()],
+            ...[9, 26, 50].map(days => [start, addDays(start, days)]),
+        ];
         for (const shop of team.devices) {
             await check(shop, { documents: books.docs });
             for (const [first, to] of shop === cashier ? [] : periods) {

@@ -3,7 +3,8 @@
 
 export const divide = (a, b) => Math.sign(a) * Math.floor((Math.abs(a) * 2 + b) / (b * 2)) || 0;
 export const total = (items, valueOf) => items.reduce((all, item) => all + valueOf(item), 0);
-export const amountAt = (line, price) => line.amount ?? divide(line.qty * price, line.pack?.size ?? 1000);
+export const amountAt = (line, price) =>
+    line.amount ?? divide(line.qty * price, line.pack?.size ?? 1000);
 
 /** What each line of a supplier's bill or credit costs, with its share of all but a tax that is claimed. */
 const valuesOf = doc => {
@@ -90,8 +91,10 @@ export const plainCosts = docs => {
         },
         return(doc, shelf, { line, qty, untracked }) {
             const sold = soldLines.get(`${doc.saleId} ${line}`);
-            const value = comeBack(sold, qty) ?? (sold.shelf === shelf ? undefined : worth(sold.shelf, qty));
-            if (doc.restock) note(doc, shelf, { cost: -(untracked ? value : add(doc, shelf, qty, value)) });
+            const value =
+                comeBack(sold, qty) ?? (sold.shelf === shelf ? undefined : worth(sold.shelf, qty));
+            if (doc.restock)
+                note(doc, shelf, { cost: -(untracked ? value : add(doc, shelf, qty, value)) });
         },
         delivery(doc, shelf, line, n) {
             if (undone.has(doc.id)) return;
@@ -127,7 +130,12 @@ export const plainCosts = docs => {
                 shelf.unit = [cost, 1000];
                 const spent = worth(shelf, shelf.uncosted);
                 note(doc, shelf, { cost: spent });
-                change(doc, shelf, 0, shelf.qty > 0 ? worth(shelf, shelf.qty) - shelf.value : -spent);
+                change(
+                    doc,
+                    shelf,
+                    0,
+                    shelf.qty > 0 ? worth(shelf, shelf.qty) - shelf.value : -spent,
+                );
                 if (cost > 0) shelf.uncosted = 0;
             }
         },

@@ -1,4 +1,8 @@
-import { getSlowMovers, getStockValue, getTopProducts } from "../../src/Api/reports/productReports.js";
+import {
+    getSlowMovers,
+    getStockValue,
+    getTopProducts,
+} from "../../src/Api/reports/productReports.js";
 import * as reports from "../../src/Api/reports/reports.js";
 import { amountAt, divide, plainCosts, total } from "./plainCosts.js";
 
@@ -39,14 +43,21 @@ const returnFigures = back => ({
     taxed: -total(back.taxes, ({ rate, base }) => (rate ? base : 0)),
     credit: back.refund - back.total,
     [back.method === "cash" ? "cashSales" : "otherSales"]: -back.refund,
-    lines: back.lines.map(line => ({ id: line.productId, sold: -line.qty, revenue: -line.revenue })),
+    lines: back.lines.map(line => ({
+        id: line.productId,
+        sold: -line.qty,
+        revenue: -line.revenue,
+    })),
 });
 
 const sumsOf = (items, names) =>
     Object.fromEntries(names.split(" ").map(name => [name, total(items, one => one[name] ?? 0)]));
 
 const summed = trade => {
-    const sums = sumsOf(trade, "saleCount sales returns tax rounding cost credit cashSales otherSales");
+    const sums = sumsOf(
+        trade,
+        "saleCount sales returns tax rounding cost credit cashSales otherSales",
+    );
     return { ...sums, grossProfit: sums.sales - sums.tax - sums.cost };
 };
 
@@ -109,23 +120,34 @@ const profitAndCash = (books, filter) => {
     };
 };
 
-const addDays = (date, days) => new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
+const addDays = (date, days) =>
+    new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
 
 /** Each product's `qty` and `value` at the end of the date `to`. */
 const heldOn = (books, { to, locationId }) =>
-    grouped(books.stock.filter(within({ to, locationId })), one => one.id, own => sumsOf(own, "qty value"));
+    grouped(
+        books.stock.filter(within({ to, locationId })),
+        one => one.id,
+        own => sumsOf(own, "qty value"),
+    );
 
 const withFigures = groups =>
-    Object.fromEntries(Object.entries(groups).filter(([, own]) => Object.values(own).some(Boolean)));
+    Object.fromEntries(
+        Object.entries(groups).filter(([, own]) => Object.values(own).some(Boolean)),
+    );
 
 const slowMovers = (books, { to, locationId }) => {
-    const [before, after] = [addDays(to, -60), to].map(day => heldOn(books, { to: day, locationId }));
+    const [before, after] = [addDays(to, -60), to].map(day =>
+        heldOn(books, { to: day, locationId }),
+    );
     const selling = new Set(
         books.trade
             .filter(within({ from: addDays(to, -59), to, locationId }))
             .flatMap(one => (one.saleCount ? one.lines.map(line => line.id) : [])),
     );
-    const conversions = books.docs.filter(within({ to, locationId })).filter(doc => doc.kind === "convert");
+    const conversions = books.docs
+        .filter(within({ to, locationId }))
+        .filter(doc => doc.kind === "convert");
     for (const id of selling) {
         for (const doc of conversions) if (doc.targetId === id) selling.add(doc.productId);
     }
@@ -156,11 +178,7 @@ export const expectReportsToAgree = async (shop, books, filter) => {
 
     const daily = await reports.getDailySummary(shop, filter);
     expect(flat(daily.totals)).toMatchObject(sums);
-    expectRows(
-        daily.rows,
-        "period",
-        withFigures(grouped(trade, one => one.date, summed)),
-    );
+    expectRows(daily.rows, "period", withFigures(grouped(trade, one => one.date, summed)));
 
     const taxed = own => {
         const { rounding, ...figures } = sumsOf(own, "sales tax taxed rounding");
@@ -169,7 +187,11 @@ export const expectReportsToAgree = async (shop, books, filter) => {
     const tax = await reports.getTaxReport(shop, filter);
     expect(tax.totals).toMatchObject(taxed(trade));
     const months = withFigures(grouped(trade, one => one.date.slice(0, 7), taxed));
-    expectRows(tax.rows.filter(row => row.sales || row.tax || row.taxed), "period", months);
+    expectRows(
+        tax.rows.filter(row => row.sales || row.tax || row.taxed),
+        "period",
+        months,
+    );
 
     const perProduct = grouped(
         trade.flatMap(one => one.lines ?? [one]).filter(line => line.id),

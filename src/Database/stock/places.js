@@ -43,7 +43,8 @@ const newPlace = (productId, locationId) => ({
 });
 
 export const placeFor = ({ places, byLocation }, { productId, locationId }) => {
-    const products = byLocation.get(locationId) ?? byLocation.set(locationId, new Map()).get(locationId);
+    const products =
+        byLocation.get(locationId) ?? byLocation.set(locationId, new Map()).get(locationId);
     let place = products.get(productId);
     if (!place) {
         place = newPlace(productId, locationId);
@@ -82,7 +83,9 @@ export const loadPlaces = async (tx, stock) => {
 
 export const savePlaces = async (tx, all) => {
     // In the order of the tables' keys, so that each page is visited once.
-    const places = all.filter(place => place.last).sort((a, b) => (a.productId < b.productId ? -1 : 1));
+    const places = all
+        .filter(place => place.last)
+        .sort((a, b) => (a.productId < b.productId ? -1 : 1));
     const sums = await saveSums(tx, places);
     await tx.runValues(
         "INSERT OR REPLACE INTO levels",

@@ -49,7 +49,10 @@ const windBack = async (tx, stock, places) => {
             place.last = tail.before && keyOf(tail.before.movement);
             place.foldedAt = tail.before?.movement.at ?? -Infinity;
         }
-        since.set(productId, Math.min(Math.max(0, place.foldedAt), since.get(productId) ?? Infinity));
+        since.set(
+            productId,
+            Math.min(Math.max(0, place.foldedAt), since.get(productId) ?? Infinity),
+        );
     }
     const prices = await readPrices(tx, since);
     for (const place of needPrices) {
@@ -142,7 +145,6 @@ export const foldPosted = async change => {
         place.prices = NONE;
     }
     await writer.write();
-    for (const notes of [stock.repriced, stock.posted, stock.removed])
-        notes.clear();
+    for (const notes of [stock.repriced, stock.posted, stock.removed]) notes.clear();
     return stored.length;
 };

@@ -22,18 +22,22 @@ const withBareCounts = doc => ({
 // A reversal used to move its goods even after a count, and levels must stay as they were.
 const DESPITE_COUNTS = { despiteCounts: true };
 
+// Old partial copies do not say which line their goods came from, so they take types that need none.
+const WITHOUT_ORIGIN = { convert: "adjust", return: "return_in" };
+
 /** A partial copy had a movement for each batch, and listed its counts apart. */
 const partial = ({ movements, counts, ...doc }) => {
     const { id: documentId, date, reverses } = doc;
     const moved = movements
         .filter(({ type }) => type !== "count")
         .map(({ expiry, ...movement }, n) => ({
-            ...{ ...movement, documentId, n },
-            // Its halves are not paired, and a cashier's copy has no value to carry between them.
-            ...(doc.kind === "convert" && { type: "adjust" }),
+            ...{ ...movement, type: WITHOUT_ORIGIN[doc.kind] ?? movement.type, documentId, n },
+            ...(doc.kind === "sale" && { sold: -movement.qty }),
             ...(expiry && { batches: [{ expiry, qty: Math.abs(movement.qty) }] }),
-            ...(reverses && { origin: lineOf({ documentId: reverses, n }) }),
-            ...(doc.kind === "reversal" && DESPITE_COUNTS),
+            ...(doc.kind === "reversal" && {
+                origin: lineOf({ documentId: reverses, n }),
+                ...DESPITE_COUNTS,
+            }),
         }));
     const counted = counts.map((count, n) => ({
         type: "count",

@@ -50,5 +50,3 @@ export const restockQty = ({ qty, reorderLevel, sold, onOrder }) => {
     const wanted = reorderLevel + Math.max(sold, reorderLevel, 1000) - qty - onOrder;
     return Math.max(0, Math.ceil(wanted / 1000) * 1000);
 };
-
-export const comesAfter = (a, b) => a.at > b.at || (a.at === b.at && a.documentId > b.documentId);

@@ -88,6 +88,7 @@ const Inventory = ({ navigation, route }) => {
                     <Row>
                         <Button
                             grow
+                            small
                             kind="tint"
                             icon="counter"
                             title={t("count.title")}
@@ -95,6 +96,7 @@ const Inventory = ({ navigation, route }) => {
                         />
                         <Button
                             grow
+                            small
                             kind="tint"
                             icon="cart-arrow-down"
                             title={t("purchasing:restock.title")}

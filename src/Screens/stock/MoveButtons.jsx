@@ -41,7 +41,6 @@ const MoveButtons = ({ product: { id, name }, style }) => {
 const styles = StyleSheet.create({
     moves: {
         gap: 0,
-        paddingHorizontal: space.xs,
         borderTopWidth: strokes.thin,
         borderTopColor: colors.divider,
     },
