@@ -95,7 +95,7 @@ test("past sales are voided, corrected and returned by the carton and the piece"
     await ringUp(page, "Rice");
     await tap(page, /^Charge/);
     await tap(page, "Confirm");
-    await see(page, "Take (Cash)");
+    await see(page, "Corrects");
     expect(await wordsOn(page)).toMatch(/\$0.80 Take \(Cash\) .* Corrects A-0003/);
     await look(page, "correction");
     await salesOnServer(page, shop);

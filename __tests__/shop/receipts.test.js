@@ -179,9 +179,10 @@ test("Sales filters by person, and cashiers and staff get only their own", async
     const ada = await saveStaff(shop, { name: "Ada", pin: "2580" });
     await team.syncAll();
     const cashier = await team.addMember("cashier");
-    await sellUnits(cashier, rice, 1);
+    const { number } = await sellUnits(cashier, rice, 1);
     await team.syncAll();
-    expect(await numbers(cashier)).toEqual(["B-0001"]);
+    expect(await numbers(cashier)).toEqual([number]);
+    for (const query of [number, "b1"]) expect(await numbers(shop, { query })).toEqual([number]);
 
     await shop.counter.setPin("1379");
     await shop.counter.lock();

@@ -12,8 +12,8 @@ import { paged, within } from "../paging.js";
 const KINDS = ["sale", "return"];
 /** "42", "a42" and "A-0042" find a sale, and "R42", "A-R0042" or "42" a return. */
 const NUMBERS = {
-    sale: /^(?:([a-z\d.]+)-|([a-z]+))?(\d{1,9})$/i,
-    return: /^(?:([a-z\d.]+)-r|([a-z]*)r)?(\d{1,9})$/i,
+    sale: /^(?:([a-z\d.]+)-|([a-z\d]*[a-z]))?(\d{1,9})$/i,
+    return: /^(?:([a-z\d.]+)-r|([a-z\d]*)r)?(\d{1,9})$/i,
 };
 const BY_NUMBER = {
     sale: `documents INDEXED BY salesByCounter WHERE kind = 'sale'
@@ -36,9 +36,10 @@ const customersMatching = async (shop, query) => {
 /** The documents of one kind that have the number typed, or belong to one of `contactIds`. */
 const matching = (kind, query, contactIds) => {
     const [, dashed, bare, counter = null] = NUMBERS[kind].exec(query) ?? [];
+    // The start of a device's prefix will do, so "B-42" finds B7KQ-0042.
     const prefix = (dashed ?? bare ?? "").toUpperCase();
     return {
-        params: [counter && Number(counter), prefix && `${prefix}-`, list(contactIds)],
+        params: [counter && Number(counter), prefix, list(contactIds)],
         sql: `key IN (SELECT key FROM ${BY_NUMBER[kind]} AND instr(number, ?) = 1
             UNION ALL SELECT key FROM ${BY_CONTACT} WHERE contactId ${IN_LIST} AND kind = '${kind}')`,
     };
