@@ -1,6 +1,12 @@
 #!/usr/bin/env node
 import { parseArgs } from "node:util";
-import { backupCommand, linkCommand, restoreCommand, serveCommand } from "../server/commands.js";
+import {
+    backupCommand,
+    linkCommand,
+    moveCodeCommand,
+    restoreCommand,
+    serveCommand,
+} from "../server/commands.js";
 import { OperatorError } from "../server/OperatorError.js";
 import { VERSION } from "../server/version.js";
 
@@ -12,12 +18,15 @@ Usage:
   shop-pos backup FILE        Write an encrypted backup. The server may keep running.
   shop-pos restore FILE       Replace ALL data with a backup, and sign everyone out.
   shop-pos link EMAIL         Print a sign-in link, for someone who forgot their password.
+  shop-pos move-code          Print a one-time code with which an owner puts the shop
+                              on their phone onto this server.
   shop-pos --help | --version
 
 Settings, from the environment:
   PORT, HOST                  Where to listen (8080, 127.0.0.1).
   DATA_DIR                    The folder of the database and its key (./data).
   DATABASE_URL                Use PostgreSQL in place of SQLite.
+  BACKUP_DIR                  Where the daily backups go (DATA_DIR/backups), or "off".
   MASTER_KEY, MASTER_KEY_FILE The key, or its file (DATA_DIR/master.key, made at first start).
   PUBLIC_URL                  The https:// address that people open. Links are made from it.
   TLS_CERT_FILE, TLS_KEY_FILE Speak HTTPS with this certificate.
@@ -37,6 +46,7 @@ const COMMANDS = new Map([
     ["serve", { run: serveCommand, operands: 0 }],
     ["backup", { run: backupCommand, operands: 1 }],
     ["restore", { run: restoreCommand, operands: 1 }],
+    ["move-code", { run: moveCodeCommand, operands: 0 }],
     ["link", { run: linkCommand, operands: 1 }],
 ]);
 
@@ -49,7 +59,7 @@ const main = async () => {
     const command = COMMANDS.get(name);
     if (command?.operands !== operands.length || (values.demo && name !== "serve")) {
         throw new OperatorError(
-            "Use serve [--demo], backup FILE, restore FILE or link EMAIL. See --help.",
+            "Use serve [--demo], backup FILE, restore FILE, link EMAIL or move-code. See --help.",
         );
     }
     return command.run(

@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { linkRequest } from "../src/Protocol/signIn.js";
 import { parse } from "../src/Rules/fields.js";
 import { backUp } from "./backup/backup.js";
+import { issueMoveCode, MOVE_CODE_DAYS } from "./backup/moveCode.js";
 import { restore } from "./backup/restore.js";
 import { MINUTE } from "./durations.js";
 import { serverSettings, storageSettings } from "./environment.js";
@@ -66,14 +67,20 @@ export const backupCommand = async (_options, file) => {
 };
 
 export const restoreCommand = async (_options, file) => {
-    const { madeAt, businesses, undeleted } = await restore(storageSettings(process.env), file);
+    const { madeAt, businesses, keptDeleted } = await restore(storageSettings(process.env), file);
     print(
         `Restored the backup of ${new Date(madeAt).toISOString()} (businesses: ${businesses}).`,
-        "Everyone is signed out. As they sign in, their devices send the last 30 days again.",
-        "Ask each owner to recheck what devices cannot send:",
-        "- The team: invites, removals, roles and passwords are as they were at the backup.",
-        "- The plan.",
-        "- Deletion requests: one made after the backup must be made again.",
-        ...undeleted.map(id => `  Business ${id} was deleted after the backup and is now back.`),
+        "Everyone is signed out. As they sign in, their devices send back all that came after the backup.",
+        "An owner's device also repeats removals and demotions. Ask each owner to look at Team: later invites and promotions must be made again.",
+        "Passwords are as they were at the backup, and anyone who registered since must do so again.",
+        ...keptDeleted.map(id => `Business ${id} was deleted after the backup, and stays deleted.`),
     );
 };
+
+export const moveCodeCommand = () =>
+    withVault(async vault =>
+        print(
+            await issueMoveCode(vault),
+            `An owner types this on their phone, once, within ${MOVE_CODE_DAYS} days, to put their shop on this server.`,
+        ),
+    );

@@ -56,6 +56,9 @@ const mailSettings = ({ SMTP_URL: smtpUrl, MAIL_FROM: mailFrom }) => {
     return { smtpUrl, mailFrom };
 };
 
+const backupDirOf = ({ BACKUP_DIR: chosen }, { dataDir }) =>
+    chosen === "off" ? undefined : path.resolve(chosen ?? path.join(dataDir, "backups"));
+
 /** startServer's options. The demo has a folder and a key of its own, and never sends mail. */
 export const serverSettings = (env, { demo = false } = {}) => {
     const given = readVariables(env);
@@ -63,7 +66,7 @@ export const serverSettings = (env, { demo = false } = {}) => {
     return {
         ...(demo
             ? { demo, dataDir: `${storage.dataDir}-demo` }
-            : { ...storage, ...mailSettings(given) }),
+            : { ...storage, ...mailSettings(given), backupDir: backupDirOf(given, storage) }),
         host: given.HOST,
         port: Number(given.PORT ?? 8080),
         publicUrl: given.PUBLIC_URL,

@@ -2,14 +2,16 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { backUp } from "../../server/backup/backup.js";
 import { startServer } from "../../server/start.js";
-import { addContacts } from "../../src/Api/contacts/contacts.js";
 import { saveProduct } from "../../src/Api/products/products.js";
+import { keepFigure } from "../../src/Api/stock/counting.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
+import { openCart } from "../../src/stores/cart.js";
 import { seededChance } from "../../tools/chance.js";
 import { openNodeDevice, syncOrThrow } from "../../tools/nodeDevice.js";
 import { tradeOn } from "../../tools/simulation/trade.js";
 import { openBusiness } from "../../tools/team.js";
-import { DEVICE_KEY, figuresOf, MASTER_KEY, OWNER } from "./fixture.js";
+import { addContacts } from "../support/importing.js";
+import { DEVICE_KEY, draftsOf, figuresOf, MASTER_KEY, OWNER } from "./fixture.js";
 
 // Stores today's formats in a new folder: node __tests__/formats/make.js __tests__/formats/VERSION
 
@@ -40,8 +42,19 @@ await tradeAllWays();
 await syncOrThrow(shop);
 const onServer = await figuresOf(shop);
 await tradeAllWays();
+const locationId = shop.locations[0].id;
+const salt = await saveProduct(shop, { name: "Salt", price: 30 });
+await (await openCart(shop, locationId)).add(salt);
+await keepFigure(shop, locationId, { productId: salt.id, text: "7", at: shop.now() });
 const { pending } = shop.sync.status;
-const expected = { userId, businessId, pending, onServer, onDevice: await figuresOf(shop) };
+const expected = {
+    userId,
+    businessId,
+    pending,
+    onServer,
+    onDevice: await figuresOf(shop),
+    drafts: await draftsOf(shop),
+};
 writeFileSync(path.join(folder, "expected.json"), `${JSON.stringify(expected)}\n`);
 
 await Promise.all([shop.close(), team.close()]);

@@ -1,4 +1,4 @@
-import { errorText } from "../Config/errorText";
+import { errorText, isStorageFull } from "../Config/errorText";
 import i18next from "../Config/i18n";
 import { navigationRef } from "./navigation";
 import { Refusal } from "../Rules/Refusal";
@@ -38,7 +38,7 @@ export const offerUpgrade = reason =>
         : promptUpgrade(reason);
 
 export const showFailure = error => {
-    if (!(error instanceof Refusal)) console.error(error);
+    if (!(error instanceof Refusal || isStorageFull(error))) console.error(error);
     if (isPlanRefusal(error)) promptUpgrade(errorText(error));
     else toast(errorText(error), { error: true });
 };

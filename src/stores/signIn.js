@@ -1,5 +1,6 @@
 import { releaseCounter } from "../Api/counter/counter";
 import * as api from "../Api/signIn/users";
+import { repeatDeletions } from "../Api/sync/newServer";
 import i18next from "../Config/i18n";
 import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
 import { insist } from "../Rules/Refusal";
@@ -91,6 +92,10 @@ export const switchBusiness = () =>
 export const refreshAccount = async () => {
     const account = await api.loadAccount(session().client);
     if (account.user.id !== session().user?.id) return account;
+    if (await repeatDeletions(session().client, account, session().deletedIds)) {
+        await endSession("deleted");
+        return account;
+    }
     const { deletedBusinessIds } = account;
     if (deletedBusinessIds.includes(session().businessId)) await leave({}, deletedBusinessIds);
     else await inTurn(() => wipeBusinesses(deletedBusinessIds));
@@ -108,6 +113,8 @@ export const enter = async (signIn, changes) => {
     }
     // Should this fail, the list of businesses asks again and says why.
     const account = await api.loadAccount(client).catch(() => null);
+    if (account && (await repeatDeletions(client, account, session().deletedIds)))
+        return endSession("deleted");
     await inTurn(() => wipeBusinesses(account?.deletedBusinessIds ?? []));
     const only =
         account?.businesses.length === 1 && account.invites.length === 0

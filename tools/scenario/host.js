@@ -1,4 +1,5 @@
 import { cpSync, rmSync } from "node:fs";
+import { globalAgent } from "node:http";
 import path from "node:path";
 import { backUp } from "../../server/backup/backup.js";
 import { restore } from "../../server/backup/restore.js";
@@ -18,6 +19,8 @@ export const startHost = async (folder, clock) => {
 
     const whileStopped = async work => {
         await server.close();
+        // The devices share this process, and would next use a connection that has just been closed.
+        globalAgent.destroy();
         await work();
         server = await start(Number(new URL(server.url).port));
     };

@@ -1,4 +1,4 @@
-import { Factory, SQLITE_FULL, SQLITE_IOERR, SQLITE_ROW } from "@journeyapps/wa-sqlite";
+import { Factory, SQLITE_FULL, SQLITE_IOERR, SQLITE_OK, SQLITE_ROW } from "@journeyapps/wa-sqlite";
 import loadWasm from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs";
 import wasmUrl from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm?url";
 import { AccessHandlePoolVFS } from "@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js";
@@ -22,7 +22,8 @@ const asResultCode = work => {
 
 class Files extends AccessHandlePoolVFS {
     jWrite(...args) {
-        return asResultCode(() => super.jWrite(...args));
+        // A write that falls short has run out of room too.
+        return asResultCode(() => (super.jWrite(...args) === SQLITE_OK ? SQLITE_OK : SQLITE_FULL));
     }
     jTruncate(...args) {
         return asResultCode(() => super.jTruncate(...args));

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { isCurrencyFixed, saveBusiness } from "../../Api/business/business";
+import { insistFixed } from "../../Api/sync/fixing";
 import {
     Button,
     Page,
@@ -40,6 +41,7 @@ const BusinessDetails = ({ navigation }) => {
                 ...changed,
                 ...(changed.taxRate === null && { taxRate: 0 }),
             });
+            await insistFixed(shop, "business", shop.businessId);
             toast(t("saved"));
             navigation.goBack();
         },

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { saveLocation } from "../../Api/business/business";
+import { insistFixed } from "../../Api/sync/fixing";
 import { Button, confirm, Row, Sheet, TextField } from "../../Components";
 import { useForm, useLocation, useShop } from "../../Hooks";
 import { chooseLocation } from "../../stores/session";
@@ -21,7 +22,8 @@ const LocationSheet = ({ location: { id, name = "", archived }, onClose }) => {
         guard: false,
         onSubmit: async (values, { workHere, ...changes } = {}) => {
             if (changes.archived && !(await mayArchive())) return false;
-            await saveLocation(shop, { id, ...values, ...changes });
+            const saved = await saveLocation(shop, { id, ...values, ...changes });
+            await insistFixed(shop, "location", saved.id);
             if (workHere) await chooseLocation(id);
             return onClose();
         },
