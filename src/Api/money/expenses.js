@@ -34,7 +34,10 @@ export const saveExpense = (shop, expense) =>
         },
     }));
 
-export const getExpense = (shop, id) => findRow(shop.db, "expense", id);
+export const getExpense = async (shop, id) => {
+    need(shop, "recordMoney");
+    return findRow(shop.db, "expense", id);
+};
 
 /** A page of `{ from, to, locationId }`'s expenses, newest first. */
 export const listExpenses = async (shop, options) => {

@@ -12,6 +12,14 @@ import { typedLine } from "./typedLines";
 
 const FIELDS = ["qty", "unitCost", "amount", "free", "expiry"];
 
+/** The pack in which a product's next line starts: null for its unit, undefined if it needs no other line. */
+const packToAdd = (kind, lines, product, scanned) => {
+    const own = lines.filter(line => line.productId === product.id);
+    if (kind === "order" && own.length > 0) return undefined;
+    const isUnused = pack => product.tracksExpiry || own.every(line => line.pack?.id !== pack?.id);
+    return (scanned ? [scanned.pack] : [null, ...product.packs]).find(isUnused);
+};
+
 /**
  * Edits a form's `lines`. Its `kind` is "delivery", "order", "sendBack", or "fromDelivery" for goods
  * that go back from one delivery, which takes no other products.
@@ -36,15 +44,14 @@ const LinesEditor = ({ kind, form, locationId, supplierId }) => {
     useEffect(() => {
         latest.current = lines;
     });
-    const add = async (productId, pack) => {
+    const add = async (productId, scanned) => {
         const [product, price] = await Promise.all([
             getProduct(shop, productId, locationId),
             getStartingPrice(shop, { locationId, supplierId, productId }),
         ]);
         const now = latest.current;
-        const mayRepeat = kind !== "order" && (product.tracksExpiry || product.packs.length > 0);
-        if (!mayRepeat && now.some(line => line.productId === productId))
-            return toast(t("lines.already", { name: product.name }));
+        const pack = packToAdd(kind, now, product, scanned);
+        if (pack === undefined) return toast(t("lines.already", { name: product.name }));
         const line = typedLine(format, product, { pack, price });
         return setLines([...now, { ...line, isAdded: true, detailed: now.at(-1)?.detailed }]);
     };
@@ -60,7 +67,7 @@ const LinesEditor = ({ kind, form, locationId, supplierId }) => {
         const product = await findByScan(shop, code);
         if (!product) toast(t("products:unknownCode", { code }), { error: true });
         else if (!product.archived || kind === "sendBack" || (await restore(product)))
-            await add(product.id, product.pack);
+            await add(product.id, product);
     });
     const create = name => {
         close();

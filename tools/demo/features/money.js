@@ -1,4 +1,7 @@
+import { closeBooks } from "../../../src/Api/money/closingBooks.js";
 import { saveExpense } from "../../../src/Api/money/expenses.js";
+import { addDays } from "../../../src/Rules/dates.js";
+import { monthOf } from "../../../src/Rules/money/totals.js";
 import { EXPENSES } from "../catalogue.js";
 
 export const morning = async ({ accountant, branches }, { day }) => {
@@ -8,4 +11,10 @@ export const morning = async ({ accountant, branches }, { day }) => {
             await saveExpense(accountant, { ...expense, locationId });
         }
     }
+};
+
+/** The owner has closed the books, up to the end of a month some weeks ago. */
+export const evening = async ({ owner }, { daysAgo }) => {
+    if (daysAgo > 0) return;
+    await closeBooks(owner, { date: addDays(monthOf(addDays(owner.today(), -35)), -1) });
 };

@@ -77,7 +77,8 @@ const sendBackAndOrder = async ({ owner, products, suppliers, branches: [{ locat
                 .map(product => ({ productId: product.id, qty: 12_000 })),
         });
     const { id: orderId, supplierId, lines } = await order(suppliers[0], "sent");
-    await receiveGoods(owner, { locationId, supplierId, orderId, lines: lines.slice(0, 1) });
+    const date = addDays(owner.today(), -1);
+    await receiveGoods(owner, { locationId, supplierId, orderId, date, lines: lines.slice(0, 1) });
     await order(suppliers[1], "draft");
     await order(suppliers[2], "sent");
 };
