@@ -1,16 +1,25 @@
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { getReceipt } from "../../Api/receipts/sales";
 import { EmptyState, Loaded, Page } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import ReceiptView from "./ReceiptView";
 
-/** A sale or a return. `fresh` says that it has just been made, so its receipt is the original. */
+const asMade = sale => ({ ...sale, returns: [], open: sale.total - sale.paid });
+
+const hasChanged = (sale, first) => sale.reversed || sale.returned || sale.open !== first.open;
+
+/**
+ * A sale or a return. `fresh` says that it has just been made, so its receipt is the original. The till
+ * passes the sale that it `made`, which is drawn at once, and again only if something becomes of it.
+ */
 const Receipt = ({ route }) => {
     const { t } = useTranslation("selling");
-    const { id, fresh } = route.params;
+    const { id, fresh, made } = route.params;
     const query = useShopQuery(getReceipt, id);
-    if (query.data && !query.data.partial)
-        return <ReceiptView key={id} doc={query.data} fresh={fresh} />;
+    const first = useMemo(() => made && asMade(made), [made]);
+    const doc = first && !(query.data && hasChanged(query.data, first)) ? first : query.data;
+    if (doc && !doc.partial) return <ReceiptView key={id} doc={doc} fresh={fresh} />;
     return (
         <Page title={t("receipt.sale")}>
             <Loaded query={query}>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Page } from "../../Components";
 import { shareImage } from "../../Device/share";
@@ -71,4 +71,4 @@ const ReceiptView = ({ doc, fresh }) => {
     );
 };
 
-export default ReceiptView;
+export default memo(ReceiptView);
