@@ -6,6 +6,7 @@ import {
     fill,
     goOffline,
     goOnline,
+    goTo,
     look,
     see,
     setUpApp,
@@ -187,7 +188,7 @@ test("signing out keeps the database, and a deletion wipes it", async () => {
     expect(await databases(page)).toEqual([]);
 });
 
-test("a member who is removed is told so, and that their unsent work is kept", async () => {
+test("a member who is removed hands in their work, and cannot open the shop again, offline either", async () => {
     const team = await app.seed();
     const manager = await team.addMember("manager");
     const page = await app.signIn(manager);
@@ -199,6 +200,31 @@ test("a member who is removed is told so, and that their unsent work is kept", a
     await removeMember(team.owner, members.find(({ role }) => role === "manager").id);
     await tap(page, "Save");
     await see(page, "You are no longer on that business's team.");
-    await see(page, /^1 item waits on this device/);
     await look(page, "removed");
+    await page.waitForFunction(() => !localStorage.getItem("session").includes("shop-"));
+    expect(await databases(page)).toEqual([]);
+    await goOffline(page);
+    await page.reload();
+    await see(page, /^No connection/);
+    expect(await button(page, /Corner Store/).count()).toBe(0);
+    await team.owner.sync.run();
+    expect(await team.owner.db.all("SELECT 1 FROM documents WHERE kind = 'held'")).toHaveLength(1);
+});
+
+test("the working location outlasts a sign-out, and a stalled link does not hide the shop", async () => {
+    const { owner } = await app.seed({ locations: ["Main", "Quay"] });
+    const page = await app.signIn(owner);
+    await tap(page, /^Switch location/);
+    await tap(page, "Quay");
+    await goTo(page, "Sign out");
+    await tap(page.getByRole("dialog"), "Sign out");
+    await submitSignIn(page, owner.account);
+    await atHome(page);
+    await see(page, "Quay");
+
+    await page.context().route("**/me", () => {});
+    await goTo(page, "Switch business");
+    await tap(page, /Corner Store/);
+    await atHome(page);
+    await see(page, "Quay");
 });

@@ -93,6 +93,9 @@ test.each(ROLES)("exporting and syncing as %s", async role => {
     const sent = JSON.stringify({ rows, documents });
     expect(/cost\w*":\d/i.test(sent)).toBe(role !== "cashier");
     expect(sent.includes('"supplier"')).toBe(role !== "cashier");
-    const atBranch = documents.filter(doc => doc.locationId === team.locationId("Branch"));
+    // Goods that crossed to Main are its business too.
+    const atBranch = documents.filter(
+        doc => doc.locationId === team.locationId("Branch") && !doc.toLocationId,
+    );
     expect(atBranch.length > 0).toBe(role === "owner");
 });

@@ -29,6 +29,10 @@ export default {
     waiting_one: "{{count}} item waits on this device. It is sent once {{email}} has access again.",
     waiting_other:
         "{{count}} items wait on this device. They are sent once {{email}} has access again.",
+    waiting_removed_one:
+        "{{count}} unsent item goes to the owner for review once {{email}} is online here.",
+    waiting_removed_other:
+        "{{count}} unsent items go to the owner for review once {{email}} is online here.",
     notices: {
         expired: "You have been signed out. Sign in again to carry on.",
         removed: "You are no longer on that business's team.",

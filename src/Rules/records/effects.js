@@ -8,9 +8,6 @@ const effect = name => doc => (doc.partial ? doc[name] : DOCUMENTS[doc.kind][nam
 
 export const movementsOf = effect("movements");
 
-/** The moments at which a level is known for certain. */
-export const countsOf = effect("counts");
-
 /** Ledger entries. Positive raises the balance. */
 export const entriesOf = effect("entries");
 

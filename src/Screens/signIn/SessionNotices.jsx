@@ -10,12 +10,16 @@ const SessionNotices = () => {
     return (
         <>
             <Notice text={notice && t(`notices.${notice}`)} />
-            {files.map(({ userId, businessId, email, waiting }) => (
+            {files.map(({ userId, businessId, email, waiting, removed }) => (
                 <Notice
                     key={userId + businessId}
                     hue="orange"
                     icon="cloud-upload-outline"
-                    text={t("waiting", { count: waiting, email })}
+                    text={t("waiting", {
+                        count: waiting,
+                        email,
+                        context: removed ? "removed" : undefined,
+                    })}
                 />
             ))}
         </>
