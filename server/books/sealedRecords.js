@@ -133,6 +133,7 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
         },
 
         appendDocument(doc) {
+            documents.set(doc.id, doc);
             changed.documents.push({ doc, text: JSON.stringify(doc), version: ++records.version });
             for (const targetId of linksOf(doc)) {
                 changed.links.push({ businessId, targetId, documentId: doc.id });

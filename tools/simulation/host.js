@@ -6,6 +6,7 @@ import { createTestStorage, queryPostgres } from "../../__tests__/support/databa
 import { backUp } from "../../server/backup/backup.js";
 import { restore } from "../../server/backup/restore.js";
 import { startServer } from "../../server/start.js";
+import { isStorageFault } from "../../server/storage/faults.js";
 import { EXPIRING_TABLES, LASTING_TABLES } from "../../server/storage/tables.js";
 
 const TABLES = [...Object.keys(LASTING_TABLES), ...EXPIRING_TABLES];
@@ -46,10 +47,13 @@ export const startHost = async ({ folder, chance, clock }) => {
             if (cut(request)) reply.hijack();
         });
         // By now the work is committed, and only the reply is lost.
-        app.addHook("onSend", async (request, reply) => {
-            if (reply.statusCode === 500) host.serverErrors.push(request.url);
-            cut(request);
-        });
+        app.addHook("onSend", async request => void cut(request));
+    };
+
+    // What a full disk does not explain is a bug, whether it failed a request or one item.
+    const write = line => {
+        const { err } = JSON.parse(line);
+        if (!isStorageFault(err)) host.serverErrors.push(err.stack);
     };
 
     const start = async port => {
@@ -60,6 +64,7 @@ export const startHost = async ({ folder, chance, clock }) => {
             clock,
             mailer,
             prepare,
+            logger: { level: "error", stream: { write } },
             limits: false,
         });
     };

@@ -52,6 +52,8 @@ export const startPhone = async ({
             phone.stepsLeft = Infinity;
             // A raw key skips the slow derivation, since phones here restart often.
             sqlite = await openNodeSqlite({ path, key: `raw:${"5a".repeat(32)}` });
+            // No event cuts the power, so nothing need wait for the disk.
+            await sqlite.run("PRAGMA synchronous = OFF");
             phone.shop = await openShop({
                 driver: {
                     ...sqlite,

@@ -72,7 +72,7 @@ const syncToRest = async phones => {
 const checkEnd = async ({ host, phones, businessId, confirmed, hasGoneBack, clock }, note) => {
     host.flaky = false;
     await syncToRest(phones);
-    assert.deepEqual(host.serverErrors, [], "the server answered 500");
+    assert.deepEqual(host.serverErrors, [], "the server failed");
     await checks.checkNothingLost(await checks.readBooks(host.server.vault, businessId), confirmed);
     for (const { shop } of phones) await checks.checkCaches(shop);
 
