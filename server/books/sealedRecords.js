@@ -13,8 +13,6 @@ export const inChunks = async (items, work) => {
     }
 };
 
-export const COSTING = "costing";
-
 const isActive = row => Boolean(row) && !row.archived;
 
 const among = (trx, table, businessId, ids) =>

@@ -1,0 +1,97 @@
+import { issueMoveCode } from "../../server/backup/moveCode.js";
+import { saveBusiness } from "../../src/Api/business/business.js";
+import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
+import { getCashPosition } from "../../src/Api/reports/reports.js";
+import { readBooks } from "../../tools/simulation/checks.js";
+import { openBusiness } from "../../tools/team.js";
+import { atHome, button, fill, goOffline, goOnline, goTo, look, see, setUpApp, submitSignIn, synced, tap } from "../support/browser.js";
+import { pushItems, saleItem } from "../support/payloads.js";
+import { cleanUpAfterEach, register } from "../support/people.js";
+import { startTestServer } from "../support/server.js";
+import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
+import { changeAccess, salesOf } from "../support/syncing.js";
+import { sheet } from "../support/till.js";
+
+const app = setUpApp();
+const keep = cleanUpAfterEach();
+
+test("the owner reviews held money from Home, and is asked about a void that another till made first", async () => {
+    const team = await app.seed({ locations: ["Main", "Quay"] });
+    const { owner } = team;
+    await saveBusiness(owner, { cashiersKeepBook: true });
+    const [product, customer] = [await addProduct(owner), await addCustomer(owner)];
+    const sale = await sellUnits(owner, product, 5);
+    await team.syncAll();
+    const cashier = await team.addMember("cashier", ["Main"]);
+    await pushItems(cashier, [saleItem(product.id, { locationId: here(owner), currency: "UGX" })]);
+    await sellUnits(cashier, product, 12, { customer });
+    await recordPayment(cashier, { contactId: customer.id, locationId: here(owner), amount: 700 });
+    await changeAccess(owner, cashier, { locationIds: [team.locationId("Quay")] });
+    await team.syncAll();
+
+    const page = await app.signIn(owner);
+    await see(page, "3 items wait for you to accept or reject them.");
+    await look(page, "review-home");
+    await tap(page, "Review");
+    await see(page, /it would count as \$1\.00/);
+    await look(page, "review-list");
+    await button(page, "Reject").first().click();
+    await fill(page, "Reason", "Wrong currency");
+    await look(page, "review-reject");
+    await tap(sheet(page), "Reject");
+    await tap(page, "Accept all 2");
+    await tap(sheet(page), "Accept");
+    await see(page, "Nothing to review");
+    await look(page, "review-empty");
+    await synced(page);
+    await team.syncAll();
+    expect(await salesOf(owner)).toBe(1700);
+
+    await goOffline(page);
+    await reverse(owner, { targetId: sale.id, reason: "Typo" });
+    await team.syncAll();
+    await tap(page, "Back");
+    await goTo(page, "Sales");
+    await tap(page, new RegExp(sale.number));
+    await tap(page, /^Void/);
+    await fill(page, "Reason", "Typo");
+    await tap(sheet(page), /^Void/);
+    await goOnline(page);
+    await tap(page, "Sync status: 1 to answer");
+    await see(page, /Was \$5\.00 handed back here too\?/);
+    await look(page, "sync-doubled");
+    await tap(page, "Yes, book it as paid out");
+    await see(page, "Everything is synced");
+    await team.syncAll();
+    expect((await getCashPosition(owner)).position).toBe(200);
+});
+
+test("the owner puts the shop from their phone onto a new server at the old address", async () => {
+    const webDir = process.env.WEB_DIR ?? "dist/web";
+    const lost = await keep(startTestServer({ webDir }));
+    const { owner, businessId } = await keep(openBusiness(lost.url));
+    await sellUnits(owner, await addProduct(owner), 3);
+    const page = await app.signIn(owner, { url: lost.url });
+    await lost.close();
+    const server = await keep(startTestServer({ webDir, port: Number(new URL(lost.url).port) }));
+    await register(server, owner.account.email, owner.account.password);
+
+    await page.reload();
+    await submitSignIn(page, owner.account);
+    await button(page, /Corner Store/).waitFor();
+    await look(page, "move-businesses");
+    await tap(page, /Corner Store/);
+    await atHome(page);
+    await see(page, "The server does not know this shop");
+    await look(page, "move-home");
+    await tap(page, "Put the shop on this server");
+    await fill(page, "One-time code", "1234");
+    await tap(page, "Send the shop");
+    await see(page, /That code is wrong/);
+    await look(page, "move-code");
+    await fill(page, "One-time code", await issueMoveCode(server.vault));
+    await tap(page, "Send the shop");
+    await synced(page);
+    const { documents } = await readBooks(server.vault, businessId);
+    expect(documents.filter(doc => doc.kind === "sale")).toMatchObject([{ total: 300 }]);
+});
