@@ -4,7 +4,20 @@ import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import { getCashPosition } from "../../src/Api/reports/reports.js";
 import { readBooks } from "../../tools/simulation/checks.js";
 import { openBusiness } from "../../tools/team.js";
-import { atHome, button, fill, goOffline, goOnline, goTo, look, see, setUpApp, submitSignIn, synced, tap } from "../support/browser.js";
+import {
+    atHome,
+    button,
+    fill,
+    goOffline,
+    goOnline,
+    goTo,
+    look,
+    see,
+    setUpApp,
+    submitSignIn,
+    synced,
+    tap,
+} from "../support/browser.js";
 import { pushItems, saleItem } from "../support/payloads.js";
 import { cleanUpAfterEach, register } from "../support/people.js";
 import { startTestServer } from "../support/server.js";

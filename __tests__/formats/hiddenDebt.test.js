@@ -27,6 +27,8 @@ test("a debt that 0.1.0 took for a refused customer is listed after the upgrade"
     await syncOrThrow(shop);
     const { items } = await searchContacts(shop, { kind: "customer" });
     const total = balances => balances.reduce((sum, balance) => sum + balance);
-    expect(total(items.map(one => one.balance))).toBe(total(onServer.customers.map(([, balance]) => balance)));
+    expect(total(items.map(one => one.balance))).toBe(
+        total(onServer.customers.map(([, balance]) => balance)),
+    );
     expect(items.every(one => one.standIn && one.name)).toBe(true);
 });

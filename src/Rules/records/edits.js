@@ -41,12 +41,14 @@ const BOOKKEEPING = ["id", "createdAt", "updatedAt", "stamps", "standIn"];
 export const mergeRows = (row, other) => {
     if (!row) return other;
     if (row.standIn && !other.standIn) return mergeRows(other, row);
+    const touched =
+        other.updatedAt > row.updatedAt ? applyEdit(row, { patch: {}, at: other.updatedAt }) : row;
     return Object.keys(other)
         .filter(
             field => !BOOKKEEPING.includes(field) && stampOf(other, field) > stampOf(row, field),
         )
         .map(field => ({ patch: { [field]: other[field] }, at: stampOf(other, field) }))
-        .reduce((merged, edit) => applyEdit(merged, edit), row);
+        .reduce((merged, edit) => applyEdit(merged, edit), touched);
 };
 
 /** An edit that follows from other records, and so always takes effect. */
