@@ -19,4 +19,4 @@ export const wordsOf = query => fold(query).split(" ").filter(Boolean);
 export const searchText = parts => fold(parts.filter(Boolean).join(" "));
 
 /** One key for the names that differ only in case, accents or spaces. */
-export const nameKey = name => wordsOf(name).join(" ");
+export const nameKey = name => fold(name).replace(/ {2,}/g, " ").trim();

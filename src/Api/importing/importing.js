@@ -84,7 +84,8 @@ const writeRows = async (shop, { onProgress, signal, ...request }) => {
     const preview = await previewImport(shop, request);
     if (preview.blocker) throw Refusal.from(preview.blocker);
     const { chunk: size, write } = KINDS[preview.kind];
-    const rows = preview.rows.filter(row => row.write);
+    // In the order of their ids, a chunk's rows share the pages of most indexes.
+    const rows = preview.rows.filter(row => row.write).sort((a, b) => (a.write.id < b.write.id ? -1 : 1));
     let done = 0;
     while (done < rows.length && !signal?.aborted) {
         const chunk = rows.slice(done, done + size);

@@ -12,15 +12,15 @@ export const codeKey = code => keyOf(barcodeKey(code) ?? "");
 export const keysOfScan = scan => scanKeys(scan).map(keyOf);
 
 /** A product's codes as `{ field, code, key, pack }`. No two products may share a key. */
-export const codesOf = ({ sku, barcode, barcodes = [], packs = [] }) =>
-    [
-        { field: "sku", code: sku },
-        { field: "barcode", code: barcode },
-        ...barcodes.map((code, n) => ({ field: `barcodes.${n}`, code })),
-        ...packs.map((pack, n) => ({ field: `packs.${n}.barcode`, code: pack.barcode, pack })),
-    ]
-        .filter(({ code }) => code)
-        .map(one => ({ ...one, key: codeKey(one.code) }));
+export const codesOf = ({ sku, barcode, barcodes, packs }) => {
+    const codes = [];
+    const add = (field, code, pack) => code && codes.push({ field, code, key: codeKey(code), pack });
+    add("sku", sku);
+    add("barcode", barcode);
+    barcodes?.forEach((code, n) => add(`barcodes.${n}`, code));
+    packs?.forEach((pack, n) => add(`packs.${n}.barcode`, pack.barcode, pack));
+    return codes;
+};
 
 export const keysOf = product => [...new Set(codesOf(product).map(({ key }) => key))];
 

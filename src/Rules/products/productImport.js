@@ -91,7 +91,7 @@ const importProducts = {
                 edit.patch.archived = true;
                 tally.archived += 1;
             }
-            const product = applyEdit(current, edit, productDefaults);
+            const product = Object.assign(wanted, edit.patch);
             for (const key of keysOf(product)) taken.add(key);
             known.set(own, product);
             tally[isNew ? "added" : "changed"] += 1;

@@ -65,6 +65,7 @@ const HEADINGS = {
     kind: ["(contact )?(type|kind)"],
 };
 
-export const FIELDS = Object.keys(HEADINGS);
+/** What a column can hold, the commonest first. */
+export const FIELDS = [...new Set(["name", "phone", "opening", ...Object.keys(HEADINGS)])];
 
 export const recognise = createRecogniser(HEADINGS, new RegExp(`^(${PARTY})(s| s)? `));

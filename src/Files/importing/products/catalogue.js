@@ -54,7 +54,7 @@ export function* createCatalogue(products, entries) {
         },
 
         /** The holder that a row matches by SKU, else by barcode, else by name, and the `sku` that it may use. */
-        find({ sku: given, barcodes, price, name: called }) {
+        find({ sku: given, barcodes, price, name: called }, ownIds) {
             const isOwn = holder => holder && (!holder.row || isCalled(holder.row, called));
             if (given && isOwn(unitWith(given))) return { holder: unitWith(given), sku: given };
             const sku = given && !byCode.has(codeKey(given)) ? given : undefined;
@@ -69,9 +69,13 @@ export function* createCatalogue(products, entries) {
                 return { holder: byBarcode, sku };
             const namesakes = byName.get(nameKey(called)) ?? [];
             const free = namesakes.filter(isFree);
-            const samePrice = free.find(({ product }) => product.price === price);
+            // Of several, it is the one that this row added before, else one at its price.
+            const likeliest =
+                free.length > 1 &&
+                (ownIds().map(id => byId.get(id)).find(one => free.includes(one)) ??
+                    free.find(({ product }) => product.price === price));
             return {
-                holder: samePrice ?? free[0] ?? namesakes.find(({ row }) => isCalled(row, called)),
+                holder: likeliest || free[0] || namesakes.find(({ row }) => isCalled(row, called)),
             };
         },
 

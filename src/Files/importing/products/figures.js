@@ -90,15 +90,15 @@ export const createFigureReader = (reader, app) => {
             packs: packs(cells, unit, note),
         }),
 
-        /** `{ locationId, qty }` for each location that has some. */
-        stock(cells, unit, note) {
+        /** `{ locationId, qty, expiry }` for each location that has some. */
+        stock(cells, unit, expiry, note) {
             const held = new Map();
             for (const one of columnsOf("stock").filter(({ locationId }) => locationId)) {
                 const qty = quantity(cells, one, unit);
                 if (qty < 0) note("importStockBelowZero");
                 if (qty > 0) held.set(one.locationId, qty + (held.get(one.locationId) ?? 0));
             }
-            return [...held].map(([locationId, qty]) => ({ locationId, qty }));
+            return [...held].map(([locationId, qty]) => ({ locationId, qty, expiry }));
         },
 
         expiry: cells =>

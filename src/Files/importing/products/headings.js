@@ -71,6 +71,7 @@ const HEADINGS = {
     packBarcode: [`${PACK} bar ?code`],
 };
 
-export const FIELDS = Object.keys(HEADINGS);
+/** What a column can hold, the commonest first. */
+export const FIELDS = [...new Set(["name", "price", "cost", "stock", "barcode", "sku", ...Object.keys(HEADINGS)])];
 
 export const recognise = createRecogniser(HEADINGS, /^(variant|item|product) /);

@@ -79,6 +79,7 @@ const changesOf = (entry, { holder, sku }, { catalogue, categories }) => {
 export function* match({ entries, app }, { existing, choices, business }) {
     const catalogue = yield* createCatalogue(existing.products, entries);
     const categories = createCategories(existing.categories, business);
+    const idOf = (key, line) => importedId(business, "product", key, line);
     let { room } = existing;
 
     /** Why a row that would add a product is to be checked, if it is. Another app's rows are all distinct. */
@@ -94,7 +95,9 @@ export function* match({ entries, app }, { existing, choices, business }) {
     };
 
     const judge = entry => {
-        const found = catalogue.find(entry.product);
+        // With no code, a row's id follows from its name, and from its line too if it is a namesake.
+        const idByName = line => idOf(nameKey(entry.name), line);
+        const found = catalogue.find(entry.product, () => [idByName(entry.line), idByName()]);
         const first = found.holder?.row;
         const repeat = first && repeatOf(first, entry);
         if (repeat) return repeat;
@@ -109,12 +112,7 @@ export function* match({ entries, app }, { existing, choices, business }) {
         const verdict = { known, notes, status: known ? "changed" : "new" };
         if (!known) {
             const code = next.sku ?? next.barcode;
-            const id = importedId(
-                business,
-                "product",
-                code ? codeKey(code) : nameKey(next.name),
-                first && entry.line,
-            );
+            const id = code ? idOf(codeKey(code)) : idByName(first && entry.line);
             const doubt = doubtOf(id, first);
             if (doubt) {
                 const pick = PICKS.find(one => one === choices.picks?.[entry.line]) ?? doubt.pick;

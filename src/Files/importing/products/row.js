@@ -97,23 +97,20 @@ export const createReader = ({ columns, app }, { kind, business }) => {
         if (isNamed) parents.delete(handle);
         const own = sharedOf(cells);
         if (isNamed) parents.set(handle, own).set("", own);
-        const shared = { ...parents.get(handle), ...own };
-        insist(shared.name, "importNoName", {}, "name");
-        const codes = codesOf(cells, note);
-        insist(codes.sku || codes.barcodes.length > 0 || !isTotal(shared.name), "importTotalRow");
+        const given = Object.assign({}, parents.get(handle), own, codesOf(cells, note));
+        insist(given.name, "importNoName", {}, "name");
+        insist(given.sku || given.barcodes.length > 0 || !isTotal(given.name), "importTotalRow");
 
         const variants = all(cells, "variant").map(cell => oneLine(plain(cell)));
         const name = nameWith(
-            shared.name,
+            given.name,
             variants.filter(one => one && !NO_VARIANT.test(one)),
             note,
         );
         const expiry = figures.expiry(cells);
+        Object.assign(given, figures.fields(cells, given.unit, note), { name });
         const { product, stock } = withSecondUnit(
-            {
-                product: { ...shared, ...codes, ...figures.fields(cells, shared.unit, note), name },
-                stock: figures.stock(cells, shared.unit, note).map(line => ({ ...line, expiry })),
-            },
+            { product: given, stock: figures.stock(cells, given.unit, expiry, note) },
             cut(text(cells, "secondUnit"), LONGEST_UNIT),
             figures.quantity(cells, column("conversion")),
         );
