@@ -5,7 +5,7 @@ import { saveCategory, saveProduct } from "../../src/Api/products/products.js";
 import { CATALOGUE, CUSTOMERS, SUPPLIERS } from "./catalogue.js";
 
 // EAN-13 codes that start with 2 are for a shop's own use, so these are no real product's.
-const ownBarcode = serial => {
+export const ownBarcode = serial => {
     const digits = `2${String(serial).padStart(11, "0")}`;
     const weighted = [...digits].reduce((all, digit, n) => all + digit * (n % 2 ? 3 : 1), 0);
     return digits + ((10 - (weighted % 10)) % 10);

@@ -85,7 +85,9 @@ const writeRows = async (shop, { onProgress, signal, ...request }) => {
     if (preview.blocker) throw Refusal.from(preview.blocker);
     const { chunk: size, write } = KINDS[preview.kind];
     // In the order of their ids, a chunk's rows share the pages of most indexes.
-    const rows = preview.rows.filter(row => row.write).sort((a, b) => (a.write.id < b.write.id ? -1 : 1));
+    const rows = preview.rows
+        .filter(row => row.write)
+        .sort((a, b) => (a.write.id < b.write.id ? -1 : 1));
     let done = 0;
     while (done < rows.length && !signal?.aborted) {
         const chunk = rows.slice(done, done + size);

@@ -1,5 +1,6 @@
 import { productColumns } from "../../Files/productSheet.js";
 import { cellNumbers, CSV_START, csvLines } from "../../Files/spreadsheet.js";
+import { levelsInUse } from "../../Rules/products/product.js";
 import { fold } from "../../Rules/search.js";
 import { needHistory } from "../act.js";
 import { everyRow } from "../importing/steps.js";
@@ -21,7 +22,7 @@ export const productCsv = async (shop, locationId) => {
     const numbers = cellNumbers(shop.business.currency);
     const columns = {
         ...productColumns(numbers, {
-            levels: (shop.business.priceLevels ?? []).filter(level => !level.archived),
+            levels: levelsInUse(shop.business),
             packCount: products.reduce((most, { packs }) => Math.max(most, packs.length), 0),
             categoryName: id => categories.get(id),
         }),

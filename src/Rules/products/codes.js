@@ -14,7 +14,8 @@ export const keysOfScan = scan => scanKeys(scan).map(keyOf);
 /** A product's codes as `{ field, code, key, pack }`. No two products may share a key. */
 export const codesOf = ({ sku, barcode, barcodes, packs }) => {
     const codes = [];
-    const add = (field, code, pack) => code && codes.push({ field, code, key: codeKey(code), pack });
+    const add = (field, code, pack) =>
+        code && codes.push({ field, code, key: codeKey(code), pack });
     add("sku", sku);
     add("barcode", barcode);
     barcodes?.forEach((code, n) => add(`barcodes.${n}`, code));

@@ -12,6 +12,8 @@ import { figureDocuments, openingStock } from "./openingFigures.js";
 export const MOST_PACKS = 10;
 export const MOST_BARCODES = 20;
 
+export const levelsInUse = ({ priceLevels = [] }) => priceLevels.filter(level => !level.archived);
+
 /** A price for each price level that has one of its own. */
 const prices = v.pipe(v.record(f.id, f.amount), v.maxEntries(LIMITS.namedOptions, "tooMany"));
 

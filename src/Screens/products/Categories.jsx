@@ -5,10 +5,12 @@ import { Button, Card, ListRow, Page, PagedList } from "../../Components";
 import { useShopQuery } from "../../Hooks";
 import CategorySheet from "./CategorySheet";
 
-const Categories = () => {
+/** With an `id`, it opens on that category. */
+const Categories = ({ route }) => {
     const { t } = useTranslation("products");
     const query = useShopQuery(listCategories);
-    const [editing, setEditing] = useState(null);
+    const [editing, setEditing] = useState(route.params?.id ? route.params : null);
+    const edited = query.data?.find(({ id }) => id === editing?.id);
     return (
         <Page
             title={t("categories.title")}
@@ -26,13 +28,17 @@ const Categories = () => {
                     hint: t("categories.emptyHint"),
                 }}
                 renderItem={category => (
-                    <Card label={category.name} onPress={() => setEditing({ category })}>
+                    <Card label={category.name} onPress={() => setEditing(category)}>
                         <ListRow icon="shape-outline" chevron hue="pink" title={category.name} />
                     </Card>
                 )}
             />
-            {editing && (
-                <CategorySheet category={editing.category} onClose={() => setEditing(null)} />
+            {editing && (edited || !editing.id) && (
+                <CategorySheet
+                    category={edited}
+                    refusal={editing.refusal}
+                    onClose={() => setEditing(null)}
+                />
             )}
         </Page>
     );

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { saveCategory } from "../../Api/products/products";
+import { insistFixed } from "../../Api/sync/fixing";
 import { Button, confirm, Sheet, TextField } from "../../Components";
 import { useAction, useForm, useShop } from "../../Hooks";
 
 /** Adds a category, or renames or removes the given one. */
-const CategorySheet = ({ category, onSaved, onClose }) => {
+const CategorySheet = ({ category, refusal, onSaved, onClose }) => {
     const { t } = useTranslation("products");
     const shop = useShop();
     const form = useForm({
@@ -12,6 +13,7 @@ const CategorySheet = ({ category, onSaved, onClose }) => {
         guard: false,
         onSubmit: async ({ name }) => {
             const saved = await saveCategory(shop, { id: category?.id, name });
+            await insistFixed(shop, "category", saved.id);
             onSaved?.(saved);
             onClose();
         },
@@ -40,6 +42,7 @@ const CategorySheet = ({ category, onSaved, onClose }) => {
                 label={t("categories.name")}
                 onSubmitEditing={() => form.submit()}
                 {...form.field("name")}
+                {...(refusal && !("name" in form.changed) && { error: refusal.message })}
             />
             {category && <Button kind="text" hue="red" title={t("remove")} onPress={remove.run} />}
         </Sheet>

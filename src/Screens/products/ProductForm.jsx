@@ -2,14 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { saveProduct, stockHeld } from "../../Api/products/products";
+import { insistFixed } from "../../Api/sync/fixing";
 import { Button, confirm, Notice, Page, toast } from "../../Components";
 import { inPacks } from "../../Config/packText";
 import { askToNotify } from "../../Device/alerts";
 import { useForm, useFormat, useLocation, useShop } from "../../Hooks";
+import { levelsInUse } from "../../Rules/products/product";
 import { insist } from "../../Rules/Refusal";
 import MoreFields from "./MoreFields";
 import ProductFields from "./ProductFields";
-import { fieldsFrom, formFor, levelsOf, usesMore } from "./productValues";
+import { fieldsFrom, formFor, usesMore } from "./productValues";
 import SameProductButton from "./SameProductButton";
 
 /**
@@ -23,7 +25,7 @@ const ProductForm = ({ product, refusal, onAdded }) => {
     const navigation = useNavigation();
     const locationId = useLocation()?.id;
     const { id, name, archived } = product;
-    const [levels] = useState(() => levelsOf(shop.business));
+    const [levels] = useState(() => levelsInUse(shop.business));
     const [showsMore, setShowsMore] = useState(usesMore(product));
 
     /** Asks before a product is archived, and before its stock is forgotten. */
@@ -62,6 +64,7 @@ const ProductForm = ({ product, refusal, onAdded }) => {
             });
             if (saved.reorderLevel > 0 || saved.tracksExpiry) askToNotify().catch(console.error);
             if (!id) return onAdded({ ...saved, qty: stock ?? 0 });
+            await insistFixed(shop, "product", id);
             toast(t({ true: "archive.done", false: "archive.restored" }[archiving] ?? "saved"));
             return navigation.goBack();
         },

@@ -4,8 +4,6 @@ import { MOST_BARCODES, MOST_PACKS } from "../../Rules/products/product";
 
 export const levelField = level => `prices.${level.id}`;
 
-export const levelsOf = business => (business.priceLevels ?? []).filter(level => !level.archived);
-
 const byLevel = (levels, valueOf) =>
     Object.fromEntries(levels.map(level => [levelField(level), valueOf(level)]));
 

@@ -1,28 +1,77 @@
+import { strToU8 } from "fflate";
+import { readImportFile, runImport } from "../../../src/Api/importing/importing.js";
 import { saveProduct } from "../../../src/Api/products/products.js";
+import { declareSame } from "../../../src/Api/products/twins.js";
+import { levelsInUse } from "../../../src/Rules/products/product.js";
 
 export const trade = (shop, choices) => {
-    const { between, oneIn, pick, product } = choices;
+    const { any, between, oneIn, pick, product, qty, expiry, locationId } = choices;
 
     const productFields = () => ({ sku: `SKU-${between(1, 12)}`, price: between(100, 400) });
+    const prices = price =>
+        Object.fromEntries(levelsInUse(shop.business).map(({ id }) => [id, price]));
+    const further = () =>
+        pick([
+            {
+                packs: [
+                    {
+                        id: "box",
+                        name: "Box",
+                        size: pick([6000, 24_000]),
+                        price: 999,
+                        prices: prices(899),
+                    },
+                ],
+            },
+            { prices: prices(between(50, 99)) },
+            { taxRate: pick([null, 0, 5000, 18_000]) },
+            { tracksStock: oneIn(2) },
+            { price: 0 },
+        ]);
+
+    const add = () =>
+        saveProduct(shop, {
+            ...{
+                ...productFields(),
+                ...further(),
+                name: "Goods",
+                cost: 40,
+                tracksExpiry: oneIn(2),
+            },
+            stock: oneIn(2) ? { locationId, qty: qty(), expiry: expiry() } : undefined,
+        });
+
+    const edit = async () =>
+        saveProduct(shop, {
+            id: await product(),
+            ...pick([productFields(), further(), { cost: between(20, 70) }]),
+        });
+
+    // Devices draw their rows from one short list, so that their imports meet on the server.
+    const importing = (kind, headings, rowOf) => async () => {
+        const bytes = strToU8(
+            [headings, rowOf(between(10, 16)), rowOf(between(10, 16))].join("\n"),
+        );
+        const file = await readImportFile(shop, { name: "list.csv", bytes, kind });
+        return runImport(shop, {
+            file,
+            locationId,
+            choices: { picks: { 2: pick(["skip", "update"]) } },
+        });
+    };
 
     return [
+        [2, add],
+        [2, edit],
+        [1, async () => declareSame(shop, (await any("products", "base = 'null'")) ?? "")],
         [
-            2,
-            () =>
-                saveProduct(shop, {
-                    ...productFields(),
-                    name: "Goods",
-                    cost: 40,
-                    tracksExpiry: oneIn(2),
-                }),
+            1,
+            importing(
+                "product",
+                "Name,SKU,Category,Price,Cost,Stock",
+                n => `Listed ${n},SKU-${n},Aisle ${n % 2},${between(1, 4)},1,${n}`,
+            ),
         ],
-        [
-            2,
-            async () =>
-                saveProduct(shop, {
-                    id: await product(),
-                    ...pick([productFields(), { cost: between(20, 70) }]),
-                }),
-        ],
+        [1, importing("customer", "Name,Balance", n => `Listed ${n},${between(1, 2)}`)],
     ];
 };

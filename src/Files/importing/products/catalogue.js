@@ -72,7 +72,9 @@ export function* createCatalogue(products, entries) {
             // Of several, it is the one that this row added before, else one at its price.
             const likeliest =
                 free.length > 1 &&
-                (ownIds().map(id => byId.get(id)).find(one => free.includes(one)) ??
+                (ownIds()
+                    .map(id => byId.get(id))
+                    .find(one => free.includes(one)) ??
                     free.find(({ product }) => product.price === price));
             return {
                 holder: likeliest || free[0] || namesakes.find(({ row }) => isCalled(row, called)),

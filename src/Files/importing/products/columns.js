@@ -36,7 +36,9 @@ const describe = (column, { app, shops, levels }) => {
         const match = recognise(without(heading, shop));
         if (BY_SHOP.includes(match?.field)) return { ...match, shop };
     }
-    return recogniseIn(app, heading) ?? recognise(heading);
+    const match = recogniseIn(app, heading) ?? recognise(heading);
+    // "Price" is the better name beside "Price (Trade)".
+    return match && heading.endsWith(")") ? { ...match, rank: match.rank + 0.5 } : match;
 };
 
 const shopsIn = (columns, { business, locations }) => {

@@ -72,6 +72,8 @@ const HEADINGS = {
 };
 
 /** What a column can hold, the commonest first. */
-export const FIELDS = [...new Set(["name", "price", "cost", "stock", "barcode", "sku", ...Object.keys(HEADINGS)])];
+export const FIELDS = [
+    ...new Set(["name", "price", "cost", "stock", "barcode", "sku", ...Object.keys(HEADINGS)]),
+];
 
 export const recognise = createRecogniser(HEADINGS, /^(variant|item|product) /);
