@@ -119,7 +119,7 @@ test("credit sales, a part payment of a ticked bill, the statement and a reversa
     await see(page, "Credit left $200.00");
     await look(page, "contacts page");
     await tap(page, "Record payment");
-    await fill(page, "Amount", "300");
+    for (const typed of ["3", "30", "300"]) await fill(page, "Amount", typed);
     await page.getByRole("checkbox", { name: sales[1].number }).click();
     await button(page, "Save payment · $300.00").waitFor();
     await fill(page, "Amount", "50");

@@ -1,3 +1,5 @@
+import { strFromU8, unzipSync } from "fflate";
+import Papa from "papaparse";
 import { getBalances } from "../../src/Api/contacts/balances.js";
 import { getAccount, saveContact } from "../../src/Api/contacts/contacts.js";
 import { writeDebt } from "../../src/Api/contacts/debts.js";
@@ -81,6 +83,16 @@ test.each([true, false])(
         const cashier = await a.team.addMember("cashier");
         expect([await a.open(), await a.gain(1)]).toEqual([[300], 800]);
         expect((await getAccount(cashier, a.contact.id)).balance).toBe(300);
+
+        const asked = { method: "post", url: "/export", data: {}, responseType: "arraybuffer" };
+        const files = unzipSync(await a.shop.request(asked));
+        const sheet = name =>
+            Papa.parse(strFromU8(files[`${name}.csv`]), { header: true, skipEmptyLines: true })
+                .data;
+        expect([sheet("customers"), sheet("recoveries")]).toMatchObject([
+            [{ Balance: "3" }],
+            [{ Amount: "4" }],
+        ]);
     },
 );
 

@@ -16,6 +16,8 @@ import {
 } from "../../src/Api/contacts/ledger.js";
 import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import { listAreas } from "../../src/Api/contacts/rounds.js";
+import { saveStaff } from "../../src/Api/counter/staff.js";
+import { getDocument } from "../../src/Api/documents.js";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
 import { formatFor } from "../../src/Config/format.js";
 import { page } from "../../src/Paper/page.js";
@@ -153,6 +155,30 @@ test("history is searched by product, invoice number and reference", async () =>
     };
     const paper = JSON.stringify(statementContent(data, formatFor(shop.business, "en-US")));
     expect(paper).toMatch(/Invoice INV-77.*Cash · Cheque 0042/);
+});
+
+test("staff at the owner's phone reach no supplier, and open only their own records", async () => {
+    const { owner: shop } = await context.open();
+    const [customer, rice] = [await addCustomer(shop), await addProduct(shop)];
+    const mill = await saveContact(shop, { kind: "supplier", name: "Mill", opening: 900 });
+    const owners = await sellUnits(shop, rice, 1, { customer });
+    const { id: staffId } = await saveStaff(shop, { name: "Sam", pin: "1234" });
+    await shop.counter.setPin("9876");
+    await shop.counter.lock();
+    await shop.counter.unlock({ staffId, pin: "1234" });
+    const own = await sellUnits(shop, rice, 2, { customer });
+
+    expect((await searchContacts(shop, { kind: "supplier" })).items).toEqual([]);
+    expect((await getOwed(shop, "supplier")).owed).toBe(0);
+    await expect(getStatement(shop, mill.id)).rejects.toMatchObject({ code: "notFound" });
+    expect((await getStatement(shop, customer.id)).lines).toMatchObject([
+        { hidden: true },
+        { hidden: false },
+    ]);
+    expect((await listHistory(shop, { contactId: customer.id })).items).toMatchObject([
+        { id: own.id },
+    ]);
+    expect((await getDocument(shop, owners.id)).lines).toBeUndefined();
 });
 
 test("usual products and months leave voided sales out", async () => {

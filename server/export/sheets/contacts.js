@@ -68,6 +68,18 @@ export default (numbers, facts) => {
                 Mistake: flag("mistake"),
             },
         },
+        // Each is added to its account's entries in the ledger to give the balance.
+        recoveries: {
+            source: "contact",
+            parts: contact => facts.recoveriesOf(contact.id),
+            columns: {
+                Date: field("date"),
+                ...ofRecord({ "Contact id": field("id"), Contact: field("name") }),
+                "Entry id": field("id"),
+                Number: field("number"),
+                Amount: money("amount"),
+            },
+        },
         customers: contacts("customer"),
         suppliers: contacts("supplier"),
     };

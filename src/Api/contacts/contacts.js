@@ -1,5 +1,3 @@
-import { sha256 } from "@noble/hashes/sha2.js";
-import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { linkedDocuments, NOT_REVERSED } from "../../Database/documents.js";
 import { bodyOf } from "../../Database/rows.js";
 import { sortedContacts } from "../../Database/contacts/contactOrder.js";
@@ -9,7 +7,6 @@ import { areaKey } from "../../Rules/contacts/searchText.js";
 import { isDate } from "../../Rules/dates.js";
 import { checkChosenDate } from "../../Rules/records/time.js";
 import { insist } from "../../Rules/Refusal.js";
-import { fold } from "../../Rules/search.js";
 import { act } from "../act.js";
 import { paged } from "../paging.js";
 import { saveRow } from "../saving.js";
@@ -148,29 +145,6 @@ export const searchContacts = (shop, options) => {
     const fetch = byIndex ? sortedContacts(sort, filter) : searchPage;
     return paged(options, page => fetch(shop.db, search, page), contactOf);
 };
-
-/** The same row imported on two devices gets one id, and so makes one contact with one balance. */
-const importedId = ({ salt }, kind, { name, phone }) =>
-    bytesToHex(sha256(utf8ToBytes(JSON.stringify([salt, kind, fold(name), phone ?? ""])))).slice(
-        0,
-        24,
-    );
-
-/** Adds one chunk of an import, as one outbox item. */
-export const addContacts = (shop, { kind, contacts }) =>
-    act(shop, "importContacts", ({ stamp }) => {
-        const { date, ...rest } = stamp();
-        return {
-            ...rest,
-            date,
-            party: kind,
-            contacts: contacts.map(({ opening, openingDate, ...patch }) => ({
-                id: importedId(shop.business, kind, patch),
-                patch,
-                opening: opening ? { amount: opening, date: openingDate ?? date } : undefined,
-            })),
-        };
-    });
 
 const setMerge = (shop, contactId, intoId) =>
     act(shop, "mergeContact", async ({ tx, stamp }) => {
