@@ -214,9 +214,7 @@ test("a member who is removed hands in their work, and cannot open the shop agai
 test("the working location outlasts a sign-out, and a stalled link does not hide the shop", async () => {
     const { owner } = await app.seed({ locations: ["Main", "Quay"] });
     const page = await app.signIn(owner);
-    await tap(page, /^Switch location/);
-    await tap(page, "Quay");
-    await goTo(page, "Sign out");
+    for (const name of ["Open menu", "Location: Main", "Quay", "Sign out"]) await tap(page, name);
     await tap(page.getByRole("dialog"), "Sign out");
     await submitSignIn(page, owner.account);
     await atHome(page);

@@ -1,6 +1,8 @@
 import { useRef, useState } from "react";
 import { showFailure } from "../stores/failures";
 
+const SLOW_MS = 150;
+
 /**
  * Runs `action` one call at a time, so a double tap does it once. A failure is shown to the user,
  * unless `onFailure` returns true to say that it has shown it. `run` never rejects.
@@ -11,13 +13,15 @@ export const useAction = (action, onFailure) => {
     const run = async (...args) => {
         if (running.current) return undefined;
         running.current = true;
-        setBusy(true);
+        // Most actions are over at once, and drawing them as busy would only hold them up.
+        const slow = setTimeout(() => setBusy(true), SLOW_MS);
         try {
             return await action(...args);
         } catch (error) {
             if (!onFailure?.(error)) showFailure(error);
             return undefined;
         } finally {
+            clearTimeout(slow);
             running.current = false;
             setBusy(false);
         }

@@ -96,7 +96,7 @@ export const useForm = ({ initial, types = {}, aliases = {}, guard = true, onSub
     };
 
     const { run: submit, busy } = useAction(async (...args) => {
-        setErrors({});
+        if (faulty) setErrors({});
         if (unreadable) throw unreadable;
         saving.current = true;
         try {
