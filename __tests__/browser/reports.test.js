@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
 import { saveExpense } from "../../src/Api/money/expenses.js";
+import { adjustStock } from "../../src/Api/stock/stock.js";
 import { addDays } from "../../src/Rules/dates.js";
 import { expectAccessible, goTo, look, see, setUpApp, tap } from "../support/browser.js";
 import { addProduct, here, sellUnits } from "../support/shop.js";
@@ -24,8 +25,12 @@ test("on Pro, every report shows and exports, for all locations or for one", asy
     const lamp = await addProduct(owner, { name: "Lamp", sku: "L" });
     await receiveGoods(owner, {
         locationId: here(owner),
+        date: addDays(today, -70),
         lines: [{ productId: lamp.id, qty: 4000 }],
     });
+    const salt = { productId: (await addProduct(owner, { name: "Salt" })).id, qty: 2000 };
+    await receiveGoods(owner, { locationId: here(owner), lines: [salt], tax: 10 });
+    await adjustStock(owner, { locationId: here(owner), ...salt, reason: "correction" });
     await sellUnits(owner, tea, 2, { tenders: { cash: 2200 } });
     await sellUnits(owner, tea, 1, {
         tenders: { card: 1100 },
@@ -40,10 +45,10 @@ test("on Pro, every report shows and exports, for all locations or for one", asy
 
     for (const [report, shown, line] of [
         ["Daily summary", "$33.00", `"${today}",2,33,0,0,3,18,22,11,0,0`],
-        ["Profit and loss", "$13.00", '"Rent",-5'],
-        ["Top products", "1. =Thé", `"'=Thé","'007",3,,30,18`],
+        ["Profit and loss", "Stock found", '"Profit with gains",14'],
+        ["Top products", "1. =Thé", `"'=Thé","'007",3,,30,18,0`],
         ["Slow movers", "Lamp", '"Lamp","L",4,,2'],
-        ["Tax", "$3.00", `"${today.slice(0, 7)}",30,0,3,33,0,3,30,3`],
+        ["Tax", "$3.00", `"${today.slice(0, 7)}",30,0,3,33,0.1,2.9,30,3`],
         ["Branch comparison", "Annex", '"Main",1,22,12,5,7'],
     ]) {
         await choose(page, report);

@@ -28,10 +28,7 @@ const PaymentCard = ({ doc }) => {
                     ? t(`payments.till.${payment.direction}`)
                     : (payment.contactName ?? payment.reference ?? payment.number)
             }
-            subtitle={[
-                dotted(format.date(doc.date), name && t("payments.by", { name })),
-                doc.reason,
-            ]
+            subtitle={[format.date(doc.date), name && t("payments.by", { name }), doc.reason]
                 .filter(Boolean)
                 .join("\n")}
             value={format.money(doc.target ? -payment.amount : payment.amount)}
