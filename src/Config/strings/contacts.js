@@ -27,7 +27,6 @@ export default {
             "Money that you hand to this customer. It uses up their credit, or adds to what they owe.",
         owes: "They owe me",
         ahead: "They are in credit",
-        import: "Import customers",
     },
     supplier: {
         one: "Supplier",
@@ -56,7 +55,6 @@ export default {
             "Money that this supplier hands to you. It uses up your credit, or adds to what you owe.",
         owes: "I owe them",
         ahead: "I am in credit",
-        import: "Import suppliers",
     },
     balanceLoading: "Balance is loading",
     stillLoading: "Your history is still loading. Figures appear when it has arrived.",

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { getDebt } from "../../../Api/contacts/rounds";
-import { ActionTile, Grid, Sheet } from "../../../Components";
+import { ActionTile, Grid, scaled, Sheet } from "../../../Components";
+import { sizes } from "../../../Config/theme";
 import { useAction, useShop } from "../../../Hooks";
 import Reminder from "../rounds/Reminder";
 
@@ -38,10 +40,11 @@ const ContactActions = ({ account }) => {
             ),
         tile("history.title", "history", "grey", open("ContactHistory", { id })),
     ].filter(Boolean);
+    const fitInOneRow = useWindowDimensions().width >= tiles.length * scaled(sizes.emblem);
 
     return (
         <>
-            <Grid columns={tiles.length}>
+            <Grid columns={fitInOneRow ? tiles.length : 2}>
                 {tiles.map(one => (
                     <ActionTile key={one.icon} solid {...one} />
                 ))}
