@@ -22,7 +22,9 @@ const TillSheets = () => {
 
     const sold = sale => {
         till.reset();
-        navigation.navigate("Receipt", { id: sale.id, fresh: true });
+        // With the sale in hand, its receipt need not wait for a read. A correction's needs both sales.
+        const made = sale.corrects ? undefined : sale;
+        navigation.navigate("Receipt", { id: sale.id, fresh: true, made });
     };
 
     return (
