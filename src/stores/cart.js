@@ -40,9 +40,12 @@ export const openCart = async (shop, locationId) => {
             },
             tx => removeCart(tx, id, keys),
         );
-        state.take();
-        // In the same step, so that the till is not first drawn with an empty cart.
-        onSold?.(sale);
+        // The receipt is drawn before the emptied till is.
+        try {
+            await onSold?.(sale);
+        } finally {
+            state.take();
+        }
         return sale;
     });
 

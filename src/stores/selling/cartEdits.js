@@ -83,8 +83,8 @@ export const cartEdits = (shop, { store, setHead, put, drop, take, erase }) => {
             return setHead({ discount, percent, note: note?.trim() || null, date: earlier });
         },
 
-        /** Keeps how the customer is paying, for when Payment is opened again. */
-        setPayment: payment => setHead({ payment }),
+        /** Keeps how the cart with this `id` is being paid, for when Payment is opened again. */
+        setPayment: (id, payment) => id === get().head.id && setHead({ payment }),
 
         clear() {
             const erased = erase();

@@ -22,7 +22,6 @@ const PaySheet = ({ onSold, onClose }) => {
     const { form, plan } = payment;
 
     const close = () => {
-        if (form.busy) return;
         payment.keep().catch(showFailure);
         onClose();
     };

@@ -76,10 +76,11 @@ export const usePayment = ({ account, checkOut }) => {
             if (next === way) return null;
             const chosen = { ...CASH, way: next };
             form.set(fieldsOf(methods, chosen));
-            return cart.setPayment(chosen);
+            return cart.setPayment(head.id, chosen);
         },
 
         /** A sum received is not kept: against a larger total, it would leave the rest on credit. */
-        keep: () => cart.setPayment(methods.includes(way) ? { ...payment, amounts: {} } : payment),
+        keep: () =>
+            cart.setPayment(head.id, methods.includes(way) ? { ...payment, amounts: {} } : payment),
     };
 };

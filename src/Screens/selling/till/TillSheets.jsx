@@ -10,6 +10,8 @@ import PriceSheet from "./PriceSheet";
 
 const SHEETS = { cart: CartSheet, parked: ParkedSheet, more: MoreSheet, amount: AmountSheet };
 
+const RECEIPT_FIRST_MS = 100;
+
 const TillSheets = () => {
     const navigation = useNavigation();
     const till = useTill();
@@ -25,6 +27,7 @@ const TillSheets = () => {
         // With the sale in hand, its receipt need not wait for a read. A correction's needs both sales.
         const made = sale.corrects ? undefined : sale;
         navigation.navigate("Receipt", { id: sale.id, fresh: true, made });
+        return new Promise(resolve => setTimeout(resolve, RECEIPT_FIRST_MS));
     };
 
     return (
