@@ -90,7 +90,8 @@ test("two staff work a whole day offline on one phone, and the owner sees it aft
     await ringUp(page, "Oil");
     await tap(page, "Charge $12.50");
     await choose(page, "Credit");
-    await tap(page, /Hill Kiosk/);
+    await tap(sheet(page), /^Customer/);
+    await tap(sheet(page), /Hill Kiosk/);
     await tap(page, "Confirm");
     await typePin(page, PINS.Ben);
     await see(page, "Wrong PIN. Try again.");
@@ -100,7 +101,7 @@ test("two staff work a whole day offline on one phone, and the owner sees it aft
     await page.reload();
     await tap(page, "Customers");
     await tap(page, /Hill Kiosk/);
-    await tap(page, /payment$/i);
+    await tap(page, "Record payment");
     await fill(page, "Amount", "20");
     await tap(page, /^Save/);
     await page.getByTestId("screen PaymentReceipt").waitFor();
