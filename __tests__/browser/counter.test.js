@@ -118,7 +118,7 @@ test("two staff work a whole day offline on one phone, and the owner sees it aft
     await choose(page, "Card");
     await confirmSale(page);
     await page.reload();
-    await tap(page, "Close the till");
+    await tap(page, "Close till");
     await fill(page, "Float at the start", "10");
     await tap(page, "Add a pay-out");
     await fill(page, "What for", "Tea");

@@ -1,3 +1,4 @@
+import { changeMember } from "../../src/Api/business/team.js";
 import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import * as closing from "../../src/Api/counter/closing.js";
 import { saveStaff } from "../../src/Api/counter/staff.js";
@@ -108,6 +109,23 @@ test("a manager reverses only a till's latest close, and its next covers the sam
     await team.syncAll();
     expect(await books()).toEqual([500, 0, 0, 0]);
     expect([(await close(cashier)).expected, (await close(owner)).expected]).toEqual([500, 0]);
+});
+
+test("cash stays in a till's close when its cashier is moved, and no longer holds those sales", async () => {
+    const team = await site.open({ business: { locations: ["Main", "Kiosk"] } });
+    const { owner } = team;
+    const rice = await addProduct(owner);
+    const cashier = await team.addMember("cashier", ["Main"]);
+    await sellUnits(cashier, rice, 40);
+    await close(cashier, { counted: 4000, float: 7 });
+    await sellUnits(cashier, rice, 1);
+    await team.syncAll();
+    await sellUnits(cashier, rice, 2, { tenders: { cash: 1000 } });
+    const { rowId } = owner.people.find(({ id }) => id === cashier.userId);
+    await changeMember(owner, { id: rowId, locationIds: [team.locationId("Kiosk")] });
+    await team.syncAll();
+    await sellUnits(cashier, rice, 4);
+    expect([(await close(cashier)).expected, (await close(cashier)).expected]).toEqual([707, 0]);
 });
 
 test("staff count first, and a close shows them none of the owner's spending", async () => {

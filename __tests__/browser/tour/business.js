@@ -18,6 +18,7 @@ export default [
         stop(OWNER, /^Payment methods/, "PaymentMethods"),
         stop(OWNER, /^Close the books/, "CloseBooks"),
         stop(OWNER, /^Prices and rounding/, "TillSettings"),
+        stop(OWNER, /^Review/, "Review"),
         stop(OWNER, /^Delete business/, "DeleteBusiness"),
         stop(EVERYONE, "Sync status", "SyncStatus"),
     ),

@@ -1,4 +1,4 @@
-import { prefixesOf, readTillPeriod } from "../../Database/counter/tillPeriod.js";
+import { readTillPeriod } from "../../Database/counter/tillPeriod.js";
 import { findDocument } from "../../Database/documents.js";
 import { bodyOf } from "../../Database/rows.js";
 import { worldOf } from "../../Database/world.js";
@@ -71,7 +71,7 @@ export const getClose = async (shop, id) => {
             isLatest: await noneInForce(worldOf(shop.db, shop), id, "close"),
         };
     }
-    if (!prefixesOf(shop.books.meta).includes(close.deviceId)) return null;
+    if (close.deviceId !== shop.books.meta.prefix) return null;
     const flows = close.flows
         .filter(flow => isAtCounter(flow) || flow.method === "cash")
         .map(flow => (isAtCounter(flow) ? flow : { ...flow, type: "other" }));

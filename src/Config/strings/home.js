@@ -30,7 +30,7 @@ export default {
         addExpense: "Add expense",
         payment: "Record payment",
         reports: "Reports",
-        closeTill: "Close the till",
+        closeTill: "Close till",
     },
     balances: {
         title: "Balances",

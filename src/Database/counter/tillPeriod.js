@@ -1,19 +1,16 @@
 import { flowsOf, tillRecordOf } from "../../Rules/counter/drawer.js";
 import { addDays, endOfDay } from "../../Rules/dates.js";
 import { reversalId } from "../../Rules/ids.js";
-import { IN_LIST, list } from "../connection.js";
 import { findDocument } from "../documents.js";
 import { bodyOf } from "../rows.js";
+import { withdrawnDocuments } from "./withdrawn.js";
 
 const PAGE = 500;
 
 /** When a document was made. It is the first column of the index documentsByTime. */
 export const MADE_AT = "coalesce(enteredAt, at)";
 
-const ON_DEVICE = `body ->> 'deviceId' ${IN_LIST}`;
-
-/** The prefixes under which this device has made records. */
-export const prefixesOf = meta => [meta.prefix, ...(meta.formerPrefixes ?? [])];
+const ON_DEVICE = "body ->> 'deviceId' = ?";
 
 /** The latest close that stands, and where the earliest reversed one after it began. */
 const lastCloseOf = async (db, meta) => {
@@ -24,7 +21,7 @@ const lastCloseOf = async (db, meta) => {
         ORDER BY date DESC, at DESC LIMIT 1 OFFSET ?`;
     let reopenedAt;
     for (let skipped = 0; ; skipped += 1) {
-        const stored = await db.get(sql, [list(prefixesOf(meta)), skipped]);
+        const stored = await db.get(sql, [meta.prefix, skipped]);
         if (!stored) return { reopenedAt };
         const close = bodyOf(stored);
         if (!(await findDocument(db, reversalId(close.id)))) return { close };
@@ -40,13 +37,7 @@ const recordsBetween = async (db, meta, since, until) => {
         ORDER BY made, key LIMIT ${PAGE}`;
     const records = [];
     for (let last = { made: since + 1, key: 0 }; last;) {
-        const page = await db.all(sql, [
-            list(prefixesOf(meta)),
-            last.made,
-            until,
-            last.made,
-            last.key,
-        ]);
+        const page = await db.all(sql, [meta.prefix, last.made, until, last.made, last.key]);
         for (const stored of page) {
             const record = stored.body && tillRecordOf(bodyOf(stored));
             if (record) records.push(record);
@@ -60,10 +51,16 @@ const recordsBetween = async (db, meta, since, until) => {
  * The money recorded on this device between its last close and `now`, which has `at` and `date`.
  * Its first close covers only that business day.
  */
-export const readTillPeriod = async (db, { books: { meta }, business: { timeZone } }, now) => {
+export const readTillPeriod = async (db, shop, now) => {
+    const { meta } = shop.books;
+    const { timeZone } = shop.business;
     const { close, reopenedAt } = await lastCloseOf(db, meta);
     const since = close?.at ?? reopenedAt ?? endOfDay(addDays(now.date, -1), timeZone);
-    const records = await recordsBetween(db, meta, since, now.at);
+    const withdrawn = await withdrawnDocuments(db, shop, { since, afterId: close?.id });
+    const records = [
+        ...(await recordsBetween(db, meta, since, now.at)),
+        ...withdrawn.map(tillRecordOf).filter(Boolean),
+    ].sort((a, b) => a.at - b.at);
     return {
         previousId: close?.id ?? null,
         since,

@@ -6,6 +6,7 @@ import { useFormat, useLocation, useShop, useShopQuery } from "../../Hooks";
 import { flowPairs } from "../../Paper/close";
 import SectionCard from "../counter/closing/SectionCard";
 import DeviceNotices from "../settings/DeviceNotices";
+import SyncNotices from "../sync/SyncNotices";
 import Balances from "./Balances";
 import DayHero from "./DayHero";
 import FirstSteps from "./FirstSteps";
@@ -37,6 +38,7 @@ const Home = () => {
             )}
         >
             <DeviceNotices />
+            <SyncNotices />
             <LocationSwitcher />
             <Notice hue="orange" text={!location && t("noLocation")} />
             <Notice text={!shop.historyReady && t("stillLoading")} />

@@ -16,6 +16,13 @@ import { useScreenRows } from "./useScreenRows";
 import { useSyncSummary } from "../sync/useSyncSummary";
 
 const BOOKS = [
+    [
+        "Review",
+        "clipboard-text-search-outline",
+        "orange",
+        "sync:review.title",
+        "sync:review.emptyHint",
+    ],
     ["CloseBooks", "book-lock-outline", "purple", "money:books.title", "money:books.row"],
 ];
 const PIN = [["OwnPin", "dialpad", "purple", "counter:ownPin.title", "counter:ownPin.hint"]];

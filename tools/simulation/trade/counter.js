@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { closeTill, reverseClose } from "../../../src/Api/counter/closing.js";
 import { nameMember, saveStaff } from "../../../src/Api/counter/staff.js";
 import { sell } from "../../../src/Api/selling/selling.js";
-import { prefixesOf } from "../../../src/Database/counter/tillPeriod.js";
+import { readTillPeriod } from "../../../src/Database/counter/tillPeriod.js";
 import { bodyOf } from "../../../src/Database/rows.js";
 import { sum } from "../../../src/Rules/arithmetic.js";
 import { cashIn } from "../../../src/Rules/counter/close.js";
@@ -27,17 +27,20 @@ const scenes = new Map();
 const close = async (shop, input) => {
     const { meta } = shop.books;
     const stored = await shop.db.all("SELECT body FROM documents WHERE kind <> 'partial'");
-    const held = stored
-        .map(bodyOf)
-        .filter(doc => prefixesOf(meta).includes(doc.deviceId) && cashOf(doc));
+    const held = stored.map(bodyOf).filter(doc => doc.deviceId === meta.prefix && cashOf(doc));
+    const now = { at: shop.now(), date: shop.today() };
+    const { cashRecords: covered } = await readTillPeriod(shop.db, shop, now);
     const made = await closeTill(shop, input);
-    const covered = held.filter(doc => madeAt(doc) > made.since && madeAt(doc) <= made.at);
+    const cashFor = ({ id, money }) => {
+        const doc = held.find(one => one.id === id);
+        return doc ? cashOf(doc) : money.cash;
+    };
     assert.deepEqual(
         [made.cashRecords, cashIn(made.flows)],
-        [covered.length, sum(covered, cashOf)],
+        [covered.length, sum(covered, cashFor)],
         `${made.number} does not add up to its cash records`,
     );
-    scenes.set(made.id, { made, held, covered, view: [meta.scope, meta.prefix].join() });
+    scenes.set(made.id, { made, held, covered, view: [meta.scope, meta.wentBack].join() });
     return made;
 };
 
