@@ -61,6 +61,27 @@ test("money from a cashier who was moved, or lost the debt book, waits for the o
     expect(decisions).toMatchObject([{ accepted: true }, { reason: "Rung up by mistake" }]);
 });
 
+test("the void of a held sale is held with it, and cannot be accepted alone", async () => {
+    await stockUp();
+    const manager = await team.addMember("manager");
+    await reverse(manager, { targetId: (await sellUnits(manager, product, 1)).id, reason: "Typo" });
+    await changeAccess(owner, manager, { locationIds: [branch] });
+    await team.syncAll();
+    const [, voided] = await waiting();
+    await expect(review.acceptHeld(owner, voided.id)).rejects.toMatchObject({
+        code: "acceptEarlier",
+    });
+    await review.acceptAllHeld(owner);
+    await team.syncAll();
+    expect([await salesOf(owner), await waiting(), await review.countWithOwner(manager)]).toEqual([
+        0,
+        [],
+        0,
+    ]);
+    for (const shop of team.devices)
+        expect(shop.sync.status).toMatchObject({ pending: 0, refused: 0 });
+});
+
 test("of two owner's devices that decide at once, the first stands, in closed books too", async () => {
     await stockUp();
     const [manager, second] = [

@@ -5,7 +5,7 @@ import { dayOf } from "../../src/Rules/dates.js";
 import * as f from "../../src/Rules/fields.js";
 import { newId } from "../../src/Rules/ids.js";
 import { mergeRows } from "../../src/Rules/records/edits.js";
-import * as effects from "../../src/Rules/records/effects.js";
+import { entriesOf, linksOf, movementsOf, totalsOf } from "../../src/Rules/records/effects.js";
 import { DOCUMENTS, ROWS } from "../../src/Rules/records/registry.js";
 import { afterGivingBack } from "../../src/Rules/sync/givenBack.js";
 import { takeMemberBack } from "../team/givenBack.js";
@@ -18,7 +18,7 @@ import { openRecords } from "./sealedRecords.js";
 
 const hasEffects = doc => {
     try {
-        return Object.values(effects).every(of => Array.isArray(of(doc)));
+        return [movementsOf, entriesOf, totalsOf, linksOf].every(of => Array.isArray(of(doc)));
     } catch {
         return false;
     }

@@ -42,7 +42,7 @@ const attempt = (world, item) =>
         error => (error instanceof Refusal ? { error } : Promise.reject(error)),
     );
 
-const isForbidden = ({ error }) => error?.status === FORBIDDEN;
+const isForbidden = error => error?.status === FORBIDDEN;
 
 /** Whether the member may once have had the right that they lack now. */
 const mayHaveHadRight = async (world, item, sender) => {
@@ -50,22 +50,44 @@ const mayHaveHadRight = async (world, item, sender) => {
     if (sender.hasChangedAccess) return true;
     if (!business.stamps?.cashiersKeepBook) return false;
     const keepingBook = { ...world, business: { ...business, cashiersKeepBook: true } };
-    return !isForbidden(await attempt(keepingBook, item));
+    return !isForbidden((await attempt(keepingBook, item)).error);
+};
+
+/** Judges an item as if the owner had accepted the held ones that it refers to, and lists those as `after`. */
+const foresee = async (world, item) => {
+    const after = new Set();
+    const document = async id => {
+        const stored = await world.document(id);
+        const [held] = (!stored && (await world.document(id + HELD))?.documents) || [];
+        if (held) after.add(id);
+        return stored ?? held ?? null;
+    };
+    const former = await withFormerRights(world, world.member.userId);
+    return { ...(await attempt({ ...former, document }, item)), after: [...after] };
 };
 
 const hold = async (world, item, why) => {
-    const tried = await attempt(await withFormerRights(world, world.member.userId), item);
-    const isSound = tried.outcome || v.is(operationOf(item)?.schema ?? v.never(), item.payload);
-    if (!isSound || isForbidden(tried)) return { verdict: verdictOf(item, tried.error) };
-    const held = heldDocument(world, heldIdOf(item), { item, why, outcome: tried.outcome });
+    const { outcome, error, after } = await foresee(world, item);
+    const isSound = outcome || v.is(operationOf(item)?.schema ?? v.never(), item.payload);
+    if (!isSound || isForbidden(error)) return { verdict: verdictOf(item, error) };
+    const held = heldDocument(world, heldIdOf(item), { item, why, outcome, after });
     return { verdict: { status: "held" }, outcome: { documents: [held], edits: [] } };
+};
+
+/** Money whose maker has lost the right to record it, or that refers to such money. */
+const isLostMoney = async (world, item, error, sender) => {
+    const isWaiting = error.code === "waiting";
+    if (!isWaiting && !isForbidden(error)) return false;
+    if (!operationOf(item).movesMoney?.(item.payload)) return false;
+    return isWaiting
+        ? (await foresee(world, item)).after.length > 0
+        : mayHaveHadRight(world, item, sender);
 };
 
 /** Gives a new item's `verdict`, and the `outcome` to write if there is one. */
 export const judge = async (world, item, sender) => {
     if (world.member.isRemoved) return hold(world, item, "removed");
-    const tried = await attempt(world, item);
-    const { outcome, error } = tried;
+    const { outcome, error } = await attempt(world, item);
     if (outcome) {
         const { currency = world.business.currency } = outcome.payload;
         const isForeign = currency !== world.business.currency;
@@ -74,9 +96,6 @@ export const judge = async (world, item, sender) => {
         }
         return { verdict: { status: "accepted" }, outcome };
     }
-    const isLostMoney =
-        isForbidden(tried) &&
-        operationOf(item).movesMoney?.(item.payload) &&
-        (await mayHaveHadRight(world, item, sender));
-    return isLostMoney ? hold(world, item, "access") : { verdict: verdictOf(item, error) };
+    if (await isLostMoney(world, item, error, sender)) return hold(world, item, "access");
+    return { verdict: verdictOf(item, error) };
 };

@@ -7,6 +7,7 @@ export default {
     422: {
         unknownOperation: "The server does not know this action. It may need an update.",
         badMoveCode: "That code is wrong, used or expired. Ask the server's operator for another.",
+        acceptEarlier: "This refers to an earlier item. Accept that first, or reject both.",
         notWhole: "This device does not hold the whole shop yet.",
         offline: "No connection",
         serverFault: "The server could not answer. Try again in a moment.",

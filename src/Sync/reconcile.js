@@ -4,6 +4,7 @@ import { requeue } from "../Database/outbox.js";
 import { versionOf } from "../Protocol/cursor.js";
 import { LIMITS } from "../Rules/limits.js";
 import { noteMark, packed } from "./channel.js";
+import { push } from "./push.js";
 
 // A server that has gone back in time, by a restore, a copied folder or being new, gets back what it
 // lacks. How far this has come is kept in the file, so it carries on after any interruption.
@@ -89,7 +90,12 @@ const requeueLacking = async channel => {
 export const reconcile = async channel => {
     const { books } = channel;
     if (!books.meta.hasDoubts) return;
-    while (books.meta.givingBack) await giveSomeBack(channel);
+    while (books.meta.givingBack) {
+        // Once the rows are back, a new sale does not wait for the history.
+        const isHistory = books.meta.givingBack.step === SOURCES.length - 1;
+        if (isHistory && channel.hasWrite) await push(channel);
+        await giveSomeBack(channel);
+    }
     await requeueLacking(channel);
     await books.change(({ meta }) => (meta.hasDoubts = false));
 };

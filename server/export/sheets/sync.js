@@ -18,8 +18,9 @@ export default (numbers, facts) => {
                 Reason: doc => doc.why ?? doc.reason,
                 Action: doc => doc.item?.op,
                 Name: doc => doc.summary.name,
-                Amount: doc => numbers.money(doc.summary.amount),
-                "Made in": doc => doc.summary.currency,
+                Amount: ({ summary }) =>
+                    summary.currency ? undefined : numbers.money(summary.amount),
+                "Other currency": doc => doc.summary.currency,
                 Contents: doc => doc.item && JSON.stringify(doc.item.payload),
             },
         },

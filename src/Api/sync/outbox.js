@@ -53,10 +53,10 @@ const itemOf = stored => {
     return { ...item, remedies: remediesOf(item) };
 };
 
-/** Staff see that the member's own work waits, and nothing of what it is. */
-const forStaff = stored => {
+/** Staff see that other people's work waits, and nothing of what it is. */
+const forStaff = staffId => stored => {
     const item = itemOf(stored);
-    return item.op === "sale"
+    return item.payload.staffId === staffId
         ? item
         : { ...item, document: null, payload: { at: item.payload.at } };
 };
@@ -79,7 +79,7 @@ export const listOutbox = (shop, options = {}) =>
             UNION ALL SELECT seq FROM outbox WHERE remark = 'doubled')
         ORDER BY outbox.state = 'pending', outbox.state = 'waiting', seq`,
         [],
-        shop.can("useSettings") ? itemOf : forStaff,
+        shop.can("useSettings") ? itemOf : forStaff(shop.personId),
     );
 
 /** Only what the server has said it does not hold can be changed, and only between syncs. */

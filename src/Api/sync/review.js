@@ -40,7 +40,8 @@ export const acceptAllHeld = async shop => {
 export const countWithOwner = async shop => {
     const { n } = await shop.db.get(
         `SELECT count(*) AS n FROM outbox WHERE remark = 'held' AND NOT EXISTS (SELECT 1 FROM documents
-            WHERE documents.id > outbox.id AND documents.id < outbox.id || ';' AND documents.id LIKE ?)`,
+            WHERE documents.id > outbox.id AND documents.id < outbox.id || ';' AND documents.id LIKE ?)
+            AND NOT EXISTS (SELECT 1 FROM documents WHERE documents.id = outbox.id AND outboxSeq IS NULL)`,
         [`%${DECIDED}`],
     );
     return n;

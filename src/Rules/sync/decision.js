@@ -15,6 +15,8 @@ const admit = async (world, held) => {
     const stored = await world.document(item.id);
     insist(!stored?.reverses, "alreadyReversed");
     if (stored) return NOTHING;
+    for (const id of held.after)
+        insist(world.isServer || (await world.document(id)), "acceptEarlier");
     if (world.isServer) return world.runOperation(await withFormerRights(world, userId), item);
     // A device may write nothing into closed books, so there it waits for the server's copy.
     return world.business.closedThrough ? NOTHING : held;

@@ -22,9 +22,9 @@ export const withFormerRights = async (world, userId) => ({
 
 /**
  * An outbox item that the server keeps for the owner, `why` being "access", "removed" or "currency".
- * `outcome` is what it would write, if that can be known yet.
+ * `outcome` is what it would write, if that can be known yet, once the items in `after` are accepted.
  */
-export const heldDocument = (world, id, { item, why, outcome }) => {
+export const heldDocument = (world, id, { item, why, outcome, after }) => {
     const { op, payload } = item;
     const [first = {}] = outcome?.documents ?? [];
     const { number, total, amount, patch } = { ...payload, ...first };
@@ -33,11 +33,12 @@ export const heldDocument = (world, id, { item, why, outcome }) => {
         date: dayOf(world.now, world.business.timeZone),
         staffId: payload.staffId,
         why,
+        after,
         item: { id: item.id, op, payload: outcome?.payload ?? payload },
         summary: {
             name: number ?? first.name ?? patch?.name,
             amount: total ?? amount ?? patch?.amount,
-            currency: payload.currency,
+            currency: payload.currency === world.business.currency ? undefined : payload.currency,
         },
         documents: outcome?.documents ?? [],
         edits: outcome?.edits ?? [],

@@ -17,8 +17,9 @@ const ReviewCard = ({ held }) => {
         summary,
         documents: [doc],
     } = held;
-    const isForeign = Boolean(summary.currency) && summary.currency !== shop.business.currency;
-    const asMade = isForeign ? formatFor({ ...shop.business, currency: summary.currency }) : format;
+    const { currency = shop.business.currency } = item.payload;
+    const isForeign = currency !== shop.business.currency;
+    const asMade = isForeign ? formatFor({ ...shop.business, currency }) : format;
     const hasAmount = summary.amount !== undefined;
     const { title, details, icon, hue } = doc
         ? describe(doc, { shop, format: asMade })
@@ -52,7 +53,7 @@ const ReviewCard = ({ held }) => {
             value={hasAmount ? asMade.money(summary.amount) : undefined}
             pills={[
                 name && { text: t("review.by", { name }) },
-                { text: t(`review.why.${why}`, { currency: summary.currency }), hue: "orange" },
+                { text: t(`review.why.${why}`, { currency }), hue: "orange" },
             ]}
         >
             <Notice

@@ -1,15 +1,17 @@
-const summaryOf = ({ summary: { name, amount } }) => ({ amount, details: [name] });
+/** An amount in another currency would be misread in the business's. */
+const amountOf = ({ summary }) => (summary.currency ? undefined : summary.amount);
 
 export default {
     held: (doc, { t }) => ({
-        ...summaryOf(doc),
+        amount: amountOf(doc),
+        details: [doc.summary.name],
         icon: "clipboard-text-search-outline",
         hue: "orange",
         title: t("held"),
         opens: ["Review"],
     }),
     decision: (doc, { t }) => ({
-        ...summaryOf(doc),
+        amount: amountOf(doc),
         icon: doc.accepted ? "check-circle-outline" : "cancel",
         hue: doc.accepted ? "green" : "red",
         title: t(doc.accepted ? "decision.accepted" : "decision.rejected"),
