@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { toFormat3 } from "../../src/Formats/3/index.js";
 import { scale, sum } from "../../src/Rules/arithmetic.js";
 import { cartFigures, changeLine, lineOf, sumsOf } from "../../src/Rules/selling/cart.js";
 import { planPayment, quickCash } from "../../src/Rules/selling/paying.js";
@@ -127,6 +128,35 @@ test("half of a kilo at 3.33 comes back with no discount", () => {
     const sale = saleOf({ lines, head: { taxing: { taxRate: 0 } } });
     expect(priceReturn(sale, [], [{ line: 0, qty: 500 }])).toMatchObject({
         ...{ subtotal: 166, discount: 0, rounding: 0, total: 166 },
+    });
+});
+
+test("an older format's return keeps its total, and its cart keeps a typed price", () => {
+    const old = (line, figures) =>
+        toFormat3.document({
+            ...{ kind: "return", locationId: "a", saleLocationId: "a", cost: 50, ...figures },
+            lines: [{ line: 0, productId: "p", unitCost: 100, cost: 50, ...line }],
+            saleTaxing: { taxRate: 10_000, pricesIncludeTax: false },
+        });
+    const halfKilo = old(
+        { qty: 500, unitPrice: 333, revenue: 166 },
+        { total: 166, tax: 0, taxBase: 0 },
+    );
+    expect(halfKilo).toMatchObject({ subtotal: 166, discount: 0, rounding: 0, taxes: [] });
+    const third = old(
+        { qty: 1000, unitPrice: 1000, revenue: 967 },
+        { total: 1064, tax: 97, taxBase: 967 },
+    );
+    expect(third).toMatchObject({ discount: 33, taxes: [{ rate: 10_000, base: 967, tax: 97 }] });
+    expectToAddUp(third, third);
+    expect(JSON.stringify(third)).not.toMatch(/cost/i);
+
+    const line = { productId: "p", unit: null, unitPrice: 90, listPrice: 100 };
+    expect(toFormat3.draft("cartLine/c/p", line)).toEqual({
+        ...line,
+        unit: undefined,
+        key: "p",
+        typed: true,
     });
 });
 

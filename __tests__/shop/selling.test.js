@@ -1,3 +1,5 @@
+import { strFromU8, unzipSync } from "fflate";
+import Papa from "papaparse";
 import { saveBusiness } from "../../src/Api/business/business.js";
 import { getContact } from "../../src/Api/contacts/contacts.js";
 import { saveStaff } from "../../src/Api/counter/staff.js";
@@ -178,4 +180,34 @@ test("staff keep to the owner's limits, see no cost, and find their own cart wai
     expect(await listParkedCarts(shop, { locationId: here(shop), inHand: head.id })).toMatchObject([
         { total: 100, leftBy: "Ama" },
     ]);
+});
+
+test("the export gives tax by rate, less returns, and each method by its name", async () => {
+    const { team, shop, milk, cart } = await openShop({ country: "IN", taxRate: 18_000 });
+    await saveBusiness(shop, { taxNumber: "33B", methods: [{ id: "m_upi", name: "UPI" }] });
+    await cart.add(milk, { qty: 2000 });
+    await cart.add(await addProduct(shop, { price: 4550, taxRate: 5000, taxCode: "1006" }));
+    const sale = await cart.checkOut({ tenders: { m_upi: 5014 }, references: { m_upi: "Q7" } });
+    await returnGoods(shop, {
+        saleId: sale.id,
+        locationId: here(shop),
+        lines: [{ line: 0, qty: 1000 }],
+    });
+    await team.syncAll();
+    const request = { method: "post", url: "/export", data: {}, responseType: "arraybuffer" };
+    const files = unzipSync(await shop.request(request));
+    const cells = (name, ...headings) =>
+        Papa.parse(strFromU8(files[`${name}.csv`]).trim(), { header: true }).data.map(row =>
+            headings.map(heading => row[heading]).join(" "),
+        );
+    expect(
+        cells("sale-taxes", "Rate (%)", "Taxable amount", "Tax", "CGST").map(row =>
+            row.split(" ").map(Number),
+        ),
+    ).toEqual([
+        [5, 45.5, 2.28, 1.14],
+        [18, 2, 0.36, 0.18],
+        [18, -1, -0.18, -0.09],
+    ]);
+    expect(cells("sale-payments", "Method", "Amount", "Reference")).toEqual(["UPI 50.14 Q7"]);
 });

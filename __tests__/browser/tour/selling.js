@@ -6,6 +6,7 @@ export default [
         SELLERS,
         "Sell",
         "Sell",
+        stop(SELLERS, "More", "Sell"),
         stop(SELLERS, /Industrial/, "Sell", stop(SELLERS, /^Charge/, "Sell")),
     ),
 ];

@@ -90,7 +90,7 @@ export default {
     },
     dated: { notice: "This sale is dated {{date}}.", end: "Date it today" },
     correcting: {
-        notice: "Correcting {{number}} of {{date}}",
+        notice: "Correcting {{number}}",
         end: "Cancel the correction",
         pill: "Corrects {{number}}",
         take: "Take ({{method}})",

@@ -1,4 +1,4 @@
-import { amountOf, HUNDRED_PERCENT, scale, sum } from "../arithmetic.js";
+import { HUNDRED_PERCENT, scale, sum } from "../arithmetic.js";
 import { LIMITS } from "../limits.js";
 import { amountAt } from "../products/packs.js";
 import { insist } from "../Refusal.js";
@@ -9,8 +9,6 @@ import { rateOf, taxOn } from "./tax.js";
 export const lineAmount = line => line.amount ?? amountAt(line, line.unitPrice);
 
 export const lineNet = line => lineAmount(line) - line.discount;
-
-export const lineCost = line => amountOf(line.qty, line.unitCost ?? 0);
 
 /** `percent` is in thousandths, like a tax rate. */
 export const percentOf = (amount, percent) => scale(amount, percent, HUNDRED_PERCENT);

@@ -21,7 +21,8 @@ export const useLineChecks = ids => {
     const products = useShopQuery(ids.length > 0 && getCartProducts, ids, locationId).data ?? NONE;
     const warningsOf = line => {
         const product = products[line.productId];
-        if (!product) return [];
+        // A product that the server refused may have been discarded since it was rung up.
+        if (!product) return line.productId && products !== NONE ? ["archived"] : [];
         const found = lineWarnings(line, product, {
             taxing,
             date: correcting?.date ?? date ?? shop.today(),

@@ -44,13 +44,15 @@ const Face = ({ product, pack, typedPrice, isTile }) => {
             <Text variant={pack ? "label" : "strong"} lines={pack ? 1 : undefined}>
                 {dotted(pack?.name, product.name)}
             </Text>
-            <Row wrap gap="xs" style={styles.facts}>
-                {product.bestSeller && !pack && <Icon name="star" size="sm" tone="orange" />}
+            <Row wrap style={styles.facts}>
+                {product.bestSeller && !pack && !isShort && (
+                    <Icon name="star" size="sm" tone="orange" />
+                )}
                 <Text variant="strong" tone={price === usual ? "green" : "orange"}>
                     {price === 0 && usual === 0 ? t("noPrice") : format.money(price)}
                 </Text>
                 {note && (
-                    <Text variant="caption" tone={note.tone} lines={1} style={styles.note}>
+                    <Text variant="caption" tone={note.tone}>
                         {note.text}
                     </Text>
                 )}
@@ -61,7 +63,7 @@ const Face = ({ product, pack, typedPrice, isTile }) => {
 
 const SteadyFace = memo(Face);
 
-/** A product's unit or one of its packs. Its height stays the same when it goes into the cart. */
+/** A product's unit or one of its packs. Once it is in the cart, it shows how many. */
 const Offer = ({ product, pack, isTile }) => {
     const format = useFormat();
     const till = useTill();
@@ -108,7 +110,6 @@ const styles = StyleSheet.create({
     },
     tileFace: { minHeight: sizes.emblem, paddingVertical: space.md },
     facts: { rowGap: 0 },
-    note: { flexGrow: 1, flexBasis: sizes.target, paddingLeft: space.xs },
     count: {
         position: "absolute",
         top: 0,

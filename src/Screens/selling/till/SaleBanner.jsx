@@ -14,7 +14,7 @@ const SaleBanner = () => {
     const end = () =>
         correcting ? cart.clear() : cart.setExtras({ ...cart.store.getState().head, date: null });
     const kind = correcting ? "correcting" : "dated";
-    const values = { number: correcting?.number, date: format.date(correcting?.date ?? date) };
+    const values = { number: correcting?.number, date: format.date(date) };
     return (
         <Row gap="xxs">
             <Column grow>
