@@ -213,7 +213,7 @@ test("a duplicate is merged, has its opening balance corrected, and is parted ag
     await see(page.getByTestId("balance"), "$5.00");
 });
 
-test("the ageing overview leads to an archived debtor, who can be reminded", async () => {
+test("the balances of any date lead to an archived debtor, who can be reminded", async () => {
     const { shop } = await withDebtor([10]);
     const old = { opening: 123456789012, openingDate: "2020-01-01" };
     await addCustomer(shop, {
@@ -232,6 +232,11 @@ test("the ageing overview leads to an archived debtor, who can be reminded", asy
     await tap(page, /Owed to you/);
     await see(page, "Over 90 days late");
     await look(page, "contacts ageing");
+    await page.getByLabel("Balances on").fill("2020-02-15");
+    await button(page, /^Gone Away.*15 days late/).waitFor();
+    expect(await button(page, /^Hill Kiosk/).count()).toBe(0);
+    const [file] = await Promise.all([page.waitForEvent("download"), tap(page, "Share as CSV")]);
+    expect(file.suggestedFilename()).toBe("Customer-balances-2020-02-15.csv");
     await tap(page, /^Gone Away/);
     await tap(page, "Remind");
     expect(await page.getByRole("textbox", { name: "Message" }).inputValue()).toContain(

@@ -3,6 +3,7 @@ import { findDocument } from "../../Database/documents.js";
 import { oldestFirst, sharesOf } from "../../Rules/contacts/bills.js";
 import { dueDate, usualDirection } from "../../Rules/contacts/ledger.js";
 import { reversalId } from "../../Rules/ids.js";
+import { LIMITS } from "../../Rules/limits.js";
 import { insist } from "../../Rules/Refusal.js";
 import { act, needHistory } from "../act.js";
 import { accountOn } from "./balances.js";
@@ -58,7 +59,8 @@ const recorded = ({ bill, amount }) => ({ id: bill.id, contactId: bill.contactId
 const placed = async (shop, tools, account, input, lowers) => {
     if (lowers) {
         const { stamp, shares } = await crediting(shop, tools, account, input);
-        return { ...stamp, settles: shares.map(recorded) };
+        // Money is never refused for reaching too many bills. The rest settles the oldest, unnamed.
+        return { ...stamp, settles: shares.slice(0, LIMITS.billsPerEntry).map(recorded) };
     }
     const stamp = await tools.stampOn(input.date);
     return { ...stamp, settles: [], due: account ? dueDate(stamp.date, account) : undefined };
