@@ -6,7 +6,6 @@ export default [
         SELLERS,
         "Sell",
         "Sell",
-        stop(SELLERS, "More", "Sell"),
         stop(SELLERS, /Industrial/, "Sell", stop(SELLERS, /^Charge/, "Sell")),
     ),
 ];

@@ -57,7 +57,7 @@ const CartLine = ({ lineKey, lastPrices }) => {
     const name = lineTitle(line);
     const total = format.money(lineNet(line));
     const price = (
-        <Text variant="strong" tone={isOverridden(line) ? "orange" : "green"}>
+        <Text figure variant="strong" tone={isOverridden(line) ? "orange" : "green"}>
             {format.money(line.unitPrice)}
         </Text>
     );

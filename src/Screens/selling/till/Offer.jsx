@@ -12,6 +12,9 @@ import { linesOfProduct, lineToAddTo, quantityTaken } from "../../../stores/sell
 import Stepper from "../cart/Stepper";
 import { useCartState, useTill } from "../useTill";
 
+/** Fitting a figure to its room costs a layout, which a price of so few characters never needs. */
+const ALWAYS_FITS = 11;
+
 const stockNote = (t, format, product, isShort) => {
     if (isShort) return { tone: "red", text: t("warning.short") };
     if (product.qty === 0) return { tone: "red", text: t("outOfStock") };
@@ -31,6 +34,7 @@ const Face = ({ product, pack, typedPrice, isTile }) => {
     );
     const usual = priceOf(product, pack, levelId);
     const price = typedPrice ?? usual;
+    const priceText = price === 0 && usual === 0 ? t("noPrice") : format.money(price);
     const note = pack
         ? { tone: "muted", text: t("packOf", { qty: format.quantity(pack.size, product.unit) }) }
         : historyReady && product.tracksStock && stockNote(t, format, product, isShort);
@@ -48,8 +52,12 @@ const Face = ({ product, pack, typedPrice, isTile }) => {
                 {product.bestSeller && !pack && !isShort && (
                     <Icon name="star" size="sm" tone="orange" />
                 )}
-                <Text variant="strong" tone={price === usual ? "green" : "orange"}>
-                    {price === 0 && usual === 0 ? t("noPrice") : format.money(price)}
+                <Text
+                    figure={priceText.length > ALWAYS_FITS}
+                    variant="strong"
+                    tone={price === usual ? "green" : "orange"}
+                >
+                    {priceText}
                 </Text>
                 {note && (
                     <Text variant="caption" tone={note.tone}>
