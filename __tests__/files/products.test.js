@@ -174,6 +174,14 @@ Dal,,90,,,Exempt,,KILOGRAMS,GRAMMES,1000`,
     expect(outcomes(asWorkbook(text))).toEqual(expected);
 });
 
+test("an export that a spreadsheet saved again keeps its figures", () => {
+    const text = "Handle;SKU;Name;Cost;In stock ［A］;Tax （8％）\na;10.001;Pen;6,667;12,000;Y\n```";
+    expect(outcomes(text)).toEqual([
+        { name: "Pen", sku: "10001", cost: 667, stock: "12", taxRate: 8000 },
+        "skipped importNoNameOrPrice",
+    ]);
+});
+
 test("each shop's stock goes to the location that is chosen for it", () => {
     const text = "Name,Stock [Quay],Stock [market],Stock [Van]\nRice,1,2,4";
     const locations = [

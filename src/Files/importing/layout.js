@@ -2,7 +2,7 @@ import { insist } from "../../Rules/Refusal.js";
 import { IMPORT_LIMITS } from "../reading/limits.js";
 import { tooManyRows } from "../reading/table.js";
 import { oneLine, plain, shorten } from "./cells.js";
-import { findHeader } from "./headings.js";
+import { findHeader, withPlainSigns } from "./headings.js";
 
 const SAMPLE_ROWS = 200;
 const SAMPLE_SHEETS = 30;
@@ -46,7 +46,7 @@ const headingsOf = (rows, index, count) => {
     const [above, header] = [rows[index - 1], rows[index]];
     const upper = above?.cells.length > 1 && above.line === header.line - 1 ? above.cells : [];
     return Array.from({ length: count }, (_, at) =>
-        oneLine(plain(header?.cells[at] || upper[at] || "")),
+        withPlainSigns(oneLine(plain(header?.cells[at] || upper[at] || ""))),
     );
 };
 
@@ -67,7 +67,7 @@ export const layOut = (profile, job) => {
     const isOnly = file.sheets.length === 1;
     const sheet = choices.sheet ?? (isOnly ? 0 : likeliestSheet(file.sheets, kind, profile));
     insist(file.sheets[sheet], "invalid", { path: "sheet" });
-    const { rows } = file.sheets[sheet];
+    const { rows, delimiter } = file.sheets[sheet];
     const headerIndex = headerIndexOf(file, rows, profile, choices.headerLine);
     const header = rows[headerIndex];
     const body = rows.slice(headerIndex + 1);
@@ -90,5 +90,5 @@ export const layOut = (profile, job) => {
     const isShifted = row =>
         file.format === "csv" && (row.cells.length > header?.width || row.width > usualWidth);
 
-    return { sheet, header, body, isShifted, ...profile.arrange(columns, job, body) };
+    return { sheet, delimiter, header, body, isShifted, ...profile.arrange(columns, job, body) };
 };

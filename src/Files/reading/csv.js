@@ -31,7 +31,7 @@ export function* readCsv(source, findHeader) {
     const declared = /^"?sep=([,;\t|])"?\n/i.exec(source);
     const text = declared ? source.slice(declared[0].length) : source;
     const delimiter = declared?.[1] ?? chooseDelimiter(text.slice(0, WINDOW), findHeader);
-    const sheet = { name: "", rows: [] };
+    const sheet = { name: "", rows: [], delimiter };
     const collect = createRowCollector();
     let line = 0;
     let unfinished = "";

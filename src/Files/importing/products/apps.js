@@ -1,5 +1,5 @@
 import { latinNumerals } from "../../../Rules/numerals.js";
-import { headingWords } from "../headings.js";
+import { headingWords, withPlainSigns } from "../headings.js";
 
 // What is particular to the item exports of other apps.
 
@@ -47,7 +47,7 @@ export const rateIn = heading => {
 
 /** Loyverse gives each shop four columns or more, so they mark its header in any language. */
 export const hasShopColumns = cells => {
-    const shops = cells.map(cell => bracketed(latinNumerals(String(cell)))).filter(Boolean);
+    const shops = cells.map(cell => bracketed(withPlainSigns(latinNumerals(String(cell))))).filter(Boolean);
     return shops.length >= 4 && shops[0] === shops[3];
 };
 

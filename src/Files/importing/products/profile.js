@@ -9,15 +9,15 @@ import { createReader } from "./row.js";
 const NUMBERS = ["price", "cost", "stock", "reorderLevel", "conversion", "packSize", "packPrice"];
 
 /**
- * Apps export a decimal point, though a spreadsheet may since have saved the file with commas. In any
- * file, the mark that its other columns prove is the likely one.
+ * Apps export a decimal point, but a spreadsheet that separates by semicolons may since have written
+ * commas. In any other file, the mark that its other columns prove is the likely one.
  */
-const suggest = ({ kind, example, elsewhere }, { app }) => {
+const suggest = ({ kind, example, elsewhere }, { app, delimiter }) => {
     if (kind !== DECIMAL_MARK) return {};
-    if (app && !elsewhere.includes(",")) {
-        return example.includes(",") ? { suggested: "." } : { settled: "." };
-    }
-    return elsewhere.length === 1 ? { suggested: elsewhere[0] } : { suggested: app && "." };
+    if (!app) return { suggested: elsewhere.length === 1 ? elsewhere[0] : null };
+    const hasCommas = elsewhere.includes(",");
+    if (example.includes(",")) return { suggested: hasCommas || delimiter === ";" ? "," : "." };
+    return hasCommas ? {} : { settled: "." };
 };
 
 export default {

@@ -17,10 +17,11 @@ import {
 } from "../cells.js";
 import { createFigureReader } from "./figures.js";
 import { withSecondUnit } from "./packs.js";
-import { barcodesIn, categoryIn, codeIn, cut, flagIn, taxRateIn } from "./values.js";
+import { barcodesIn, categoryIn, codeIn, cut, flagIn, taxRateIn, ungrouped } from "./values.js";
 
 const SCHEMA = v.partial(v.looseObject({ ...productFields, packs: v.any(), barcodes: v.any() }));
 const LONGEST_UNIT = 20;
+const PUNCTUATION = /^[ -/:-@[-`{-~]*$/;
 const NO_VARIANT = /^(default title|regular)$/i;
 
 const nameWith = (base, variants, note) => {
@@ -39,7 +40,7 @@ export const createReader = ({ columns, app }, { kind, business }) => {
     const figures = createFigureReader(reader, app);
     const flag = (cells, one) => one && flagIn(cellAt(cells, one), one);
     const categories = [...columnsOf("category")].sort((a, b) => a.rank - b.rank);
-    // The rows that variants continue, by their handle.
+    // The rows that variants continue, by their handle. The latest is also under "".
     const parents = new Map();
 
     const taxOf = cells => {
@@ -70,7 +71,7 @@ export const createReader = ({ columns, app }, { kind, business }) => {
             // Square adds a unit's precision in brackets.
             unit: cut(text(cells, "unit").replace(/ ?\([.\d]+\)$/, ""), LONGEST_UNIT),
             ...taxOf(cells),
-            taxCode: codeIn(cellAt(cells, column("taxCode"))),
+            taxCode: ungrouped(codeIn(cellAt(cells, column("taxCode"))) ?? ""),
             tracksStock: flag(cells, column("tracksStock")),
             tracksExpiry: flag(cells, column("tracksExpiry")),
             archived:
@@ -88,18 +89,18 @@ export const createReader = ({ columns, app }, { kind, business }) => {
     const read = ({ cells }) => {
         const notes = [];
         const note = (code, params) => void notes.push(reason(code, params));
-        const handle = text(cells, "handle");
+        const handle = text(cells, "handle").toLowerCase();
         const isNamed = text(cells, "name") !== "";
         if (!isNamed && all(cells, "price").length === 0) {
             return { status: "skipped", name: "", notes: [reason("importNoNameOrPrice")] };
         }
         // A faulty row's variants must not continue the product above it.
-        if (isNamed) parents.delete(handle);
+        if (isNamed) parents.set(handle, {}).set("", {});
         const own = sharedOf(cells);
         if (isNamed) parents.set(handle, own).set("", own);
-        const given = Object.assign({}, parents.get(handle), own, codesOf(cells, note));
-        insist(given.name, "importNoName", {}, "name");
-        insist(given.sku || given.barcodes.length > 0 || !isTotal(given.name), "importTotalRow");
+        const given = Object.assign({}, parents.get(handle) ?? parents.get(""), own, codesOf(cells, note));
+        insist(!PUNCTUATION.test(given.name ?? ""), "importNoName", {}, "name");
+        insist(given.sku || given.barcodes.length > 0 || !isTotal(isNamed ? given.name : cells.find(Boolean)), "importTotalRow");
 
         const variants = all(cells, "variant").map(cell => oneLine(plain(cell)));
         const name = nameWith(

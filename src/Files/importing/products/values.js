@@ -10,22 +10,28 @@ import { flagOf, oneLine, plain, shorten } from "../cells.js";
 
 const MOST_EXACT = 1e15;
 
+/** The digits of a code that a spreadsheet wrote in thousands, or else the text as it is. */
+export const ungrouped = text =>
+    /^[1-9]\d{0,2}(([,.' ]\d{3})+|(,\d\d)+,\d{3})([.,]00?)?$/.test(latinNumerals(text))
+        ? text.replace(/[.,]00?$/, "").replace(/\D/g, "")
+        : text;
+
 /** A code without what exports and spreadsheets add to it, or null if a spreadsheet cut its digits. */
-export const codeIn = cell => {
+export const codeIn = (cell, app) => {
     if (typeof cell === "number") return cell < MOST_EXACT ? String(cell) : null;
-    const code = oneLine(plain(cell)).replace(/^'/, "");
-    return /^\d([.,]\d+)?e\+\d+$/i.test(code) ? null : code.replace(/^(\d{3,})[.,]00?$/, "$1");
+    const text = oneLine(plain(cell)).replace(/^'/, "");
+    if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) return null;
+    // Elsewhere than in Loyverse, which numbers its items, "100.200" may be a SKU as it stands.
+    const code = app === "loyverse" || text.includes(",") ? ungrouped(text) : text;
+    return code.replace(/^(\d{3,})[.,]00?$/, "$1");
 };
 
 /** The barcodes of a cell that may list several, or null if a spreadsheet cut its digits. */
 export const barcodesIn = (cell, app) => {
     const text = codeIn(cell);
     if (text === null) return null;
-    const isGrouped = /^\d{1,3}([,.' ]\d{2,3})+[,.' ]\d{3}([.,]00?)?$/.test(latinNumerals(text));
-    const listed = isGrouped
-        ? [text.replace(/[.,]00?$/, "").replace(/\D/g, "")]
-        : text.split(/[,;|]/);
-    return listed
+    return ungrouped(text)
+        .split(/[,;|]/)
         .map(code => code.trim().replace(/^(ean|upc|gtin|isbn|asin):/i, ""))
         .filter(code => !/^0*$/.test(code) && code.length <= LIMITS.code)
         .flatMap(code => {
@@ -37,12 +43,15 @@ export const barcodesIn = (cell, app) => {
         });
 };
 
+// A spreadsheet's error, such as #REF!, is no blank.
+const isBlank = text => plain(text) === "" && !text.startsWith("#");
+
 /** A rate such as 16, "7.5%", "GST@12%" or "Exempt", in thousandths of a percent. */
 export const taxRateIn = (cell, isPercent) => {
     const text = latinNumerals(String(cell));
     if (/^(exempt(ed)?|none|nil( rated)?|zero( rated?)?|no tax|non[- ]?taxable)$/i.test(text))
         return 0;
-    if (plain(text) === "") return undefined;
+    if (isBlank(text)) return undefined;
     const digits = /^[\p{L} @(]*(\d+(?:[.,]\d+)?(?:e[-+]\d+)?)[ %)]*$/iu.exec(text)?.[1];
     const params = { value: shorten(cell) };
     insist(digits, "importNotARate", params, "taxRate");
@@ -72,7 +81,7 @@ export const flagIn = (cell, { field, heading }) => {
     const text = plain(cell);
     const word = WORDS[field]?.findIndex(pattern => pattern.test(text)) ?? -1;
     const flag = word < 0 ? flagOf(text) : word === 0;
-    const isRead = flag !== undefined || text === "" || OPEN_ENDED.test(heading);
+    const isRead = flag !== undefined || isBlank(String(cell)) || OPEN_ENDED.test(heading);
     insist(isRead, "importNotAFlag", { value: shorten(cell), heading }, field);
     return flag;
 };
