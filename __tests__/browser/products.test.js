@@ -151,7 +151,7 @@ test("Fix shows a refused product's clash, which can be settled as the same prod
     await see(page, "The SKU R already belongs to Rice.");
     await look(page, "product-fix");
     await tap(page, "Save");
-    await see(page, /^Check /);
+    await see(page, /^Not saved/);
     await tap(page, "It is the same product");
     await tap(page, "Yes, the same");
     await expectProduct(owner, rice, { qty: 7000 });

@@ -175,7 +175,8 @@ Dal,,90,,,Exempt,,KILOGRAMS,GRAMMES,1000`,
 });
 
 test("an export that a spreadsheet saved again keeps its figures", () => {
-    const text = "Handle;SKU;Name;Cost;In stock ［A］;Tax （8％）\na;10.001;Pen;6,667;12,000;Y\n```";
+    const text =
+        "Handle;SKU;Name;Cost;In stock ［A］;Tax （8％）\na;10.001;Pen;6,667;12,000;Y\n```";
     expect(outcomes(text)).toEqual([
         { name: "Pen", sku: "10001", cost: 667, stock: "12", taxRate: 8000 },
         "skipped importNoNameOrPrice",

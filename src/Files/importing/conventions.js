@@ -47,7 +47,7 @@ function* survey(rows, at, { evidence }) {
  * that proves none, or both, raises a question, and its convention is null until that is answered.
  * The profile's `suggest` may give the answer to start with, or settle it unasked.
  */
-export function* decideConventions(profile, layout, choices) {
+export function* decideConventions(profile, layout, job) {
     const rows = layout.body.filter(row => !layout.isShifted(row));
     const surveys = new Map();
     for (const column of layout.columns) {
@@ -56,20 +56,22 @@ export function* decideConventions(profile, layout, choices) {
     }
 
     const questions = new Map();
-    const conventionOf = ({ kind, proven, example }) => {
+    const conventionOf = ({ kind, proven, example }, { field }) => {
         const { key, code, options } = kind;
         if (example === undefined) return proven[0] ?? options[0].value;
         const others = [...surveys.values()].filter(other => other.kind === kind);
         const elsewhere = [...new Set(others.flatMap(other => other.proven))];
         const { settled, suggested } =
-            profile.suggest?.({ kind, example, elsewhere }, layout) ?? {};
+            profile.suggest?.({ kind, field, example, elsewhere }, layout, job) ?? {};
         if (settled) return settled;
         const asked = { key, code, params: { example }, options, suggested };
-        if (!questions.has(key)) questions.set(key, question(choices, asked));
+        if (!questions.has(key)) questions.set(key, question(job.choices, asked));
         return questions.get(key).answer;
     };
     const columns = layout.columns.map(column =>
-        surveys.has(column) ? { ...column, convention: conventionOf(surveys.get(column)) } : column,
+        surveys.has(column)
+            ? { ...column, convention: conventionOf(surveys.get(column), column) }
+            : column,
     );
     return { columns, questions: [...questions.values()] };
 }

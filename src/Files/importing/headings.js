@@ -3,7 +3,8 @@ import { IMPORT_LIMITS } from "../reading/limits.js";
 const LONGEST_HEADING = 120;
 
 /** Chinese and Japanese headings have brackets and signs of their own. */
-export const withPlainSigns = heading => heading.replace(/[（）［］％]/g, sign => sign.normalize("NFKC"));
+export const withPlainSigns = heading =>
+    heading.replace(/[（）［］％]/g, sign => sign.normalize("NFKC"));
 
 /** A heading as plain lower-case words, without anything in brackets. */
 export const headingWords = heading =>

@@ -24,7 +24,7 @@ export function* readEntries(job) {
     const profile = PROFILES[job.kind];
     const layout = layOut(profile, job);
     const { header, body, isShifted } = layout;
-    const { columns, questions } = yield* decideConventions(profile, layout, job.choices);
+    const { columns, questions } = yield* decideConventions(profile, layout, job);
     const reader = profile.createReader({ ...layout, columns }, job);
 
     const entryOf = (row, above) => {

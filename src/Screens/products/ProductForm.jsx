@@ -83,14 +83,18 @@ const ProductForm = ({ product, refusal, onAdded }) => {
         <Page
             form
             title={t(id ? "editProduct" : "addProduct")}
-            footer={<Button title={t("save")} busy={form.busy} onPress={form.submit} />}
+            footer={
+                <>
+                    {refusal && <SameProductButton id={id} onDone={navigation.goBack} />}
+                    <Button title={t("save")} busy={form.busy} onPress={form.submit} />
+                </>
+            }
         >
             <Notice
                 hue="orange"
                 text={archived && t("archive.notice")}
                 action={{ title: t("archive.restore"), onPress: () => form.submit(false) }}
             />
-            {refusal && <SameProductButton id={id} onDone={navigation.goBack} />}
             <ProductFields form={form} field={field} stockAt={!id && locationId} />
             {showsMore ? (
                 <MoreFields form={form} field={field} levels={levels} />

@@ -1,5 +1,6 @@
 import { latinNumerals } from "../../../Rules/numerals.js";
 import { headingWords, withPlainSigns } from "../headings.js";
+import { recognise } from "./headings.js";
 
 // What is particular to the item exports of other apps.
 
@@ -47,7 +48,9 @@ export const rateIn = heading => {
 
 /** Loyverse gives each shop four columns or more, so they mark its header in any language. */
 export const hasShopColumns = cells => {
-    const shops = cells.map(cell => bracketed(withPlainSigns(latinNumerals(String(cell))))).filter(Boolean);
+    const shops = cells
+        .map(cell => bracketed(withPlainSigns(latinNumerals(String(cell)))))
+        .filter(Boolean);
     return shops.length >= 4 && shops[0] === shops[3];
 };
 
@@ -76,5 +79,7 @@ export const loyverseFields = columns => {
     shops.forEach((shop, at) => {
         if (shop) fields[at] = [null, "price", "stock", "reorderLevel"][at - shops.indexOf(shop)];
     });
-    return fields;
+    // A known heading in another's place shows that a column has been deleted.
+    const isMoved = ({ heading, at }) => (recognise(heading)?.field ?? fields[at]) !== fields[at];
+    return columns.slice(2, 4).some(isMoved) ? null : fields;
 };

@@ -98,9 +98,19 @@ export const createReader = ({ columns, app }, { kind, business }) => {
         if (isNamed) parents.set(handle, {}).set("", {});
         const own = sharedOf(cells);
         if (isNamed) parents.set(handle, own).set("", own);
-        const given = Object.assign({}, parents.get(handle) ?? parents.get(""), own, codesOf(cells, note));
+        const given = Object.assign(
+            {},
+            parents.get(handle) ?? parents.get(""),
+            own,
+            codesOf(cells, note),
+        );
         insist(!PUNCTUATION.test(given.name ?? ""), "importNoName", {}, "name");
-        insist(given.sku || given.barcodes.length > 0 || !isTotal(isNamed ? given.name : cells.find(Boolean)), "importTotalRow");
+        insist(
+            given.sku ||
+                given.barcodes.length > 0 ||
+                !isTotal(isNamed ? given.name : cells.find(Boolean)),
+            "importTotalRow",
+        );
 
         const variants = all(cells, "variant").map(cell => oneLine(plain(cell)));
         const name = nameWith(
