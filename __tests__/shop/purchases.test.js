@@ -11,6 +11,7 @@ import {
     listOrders,
 } from "../../src/Api/purchasing/purchases.js";
 import { draftRestockOrder, getRestock } from "../../src/Api/purchasing/restock.js";
+import { submitCount } from "../../src/Api/stock/stock.js";
 import { addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();
@@ -44,12 +45,18 @@ test("no more of a delivery can go back than came in it", async () => {
 });
 
 test("a delivery is reversed only after its returns, and its payment stays as credit", async () => {
-    const { team, shop, goods, balance } = await openShop();
+    const { team, shop, rice, goods, balance } = await openShop();
     const { id } = await receiveGoods(shop, goods(10, { tenders: { cash: 120 } }));
     const back = await returnToSupplier(shop, goods(4, { deliveryId: id }));
     const undo = targetId => reverse(shop, { targetId, reason: "Mistyped" });
     await expect(undo(id)).rejects.toMatchObject({ code: "deliveryHasReturn" });
     await undo(back.id);
+    expect((await getDelivery(shop, id)).countedSince).toBe(false);
+    await submitCount(shop, {
+        locationId: here(shop),
+        lines: [{ productId: rice.id, counted: 0 }],
+    });
+    expect((await getDelivery(shop, id)).countedSince).toBe(true);
     await undo(id);
     await expect(returnToSupplier(shop, goods(1, { deliveryId: id }))).rejects.toMatchObject({
         code: "alreadyReversed",

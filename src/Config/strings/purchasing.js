@@ -101,8 +101,7 @@ export default {
             noSupplier: "Its goods leave your stock.",
             supplierReturn: "Its goods come back into your stock, and you owe for them again.",
         },
-        countedSince:
-            "A stock count since then may have corrected these goods already, so count them again afterwards.",
+        countedSince: "What has been counted since then stays as it was counted.",
         paymentStays:
             "The {{amount}} paid on the spot stays as your credit with {{name}}. If it was never paid, reverse that payment too.",
         cashStays:
