@@ -79,7 +79,7 @@ test("the shop keeps trading during an export, which shows the moment that it be
         });
     const linesOf = await download();
     expect(linesOf("sales")).toHaveLength(1);
-    expect(linesOf("stock")).toEqual([expect.stringMatching(/,-1$/)]);
+    expect(linesOf("stock")).toEqual([expect.stringMatching(/,-1,0,0$/)]);
     expect(linesOf("customers")).toEqual([expect.stringContaining("Before")]);
 });
 

@@ -38,7 +38,7 @@ test("the export holds every record on the free plan, and users' text stays text
     const customer = await addCustomer(shop, { name: "முருகன்", notes: 'a "b"\nc', opening: -900 });
     const twin = await addCustomer(shop, { name: "Twin", opening: 100 });
     const supplier = await addCustomer(shop, { kind: "supplier", name: "Mill" });
-    const lines = [{ productId: product.id, qty: 10_000 }];
+    const lines = [{ productId: product.id, qty: 10_000, expiry: "2040-01-31" }];
     const order = await saveOrder(shop, { supplierId: supplier.id, locationId, lines });
     await receiveGoods(shop, { locationId, supplierId: supplier.id, orderId: order.id, lines });
     const sale = await sellUnits(shop, product, 3, { customer });
@@ -64,7 +64,13 @@ test("the export holds every record on the free plan, and users' text stays text
         { Total: "3", Credit: "3", Reversed: "no" },
         { Total: "1", Cash: "1", Reversed: "yes" },
     ]);
-    expect(table(files, "stock")).toMatchObject([{ Location: "Main", Quantity: "7.5" }]);
+    expect(table(files, "stock")).toMatchObject([
+        { Location: "Main", Quantity: "7.5", "Unit cost": "0.5", Value: "3.75" },
+    ]);
+    expect(table(files, "batches")).toMatchObject([{ Expiry: "2040-01-31", Quantity: "7.5" }]);
+    expect(table(files, "cost-prices")).toMatchObject([{ Cost: "0.5" }]);
+    expect(table(files, "movements")[1]).toMatchObject({ "Cost of goods sold": "1.5" });
+    expect(strFromU8(files["restatements.csv"])).toMatch(/^\W*Date,.*,Value\r\n$/);
     expect(table(files, "movements").map(line => line.Quantity)).toEqual([
         "10",
         "-3",

@@ -46,7 +46,7 @@ const moreOf = (movement, outcome, holding) => {
     const { at: _5, documentId: _6, n: _7, ...given } = own;
     const { undone, beyond, neverEntered, restate } = outcome;
     return JSON.stringify({
-        given: isPlainSale ? undefined : given,
+        given: isPlainSale ? undefined : { ...given, revenue: given.revenue || undefined },
         outcome: { batches: outcome.batches, undone, beyond, neverEntered, restate },
         rest,
     });
