@@ -3,8 +3,8 @@ import { versionOf } from "../../src/Protocol/cursor.js";
 import { PROTOCOL } from "../../src/Protocol/version.js";
 import { hasPassed, newestMark, scopeKey } from "./marks.js";
 
-/** Without the characters that are easily misread. */
-export const readableCode = customAlphabet("23456789ABCDEFGHJKLMNPQRSTUVWXYZ");
+/** Without the characters that are easily misread, and without vowels, so that it spells no word. */
+export const readableCode = customAlphabet("23456789BCDFGHJKLMNPQRSTVWXZ");
 
 const letters = n =>
     (n > 26 ? letters(Math.floor((n - 1) / 26)) : "") + String.fromCharCode(65 + ((n - 1) % 26));
