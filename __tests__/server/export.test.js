@@ -27,10 +27,11 @@ const openShop = async () => {
                 total,
                 tenders: { cash: total },
             });
-            item.payload.lines = Array(lines).fill({ ...item.payload.lines[0], name, unitCost: 1 });
+            item.payload.lines = Array(lines).fill({ ...item.payload.lines[0], name });
             return item;
         });
-        await succeed(server, "POST", "/sync/push", { as, body: { items } });
+        const { results } = await succeed(server, "POST", "/sync/push", { as, body: { items } });
+        expect(results[0].status).toBe("accepted");
     };
     const addCustomers = (ids, name) =>
         vault.transaction(trx =>

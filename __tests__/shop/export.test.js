@@ -70,7 +70,7 @@ test("the export holds every record on the free plan, and users' text stays text
     expect(table(files, "batches")).toMatchObject([{ Expiry: "2040-01-31", Quantity: "7.5" }]);
     expect(table(files, "cost-prices")).toMatchObject([{ Cost: "0.5" }]);
     expect(table(files, "movements")[1]).toMatchObject({ "Cost of goods sold": "1.5" });
-    expect(strFromU8(files["restatements.csv"])).toMatch(/^\W*Date,.*,Value\r\n$/);
+    expect(strFromU8(files["restatements.csv"])).toMatch(/^"Date",.*,"Value"\r\n$/);
     expect(table(files, "movements").map(line => line.Quantity)).toEqual([
         "10",
         "-3",

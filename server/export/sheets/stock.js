@@ -38,6 +38,22 @@ export default (numbers, facts) => {
                 ...ofRecord({ Reason: field("reason") }),
             },
         },
+        "stock-changes": {
+            source: "documents",
+            kinds: ["adjust", "transfer", "convert"],
+            columns: {
+                Id: field("id"),
+                ...made,
+                Kind: field("kind"),
+                ...place,
+                Quantity: quantity("qty"),
+                To: nameAt("toLocationId"),
+                "Converted into": field("targetName"),
+                "Quantity made": quantity("targetQty"),
+                Reason: field("reason"),
+                Note: field("note"),
+            },
+        },
         counts: {
             source: "documents",
             kinds: ["count"],

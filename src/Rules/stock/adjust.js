@@ -22,7 +22,7 @@ const adjust = {
 export default {
     kind: "adjust",
     group: "stock",
-    sheet: "movements",
+    sheet: "stock-changes",
     operations: { adjust },
     movements: doc => [move(doc, 0, "adjust", doc, doc.qty)],
 };

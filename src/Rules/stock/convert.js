@@ -26,7 +26,7 @@ const convert = {
 export default {
     kind: "convert",
     group: "stock",
-    sheet: "movements",
+    sheet: "stock-changes",
     operations: { convert },
     movements(doc) {
         const { qty, targetId, targetQty, expiry } = doc;

@@ -21,7 +21,7 @@ const transfer = {
 export default {
     kind: "transfer",
     group: "stock",
-    sheet: "movements",
+    sheet: "stock-changes",
     operations: { transfer },
     movements: doc => [
         move(doc, 0, "transfer_out", doc, -doc.qty, { value: doc.value }),
