@@ -10,8 +10,11 @@ import { recordPayment, reverse, writeOff } from "../../src/Api/contacts/payment
 import { saveProduct } from "../../src/Api/products/products.js";
 import { convertStock } from "../../src/Api/stock/stock.js";
 import { setPlan } from "../../src/Api/business/team.js";
+import { saveBusiness } from "../../src/Api/business/business.js";
+import i18next from "../../src/Config/i18n.js";
+import { OPERATIONS } from "../../src/Rules/records/registry.js";
 import { formatFor } from "../../src/Config/format.js";
-import { DAY_MS } from "../../src/Rules/dates.js";
+import { addDays, DAY_MS } from "../../src/Rules/dates.js";
 import { describe as inWords } from "../../src/Screens/activity/describe.js";
 import { addContacts } from "../support/importing.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
@@ -129,5 +132,39 @@ test("a corrected expense leaves both of its amounts in the log", async () => {
     expect(await told(owner, { limit: 2 })).toMatchObject([
         { title: "Changed expense Rent", amount: "$4.00", details: ["Amount: $4.00 (was $9.00)"] },
         { title: "Added expense Rent", amount: "$9.00" },
+    ]);
+});
+
+test("an earlier-dated sale is listed on the day that it was entered", async () => {
+    let now = Date.now() + 60_000;
+    const { owner } = await site.open({ clock: () => now });
+    const rice = await addProduct(owner);
+    const [today, date] = [owner.today(), addDays(owner.today(), -5)];
+    await sellUnits(owner, rice, 1);
+    await sellUnits(owner, rice, 1, { date });
+    now += DAY_MS;
+    await sellUnits(owner, rice, 1);
+    const on = day => titles(owner, { group: "selling", from: day, to: day });
+    expect([await on(date), await on(today)]).toEqual([[], ["Sale A-0002", "Sale A-0001"]]);
+});
+
+test("every field that can be edited has its words", async () => {
+    const SAID_BY_TITLE = ["archived", "status", "kind", "number"];
+    const fields = Object.values(OPERATIONS).flatMap(({ schema }) =>
+        Object.keys(schema.entries?.patch?.entries ?? {}),
+    );
+    const isWorded = name =>
+        SAID_BY_TITLE.includes(name) || i18next.exists(`activity:fields.${name}`);
+    expect(fields.length).toBeGreaterThan(50);
+    expect(fields.filter(name => !isWorded(name))).toEqual([]);
+
+    const { owner } = await site.open({ clock: () => Date.now() + 60_000 });
+    await saveBusiness(owner, {
+        methods: [{ id: "m_pesa", name: "M-Pesa" }],
+        cashierLimits: { fixedPrices: true, mostDiscount: 5000 },
+    });
+    expect((await told(owner))[0].details).toEqual([
+        "Payment methods: M-Pesa (was none)",
+        "Limits on cashiers: no price changes, at most 5% off (was none)",
     ]);
 });

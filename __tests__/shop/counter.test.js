@@ -228,4 +228,10 @@ test("the owner's limits stop a cashier's till, and the member's PIN approves on
         "forbidden",
         "priceLimit",
     ]);
+
+    const { id: targetId } = await selling(owner, {});
+    const voiding = await owner.counter.approve("refund", OWN);
+    const voided = await voiding(() => reverse(owner, { targetId, reason: "Twice" }));
+    expect(voided).toMatchObject({ kind: "void", staffId: ada.id, approved: true });
+    expect(["refund", "recordMoney"].filter(right => owner.can(right))).toEqual([]);
 });

@@ -37,13 +37,17 @@ const holds = (role, permission, business) =>
 const staffHold = (permission, business) =>
     permission !== "useSettings" && holds("cashier", permission, business);
 
+/** A void is a reversal, and every reversal also needs the right to record money. */
+const isLent = (permission, lent) =>
+    permission === lent || (lent === "refund" && permission === "recordMoney");
+
 /**
  * A device that its member has `handedOver` has a cashier's rights, and never more than that
  * member's. While the member approves one action, it also has the permission that is `lent`.
  */
 export const can = ({ role, handedOver, lent }, permission, business) =>
     holds(role, permission, business) &&
-    (!handedOver || permission === lent || staffHold(permission, business));
+    (!handedOver || isLent(permission, lent) || staffHold(permission, business));
 
 export const reaches = (member, locationId) =>
     member.role === "owner" || member.locationIds.includes(locationId);

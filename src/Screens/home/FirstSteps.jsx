@@ -28,16 +28,6 @@ const FirstSteps = () => {
         return <Notice title={t("noProducts")} text={!done.product && t("askManager")} />;
     return (
         <Card title={t(done.product ? "title" : "noProducts")}>
-            {IMPORTS.filter(({ key }) => !done[key]).map(({ key, to }) => (
-                <Button
-                    key={key}
-                    small
-                    kind="tint"
-                    icon="file-import-outline"
-                    title={t(`${key}.import`)}
-                    onPress={() => navigate(...to)}
-                />
-            ))}
             {STEPS.map(({ key, icon, to, needsProduct }) => {
                 const title = t(`${key}.title`);
                 if (done[key])
@@ -62,6 +52,16 @@ const FirstSteps = () => {
                     />
                 );
             })}
+            {IMPORTS.filter(({ key }) => !done[key]).map(({ key, to }) => (
+                <Button
+                    key={key}
+                    small
+                    kind="tint"
+                    icon="file-import-outline"
+                    title={t(`${key}.import`)}
+                    onPress={() => navigate(...to)}
+                />
+            ))}
         </Card>
     );
 };

@@ -9,8 +9,12 @@ export default {
             icon: "cash-register",
             hue,
             title: t("closedTill", { number: doc.number }),
-            amount: doc.counted,
-            details: [text, ...doc.payOuts.map(paidOut), doc.note],
+            details: [
+                t("tillCounted", { amount: format.money(doc.counted) }),
+                text,
+                ...doc.payOuts.map(paidOut),
+                doc.note,
+            ],
             flags: closeFlags(doc),
             opens: ["TillClose", doc.id],
         };
