@@ -1,4 +1,5 @@
 import { saveBusiness } from "../../src/Api/business/business.js";
+import { saveStaff } from "../../src/Api/counter/staff.js";
 import { getDailySummary } from "../../src/Api/reports/reports.js";
 import { addDays } from "../../src/Rules/dates.js";
 import { button, fill, goTo, look, see, setUpApp, tap } from "../support/browser.js";
@@ -161,4 +162,34 @@ test("a bill prints as text on a roll of its own length, as an invoice, and goes
     await look(page, "fresh receipt");
     await printOut(page, "cancelled");
     expect((await printOut(page, "short")).text).not.toContain("COPY");
+});
+
+test("staff void and return a sale that they have just made, with the member's PIN", async () => {
+    const { shop } = await seedTill(app);
+    await saveStaff(shop, { name: "Ada", pin: "1111" });
+    const page = await app.signIn(shop);
+    const tapEach = async (...names) => {
+        for (const name of names) await tap(page, name);
+    };
+    const sellRice = async () => {
+        await ringUp(page, "Rice");
+        await tap(page, /^Charge/);
+        await confirmSale(page);
+    };
+    await tapEach("Lock", ..."9090");
+    await see(page, "Type it again");
+    await tapEach(..."9090", "Ada", ..."1111", "Sell");
+
+    await sellRice();
+    expect(await wordsOn(page)).toContain("Served by Ada");
+    await tap(page, "Void sale");
+    await fill(page, "Reason", "Rung up twice");
+    await tap(dialog(page), "Void sale");
+    await tapEach(..."9090");
+    await see(page, "VOID");
+
+    await tap(page, "New sale");
+    await sellRice();
+    await tapEach("Return goods", "Return everything", "Next", "Confirm return", ..."9090");
+    await see(page, "Paid back (Cash)");
 });

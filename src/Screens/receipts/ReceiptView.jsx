@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useRef } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Page } from "../../Components";
 import { shareImage } from "../../Device/share";
@@ -14,6 +14,18 @@ import WhatsAppButton from "../paper/WhatsAppButton";
 import HandOver, { movesCash } from "./HandOver";
 import SaleActions from "./SaleActions";
 import SaleNotices from "./SaleNotices";
+
+const AFTERWARDS_MS = 100;
+
+/** The cashier is waiting for the change and the slip, so what is seldom used is drawn after them. */
+const Afterwards = ({ children }) => {
+    const [shown, setShown] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setShown(true), AFTERWARDS_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return shown && children;
+};
 
 const ReceiptView = ({ doc, fresh }) => {
     const { t } = useTranslation("selling");
@@ -65,8 +77,14 @@ const ReceiptView = ({ doc, fresh }) => {
             {fresh && !doc.reversed ? <HandOver doc={doc} /> : <SaleNotices doc={doc} />}
             {!fresh && actions}
             <Slip ref={slip} content={content} />
-            <PaperSize />
-            {fresh && actions}
+            {fresh ? (
+                <Afterwards>
+                    <PaperSize />
+                    {actions}
+                </Afterwards>
+            ) : (
+                <PaperSize />
+            )}
         </Page>
     );
 };
