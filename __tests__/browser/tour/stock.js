@@ -1,4 +1,4 @@
-import { stop } from "../stops.js";
+import { choice, stop } from "../stops.js";
 import { EVERYONE, MANAGERS, OFFICE } from "../../support/items.js";
 
 const MOVES = ["Receive", "Adjust", "Transfer", "Convert"];
@@ -21,6 +21,17 @@ export default [
                 "Delivery",
                 stop(MANAGERS, "Send goods back", "SupplierReturn"),
             ),
+        ),
+    ),
+    stop(
+        OFFICE,
+        "Reports",
+        "Reports",
+        choice(
+            "radio",
+            "Top products",
+            "Reports",
+            stop(OFFICE, "See what was sold", "UncostedSales"),
         ),
     ),
 ];
