@@ -133,7 +133,7 @@ T2,Tip,Regular,,variable,,,,,,,N,N`,
         "Zoho",
         `Item ID,Item Name,HSN/SAC,Rate,Intra State Tax Rate,Purchase Tax Percentage,Status,Usage unit,Purchase Rate,Opening Stock,Opening Stock Value,Stock On Hand,Item Type
 1000000000000001,Flour,1101,USD 12.505,5.000000,9,Active,bag,USD 9.00,40,360,2.5000,Inventory
-1000000000000002,Milling,,USD 1.00,,,Inactive,,,,,,Sales`,
+1000000000000002,Milling,,USD 1.00,,,Inactive,,USD -1.00,,,,Sales`,
         [
             {
                 name: "Flour",
@@ -145,7 +145,13 @@ T2,Tip,Regular,,variable,,,,,,,N,N`,
                 stock: "2.5",
                 notes: "importPriceRounded",
             },
-            { name: "Milling", price: 100, archived: true, tracksStock: false },
+            {
+                name: "Milling",
+                price: 100,
+                archived: true,
+                tracksStock: false,
+                notes: "importCostBelowZero",
+            },
         ],
     ],
     [

@@ -79,6 +79,7 @@ const messages = {
     importNameCut: "The name is cut to {{limit}} letters.",
     importPriceRounded: "The price {{value}} is rounded.",
     importStockBelowZero: "Stock below zero is taken as none.",
+    importCostBelowZero: "A cost below zero is left out.",
     importStockUntracked: "It tracks no stock, so its quantity is left out.",
     importStillTracked: "It holds stock, so it goes on tracking it.",
     importHasMoved: "Its stock and cost stay as they are, since it already has stock records.",

@@ -62,6 +62,7 @@ export default {
         importNameCut: "Long names, cut short: {{rows}}",
         importPriceRounded: "Prices rounded: {{rows}}",
         importStockBelowZero: "Stock below zero, taken as none: {{rows}}",
+        importCostBelowZero: "Costs below zero, left out: {{rows}}",
         importStockUntracked: "Stock of untracked products, left out: {{rows}}",
         importStillTracked: "Still tracked, since stock is held: {{rows}}",
         importHasMoved: "Stock and cost kept as they are: {{rows}}",

@@ -42,6 +42,12 @@ export const createFigureReader = (reader, app) => {
         );
     };
 
+    const cost = (cells, note) => {
+        if (!isGiven(cells, column("cost"))) return undefined;
+        const amount = reader.amount(cells, column("cost"), quietly);
+        return amount < 0 ? note("importCostBelowZero") : amount;
+    };
+
     const levelPrices = (cells, among, note) => {
         const given = among.filter(one => one.levelId && isGiven(cells, one));
         if (given.length === 0) return undefined;
@@ -79,9 +85,7 @@ export const createFigureReader = (reader, app) => {
                 note,
             ),
             prices: levelPrices(cells, columnsOf("price"), note),
-            cost: isGiven(cells, column("cost"))
-                ? reader.amount(cells, column("cost"), quietly)
-                : undefined,
+            cost: cost(cells, note),
             reorderLevel: quantity(
                 cells,
                 reorderColumns.find(one => isGiven(cells, one)),

@@ -19,7 +19,9 @@ import { createFigureReader } from "./figures.js";
 import { withSecondUnit } from "./packs.js";
 import { barcodesIn, categoryIn, codeIn, cut, flagIn, taxRateIn, ungrouped } from "./values.js";
 
-const SCHEMA = v.partial(v.looseObject({ ...productFields, packs: v.any(), barcodes: v.any() }));
+const SCHEMA = v.partial(
+    v.looseObject({ ...productFields, cost: f.amount, packs: v.any(), barcodes: v.any() }),
+);
 const LONGEST_UNIT = 20;
 const PUNCTUATION = /^[ -/:-@[-`{-~]*$/;
 const NO_VARIANT = /^(default title|regular)$/i;
