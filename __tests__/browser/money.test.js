@@ -79,6 +79,11 @@ test("an accountant records drawings, and a customer's payment at a second locat
     await expectAccessible(page);
     await tap(page, "Save payment");
     await card(page, /^Drawings.*By Accountant.*\$25\.00 Money out/).waitFor();
+    await tap(page, "Search");
+    await page.getByRole("searchbox").fill("float");
+    await see(page, "Nothing found");
+    await page.getByRole("searchbox").fill("draw");
+    await card(page, /^Drawings/).waitFor();
     await look(page, "payments");
 
     await tap(page, "Choose location");
