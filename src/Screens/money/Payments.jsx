@@ -8,7 +8,7 @@ const Payments = ({ filter }) => {
     const { t } = useTranslation("money");
     const format = useFormat();
     const query = usePagedQuery(listPayments, filter);
-    const { data: totals } = useShopQuery(getPaymentTotals, filter);
+    const { data: totals } = useShopQuery(!filter.query && getPaymentTotals, filter);
     const figures = totals && [
         { label: t("payments.in"), value: format.money(totals.paidIn) },
         { label: t("payments.out"), value: format.money(totals.paidOut) },
