@@ -149,7 +149,7 @@ export const plainCosts = docs => {
             }),
         )
         .sort((a, b) => a.at - b.at || (a.doc.id < b.doc.id ? -1 : Number(a.doc.id > b.doc.id)));
-    for (const { doc, line, n } of events) {
+    for (const { doc, line, n } of events.filter(event => event.line.productId)) {
         LINES[doc.kind](doc, at(doc.locationId, line.productId), line, n);
     }
     return log;
