@@ -121,7 +121,7 @@ test("a manager is not shown the effects of another location's records", async (
     expect((await listActivity(manager)).items.map(doc => doc.kind)).not.toContain("sale");
 });
 
-test("a corrected expense leaves both of its amounts in the log", async () => {
+test("a corrected expense, cost price or opening balance leaves both of its amounts in the log", async () => {
     const { owner } = await site.open({ clock: () => Date.now() + 60_000 });
     const { id } = await saveExpense(owner, {
         locationId: here(owner),
@@ -132,6 +132,18 @@ test("a corrected expense leaves both of its amounts in the log", async () => {
     expect(await told(owner, { limit: 2 })).toMatchObject([
         { title: "Changed expense Rent", amount: "$4.00", details: ["Amount: $4.00 (was $9.00)"] },
         { title: "Added expense Rent", amount: "$9.00" },
+    ]);
+
+    await saveProduct(owner, { id: (await addProduct(owner)).id, cost: 70 });
+    await saveContact(owner, {
+        id: (await addCustomer(owner, { opening: 5000 })).id,
+        opening: 500,
+    });
+    expect((await told(owner)).flatMap(line => line.details)).toEqual(
+        expect.arrayContaining(["Rice: $0.70", "The last cost price was $0.50", "Owes you $5.00"]),
+    );
+    expect((await told(owner)).find(line => line.title.startsWith("Reversed")).details).toEqual([
+        "Owes you $50.00",
     ]);
 });
 

@@ -1,3 +1,5 @@
+import { strFromU8, unzipSync } from "fflate";
+import Papa from "papaparse";
 import { changeMember } from "../../src/Api/business/team.js";
 import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import * as closing from "../../src/Api/counter/closing.js";
@@ -128,8 +130,8 @@ test("cash stays in a till's close when its cashier is moved, and no longer hold
     expect([(await close(cashier)).expected, (await close(cashier)).expected]).toEqual([707, 0]);
 });
 
-test("staff count first, and a close shows them none of the owner's spending", async () => {
-    const { owner, rice, locationId } = await openShop();
+test("staff count first, close in their own name, and see none of the owner's spending", async () => {
+    const { team, owner, rice, locationId } = await openShop();
     const { id: staffId } = await saveStaff(owner, { name: "Ada", pin: "1234" });
     await saveExpense(owner, { locationId, category: "Rent", amount: 900, method: "transfer" });
     await saveExpense(owner, { locationId, category: "Wages", amount: 30 });
@@ -151,4 +153,13 @@ test("staff count first, and a close shows them none of the owner's spending", a
         ],
     });
     await expect(closing.listCloses(owner)).rejects.toMatchObject({ code: "forbidden" });
+
+    await team.syncAll();
+    const exporting = { method: "post", url: "/export", data: {}, responseType: "arraybuffer" };
+    const files = unzipSync(await owner.request(exporting));
+    const table = name =>
+        Papa.parse(strFromU8(files[`${name}.csv`]), { header: true, skipEmptyLines: true }).data;
+    expect(table("closes")).toMatchObject([{ By: "Ada", Expected: "0.7" }]);
+    expect(table("team")).toMatchObject([{ Role: "owner", Locations: "all" }]);
+    expect(table("staff")).toEqual([{ Id: staffId, Name: "Ada", Archived: "no" }]);
 });

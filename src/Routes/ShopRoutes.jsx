@@ -22,7 +22,6 @@ const guarded = ({ children, navigation }) => (
 
 const ShopStack = () => {
     const shop = useShop();
-    useStockAlerts();
     return (
         <Stack.Navigator
             initialRouteName="Home"
@@ -42,6 +41,7 @@ const MenuWhenOpen = props => (useDrawerStatus() === "open" ? <Menu {...props} /
 const ShopRoutes = () => {
     const { t } = useTranslation();
     const { counter } = useShop();
+    useStockAlerts();
     return (
         <Drawer.Navigator
             drawerContent={props => !counter.isLocked && <MenuWhenOpen {...props} />}

@@ -1,6 +1,7 @@
 import { byPerson } from "../../Database/counter/people.js";
 import { MADE_AT } from "../../Database/counter/tillPeriod.js";
 import { bodyOf } from "../../Database/rows.js";
+import { ONE, scale } from "../../Rules/arithmetic.js";
 import { addDays, DAY_MS, endOfDay } from "../../Rules/dates.js";
 import { FREE_LIMITS, isPro } from "../../Rules/business/plans.js";
 import { DOCUMENTS } from "../../Rules/records/registry.js";
@@ -12,6 +13,19 @@ const kindsIn = group => Object.keys(DOCUMENTS).filter(kind => DOCUMENTS[kind].g
 export const ACTIVITY_GROUPS = Object.fromEntries(
     ["selling", "money", "stock", "changes"].map(group => [group, kindsIn(group)]),
 );
+
+const PRICE_BEFORE =
+    "SELECT body FROM costPrices WHERE productId = ? AND at < ? ORDER BY at DESC LIMIT 1";
+
+/** A cost price's document has only the new figure. One that was typed gets the `costBefore` it too. */
+const withCostBefore = async (db, doc) => {
+    const [line, another] = doc.kind === "costPrice" ? doc.lines : [];
+    if (!line || another || line.first || line.stopsTracking) return doc;
+    const stored = await db.get(PRICE_BEFORE, [line.productId, doc.at]);
+    if (!stored) return doc;
+    const { value, per } = bodyOf(stored);
+    return { ...doc, costBefore: scale(value, ONE, per) };
+};
 
 /**
  * A page of what was done between `from` and `to`, latest first, whatever date it was given. `group`
@@ -26,7 +40,7 @@ export const listActivity = async (shop, options = {}) => {
     const until = to ? endOfDay(to, timeZone) : Number.MAX_SAFE_INTEGER;
     const kinds = ACTIVITY_GROUPS[group] ?? [];
     const person = byPerson(personId);
-    return pagedSql(
+    const page = await pagedSql(
         shop.db,
         options,
         // Left out are what an upgrade wrote, and the payment that books a close's difference.
@@ -38,4 +52,8 @@ export const listActivity = async (shop, options = {}) => {
         [since, until, ...kinds, ...person.params],
         stored => ({ ...bodyOf(stored), unsynced: stored.outboxSeq !== null }),
     );
+    return {
+        ...page,
+        items: await Promise.all(page.items.map(doc => withCostBefore(shop.db, doc))),
+    };
 };

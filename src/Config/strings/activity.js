@@ -71,6 +71,7 @@ export default {
     },
     setTo: "{{field}}: {{value}}",
     changedFrom: "{{field}}: {{value}} (was {{was}})",
+    costBefore: "The last cost price was {{cost}}",
     none: "none",
     packOf: "{{name}} of {{size}} at {{price}}",
     limits: {

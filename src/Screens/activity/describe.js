@@ -15,7 +15,8 @@ const undoing = (doc, words) => {
         icon: "cancel",
         hue: "red",
         title: words.t(doc.kind, { number: doc.number, what: undone.title }),
-        details: [doc.reason],
+        // A correction has no reason, and shows what it replaced.
+        details: doc.reason ? [doc.reason] : undone.details,
         flags: [doc.mistake && doc.target.kind === "payment" && words.t("mistake")],
     };
 };
@@ -45,10 +46,12 @@ export const describe = (doc, { shop, format }) => {
         locationName: id => shop.allLocations.find(location => location.id === id)?.name,
     };
     const { amount, details = [], flags = [], ...rest } = DESCRIBERS[doc.kind](doc, words);
+    const costBefore =
+        doc.costBefore > 0 && words.t("costBefore", { cost: format.money(doc.costBefore) });
     return {
         ...rest,
         amount: amount === undefined ? undefined : format.money(amount),
-        details: details.filter(Boolean),
+        details: [...details, costBefore].filter(Boolean),
         flags: flags.filter(Boolean),
     };
 };
