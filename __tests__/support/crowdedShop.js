@@ -4,6 +4,8 @@ import { saveExpense } from "../../src/Api/money/expenses.js";
 import { saveOrder } from "../../src/Api/purchasing/orders.js";
 import { recordPayment } from "../../src/Api/contacts/payments.js";
 import { saveCategory } from "../../src/Api/products/products.js";
+import { closeTill } from "../../src/Api/counter/closing.js";
+import { sell } from "../../src/Api/selling/selling.js";
 import { transferStock } from "../../src/Api/stock/stock.js";
 import { addDays } from "../../src/Rules/dates.js";
 import { addCustomer, addProduct, here, sellUnits } from "./shop.js";
@@ -67,5 +69,12 @@ export const crowd = async shop => {
         amount: 456_789_012_300,
         note: "Apapa terminal, three containers held over the long weekend",
     });
+    const amount = 98_765_432_100;
+    await sell(shop, {
+        locationId,
+        lines: [{ name: "Sundries", amount }],
+        tenders: { cash: 2 * amount },
+    });
+    await closeTill(shop, { locationId, counted: 123_456_789_000 });
     return { generator, customer };
 };
