@@ -5,7 +5,6 @@ import { sizeOf } from "../../Rules/products/packs.js";
 /** A scanner leaves less than this between two keys. */
 export const KEY_GAP_MS = 150;
 const SEARCH_REST_MS = 200;
-const DOUBLE_TAP_MS = 350;
 /** No person types this many keys at a scanner's pace. */
 const SHORTEST_BURST = 6;
 
@@ -28,7 +27,6 @@ export const createTill = (shop, cart, tell) => {
     const view = createStore(() => FRESH);
     const { getState: get, setState: set } = view;
     const typing = { at: 0, burstFrom: 0, timer: null };
-    let lastTap = null;
 
     const ringUp = (product, pack, count) => {
         const wanted = { pack, qty: count * sizeOf({ pack }) };
@@ -88,12 +86,8 @@ export const createTill = (shop, cart, tell) => {
         tap(product, pack) {
             const { text } = get();
             if (text) emptyBox();
-            lastTap = { productId: product.id, at: Date.now() };
             return ringUp(product, pack, withCount(text).count).catch(tell.failed);
         },
-
-        wasJustTapped: ({ productId }) =>
-            lastTap?.productId === productId && Date.now() - lastTap.at < DOUBLE_TAP_MS,
 
         /** What may be the start of a code is searched only after a rest, as Enter often comes first. */
         type(text) {

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { IconButton, Row, showFailure, Text, Touchable } from "../../../Components";
@@ -6,6 +7,7 @@ import { useFormat } from "../../../Hooks";
 import { ONE } from "../../../Rules/arithmetic";
 import { countOf } from "../../../Rules/selling/cart";
 import { useTill } from "../useTill";
+import { isSecondTouch } from "./doubleTap";
 import { lineTitle } from "./lineTitle";
 
 /** One fewer, the quantity, and one more. With no `line` yet there is only the plus, for `onFirst`. */
@@ -13,9 +15,15 @@ const Stepper = ({ line, onFirst }) => {
     const { t } = useTranslation("selling");
     const format = useFormat();
     const till = useTill();
+    const isSecond = useRef(false);
     const step = count => () => till.cart.step(line.key, count).catch(showFailure);
     // These buttons appear over the product, so a quick second tap on it still means one more.
-    const unlessJustShown = press => () => (till.wasJustTapped(line) ? step(1) : press)();
+    const unlessJustShown = press => ({
+        onPressIn: event => {
+            isSecond.current = isSecondTouch(event);
+        },
+        onPress: () => (isSecond.current ? step(1) : press)(),
+    });
     const name = line && lineTitle(line);
     const qty = line && format.quantity(countOf(line));
     return (
@@ -28,11 +36,11 @@ const Stepper = ({ line, onFirst }) => {
                         icon={countOf(line) > ONE ? "minus" : "trash-can-outline"}
                         label={t("line.fewer", { name })}
                         repeats={countOf(line) > ONE}
-                        onPress={unlessJustShown(step(-1))}
+                        {...unlessJustShown(step(-1))}
                     />
                     <Touchable
                         label={t("line.quantityOf", { name, qty })}
-                        onPress={unlessJustShown(() => till.edit(line.key))}
+                        {...unlessJustShown(() => till.edit(line.key))}
                         style={styles.box}
                     >
                         <Text variant="name">{qty}</Text>

@@ -9,6 +9,7 @@ import { useFormat, useShop } from "../../../Hooks";
 import { countOf } from "../../../Rules/selling/cart";
 import { levelOf, priceOf } from "../../../Rules/selling/prices";
 import { linesOfProduct, lineToAddTo, quantityTaken } from "../../../stores/selling/cartState";
+import { noteTouch } from "../cart/doubleTap";
 import Stepper from "../cart/Stepper";
 import { useCartState, useTill } from "../useTill";
 
@@ -41,6 +42,7 @@ const Face = ({ product, pack, typedPrice, isTile }) => {
     return (
         <Touchable
             repeats
+            onPressIn={noteTouch}
             accessibilityHint={t("addHint")}
             onPress={() => till.tap(product, pack)}
             style={[styles.face, isTile && !pack && styles.tileFace]}
