@@ -1,7 +1,6 @@
 import { reaches } from "../../Rules/business/roles.js";
 import { fellLow } from "../../Rules/stock/stock.js";
 import { list } from "../connection.js";
-import { bodyOf } from "../rows.js";
 
 /** Compares each level before and after the whole change, so an alert fires once per crossing. */
 export const lowStockAlerts = async ({ tx, stock, meta }) => {
@@ -18,7 +17,7 @@ export const lowStockAlerts = async ({ tx, stock, meta }) => {
     );
     return low.flatMap(({ n, body }) => {
         const { stored, holding, locationId } = fallen[n];
-        const product = bodyOf({ body });
+        const product = JSON.parse(body);
         const crossed =
             product.tracksStock && fellLow(stored.qty, holding.level, product.reorderLevel);
         return crossed ? [{ type: "lowStock", product, locationId, qty: holding.level }] : [];
