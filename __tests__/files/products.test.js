@@ -242,7 +242,7 @@ describe("a row and the shop's products", () => {
             qty: 0,
             hasMoved: true,
         },
-        { id: "o", name: "Oil", sku: "A-S0001", price: 100, cost: 0 },
+        { id: "o", name: "Oil", sku: "B7KQ-S0001", barcode: "96385074", price: 100, cost: 0 },
     ];
     const rowOf = cells => {
         const text = `Name,SKU,Barcode,Price,Cost,Stock\n${cells}`;
@@ -258,6 +258,7 @@ describe("a row and the shop's products", () => {
         ["Rice,,0012345678905,2,,", "r", { price: 200 }],
         ["Rice,77,012345678905,,,", "r", { sku: "77" }],
         ["Oil,,,,0.9,7", "o", { cost: 90, stock: "7" }],
+        ["Palm oil,O2,96385074,,,", "o", { name: "Palm oil", sku: "O2" }],
         ["Oil,O2,,,,", undefined, { name: "Oil", sku: "O2" }],
         [
             "Tea,T1,012345678905,,,",

@@ -3,7 +3,7 @@ import { nameKey } from "../../../Rules/search.js";
 import { inRuns } from "../../reading/table.js";
 
 // What Api/products makes of a blank SKU.
-const GENERATED_SKU = /^[A-Z]+-S\d{4,}$/;
+const GENERATED_SKU = /^[A-Z\d]+-S\d{4,}$/;
 // Past this many, a list of namesakes would be slow to search.
 const MOST_NAMESAKES = 200;
 
