@@ -144,7 +144,7 @@ export const simulate = async (seed, { plant } = {}) => {
             try {
                 await happen(phone, step, chance);
             } catch (error) {
-                if (!isExpected(error)) throw error;
+                assert.ok(isExpected(error), `event ${step}, ${name}, threw ${error.stack}`);
             }
             await phone.reviveIfKilled();
             // An event reaches no file but this phone's and the owner's.
