@@ -5,12 +5,16 @@ import { permit } from "./parts.js";
 import { OPERATIONS } from "./registry.js";
 import { checkOpen, heardAt } from "./time.js";
 
-const inTime = (world, { heard }, payload) => {
-    if (!world.isServer || Math.max(payload.at, payload.enteredAt ?? 0) <= world.now)
-        return payload;
-    const timed = heardAt(payload, world.hear(), world.business.timeZone);
-    return heard?.(timed) ?? timed;
+/** An action's payload as it counts once the server has heard of it at `at`. */
+export const asHeard = (op, payload, at, timeZone) => {
+    const timed = heardAt(payload, at, timeZone);
+    return OPERATIONS[op].heard?.(timed) ?? timed;
 };
+
+const inTime = (world, op, payload) =>
+    world.isServer && Math.max(payload.at, payload.enteredAt ?? 0) > world.now
+        ? asHeard(op, payload, world.hear(), world.business.timeZone)
+        : payload;
 
 /** Every day whose figures a document changes. Goods that are reversed leave their own day. */
 const datesOf = doc =>
@@ -30,7 +34,7 @@ const datesOf = doc =>
 export const runOperation = async (world, { id, op, payload }) => {
     insist(typeof op === "string" && Object.hasOwn(OPERATIONS, op), "unknownOperation");
     const { schema, idOf, needs, run } = OPERATIONS[op];
-    const checked = inTime(world, OPERATIONS[op], f.parse(schema, payload));
+    const checked = inTime(world, op, f.parse(schema, payload));
     // Only the action that a derived id belongs to may take it.
     insist(id === (idOf?.(checked) ?? f.parse(f.id, id)), "invalid", { path: "id" });
     permit(world, typeof needs === "function" ? needs(checked) : needs);

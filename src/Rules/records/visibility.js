@@ -20,7 +20,7 @@ const effectsOnly = (doc, member) => {
     if (isEmpty && !DOCUMENTS[doc.kind].concerns?.(member, doc)) return null;
     const { id, kind, at, date, reverses } = doc;
     const links = can(member, "refund") && !reverses ? effects.linksOf(doc) : [];
-    const known = { id, kind, at, date, reverses };
+    const known = { id, kind, at, date, reverses, ...DOCUMENTS[kind].tells?.(doc) };
     return { ...known, ...(links.length > 0 && { links }), partial: true, entries, ...stock };
 };
 
