@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import Papa from "papaparse";
+import { saveBusiness } from "../../src/Api/business/business.js";
 import { saveContact } from "../../src/Api/contacts/contacts.js";
 import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import { getPaymentTotals, listPayments } from "../../src/Api/money/cashBook.js";
@@ -9,6 +10,7 @@ import { receiveGoods, returnToSupplier } from "../../src/Api/purchasing/deliver
 import { registerCsv } from "../../src/Api/reports/registers.js";
 import { getProfitAndLoss, getTaxReport } from "../../src/Api/reports/reports.js";
 import { totalsIn } from "../../src/Api/reports/totals.js";
+import { savePriceLevel } from "../../src/Api/selling/priceLevels.js";
 import { returnGoods } from "../../src/Api/selling/selling.js";
 import { formatFor } from "../../src/Config/format.js";
 import i18next from "../../src/Config/i18n.js";
@@ -16,6 +18,7 @@ import { addToDays } from "../../src/Database/money/days.js";
 import { sum } from "../../src/Rules/arithmetic.js";
 import { addDays } from "../../src/Rules/dates.js";
 import { offeredMethods } from "../../src/Rules/money/methods.js";
+import { mergeRows } from "../../src/Rules/records/edits.js";
 import { registerColumns } from "../../src/Screens/reports/registerColumns.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
@@ -99,6 +102,36 @@ test("methods are named once each, and an archived name comes back with its id",
     expect(offeredMethods(owner.business)).toEqual(["cash"]);
     await nameMethod(owner, { name: "M-PESA" });
     expect(offeredMethods(owner.business)).toEqual(["cash", id]);
+});
+
+test("two offline phones each name a method and a price level, and all of them stay", async () => {
+    const team = await site.open();
+    const phones = [team.owner, await team.addDevice(team.owner.account)];
+    for (const [n, shop] of phones.entries()) {
+        await nameMethod(shop, { name: `Name ${n}` });
+        await savePriceLevel(shop, { name: `Name ${n}` });
+    }
+    const apart = phones.map(shop => shop.business);
+    await team.syncAll([...phones].reverse());
+    const givenBack = [mergeRows(...apart), mergeRows(...apart.reverse())];
+    for (const { methods, priceLevels } of [...phones.map(shop => shop.business), ...givenBack]) {
+        for (const options of [methods, priceLevels])
+            expect(options.map(one => one.name).sort()).toEqual(["Name 0", "Name 1"]);
+    }
+});
+
+test("the sales register shows GST in halves or whole, less returns", async () => {
+    const { owner } = await site.open({ business: { country: "IN", taxRate: 18_000 } });
+    await saveBusiness(owner, { taxNumber: "33B" });
+    const soap = await addProduct(owner, { price: 4550 });
+    const { id: saleId } = await sellUnits(owner, soap, 2, { tenders: { cash: 20_000 } });
+    await returnGoods(owner, { saleId, locationId: here(owner), lines: [{ line: 0, qty: 1000 }] });
+    await sellUnits(owner, soap, 1, { customer: await addCustomer(owner, { taxNumber: "29A" }) });
+    expect(await register(owner, "sales")).toMatchObject([
+        { CGST: 8.19, SGST: 8.19, IGST: 0, Tax: 16.38 },
+        { CGST: -4.09, SGST: -4.09, IGST: 0, Tax: -8.18 },
+        { CGST: 0, SGST: 0, IGST: 8.19, Tax: 8.19 },
+    ]);
 });
 
 test("the registers list every record, and add up to the tax report and the payments", async () => {

@@ -1,39 +1,18 @@
-import * as v from "valibot";
-import * as f from "../../Rules/fields.js";
 import { newId } from "../../Rules/ids.js";
-import { insist } from "../../Rules/Refusal.js";
-import { fold } from "../../Rules/search.js";
-import { saveBusiness } from "../business/business.js";
+import { nameKey } from "../../Rules/search.js";
+import { changeBusiness, withChanged, withNamed } from "../business/namedOptions.js";
 
-const typedLevel = v.object({ id: v.optional(f.id), name: f.requiredText(40) });
-
-const putLevel = async (shop, level) => {
-    const { priceLevels: all = [] } = shop.business;
-    const priceLevels = all.some(({ id }) => id === level.id)
-        ? all.map(one => (one.id === level.id ? level : one))
-        : [...all, level];
-    await saveBusiness(shop, { priceLevels });
-    return level;
+/** Adds a level or, given its `id`, renames it. Resolves to the level. */
+export const savePriceLevel = async (shop, level) => {
+    const naming = { freshId: newId(shop.now()), taken: "priceLevelTaken" };
+    const saved = await changeBusiness(shop, ({ priceLevels }) => ({
+        priceLevels: withNamed(priceLevels, level, naming),
+    }));
+    return saved.priceLevels.find(({ name }) => nameKey(name) === nameKey(level.name));
 };
 
-/** Adds a level or, given its `id`, renames it. A removed one's name brings it back with its prices. */
-export const savePriceLevel = async (shop, input) => {
-    const { id, name } = f.parse(typedLevel, input);
-    const twins = (shop.business.priceLevels ?? []).filter(
-        one => one.id !== id && fold(one.name) === fold(name),
-    );
-    insist(
-        twins.every(twin => twin.archived),
-        "priceLevelTaken",
-        { name },
-        "name",
-    );
-    return putLevel(shop, { id: id ?? twins[0]?.id ?? newId(shop.now()), name });
-};
-
-/** Its customers buy at ordinary prices from now on. */
-export const removePriceLevel = async (shop, id) => {
-    const level = shop.business.priceLevels?.find(one => one.id === id);
-    insist(level, "notFound");
-    return putLevel(shop, { ...level, archived: true });
-};
+/** Its customers buy at ordinary prices from now on. Its prices wait for the name to come back. */
+export const removePriceLevel = (shop, id) =>
+    changeBusiness(shop, ({ priceLevels }) => ({
+        priceLevels: withChanged(priceLevels, id, { archived: true }),
+    }));

@@ -6,9 +6,11 @@ import { LIMITS } from "../limits.js";
 import { saving } from "../records/saving.js";
 import { insist } from "../Refusal.js";
 
+export const optionName = f.requiredText(40);
+
 /** Records refer to these by id, so one that is no longer wanted is archived. */
 const named = id =>
-    f.list(v.strictObject({ id, name: f.requiredText(40), archived: f.flag }), LIMITS.namedOptions);
+    f.list(v.strictObject({ id, name: optionName, archived: f.flag }), LIMITS.namedOptions);
 
 export const businessFields = {
     name: f.name,

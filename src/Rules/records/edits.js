@@ -21,6 +21,17 @@ const replaceStandIn = (standIn, row) => {
     return { ...row, ...edited, stamps, updatedAt: Math.max(row.updatedAt, standIn.updatedAt) };
 };
 
+/** Records refer to these lists' entries by id, so an entry outlives a later list that lacks it. */
+const NAMED_LISTS = ["methods", "priceLevels"];
+
+const withEntriesOf = (lists, row) => {
+    for (const field of NAMED_LISTS) {
+        const lost = lists[field]?.filter(({ id }) => !row[field]?.some(one => one.id === id));
+        if (lost?.length > 0) row = { ...row, [field]: [...(row[field] ?? []), ...lost] };
+    }
+    return row;
+};
+
 /** Lays an edit over a row, field by field; the later stamp wins. Without a row it makes one. */
 export const applyEdit = (row, edit, defaults) => {
     const { id, patch, at, isNew } = edit;
@@ -32,7 +43,7 @@ export const applyEdit = (row, edit, defaults) => {
         next[field] = value;
         next.stamps[field] = at;
     }
-    return next;
+    return withEntriesOf(patch, withEntriesOf(row, next));
 };
 
 const BOOKKEEPING = ["id", "createdAt", "updatedAt", "stamps", "standIn"];
@@ -48,7 +59,7 @@ export const mergeRows = (row, other) => {
             field => !BOOKKEEPING.includes(field) && stampOf(other, field) > stampOf(row, field),
         )
         .map(field => ({ patch: { [field]: other[field] }, at: stampOf(other, field) }))
-        .reduce((merged, edit) => applyEdit(merged, edit), touched);
+        .reduce((merged, edit) => applyEdit(merged, edit), withEntriesOf(other, touched));
 };
 
 /** An edit that follows from other records, and so always takes effect. */
