@@ -173,6 +173,14 @@ test("a line sold by amount comes to that amount, with the least quantity that d
         },
     ));
 
+test("with its tax, a line sold by amount comes to that amount, or as near below as tax allows", () =>
+    holds(anyCart, fc.integer({ min: 5, max: 1e5 }), ({ lines, head }, worth) => {
+        const taxing = { ...head.taxing, roundTo: undefined };
+        const line = changeLine(lines[0], { unitPrice: 777, worth }, taxing);
+        const short = worth - figuresOf({ head: { taxing }, lines: [line] }).total;
+        expect(taxing.gst === "halves" ? [0, 1, 2] : [0, 1]).toContain(short);
+    }));
+
 test("GST is whole only for a customer of another state", () => {
     const gstFor = (business, taxNumber) => taxingOf(business, { taxNumber }).gst;
     const india = { country: "IN", taxNumber: "33BBBBB1111B1Z5" };

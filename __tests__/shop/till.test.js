@@ -148,8 +148,13 @@ describe("the cart", () => {
         expect(await cart.change(key, { worth: 100 })).toMatchObject({ qty: 4, discount: 20 });
         expect(await cart.change(key, { unitPrice: 7000 })).toMatchObject({ qty: 15, discount: 5 });
         expect(totalOf(cart)).toBe(100);
+        await saveBusiness(shop, { taxRate: 10_000 });
+        await cart.reprice();
+        expect(totalOf(cart)).toBe(100);
+        await cart.change(key, { worth: 770 });
+        expect(totalOf(cart)).toBe(770);
         await cart.change(key, { qty: 1000 });
-        expect(totalOf(cart)).toBe(7000);
+        expect(totalOf(cart)).toBe(7700);
     });
 
     test("sells once when confirmed twice, and gives a scan made meanwhile to the next cart", async () => {

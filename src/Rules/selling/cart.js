@@ -11,7 +11,7 @@ import {
     priceSums,
     withSaleDiscount,
 } from "./pricing.js";
-import { rateOf } from "./tax.js";
+import { rateOf, taxOn } from "./tax.js";
 
 // A cart's line is a sale's line, and also knows how it was asked for: whether its price was `typed`,
 // a discount given as a `percent`, or the amount that it is to be `worth`.
@@ -36,43 +36,51 @@ export const checkDiscount = ({ discount = 0, percent }, most, code) => {
     insist(discount <= most && !(percent > HUNDRED_PERCENT), code, {}, "discount");
 };
 
-/** The least quantity that is worth `line.worth`. */
-export const quantityWorth = line => {
-    const price = BigInt(line.unitPrice);
-    return Number((BigInt(line.worth) * BigInt(sizeOf(line)) + price - 1n) / price);
+/** What a line must come to for the customer to pay its `worth`, and never more, once tax is added. */
+const netWorth = (line, taxing) => {
+    const rate = taxing && !taxing.pricesIncludeTax && rateOf(line, taxing);
+    if (!rate) return line.worth;
+    const net = scale(line.worth, HUNDRED_PERCENT, HUNDRED_PERCENT + rate);
+    return net + taxOn(net, rate, taxing) > line.worth ? net - 1 : net;
 };
 
-const discountOf = line => {
+/** The least quantity that is worth `line.worth`. */
+export const quantityWorth = (line, taxing) => {
+    const price = BigInt(line.unitPrice);
+    return Number((BigInt(netWorth(line, taxing)) * BigInt(sizeOf(line)) + price - 1n) / price);
+};
+
+const discountOf = (line, taxing) => {
     const amount = lineAmount(line);
-    if (line.worth) return amount - line.worth;
+    if (line.worth) return amount - netWorth(line, taxing);
     return line.percent ? percentOf(amount, line.percent) : Math.min(line.discount, amount);
 };
 
 const NOT_BY_AMOUNT = { worth: null, discount: 0 };
 
 /** A `percent` discount follows the line's amount; a fixed one is cut down to it. */
-export const changeLine = (before, changes) => {
+export const changeLine = (before, changes, taxing) => {
     const line = { ...before, ...(before.worth && "qty" in changes && NOT_BY_AMOUNT), ...changes };
     insist(line.unitPrice >= 0, "notNegative", {}, "unitPrice");
     insist(line.productId || line.unitPrice > 0, "aboveZero", {}, "unitPrice");
     if (Number.isInteger(line.worth)) {
         insist(line.worth > 0, "aboveZero", {}, "worth");
         insist(line.unitPrice > 0, "aboveZero", {}, "unitPrice");
-        Object.assign(line, { qty: quantityWorth(line), percent: null });
+        Object.assign(line, { qty: quantityWorth(line, taxing), percent: null });
     }
     insist(line.qty > 0, "aboveZero", {}, "qty");
     insist(line.qty <= LIMITS.qty && lineAmount(line) <= LIMITS.amount, "tooLarge", {}, "qty");
     checkDiscount(changes, lineAmount(line), "discountTooLarge");
-    line.discount = discountOf(line);
+    line.discount = discountOf(line, taxing);
     return line;
 };
 
 /** A line at its product's price and tax of today. A typed price stays. */
-export const repriced = (line, product, levelId) => {
+export const repriced = (line, product, levelId, taxing) => {
     const { listPrice: price, taxable, taxRate } = productLine(product, line.pack, levelId);
     const listPrice = price || line.listPrice;
     const unitPrice = line.typed ? line.unitPrice : listPrice;
-    return changeLine(line, { unitPrice, listPrice, taxable, taxRate });
+    return changeLine(line, { unitPrice, listPrice, taxable, taxRate }, taxing);
 };
 
 /** A line's quantity in thousandths of its own pack or unit. */
@@ -81,7 +89,7 @@ export const countOf = line => scale(line.qty, ONE, sizeOf(line));
 /** Names a product in its unit or in one of its packs. */
 export const offerOf = ({ productId, pack }) => (pack ? `${productId}/${pack.id}` : productId);
 
-export const NO_SUMS = { subtotal: 0, discount: 0, taxed: {} };
+const NO_SUMS = { subtotal: 0, discount: 0, taxed: {} };
 
 /** Running sums, so that a long cart is not added up again at each scan. `sign` is 1 or -1. */
 export const withLine = (sums, line, sign, taxing) => {

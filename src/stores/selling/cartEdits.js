@@ -53,7 +53,7 @@ export const cartEdits = (shop, { store, setHead, put, drop, take, erase }) => {
             const { unitPrice, listPrice } = { ...line, ...changes };
             const isSame = unitPrice === line.unitPrice && listPrice === line.listPrice;
             const typed = isSame ? line.typed : Boolean(line.productId) && unitPrice !== listPrice;
-            return put(changeLine(line, { ...changes, typed }));
+            return put(changeLine(line, { ...changes, typed }, get().head.taxing));
         },
 
         /** Adds or takes off so many of the line's units or packs. */

@@ -37,10 +37,11 @@ export const cartLookUps = (shop, { store, setHead, put, take }, edits, location
 
     const repriceLines = async () => {
         const products = await getProducts(shop, allLines());
-        const levelId = levelOf(shop.business, get().head.customer);
+        const { customer, taxing } = get().head;
+        const levelId = levelOf(shop.business, customer);
         const known = allLines().filter(line => products.has(line.productId));
         await Promise.all(
-            known.map(line => put(repriced(line, products.get(line.productId), levelId))),
+            known.map(line => put(repriced(line, products.get(line.productId), levelId, taxing))),
         );
     };
 
