@@ -4,6 +4,7 @@ import { changeMember } from "../../src/Api/business/team.js";
 import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import * as closing from "../../src/Api/counter/closing.js";
 import { saveStaff } from "../../src/Api/counter/staff.js";
+import { closeBooks, reopenBooks } from "../../src/Api/money/closingBooks.js";
 import { saveExpense } from "../../src/Api/money/expenses.js";
 import { getCashPosition, getProfitAndLoss } from "../../src/Api/reports/reports.js";
 import { returnGoods } from "../../src/Api/selling/selling.js";
@@ -106,6 +107,9 @@ test("a manager reverses only a till's latest close, and its next covers the sam
         code: "notReversible",
     });
     nextDay();
+    await closeBooks(owner, { date: second.date });
+    await expect(reversing(owner, second)).rejects.toThrow(/closed up to \d+ \w{3} \d{4}\./);
+    await reopenBooks(owner);
     await reversing(owner, second);
     await reversing(owner, first);
     await team.syncAll();

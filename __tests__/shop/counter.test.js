@@ -1,7 +1,8 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { saveBusiness } from "../../src/Api/business/business.js";
+import { downloadExport, requestDeletion, saveBusiness } from "../../src/Api/business/business.js";
+import { inviteMember, listMembers } from "../../src/Api/business/team.js";
 import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import { releaseCounter } from "../../src/Api/counter/counter.js";
 import { nameMember, saveStaff, staffHere } from "../../src/Api/counter/staff.js";
@@ -75,6 +76,8 @@ test("staff on the owner's phone sell in their own name, and reach no cost, repo
             saveStaff(owner, { name: "Friend", pin: "1111" }),
             nameMember(owner, { id: owner.people.find(one => !one.isStaff).rowId, name: "Ada" }),
             owner.counter.setPin("1111"),
+            inviteMember(owner, { email: "ada@example.com", role: "manager" }),
+            ...[listMembers, downloadExport, requestDeletion].map(call => call(owner)),
         ].map(codeOf),
     );
     expect(new Set(tried)).toEqual(new Set(["forbidden"]));
@@ -221,6 +224,8 @@ test("the owner's limits stop a cashier's till, and the member's PIN approves on
     await handOver(owner, ada);
     const dearer = () => selling(owner, { unitPrice: 9999 });
     expect(await codeOf(dearer())).toBe("priceLimit");
+    const bare = { lines: [{ amount: 1, name: "Rice" }] };
+    expect(await codeOf(sellUnits(owner, rice, 1, bare))).toBe("amountLimit");
     expect(await codeOf(owner.counter.approve("passLimits", ADAS))).toBe("wrongPin");
     const approved = await owner.counter.approve("passLimits", OWN);
     expect(await approved(dearer)).toMatchObject({ staffId: ada.id, approved: true });

@@ -1,6 +1,7 @@
 export default {
     403: {
         priceLimit: "The owner does not allow changing prices ({{name}}).",
+        amountLimit: "The owner does not allow typing an amount with no product ({{name}}).",
         discountLimit: "The owner allows at most {{most}}% off a price ({{name}}).",
         creditLimitKept: "The owner does not allow selling past a customer's credit limit.",
         expiredLimit: "The owner does not allow selling expired stock ({{name}}).",

@@ -16,10 +16,6 @@ export const scale = (a, b, divisor) => {
     return (product - rest) / divisor + (Math.abs(rest) * 2 >= divisor ? Math.sign(rest) : 0);
 };
 
-/** round((aQty × a + bQty × b) ÷ (aQty + bQty)), exactly. The quantities' sum is positive. */
-export const weightedMean = (aQty, a, bQty, b) =>
-    divideRounded(BigInt(aQty) * BigInt(a) + BigInt(bQty) * BigInt(b), BigInt(aQty + bQty));
-
 /** What a quantity in thousandths comes to at a price for one. */
 export const amountOf = (qty, unitPrice) => scale(qty, unitPrice, ONE);
 

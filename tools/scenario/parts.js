@@ -1,13 +1,16 @@
-import { findByScan, findBySku } from "../../src/Api/products/products.js";
+import { findBySku } from "../../src/Api/products/products.js";
+import { parseQuantity } from "../../src/Rules/numbers.js";
 
 // What the steps share.
 
-export const thousandths = value => (value === undefined ? undefined : Math.round(value * 1000));
+/** Reads a quantity or a rate as its field would, so that a fourth decimal is refused. */
+export const thousandths = value =>
+    value === undefined ? undefined : parseQuantity(value, { locale: "en-US" });
 
 export const REASON = "Scenario";
 
-export const goods = async ({ shop }, { sku, scan, qty = 1 }) => ({
-    productId: (await (scan ? findByScan(shop, scan) : findBySku(shop, sku)))?.id,
+export const goods = async ({ shop }, { sku, qty = 1 }) => ({
+    productId: (await findBySku(shop, sku))?.id,
     qty: thousandths(qty),
 });
 

@@ -1,5 +1,6 @@
 import { worldOf } from "../../Database/world.js";
 import { isWritable } from "../../Rules/business/plans.js";
+import { need } from "../act.js";
 import { saveRow } from "../saving.js";
 
 export const saveBusiness = (shop, fields) =>
@@ -30,11 +31,16 @@ export const getPlanUsage = async shop => ({
 });
 
 /** Has `download({ url, headers })` fetch all the data, and once more if its token had expired. */
-export const downloadExport = ({ client, businessId }, download) =>
-    client.authorized(businessId, headers =>
+export const downloadExport = async (shop, download) => {
+    need(shop, "manageBusiness");
+    const { client, businessId } = shop;
+    return client.authorized(businessId, headers =>
         download({ url: `${client.serverUrl}/export`, headers }),
     );
+};
 
 /** Signs every member out, this one included. The caller then wipes this device. */
-export const requestDeletion = shop =>
-    shop.request({ method: "post", url: "/deletion-request", data: {} });
+export const requestDeletion = async shop => {
+    need(shop, "manageBusiness");
+    return shop.request({ method: "post", url: "/deletion-request", data: {} });
+};

@@ -1,10 +1,13 @@
 import { allRows, findRow } from "../../Database/rows.js";
 import { INVITE_LIFETIME_MS } from "../../Protocol/signIn.js";
 import { ROLES } from "../../Rules/business/roles.js";
+import { need } from "../act.js";
 
 // The team and the plan are decided by the server, so changing them needs a connection.
 
 const askServer = async (shop, method, url, data) => {
+    // The server judges the member's role, and cannot tell that staff have the phone.
+    need(shop, "useSettings");
     const reply = await shop.request({ method, url, data });
     await shop.sync.run();
     return reply;
@@ -33,16 +36,19 @@ const withExpiry = (shop, member) => {
 };
 
 export const getMember = async (shop, id) => {
+    need(shop, "useSettings");
     const member = await findRow(shop.db, "member", id);
     return member && withExpiry(shop, member);
 };
 
 /** Members and invites, by role. An invite may be `expired`. */
-export const listMembers = async shop =>
-    (await allRows(shop.db, "member"))
+export const listMembers = async shop => {
+    need(shop, "useSettings");
+    return (await allRows(shop.db, "member"))
         .filter(member => member.status !== "removed")
         .map(member => withExpiry(shop, member))
         .sort(
             (a, b) =>
                 ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.email.localeCompare(b.email),
         );
+};

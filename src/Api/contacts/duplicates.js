@@ -1,5 +1,6 @@
 import { normalisePhone } from "../../Rules/contacts/phones.js";
 import { fold } from "../../Rules/search.js";
+import { need } from "../act.js";
 import { accountsIn, CONTACT_COLUMNS, contactOf } from "./contacts.js";
 import { pagedSql } from "../paging.js";
 
@@ -29,7 +30,8 @@ export const findLookalikes = async (shop, { id, kind, name, phone, phone2 }) =>
 };
 
 /** A page of the contacts that share a name or a phone with another, each next to its like. */
-export const listDuplicates = (shop, options) => {
+export const listDuplicates = async (shop, options) => {
+    need(shop, "editContacts");
     const sql = `WITH marks AS (
             SELECT DISTINCT contacts.key AS own, mark.value AS mark
             FROM contacts, json_each(json_array(sortName, ${PHONE}, ${SECOND_PHONE})) AS mark

@@ -141,9 +141,13 @@ export const writeOff = (shop, { id, contactId, locationId, amount, reason, bill
 /**
  * Voids a sale, or reverses any other document that allows it. A payment, write-off or note is undone
  * from today on, as a bounced cheque is, unless it was a `mistake`. Goods always leave their own day.
+ * A double tap acts once. A later try is refused, so that nobody is told to hand money back again.
  */
-export const reverse = (shop, { targetId, reason, mistake }) =>
-    act(
+export const reverse = async (shop, { targetId, reason, mistake }) => {
+    const id = reversalId(targetId);
+    const done = await findDocument(shop.db, id);
+    insist(!done, done?.kind === "void" ? "saleVoided" : "alreadyReversed");
+    return act(
         shop,
         "reverse",
         async ({ tx, stamp }) => {
@@ -153,5 +157,6 @@ export const reverse = (shop, { targetId, reason, mistake }) =>
             const isGoods = ["delivery", "supplierReturn"].includes(target.kind);
             return { ...stamp(target), targetId, reason, mistake: mistake || isGoods || undefined };
         },
-        reversalId(targetId),
+        id,
     );
+};

@@ -48,5 +48,7 @@ export const listExpenses = async (shop, options) => {
 };
 
 /** The categories to offer when adding an expense. */
-export const listUsedCategories = async shop =>
-    (await usedCategories(shop.db, shop.today())).slice(0, CATEGORIES_OFFERED);
+export const listUsedCategories = async shop => {
+    need(shop, "recordMoney");
+    return (await usedCategories(shop.db, shop.today())).slice(0, CATEGORIES_OFFERED);
+};

@@ -11,7 +11,7 @@ import { billLineOf, costPrice, productsOfLines, untrackedFlag } from "./lines.j
 import { lastDelivery, linkedInForce, qtySupplied } from "./supplies.js";
 
 // Goods go back either from one delivery, or to their supplier at large. Each of these gives the
-// delivery that prices each line (`bills`), the quantities `left`, the batches and the tax.
+// delivery of each line (`bills`), its price, the quantities `left`, the batches and the tax.
 
 const fromDelivery = async (db, delivery, products) => {
     const returns = await linkedInForce(db, delivery.id, "supplierReturn");
@@ -20,6 +20,8 @@ const fromDelivery = async (db, delivery, products) => {
     return {
         bills: products.map(() => delivery),
         left,
+        priceOf: (line, above) =>
+            back.priceAfter(delivery, [...returns.flatMap(doc => doc.lines), ...above], line),
         batchesOf: ({ id }) => batches.filter(batch => batch.productId === id),
         taxOf: lines => back.taxLeaving(delivery, returns, lines),
     };
@@ -36,6 +38,7 @@ const fromSupplier = async (db, supplierId, products) => {
     return {
         bills,
         left: [...left.values()],
+        priceOf: (line, { length: n }) => bills[n] && back.priceOn(bills[n], line),
         batchesOf: ({ stock }) => stock.batches,
         taxOf: lines => sum(lines.map(taxOfLine)),
     };
@@ -56,19 +59,19 @@ export const planSendingBack = async (db, business, input) => {
     const delivery = input.deliveryId ? await findDocument(db, input.deliveryId) : undefined;
     insist(!input.deliveryId || (delivery?.kind === "delivery" && !delivery.partial), "notFound");
     const products = await productsOfLines(db, input.locationId, input.lines);
-    const { bills, left, batchesOf, taxOf } = delivery
+    const { bills, left, priceOf, batchesOf, taxOf } = delivery
         ? await fromDelivery(db, delivery, products)
         : await fromSupplier(db, supplier.id, products);
 
-    const dearer = [];
-    const lines = input.lines.map((given, n) => {
+    const [lines, dearer] = [[], []];
+    input.lines.forEach((given, n) => {
         const { qty, expiry } = given;
-        const charged = bills[n] && back.priceOn(bills[n], given);
+        const charged = priceOf(given, lines);
         const line = billLineOf(products[n], given, charged ?? costPrice(products[n]));
         if (charged && isDearer(line, charged))
             dearer.push({ ...line, charged: costOfOne(line, charged) });
         const batches = takeBatches(batchesOf(products[n]), qty, expiry);
-        return { ...line, batches, untracked: untrackedFlag(products[n]) };
+        lines.push({ ...line, batches, untracked: untrackedFlag(products[n]) });
     });
     const taxed = bills.filter(bill => bill?.tax);
     const qtyLeft = id => sum(left, one => (one.productId === id ? one.qty : 0));

@@ -13,6 +13,7 @@ import { isExpired } from "../../Rules/stock/stock.js";
 import { act, need, needHistory } from "../act.js";
 import { readAccount } from "../contacts/contacts.js";
 import { recordPayment } from "../contacts/payments.js";
+import { mayOpen } from "../documents.js";
 import { together } from "../together.js";
 import { saleLines } from "./saleLines.js";
 
@@ -138,7 +139,11 @@ const quote = async (db, { saleId, lines, method = "cash" }) => {
 };
 
 /** What a return would come to: its `total`, what it `clears` of the bill, and the `refund`. */
-export const quoteReturn = (shop, input) => quote(shop.db, input);
+export const quoteReturn = async (shop, input) => {
+    const quoted = await quote(shop.db, input);
+    insist(mayOpen(shop, quoted.sale), "notFound");
+    return quoted;
+};
 
 /** `lines` are `{ line (its index in the sale), qty }`; `method` is a payment method, or "account". */
 export const returnGoods = (shop, input) =>

@@ -73,7 +73,7 @@ export const getCartProducts = async (shop, ids, locationId) => {
     const stock = await stockAt(shop.db, locationId, ids);
     const seesCosts = shop.can("seeCosts");
     return Object.fromEntries(
-        [...products].map(([id, { cost: _, ...product }]) => {
+        [...products].map(([id, product]) => {
             const { qty, batches } = stock.get(id);
             return [id, { ...product, qty, batches, costs: seesCosts ? stock.get(id) : null }];
         }),

@@ -14,7 +14,8 @@ const isWithin = (line, mostDiscount) => {
 };
 
 const breachOn = (line, { fixedPrices, mostDiscount }) => {
-    const { name, listPrice, unitPrice } = line;
+    const { productId, name, listPrice, unitPrice } = line;
+    if (fixedPrices && !productId) return new Refusal("amountLimit", { name });
     if (fixedPrices && listPrice && listPrice !== unitPrice)
         return new Refusal("priceLimit", { name });
     if (mostDiscount === undefined || isWithin(line, mostDiscount)) return null;

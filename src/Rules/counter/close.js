@@ -6,6 +6,7 @@ import { LIMITS } from "../limits.js";
 import { dayTotals } from "../money/totals.js";
 import { derivedEdit } from "../records/edits.js";
 import * as p from "../records/parts.js";
+import { checkOpen } from "../records/time.js";
 import { insist } from "../Refusal.js";
 
 /** The ways in which money moves at a till, in the order that a close lists them. */
@@ -128,6 +129,7 @@ const reversal = {
     async check(world, close, payload) {
         insist(payload.mistake, "invalid", { path: "mistake" });
         insist(await p.noneInForce(world, close.id, "close"), "notLatestClose");
+        checkOpen(world, close.date);
         const payment = await world.document(differenceId(close));
         return payment ? [p.reversalOf(world, payment, payload, payload.reason)] : [];
     },

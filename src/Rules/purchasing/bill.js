@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { scale, sum } from "../arithmetic.js";
 import * as f from "../fields.js";
 import { LIMITS } from "../limits.js";
-import { amountAt, sizeOf } from "../products/packs.js";
+import { amountAt, packField, sizeOf } from "../products/packs.js";
 import { insist } from "../Refusal.js";
 import { spread } from "../spread.js";
 
@@ -12,7 +12,7 @@ import { spread } from "../spread.js";
 export const billLine = {
     productId: f.id,
     name: f.name,
-    pack: v.optional(v.strictObject({ id: f.id, name: f.name, size: f.positiveQty })),
+    pack: packField,
     qty: f.positiveQty,
     unitCost: v.optional(f.amount),
     amount: v.optional(f.amount),

@@ -10,6 +10,15 @@ export const priceOn = (delivery, { productId, expiry }) => {
     return lines.length > 0 ? priceOfLines(batch.length > 0 ? batch : lines) : undefined;
 };
 
+/** As `priceOn`, once the lines in `gone` have gone back. Free goods go back last, and for nothing. */
+export const priceAfter = (delivery, gone, line) => {
+    const [came, back] = [delivery.lines, gone].map(lines => ofProduct(lines, line.productId));
+    const paidFor = sum(came, one => one.qty) - sum(back, one => one.qty);
+    if (line.qty <= Math.max(0, paidFor) || !came.some(one => one.free))
+        return priceOn(delivery, line);
+    return { amount: Math.max(0, linesTotal(came) - linesTotal(back)), qty: line.qty };
+};
+
 const leftOfProduct = (came, gone) => {
     const batches = [...new Set(came.map(line => line.expiry))].map(expiry => {
         const lines = came.filter(line => line.expiry === expiry);

@@ -1,17 +1,20 @@
+import moment from "moment";
 import { addDays, dayOf, daysBetween, earlier } from "../dates.js";
-import { insist } from "../Refusal.js";
+import { insist, Refusal } from "../Refusal.js";
 
 /** Nobody enters paper older than this, so such a date is a slip of the finger. */
 const OLDEST_DAYS = 20 * 366;
 
+/** The values for the words of the refusal `booksClosed`. */
+export const closedBooksOf = ({ closedThrough }) => ({
+    date: moment.utc(closedThrough).format("D MMM YYYY"),
+});
+
 /** The device keeps the books closed. What it recorded before it knew of that still arrives. */
-export const checkOpen = ({ isServer, business: { closedThrough } }, date, field = "date") =>
-    insist(
-        isServer || !closedThrough || date > closedThrough,
-        "booksClosed",
-        { date: closedThrough },
-        field,
-    );
+export const checkOpen = ({ isServer, business }, date, field = "date") => {
+    if (isServer || !business.closedThrough || date > business.closedThrough) return;
+    throw new Refusal("booksClosed", closedBooksOf(business), field);
+};
 
 /** Checks a date that someone chose, on the device where they chose it. */
 export const checkChosenDate = (world, date, today, field = "date") => {

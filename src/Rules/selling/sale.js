@@ -4,6 +4,7 @@ import { posting } from "../contacts/entries.js";
 import * as f from "../fields.js";
 import { LIMITS } from "../limits.js";
 import { dayTotals } from "../money/totals.js";
+import { packField } from "../products/packs.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
 import { eachLine, sold } from "../stock/movements.js";
@@ -17,7 +18,7 @@ const lineFields = {
     productId: v.nullable(f.id),
     name: f.name,
     unit: text(LIMITS.name),
-    pack: v.optional(v.strictObject({ id: f.id, name: f.name, size: f.positiveQty })),
+    pack: packField,
     qty: f.positiveQty,
     unitPrice: f.amount,
     /** What the till would have charged, if another price was typed. */

@@ -22,7 +22,7 @@ export const newHolding = () => ({
     madeUpFrom: null,
 });
 
-export const setUnitCost = (holding, value, per) => {
+const setUnitCost = (holding, value, per) => {
     holding.costBasis = { value, per };
     holding.hasOwnCost = true;
 };

@@ -29,7 +29,7 @@ export const actions = {
             ...{ barcode, cost, price, taxable, tracksExpiry, archived },
             tracksStock: step.tracksStock,
             reorderLevel: thousandths(step.reorderLevel),
-            taxRate: step.taxRate === null ? null : thousandths(step.taxRate),
+            taxRate: thousandths(step.taxRate),
             prices: pricesOf(shop, step.prices),
             packs: packsOf(shop, step.packs, known),
         });

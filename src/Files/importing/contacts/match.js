@@ -1,5 +1,6 @@
 import { sum } from "../../../Rules/arithmetic.js";
 import { addDays } from "../../../Rules/dates.js";
+import { closedBooksOf } from "../../../Rules/records/time.js";
 import { inRuns } from "../../reading/table.js";
 import { reason } from "../cells.js";
 import { question } from "../headings.js";
@@ -87,7 +88,7 @@ export function* match({ entries }, { existing, choices, business, today }) {
         if (amount && date < firstOpenDay) {
             return {
                 status: "faulty",
-                notes: noting("booksClosed", { date: business.closedThrough }),
+                notes: noting("booksClosed", closedBooksOf(business)),
             };
         }
         const [repeated] = above.same(contact);
