@@ -2,11 +2,12 @@ import { reaches } from "../../Rules/business/roles.js";
 import { fellLow } from "../../Rules/stock/stock.js";
 import { list } from "../connection.js";
 
-/** Compares each level before and after the whole change, so an alert fires once per crossing. */
+const highest = ({ stored, peak }) => Math.max(stored?.qty ?? 0, peak);
+
+/** Compares each level at its highest and at the end of the change, so an alert fires once per crossing. */
 export const lowStockAlerts = async ({ tx, stock, meta }) => {
     const fallen = stock.places.filter(
-        ({ stored, holding, locationId }) =>
-            holding.level < stored?.qty && reaches(meta.member, locationId),
+        place => place.holding.level < highest(place) && reaches(meta.member, place.locationId),
     );
     if (fallen.length === 0) return [];
     const low = await tx.all(
@@ -16,10 +17,10 @@ export const lowStockAlerts = async ({ tx, stock, meta }) => {
         [list(fallen.map(({ productId, holding }) => [productId, holding.level]))],
     );
     return low.flatMap(({ n, body }) => {
-        const { stored, holding, locationId } = fallen[n];
+        const { holding, locationId } = fallen[n];
         const product = JSON.parse(body);
         const crossed =
-            product.tracksStock && fellLow(stored.qty, holding.level, product.reorderLevel);
+            product.tracksStock && fellLow(highest(fallen[n]), holding.level, product.reorderLevel);
         return crossed ? [{ type: "lowStock", product, locationId, qty: holding.level }] : [];
     });
 };

@@ -39,8 +39,8 @@ export const stockAt = async (db, locationId, productIds) => {
     return new Map(productIds.map(id => [id, stockOf(holdings.get(id))]));
 };
 
-/** The level of each `{ productId, at }` at its own moment. */
-export const levelsAt = async (db, locationId, items) => {
+/** The holding of each `{ productId, at }` at its own moment. */
+export const holdingsThen = async (db, locationId, items) => {
     const moments = new Map(items.map(({ productId, at }) => [productId, at]));
     const places = await levelsOf(db, "locationId, last", locationId, moments.keys());
     const tails = await readTails(
@@ -49,11 +49,12 @@ export const levelsAt = async (db, locationId, items) => {
     );
     // Each tail ends with the last movement up to the moment, if there is one.
     const then = tails.filter(({ movement }) => movement.at <= moments.get(movement.productId));
-    const levels = new Map(
-        then.map(({ movement, holding }) => [movement.productId, holding.level]),
-    );
-    return items.map(({ productId }) => levels.get(productId) ?? 0);
+    const holdings = new Map(then.map(({ movement, holding }) => [movement.productId, holding]));
+    return items.map(({ productId }) => holdings.get(productId) ?? newHolding());
 };
+
+export const levelsAt = async (db, locationId, items) =>
+    (await holdingsThen(db, locationId, items)).map(holding => holding.level);
 
 /** Which of these products have any movement. */
 export const movedProducts = async (db, productIds) => {

@@ -32,6 +32,8 @@ const newPlace = (productId, locationId) => ({
     stored: null,
     added: [],
     holding: null,
+    /** The highest level that movements after its stored ones have brought it to. */
+    peak: 0,
     /** The key of its latest movement. */
     last: null,
     /** The moment of the latest movement or dated price that its holding has met. */

@@ -88,6 +88,8 @@ const openWriter = (change, stored) => {
         isRefolded: movement => stale.has(rowKeyOf(movement).join()),
 
         report(place, movement, outcome) {
+            const isNew = !place.stored || movement.at > place.stored.foldedAt;
+            if (isNew) place.peak = Math.max(place.peak, place.holding.level);
             const row = movementRow(movement, outcome, place.holding, place.last);
             place.last = keyOf(movement);
             place.foldedAt = movement.at;
