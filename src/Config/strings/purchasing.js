@@ -159,6 +159,7 @@ export default {
         overHint:
             "More has been received than was ordered. If a delivery below was entered twice, open it and reverse it.",
         send: "Send PDF",
+        markSent: "Mark as sent",
         receive: "Receive",
         cancel: "Cancel order",
         cancelTitle: "Cancel {{number}}?",

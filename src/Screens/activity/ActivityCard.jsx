@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, Column, Pills, Row, Text, TintedIcon } from "../../Components";
+import { worksAlone } from "../../Config/people";
 import { dotted } from "../../Config/phrases";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
 import { dayOf } from "../../Rules/dates";
@@ -49,10 +50,11 @@ const ActivityCard = ({ doc }) => {
                         </Text>
                     ))}
                     <Text variant="caption" tone="muted">
-                        {t("by", { who })}
-                    </Text>
-                    <Text variant="caption" tone="muted">
-                        {dotted(format.dateTime(madeAt(doc)), location)}
+                        {dotted(
+                            format.dateTime(madeAt(doc)),
+                            !worksAlone(shop) && t("by", { who }),
+                            location,
+                        )}
                     </Text>
                     <Pills pills={pills} />
                 </Column>

@@ -11,12 +11,13 @@ const ExpenseCard = ({ expense, onPress }) => {
         <TransactionCard
             hue="orange"
             title={expense.category}
-            subtitle={[format.date(expense.date), expense.note].filter(Boolean).join("\n")}
+            subtitle={[dotted(format.date(expense.date), location), expense.note]
+                .filter(Boolean)
+                .join("\n")}
             value={format.money(expense.amount)}
             valueTone="text"
+            valueCaption={dotted(format.method(expense.method), expense.reference)}
             pills={[
-                { text: dotted(format.method(expense.method), expense.reference), hue: "blue" },
-                location && { text: location },
                 expense.photoId && {
                     text: t("expenses.hasPhoto"),
                     hue: "teal",

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
+import { worksAlone } from "../../Config/people";
 import { dotted } from "../../Config/phrases";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
 
@@ -14,11 +15,12 @@ const LOOKS = {
 const PaymentCard = ({ doc }) => {
     const { t } = useTranslation("money");
     const { navigate } = useNavigation();
+    const shop = useShop();
     const format = useFormat();
     const payment = doc.target ?? doc;
     const location = useLocationName(payment.locationId);
     const { closeId } = payment;
-    const name = useShop().nameOf(doc);
+    const name = !worksAlone(shop) && shop.nameOf(doc);
     const look = LOOKS[doc.target ? "reversal" : payment.direction];
     return (
         <TransactionCard
@@ -28,7 +30,12 @@ const PaymentCard = ({ doc }) => {
                     ? t(`payments.till.${payment.direction}`)
                     : (payment.contactName ?? payment.reference ?? payment.number)
             }
-            subtitle={[format.date(doc.date), name && t("payments.by", { name }), doc.reason]
+            subtitle={[
+                dotted(format.date(doc.date), format.method(payment.method)),
+                payment.contactName && payment.reference,
+                dotted(name && t("payments.by", { name }), location),
+                doc.reason,
+            ]
                 .filter(Boolean)
                 .join("\n")}
             value={format.money(doc.target ? -payment.amount : payment.amount)}
@@ -40,14 +47,6 @@ const PaymentCard = ({ doc }) => {
                     text: t(doc.isMistake ? "payments.mistake" : "payments.reversed"),
                     hue: "red",
                 },
-                {
-                    text: dotted(
-                        format.method(payment.method),
-                        payment.contactName && payment.reference,
-                    ),
-                    hue: "blue",
-                },
-                location && { text: location },
             ]}
             onPress={() =>
                 navigate(closeId ? "TillClose" : "PaymentReceipt", { id: closeId ?? payment.id })

@@ -46,10 +46,11 @@ const PaymentEntry = ({ navigation, route }) => {
     );
     const payFor = contact => {
         setPicking(null);
-        const { locationId, amount } = form.values;
-        setHandover({ contactId: contact.id, locationId, amount: amount > 0 ? amount : undefined });
+        const { locationId, amount, method, date, reference } = form.values;
+        const typed = { locationId, method, date, reference, ...(amount > 0 && { amount }) };
+        setHandover({ contactId: contact.id, ...typed });
     };
-    // The typed amount goes along, so this waits until the form no longer guards it.
+    // What was typed goes along, so this waits until the form no longer guards it.
     useEffect(() => {
         if (handover) navigation.replace("Payment", handover);
     }, [navigation, handover]);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Notice, OptionSheet, Row } from "../../Components";
 
 /** Prints or shares `content()` through the caller's `usePaper`. Children join the row. */
-const PaperButtons = ({ paper, content, disabled, children }) => {
+const PaperButtons = ({ paper, content, pdf = true, disabled, children }) => {
     const { t } = useTranslation("paper");
     const [asking, setAsking] = useState(false);
     const look = { grow: true, small: true, kind: "tint", disabled: disabled || paper.busy };
@@ -29,13 +29,15 @@ const PaperButtons = ({ paper, content, disabled, children }) => {
                     busy={paper.printerBusy}
                     onPress={failed?.parts ? retry : print}
                 />
-                <Button
-                    {...look}
-                    icon="share-variant-outline"
-                    title={t("pdf")}
-                    label={t("sharePdf")}
-                    onPress={() => paper.share(content())}
-                />
+                {pdf && (
+                    <Button
+                        {...look}
+                        icon="share-variant-outline"
+                        title={t("pdf")}
+                        label={t("sharePdf")}
+                        onPress={() => paper.share(content())}
+                    />
+                )}
                 {children}
             </Row>
             {asking && (

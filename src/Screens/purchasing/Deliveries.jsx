@@ -1,16 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listDeliveries } from "../../Api/purchasing/purchases";
-import {
-    Button,
-    Chips,
-    DateRange,
-    LocationSwitcher,
-    Page,
-    PagedList,
-    SearchBox,
-} from "../../Components";
-import { useDateRange, useLocation, usePagedQuery, useShop } from "../../Hooks";
+import { Button, Chips, DateRange, Page, PagedList, SearchBox } from "../../Components";
+import { useDateRange, useLocation, useLocationName, usePagedQuery, useShop } from "../../Hooks";
+import { useLocationChoice } from "../stock/useLocationChoice";
 import DeliveryCard from "./DeliveryCard";
 
 const Deliveries = ({ navigation }) => {
@@ -21,6 +14,7 @@ const Deliveries = ({ navigation }) => {
     const [range, setRange] = useDateRange("all");
     const { from, to } = range;
     const locationId = useLocation().id;
+    const locationChoice = useLocationChoice();
     const query = usePagedQuery(listDeliveries, { kind, locationId, from, to, query: text });
     const isNarrowed = Boolean(text.trim() || from);
     const options = ["delivery", "supplierReturn"].map(value => ({
@@ -30,10 +24,11 @@ const Deliveries = ({ navigation }) => {
     return (
         <Page
             title={t("deliveries.title")}
+            subtitle={useLocationName(locationId)}
+            actions={[locationChoice.action]}
             scroll={false}
             top={
                 <>
-                    <LocationSwitcher />
                     <SearchBox label={t("deliveries.search")} value={text} onChange={setText} />
                     <DateRange allowAll value={range} onChange={setRange} />
                     <Chips
@@ -69,6 +64,7 @@ const Deliveries = ({ navigation }) => {
                     />
                 )}
             />
+            {locationChoice.sheet}
         </Page>
     );
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { statusPill } from "../../Config/statusPill";
 import { useFormat } from "../../Hooks";
 
@@ -7,13 +8,13 @@ import { useFormat } from "../../Hooks";
 const DeliveryCard = ({ doc, onPress }) => {
     const { t } = useTranslation("purchasing");
     const format = useFormat();
-    const { kind, number, at, total, contactId, contactName, reversed, invoiceNumber } = doc;
+    const { kind, number, total, contactId, contactName, reversed, invoiceNumber } = doc;
     return (
         <TransactionCard
             icon={kind === "delivery" ? "truck-check-outline" : "keyboard-return"}
             hue="teal"
             title={contactName ?? t("delivery.noSupplier")}
-            subtitle={`${number}\n${doc.enteredAt ? format.date(doc.date) : format.dateTime(at)}`}
+            subtitle={dotted(number, format.date(doc.date))}
             value={format.money(total)}
             pills={[
                 reversed && { text: t("delivery.reversed"), hue: "red" },

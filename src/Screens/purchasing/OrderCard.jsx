@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
 import { isOverReceived, OPEN_ORDER_STATUSES } from "../../Rules/purchasing/order";
 
@@ -23,7 +24,7 @@ const OrderCard = ({ order, supplierName, onPress }) => {
             icon="clipboard-list-outline"
             hue="orange"
             title={supplierName}
-            subtitle={`${number} · ${t("order.products", { count: lines.length })}`}
+            subtitle={dotted(number, location ?? t("order.products", { count: lines.length }))}
             value={format.money(total)}
             pills={[
                 { text: t(`order.status.${status}`), hue: STATUS_HUES[status] },
@@ -32,7 +33,6 @@ const OrderCard = ({ order, supplierName, onPress }) => {
                     text: t("order.expectedOn", { date: format.date(expectedDate) }),
                     hue: expectedDate < today ? "red" : "grey",
                 },
-                location && { text: location, hue: "grey", icon: "store-outline" },
             ]}
             onPress={onPress}
         />

@@ -5,10 +5,11 @@ import { Button, confirm, Notice, Page, Row } from "../../Components";
 import { inPacks } from "../../Config/packText";
 import { useAction, useFormat, useShop } from "../../Hooks";
 import { isOverReceived, OPEN_ORDER_STATUSES } from "../../Rules/purchasing/order";
+import PaperButtons from "../paper/PaperButtons";
 import LinesCard from "./LinesCard";
 import OrderCard from "./OrderCard";
 import RelatedCard from "./RelatedCard";
-import { useSendOrder } from "./useSendOrder";
+import { useOrderPaper } from "./useOrderPaper";
 
 const OrderView = ({ order }) => {
     const { t } = useTranslation("purchasing");
@@ -17,7 +18,8 @@ const OrderView = ({ order }) => {
     const { navigate } = useNavigation();
     const { id, number, status, received, deliveries, products } = order;
     const isOpen = OPEN_ORDER_STATUSES.includes(status);
-    const send = useSendOrder(order);
+    const { paper, content, send } = useOrderPaper(order);
+    const markSent = useAction(() => saveOrder(shop, { id, status: "sent" }));
     const cancel = useAction(async () => {
         const sure = await confirm({
             title: t("order.cancelTitle", { number }),
@@ -72,6 +74,18 @@ const OrderView = ({ order }) => {
                 text={isOverReceived(order) && deliveries.length > 1 && t("order.overHint")}
             />
             <LinesCard record={order} noteOf={arrived} />
+            <PaperButtons paper={paper} content={content} pdf={!isOpen}>
+                {status === "draft" && (
+                    <Button
+                        grow
+                        small
+                        kind="tint"
+                        icon="check"
+                        title={t("order.markSent")}
+                        onPress={markSent.run}
+                    />
+                )}
+            </PaperButtons>
             <RelatedCard
                 rows={deliveries.map(doc => ({
                     icon: "truck-check-outline",

@@ -28,11 +28,7 @@ const FilteredPage = ({ filter, allowAll, top, action, children, ...page }) => {
     return (
         <Page
             {...page}
-            subtitle={
-                several
-                    ? options.find(option => option.value === chosen)?.label
-                    : locations[0]?.name
-            }
+            subtitle={several ? options.find(option => option.value === chosen)?.label : undefined}
             actions={[
                 several && {
                     icon: "store-marker-outline",

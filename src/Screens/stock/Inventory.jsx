@@ -1,17 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getStockAlerts, searchInventory } from "../../Api/stock/inventory";
-import {
-    Button,
-    Chips,
-    Loading,
-    OptionSheet,
-    Page,
-    PagedList,
-    Row,
-    SearchBox,
-} from "../../Components";
-import { namedOptions } from "../../Config/options";
+import { Button, Chips, Loading, Page, PagedList, Row, SearchBox } from "../../Components";
 import {
     useFormat,
     useLocation,
@@ -20,9 +10,9 @@ import {
     useShop,
     useShopQuery,
 } from "../../Hooks";
-import { chooseLocation } from "../../stores/session";
 import { useEmptyCatalogue } from "../products/useEmptyCatalogue";
 import InventoryCard from "./InventoryCard";
+import { useLocationChoice } from "./useLocationChoice";
 
 const Inventory = ({ navigation, route }) => {
     const { t } = useTranslation("stock");
@@ -31,7 +21,7 @@ const Inventory = ({ navigation, route }) => {
     const locationId = useLocation().id;
     const [filter, setFilter] = useState(route.params?.filter ?? "all");
     const [text, setText] = useState("");
-    const [choosing, setChoosing] = useState(false);
+    const locationChoice = useLocationChoice();
     const query = usePagedQuery(searchInventory, { filter, locationId, query: text });
     const counts = useShopQuery(shop.historyReady && getStockAlerts, locationId).data;
     const noProducts = useEmptyCatalogue();
@@ -60,11 +50,7 @@ const Inventory = ({ navigation, route }) => {
             subtitle={useLocationName(locationId)}
             scroll={false}
             actions={[
-                shop.locations.length > 1 && {
-                    icon: "store-marker-outline",
-                    label: t("reports:chooseLocation"),
-                    onPress: () => setChoosing(true),
-                },
+                locationChoice.action,
                 shop.can("seeSuppliers") && {
                     icon: "truck-check-outline",
                     label: t("purchasing:deliveries.title"),
@@ -116,14 +102,7 @@ const Inventory = ({ navigation, route }) => {
             ) : (
                 <Loading text={t("stillLoading")} />
             )}
-            <OptionSheet
-                visible={choosing}
-                title={t("location")}
-                options={namedOptions(shop.locations)}
-                value={locationId}
-                onChange={chooseLocation}
-                onClose={() => setChoosing(false)}
-            />
+            {locationChoice.sheet}
         </Page>
     );
 };

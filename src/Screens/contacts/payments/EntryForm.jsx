@@ -58,9 +58,11 @@ const EntryForm = ({ title, account, types, start }) => {
     const form = useForm({
         initial: {
             amount: start.amount || suggested(account, type, billIds),
-            method: "cash",
-            date: entryDate.initial,
-            ...{ reference: "", reason: "", advance: false },
+            method: start.method ?? "cash",
+            date: start.date ?? entryDate.initial,
+            reference: start.reference ?? "",
+            reason: "",
+            advance: false,
         },
         types: { amount: "amount" },
         onSubmit: async values => {

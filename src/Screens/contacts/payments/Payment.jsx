@@ -5,8 +5,8 @@ import { useShop, useShopQuery } from "../../../Hooks";
 import EntryForm from "./EntryForm";
 
 /**
- * A payment on an account. It may start from a `billId` or an `amount`, and may be for another
- * `locationId` than the working one.
+ * A payment on an account. It may start from a `billId`, an `amount`, a `method`, a `date` and a
+ * `reference`, and may be for another `locationId` than the working one.
  */
 const Payment = ({ route }) => {
     const { t } = useTranslation("contacts");

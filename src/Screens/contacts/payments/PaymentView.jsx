@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Divider, Hero, LabelValue, Notice, Page } from "../../../Components";
+import { nameOnPaper } from "../../../Config/people";
 import { useFormat, useShop } from "../../../Hooks";
 import { paymentContent } from "../../../Paper/payment";
 import { DOCUMENTS } from "../../../Rules/records/registry";
@@ -20,7 +21,7 @@ const PaymentView = ({ receipt, fresh }) => {
     const format = useFormat();
     const paper = usePaper();
     const [reversing, setReversing] = useState(false);
-    const content = paymentContent({ ...receipt, maker: shop.nameOf(doc) }, format);
+    const content = paymentContent({ ...receipt, maker: nameOnPaper(shop, doc) }, format);
     const isCollected = doc.party === "customer" && doc.direction === "in";
     useHandOver(paper, {
         fresh,

@@ -22,7 +22,7 @@ const StatementLines = ({ statement, query }) => {
     const summary = (
         <>
             <Card>
-                {edge("opening")}
+                {statement.opening !== 0 && edge("opening")}
                 {edge("closing")}
             </Card>
             {owed > 0 && (

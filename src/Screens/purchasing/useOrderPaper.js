@@ -5,17 +5,24 @@ import { orderContent } from "../../Paper/order";
 import { dayOf } from "../../Rules/dates";
 import { usePaper } from "../paper/usePaper";
 
-/** Shares an order as a PDF. A draft becomes sent, unless sharing fails or is cancelled. */
-export const useSendOrder = order => {
+/**
+ * An order's `paper` and `content()`, and `send`, which shares it as a PDF. A draft then becomes sent,
+ * unless sharing fails or is cancelled.
+ */
+export const useOrderPaper = order => {
     const { t } = useTranslation("purchasing");
     const shop = useShop();
     const format = useFormat();
     const paper = usePaper("a4");
     const location = useLocationName(order.locationId);
-    return useAction(async () => {
+    const content = () => {
         const date = dayOf(order.createdAt, shop.business.timeZone);
-        const outcome = await paper.share(orderContent(order, { t, format, date, location }));
+        return orderContent(order, { t, format, date, location });
+    };
+    const send = useAction(async () => {
+        const outcome = await paper.share(content());
         if (outcome && outcome !== "cancelled" && order.status === "draft")
             await saveOrder(shop, { id: order.id, status: "sent" });
     });
+    return { paper, content, send };
 };
