@@ -5,6 +5,7 @@ import { saveOrder } from "../../src/Api/purchasing/orders.js";
 import { recordPayment } from "../../src/Api/contacts/payments.js";
 import { saveCategory } from "../../src/Api/products/products.js";
 import { closeTill } from "../../src/Api/counter/closing.js";
+import { saveStaff } from "../../src/Api/counter/staff.js";
 import { sell } from "../../src/Api/selling/selling.js";
 import { transferStock } from "../../src/Api/stock/stock.js";
 import { addDays } from "../../src/Rules/dates.js";
@@ -76,5 +77,6 @@ export const crowd = async shop => {
         tenders: { cash: 2 * amount },
     });
     await closeTill(shop, { locationId, counted: 123_456_789_000 });
+    await saveStaff(shop, { name: "Oluwadamilola Okonkwo-Adeyemi", pin: "1234" });
     return { generator, customer };
 };

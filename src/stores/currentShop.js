@@ -9,7 +9,7 @@ import { openFile, storageOf, wipeFile } from "./shopFiles";
 /** Opening, closing and wiping a database never overlap. */
 export const inTurn = pLimit(1);
 
-const HAND_IN_MS = 20_000;
+const HAND_IN_MS = 10_000;
 
 let stopListening = () => {};
 
@@ -18,9 +18,20 @@ const mirror = (shop, name, status = shop.sync.status) => {
     const removed = status.access === "removed";
     const ready = shop.ready && !removed;
     const outline =
-        ready && JSON.stringify([business, member, shop.allLocations, historyReady, shop.today()]);
+        ready &&
+        JSON.stringify([
+            business,
+            member,
+            shop.allLocations,
+            shop.people,
+            historyReady,
+            shop.today(),
+        ]);
     useSession.setState({ shop, fileName: name, ready, outline, status: { ...status } });
     const facts = {
+        // On a new server the file becomes this user's only once that server has taken them as its member.
+        userId: member?.userId ?? shop.userId,
+        stranded: Boolean(member) && member.userId !== shop.userId,
         name: business?.name,
         role: member?.role,
         removed,
@@ -115,7 +126,11 @@ export const openCurrentShop = async businessId => {
         closeCurrentShop(),
     ]);
     try {
-        await noteFile(name, { userId: user.id, email: user.email, businessId, stranded: false });
+        await noteFile(name, {
+            userId: files[name]?.userId ?? user.id,
+            email: user.email,
+            businessId,
+        });
         await start(name).catch(async error => {
             if (!isDamage(error)) throw error;
             await setAside(name);
@@ -128,12 +143,9 @@ export const openCurrentShop = async businessId => {
 
 /** Sends a removed member's outbox for the owner's review, and once that is done wipes their shop. */
 export const handIn = async name => {
-    if (useSession.getState().files[name].waiting > 0) {
-        const shop = await shopOn(await openFile(name), name);
-        // Other shops wait for their turn meanwhile, so a stalled link is left for the next try.
-        await pTimeout(shop.sync.run(), { milliseconds: HAND_IN_MS, message: false });
-        await shop.close();
-        if (!shop.sync.status.handedIn) return;
-    }
-    await wipeFile(name);
+    const shop = await shopOn(await openFile(name), name);
+    // Other shops wait for their turn meanwhile, so a stalled link is left for the next try.
+    await pTimeout(shop.sync.run(), { milliseconds: HAND_IN_MS, message: false });
+    await shop.close();
+    if (shop.sync.status.handedIn) await wipeFile(name);
 };

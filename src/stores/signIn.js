@@ -25,8 +25,9 @@ const NO_BUSINESS = { businessId: null, locationId: null, account: null };
 /** Closes the shop. Its database and outbox stay, unless the business was deleted. */
 const leave = (changes, deletedIds = []) =>
     inTurn(async () => {
-        const { shop, fileName, locationId, status } = session();
-        const stranded = changes.notice === "expired" || Boolean(status.lastError);
+        const { shop, files, fileName, locationId, status } = session();
+        const stranded =
+            files[fileName]?.stranded || changes.notice === "expired" || Boolean(status.lastError);
         // The working location stays with the shop, as its open cart does.
         if (shop) await noteFile(fileName, { locationId, stranded });
         const deleted = deletedIds.includes(session().businessId);
@@ -129,8 +130,8 @@ export const enter = async (signIn, changes) => {
         handedOver: false,
         ...changes,
     });
-    await handInRemoved();
     if (only) await openBusiness(only);
+    handInRemoved();
 };
 
 /** The open shop closes first, so that its outbox is never sent in another user's name. */
