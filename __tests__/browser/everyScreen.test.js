@@ -137,7 +137,7 @@ test("every screen passes axe, and keeps its names and amounts whole when enlarg
     };
     await tap(page, "Sign in");
     await inspect("NewPassword");
-    await tap(page, /^(Not now|Skip)/);
+    await tap(page, "Use only links to sign in");
     await button(page, "Try again").waitFor();
     await inspect("Opening");
     app.server.switches.refusal = null;
