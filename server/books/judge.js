@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { entriesOf } from "../../src/Rules/records/effects.js";
 import { runOperation } from "../../src/Rules/records/operations.js";
 import { OPERATIONS } from "../../src/Rules/records/registry.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
@@ -74,14 +75,15 @@ const hold = async (world, item, why) => {
     return { verdict: { status: "held" }, outcome: { documents: [held], edits: [] } };
 };
 
-/** Money whose maker has lost the right to record it, or that refers to such money. */
+/** Money or a debt whose maker has lost the right to record it, or that refers to such a record. */
 const isLostMoney = async (world, item, error, sender) => {
     const isWaiting = error.code === "waiting";
     if (!isWaiting && !isForbidden(error)) return false;
-    if (!operationOf(item).movesMoney?.(item.payload)) return false;
-    return isWaiting
-        ? (await foresee(world, item)).after.length > 0
-        : mayHaveHadRight(world, item, sender);
+    if (!isWaiting && !(await mayHaveHadRight(world, item, sender))) return false;
+    const { outcome, after } = await foresee(world, item);
+    if (isWaiting && after.length === 0) return false;
+    const movesBalance = outcome?.documents.some(doc => entriesOf(doc).length > 0);
+    return movesBalance || operationOf(item).movesMoney?.(item.payload);
 };
 
 /** Gives a new item's `verdict`, and the `outcome` to write if there is one. */

@@ -1,8 +1,10 @@
 import { KINDS } from "../Database/areas.js";
 import { IN_LIST, LIMIT, list } from "../Database/connection.js";
 import { requeue } from "../Database/outbox.js";
+import { DECISIONS } from "../Database/sync/verdicts.js";
 import { versionOf } from "../Protocol/cursor.js";
 import { LIMITS } from "../Rules/limits.js";
+import { asHeard } from "../Rules/records/operations.js";
 import { noteMark, packed } from "./channel.js";
 import { push } from "./push.js";
 
@@ -65,6 +67,25 @@ const giveSomeBack = async channel => {
 const IN_DOUBT = `SELECT seq, id FROM outbox
     WHERE +state IN ('accepted', 'settled') AND version IS NULL AND seq > ? ORDER BY seq ${LIMIT}`;
 
+const REJECTED = `EXISTS (${DECISIONS} AND body ->> 'accepted' = 0)`;
+
+/** The server may since have taken another device's reversal, which has the same id. Its verdict tells. */
+const OWN_REVERSAL = `op = 'reverse' AND payload ->> 'deviceId' =
+    (SELECT body ->> 'deviceId' FROM documents WHERE documents.id = outbox.id)`;
+
+/** What came from a fast clock keeps the moment at which a server first heard of it. */
+const keepHeardMoments = async (tx, seqs, business) => {
+    const moved = await tx.all(
+        `SELECT seq, op, payload, coalesce(enteredAt, at) AS heard FROM outbox JOIN documents USING (id)
+        WHERE seq ${IN_LIST} AND (at < payload ->> 'at' OR enteredAt < payload ->> 'enteredAt')`,
+        [seqs],
+    );
+    for (const { seq, op, payload, heard } of moved) {
+        const timed = JSON.stringify(asHeard(op, JSON.parse(payload), heard, business.timeZone));
+        await tx.run("UPDATE outbox SET payload = ? WHERE seq = ?", [timed, seq]);
+    }
+};
+
 /** This device's own items that the server lacks go again, to be judged as usual. */
 const requeueLacking = async channel => {
     const { books } = channel;
@@ -82,7 +103,9 @@ const requeueLacking = async channel => {
                 versionOf(mark),
                 seqs,
             ]);
-            await requeue(change, `seq ${IN_LIST} AND id ${IN_LIST}`, [seqs, list(lacking)]);
+            await keepHeardMoments(change.tx, seqs, books.business);
+            const isDue = `(id ${IN_LIST} AND NOT ${REJECTED}) OR (${OWN_REVERSAL})`;
+            await requeue(change, `seq ${IN_LIST} AND (${isDue})`, [seqs, list(lacking)]);
         });
     }
 };

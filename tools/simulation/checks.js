@@ -22,7 +22,7 @@ const CACHED = Object.assign(
 );
 
 const RECORDS = {
-    documents: "SELECT id, body FROM documents",
+    documents: "SELECT id, kind, date, at, body FROM documents",
     ...Object.fromEntries(
         Object.values(KINDS).map(({ table }) => [table, `SELECT id, body FROM ${table}`]),
     ),
@@ -99,12 +99,17 @@ export const survivors = async (confirmed, vault, owner) => {
 
 class TakenBack extends Error {}
 
+const triedOn = new WeakMap();
+
 /** Makes a cash sale, up to the moment of its commit, on a till whose member may sell and that ever could. */
 export const checkCanSell = async (phone, productId) => {
     const { shop } = phone;
     assert.ok(shop.ready || !phone.couldSell, "a till has closed");
     phone.couldSell = shop.ready;
     if (!shop.ready || !shop.can("sell")) return;
+    // Every commit and every opening makes a new `meta`, so an unchanged file is tried once a day.
+    if (triedOn.get(shop.books.meta) === shop.today()) return;
+    triedOn.set(shop.books.meta, shop.today());
     const location = shop.locations.find(({ id }) =>
         isWritable(shop.business, shop.allLocations, id),
     );

@@ -50,8 +50,8 @@ export const startPhone = async ({
 
         async open() {
             phone.stepsLeft = Infinity;
-            // A raw key skips the slow derivation, since phones here restart often.
-            sqlite = await openNodeSqlite({ path, key: `raw:${"5a".repeat(32)}` });
+            // No check here depends on the file's cipher, which would only cost time.
+            sqlite = await openNodeSqlite({ path, key: "" });
             // No event cuts the power, so nothing need wait for the disk.
             await sqlite.run("PRAGMA synchronous = OFF");
             phone.shop = await openShop({

@@ -147,8 +147,7 @@ export const simulate = async (seed, { plant } = {}) => {
                 assert.ok(isExpected(error), `event ${step}, ${name}, threw ${error.stack}`);
             }
             await phone.reviveIfKilled();
-            // An event reaches no file but this phone's and the owner's.
-            for (const till of new Set([phone, story.owner]))
+            for (const till of phones)
                 await checks.checkCanSell(till, productId);
         }
 

@@ -139,11 +139,8 @@ export const discardItem = (shop, seq) =>
         }
     });
 
-/** Fixes a void, return or correction that clashed: it is withdrawn, and its money is booked as payments. */
-export const bookAsPayment = (shop, seq) =>
-    withFlagged(shop, seq, async (change, { remedies, document: doc, corrected }) => {
-        insist(remedies.payOut + remedies.payIn > 0, "notReversible");
-        await dropItem(change, seq);
+/** Records as payments the money of a void, return or correction that stays out of the books. */
+export const bookHandedBack = async (shop, change, { doc, corrected }) => {
         const { stamp, number } = toolsFor(shop, change);
         const { locationId, contactId = null, party } = doc;
         const contact = await findRow(change.tx, "contact", contactId);
@@ -160,6 +157,14 @@ export const bookAsPayment = (shop, seq) =>
             const payment = { id: newId(payload.at), op: "payment", payload };
             await enqueue(change, payment, await runOperation(worldOf(change.tx, shop), payment));
         }
+};
+
+/** Fixes a void, return or correction that clashed: it is withdrawn, and its money is booked as payments. */
+export const bookAsPayment = (shop, seq) =>
+    withFlagged(shop, seq, async (change, { remedies, document: doc, corrected }) => {
+        insist(remedies.payOut + remedies.payIn > 0, "notReversible");
+        await dropItem(change, seq);
+        await bookHandedBack(shop, change, { doc, corrected });
     });
 
 /** The user has read that this device's file had gone back in time. */

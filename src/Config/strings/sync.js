@@ -105,6 +105,11 @@ export default {
             "Nothing is converted: its figures would count as {{currency}}. If that is wrong, reject it and enter it again.",
         currency_amount:
             "Nothing is converted: it would count as {{amount}}. If that is wrong, reject it and enter it again.",
+        clash: "Another device undid the same record first, so accepting this changes nothing.",
+        clash_out:
+            "Another device undid the same record first. If {{amount}} was handed back this time too, accept: it is booked as a payment out.",
+        clash_in:
+            "Another device undid the same record first. If {{amount}} was taken this time, accept: it is booked as a payment in.",
         accept: "Accept",
         accepted: "Accepted",
         acceptAll: "Accept all {{count}}",

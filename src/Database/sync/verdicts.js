@@ -1,5 +1,6 @@
 import { DAY_MS } from "../../Rules/dates.js";
 import { OPERATIONS } from "../../Rules/records/registry.js";
+import { DECIDED } from "../../Rules/sync/decision.js";
 import { IN_LIST, LIMIT, list } from "../connection.js";
 import { recount, requeue, UNACCEPTED, withdrawDocuments, withdrawEdits } from "../outbox.js";
 
@@ -12,6 +13,10 @@ const OUTDATED_EDITS = `outboxSeq NOT IN (SELECT seq FROM outbox WHERE ${UNACCEP
 
 const HAS_SERVERS_COPY =
     "EXISTS (SELECT 1 FROM documents WHERE documents.id = outbox.id AND outboxSeq IS NULL)";
+
+/** SQL for the owner's decisions on an outbox item that was held. */
+export const DECISIONS = `SELECT 1 FROM documents
+    WHERE documents.id > outbox.id AND documents.id < outbox.id || ';' AND documents.id LIKE '%${DECIDED}'`;
 
 /** An item that the server once had, and has not taken again, owns its effects anew. */
 const reclaimEffects = async (tx, { seq, id, op, payload }) => {

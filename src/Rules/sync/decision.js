@@ -28,6 +28,8 @@ const decide = {
         heldId: f.recordId,
         accepted: v.boolean(),
         reason: p.note,
+        /** The item clashes with a void or return, so its money is booked as payments in its place. */
+        asPayments: f.flag,
     }),
     idOf: ({ heldId }) => heldId + DECIDED,
     needs: "manageBusiness",
@@ -35,7 +37,8 @@ const decide = {
         const held = p.present(world, await world.document(payload.heldId));
         insist(held.kind === "held", "invalid", { path: "heldId" });
         insist(payload.accepted || payload.reason, "required", {}, "reason");
-        const { documents, edits } = payload.accepted ? await admit(world, held) : NOTHING;
+        const entersBooks = payload.accepted && !payload.asPayments;
+        const { documents, edits } = entersBooks ? await admit(world, held) : NOTHING;
         const fields = { ...payload, makerId: held.userId, summary: held.summary };
         return { documents: [p.newDocument(world, id, "decision", fields), ...documents], edits };
     },
@@ -47,6 +50,7 @@ export default {
     sheet: "review",
     operations: { decide },
     locations: ownersOnly,
-    // The maker's device learns that the item no longer waits.
+    // The maker's device learns that the item no longer waits, and never sends a rejected one again.
     concerns: (member, doc) => doc.makerId === member.userId,
+    tells: ({ accepted }) => ({ accepted }),
 };

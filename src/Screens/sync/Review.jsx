@@ -19,8 +19,8 @@ const Review = () => {
         await acceptAllHeld(shop);
         toast(t("review.accepted"));
     });
-    // An amount in another currency deserves a look of its own.
-    const offersAll = count > 1 && query.items.every(held => held.why !== "currency");
+    // A clash, or an amount in another currency, deserves a look of its own.
+    const offersAll = count > 1 && query.items.every(held => held.why !== "currency" && !held.clash);
 
     return (
         <Page

@@ -10,13 +10,8 @@ const ReviewCard = ({ held }) => {
     const { t } = useTranslation("sync");
     const shop = useShop();
     const format = useFormat();
-    const {
-        id,
-        why,
-        item,
-        summary,
-        documents: [doc],
-    } = held;
+    const { id, why, item, summary, documents, clash } = held;
+    const doc = documents[0] ?? clash?.doc;
     const { currency = shop.business.currency } = item.payload;
     const isForeign = currency !== shop.business.currency;
     const asMade = isForeign ? formatFor({ ...shop.business, currency }) : format;
@@ -66,6 +61,16 @@ const ReviewCard = ({ held }) => {
                             context: "amount",
                             amount: format.money(summary.amount),
                         }),
+                    })
+                }
+            />
+            <Notice
+                hue="orange"
+                text={
+                    clash &&
+                    t("review.clash", {
+                        context: clash.payOut === 0 ? undefined : clash.payOut > 0 ? "out" : "in",
+                        amount: format.money(Math.abs(clash.payOut)),
                     })
                 }
             />

@@ -1,0 +1,119 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { getAccount, saveContact } from "../../src/Api/contacts/contacts.js";
+import { reverse, writeOff } from "../../src/Api/contacts/payments.js";
+import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
+import { returnGoods } from "../../src/Api/selling/selling.js";
+import * as review from "../../src/Api/sync/review.js";
+import { findDocument } from "../../src/Database/documents.js";
+import { DAY_MS } from "../../src/Rules/dates.js";
+import { seededChance } from "../../tools/chance.js";
+import { startHost } from "../../tools/simulation/host.js";
+import { openBusiness } from "../../tools/team.js";
+import { cleanUpAfterEach } from "../support/people.js";
+import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
+import { changeAccess, dismiss, salesOf } from "../support/syncing.js";
+
+const keep = cleanUpAfterEach();
+let host, team, owner, manager, product, serverAheadMs, managerAheadMs;
+
+beforeEach(async () => {
+    [serverAheadMs, managerAheadMs] = [0, 0];
+    const folder = mkdtempSync(path.join(tmpdir(), "shop-pos-"));
+    await keep({ remove: () => rmSync(folder, { recursive: true }) });
+    const clock = shop => Date.now() + serverAheadMs + (shop === manager ? managerAheadMs : 0);
+    host = await keep(startHost({ folder, chance: seededChance(1), clock }));
+    const business = { locations: ["Main", "Quay"] };
+    team = await keep(openBusiness(host.server.url, { business, clock, trustsClock: false }));
+    owner = team.owner;
+    product = await addProduct(owner);
+    manager = await team.addMember("manager", ["Main"]);
+});
+
+const voidOn = (shop, sale) => reverse(shop, { targetId: sale.id, reason: "Mistake" });
+const moveManager = () => changeAccess(owner, manager, { locationIds: [team.locationId("Quay")] });
+const syncManagerFirst = () => team.syncAll([manager, owner]);
+
+test("a supplier's bill and a write-off are held as money is", async () => {
+    const customer = await addCustomer(owner, { opening: 900 });
+    const supplier = await saveContact(owner, { kind: "supplier", name: "Mill" });
+    await team.syncAll();
+    const locationId = here(manager);
+    const lines = [{ productId: product.id, qty: 10_000, unitCost: 60 }];
+    await receiveGoods(manager, { locationId, supplierId: supplier.id, lines });
+    await writeOff(manager, { locationId, contactId: customer.id, amount: 100 });
+    await moveManager();
+    await team.syncAll();
+    await review.acceptAllHeld(owner);
+    await team.syncAll();
+    expect(manager.sync.status).toMatchObject({ pending: 0, refused: 0 });
+    expect(await getAccount(manager, supplier.id)).toMatchObject({ balance: 600 });
+    expect(await getAccount(manager, customer.id)).toMatchObject({ balance: 800 });
+});
+
+test("accepting a void or return of a sale that is voided already books its money as paid out", async () => {
+    const sales = [await sellUnits(owner, product, 2), await sellUnits(owner, product, 3)];
+    await team.syncAll();
+    await voidOn(manager, sales[0]);
+    const lines = [{ line: 0, qty: 1000 }];
+    await returnGoods(manager, { locationId: here(manager), saleId: sales[1].id, lines });
+    for (const sale of sales) await voidOn(owner, sale);
+    await dismiss(owner, manager);
+    await team.syncAll();
+
+    const { items } = await review.listForReview(owner);
+    expect(items.map(held => held.clash.payOut)).toEqual([200, 100]);
+    await Promise.all([1, 2].map(() => review.acceptAllHeld(owner)));
+    await team.syncAll();
+    const fresh = await team.addDevice(owner.account);
+    const paid = await fresh.db.all("SELECT total FROM documents WHERE kind = 'payment' ORDER BY at");
+    expect(paid).toEqual([{ total: 200 }, { total: 100 }]);
+    expect([await salesOf(fresh), await review.countForReview(fresh)]).toEqual([0, 0]);
+});
+
+describe("once the server has gone back in time", () => {
+    test("what the owner rejected stays out, and what got in by itself waits no more", async () => {
+        const voided = await sellUnits(manager, product, 1);
+        await team.syncAll();
+        await host.backUp();
+        await sellUnits(manager, product, 2);
+        await voidOn(manager, voided);
+        await moveManager();
+        await team.syncAll();
+        const [sale] = (await review.listForReview(owner)).items;
+        await review.rejectHeld(owner, sale.id, "Never happened");
+        await team.syncAll();
+
+        await host.copyBack();
+        await syncManagerFirst();
+        expect([await salesOf(owner), await review.countForReview(owner)]).toEqual([0, 0]);
+    });
+
+    test("a fast clock's records keep the day on which they were first heard of", async () => {
+        await host.backUp();
+        managerAheadMs = 400 * DAY_MS;
+        const customer = await addCustomer(manager);
+        const { id } = await sellUnits(manager, product, 1, { customer });
+        await team.syncAll();
+        const heard = await findDocument(owner.db, id);
+
+        serverAheadMs = 9 * DAY_MS;
+        await host.copyBack();
+        await syncManagerFirst();
+        expect(await findDocument(owner.db, id)).toEqual(heard);
+    });
+
+    test("a device is told that its void has become the second", async () => {
+        const sale = await sellUnits(owner, product, 1);
+        await team.syncAll();
+        await host.backUp();
+        await voidOn(owner, sale);
+        await team.syncAll([owner]);
+
+        await host.copyBack();
+        await voidOn(manager, sale);
+        await syncManagerFirst();
+        expect([owner.sync.status.doubled, manager.sync.status.doubled]).toEqual([1, 0]);
+    });
+});
