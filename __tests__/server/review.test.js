@@ -67,7 +67,9 @@ test("accepting a void or return of a sale that is voided already books its mone
     await Promise.all([1, 2].map(() => review.acceptAllHeld(owner)));
     await team.syncAll();
     const fresh = await team.addDevice(owner.account);
-    const paid = await fresh.db.all("SELECT total FROM documents WHERE kind = 'payment' ORDER BY at");
+    const paid = await fresh.db.all(
+        "SELECT total FROM documents WHERE kind = 'payment' ORDER BY at",
+    );
     expect(paid).toEqual([{ total: 200 }, { total: 100 }]);
     expect([await salesOf(fresh), await review.countForReview(fresh)]).toEqual([0, 0]);
 });
@@ -102,6 +104,23 @@ describe("once the server has gone back in time", () => {
         await host.copyBack();
         await syncManagerFirst();
         expect(await findDocument(owner.db, id)).toEqual(heard);
+    });
+
+    test("someone whose move it has lost goes on selling, for the owner to review", async () => {
+        await sellUnits(owner, product, 5);
+        await host.backUp();
+        await moveManager();
+        await team.syncAll();
+
+        await host.copyBack();
+        await syncManagerFirst();
+        const { id } = await sellUnits(manager, product, 1);
+        await team.syncAll();
+        expect(await salesOf(manager)).toBe(0);
+        await review.acceptAllHeld(owner);
+        expect(await findDocument(owner.db, id)).toMatchObject({
+            locationId: team.locationId("Quay"),
+        });
     });
 
     test("a device is told that its void has become the second", async () => {

@@ -1,5 +1,5 @@
 import { requeue } from "../Database/outbox.js";
-import { narrowDocuments, narrowRows } from "../Database/sync/narrowing.js";
+import { grantedTo, narrowDocuments, narrowRows } from "../Database/sync/narrowing.js";
 import { versionOf } from "../Protocol/cursor.js";
 import { PROTOCOL } from "../Protocol/version.js";
 import { insist } from "../Rules/Refusal.js";
@@ -12,6 +12,7 @@ const doubtSince = async ({ tx, meta }, { agreed, member }) => {
     meta.position = { rows: Math.min(rows, agreed), documents: Math.min(documents, agreed) };
     meta.marks = meta.marks.filter(mark => versionOf(mark) <= agreed);
     meta.givingBack = member.role === "owner" ? { step: 0, after: 0 } : null;
+    meta.workedAt = meta.member.locationIds;
     Object.assign(meta, { hasDoubts: true, isRefilling: true, hasChangedAccess: true });
     await tx.run("UPDATE outbox SET version = NULL, isSame = 0 WHERE version > ?", [agreed]);
     await tx.run("UPDATE photos SET unsent = 1 WHERE version >= ? AND (owner IS NOT NULL OR ?)", [
@@ -31,10 +32,19 @@ const changeAccess = async (change, before) => {
     Object.assign(meta, { isRefilling: true, hasChangedAccess: true });
     await tx.run("UPDATE outbox SET isSame = 0 WHERE state = 'accepted'");
     await requeue(change, "state = 'refused' AND lastError ->> 'status' = 403");
-    if (!seesLess(meta.member, before)) return;
+    if (!seesLess(grantedTo(meta.member), before)) return;
     await narrowRows(change);
     meta.narrowBelow = Number.MAX_SAFE_INTEGER;
 };
+
+/**
+ * Someone who was moved after a backup has no location once it is restored, since grants are not
+ * repeated. Their till goes on selling where it was, and the server holds that for the owner.
+ */
+const placed = (member, workedAt) =>
+    workedAt && member.role !== "owner" && member.locationIds.length === 0
+        ? { ...member, locationIds: workedAt, isUnplaced: true }
+        : member;
 
 /** Learns the server's protocol, the member's access, and whether the server has gone back in time. */
 export const sayHello = async channel => {
@@ -55,7 +65,7 @@ export const sayHello = async channel => {
         if (reply.agreed < heardVersion(meta)) await doubtSince(change, reply);
         noteMark(meta, reply.mark);
         await time.save(change);
-        meta.member = reply.member;
+        meta.member = placed(reply.member, meta.workedAt);
         if (scope !== reply.scope) {
             Object.assign(meta, { scope: reply.scope, position: { rows: 0, documents: 0 } });
             if (before) await changeAccess(change, before);

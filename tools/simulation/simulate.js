@@ -95,7 +95,8 @@ const checkEnd = async ({ host, phones, businessId, confirmed, hasGoneBack, cloc
         const fresh = await openNodeDevice({ client, userId, businessId, clock });
         await syncOrThrow(fresh);
         await checks.checkAgreement(shop, fresh).finally(fresh.close);
-        await checks.checkFigures(shop, books);
+        // A member with no location is sent none of the figures of the one where they go on selling.
+        if (!shop.member.isUnplaced) await checks.checkFigures(shop, books);
         if (shop.member.role === "cashier") await checks.checkNoCosts(shop);
     }
 };
@@ -147,8 +148,7 @@ export const simulate = async (seed, { plant } = {}) => {
                 assert.ok(isExpected(error), `event ${step}, ${name}, threw ${error.stack}`);
             }
             await phone.reviveIfKilled();
-            for (const till of phones)
-                await checks.checkCanSell(till, productId);
+            for (const till of phones) await checks.checkCanSell(till, productId);
         }
 
         await checkEnd(story, note);

@@ -141,22 +141,21 @@ export const discardItem = (shop, seq) =>
 
 /** Records as payments the money of a void, return or correction that stays out of the books. */
 export const bookHandedBack = async (shop, change, { doc, corrected }) => {
-        const { stamp, number } = toolsFor(shop, change);
-        const { locationId, contactId = null, party } = doc;
-        const contact = await findRow(change.tx, "contact", contactId);
-        for (const [method, amount] of handedBack(doc, corrected)) {
-            const now = stamp(doc);
-            const payload = {
-                ...{ ...now, number: number("P"), locationId, method, reference: doc.number },
-                ...{ direction: amount > 0 ? "out" : "in", amount: Math.abs(amount) },
-                ...{ contactId, party: contactId && party, settles: [] },
-                contactName: (doc.target ?? doc).contactName,
-                ...(contact &&
-                    (amount > 0 ? { due: dueDate(now.date, contact) } : { advance: true })),
-            };
-            const payment = { id: newId(payload.at), op: "payment", payload };
-            await enqueue(change, payment, await runOperation(worldOf(change.tx, shop), payment));
-        }
+    const { stamp, number } = toolsFor(shop, change);
+    const { locationId, contactId = null, party } = doc;
+    const contact = await findRow(change.tx, "contact", contactId);
+    for (const [method, amount] of handedBack(doc, corrected)) {
+        const now = stamp(doc);
+        const payload = {
+            ...{ ...now, number: number("P"), locationId, method, reference: doc.number },
+            ...{ direction: amount > 0 ? "out" : "in", amount: Math.abs(amount) },
+            ...{ contactId, party: contactId && party, settles: [] },
+            contactName: (doc.target ?? doc).contactName,
+            ...(contact && (amount > 0 ? { due: dueDate(now.date, contact) } : { advance: true })),
+        };
+        const payment = { id: newId(payload.at), op: "payment", payload };
+        await enqueue(change, payment, await runOperation(worldOf(change.tx, shop), payment));
+    }
 };
 
 /** Fixes a void, return or correction that clashed: it is withdrawn, and its money is booked as payments. */

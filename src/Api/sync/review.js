@@ -42,7 +42,10 @@ export const acceptHeld = (shop, id) =>
     together(shop, async inOne => {
         const stored = await inOne.db.get(`SELECT body ${UNDECIDED} AND id = ?`, [id]);
         const clash = stored && (await clashOf(worldOf(inOne.db, shop), bodyOf(stored)));
-        const decision = await decide(inOne, id, { accepted: true, ...(clash && { asPayments: true }) });
+        const decision = await decide(inOne, id, {
+            accepted: true,
+            ...(clash && { asPayments: true }),
+        });
         if (clash) await inOne.books.change(change => bookHandedBack(shop, change, clash));
         return decision;
     });

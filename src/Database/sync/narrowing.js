@@ -1,6 +1,6 @@
 import { can } from "../../Rules/business/roles.js";
 import * as effects from "../../Rules/records/effects.js";
-import { OPERATIONS } from "../../Rules/records/registry.js";
+import { DOCUMENTS, OPERATIONS } from "../../Rules/records/registry.js";
 import { documentFor, rowFor } from "../../Rules/records/visibility.js";
 import { stockEffectsFor } from "../../Rules/stock/movements.js";
 import { KINDS } from "../areas.js";
@@ -11,6 +11,9 @@ import { dropUnusedPhotos } from "./photos.js";
 
 // When a member loses access, their device cuts what it holds down to what the server would now send
 // them. It needs no connection for that, and keeps all the rest. Their unsent work stays whole.
+
+/** The member as the server knows them. */
+export const grantedTo = member => (member.isUnplaced ? { ...member, locationIds: [] } : member);
 
 /** Of the items that are kept for a server that goes back, a cashier keeps only a cashier's. */
 const narrowKeptItems = async ({ tx, meta: { member } }) => {
@@ -27,11 +30,12 @@ const narrowKeptItems = async ({ tx, meta: { member } }) => {
 };
 
 export const narrowRows = async change => {
+    const member = grantedTo(change.meta.member);
     for (const [kind, { table }] of Object.entries(KINDS)) {
         const sql = `SELECT coalesce(base, body) AS body FROM ${table} WHERE base IS NOT 'null'`;
         const narrowed = (await change.tx.all(sql)).flatMap(stored => {
             const held = bodyOf(stored);
-            const row = rowFor(change.meta.member, kind, held) ?? { id: held.id, gone: true };
+            const row = rowFor(member, kind, held) ?? { id: held.id, gone: true };
             return JSON.stringify(row) === stored.body ? [] : [{ kind, row }];
         });
         await putPulledRows(change, narrowed);
@@ -43,7 +47,8 @@ export const narrowRows = async change => {
 const narrowPartial = (member, doc, contacts) => {
     const entries = doc.entries.filter(entry => contacts.has(entry.contactId));
     const lists = { entries, ...stockEffectsFor(member, doc, effects) };
-    return Object.values(lists).some(items => items.length > 0) ? { ...doc, ...lists } : null;
+    const isOfUse = DOCUMENTS[doc.kind].tells || Object.values(lists).some(all => all.length > 0);
+    return isOfUse ? { ...doc, ...lists } : null;
 };
 
 /** Goes through `count` documents, newest first, from `meta.narrowBelow`. Returns whether any are left. */
@@ -60,8 +65,9 @@ export const narrowDocuments = async (change, count) => {
         "contact",
         entries.map(entry => entry.contactId),
     );
+    const member = grantedTo(meta.member);
     const views = docs.map(doc =>
-        doc.partial ? narrowPartial(meta.member, doc, contacts) : documentFor(meta.member, doc),
+        doc.partial ? narrowPartial(member, doc, contacts) : documentFor(member, doc),
     );
     await removeDocuments(
         change,

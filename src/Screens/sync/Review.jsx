@@ -20,7 +20,8 @@ const Review = () => {
         toast(t("review.accepted"));
     });
     // A clash, or an amount in another currency, deserves a look of its own.
-    const offersAll = count > 1 && query.items.every(held => held.why !== "currency" && !held.clash);
+    const offersAll =
+        count > 1 && query.items.every(held => held.why !== "currency" && !held.clash);
 
     return (
         <Page
