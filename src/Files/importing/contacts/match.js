@@ -5,7 +5,8 @@ import { inRuns } from "../../reading/table.js";
 import { reason } from "../cells.js";
 import { question } from "../headings.js";
 import { freeId } from "../ids.js";
-import { createRegister, phoneKey, phoneKeys } from "./register.js";
+import { blanksFilled, hasPhone, joinRepeats } from "./blanks.js";
+import { createRegister } from "./register.js";
 
 const DEBT_AGE = {
     key: "debtAge",
@@ -22,19 +23,6 @@ const DEBT_AGE = {
 /** Whether a row's balance is another than the one in force. Merged contacts may hold several. */
 const contradicts = ({ opening }, { openings }) =>
     opening !== undefined && openings.length > 0 && ![...openings, sum(openings)].includes(opening);
-
-const hasPhone = (known, phone) =>
-    phoneKeys(known).includes(phoneKey(phone)) || [known.phone, known.phone2].includes(phone);
-
-/** The details of a row that a contact lacks. A phone goes wherever there is room for it. */
-const blanksFilled = ({ phone, phone2, ...details }, known) => {
-    const fresh = [phone, phone2].filter(one => one && !hasPhone(known, one));
-    const room = ["phone", "phone2"].filter(field => !known[field]).slice(0, fresh.length);
-    return Object.fromEntries([
-        ...room.map((field, n) => [field, fresh[n]]),
-        ...Object.entries(details).filter(([field]) => (known[field] ?? null) === null),
-    ]);
-};
 
 const differences = (details, known) =>
     Object.fromEntries(
@@ -71,15 +59,19 @@ const findKnown = ({ id, contact }, before, isFree) => {
  * Gives each entry its `status` and, if it changes anything, the `write` that the operation takes.
  * `existing` holds the shop's contacts of this kind, each with the `openings` in force on its account.
  */
-export function* match({ entries }, { existing, choices, business, today }) {
+export function* match(reading, { existing, choices, business, today }) {
+    const entries = yield* joinRepeats(reading.entries);
     const before = yield* index(existing);
-    const above = createRegister();
+
     const claimed = new Set();
     const added = new Set();
     const age = question(choices, DEBT_AGE);
     const firstOpenDay = business.closedThrough ? addDays(business.closedThrough, 1) : "";
     const guessedDate = [addDays(today, -age.answer), firstOpenDay].sort()[1];
-    const last = entries.filter(entry => entry.contact?.opening).at(-1);
+    // A line with neither an amount nor a phone, such as "Printed on…", may follow a total.
+    const last = entries
+        .filter(({ contact }) => contact?.phone || contact?.opening !== undefined)
+        .at(-1);
 
     const judge = entry => {
         const { id, line, contact, notes } = entry;
@@ -91,13 +83,6 @@ export function* match({ entries }, { existing, choices, business, today }) {
                 notes: noting("booksClosed", closedBooksOf(business)),
             };
         }
-        const [repeated] = above.same(contact);
-        if (repeated) {
-            const code = amount ? "importRepeatedBalance" : "importRepeated";
-            return { status: amount ? "faulty" : "existing", notes: [reason(code, repeated)] };
-        }
-        above.add(contact, { line });
-
         const adding = () => {
             const own = freeId(business, id, one => before.byId.has(one) || added.has(one));
             added.add(own);
@@ -113,7 +98,7 @@ export function* match({ entries }, { existing, choices, business, today }) {
 
         const found = findKnown(entry, before, known => !claimed.has(known));
         const { known } = found;
-        const isTotal = !known && entry === last && entry.addsUp && !contact.phone;
+        const isTotal = !known?.openings.length && entry === last && entry.addsUp && !contact.phone;
         const doubt = isTotal ? "importLikelyTotal" : found.doubt;
         if (doubt) {
             const picks =
