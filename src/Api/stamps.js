@@ -6,8 +6,10 @@ import { insist } from "../Rules/Refusal.js";
 /** Two good clocks differ by less. A record that is further ahead had a wrong one. */
 const CLOCK_SLACK_MS = 5 * 60_000;
 
+// A new product's opening stock is kept as a count, but is not the day's stock count.
 const LAST_COUNT = `SELECT (SELECT min(value ->> 'at') FROM json_each(body, '$.lines')) AS at
-    FROM documents WHERE kind = 'count' AND date = ? AND locationId = ? ORDER BY documents.at DESC LIMIT 1`;
+    FROM documents WHERE kind = 'count' AND date = ? AND locationId = ?
+    AND body ->> 'reason' IS NOT 'opening' ORDER BY documents.at DESC LIMIT 1`;
 
 /** The ways to say when an action counts, inside its transaction. */
 export const stampsFor = (shop, { tx, meta }) => {
