@@ -1,25 +1,22 @@
 import { findRows } from "../../Database/rows.js";
-import { stockAt } from "../../Database/stock/levels.js";
-import { sum } from "../../Rules/arithmetic.js";
+import { holdingsAt, holdingsThen } from "../../Database/stock/levels.js";
 import * as f from "../../Rules/fields.js";
 import { only } from "../../Rules/records/only.js";
 import { insist } from "../../Rules/Refusal.js";
 import { amountLine, productLine } from "../../Rules/selling/lines.js";
-import { tidied, withUndated } from "../../Rules/stock/batches.js";
+import { withUndated } from "../../Rules/stock/batches.js";
 import { sellingOrder, takeFrom } from "../../Rules/stock/stock.js";
 import { productIdsOf } from "./till.js";
 
-/** A product's batches once the sale that is being `corrected` has put its goods back. */
-const batchesFor = (productId, { batches }, corrected) => {
-    const back = corrected?.lines.filter(line => line.productId === productId) ?? [];
-    if (back.length === 0) return batches;
-    const dated = [...batches, ...back.flatMap(line => line.batches ?? [])].filter(
-        one => one.expiry,
+/** Maps each product's id to its holding: now, or at the earlier `moment` if there is one. */
+const holdingsFor = async (tx, locationId, ids, moment) => {
+    if (!moment) return holdingsAt(tx, locationId, ids);
+    const then = await holdingsThen(
+        tx,
+        locationId,
+        ids.map(productId => ({ productId, at: moment })),
     );
-    return withUndated(
-        tidied(dated),
-        sum([...batches, ...back], one => one.qty),
-    );
+    return new Map(ids.map((id, n) => [id, then[n]]));
 };
 
 const AS_RUNG_UP = [
@@ -31,13 +28,12 @@ const AS_RUNG_UP = [
 const isFromCart = line => "listPrice" in line || line.productId === null;
 
 /** The lines of a sale's payload, each with the batches that it takes on `date`. */
-export const saleLines = async (tx, { lines, locationId }, { date, levelId, corrected }) => {
+export const saleLines = async (tx, { lines, locationId }, { date, levelId, moment }) => {
     const ids = productIdsOf(lines);
     const products = lines.every(isFromCart) ? null : await findRows(tx, "product", ids);
-    const stock = await stockAt(tx, locationId, ids);
-    const left = new Map(
-        ids.map(id => [id, sellingOrder(batchesFor(id, stock.get(id), corrected), date)]),
-    );
+    const left = new Map();
+    for (const [id, { batches, level }] of await holdingsFor(tx, locationId, ids, moment))
+        left.set(id, sellingOrder(withUndated(batches, level), date));
     return lines.map((given, index) => {
         const { productId, name, qty, pack, unitPrice, discount = 0 } = given;
         if (productId === null || "amount" in given) {

@@ -55,7 +55,9 @@ const salePayload = async (shop, { tx, stampAs, stampOn, number }, sale) => {
     const customer = customerId && (await readAccount(tx, customerId));
     const taxing = sale.taxing ?? taxingOf(shop.business, customer);
     const levelId = levelOf(shop.business, customer);
-    const lines = await saleLines(tx, sale, { date: when.date, levelId, corrected });
+    // A correction finds the stock as it was just before the sale that it replaces.
+    const moment = when.enteredAt && when.at - (corrected ? 1 : 0);
+    const lines = await saleLines(tx, sale, { date: when.date, levelId, moment });
     const payload = {
         ...{ ...when, locationId, number: number(), lines, ...taxing },
         total: priceLines(withSaleDiscount(lines, sale.discount), taxing).total,
