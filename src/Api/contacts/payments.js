@@ -154,8 +154,7 @@ export const reverse = async (shop, { targetId, reason, mistake }) => {
             needHistory(shop);
             const target = await findDocument(tx, targetId);
             insist(target, "notFound");
-            const isGoods = ["delivery", "supplierReturn"].includes(target.kind);
-            return { ...stamp(target), targetId, reason, mistake: mistake || isGoods || undefined };
+            return { ...stamp(target), targetId, reason, mistake: mistake || undefined };
         },
         id,
     );

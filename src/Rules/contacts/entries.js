@@ -1,4 +1,5 @@
 import { minus, sum } from "../arithmetic.js";
+import { leavesOwnDay } from "../records/undoing.js";
 
 /**
  * A ledger entry stands alone, so that a member who may not see its document still gets the balance.
@@ -58,15 +59,12 @@ export const settling = (doc, amount = doc.amount) => {
     });
 };
 
-/** These can be undone from a later day on, as a bounced cheque is. Undoing any other is a correction. */
-const canBounce = kind => ["payment", "writeOff", "note"].includes(kind);
-
 export const undoneEntries = (doc, entries) =>
     entries.map(was =>
         entry(doc, -was.amount, {
             contactId: was.contactId,
             due: null,
             reverses: was.id,
-            ...((doc.mistake || !canBounce(was.kind)) && { date: was.date, mistake: true }),
+            ...(leavesOwnDay(doc) && { date: was.date, mistake: true }),
         }),
     );

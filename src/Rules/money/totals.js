@@ -1,5 +1,6 @@
 import { minus, sum } from "../arithmetic.js";
 import { METHODS } from "./methods.js";
+import { leavesOwnDay } from "../records/undoing.js";
 
 // Day totals are rows of date, location, measure and key, so a payment method or a tax rate is data.
 
@@ -23,13 +24,10 @@ export const dayTotals = ({ date, locationId }, figures) => {
 /** A month's totals are dated on its first day. */
 export const monthOf = date => `${date.slice(0, 8)}01`;
 
-const GOODS = ["sale", "delivery", "supplierReturn"];
-
-/** Undone goods and mistakes leave their own day. Any other reversal counts on the day it is made. */
 export const undoneTotals = (doc, totals) =>
     totals.map(was => ({
         ...was,
-        date: doc.mistake || GOODS.includes(doc.target.kind) ? was.date : doc.date,
+        date: leavesOwnDay(doc) ? was.date : doc.date,
         amount: minus(was.amount),
     }));
 
