@@ -35,6 +35,7 @@ const playSteps = async (stage, steps, { folder, print }) => {
             ...{ shop, team, devices: [...devices.values()], folder },
             locationId: step.location ? team.locationId(step.location) : shop.locations[0]?.id,
             deviceNamed: other => devices.get(other),
+            replaceDevice: lost => stage.actions.lose({ shop: lost }),
             alerts: alerts.get(name),
             idOf: name => ids.get(name),
             nameOf: id => names.get(id),

@@ -5,7 +5,8 @@ import { ONE, scale } from "../../../src/Rules/arithmetic.js";
 import { sizeOf } from "../../../src/Rules/products/packs.js";
 import { goods, tendersOf, thousandths } from "../parts.js";
 
-const lineOf = async (shop, { sku, pack: packName, qty = 1, free = 0, cost, amount, expiry }) => {
+const lineOf = async (shop, line) => {
+    const { sku, pack: packName, free = 0, qty = free ? 0 : 1, cost, amount, expiry } = line;
     const product = await findBySku(shop, sku);
     const pack = product?.packs.find(({ name }) => name === packName);
     if (packName && !pack) throw new Error(`${sku} has no pack named ${packName}.`);

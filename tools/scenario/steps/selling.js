@@ -14,7 +14,8 @@ const quantityOf = (count, pack) => amountOf(thousandths(count), sizeOf({ pack }
 const findGoods = async (shop, { sku, scan, pack: packName }) => {
     const product = await (scan === undefined ? findBySku(shop, sku) : findByScan(shop, scan));
     const pack = packName ? product?.packs.find(({ name }) => name === packName) : product?.pack;
-    insist(product && (pack || !packName), "notFound");
+    // A scan adds no archived product, as at the till.
+    insist(product && (pack || !packName) && !(scan && product.archived), "notFound");
     return { product, pack };
 };
 
