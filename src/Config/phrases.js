@@ -3,3 +3,6 @@ export const spoken = (...parts) => parts.filter(Boolean).join(": ");
 
 /** Facts on one line, less the missing ones. */
 export const dotted = (...facts) => facts.filter(Boolean).join(" · ");
+
+/** The parts that are there, each on a line of its own. */
+export const stacked = (...parts) => parts.filter(Boolean).join("\n");

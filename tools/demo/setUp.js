@@ -49,6 +49,7 @@ export const setUp = async owner => {
     await saveBusiness(owner, {
         address: "12 Market Street",
         phone: "+1 202 555 0100",
+        taxNumber: "98-7654321",
         receiptFooter: "Thank you. Returns within 14 days, with this receipt.",
     });
     for (const { id: locationId } of owner.locations) {

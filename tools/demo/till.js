@@ -16,9 +16,9 @@ const basket = ({ chance, products }, { stock }, bulk) => {
     });
 };
 
-const tendersFor = (chance, total, onAccount) => {
+const tendersFor = ({ chance, mobileMoney }, total, onAccount) => {
     if (onAccount) return chance.oneIn(4) ? { cash: Math.floor(total / 1000) * 500 } : {};
-    if (chance.oneIn(4)) return { [chance.oneIn(4) ? "transfer" : "card"]: total };
+    if (chance.oneIn(4)) return { [chance.oneIn(4) ? mobileMoney : "card"]: total };
     return { cash: Math.ceil(total / 500) * 500 };
 };
 
@@ -30,7 +30,7 @@ export const serve = async (demo, branch, seller) => {
     const onAccount = Boolean(customer?.paysEvery);
     const lines = basket(demo, branch, onAccount);
     if (lines.length === 0) return;
-    const tenders = tendersFor(chance, priceLines(lines, seller.business).total, onAccount);
+    const tenders = tendersFor(demo, priceLines(lines, seller.business).total, onAccount);
     const sale = await sell(seller, { locationId, customerId: customer?.id, lines, tenders });
 
     if (!seller.can("refund") || !chance.oneIn(30)) return;

@@ -5,7 +5,7 @@ export default {
     reference: "Reference",
     expenses: {
         add: "Add expense",
-        edit: "Correct expense",
+        edit: "Edit expense",
         spent: "Spent",
         empty: "No expenses in this period",
         emptyHint: "Add rent, wages and other running costs, so that your profit is the real one.",
@@ -87,6 +87,6 @@ export default {
         otherSales: "Sales by other methods",
         apart: "Only sales paid in cash are part of the cash position.",
         byMethod: "All money, by method",
-        byMethodHint: "Sales and payments in, less expenses and payments out.",
+        byMethodHint: "What you should hold in each: its sales and payments in, less its expenses and payments out.",
     },
 };

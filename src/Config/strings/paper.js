@@ -38,7 +38,7 @@ export default {
             serial: {
                 name: "Paired, or on a cable",
                 action: "Use a paired or cabled printer",
-                hint: "For a printer that the search does not find. Pair it in this device's settings first.",
+                hint: "First pair it in this device's Bluetooth settings, or plug it in.",
                 none: "No printer was picked. Check that it is paired or plugged in.",
             },
         },

@@ -10,11 +10,8 @@ export default {
         password: "For {{email}}",
         switchBusiness: "Open another, or create one",
         signOut: "Your data stays on this device, encrypted",
+        review: "Entries that need your approval",
         deletion: "Erases it for everyone",
-    },
-    book: {
-        label: "Cashiers keep the debt book",
-        hint: "They can add customers and take their payments",
     },
     device: {
         repaired:
@@ -58,7 +55,7 @@ export default {
         current: "Current password",
         new: "New password",
         hint: "At least {{count}} characters. Your other devices are signed out.",
-        forgot: "Forgot it? Sign out, then choose “Email me a sign-in link”.",
+        forgot: "Forgot it? Sign out, then tap “Forgot password?”.",
         needsConnection: "Changing your password needs a connection.",
         done: "Password changed",
     },
@@ -80,13 +77,13 @@ export default {
                 products: "Up to {{products}} active products",
                 locations: "One location",
                 contacts: "Unlimited sales, customers and suppliers",
-                reports: "Daily summary, profit and loss, top products",
+                reports: "Daily summary, profit and loss, top products, stock value",
                 activity: "The last {{activityDays}} days of activity",
             },
             pro: {
                 products: "Unlimited products and locations",
-                reports: "Slow movers, tax and branch comparison",
-                csv: "Reports as CSV files",
+                reports: "Slow movers, tax, branch comparison and registers",
+                csv: "Reports, balances and products as CSV files",
                 activity: "All activity, from the first day",
                 support: "Priority support",
             },

@@ -63,6 +63,6 @@ export default {
         restore: "Restore",
         archiveTitle: "Archive {{name}}?",
         archiveMessage:
-            "Nobody can sell or move stock there, so transfer its stock and reassign its staff first. Its records stay, and you can restore it.",
+            "Nobody can sell or move stock there, so transfer its stock and give its team another location first. Its records stay, and you can restore it.",
     },
 };

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Card, Column, Pills, Row, Text, TintedIcon } from "../../Components";
 import { worksAlone } from "../../Config/people";
 import { dotted } from "../../Config/phrases";
+import { space } from "../../Config/theme";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
 import { dayOf } from "../../Rules/dates";
 import { madeAt, madeBy } from "../../Rules/records/stamp";
@@ -20,8 +21,8 @@ const ActivityCard = ({ doc }) => {
     // A screen that this member may not use is not among the routes.
     const canOpen = navigation.getState().routeNames.includes(screen);
     const who = madeBy(doc) === shop.userId ? t("you") : (shop.nameOf(doc) ?? t("someone"));
-    const date = doc.rowDate ?? doc.date;
-    const isEarlier = date < dayOf(madeAt(doc), shop.business.timeZone);
+    const date = doc.kind === "edit" ? doc.rowDate : doc.date;
+    const isEarlier = Boolean(date) && date < dayOf(madeAt(doc), shop.business.timeZone);
     const approver = doc.approved && (shop.nameOf({ userId: doc.userId }) ?? t("someone"));
     const pills = [
         isEarlier && { text: t("dated", { date: format.date(date) }), hue: "purple" },
@@ -30,7 +31,7 @@ const ActivityCard = ({ doc }) => {
         doc.unsynced && { text: t("unsynced"), hue: "grey" },
     ];
     return (
-        <Card onPress={canOpen ? () => navigation.navigate(screen, { id }) : undefined}>
+        <Card style={styles.card} onPress={canOpen ? () => navigation.navigate(screen, { id }) : undefined}>
             <Row gap="ms" align="flex-start">
                 <TintedIcon icon={icon} hue={hue} />
                 <Column grow gap="xxs">
@@ -63,6 +64,7 @@ const ActivityCard = ({ doc }) => {
     );
 };
 
-const styles = StyleSheet.create({ title: { maxWidth: "100%" } });
+const styles = StyleSheet.create({
+ card: { paddingVertical: space.sm, paddingHorizontal: space.ms }, title: { maxWidth: "100%" } });
 
 export default ActivityCard;

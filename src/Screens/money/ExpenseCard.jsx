@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
-import { dotted } from "../../Config/phrases";
+import { dotted, stacked } from "../../Config/phrases";
 import { useFormat, useLocationName } from "../../Hooks";
 
 const ExpenseCard = ({ expense, onPress }) => {
@@ -11,9 +11,7 @@ const ExpenseCard = ({ expense, onPress }) => {
         <TransactionCard
             hue="orange"
             title={expense.category}
-            subtitle={[dotted(format.date(expense.date), location), expense.note]
-                .filter(Boolean)
-                .join("\n")}
+            subtitle={stacked(dotted(format.date(expense.date), location), expense.note)}
             value={format.money(expense.amount)}
             valueTone="text"
             valueCaption={dotted(format.method(expense.method), expense.reference)}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
 import { worksAlone } from "../../Config/people";
-import { dotted } from "../../Config/phrases";
+import { dotted, stacked } from "../../Config/phrases";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
 
 const LOOKS = {
@@ -30,14 +30,12 @@ const PaymentCard = ({ doc }) => {
                     ? t(`payments.till.${payment.direction}`)
                     : (payment.contactName ?? payment.reference ?? payment.number)
             }
-            subtitle={[
+            subtitle={stacked(
                 dotted(format.date(doc.date), format.method(payment.method)),
                 payment.contactName && payment.reference,
                 dotted(name && t("payments.by", { name }), location),
                 doc.reason,
-            ]
-                .filter(Boolean)
-                .join("\n")}
+            )}
             value={format.money(doc.target ? -payment.amount : payment.amount)}
             valueTone={doc.reversed ? "muted" : look.hue}
             valueCaption={t(`payments.${payment.direction}`)}

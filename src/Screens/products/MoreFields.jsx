@@ -8,13 +8,15 @@ import PacksField from "./PacksField";
 /** What only some shops need of a product. */
 const MoreFields = ({ form, field, levels }) => {
     const { t } = useTranslation("products");
-    const rate = useFormat().percent(useShop().business.taxRate);
+    const { taxRate } = useShop().business;
+    const rate = useFormat().percent(taxRate);
     return (
         <>
             <Divider />
             <LevelPriceFields form={form} levels={levels} />
             <PacksField product={form.values} levels={levels} {...field("packs")} />
             <FurtherBarcodesField {...field("barcodes")} />
+            {!taxRate && <SwitchField {...field("taxable")} />}
             <Row align="flex-start" gap="ms">
                 {form.values.taxable && (
                     <QuantityField

@@ -8,7 +8,7 @@ import {
     SwitchField,
     TextField,
 } from "../../Components";
-import { useLocationName } from "../../Hooks";
+import { useLocationName, useShop } from "../../Hooks";
 import BarcodeField from "./BarcodeField";
 import CategoryField from "./CategoryField";
 import PhotoField from "./PhotoField";
@@ -18,6 +18,7 @@ const ProductFields = ({ form, field, stockAt }) => {
     const { t } = useTranslation("products");
     const place = useLocationName(stockAt);
     const { name, price, cost, unit, stock, asksPrice, tracksStock, tracksExpiry } = form.values;
+    const hasTax = useShop().business.taxRate > 0;
     const asksStock = Boolean(stockAt) && tracksStock;
     return (
         <>
@@ -50,7 +51,7 @@ const ProductFields = ({ form, field, stockAt }) => {
                     {...field("reorderLevel")}
                 />
             )}
-            <SwitchField {...field("taxable")} />
+            {hasTax && <SwitchField {...field("taxable")} />}
             {tracksStock && (
                 <SwitchField hint={t("fields.expiryHint")} {...field("tracksExpiry")} />
             )}

@@ -3,8 +3,9 @@ import { TransactionCard } from "../../Components";
 import { dotted } from "../../Config/phrases";
 import { statusPill } from "../../Config/statusPill";
 import { useFormat } from "../../Hooks";
+import { whenOf } from "../../Paper/receipt";
 
-/** A delivery or a return to a supplier. */
+/** A delivery or a return to a supplier. In a list it leaves out the time, to stay short. */
 const DeliveryCard = ({ doc, onPress }) => {
     const { t } = useTranslation("purchasing");
     const format = useFormat();
@@ -14,7 +15,7 @@ const DeliveryCard = ({ doc, onPress }) => {
             icon={kind === "delivery" ? "truck-check-outline" : "keyboard-return"}
             hue="teal"
             title={contactName ?? t("delivery.noSupplier")}
-            subtitle={dotted(number, format.date(doc.date))}
+            subtitle={onPress ? dotted(number, format.date(doc.date)) : `${number}\n${whenOf(doc, format)}`}
             value={format.money(total)}
             pills={[
                 reversed && { text: t("delivery.reversed"), hue: "red" },

@@ -74,6 +74,15 @@ const OrderView = ({ order }) => {
                 text={isOverReceived(order) && deliveries.length > 1 && t("order.overHint")}
             />
             <LinesCard record={order} noteOf={arrived} />
+            <RelatedCard
+                rows={deliveries.map(doc => ({
+                    icon: "truck-check-outline",
+                    title: doc.number,
+                    subtitle: format.date(doc.date),
+                    value: format.money(doc.total),
+                    opens: ["Delivery", doc.id],
+                }))}
+            />
             <PaperButtons paper={paper} content={content} pdf={!isOpen}>
                 {status === "draft" && (
                     <Button
@@ -86,15 +95,6 @@ const OrderView = ({ order }) => {
                     />
                 )}
             </PaperButtons>
-            <RelatedCard
-                rows={deliveries.map(doc => ({
-                    icon: "truck-check-outline",
-                    title: doc.number,
-                    subtitle: format.date(doc.date),
-                    value: format.money(doc.total),
-                    opens: ["Delivery", doc.id],
-                }))}
-            />
             {isOpen && (
                 <Button kind="text" hue="red" title={t("order.cancel")} onPress={cancel.run} />
             )}

@@ -1,5 +1,6 @@
 import { getDailySummary } from "../../Api/reports/reports";
 import { Card, Hero, ListRow } from "../../Components";
+import { stacked } from "../../Config/phrases";
 import { methodColumns, money, text } from "./columns";
 import SalesChart from "./SalesChart";
 import Sums from "./Sums";
@@ -49,12 +50,10 @@ export default {
             <ListRow
                 chevron
                 title={format.date(day.period)}
-                subtitle={[
+                subtitle={stacked(
                     t("saleCount", { count: day.saleCount }),
                     day.returns > 0 && t("daily.returned", { amount: format.money(day.returns) }),
-                ]
-                    .filter(Boolean)
-                    .join("\n")}
+                )}
                 value={format.money(day.sales)}
                 valueCaption={t("profitOf", { amount: format.money(day.grossProfit) })}
             />

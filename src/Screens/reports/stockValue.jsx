@@ -1,5 +1,6 @@
 import { getStockValue } from "../../Api/reports/productReports";
 import { Hero, Text } from "../../Components";
+import { stacked } from "../../Config/phrases";
 import StockValueCard from "../stock/StockValueCard";
 import { money, quantity, text } from "./columns";
 import Sums from "./Sums";
@@ -29,7 +30,7 @@ export default {
             <Hero figures={[{ label: t("figures.value"), value: format.money(report.closing) }]} />
             <Sums title={t("stock:value.card")} lines={linesOf(report, t)}>
                 <Text variant="caption" tone="muted">
-                    {t("stock:value.basis")}
+                    {stacked(t("stock:value.basis"), report.neverEntered !== 0 && t("stock:value.neverEnteredIs"))}
                 </Text>
             </Sums>
             {report.rows.length > 0 && (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import manifest from "../../../package.json";
 import { staffHere } from "../../Api/counter/staff";
 import { ListRow, Page, Text } from "../../Components";
+import { worksAlone } from "../../Config/people";
 import { useShop, useSyncStatus } from "../../Hooks";
 import { confirmSignOut, switchBusiness } from "../../stores/signIn";
 import { useSession } from "../../stores/session";
@@ -15,14 +16,8 @@ import { useExport } from "./useExport";
 import { useScreenRows } from "./useScreenRows";
 import { useSyncSummary } from "../sync/useSyncSummary";
 
+const REVIEW = [["Review", "clipboard-text-search-outline", "orange", "sync:review.title", "rows.review"]];
 const BOOKS = [
-    [
-        "Review",
-        "clipboard-text-search-outline",
-        "orange",
-        "sync:review.title",
-        "sync:review.emptyHint",
-    ],
     ["CloseBooks", "book-lock-outline", "purple", "money:books.title", "money:books.row"],
 ];
 const PIN = [["OwnPin", "dialpad", "purple", "counter:ownPin.title", "counter:ownPin.hint"]];
@@ -52,6 +47,7 @@ const Settings = ({ navigation }) => {
                     subtitle={sync.title}
                     onPress={() => navigation.navigate("SyncStatus")}
                 />
+                {!worksAlone(shop) && rowsTo(REVIEW)}
                 {rowsTo(BOOKS)}
                 {isOwner && (
                     <ListRow

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Beside, Card, QuantityField, Row, scaled, Text } from "../../Components";
 import { errorText } from "../../Config/errorText";
 import { inPacks } from "../../Config/packText";
-import { sizes } from "../../Config/theme";
+import { sizes, space } from "../../Config/theme";
 import { useFormat, useShop } from "../../Hooks";
 import Difference from "./Difference";
 import ExpiryField from "./ExpiryField";
@@ -49,7 +49,7 @@ const CountRow = ({ product, figure, autoFocus, onType, onDate }) => {
     );
 
     return (
-        <Card role="group" aria-label={name}>
+        <Card role="group" aria-label={name} style={styles.card}>
             <Beside figure={alone}>
                 <Text variant="strong">{name}</Text>
                 <Row wrap gap="xs">
@@ -86,5 +86,8 @@ const CountRow = ({ product, figure, autoFocus, onType, onDate }) => {
         </Card>
     );
 };
+
+const styles = StyleSheet.create({
+ card: { paddingVertical: space.sm, paddingHorizontal: space.ms } });
 
 export default CountRow;

@@ -14,8 +14,10 @@ import {
     Text,
 } from "../../Components";
 import { namedOptions } from "../../Config/options";
+import { dotted } from "../../Config/phrases";
 import { useFormat, useLocation, usePagedQuery, useShop, useShopQuery } from "../../Hooks";
 import MovementRow from "./MovementRow";
+import OtherPrices from "./OtherPrices";
 import StockCard from "./StockCard";
 
 const Product = ({ navigation, route: { params } }) => {
@@ -33,7 +35,8 @@ const Product = ({ navigation, route: { params } }) => {
         onPress: () => navigation.navigate("ProductEdit", { id }),
     };
 
-    const facts = ({ name, sku, price, archived, tracksStock, stock }) => {
+    const facts = product => {
+        const { name, sku, price, archived, tracksStock, stock } = product;
         const { unitCost } = stock.find(there => there.locationId === locationId) ?? {};
         const cost =
             !tracksStock && unitCost > 0 && t("product.cost", { cost: format.money(unitCost) });
@@ -52,11 +55,10 @@ const Product = ({ navigation, route: { params } }) => {
                         {name}
                     </Text>
                     <Text variant="caption" tone="muted">
-                        {[sku, !tracksStock && t("product.untracked"), cost]
-                            .filter(Boolean)
-                            .join(" · ")}
+                        {dotted(sku, !tracksStock && t("product.untracked"), cost)}
                     </Text>
                 </Beside>
+                <OtherPrices product={product} />
             </Card>
         );
     };

@@ -1,8 +1,14 @@
 import { closeBooks } from "../../../src/Api/money/closingBooks.js";
 import { saveExpense } from "../../../src/Api/money/expenses.js";
+import { nameMethod } from "../../../src/Api/money/methods.js";
 import { addDays } from "../../../src/Rules/dates.js";
 import { monthOf } from "../../../src/Rules/money/totals.js";
 import { EXPENSES } from "../catalogue.js";
+
+export const setUp = async demo => {
+    await nameMethod(demo.owner, { name: "Mobile money" });
+    demo.mobileMoney = demo.owner.business.methods[0].id;
+};
 
 export const morning = async ({ accountant, branches }, { day }) => {
     for (const { every, ...expense } of EXPENSES) {

@@ -14,7 +14,7 @@ export default {
     costPrice: "Set the cost price",
     costLine: "{{name}}: {{cost}}",
     stockDropped: "Stopped tracking stock",
-    stopsTracking: "{{name}} keeps no stock",
+    stopsTracking: "{{name}} no longer tracks stock",
     restatement: "Revalued goods that left {{place}}",
     restatementCause: "A late or reversed record changed what they had cost",
 };

@@ -1,37 +1,55 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, ListRow, Pill, Row, Text } from "../../../Components";
+import { StyleSheet } from "react-native";
+import { IconButton, ListRow, Row, Text } from "../../../Components";
 import { lineQuantity } from "../../../Config/packText";
-import { dotted } from "../../../Config/phrases";
+import { dotted, stacked } from "../../../Config/phrases";
 import { statusPill } from "../../../Config/statusPill";
 import { useFormat, useShop } from "../../../Hooks";
 import { entryName, invoiceText } from "../../../Paper/entries";
+import RowCard from "../RowCard";
 
 const PurchaseCard = ({ doc, account }) => {
-    const { id, number, status, open, total } = doc;
+    const { id, number, open, total } = doc;
     const { t } = useTranslation("contacts");
     const { navigate } = useNavigation();
     const shop = useShop();
     const format = useFormat();
     const isSale = doc.kind === "sale";
+    const maySellAgain = isSale && !account.archived && shop.can("sell");
+    const status = statusPill(doc);
     const facts = dotted(
         format.date(doc.date),
         t("history.items", { count: doc.lineCount }),
         invoiceText(doc.invoiceNumber),
     );
+    const left = open > 0 && open < total && t("history.left", { amount: format.money(open) });
     return (
-        <Card>
-            <ListRow
-                title={entryName(doc)}
-                subtitle={facts}
-                value={format.money(total)}
-                valueTone={doc.reversed ? "muted" : "blue"}
-                valueCaption={
-                    open > 0 && open < total && t("history.left", { amount: format.money(open) })
-                }
-                onPress={() => navigate(isSale ? "Receipt" : "Delivery", { id })}
-            />
+        <RowCard stripe={status?.hue}>
+            <Row gap="ms">
+                <ListRow
+                    style={styles.facts}
+                    title={entryName(doc)}
+                    subtitle={stacked(facts, left)}
+                    value={format.money(total)}
+                    valueTone={doc.reversed ? "muted" : "blue"}
+                    valueCaption={status?.text}
+                    chevron={!maySellAgain}
+                    onPress={() => navigate(isSale ? "Receipt" : "Delivery", { id })}
+                />
+                {maySellAgain && (
+                    <IconButton
+                        tinted
+                        tone="green"
+                        icon="cart-plus"
+                        label={t("history.again", { number })}
+                        onPress={() =>
+                            navigate("Sell", { customerId: account.id, againFromId: id })
+                        }
+                    />
+                )}
+            </Row>
             {doc.found?.map((line, n) => (
                 <Text key={n} variant="label">
                     {t("history.found", {
@@ -41,23 +59,10 @@ const PurchaseCard = ({ doc, account }) => {
                     })}
                 </Text>
             ))}
-            <Row spread wrap>
-                {status && <Pill {...statusPill(doc)} />}
-                {isSale && !account.archived && shop.can("sell") && (
-                    <Button
-                        small
-                        kind="text"
-                        icon="cart-plus"
-                        title={t("history.again")}
-                        label={t("history.againLabel", { number })}
-                        onPress={() =>
-                            navigate("Sell", { customerId: account.id, againFromId: id })
-                        }
-                    />
-                )}
-            </Row>
-        </Card>
+        </RowCard>
     );
 };
+
+const styles = StyleSheet.create({ facts: { flex: 1 } });
 
 export default memo(PurchaseCard);
