@@ -87,6 +87,7 @@ export default {
         otherSales: "Sales by other methods",
         apart: "Only sales paid in cash are part of the cash position.",
         byMethod: "All money, by method",
-        byMethodHint: "What you should hold in each: its sales and payments in, less its expenses and payments out.",
+        byMethodHint:
+            "What you should hold in each: its sales and payments in, less its expenses and payments out.",
     },
 };

@@ -145,7 +145,8 @@ export default {
         losses: "Losses",
         gains: "Stock found",
         neverEntered: "Stock never entered",
-        neverEnteredIs: "Stock never entered came with no delivery, such as opening stock or a first count.",
+        neverEnteredIs:
+            "Stock never entered came with no delivery, such as opening stock or a first count.",
         revalued: "Revalued",
         closing: "Closing value",
         basis: "All at cost. Goods out are those sold or sent back, less returns. Transfers and conversions count both in and out.",

@@ -31,7 +31,10 @@ const ActivityCard = ({ doc }) => {
         doc.unsynced && { text: t("unsynced"), hue: "grey" },
     ];
     return (
-        <Card style={styles.card} onPress={canOpen ? () => navigation.navigate(screen, { id }) : undefined}>
+        <Card
+            style={styles.card}
+            onPress={canOpen ? () => navigation.navigate(screen, { id }) : undefined}
+        >
             <Row gap="ms" align="flex-start">
                 <TintedIcon icon={icon} hue={hue} />
                 <Column grow gap="xxs">
@@ -65,6 +68,8 @@ const ActivityCard = ({ doc }) => {
 };
 
 const styles = StyleSheet.create({
- card: { paddingVertical: space.sm, paddingHorizontal: space.ms }, title: { maxWidth: "100%" } });
+    card: { paddingVertical: space.sm, paddingHorizontal: space.ms },
+    title: { maxWidth: "100%" },
+});
 
 export default ActivityCard;

@@ -15,7 +15,11 @@ const DeliveryCard = ({ doc, onPress }) => {
             icon={kind === "delivery" ? "truck-check-outline" : "keyboard-return"}
             hue="teal"
             title={contactName ?? t("delivery.noSupplier")}
-            subtitle={onPress ? dotted(number, format.date(doc.date)) : `${number}\n${whenOf(doc, format)}`}
+            subtitle={
+                onPress
+                    ? dotted(number, format.date(doc.date))
+                    : `${number}\n${whenOf(doc, format)}`
+            }
             value={format.money(total)}
             pills={[
                 reversed && { text: t("delivery.reversed"), hue: "red" },

@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { reportCsv } from "../../Api/reports/reportCsv";
 import { Chips, EmptyState, Loaded, offerUpgrade, PagedList } from "../../Components";
+import { sizes } from "../../Config/theme";
 import { useAction, useFormat, useShop, useShopQuery } from "../../Hooks";
 import { isPro } from "../../Rules/business/plans";
 import branches from "./branches";
@@ -27,6 +29,7 @@ const Reports = ({ navigation, route: { params } }) => {
     const { t } = useTranslation("reports");
     const shop = useShop();
     const format = useFormat();
+    const isWide = useWindowDimensions().width >= sizes.page;
     const filter = useBookFilter(params);
     const [name, setName] = useState(params?.report ?? "daily");
     const [sort, setSort] = useState("revenue");
@@ -86,6 +89,7 @@ const Reports = ({ navigation, route: { params } }) => {
             }
             top={
                 <Chips
+                    wrap={isWide}
                     label={t("choose")}
                     options={Object.entries(REPORTS).map(([value, one]) => ({
                         value,

@@ -30,7 +30,10 @@ export default {
             <Hero figures={[{ label: t("figures.value"), value: format.money(report.closing) }]} />
             <Sums title={t("stock:value.card")} lines={linesOf(report, t)}>
                 <Text variant="caption" tone="muted">
-                    {stacked(t("stock:value.basis"), report.neverEntered !== 0 && t("stock:value.neverEnteredIs"))}
+                    {stacked(
+                        t("stock:value.basis"),
+                        report.neverEntered !== 0 && t("stock:value.neverEnteredIs"),
+                    )}
                 </Text>
             </Sums>
             {report.rows.length > 0 && (

@@ -16,7 +16,9 @@ import { useExport } from "./useExport";
 import { useScreenRows } from "./useScreenRows";
 import { useSyncSummary } from "../sync/useSyncSummary";
 
-const REVIEW = [["Review", "clipboard-text-search-outline", "orange", "sync:review.title", "rows.review"]];
+const REVIEW = [
+    ["Review", "clipboard-text-search-outline", "orange", "sync:review.title", "rows.review"],
+];
 const BOOKS = [
     ["CloseBooks", "book-lock-outline", "purple", "money:books.title", "money:books.row"],
 ];

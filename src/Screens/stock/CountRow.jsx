@@ -88,6 +88,7 @@ const CountRow = ({ product, figure, autoFocus, onType, onDate }) => {
 };
 
 const styles = StyleSheet.create({
- card: { paddingVertical: space.sm, paddingHorizontal: space.ms } });
+    card: { paddingVertical: space.sm, paddingHorizontal: space.ms },
+});
 
 export default CountRow;

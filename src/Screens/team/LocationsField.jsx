@@ -15,18 +15,15 @@ const LocationsField = ({ value, onChange, ...field }) => {
     if (choices.length === 1 && held.includes(choices[0].id) && !field.error) return null;
     return (
         <Field {...field}>
-            {choices
-                .map(({ id, name, archived }) => (
-                    <CheckRow
-                        key={id}
-                        title={name}
-                        subtitle={archived && t("locations.archived")}
-                        value={value.includes(id)}
-                        onChange={on =>
-                            onChange(on ? [...value, id] : value.filter(one => one !== id))
-                        }
-                    />
-                ))}
+            {choices.map(({ id, name, archived }) => (
+                <CheckRow
+                    key={id}
+                    title={name}
+                    subtitle={archived && t("locations.archived")}
+                    value={value.includes(id)}
+                    onChange={on => onChange(on ? [...value, id] : value.filter(one => one !== id))}
+                />
+            ))}
         </Field>
     );
 };

@@ -24,7 +24,8 @@ const Team = ({ navigation }) => {
                 title={name ?? email}
                 subtitle={dotted(
                     name && email,
-                    shop.allLocations.length > 1 && (isOwner ? t("everywhere") : places.map(place => place.name).join(", ")),
+                    shop.allLocations.length > 1 &&
+                        (isOwner ? t("everywhere") : places.map(place => place.name).join(", ")),
                 )}
                 pills={[
                     {
