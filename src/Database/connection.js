@@ -1,4 +1,5 @@
 const MAX_ROWS = 128;
+const FEW_ROWS = 12;
 const IDLE_MS = 3;
 
 /** SQL for "is one of these", which takes the whole list as a single JSON parameter. */
@@ -14,16 +15,20 @@ const valuesSql = (head, width, size, tail) => {
     return `${head} VALUES ${row}${`,${row}`.repeat(size - 1)} ${tail}`;
 };
 
+/** A few rows go in one statement. More go in powers of two, so that few statements are prepared. */
+const sizeFor = count =>
+    count <= FEW_ROWS ? count : Math.min(MAX_ROWS, 2 ** Math.floor(Math.log2(count)));
+
 const statementsOn = driver => ({
     all: (sql, params) => driver.all(sql, params),
     run: (sql, params) => driver.run(sql, params),
     get: async (sql, params) => (await driver.all(sql, params))[0],
 
-    /** Runs `head VALUES (…), (…) tail`. Sizes are powers of two, so few statements are prepared. */
+    /** Runs `head VALUES (…), (…) tail`. */
     async runValues(head, rows, tail = "") {
-        let [size, sql] = [MAX_ROWS, null];
-        for (let start = 0; start < rows.length; start += size) {
-            for (; size > rows.length - start; size /= 2) sql = null;
+        for (let start = 0, size, sql; start < rows.length; start += size) {
+            const fitting = sizeFor(rows.length - start);
+            if (fitting !== size) [size, sql] = [fitting, null];
             sql ??= valuesSql(head, rows[0].length, size, tail);
             await driver.run(sql, [].concat(...rows.slice(start, start + size)));
         }
@@ -37,21 +42,28 @@ const statementsOn = driver => ({
 export const connect = driver => {
     const tx = statementsOn(driver);
     let queue = Promise.resolve();
+    let lastWrite = queue;
     let waiting = 0;
-    const inTurn = work => {
+    const after = (turn, work) => {
         waiting += 1;
-        const result = queue.then(() => {
+        const result = turn.then(() => {
             waiting -= 1;
             return work();
         });
-        queue = result.catch(() => {});
+        queue = Promise.allSettled([queue, result]).then(() => {});
+        return result;
+    };
+    const inTurn = work => {
+        const result = after(queue, work);
+        lastWrite = queue;
         return result;
     };
     return {
         hasRollbackJournal: driver.hasRollbackJournal,
 
-        all: (sql, params) => inTurn(() => tx.all(sql, params)),
-        get: (sql, params) => inTurn(() => tx.get(sql, params)),
+        // Reads do not wait for each other's answers, so SQLite works on while a screen is drawn.
+        all: (sql, params) => after(lastWrite, () => tx.all(sql, params)),
+        get: (sql, params) => after(lastWrite, () => tx.get(sql, params)),
         run: (sql, params) => inTurn(() => tx.run(sql, params)),
 
         /** `committed` runs before anything else can use the connection. */

@@ -25,13 +25,12 @@ export const putEdits = async (change, seq, edits) => {
 
 /** Writes an action with all its effects. */
 export const enqueue = async (change, { id, op }, { payload, documents, edits }) => {
-    const { tx } = change;
-    await tx.run(
-        "INSERT INTO outbox (id, op, state, revision, payload) VALUES (?, ?, 'pending', ?, ?)",
+    const { seq } = await change.tx.get(
+        `INSERT INTO outbox (id, op, state, revision, payload) VALUES (?, ?, 'pending', ?, ?)
+        RETURNING seq`,
         // Only an id that is derived can have been refused before.
         [id, op, OPERATIONS[op].idOf ? newRevision() : 0, JSON.stringify(payload)],
     );
-    const { seq } = await tx.get("SELECT last_insert_rowid() AS seq");
     await putLocalDocuments(change, documents, seq);
     await putEdits(change, seq, edits);
     change.counts.pending += 1;

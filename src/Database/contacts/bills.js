@@ -97,11 +97,13 @@ const carryOn = async (tx, account, parts) => {
         state.bills.length > 0
             ? await tx.get("SELECT min(due) AS due FROM bills WHERE accountId = ?", [account.id])
             : { due: oldestDueOf([{ due: account.oldestDue }, ...bills]) };
-    await tx.run("UPDATE contacts SET balance = balance + ?, oldestDue = ? WHERE id = ?", [
-        sum(entries, entry => entry.amount),
-        due,
-        account.id,
-    ]);
+    // SQLite rewrites a column's index entries whenever it is set, even to the value that it has.
+    const newDue = due === account.oldestDue ? [] : [due];
+    await tx.run(
+        `UPDATE contacts SET balance = balance + ? ${newDue.length > 0 ? ", oldestDue = ?" : ""}
+        WHERE id = ?`,
+        [sum(entries, entry => entry.amount), ...newDue, account.id],
+    );
     return true;
 };
 

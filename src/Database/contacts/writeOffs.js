@@ -15,7 +15,7 @@ const TOTALS = `SELECT date, locationId, 'recoveries' AS measure, gain AS amount
 export const replaceWriteOffs = async (change, accountIds, accounts) => {
     const { tx } = change;
     const ids = [list(accountIds)];
-    await addToDays(change, await tx.all(TOTALS, ids), -1);
+    addToDays(change, await tx.all(TOTALS, ids), -1);
     await tx.run(`DELETE FROM recoveries WHERE accountId ${IN_LIST}`, ids);
     await tx.run(`DELETE FROM writtenOff WHERE accountId ${IN_LIST}`, ids);
 
@@ -35,5 +35,5 @@ export const replaceWriteOffs = async (change, accountIds, accounts) => {
         recoveries,
         ")",
     );
-    await addToDays(change, await tx.all(TOTALS, ids));
+    addToDays(change, await tx.all(TOTALS, ids));
 };

@@ -3,16 +3,31 @@ import { monthOf } from "../../Rules/money/totals.js";
 // `months` repeats the day totals by month, so that a long period is added up from few rows. It holds
 // only the months before `meta.openMonth`, the latest one, so today's sale never writes to it.
 
-const addTo = (tx, table, totals, sign) => {
-    const sums = new Map();
+/** The sums that a change has yet to write, and a tree of Maps that finds each by its key. */
+export const newDaysChange = () => ({ sums: [], tree: new Map() });
+
+const branch = (map, key) => map.get(key) ?? map.set(key, new Map()).get(key);
+
+const gather = ({ sums, tree }, totals, sign) => {
     for (const { date, locationId, measure, key = "", amount } of totals) {
-        const name = `${date} ${locationId} ${measure} ${key}`;
-        if (!sums.has(name)) sums.set(name, [date, locationId, measure, key, 0]);
-        sums.get(name)[4] += sign * amount;
+        const byKey = branch(branch(branch(tree, date), locationId), measure);
+        let own = byKey.get(key);
+        if (!own) {
+            own = { date, locationId, measure, key, amount: 0 };
+            byKey.set(key, own);
+            sums.push(own);
+        }
+        own.amount += sign * amount;
     }
-    const add = "ON CONFLICT DO UPDATE SET amount = amount + excluded.amount";
-    return tx.runValues(`INSERT INTO ${table}`, [...sums.values()], add);
+    return sums;
 };
+
+const addTo = (tx, table, sums) =>
+    tx.runValues(
+        `INSERT INTO ${table}`,
+        sums.map(Object.values),
+        "ON CONFLICT DO UPDATE SET amount = amount + excluded.amount",
+    );
 
 const openMonth = async ({ tx, meta }, month) => {
     await tx.run(
@@ -23,17 +38,19 @@ const openMonth = async ({ tx, meta }, month) => {
     meta.openMonth = month;
 };
 
-/** Adds rows of `{ date, locationId, measure, key, amount }`, times `sign`, to the day totals. */
-export const addToDays = async (change, totals, sign = 1) => {
-    const { tx, meta } = change;
+/** Adds rows of `{ date, locationId, measure, key, amount }`, times `sign`, when the change ends. */
+export const addToDays = (change, totals, sign = 1) => void gather(change.days, totals, sign);
+
+export const saveDays = async change => {
+    const { tx, meta, days } = change;
     const open = meta.openMonth ?? "";
     const past = [];
     let latest = open;
-    for (const row of totals) {
+    for (const row of days.sums) {
         if (row.date < open) past.push({ ...row, date: monthOf(row.date) });
         else if (row.date > latest) latest = row.date;
     }
-    await addTo(tx, "days", totals, sign);
-    if (past.length > 0) await addTo(tx, "months", past, sign);
+    await addTo(tx, "days", days.sums);
+    if (past.length > 0) await addTo(tx, "months", gather(newDaysChange(), past, 1));
     if (latest && monthOf(latest) > open) await openMonth(change, monthOf(latest));
 };

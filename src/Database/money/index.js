@@ -1,4 +1,4 @@
-import { addToDays } from "./days.js";
+import { addToDays, newDaysChange, saveDays } from "./days.js";
 import { totalsOf } from "../../Rules/records/effects.js";
 
 export const rows = {
@@ -13,6 +13,11 @@ export const rows = {
 export const caches = [
     {
         tables: ["days", "months"],
-        post: (change, docs, sign) => addToDays(change, docs.flatMap(totalsOf), sign),
+        begin: () => ({ days: newDaysChange() }),
+        post(change, docs, sign) {
+            for (const doc of docs) addToDays(change, totalsOf(doc), sign);
+        },
+        finish: saveDays,
+        forget: change => (change.days = newDaysChange()),
     },
 ];

@@ -64,21 +64,13 @@ const windBack = async (tx, stock, places) => {
     return [...prices.values()].flat();
 };
 
-const isSameTotal = (a, b) =>
-    a.measure === b.measure && a.date === b.date && a.locationId === b.locationId;
-
 /** Gathers what a fold reports, and writes only what differs from the `stored` movements. */
 const openWriter = (change, stored) => {
     const stale = new Map(stored.map(one => [rowKeyOf(one.movement).join(), one]));
     const rows = [];
-    const totals = { [1]: [], [-1]: [] };
     const count = (place, movement, outcome, sign) => {
         addToSums(place, movement.date, outcome, sign);
-        for (const total of valueTotals(movement, outcome)) {
-            const before = totals[sign].at(-1);
-            if (before && isSameTotal(before, total)) before.amount += total.amount;
-            else totals[sign].push(total);
-        }
+        addToDays(change, valueTotals(movement, outcome), sign);
     };
     const isStored = (key, row) => {
         const was = stale.has(key) && Object.values(stale.get(key).row);
@@ -109,7 +101,6 @@ const openWriter = (change, stored) => {
                 "))",
             );
             await tx.runValues("INSERT INTO movements", rows);
-            for (const sign of [-1, 1]) await addToDays(change, totals[sign], sign);
         },
     };
 };

@@ -12,11 +12,11 @@ import sync from "./sync.js";
 export default [
     sync,
     products,
-    selling,
     contacts,
     purchasing,
     stock,
     counter,
+    selling,
     money,
     convertStored(toFormat3),
 ].flat();
