@@ -82,6 +82,16 @@ export const checkNothingLost = async (books, confirmed) => {
     }
 };
 
+/** Whatever a device holds as accepted work of its own is in the books, so no orphan has a maker left. */
+export const checkOwnWorkIsIn = async (books, shop) => {
+    const ids = new Set(books.documents.map(doc => doc.id));
+    const items = await shop.db.all(
+        "SELECT id, op, state FROM outbox WHERE state NOT IN ('refused', 'waiting') AND remark IS NULL",
+    );
+    const missing = items.filter(({ id }) => !ids.has(id));
+    assert.deepEqual(missing, [], "a device's own work is not in the books");
+};
+
 /** The confirmed records of which a copy is left: on the server, in their maker's outbox, or on the owner's device. */
 export const survivors = async (confirmed, vault, owner) => {
     const idsIn = async (shop, table) =>

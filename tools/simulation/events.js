@@ -88,9 +88,10 @@ export const eventsOf = story => {
         if (item) await resolve(shop, item);
     };
 
-    const review = async () => {
-        for (const { id } of (await listForReview(owner.shop)).items) {
-            await (chance.oneIn(4) ? rejectHeld(owner.shop, id, "No") : acceptHeld(owner.shop, id));
+    const review = async phone => {
+        const { shop } = phone.account === owner.account ? phone : owner;
+        for (const { id } of (await listForReview(shop)).items) {
+            await (chance.oneIn(4) ? rejectHeld(shop, id, "No") : acceptHeld(shop, id));
         }
     };
 

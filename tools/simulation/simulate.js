@@ -30,12 +30,13 @@ export const PLANTED = {
 const isExpected = error =>
     error instanceof Refusal || error instanceof Killed || error.code === "SQLITE_FULL";
 
-const setUp = async (host, clock) => {
+const setUp = async (host, clock, hasTwoOwnerPhones) => {
     const team = await openBusiness(host.server.url, {
         business: { taxRate: 7250, locations: ["Main", "Branch"] },
         ...{ clock, trustsClock: false },
     });
-    await team.addMember("manager");
+    if (hasTwoOwnerPhones) team.accounts.push(team.owner.account);
+    else await team.addMember("manager");
     await team.addMember("manager", ["Branch"]);
     await team.addMember("cashier", ["Main"]);
     await team.addMember("accountant");
@@ -59,13 +60,15 @@ const setUp = async (host, clock) => {
 
 /** Syncs the phones in turn, on a sound network, until the server hears nothing new. */
 const syncToRest = async phones => {
-    // The first round may still meet a connection that the flaky network has cut.
-    for (const phone of phones) await phone.sync();
-    const marks = () => new Set(phones.map(({ shop }) => shop.books.meta.marks[0]));
-    for (let [round, quiet] = [0, 0]; quiet < 2; round++) {
-        assert.ok(round < 20, "syncing never comes to rest");
-        for (const phone of phones) await syncUnlessOffline(phone, Infinity);
-        quiet = marks().size === 1 ? quiet + 1 : 0;
+    let newest;
+    for (let [turn, quiet] = [0, 0]; quiet < phones.length; turn++) {
+        assert.ok(turn < 20 * phones.length, "syncing never comes to rest");
+        const phone = phones[turn % phones.length];
+        // The first round may still meet a connection that the flaky network has cut.
+        await (turn < phones.length ? phone.sync() : syncUnlessOffline(phone, Infinity));
+        const [mark] = phone.shop.books.meta.marks ?? [];
+        quiet = mark === newest && !phone.shop.sync.status.lastError ? quiet + 1 : 0;
+        newest = mark;
     }
 };
 
@@ -73,8 +76,13 @@ const checkEnd = async ({ host, phones, businessId, confirmed, hasGoneBack, cloc
     host.flaky = false;
     await syncToRest(phones);
     assert.deepEqual(host.serverErrors, [], "the server failed");
-    await checks.checkNothingLost(await checks.readBooks(host.server.vault, businessId), confirmed);
-    for (const { shop } of phones) await checks.checkCaches(shop);
+    const readBooks = () => checks.readBooks(host.server.vault, businessId);
+    const atRest = await readBooks();
+    await checks.checkNothingLost(atRest, confirmed);
+    for (const { shop } of phones) {
+        await checks.checkOwnWorkIsIn(atRest, shop);
+        await checks.checkCaches(shop);
+    }
 
     // Flagged items keep their local effects, so devices can be compared only once those are gone.
     for (const { shop } of phones) {
@@ -83,13 +91,10 @@ const checkEnd = async ({ host, phones, businessId, confirmed, hasGoneBack, cloc
             await shop.books.change(change => dropItem(change, item.seq));
         }
         if (!hasGoneBack || shop.member.role === "owner") continue;
-        note(
-            "orphans",
-            await checks.dropOrphans(shop, await checks.readBooks(host.server.vault, businessId)),
-        );
+        note("orphans", await checks.dropOrphans(shop, atRest));
     }
     await syncToRest(phones);
-    const books = await checks.readBooks(host.server.vault, businessId);
+    const books = await readBooks();
     for (const { shop } of phones) {
         const { client, userId } = shop;
         const fresh = await openNodeDevice({ client, userId, businessId, clock });
@@ -113,7 +118,7 @@ export const simulate = async (seed, { plant } = {}) => {
     const note = (name, times = 1) => (tally[name] = (tally[name] ?? 0) + times);
 
     try {
-        const { businessId, accounts, productId } = await setUp(host, clock);
+        const { businessId, accounts, productId } = await setUp(host, clock, seed % 2 === 0);
         for (const account of accounts) {
             const phone = await startPhone({
                 ...{
