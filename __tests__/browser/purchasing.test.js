@@ -339,6 +339,10 @@ test("a low product becomes a draft order for its last supplier", async () => {
     await tap(page, "Make draft order");
     await see(page, "14 × $0.50");
     await look(page, "order");
+    await tap(page, "Print");
+    expect(await page.locator("iframe").getAttribute("srcdoc")).toContain("Valley Mill");
+    await tap(page, "Mark as sent");
+    await see(page, "Sent");
     await tap(page, "Back");
     await tap(page, "Choose supplier and order");
     await pickFromSheet(page, "Valley Mill");

@@ -225,7 +225,7 @@ test("what is unclear is asked or reported, and never guessed", () => {
         "faulty importNotANumber",
         "faulty importNotARate",
         "faulty notNegative",
-        "faulty importTotalRow",
+        "skipped importTotalRow",
         { name: "E", price: 100, stock: "3", taxRate: 16_000, notes: "importCodeShortened" },
     ]);
 });

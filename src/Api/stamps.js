@@ -1,5 +1,7 @@
+import { IN_LIST, list } from "../Database/connection.js";
 import { dayOf, endOfDay, later } from "../Rules/dates.js";
 import * as f from "../Rules/fields.js";
+import { DOCUMENTS } from "../Rules/records/registry.js";
 import { checkChosenDate } from "../Rules/records/time.js";
 import { insist } from "../Rules/Refusal.js";
 
@@ -10,6 +12,12 @@ const CLOCK_SLACK_MS = 5 * 60_000;
 const LAST_COUNT = `SELECT (SELECT min(value ->> 'at') FROM json_each(body, '$.lines')) AS at
     FROM documents WHERE kind = 'count' AND date = ? AND locationId = ?
     AND body ->> 'reason' IS NOT 'opening' ORDER BY documents.at DESC LIMIT 1`;
+
+/** A day's earlier-dated records take a millisecond each of this, and so keep the order of their entry. */
+const DATED_ROOM_MS = 500;
+
+const LAST_TAKEN = `SELECT max(at) AS taken FROM documents
+    WHERE kind ${IN_LIST} AND date = ? AND at BETWEEN ? AND ?`;
 
 /** The ways to say when an action counts, inside its transaction. */
 export const stampsFor = (shop, { tx, meta }) => {
@@ -42,8 +50,15 @@ export const stampsFor = (shop, { tx, meta }) => {
         insist(shop.can("giveDates"), "forbidden");
         checkChosenDate(shop, date, now.date);
         const count = locationId && (await tx.get(LAST_COUNT, [date, locationId]));
-        // A second is left, so that what refers to such a record can follow it within the day.
-        const at = count ? count.at - 1 : endOfDay(date, timeZone) - 1000;
+        const last = count ? count.at - 1 : endOfDay(date, timeZone);
+        const first = last - DATED_ROOM_MS;
+        const { taken } = await tx.get(LAST_TAKEN, [
+            list(Object.keys(DOCUMENTS)),
+            date,
+            first,
+            last,
+        ]);
+        const at = taken ? Math.min(taken + 1, last) : first;
         const following = after?.date === date ? later(at, after.at + 1) : at;
         return { ...now, at: following, date, enteredAt: now.at };
     };

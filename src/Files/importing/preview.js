@@ -13,6 +13,9 @@ import { PROFILES } from "./profiles.js";
 /** What can become of a row, in the order in which the preview lists them. */
 const STATUSES = ["check", "new", "changed", "existing", "noRoom", "faulty", "skipped"];
 
+/** Rows that are part of how a list is laid out, and need no mending. */
+const NO_RECORD = ["importTotalRow", "importHeaderRow", "importContinuation"];
+
 export const readSheets = (bytes, kind) =>
     readFile(bytes, rows => findHeader(rows, PROFILES[kind]));
 
@@ -34,7 +37,8 @@ export function* readEntries(job) {
             return reader.read(row, above);
         } catch (error) {
             if (!(error instanceof Refusal)) throw error;
-            return { status: "faulty", name: shorten(reader.nameOf(row)), notes: [error.toJSON()] };
+            const status = NO_RECORD.includes(error.code) ? "skipped" : "faulty";
+            return { status, name: shorten(reader.nameOf(row)), notes: [error.toJSON()] };
         }
     };
     const entries = [];
