@@ -54,9 +54,8 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
     const seal = record => keys.seal(JSON.stringify(record));
     const rowsOf = kind => rows.get(kind) ?? rows.set(kind, new Map()).get(kind);
 
-    const load = async (cache, ids, find) => {
-        const missing = ids.filter(id => !cache.has(id));
-        await inChunks([...new Set(missing)], async chunk => {
+    const fill = (cache, ids, find) =>
+        inChunks([...new Set(ids)], async chunk => {
             const found = await find(chunk);
             if (cache === documents) {
                 for (const stored of found) records.bytesHeld += stored.sealed.length;
@@ -65,6 +64,10 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
             for (const id of chunk) cache.set(id, null);
             for (const stored of found) cache.set(stored.id, open(stored));
         });
+
+    const load = async (cache, ids, find) => {
+        const missing = ids.filter(id => !cache.has(id));
+        if (missing.length > 0) await fill(cache, missing, find);
         return ids.map(id => cache.get(id));
     };
 

@@ -58,7 +58,7 @@ export const recount = async change => Object.assign(change.counts, await countI
 /** The next unsent items after `seq` that are wanted, oldest first, with payloads of up to `characters` in all. */
 export const nextBatch = async (db, { seq, characters, isWanted }) => {
     const sizes = await db.all(
-        `SELECT seq, length(payload) AS size FROM outbox WHERE seq IN
+        `SELECT seq, octet_length(payload) AS size FROM outbox WHERE seq IN
             (SELECT seq FROM outbox WHERE ${UNSENT} AND seq > ? ORDER BY seq LIMIT ${LIMITS.pushItems})
         ORDER BY seq`,
         [seq],

@@ -1,8 +1,15 @@
 import { post } from "./documents.js";
 import { CACHES } from "./areas.js";
+import { list } from "./connection.js";
 import { bodyOf } from "./rows.js";
 
-const PAGE = 1000;
+const PAGE = 250;
+
+// In this order no document comes late, so stock is folded once.
+const KEYS_BY_TIME = `SELECT json_group_array(key) AS keys
+    FROM (SELECT key FROM documents INDEXED BY documentsByKind ORDER BY at, key)`;
+
+const BODIES = "SELECT body FROM json_each(?) CROSS JOIN documents ON documents.key = value";
 
 /** Works every cache out again from the documents. */
 export const rebuildCaches = async change => {
@@ -10,12 +17,9 @@ export const rebuildCaches = async change => {
     for (const cache of CACHES) cache.forget?.(change);
     for (const table of CACHES.flatMap(cache => cache.tables)) await tx.run(`DELETE FROM ${table}`);
     change.isRebuilding = true;
-    const sql = `SELECT key, body FROM documents WHERE key > ? ORDER BY key LIMIT ${PAGE}`;
-    for (
-        let page = await tx.all(sql, [0]);
-        page.length > 0;
-        page = await tx.all(sql, [page.at(-1).key])
-    ) {
+    const keys = JSON.parse((await tx.get(KEYS_BY_TIME)).keys);
+    for (let start = 0; start < keys.length; start += PAGE) {
+        const page = await tx.all(BODIES, [list(keys.slice(start, start + PAGE))]);
         await post(change, page.map(bodyOf));
     }
     for (const cache of CACHES) await cache.rebuilt?.(change);

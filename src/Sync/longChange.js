@@ -1,4 +1,4 @@
-const LONGEST_MS = 2000;
+const LONGEST_MS = 6000;
 
 /** How many records or accounts one step takes. The till waits for no more than one step and a commit. */
 export const STEP = 256;

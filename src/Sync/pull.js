@@ -40,6 +40,9 @@ const writeSome = async (channel, pages) => {
         const { rows, documents, mark } = finished.reached;
         meta.position = { rows, documents };
         noteMark(meta, mark);
+        if (finished.more && (!meta.historyReady || meta.isRefilling)) {
+            channel.report({ progress: documents / finished.version });
+        }
         const opensTill = rows === finished.version && !meta.rowsReady;
         if (opensTill) meta.rowsReady = true;
         if (!finished.more || opensTill || !(await pages.followsSoon())) return false;
@@ -68,10 +71,6 @@ const writeAll = async (channel, pages) => {
         if (finished && !finished.more) break;
         // A sale does not wait for the end of a long pull.
         if (channel.hasWrite) await push(channel);
-        if (!finished) continue;
-        if (!books.meta.historyReady || books.meta.isRefilling) {
-            channel.report({ progress: finished.reached.documents / finished.version });
-        }
         if (finished === pages.current) await pages.turn();
     }
     if (!books.meta.historyReady) await finishFirstSync(channel);

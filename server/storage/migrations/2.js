@@ -5,6 +5,7 @@ import { applyEdit, standInFor } from "../../../src/Rules/records/edits.js";
 import { holdsAmounts } from "../../../src/Rules/sync/currency.js";
 import { openRecords } from "../../books/sealedRecords.js";
 import { pagesOf } from "../pages.js";
+import { prepared } from "../prepared.js";
 
 const PAGE = 200;
 
@@ -57,14 +58,15 @@ const convertBusiness = async (trx, keys, { id: businessId, version: lastOld }) 
     /** Rewrites a table's old records. `add(records, page)` appends what else each page gives rise to. */
     const rewrite = async (table, convert, add) => {
         const old = own(trx.selectFrom(table)).selectAll().where("version", "<=", lastOld);
+        const update = prepared((db, version, sealed) =>
+            own(db.updateTable(table)).where("version", "=", version).set({ sealed }),
+        );
         for await (const page of pagesOf(old, ["version"], PAGE)) {
             for (const stored of page) {
                 const text = keys.unseal(stored.sealed);
                 stored.old = JSON.parse(text);
                 const converted = JSON.stringify(convert(stored));
-                if (converted === text) continue;
-                const update = own(trx.updateTable(table)).where("version", "=", stored.version);
-                await update.set({ sealed: keys.seal(converted) }).execute();
+                if (converted !== text) await update(trx, stored.version, keys.seal(converted));
             }
             const records = openRecords({ trx, keys, businessId, version: counters.version });
             await add(records, page);

@@ -38,16 +38,18 @@ export const holdingOfLevel = ({ qty, value, more }) => holdingFrom(qty, value, 
 
 const moreOf = (movement, outcome, holding) => {
     const rest = restOfHolding(holding);
-    const { batches, untracked, price } = movement;
-    const isPlainSale =
-        movement.type === "sale" && !(batches || untracked || price || outcome.undone);
-    if (isPlainSale && !rest && !outcome.batches) return null;
+    const { batches, undone, beyond, neverEntered, restate } = outcome;
+    // The row's columns say all but the price of a plain sale.
+    if (movement.type === "sale" && !(movement.batches || movement.untracked || undone)) {
+        const { price } = movement;
+        const unusual = batches || beyond ? { batches, beyond } : undefined;
+        return price || unusual || rest ? JSON.stringify({ price, outcome: unusual, rest }) : null;
+    }
     const { type: _1, productId: _2, locationId: _3, date: _4, ...own } = movement;
     const { at: _5, documentId: _6, n: _7, ...given } = own;
-    const { undone, beyond, neverEntered, restate } = outcome;
     return JSON.stringify({
-        given: isPlainSale ? undefined : { ...given, revenue: given.revenue || undefined },
-        outcome: { batches: outcome.batches, undone, beyond, neverEntered, restate },
+        given: { ...given, revenue: given.revenue || undefined },
+        outcome: { batches, undone, beyond, neverEntered, restate },
         rest,
     });
 };
@@ -69,7 +71,12 @@ export const movementRow = (movement, outcome, holding, previous) => {
 export const folded = row => {
     const { type, productId, locationId, date, at, documentId, n } = row;
     const { qty, value, sold, revenue, cost, uncosted } = row;
-    const { given = { qty, sold, revenue }, outcome, rest } = JSON.parse(row.more) ?? {};
+    const {
+        price,
+        given = { qty, price, sold, revenue },
+        outcome,
+        rest,
+    } = JSON.parse(row.more) ?? {};
     return {
         movement: { type, productId, locationId, date, at, documentId, n, ...given },
         outcome: { qty, value, sold, revenue, cost, uncosted, ...outcome },

@@ -6,6 +6,6 @@ export default [
     "ALTER TABLE documents ADD COLUMN enteredAt INTEGER",
     // Activity and a close of the till go by when a record was made, whatever date it was given.
     "DROP INDEX documentsByTime",
-    `CREATE INDEX documentsByTime ON documents (coalesce(enteredAt, at), kind)
-        WHERE kind <> 'partial'`,
+    `CREATE INDEX documentsByTime ON documents
+        (coalesce(enteredAt, at), kind, coalesce(staffId, userId)) WHERE kind <> 'partial'`,
 ];
