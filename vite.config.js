@@ -1,22 +1,35 @@
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vite";
+import { compressed } from "./web/compressed.js";
 import { offlineReload } from "./web/offlineReload.js";
+import { quickStart } from "./web/quickStart.js";
 import { smallFonts } from "./web/smallFonts.js";
+import { smallTimeZones } from "./web/smallTimeZones.js";
 
 const inProject = path => fileURLToPath(new URL(path, import.meta.url));
 
 const extensions = [".web.jsx", ".web.js", ".jsx", ".js", ".mjs", ".json"];
 // React Native libraries ship JSX in .js files.
 const moduleTypes = { ".js": "jsx" };
+// These do nothing when they are imported, but do not say so, and would be kept whole.
+const ONLY_WHAT_IS_USED =
+    /node_modules\/(react-native-(gifted-charts|svg|screens)|gifted-charts-core)\/|src\/Components\//;
 
 export default defineConfig(({ mode }) => ({
     root: inProject("web"),
-    plugins: [smallFonts(inProject(".")), offlineReload()],
+    // The compressed copies come last, so that the service worker does not list them.
+    plugins: [
+        smallFonts(inProject(".")),
+        smallTimeZones(),
+        quickStart(),
+        offlineReload(),
+        compressed(),
+    ],
     define: { global: "globalThis", __DEV__: String(mode !== "production") },
     resolve: {
         extensions,
         alias: [
-            { find: /^react-native$/, replacement: "react-native-web" },
+            { find: /^react-native$/, replacement: inProject("src/Device/browser/reactNative") },
             {
                 find: /^react-native-linear-gradient$/,
                 replacement: inProject("src/Device/LinearGradient"),
@@ -36,6 +49,7 @@ export default defineConfig(({ mode }) => ({
         chunkSizeWarningLimit: 5000,
         rolldownOptions: {
             moduleTypes,
+            treeshake: { moduleSideEffects: [{ test: ONLY_WHAT_IS_USED, sideEffects: false }] },
             // "use client" in React Native's libraries means nothing without server components.
             onwarn: (warning, warn) => warning.code !== "MODULE_LEVEL_DIRECTIVE" && warn(warning),
         },

@@ -35,6 +35,28 @@ body,
     display: flex;
 }
 
+/* react-native-web's defaults, for the views and texts that reactNative.jsx draws without it. */
+:where(.view, .text) {
+    position: relative;
+    box-sizing: border-box;
+    border: 0 solid black;
+}
+:where(.view) {
+    display: flex;
+    flex-direction: column;
+    flex-shrink: 0;
+    align-content: flex-start;
+    min-width: 0;
+    min-height: 0;
+    z-index: 0;
+}
+:where(.text) {
+    display: inline;
+    text-align: start;
+    white-space: pre-wrap;
+    overflow-wrap: break-word;
+}
+
 /*
  * The stack gives a covered screen `display: none`. Its list would then measure every row as 0 high
  * and draw them all, and the whole screen would be laid out again on the way back.

@@ -21,8 +21,10 @@ export const addWebApp = async (app, webDir) => {
             root,
             cacheControl: false,
             dotfiles: "ignore",
+            preCompressed: true,
             setHeaders: (response, file) => {
                 const lasting = file.startsWith(hashedDir);
+                if (lasting) response.setHeader("vary", "accept-encoding");
                 response.setHeader(
                     "cache-control",
                     lasting ? "max-age=31536000, immutable" : "no-cache",

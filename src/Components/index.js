@@ -1,4 +1,5 @@
 export { default as ActionTile } from "./buttons/ActionTile";
+export { default as Afterwards } from "./layout/Afterwards";
 export { default as Amount } from "./display/Amount";
 export { default as AmountField } from "./fields/AmountField";
 export { atLocation } from "./page/atLocation";
@@ -23,7 +24,6 @@ export { default as Hero } from "./display/Hero";
 export { default as Icon } from "./display/Icon";
 export { default as IconButton } from "./buttons/IconButton";
 export { default as LabelValue } from "./display/LabelValue";
-export { default as LateButton } from "./buttons/LateButton";
 export { default as ListRow } from "./lists/ListRow";
 export { default as Loaded } from "./page/Loaded";
 export { default as LoadedPage } from "./page/LoadedPage";

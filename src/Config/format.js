@@ -9,10 +9,13 @@ import {
     quantityText,
 } from "../Rules/numbers.js";
 import { formatPhone } from "../Rules/contacts/phones.js";
-import i18next from "./i18n.js";
+import { translate } from "./i18n.js";
+import { madeOnce } from "../madeOnce.js";
 import { methodName } from "./options.js";
 
 const DATE = "D MMM YYYY";
+
+const date = madeOnce(day => (day ? moment.utc(day).format(DATE) : ""));
 
 const balanceWords = (amount, kind) => {
     if (amount === 0) return { key: "settled", tone: "muted" };
@@ -26,7 +29,6 @@ const balanceWords = (amount, kind) => {
 export const formatFor = ({ currency, country, timeZone, methods }, locale) => {
     const options = { currency, locale };
     const money = minor => formatMoney(minor, options);
-    const date = day => (day ? moment.utc(day).format(DATE) : "");
     return {
         money,
         date,
@@ -41,23 +43,23 @@ export const formatFor = ({ currency, country, timeZone, methods }, locale) => {
         dateTime: at => moment.tz(at, timeZone).format(`${DATE}, HH:mm`),
         ago: at => moment(Math.min(at, Date.now())).fromNow(),
         period: ({ from, to }) => {
-            if (!from) return i18next.t("range.all");
+            if (!from) return translate("range.all");
             return from === to
                 ? date(from)
-                : i18next.t("range.span", { from: date(from), to: date(to) });
+                : translate("range.span", { from: date(from), to: date(to) });
         },
-        method: id => methodName({ methods }, id),
+        method: madeOnce(id => methodName({ methods }, id)),
         phone: phone => (phone ? formatPhone(phone, country) : ""),
         /** A balance in words, never as a bare sign. */
         balance: (minor, kind) => {
             const { key, tone } = balanceWords(minor, kind);
-            const words = i18next.t(`balance.${key}`);
+            const words = translate(`balance.${key}`);
             const amount = money(Math.abs(minor));
             return {
                 words,
                 amount,
                 tone,
-                text: minor === 0 ? words : i18next.t("balance.sentence", { words, amount }),
+                text: minor === 0 ? words : translate("balance.sentence", { words, amount }),
             };
         },
         amountText: minor => amountText(minor, options),

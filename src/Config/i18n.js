@@ -1,6 +1,7 @@
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import { messages as refusals } from "../Messages/index.js";
+import { madeOnce } from "../madeOnce.js";
 import account from "./strings/account.js";
 import activity from "./strings/activity.js";
 import common from "./strings/common.js";
@@ -51,5 +52,10 @@ i18next.use(initReactI18next).init({
         },
     },
 });
+
+const plainWords = madeOnce(key => i18next.t(key));
+
+/** `i18next.t` for long lists and papers: words with no values in them are looked up only once. */
+export const translate = (key, values) => (values ? i18next.t(key, values) : plainWords(key));
 
 export default i18next;

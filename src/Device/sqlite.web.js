@@ -64,11 +64,23 @@ export const openSqlite = async ({ name, key }) => {
         return remote[method](sql, params);
     };
 
+    const [all, runNow] = [whileOpen("all"), whileOpen("run")];
+
+    // Inside a transaction nothing waits for a write. If one fails, the worker refuses all that
+    // follows with the same error, the commit too, until the transaction has been rolled back.
+    let inTransaction = false;
+    const run = async (sql, params) => {
+        if (sql.startsWith("BEGIN")) inTransaction = true;
+        if (sql === "COMMIT" || sql === "ROLLBACK") inTransaction = false;
+        if (inTransaction && !closing) worker.postMessage({ write: sql, params });
+        else await runNow(sql, params);
+    };
+
     return {
         // With sectors as large as a page, as here, this SQLite cannot play an encrypted one back.
         hasRollbackJournal: false,
-        all: whileOpen("all"),
-        run: whileOpen("run"),
+        all,
+        run,
         close,
     };
 };

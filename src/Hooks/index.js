@@ -1,8 +1,10 @@
 export { useAction } from "./useAction";
 export { useDateRange } from "./useDateRange";
+export { useElapsed } from "./useElapsed";
 export { useForm } from "./useForm";
 export { useFormat } from "./useFormat";
 export { useLeaveGuard } from "./useLeaveGuard";
+export { usePatience } from "./usePatience";
 export { useRecordId } from "./useRecordId";
 export { useLocation, useLocationName, useShop, useSyncStatus } from "./useShop";
 export { usePagedQuery, useShopQuery, useSteadyQuery } from "./useShopQuery";

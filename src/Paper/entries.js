@@ -1,15 +1,8 @@
-import i18next from "../Config/i18n.js";
+import { translate } from "../Config/i18n.js";
 import { dotted } from "../Config/phrases.js";
 import { sum } from "../Rules/arithmetic.js";
 
-const plainWords = new Map();
-
-/** Words with no values in them are looked up once, since a long statement repeats a few of them. */
-export const t = (key, values) => {
-    if (values) return i18next.t(`contacts:${key}`, values);
-    if (!plainWords.has(key)) plainWords.set(key, i18next.t(`contacts:${key}`));
-    return plainWords.get(key);
-};
+export const t = (key, values) => translate(`contacts:${key}`, values);
 
 const nameKey = ({ kind, amount }, party) => {
     if (kind === "payment" && amount > 0) return `${party}Refund`;

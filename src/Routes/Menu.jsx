@@ -8,6 +8,7 @@ import { useShop } from "../Hooks";
 import { confirmSignOut, switchBusiness } from "../stores/signIn";
 import { useSession } from "../stores/session";
 import { isOpenTo, MENU } from "./menuEntries";
+import { useOtherScreens } from "./useOtherScreens";
 
 const Menu = ({ navigation }) => {
     const { t } = useTranslation("counter");
@@ -26,6 +27,7 @@ const Menu = ({ navigation }) => {
         navigation.closeDrawer();
         if (name !== "Home") navigation.navigate("Shop", { screen: name, params });
     };
+    if (!useOtherScreens(0).SCREENS) return null;
 
     return (
         <View role="navigation" style={styles.menu}>

@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import Businesses from "../Screens/signIn/Businesses";
+import { useEffect } from "react";
+import { useElapsed } from "../Hooks";
 import LinkOffer from "../Screens/signIn/LinkOffer";
 import NewPassword from "../Screens/signIn/NewPassword";
 import Opening from "../Screens/signIn/Opening";
@@ -8,6 +9,14 @@ import Welcome from "../Screens/signIn/Welcome";
 import { useSession } from "../stores/session";
 import { navigationRef } from "../stores/navigation";
 import ShopRoutes from "./ShopRoutes";
+import { loadOtherScreens, repeatOnceLoaded, useOtherScreens } from "./useOtherScreens";
+
+const QUICK_OPENING_MS = 500;
+
+const Businesses = () => {
+    const { Businesses: Loaded } = useOtherScreens(0);
+    return Loaded ? <Loaded /> : <Opening />;
+};
 
 const Stack = createNativeStackNavigator();
 const ACCOUNT_SCREENS = { Opening, LinkOffer, Welcome, NewPassword, Businesses };
@@ -25,8 +34,20 @@ const stepOf = ({ started, link, user, offerPassword, businessId, ready, handedO
 
 const Routes = () => {
     const step = useSession(stepOf);
+    const isSlow = useElapsed(QUICK_OPENING_MS, step === "Opening");
+    useEffect(() => {
+        // A first visit fetches them now, while it still has the connection that it came by.
+        if (step === "Welcome") loadOtherScreens();
+    }, [step]);
+    // Drawing a screen to wait at would only hold up a shop that opens at once.
+    if (step === "Opening" && !isSlow) return null;
     return (
-        <NavigationContainer key={step} ref={navigationRef} documentTitle={FIXED_TITLE}>
+        <NavigationContainer
+            key={step}
+            ref={navigationRef}
+            documentTitle={FIXED_TITLE}
+            onUnhandledAction={repeatOnceLoaded}
+        >
             {step ? (
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                     <Stack.Screen name={step} component={ACCOUNT_SCREENS[step]} />

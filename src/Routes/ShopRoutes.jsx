@@ -6,10 +6,13 @@ import { ErrorBoundary } from "../Components";
 import { colors, sizes } from "../Config/theme";
 import { useShop } from "../Hooks";
 import Lock from "../Screens/counter/Lock";
+import HOME from "../Screens/home/screens";
 import { useStockAlerts } from "../Screens/stock/useStockAlerts";
 import Menu from "./Menu";
 import { isOpenTo } from "./menuEntries";
-import { SCREENS } from "./screens";
+import { useOtherScreens } from "./useOtherScreens";
+
+const HOME_FIRST_MS = 700;
 
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
@@ -22,6 +25,7 @@ const guarded = ({ children, navigation }) => (
 
 const ShopStack = () => {
     const shop = useShop();
+    const { SCREENS = HOME } = useOtherScreens(HOME_FIRST_MS);
     return (
         <Stack.Navigator
             initialRouteName="Home"

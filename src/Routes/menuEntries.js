@@ -1,3 +1,5 @@
+import { worksAlone } from "../Config/people";
+
 const entry = (key, icon, hue, name, permission, params) => ({
     key,
     icon,
@@ -15,8 +17,7 @@ export const MENU = [
     {
         ...entry("closeTill", "cash-register", "teal", "CloseTill", "sell"),
         // Someone who works alone finds it in Settings, until they have used it.
-        isUsedBy: shop =>
-            shop.people.length > 1 || !shop.can("manageBusiness") || shop.books.meta.lastClose,
+        isUsedBy: shop => !worksAlone(shop) || shop.books.meta.lastClose,
     },
     entry("customers", "account-group-outline", "indigo", "Contacts", null, { kind: "customer" }),
     entry("suppliers", "truck-outline", "teal", "Contacts", "seeSuppliers", { kind: "supplier" }),

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { hues, radii, space, strokes } from "../../Config/theme";
 import Icon from "../display/Icon";
 import Text from "../display/Text";
+import { edged, filled } from "../layout/sharedStyles";
 import Touchable from "./Touchable";
 
 const ActionTile = ({ icon, label, hue = "blue", solid, ...rest }) => {
@@ -10,10 +11,7 @@ const ActionTile = ({ icon, label, hue = "blue", solid, ...rest }) => {
     return (
         <Touchable
             label={label}
-            style={[
-                styles.tile,
-                { backgroundColor: solid ? ink : tint, borderColor: solid ? ink : edge },
-            ]}
+            style={[styles.tile, filled(solid ? ink : tint), edged(solid ? ink : edge)]}
             {...rest}
         >
             <Icon name={icon} size={solid ? "lg" : "xl"} tone={tone} />

@@ -2,14 +2,18 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { colors, hues, inkOf, radii, sizes, space, strokes } from "../../Config/theme";
 import Icon from "../display/Icon";
 import Text from "../display/Text";
+import { edged, filled, styleBy } from "../layout/sharedStyles";
 import Touchable from "./Touchable";
 
 const LOOKS = {
-    solid: ({ ink }) => ({ backgroundColor: ink, borderColor: ink }),
-    outline: ({ ink }) => ({ backgroundColor: colors.surface, borderColor: ink }),
-    tint: ({ tint, edge }) => ({ backgroundColor: tint, borderColor: edge }),
-    text: () => ({ borderColor: colors.clear }),
+    solid: ({ ink }) => [filled(ink), edged(ink)],
+    outline: ({ ink }) => [filled(colors.surface), edged(ink)],
+    tint: ({ tint, edge }) => [filled(tint), edged(edge)],
+    text: () => edged(colors.clear),
 };
+
+// Grown from its own width, so that a long title takes room from a short one beside it.
+const grown = styleBy(share => ({ flexGrow: Number(share), flexShrink: 1 }));
 
 const Button = ({
     title,
@@ -35,8 +39,7 @@ const Button = ({
                 LOOKS[kind](hues[hue]),
                 small && styles.small,
                 pill && styles.pill,
-                // Grown from its own width, so that a long title takes room from a short one beside it.
-                grow && { flexGrow: Number(grow), flexShrink: 1 },
+                grow && grown(grow),
                 style,
             ]}
             {...rest}

@@ -2,17 +2,14 @@ import { StyleSheet, View } from "react-native";
 import { hues, radii, sizes, space } from "../../Config/theme";
 import Icon from "../display/Icon";
 import Text from "../display/Text";
+import { filled } from "../layout/sharedStyles";
 import Touchable from "./Touchable";
 
 const MOST_SHOWN = 99;
 
 const IconButton = ({ icon, tone = "muted", tinted, count, style, ...rest }) => (
     <Touchable
-        style={[
-            styles.button,
-            tinted && { backgroundColor: (hues[tone] ?? hues.grey).tint },
-            style,
-        ]}
+        style={[styles.button, tinted && filled((hues[tone] ?? hues.grey).tint), style]}
         {...rest}
     >
         <Icon name={icon} tone={tone} />

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { hues, radii, space, strokes } from "../../Config/theme";
 import Button from "../buttons/Button";
+import IconButton from "../buttons/IconButton";
 import Column from "../layout/Column";
 import Icon from "./Icon";
 import Row from "../layout/Row";
@@ -12,12 +13,14 @@ const ICONS = {
     green: "check-circle-outline",
 };
 
+/** An `action` is a button beneath the text. An `iconAction` stands beside it, and takes no line. */
 const Notice = ({
     text,
     title,
     hue = "blue",
     icon = ICONS[hue] ?? "information-outline",
     action,
+    iconAction,
 }) => {
     if (!text) return null;
     return (
@@ -41,12 +44,14 @@ const Notice = ({
                     <Button small kind="outline" hue={hue} style={styles.action} {...action} />
                 )}
             </Column>
+            {iconAction && <IconButton tone={hue} style={styles.corner} {...iconAction} />}
         </Row>
     );
 };
 
 const styles = StyleSheet.create({
     notice: { padding: space.ms, borderRadius: radii.md, borderWidth: strokes.thin },
+    corner: { margin: -space.ms, marginLeft: 0 },
     action: { alignSelf: "flex-start", paddingHorizontal: space.ms },
 });
 

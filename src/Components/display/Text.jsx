@@ -1,6 +1,6 @@
 import { Text as NativeText } from "react-native";
 import OneLine from "../../Device/OneLine";
-import { inks, textAligns, typeFaces } from "../layout/sharedStyles";
+import { inked, textAligned, typeFace } from "../layout/sharedStyles";
 
 const FIGURE_VARIANTS = ["display", "amount"];
 // An amount has no breaking space. Anything longer is a link or an address, which may wrap.
@@ -19,7 +19,7 @@ const Text = ({
 }) => {
     const shared = {
         maxFontSizeMultiplier: 2,
-        style: [typeFaces[variant], inks[tone], textAligns[align], style],
+        style: [typeFace(variant), inked(tone), textAligned(align), style],
         ...rest,
     };
     return figure && UNBREAKABLE.test(children) ? (

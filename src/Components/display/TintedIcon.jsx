@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { hues, radii, sizes } from "../../Config/theme";
 import Gradient from "../layout/Gradient";
+import { filled } from "../layout/sharedStyles";
 import Icon from "./Icon";
 import Text from "./Text";
 
@@ -13,7 +14,7 @@ const TintedIcon = ({ icon, name, hue = "blue", gradient }) =>
             <Icon name={icon} tone="white" />
         </Gradient>
     ) : (
-        <View aria-hidden style={[styles.square, { backgroundColor: hues[hue].tint }]}>
+        <View aria-hidden style={[styles.square, filled(hues[hue].tint)]}>
             {icon ? (
                 <Icon name={icon} tone={hue} />
             ) : (

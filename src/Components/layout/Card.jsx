@@ -3,14 +3,15 @@ import { colors, hues, radii, shadows, space, strokes } from "../../Config/theme
 import Row from "./Row";
 import Text from "../display/Text";
 import Touchable from "../buttons/Touchable";
+import { styleBy } from "./sharedStyles";
+
+const striped = styleBy(hue => ({
+    borderLeftWidth: strokes.stripe,
+    borderLeftColor: hues[hue].bright,
+}));
 
 const Card = ({ title, action, stripe, selected, onPress, style, children, ...rest }) => {
-    const look = [
-        styles.card,
-        stripe && { borderLeftWidth: strokes.stripe, borderLeftColor: hues[stripe].bright },
-        selected && styles.selected,
-        style,
-    ];
+    const look = [styles.card, stripe && striped(stripe), selected && styles.selected, style];
     const Frame = onPress ? Touchable : View;
     return (
         <Frame style={look} {...(onPress && { onPress })} {...rest}>

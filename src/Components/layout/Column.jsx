@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { gaps, itemAligns } from "./sharedStyles";
+import { gapped, itemsAligned } from "./sharedStyles";
 
 const Column = ({ gap = "sm", align, grow, style, ...rest }) => (
-    <View style={[gaps[gap], itemAligns[align], grow && styles.grow, style]} {...rest} />
+    <View style={[gapped(gap), itemsAligned(align), grow && styles.grow, style]} {...rest} />
 );
 
 const styles = StyleSheet.create({ grow: { flex: 1 } });

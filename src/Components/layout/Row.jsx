@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { gaps, itemAligns } from "./sharedStyles";
+import { gapped, itemsAligned } from "./sharedStyles";
 
 const Row = ({ gap = "sm", align = "center", spread, wrap, style, ...rest }) => (
     <View
         style={[
             styles.row,
-            gaps[gap],
-            itemAligns[align],
+            gapped(gap),
+            itemsAligned(align),
             spread && styles.spread,
             wrap && styles.wrap,
             style,

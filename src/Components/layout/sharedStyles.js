@@ -1,19 +1,18 @@
 import { StyleSheet } from "react-native";
-import { hues, inkOf, space, type } from "../../Config/theme";
+import { madeOnce } from "../../madeOnce";
+import { inkOf, space, type } from "../../Config/theme";
 
-// Nearly every element has one of these. Written in place, a browser would work it out anew each time.
+/**
+ * Gives a function that makes the style for a value once. A style that is written in place is worked
+ * out anew by a browser for every element, and compared again by a phone at every render.
+ */
+export const styleBy = styleOf =>
+    madeOnce(value => (value === undefined ? null : StyleSheet.create({ it: styleOf(value) }).it));
 
-const stylesFor = (names, styleOf) =>
-    StyleSheet.create(Object.fromEntries(names.map(name => [name, styleOf(name)])));
-
-export const gaps = stylesFor(Object.keys(space), name => ({ gap: space[name] }));
-export const itemAligns = stylesFor(
-    ["flex-start", "center", "flex-end", "baseline", "stretch"],
-    alignItems => ({ alignItems }),
-);
-export const textAligns = stylesFor(["left", "center", "right"], textAlign => ({ textAlign }));
-export const typeFaces = stylesFor(Object.keys(type), variant => type[variant]);
-export const inks = stylesFor(
-    [...Object.keys(hues), "text", "muted", "placeholder", "white"],
-    tone => ({ color: inkOf(tone) }),
-);
+export const gapped = styleBy(name => ({ gap: space[name] }));
+export const itemsAligned = styleBy(alignItems => ({ alignItems }));
+export const textAligned = styleBy(textAlign => ({ textAlign }));
+export const typeFace = styleBy(variant => type[variant]);
+export const inked = styleBy(tone => ({ color: inkOf(tone) }));
+export const filled = styleBy(backgroundColor => ({ backgroundColor }));
+export const edged = styleBy(borderColor => ({ borderColor }));

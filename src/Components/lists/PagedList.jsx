@@ -3,6 +3,9 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { sizes, space } from "../../Config/theme";
+import { useElapsed } from "../../Hooks/useElapsed";
+import { usePatience } from "../../Hooks/usePatience";
+import { AFTERWARDS_MS } from "../layout/Afterwards";
 import Column from "../layout/Column";
 import EmptyState from "./EmptyState";
 import ErrorState from "../page/ErrorState";
@@ -29,11 +32,14 @@ const PagedList = ({
 }) => {
     const { t } = useTranslation();
     const list = useRef(null);
+    // The rows in sight are shown first, and those kept ready for scrolling are drawn after them.
+    const drawsAhead = useElapsed(AFTERWARDS_MS, items.length > 0);
     const replacing = query?.isPlaceholderData;
     useEffect(() => {
-        if (replacing && list.current.getAbsoluteLastScrollOffset() > 0)
+        if (replacing && list.current?.getAbsoluteLastScrollOffset() > 0)
             list.current.scrollToTop({ animated: false });
     }, [replacing]);
+    if (usePatience(query?.isPending)) return null;
     const placeholder = () => {
         if (query?.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
         if (query?.isPending) return <Loading />;
@@ -63,7 +69,7 @@ const PagedList = ({
             ListEmptyComponent={placeholder()}
             onEndReached={query?.loadMore}
             onEndReachedThreshold={1}
-            drawDistance={sizes.drawAhead}
+            drawDistance={drawsAhead ? sizes.drawAhead : 0}
             overrideProps={ONE_BATCH}
             maintainVisibleContentPosition={NO_ANCHOR}
             keyboardShouldPersistTaps="handled"

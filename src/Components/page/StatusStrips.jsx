@@ -27,7 +27,7 @@ const StatusStrips = () => {
         offline && { name: "offline", hue: "grey" },
         stoppage && !offline && { name: stoppage, hue: "orange", group: "sync:strips" },
         wrongClock && { name: "clock", hue: "orange" },
-        Number.isFinite(progress) && !offline && { name: "history", hue: "blue" },
+        progress > 0 && !offline && { name: "history", hue: "blue" },
     ];
     return strips.filter(Boolean).map(({ name, hue, group = "notices" }) => (
         <Text

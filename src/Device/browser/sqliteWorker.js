@@ -7,9 +7,10 @@ import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import { SQLITE_PRAGMAS } from "../sqlitePragmas";
 
-const CACHED_STATEMENTS = 200;
+const CACHED_STATEMENTS = 500;
 
 const loading = loadWasm({ locateFile: () => wasmUrl });
+postMessage("running");
 
 // An exception that passed through the wasm would leave SQLite in the middle of its work for good.
 const asResultCode = work => {
@@ -33,6 +34,7 @@ class Files extends AccessHandlePoolVFS {
     }
 }
 
+let wasm;
 let sqlite;
 let files;
 let db;
@@ -54,11 +56,31 @@ const prepare = async sql => {
 const bindable = value =>
     Number.isSafeInteger(value) && value !== (value | 0) ? BigInt(value) : value;
 
+const encoder = new TextEncoder();
+const UNTIL_ZERO = -1;
+const CALLER_FREES = 0;
+
+const roomFor = value => (typeof value === "string" ? value.length * 3 + 1 : 0);
+
+// wa-sqlite would make a buffer and an allocation for each text, and a first sync binds millions.
+const bind = (statement, params, address) =>
+    params.forEach((value, index) => {
+        if (typeof value !== "string")
+            return void sqlite.bind(statement, index + 1, bindable(value));
+        const room = wasm.HEAPU8.subarray(address, address + roomFor(value));
+        const { written } = encoder.encodeInto(value, room);
+        room[written] = 0;
+        wasm._sqlite3_bind_text(statement, index + 1, address, UNTIL_ZERO, CALLER_FREES);
+        address += written + 1;
+    });
+
 const all = async (sql, params = []) => {
     const statement = statements.get(sql) ?? (await prepare(sql));
     const rows = [];
+    const texts = wasm._sqlite3_malloc(params.reduce((bytes, value) => bytes + roomFor(value), 1));
+    if (!texts) throw new Error("SQLite is out of memory.");
     try {
-        sqlite.bind_collection(statement, params.map(bindable));
+        bind(statement, params, texts);
         let columns;
         while ((await sqlite.step(statement)) === SQLITE_ROW) {
             columns ??= sqlite.column_names(statement);
@@ -71,6 +93,7 @@ const all = async (sql, params = []) => {
         // Resetting repeats the failed step's error, which is already being thrown.
         await sqlite.reset(statement).catch(() => {});
         sqlite.clear_bindings(statement);
+        wasm._sqlite3_free(texts);
     }
 };
 
@@ -81,7 +104,7 @@ const waitForFiles = folder =>
 
 const open = async ({ folder, key }) => {
     await waitForFiles(folder);
-    const wasm = await loading;
+    wasm = await loading;
     sqlite = Factory(wasm);
     files = new Files(folder, wasm);
     await files.isReady();
@@ -103,9 +126,22 @@ const close = async () => {
 // Stepping is asynchronous, so two calls would otherwise share one cached statement.
 const inTurn = pLimit(1);
 
+// SQLite may have rolled back by itself, and would then commit each later write on its own.
+let failedWrite = null;
+
+const unlessFailed = (sql, params) => {
+    if (sql === "ROLLBACK") failedWrite = null;
+    return failedWrite ? Promise.reject(failedWrite) : all(sql, params);
+};
+
+// The writes of a transaction get no answer.
+addEventListener("message", ({ data: { write, params } }) => {
+    if (write) inTurn(() => unlessFailed(write, params).catch(error => (failedWrite = error)));
+});
+
 expose({
     open: options => inTurn(open, options),
-    all: (sql, params) => inTurn(all, sql, params),
-    run: async (sql, params) => void (await inTurn(all, sql, params)),
+    all: (sql, params) => inTurn(unlessFailed, sql, params),
+    run: async (sql, params) => void (await inTurn(unlessFailed, sql, params)),
     close: () => inTurn(close),
 });

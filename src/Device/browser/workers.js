@@ -8,7 +8,13 @@ const startWorker = () => {
     return { worker, failure };
 };
 
-export const startSpareWorker = () => (spare = startWorker());
+/** Resolves once the worker's thread is running, which takes this thread to start, or has failed. */
+export const startSpareWorker = () =>
+    new Promise(resolve => {
+        spare = startWorker();
+        spare.worker.addEventListener("message", resolve, { once: true });
+        spare.failure.then(resolve);
+    });
 
 /** A SQLite `worker` of the caller's own. `failure` resolves to an error if it cannot start. */
 export const takeWorker = () => {

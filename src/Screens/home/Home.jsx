@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { getOwnDay, getShopDay } from "../../Api/home/home";
 import { ErrorState, LocationSwitcher, Notice, Page } from "../../Components";
 import { dotted } from "../../Config/phrases";
-import { useFormat, useLocation, useShop, useShopQuery } from "../../Hooks";
+import { useFormat, useLocation, usePatience, useShop, useShopQuery } from "../../Hooks";
 import { flowPairs } from "../../Paper/close";
 import SectionCard from "../counter/closing/SectionCard";
 import DeviceNotices from "../settings/DeviceNotices";
@@ -27,6 +27,7 @@ const Home = () => {
     const office = shop.can("seeReports");
     const known = shop.historyReady && location;
     const day = useShopQuery(known && (office ? getShopDay : getOwnDay), location?.id, today);
+    if (usePatience(day.isLoading)) return null;
 
     return (
         <Page

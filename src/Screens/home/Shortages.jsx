@@ -20,8 +20,9 @@ const Shortages = ({ closes }) => {
             icon="cash-register"
             title={t("title", { count })}
             text={closes.slice(0, LISTED).map(line).join("\n")}
-            action={{
-                title: t("see", { count }),
+            iconAction={{
+                icon: "chevron-right",
+                label: t("see", { count }),
                 onPress: () =>
                     count > 1
                         ? navigate("TillCloses")

@@ -12,7 +12,7 @@ const WaitingAlerts = () => {
         <Notice
             hue="orange"
             text={texts.join("\n")}
-            action={{ title: t("close"), onPress: close.run }}
+            iconAction={{ icon: "close", label: t("close"), onPress: close.run }}
         />
     );
 };

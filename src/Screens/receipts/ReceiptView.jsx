@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useEffect, useRef, useState } from "react";
+import { memo, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Page } from "../../Components";
+import { Afterwards, Button, Page } from "../../Components";
+import { nameOnPaper } from "../../Config/people";
 import { shareImage } from "../../Device/share";
 import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
 import { describeReceipt } from "../../Paper/receipt";
@@ -15,18 +16,6 @@ import HandOver, { movesCash } from "./HandOver";
 import SaleActions from "./SaleActions";
 import SaleNotices from "./SaleNotices";
 
-const AFTERWARDS_MS = 100;
-
-/** The cashier is waiting for the change and the slip, so what is seldom used is drawn after them. */
-const Afterwards = ({ children }) => {
-    const [shown, setShown] = useState(false);
-    useEffect(() => {
-        const timer = setTimeout(() => setShown(true), AFTERWARDS_MS);
-        return () => clearTimeout(timer);
-    }, []);
-    return shown && children;
-};
-
 const ReceiptView = ({ doc, fresh }) => {
     const { t } = useTranslation("selling");
     const shop = useShop();
@@ -38,7 +27,7 @@ const ReceiptView = ({ doc, fresh }) => {
         format: useFormat(),
         business: shop.business,
         location: useLocationName(doc.locationId),
-        servedBy: shop.nameOf(doc),
+        servedBy: nameOnPaper(shop, doc),
         copy: !fresh || paper.printed,
     };
     const content = describeReceipt(doc, { ...setting, sheet: paper.size === "a4" });

@@ -13,8 +13,9 @@ const ContactList = ({ kind, query, filter, area, sort, onFilter }) => {
     const { t } = useTranslation("contacts");
     const { navigate } = useNavigation();
     const mayImport = useShop().can("editContacts");
-    const contacts = usePagedQuery(searchContacts, { kind, query, filter, area, sort });
+    // Asked for first, so that the list is not drawn again for them.
     const { data: totals } = useShopQuery(getOwed, kind, { area });
+    const contacts = usePagedQuery(searchContacts, { kind, query, filter, area, sort });
     const { sheet, reminders } = useRoundActions(kind, area);
     const offered = [
         area && totals?.owed > 0 && sheet,

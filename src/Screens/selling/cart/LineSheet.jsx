@@ -23,6 +23,7 @@ const LineSheet = ({ line, onClose }) => {
     const { business } = useShop();
     const { cart, edit } = useTill();
     const levelId = useCartState(state => levelOf(business, state.head.customer));
+    const taxing = useCartState(state => state.head.taxing);
     const product = useLineChecks([line.productId]).products[line.productId];
     const [{ pack, listPrice }, setOffer] = useState(line);
     const lastPaid = useLastPrices()[offerOf({ ...line, pack })];
@@ -59,7 +60,8 @@ const LineSheet = ({ line, onClose }) => {
     });
     const entry = name => ({ ...form.field(name), onSubmitEditing: () => form.submit() });
     const { unitPrice, worth } = form.values;
-    const byAmount = worth > 0 && unitPrice > 0 && quantityWorth({ worth, unitPrice, pack });
+    const byAmount =
+        worth > 0 && unitPrice > 0 && quantityWorth({ ...line, worth, unitPrice, pack }, taxing);
 
     const choosePack = chosen => {
         const price = priceOf(product, chosen, levelId);

@@ -1,0 +1,15 @@
+import { useState } from "react";
+import { useElapsed } from "./useElapsed";
+
+const PATIENCE_MS = 200;
+
+/**
+ * True during the first moment of a caller's first wait, in which it should draw nothing. Most reads
+ * end within that moment, and a spinner would only flash and hold up their answer.
+ */
+export const usePatience = isWaiting => {
+    const [isOver, setOver] = useState(!isWaiting);
+    const hasRunOut = useElapsed(PATIENCE_MS, !isOver);
+    if (!isOver && (hasRunOut || !isWaiting)) setOver(true);
+    return !isOver;
+};

@@ -1,0 +1,1 @@
+export const importOtherScreens = () => import("./otherScreens");
