@@ -5,15 +5,16 @@ import { getAccount, saveContact } from "../../src/Api/contacts/contacts.js";
 import { reverse, writeOff } from "../../src/Api/contacts/payments.js";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
 import { returnGoods } from "../../src/Api/selling/selling.js";
+import { addPhoto } from "../../src/Api/sync/photos.js";
 import * as review from "../../src/Api/sync/review.js";
 import { findDocument } from "../../src/Database/documents.js";
 import { DAY_MS } from "../../src/Rules/dates.js";
 import { seededChance } from "../../tools/chance.js";
 import { startHost } from "../../tools/simulation/host.js";
 import { openBusiness } from "../../tools/team.js";
-import { cleanUpAfterEach } from "../support/people.js";
+import { cleanUpAfterEach, jpegOf } from "../support/people.js";
 import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
-import { changeAccess, dismiss, salesOf } from "../support/syncing.js";
+import { changeAccess, dismiss, requestsDuring, salesOf } from "../support/syncing.js";
 
 const keep = cleanUpAfterEach();
 let host, team, owner, manager, product, serverAheadMs, managerAheadMs;
@@ -121,6 +122,24 @@ describe("once the server has gone back in time", () => {
         expect(await findDocument(owner.db, id)).toMatchObject({
             locationId: team.locationId("Quay"),
         });
+    });
+
+    test("only the photos that it lacks are sent again", async () => {
+        const photograph = async name => {
+            const photoId = await addPhoto(owner, { owner: "product", data: jpegOf(name) });
+            await addProduct(owner, { name, photoId });
+            await team.syncAll([owner]);
+            return `/photos/${photoId}`;
+        };
+        await photograph("Tea");
+        await host.backUp();
+        const lost = await photograph("Salt");
+
+        await host.copyBack();
+        const requests = await requestsDuring(owner, () => team.syncAll([owner]));
+        expect(requests.map(({ url }) => url).filter(url => url.startsWith("/photos"))).toEqual([
+            lost,
+        ]);
     });
 
     test("a device is told that its void has become the second", async () => {

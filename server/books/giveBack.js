@@ -11,7 +11,7 @@ import { afterGivingBack } from "../../src/Rules/sync/givenBack.js";
 import { takeMemberBack } from "../team/givenBack.js";
 import { changeTeam } from "../team/memberships.js";
 import { checkCursor, markAt, newestMark } from "./marks.js";
-import { openRecords } from "./sealedRecords.js";
+import { inChunks } from "./sealedRecords.js";
 
 // These records were judged when they first arrived, and an owner may write anything to their own
 // books. So they are only checked for what every device needs in order to take them in.
@@ -56,14 +56,23 @@ export const givenRow = v.variant(
     Object.keys(ROWS).map(kind => v.object({ kind: v.literal(kind), row: anyRow(NEEDED[kind]) })),
 );
 
-/** Which of these documents the server lacks. */
-export const compare = (vault, member, { cursor, ids }) =>
+/** Which of these documents, or photos, the server lacks. */
+export const compare = (vault, member, { cursor, ids, arePhotos }) =>
     vault.snapshot(async db => {
         const { businessId } = member;
         const keys = await vault.keysFor(businessId);
         const mark = await newestMark(db, businessId);
         await checkCursor({ db, keys, member, version: versionOf(mark) }, cursor);
-        const stored = await openRecords({ trx: db, keys, businessId }).storedAmong(ids);
+        const stored = new Set();
+        await inChunks(ids, async chunk => {
+            const found = await db
+                .selectFrom(arePhotos ? "photos" : "documents")
+                .select("id")
+                .where("businessId", "=", businessId)
+                .where("id", "in", chunk)
+                .execute();
+            for (const { id } of found) stored.add(id);
+        });
         const now = vault.timeOf(businessId).now();
         return { lacking: ids.filter(id => !stored.has(id)), mark, now };
     });

@@ -93,9 +93,10 @@ export default async function syncRoutes(app) {
         "/sync/compare",
         forAnyMember,
         {
-            summary: "Ask which of these documents the server lacks",
+            summary: "Ask which of these documents, or photos, the server lacks",
             body: {
                 ids: f.list(v.pipe(v.string(), v.regex(/^[\w.:-]{1,200}$/)), LIMITS.pushItems),
+                arePhotos: f.flag,
             },
             reply: "`{ lacking, mark, now }`",
         },

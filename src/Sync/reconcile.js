@@ -14,8 +14,10 @@ import { push } from "./push.js";
 /** Small enough for a poor link. */
 const CHARACTERS = 250_000;
 
-const compare = (channel, records) =>
-    channel.post("/sync/compare", packed(JSON.stringify({ ids: records.map(({ id }) => id) })));
+const compare = (channel, records, options) => {
+    const ids = records.map(({ id }) => id);
+    return channel.post("/sync/compare", packed(JSON.stringify({ ids, ...options })));
+};
 
 /** The first records of a page that fit one request. */
 const fitting = records => {
@@ -110,6 +112,25 @@ const requeueLacking = async channel => {
     }
 };
 
+const UNSENT_PHOTOS = `SELECT id FROM photos WHERE unsent = 1 AND id > ? ORDER BY id ${LIMIT}`;
+
+/** A photo that the server still has is not worth its mobile data a second time. */
+const passStoredPhotos = async (channel, after = "") => {
+    const { books } = channel;
+    const photos = await books.db.all(UNSENT_PHOTOS, [after, LIMITS.pushItems]);
+    if (photos.length === 0) return;
+    const { lacking, mark } = await compare(channel, photos, { arePhotos: true });
+    await books.change(change => {
+        change.quiet = true;
+        noteMark(change.meta, mark);
+        return change.tx.run(
+            `UPDATE photos SET unsent = 0, version = ? WHERE id ${IN_LIST} AND id NOT ${IN_LIST}`,
+            [versionOf(mark), list(photos.map(({ id }) => id)), list(lacking)],
+        );
+    });
+    await passStoredPhotos(channel, photos.at(-1).id);
+};
+
 export const reconcile = async channel => {
     const { books } = channel;
     if (!books.meta.hasDoubts) return;
@@ -120,5 +141,6 @@ export const reconcile = async channel => {
         await giveSomeBack(channel);
     }
     await requeueLacking(channel);
+    await passStoredPhotos(channel);
     await books.change(({ meta }) => (meta.hasDoubts = false));
 };
