@@ -2,7 +2,7 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Divider, LabelValue, ListRow } from "../../Components";
 import { lineQuantity } from "../../Config/packText";
-import { dotted } from "../../Config/phrases";
+import { dotted, stacked } from "../../Config/phrases";
 import { useFormat } from "../../Hooks";
 import { costOfOne, lineAmount, linesTotal } from "../../Rules/purchasing/bill";
 
@@ -24,7 +24,7 @@ const LinesCard = ({ record, noteOf, children }) => {
             line.qty > 0 && paidFor(),
             free && t("lines.freeGoods", { quantity: quantityOf(free) }),
         );
-        return [goods, noteOf(line)].filter(Boolean).join("\n");
+        return stacked(goods, noteOf(line));
     };
     const extras = [
         ["discount", -discount],

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ListRow } from "../../Components";
+import { dotted, stacked } from "../../Config/phrases";
 import { colors, space } from "../../Config/theme";
 import { useFormat, useShop } from "../../Hooks";
 
@@ -43,9 +44,7 @@ const MovementRow = ({ movement, unit }) => {
     return (
         <ListRow
             title={number ? t("number", { type: kind, number }) : kind}
-            subtitle={[details.filter(Boolean).join(" · "), format.dateTime(movement.at)]
-                .filter(Boolean)
-                .join("\n")}
+            subtitle={stacked(dotted(...details), format.dateTime(movement.at))}
             value={qty === 0 ? "" : `${qty > 0 ? "+" : "−"}${format.quantity(Math.abs(qty))}`}
             valueTone={undone ? "muted" : qty > 0 ? "green" : "red"}
             valueCaption={caption()}
