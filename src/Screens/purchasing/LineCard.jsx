@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import {
     AmountField,
+    Beside,
     Card,
-    Column,
     DateField,
     IconButton,
     LabelValue,
@@ -33,38 +33,40 @@ const LineCard = ({ kind, line, errors, autoFocus, onChange, onRemove }) => {
         error: errors[name],
         onChange: value => onChange({ [name]: value }),
     });
+    const buttons = (
+        <Row gap="xxs">
+            {!line.detailed && (
+                <IconButton
+                    icon="dots-horizontal"
+                    label={t(isDelivery ? "lines.moreWithFree" : "lines.more", {
+                        name: line.name,
+                    })}
+                    onPress={() => onChange({ detailed: true })}
+                />
+            )}
+            <IconButton
+                icon="delete-outline"
+                tone="red"
+                label={t("lines.remove", { name: line.name })}
+                onPress={onRemove}
+            />
+        </Row>
+    );
     return (
         <Card role="group" aria-label={line.name}>
-            <Row gap="xxs">
-                <Column grow gap="xxs">
-                    <Text variant="name">{line.name}</Text>
-                    {Boolean(line.note) && (
-                        <Text variant="caption" tone="muted">
-                            {line.note}
-                        </Text>
-                    )}
-                    {isDelivery && Boolean(line.archived) && (
-                        <Text variant="caption" tone="orange">
-                            {t("lines.archived")}
-                        </Text>
-                    )}
-                </Column>
-                {!line.detailed && (
-                    <IconButton
-                        icon="dots-horizontal"
-                        label={t(isDelivery ? "lines.moreWithFree" : "lines.more", {
-                            name: line.name,
-                        })}
-                        onPress={() => onChange({ detailed: true })}
-                    />
+            <Beside figure={buttons}>
+                <Text variant="name">{line.name}</Text>
+                {Boolean(line.note) && (
+                    <Text variant="caption" tone="muted">
+                        {line.note}
+                    </Text>
                 )}
-                <IconButton
-                    icon="delete-outline"
-                    tone="red"
-                    label={t("lines.remove", { name: line.name })}
-                    onPress={onRemove}
-                />
-            </Row>
+                {isDelivery && Boolean(line.archived) && (
+                    <Text variant="caption" tone="orange">
+                        {t("lines.archived")}
+                    </Text>
+                )}
+            </Beside>
             <PackChips product={line} value={line.pack} onChange={pack => onChange({ pack })} />
             {kind === "sendBack" && (
                 <BatchChips

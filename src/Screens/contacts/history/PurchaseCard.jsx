@@ -19,11 +19,7 @@ const PurchaseCard = ({ doc, account }) => {
     const isSale = doc.kind === "sale";
     const maySellAgain = isSale && !account.archived && shop.can("sell");
     const status = statusPill(doc);
-    const facts = dotted(
-        format.date(doc.date),
-        t("history.items", { count: doc.lineCount }),
-        invoiceText(doc.invoiceNumber),
-    );
+    const facts = dotted(format.date(doc.date), t("history.items", { count: doc.lineCount }));
     const left = open > 0 && open < total && t("history.left", { amount: format.money(open) });
     return (
         <RowCard stripe={status?.hue}>
@@ -31,7 +27,7 @@ const PurchaseCard = ({ doc, account }) => {
                 <ListRow
                     style={styles.facts}
                     title={entryName(doc)}
-                    subtitle={stacked(facts, left)}
+                    subtitle={stacked(facts, invoiceText(doc.invoiceNumber), left)}
                     value={format.money(total)}
                     valueTone={doc.reversed ? "muted" : "blue"}
                     valueCaption={status?.text}
