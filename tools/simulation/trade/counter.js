@@ -40,7 +40,8 @@ const close = async (shop, input) => {
         [covered.length, sum(covered, cashFor)],
         `${made.number} does not add up to its cash records`,
     );
-    scenes.set(made.id, { made, held, covered, view: [meta.scope, meta.wentBack].join() });
+    const mayLack = meta.wentBack || meta.isRefilling;
+    scenes.set(made.id, { made, held, covered, scope: meta.scope, mayLack });
     return made;
 };
 
@@ -85,12 +86,14 @@ export const check = (_shop, { documents }) => {
     for (const { id } of documents.filter(doc => doc.kind === "close" && scenes.has(doc.id))) {
         const chain = chainTo(id);
         const [first, last] = [chain[0], chain.at(-1)];
-        // A device that has been given more to see may hold records that an earlier close could not.
-        const fewest = chain.every(scene => scene.view === last.view) ? 1 : 0;
         for (const doc of last.held) {
             const isSame = other => other.id === doc.id;
             const isBefore = first.held.some(old => isSame(old) && madeAt(old) <= first.made.since);
             if (isBefore || inBooks.get(doc.id)?.deviceId !== doc.deviceId) continue;
+            // A close cannot cover what its file had lost, or what its member could not then see.
+            const wasAway = ({ made, held, scope, mayLack }) =>
+                (mayLack || scope !== last.scope) && made.at >= madeAt(doc) && !held.some(isSame);
+            const fewest = chain.some(wasAway) ? 0 : 1;
             const count = chain.filter(scene => scene.covered.some(isSame)).length;
             assert.ok(
                 count >= fewest && count <= 1,
