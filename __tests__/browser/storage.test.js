@@ -1,4 +1,5 @@
 import { join } from "node:path";
+import { connect } from "../../src/Database/connection.js";
 import { whileFilling } from "../../src/Database/journal.js";
 import { filesHolding } from "../support/filesHolding.js";
 import { sqliteContract } from "../support/sqliteContract.js";
@@ -124,4 +125,16 @@ test("data and secrets outlive the browser, and none is on disk as plain text", 
     expect(await read("gone")).toBeNull();
     const again = await openSqlite({ name: "private", key: await read("key") });
     expect(await again.all("SELECT name FROM people")).toEqual([{ name: "Amina Okonkwo" }]);
+});
+
+test("a write that fails stops the rest of its transaction, though SQLite has already ended it", async () => {
+    const db = connect(await openSqlite({ name: "failing", key: "key" }));
+    await db.run("CREATE TABLE t (name UNIQUE ON CONFLICT ROLLBACK)");
+    const insert = names =>
+        db.transaction(async tx => {
+            for (const name of names) await tx.run("INSERT INTO t VALUES (?)", [name]);
+        });
+    await expect(insert(["Ada", "Ada", "Ben"])).rejects.toThrow("UNIQUE");
+    await insert(["Zoë 李 🍚"]);
+    expect(await db.all("SELECT name FROM t")).toEqual([{ name: "Zoë 李 🍚" }]);
 });
