@@ -133,9 +133,10 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
             return stored;
         },
 
-        appendDocument(doc) {
+        /** Only a migration gives it an `own` version, one that no document has. */
+        appendDocument(doc, own = ++records.version) {
             documents.set(doc.id, doc);
-            changed.documents.push({ doc, text: JSON.stringify(doc), version: ++records.version });
+            changed.documents.push({ doc, text: JSON.stringify(doc), version: own });
             for (const targetId of linksOf(doc)) {
                 changed.links.push({ businessId, targetId, documentId: doc.id });
             }

@@ -76,22 +76,26 @@ const convertBusiness = async (trx, keys, { id: businessId, version: lastOld }) 
     };
 
     await rewrite(
-        "rows",
-        ({ kind, old }) => toFormat3.row(kind, old),
-        async (records, page) => {
-            const products = page.filter(({ kind }) => kind === "product").map(({ old }) => old);
-            for (const product of products) await addCodes(records, product);
-            products.map(costPriceOfProduct).filter(Boolean).forEach(records.appendDocument);
-        },
-    );
-    await rewrite(
         "documents",
         ({ old }) => toFormat3.document(old),
         (records, page) => {
             const docs = page.map(({ old }) => old);
             if (docs.some(holdsAmounts)) counters.hasAmounts = 1;
-            docs.map(costPriceOfEdit).filter(Boolean).forEach(records.appendDocument);
+            for (const price of docs.map(costPriceOfEdit)) if (price) records.appendDocument(price);
             return addStandIns(records, docs);
+        },
+    );
+    await rewrite(
+        "rows",
+        ({ kind, old }) => toFormat3.row(kind, old),
+        async (records, page) => {
+            for (const { old: product, version } of page.filter(({ kind }) => kind === "product")) {
+                await addCodes(records, product);
+                // Under its row's version it reaches a new device in its turn. After all the
+                // history, it would have the product's stock folded a second time.
+                const price = costPriceOfProduct(product);
+                if (price) records.appendDocument(price, version);
+            }
         },
     );
     await trx.updateTable("businesses").set(counters).where("id", "=", businessId).execute();
