@@ -57,22 +57,29 @@ const reindex = async (tx, kind, changes) => {
 const refreshRows = async (change, kind, ids, pulled = new Map()) => {
     const { tx } = change;
     const { table, index, columns: columnsOf } = KINDS[kind];
-    const stored = await tx.all(`SELECT * FROM ${table} WHERE id ${IN_LIST}`, [list(ids)]);
-    const olds = new Map(stored.map(old => [old.id, old]));
+    const shown = row => ({
+        id: row.id,
+        archived: row.archived ? 1 : 0,
+        ...columnsOf?.(row),
+        body: JSON.stringify(row),
+        base: null,
+    });
+    // Most copies are shown as they come. They are prepared first, while SQLite is busy with earlier writes.
+    const prepared = new Map([...pulled.values()].map(row => [row, row && shown(row)]));
     const editSql = `SELECT id, body FROM edits WHERE kind = ? AND id ${IN_LIST} ORDER BY outboxSeq`;
-    const edits = groupBy(await tx.all(editSql, [kind, list(ids)]), edit => edit.id);
+    const [stored, waiting] = await Promise.all([
+        tx.all(`SELECT * FROM ${table} WHERE id ${IN_LIST}`, [list(ids)]),
+        tx.all(editSql, [kind, list(ids)]),
+    ]);
+    const olds = new Map(stored.map(old => [old.id, old]));
+    const edits = groupBy(waiting, edit => edit.id);
 
     const changes = [...ids].map(id => {
         const old = olds.get(id);
         const base = newerCopy(old?.base ?? old?.body ?? null, pulled.get(id));
         const row = layOver(base, edits.get(id)?.map(bodyOf) ?? []);
-        const columns = row && {
-            id,
-            archived: row.archived ? 1 : 0,
-            ...columnsOf?.(row),
-            body: JSON.stringify(row),
-            base: edits.has(id) ? JSON.stringify(base) : null,
-        };
+        const columns = row && (prepared.get(row) ?? shown(row));
+        if (row && edits.has(id)) columns.base = JSON.stringify(base);
         return { id, old, row, columns };
     });
 

@@ -78,8 +78,9 @@ export const sumsQuery = (columns, { from, to, today }, here) => {
             FROM ${rest}`,
         params: [...here.params, ...params],
     });
+    const counting = `movements m WHERE ${here.sql} AND (${columns.join(" OR ")})`;
     const moved = (sign, first, last) =>
-        select(sign, "m", `movements m WHERE ${here.sql} AND date BETWEEN ? AND ?`, first, last);
+        select(sign, "m", `${counting} AND date BETWEEN ? AND ?`, first, last);
     const levels = `(SELECT * FROM levels WHERE ${here.sql}) l`;
     const ofPlace = table =>
         `${table}.productId = l.productId AND ${table}.locationId = l.locationId`;
