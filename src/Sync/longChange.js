@@ -1,4 +1,8 @@
-const LONGEST_MS = 6000;
+const SHORTEST_MS = 1000;
+const LONGEST_MS = 8000;
+
+/** The time that each database's next transaction may take. */
+const allowedMs = new WeakMap();
 
 /** How many records or accounts one step takes. The till waits for no more than one step and a commit. */
 export const STEP = 256;
@@ -6,12 +10,15 @@ export const STEP = 256;
 /**
  * Runs `step(change)` in one transaction until it returns false, a screen wants the database, or
  * time is up. Each commit rewrites index pages all over the file, so few commits are much quicker.
+ * But the till waits for the commit, so the time doubles only while nobody uses the app.
  */
 export const longChange = async ({ books, unlessWrite }, step) => {
     await unlessWrite(books.db.whenIdle());
-    const until = Date.now() + LONGEST_MS;
+    const ms = allowedMs.get(books.db) ?? SHORTEST_MS;
+    const until = Date.now() + ms;
     await books.change(async change => {
         let goesOn = true;
         while (goesOn) goesOn = (await step(change)) && !books.db.isWanted() && Date.now() < until;
+        allowedMs.set(books.db, Date.now() < until ? SHORTEST_MS : Math.min(2 * ms, LONGEST_MS));
     });
 };
