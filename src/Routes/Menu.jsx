@@ -5,6 +5,7 @@ import { Button, Footer, Gradient, ListRow, LocationSwitcher, Text } from "../Co
 import { dotted, spoken } from "../Config/phrases";
 import { colors, gradients, hues, radii, space, strokes } from "../Config/theme";
 import { useShop } from "../Hooks";
+import { navigationRef } from "../stores/navigation";
 import { confirmSignOut, switchBusiness } from "../stores/signIn";
 import { useSession } from "../stores/session";
 import { isOpenTo, MENU } from "./menuEntries";
@@ -25,7 +26,7 @@ const Menu = ({ navigation }) => {
     // The menu opens from Home alone, so every entry is one step from it.
     const go = ({ name, params }) => {
         navigation.closeDrawer();
-        if (name !== "Home") navigation.navigate("Shop", { screen: name, params });
+        if (name !== "Home") navigationRef.navigate(name, params);
     };
     if (!useOtherScreens(0).SCREENS) return null;
 

@@ -12,7 +12,7 @@ import Menu from "./Menu";
 import { isOpenTo } from "./menuEntries";
 import { useOtherScreens } from "./useOtherScreens";
 
-const HOME_FIRST_MS = 700;
+const HOME_FIRST_MS = 1000;
 
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();

@@ -57,19 +57,30 @@ const bindable = value =>
     Number.isSafeInteger(value) && value !== (value | 0) ? BigInt(value) : value;
 
 const encoder = new TextEncoder();
+const SHORT_TEXT = 64;
 const UNTIL_ZERO = -1;
 const CALLER_FREES = 0;
 
 const roomFor = value => (typeof value === "string" ? value.length * 3 + 1 : 0);
+
+/** Writes UTF-8 and returns its length. For an id or a date, a loop is quicker than the encoder. */
+const writeText = (text, address) => {
+    const heap = wasm.HEAPU8;
+    let n = 0;
+    if (text.length <= SHORT_TEXT)
+        for (; n < text.length && text.charCodeAt(n) < 0x80; n++)
+            heap[address + n] = text.charCodeAt(n);
+    if (n === text.length) return n;
+    return encoder.encodeInto(text, heap.subarray(address, address + roomFor(text))).written;
+};
 
 // wa-sqlite would make a buffer and an allocation for each text, and a first sync binds millions.
 const bind = (statement, params, address) =>
     params.forEach((value, index) => {
         if (typeof value !== "string")
             return void sqlite.bind(statement, index + 1, bindable(value));
-        const room = wasm.HEAPU8.subarray(address, address + roomFor(value));
-        const { written } = encoder.encodeInto(value, room);
-        room[written] = 0;
+        const written = writeText(value, address);
+        wasm.HEAPU8[address + written] = 0;
         wasm._sqlite3_bind_text(statement, index + 1, address, UNTIL_ZERO, CALLER_FREES);
         address += written + 1;
     });

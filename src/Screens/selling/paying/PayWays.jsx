@@ -28,7 +28,11 @@ const PayWays = ({ methods, value, onChange }) => {
                         label={label}
                         aria-checked={chosen}
                         onPress={() => onChange(way)}
-                        style={[styles.tile, chosen && styles.chosen]}
+                        style={[
+                            styles.tile,
+                            methods.length > 3 && styles.third,
+                            chosen && styles.chosen,
+                        ]}
                     >
                         <Icon
                             name={ICONS[way] ?? "wallet-outline"}
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
         borderWidth: strokes.thin,
         borderColor: colors.border,
     },
+    third: { flexBasis: "30%" },
     chosen: { backgroundColor: colors.primaryDeep, borderColor: colors.primaryDeep },
 });
 

@@ -45,7 +45,7 @@ const Face = ({ product, pack, typedPrice, isTile }) => {
             onPressIn={noteTouch}
             accessibilityHint={t("addHint")}
             onPress={() => till.tap(product, pack)}
-            style={[styles.face, isTile && !pack && styles.tileFace]}
+            style={[styles.face, isTile && (pack ? styles.packFace : styles.tileFace)]}
         >
             <Text variant={pack ? "label" : "strong"} lines={pack ? 1 : undefined}>
                 {dotted(pack?.name, product.name)}
@@ -119,6 +119,8 @@ const styles = StyleSheet.create({
         paddingVertical: space.xs,
     },
     tileFace: { minHeight: sizes.emblem, paddingVertical: space.md },
+    // The count lies above the name.
+    packFace: { paddingTop: space.md },
     facts: { rowGap: 0 },
     count: {
         position: "absolute",
