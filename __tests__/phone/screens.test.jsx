@@ -7,6 +7,7 @@ import ErrorState from "../../src/Components/page/ErrorState";
 import Loading from "../../src/Components/page/Loading";
 import { navigationRef } from "../../src/stores/navigation";
 import { SCREENS } from "../../src/Routes/screens";
+import { loadOtherScreens } from "../../src/Routes/useOtherScreens";
 import { changeServer } from "../../src/stores/signIn";
 import { queryClient } from "../../src/stores/queries";
 import { closeCurrentShop } from "../../src/stores/currentShop";
@@ -57,12 +58,14 @@ const paramsFor = async ({ db }) => {
             id: customer,
         }),
         ...forAll(["Adjust", "Transfer", "Convert", "Receive"], product),
-        Payment: { contactId: customer },
+        ...forAll(["Payment", "AdjustBalance", "Debt"], { contactId: customer }),
         PaymentReceipt: { id: await first("documents", "kind = 'payment'") },
         Delivery: { id: await first("documents", "kind = 'delivery'") },
         SupplierReturn: { supplierId: await first("contacts", "kind = 'supplier'") },
         Order: { id: await first("orders") },
-        ProductEdit: { id: product.productId },
+        ...forAll(["Product", "ProductEdit"], { id: product.productId }),
+        TillClose: { id: await first("documents", "kind = 'close'") },
+        UncostedSales: { from: "2020-01-01", to: "2099-12-31" },
         Receipt: { id: sale },
         SaleReturn: { saleId: sale },
     };
@@ -92,6 +95,7 @@ test("the owner signs in and opens every screen", async () => {
     fireEvent.press(await screen.findByText("Owner", {}, PATIENCE));
     await waitFor(() => expect(useSession.getState().shop?.historyReady).toBe(true), PATIENCE);
     await screen.findByText("Today's sales", {}, PATIENCE);
+    await act(loadOtherScreens);
     const params = await paramsFor(useSession.getState().shop);
 
     for (const { name, component } of SCREENS.filter(one => one.name !== "Home")) {
