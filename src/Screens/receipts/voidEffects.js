@@ -1,7 +1,7 @@
 import { stacked } from "../../Config/phrases.js";
 import { takings } from "../../Rules/selling/pricing.js";
 
-/** What voiding a sale will do, a sentence to a line. `balance` is its customer's, if it has one. */
+/** What voiding a sale will do, in sentences. `balance` is its customer's, if it has one. */
 export const voidEffects = (sale, balance, { t, format }) => {
     const money = amount => ({ amount: format.money(amount) });
     const parts = Object.entries(takings(sale))
@@ -10,11 +10,11 @@ export const voidEffects = (sale, balance, { t, format }) => {
     const unpaid = sale.total - sale.paid;
     // A sale has no status while history is loading, and what is open on it is not known.
     const paidSince = sale.status ? unpaid - sale.open : 0;
-    return stacked(
-        t("void.message"),
+    const aboutMoney = [
         parts.length > 0 && t("void.handBack", { parts: parts.join(t("void.and")) }),
         unpaid > 0 && t("void.offBalance", money(unpaid)),
         paidSince > 0 && t("void.paidSince", money(paidSince)),
         paidSince > 0 && unpaid > balance && t("void.inCredit", money(unpaid - balance)),
-    );
+    ];
+    return stacked(t("void.message"), aboutMoney.filter(Boolean).join(" "));
 };
