@@ -17,6 +17,11 @@ export const addWebApp = async (app, webDir) => {
         const root = path.resolve(webDir);
         // The bundler names these files after their content, so one name never changes.
         const hashedDir = path.join(root, "assets", path.sep);
+        // The file server does not tell caches that it chooses among compressed copies.
+        app.addHook("onRequest", (request, reply, done) => {
+            if (request.url.startsWith("/assets/")) reply.header("vary", "Origin, Accept-Encoding");
+            done();
+        });
         await app.register(serveFiles, {
             root,
             cacheControl: false,
@@ -24,7 +29,6 @@ export const addWebApp = async (app, webDir) => {
             preCompressed: true,
             setHeaders: (response, file) => {
                 const lasting = file.startsWith(hashedDir);
-                if (lasting) response.setHeader("vary", "accept-encoding");
                 response.setHeader(
                     "cache-control",
                     lasting ? "max-age=31536000, immutable" : "no-cache",
