@@ -15,7 +15,9 @@ const UNSYNCED_STOCK = `SELECT 1 FROM documents d WHERE outboxSeq IS NOT NULL AN
  */
 export const restateCrossings = async shop => {
     if (!shop.historyReady || !shop.can("manageStock")) return 0;
-    const earliest = db => firstMisstated(db, atLocations(shop));
+    // Only owners' devices are sure to agree. Another may hold a record that the server has lost.
+    const yielding = shop.books.meta.member.role === "owner" ? null : shop.books.meta.prefix;
+    const earliest = db => firstMisstated(db, atLocations(shop), yielding);
     if (!(await earliest(shop.db)) || (await shop.db.get(UNSYNCED_STOCK))) return 0;
     const build = async ({ tx, stamp }) => {
         const { lastStatedAt, ...crossing } = (await earliest(tx)) ?? {};

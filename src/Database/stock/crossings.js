@@ -24,17 +24,26 @@ export const returnValues = async (db, sale, picked) => {
     return values;
 };
 
+const RESTATEMENTS = `FROM links CROSS JOIN documents d ON d.id = links.documentId
+    WHERE links.targetId = m.documentId AND links.kind = 'restatement' AND d.body ->> 'line' = m.n`;
+
+/** A device has stated this very value before, and another has had the last word. */
+const OVERRULED = `EXISTS (SELECT 1 ${RESTATEMENTS} AND d.body ->> 'deviceId' = ?
+        AND d.body ->> 'value' = m.more ->> '$.outcome.restate')
+    AND (SELECT d.body ->> 'deviceId' ${RESTATEMENTS} ORDER BY d.at DESC LIMIT 1) <> ?`;
+
 /**
  * The earliest crossing out of the locations of `here` that records another value than it took, as
- * `{ targetId, line, value, lastStatedAt }`.
+ * `{ targetId, line, value, lastStatedAt }`. Those in which the device `yielding` was overruled are left out.
  */
-export const firstMisstated = (db, here) =>
+export const firstMisstated = (db, here, yielding = null) =>
     db.get(
         `SELECT documentId AS targetId, n AS line, more ->> '$.outcome.restate' AS value,
             max(at, coalesce((SELECT max(at) FROM links CROSS JOIN documents ON id = links.documentId
                 WHERE links.targetId = m.documentId AND links.kind = 'restatement'), 0)) AS lastStatedAt
         FROM movements m INDEXED BY movementsToRestate WHERE ${here.sql}
             AND type IN ('transfer_out', 'return_away') AND more ->> '$.outcome.restate' IS NOT NULL
+            AND NOT (${OVERRULED})
         ORDER BY at LIMIT 1`,
-        here.params,
+        [...here.params, yielding, yielding],
     );
