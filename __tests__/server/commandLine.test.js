@@ -99,7 +99,7 @@ test("two processes can start together on one empty database, and serve through 
 
     const { code, stdout } = await runCommand(["restore", file], env).ended;
     expect(code).toBe(0);
-    expect(stdout).toMatch(/The team[^]+Deletion requests/);
+    expect(stdout).toMatch(/removals and demotions[^]+Passwords/);
     for (const server of [one, two]) {
         expect((await server.call("GET", "/me", { as: owner })).status).toBe(401);
         expect((await logIn(server, "cashier@example.com")).status).toBe(401);

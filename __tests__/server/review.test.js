@@ -6,10 +6,12 @@ import { reverse, writeOff } from "../../src/Api/contacts/payments.js";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
 import { returnGoods } from "../../src/Api/selling/selling.js";
 import { addPhoto } from "../../src/Api/sync/photos.js";
+import { transferStock } from "../../src/Api/stock/stock.js";
 import * as review from "../../src/Api/sync/review.js";
 import { findDocument } from "../../src/Database/documents.js";
 import { DAY_MS } from "../../src/Rules/dates.js";
 import { seededChance } from "../../tools/chance.js";
+import { syncUntilSignalDrops } from "../../tools/nodeDevice.js";
 import { startHost } from "../../tools/simulation/host.js";
 import { openBusiness } from "../../tools/team.js";
 import { cleanUpAfterEach, jpegOf } from "../support/people.js";
@@ -73,6 +75,15 @@ test("accepting a void or return of a sale that is voided already books its mone
     );
     expect(paid).toEqual([{ total: 200 }, { total: 100 }]);
     expect([await salesOf(fresh), await review.countForReview(fresh)]).toEqual([0, 0]);
+});
+
+test("a fast clock's records keep their order while the server's copies are yet to come", async () => {
+    managerAheadMs = 400 * DAY_MS;
+    const first = await sellUnits(manager, product, 1);
+    for (let n = 0; n < 2; n++) await syncUntilSignalDrops(manager, 0);
+    expect((await sellUnits(manager, product, 1)).at).toBeGreaterThan(first.at);
+    await team.syncAll();
+    expect(manager.today()).toBe(owner.today());
 });
 
 describe("once the server has gone back in time", () => {
@@ -140,6 +151,21 @@ describe("once the server has gone back in time", () => {
         expect(requests.map(({ url }) => url).filter(url => url.startsWith("/photos"))).toEqual([
             lost,
         ]);
+    });
+
+    test("a device that alone holds a lost delivery does not restate a transfer for ever", async () => {
+        await host.backUp();
+        const lost = await team.addDevice(manager.account);
+        const [locationId, toLocationId] = ["Main", "Quay"].map(team.locationId);
+        const goods = { productId: product.id, qty: 1000 };
+        await receiveGoods(lost, { locationId, lines: [{ ...goods, unitCost: 90 }] });
+        await team.syncAll([lost, manager]);
+
+        await host.copyBack();
+        await transferStock(owner, { ...goods, locationId, toLocationId });
+        for (const shop of Array(4).fill([owner, manager]).flat()) await shop.sync.run();
+        const sql = "SELECT body ->> 'value' AS value FROM documents WHERE kind = 'restatement' ORDER BY at";
+        expect(await owner.db.all(sql)).toEqual([{ value: 90 }, { value: 50 }]);
     });
 
     test("a device is told that its void has become the second", async () => {

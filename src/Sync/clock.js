@@ -42,11 +42,11 @@ export const openClock = ({ books, clock, trustsClock }) => {
             return reply;
         },
 
-        /** Keeps what a sync has learnt. Once all is sent, a record made too far ahead holds no later one there. */
+        /** Keeps what a sync has learnt. Once all is settled, a record made too far ahead holds no later one there. */
         async save({ tx, meta }) {
             Object.assign(meta, { clockOffsetMs: offsetMs, syncedAt });
             if (!(meta.lastRecordAt > corrected() + BACKWARD_TOLERANCE_MS)) return;
-            if (!(await tx.get("SELECT 1 FROM outbox WHERE state = 'pending'")))
+            if (!(await tx.get("SELECT 1 FROM outbox WHERE state IN ('pending', 'accepted')")))
                 meta.lastRecordAt = 0;
         },
     };

@@ -10,8 +10,8 @@ const hasAll = meta => Math.min(meta.position.rows, meta.position.documents) ===
 const settle = ({ books, time }) =>
     books.change(async change => {
         const { meta } = change;
-        await time.save(change);
         change.quiet = !(await settleAccepted(change, meta.position.documents));
+        await time.save(change);
         meta.isRefilling = false;
     });
 

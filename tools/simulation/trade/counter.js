@@ -93,7 +93,9 @@ export const check = (_shop, { documents }) => {
             // A close cannot cover what its file had lost, or what its member could not then see.
             const wasAway = ({ made, held, scope, mayLack }) =>
                 (mayLack || scope !== last.scope) && made.at >= madeAt(doc) && !held.some(isSame);
-            const fewest = chain.some(wasAway) ? 0 : 1;
+            // What a fast clock made, and the server took only after the last close, is for the next.
+            const isLater = [doc, inBooks.get(doc.id)].every(one => madeAt(one) > last.made.at);
+            const fewest = isLater || chain.some(wasAway) ? 0 : 1;
             const count = chain.filter(scene => scene.covered.some(isSame)).length;
             assert.ok(
                 count >= fewest && count <= 1,
