@@ -3,13 +3,15 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { getAccount, saveContact } from "../../src/Api/contacts/contacts.js";
 import { reverse, writeOff } from "../../src/Api/contacts/payments.js";
+import { closeBooks } from "../../src/Api/money/closingBooks.js";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
+import { saveOrder } from "../../src/Api/purchasing/orders.js";
 import { returnGoods } from "../../src/Api/selling/selling.js";
 import { addPhoto } from "../../src/Api/sync/photos.js";
 import { transferStock } from "../../src/Api/stock/stock.js";
 import * as review from "../../src/Api/sync/review.js";
 import { findDocument } from "../../src/Database/documents.js";
-import { DAY_MS } from "../../src/Rules/dates.js";
+import { addDays, DAY_MS } from "../../src/Rules/dates.js";
 import { seededChance } from "../../tools/chance.js";
 import { syncUntilSignalDrops } from "../../tools/nodeDevice.js";
 import { startHost } from "../../tools/simulation/host.js";
@@ -19,13 +21,13 @@ import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
 import { changeAccess, dismiss, requestsDuring, salesOf } from "../support/syncing.js";
 
 const keep = cleanUpAfterEach();
-let host, team, owner, manager, product, serverAheadMs, managerAheadMs;
+let host, team, owner, manager, product, serverAheadMs, fast;
 
 beforeEach(async () => {
-    [serverAheadMs, managerAheadMs] = [0, 0];
+    [serverAheadMs, fast] = [0, false];
     const folder = mkdtempSync(path.join(tmpdir(), "shop-pos-"));
     await keep({ remove: () => rmSync(folder, { recursive: true }) });
-    const clock = shop => Date.now() + serverAheadMs + (shop === manager ? managerAheadMs : 0);
+    const clock = shop => Date.now() + serverAheadMs + (shop === fast ? 400 * DAY_MS : 0);
     host = await keep(startHost({ folder, chance: seededChance(1), clock }));
     const business = { locations: ["Main", "Quay"] };
     team = await keep(openBusiness(host.server.url, { business, clock, trustsClock: false }));
@@ -78,12 +80,30 @@ test("accepting a void or return of a sale that is voided already books its mone
 });
 
 test("a fast clock's records keep their order while the server's copies are yet to come", async () => {
-    managerAheadMs = 400 * DAY_MS;
+    fast = manager;
     const first = await sellUnits(manager, product, 1);
     for (let n = 0; n < 2; n++) await syncUntilSignalDrops(manager, 0);
     expect((await sellUnits(manager, product, 1)).at).toBeGreaterThan(first.at);
     await team.syncAll();
     expect(manager.today()).toBe(owner.today());
+});
+
+test("an order that was sent just before a demotion leaves the device, with its costs", async () => {
+    const supplier = await saveContact(manager, { kind: "supplier", name: "Mill" });
+    const lines = [{ productId: product.id, qty: 1000 }];
+    await saveOrder(manager, { locationId: here(manager), supplierId: supplier.id, lines });
+    await syncUntilSignalDrops(manager, 0);
+    await changeAccess(owner, manager, { role: "cashier" });
+    await team.syncAll();
+    expect(await manager.db.all("SELECT id FROM orders")).toEqual([]);
+});
+
+test("books that a fast clock closed stop no till", async () => {
+    fast = owner;
+    await closeBooks(owner, { date: addDays(owner.today(), -1) });
+    await team.syncAll();
+    expect(manager.business.closedThrough).toBe(addDays(manager.today(), -1));
+    await sellUnits(manager, product, 1);
 });
 
 describe("once the server has gone back in time", () => {
@@ -106,7 +126,7 @@ describe("once the server has gone back in time", () => {
 
     test("a fast clock's records keep the day on which they were first heard of", async () => {
         await host.backUp();
-        managerAheadMs = 400 * DAY_MS;
+        fast = manager;
         const customer = await addCustomer(manager);
         const { id } = await sellUnits(manager, product, 1, { customer });
         await team.syncAll();

@@ -7,9 +7,12 @@ import { recount, requeue, UNACCEPTED, withdrawDocuments, withdrawEdits } from "
 /** An owner's device gives a server back the records themselves, so it need not keep its items for ever. */
 const OWNER_KEEPS_MS = 30 * DAY_MS;
 
-// What a delivery brought stays on its order for as long as the server has no copy of that order.
-const OUTDATED_EDITS = `outboxSeq NOT IN (SELECT seq FROM outbox WHERE ${UNACCEPTED} OR state = 'accepted')
-    AND NOT EXISTS (SELECT 1 FROM orders WHERE orders.id = edits.id AND base = 'null')`;
+const UNSETTLED = `SELECT seq FROM outbox WHERE ${UNACCEPTED} OR state = 'accepted'`;
+
+// What a delivery brought stays on its order for as long as the server has yet to take that order.
+const OUTDATED_EDITS = `outboxSeq NOT IN (${UNSETTLED}) AND NOT EXISTS
+    (SELECT 1 FROM orders JOIN edits AS own ON own.kind = 'order' AND own.id = orders.id
+    WHERE orders.id = edits.id AND base = 'null' AND own.outboxSeq IN (${UNSETTLED}))`;
 
 const HAS_SERVERS_COPY =
     "EXISTS (SELECT 1 FROM documents WHERE documents.id = outbox.id AND outboxSeq IS NULL)";
