@@ -184,7 +184,8 @@ describe("once the server has gone back in time", () => {
         await host.copyBack();
         await transferStock(owner, { ...goods, locationId, toLocationId });
         for (const shop of Array(4).fill([owner, manager]).flat()) await shop.sync.run();
-        const sql = "SELECT body ->> 'value' AS value FROM documents WHERE kind = 'restatement' ORDER BY at";
+        const sql =
+            "SELECT body ->> 'value' AS value FROM documents WHERE kind = 'restatement' ORDER BY at";
         expect(await owner.db.all(sql)).toEqual([{ value: 90 }, { value: 50 }]);
     });
 

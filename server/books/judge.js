@@ -82,7 +82,7 @@ const isLostMoney = async (world, item, error, sender) => {
     if (!isWaiting && !(await mayHaveHadRight(world, item, sender))) return false;
     const { outcome, after } = await foresee(world, item);
     if (isWaiting && after.length === 0) return false;
-    const movesBalance = outcome?.documents.some(doc => entriesOf(doc).length > 0);
+    const movesBalance = outcome && entriesOf(outcome.documents[0]).length > 0;
     return movesBalance || operationOf(item).movesMoney?.(item.payload);
 };
 
