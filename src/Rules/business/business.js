@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { CURRENCIES } from "../currencies.js";
-import { isTimeZone } from "../dates.js";
+import { addDays, isTimeZone } from "../dates.js";
 import * as f from "../fields.js";
 import { LIMITS } from "../limits.js";
 import { saving } from "../records/saving.js";
@@ -61,6 +61,14 @@ const saveBusiness = saving({
     defaults,
     required: [],
     needs: "manageBusiness",
+    // Books that a fast clock closed into the future would stop every till.
+    heard: ({ patch, ...payload }) => ({
+        ...payload,
+        patch:
+            patch.closedThrough >= payload.date
+                ? { ...patch, closedThrough: addDays(payload.date, -1) }
+                : patch,
+    }),
     async check(world, next, current) {
         insist(current, "forbidden");
         if (next.currency === current.currency) return;
