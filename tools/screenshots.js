@@ -1,13 +1,13 @@
 import { chromium } from "playwright-core";
 import { startServer } from "../server/start.js";
-import { chromiumPath } from "./chromium.js";
+import { launchOptions } from "./chromium.js";
 import { prepareDemo } from "./demo/prepareDemo.js";
 
 // Remakes the README's pictures from the demo shop.
 
 const webDir = process.env.WEB_DIR ?? "dist/web";
 const server = await startServer({ inMemory: true, demo: prepareDemo, webDir });
-const browser = await chromium.launch({ executablePath: chromiumPath() });
+const browser = await chromium.launch(launchOptions());
 const viewport = { width: 360, height: 740 };
 const page = await browser.newPage({ viewport, deviceScaleFactor: 1.5, locale: "en-US" });
 

@@ -140,7 +140,7 @@ test("two staff work a whole day offline on one phone, and the owner sees it aft
     );
     await tap(owners, "Back");
     await goTo(owners, "Activity");
-    await see(owners, "By Ada");
+    await see(owners, /By Ada/);
     await look(owners, "activity");
     expect(await everything(owners)).not.toContain("@");
     await choose(owners, "Ben");

@@ -2,7 +2,7 @@ import { existsSync, mkdirSync } from "node:fs";
 import path from "node:path";
 import axe from "axe-core";
 import { chromium } from "playwright-core";
-import { chromiumPath } from "../../tools/chromium.js";
+import { launchOptions } from "../../tools/chromium.js";
 import { openBusiness } from "../../tools/team.js";
 import { startTestServer } from "./server.js";
 
@@ -14,7 +14,6 @@ const PHONE = {
 // What is left of a small phone's width when its browser enlarges everything 1.4 times.
 export const ENLARGED = { viewport: { width: 257, height: 740 } };
 const WAIT_MS = 20_000;
-const QUIET = ["--disable-gpu", "--disable-quic", "--disable-background-networking"];
 
 const literal = text => text.replace(/[^\w\s]/g, "\\$&");
 
@@ -133,10 +132,7 @@ export const setUpApp = ({ server: serverOptions, args = [] } = {}) => {
         if (!existsSync(path.join(webDir, "index.html")))
             throw new Error("Run `npm run build` first.");
         app.server = await startTestServer({ webDir, ...serverOptions });
-        browser = await chromium.launch({
-            executablePath: chromiumPath(),
-            args: [...QUIET, ...args],
-        });
+        browser = await chromium.launch(launchOptions(args));
     });
 
     afterEach(async () => {

@@ -1,6 +1,6 @@
 import { chromium } from "playwright-core";
-import { chromiumPath } from "../../../tools/chromium.js";
+import { launchOptions } from "../../../tools/chromium.js";
 
 /** Chromium with its storage on disk in `profile`, as a user's is. */
 export const launchWithProfile = (profile, args = []) =>
-    chromium.launchPersistentContext(profile, { executablePath: chromiumPath(), args });
+    chromium.launchPersistentContext(profile, launchOptions(args));
