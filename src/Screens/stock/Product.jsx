@@ -18,7 +18,7 @@ import { dotted } from "../../Config/phrases";
 import { useFormat, useLocation, usePagedQuery, useShop, useShopQuery } from "../../Hooks";
 import MovementRow from "./MovementRow";
 import OtherPrices from "./OtherPrices";
-import StockCard from "./StockCard";
+import LocationStock from "./LocationStock";
 
 const Product = ({ navigation, route: { params } }) => {
     const { t } = useTranslation("stock");
@@ -69,7 +69,7 @@ const Product = ({ navigation, route: { params } }) => {
             {shop.historyReady &&
                 product.tracksStock &&
                 product.stock.map(stock => (
-                    <StockCard key={stock.locationId} product={product} stock={stock} />
+                    <LocationStock key={stock.locationId} product={product} stock={stock} />
                 ))}
             <Text role="heading" aria-level={2} variant="name">
                 {t("product.movements")}

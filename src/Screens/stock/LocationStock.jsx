@@ -9,7 +9,7 @@ import { levelLook } from "./levelLook";
 import MoveButtons from "./MoveButtons";
 
 /** A product's `stock` at one location: its level, cost and batches. */
-const StockCard = ({ product, stock }) => {
+const LocationStock = ({ product, stock }) => {
     const { t } = useTranslation("stock");
     const format = useFormat();
     const { locationId, locationName, qty, batches, unitCost, value } = stock;
@@ -50,4 +50,4 @@ const styles = StyleSheet.create({
     foot: { marginHorizontal: -space.md, marginBottom: -space.md },
 });
 
-export default StockCard;
+export default LocationStock;
