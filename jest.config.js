@@ -5,5 +5,6 @@ export default {
     roots: ["<rootDir>/__tests__"],
     testMatch: ["**/*.test.js"],
     testPathIgnorePatterns: ["/__tests__/phone/"],
-    testTimeout: 120_000,
+    // Only a hang reaches this, however slow the machine is.
+    testTimeout: 600_000,
 };

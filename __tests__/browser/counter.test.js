@@ -146,7 +146,7 @@ test("two staff work a whole day offline on one phone, and the owner sees it aft
     await choose(owners, "Ben");
     await owners.getByText("By Ada").first().waitFor({ state: "hidden" });
     await see(owners, "Approved by Grace");
-}, 300_000);
+});
 
 test("an assistant finds no cost, report or setting, and a sign-in resets a forgotten PIN", async () => {
     const { shop } = await seedTill(app);

@@ -153,7 +153,7 @@ test("every screen passes axe, and keeps its names and amounts whole when enlarg
     await inspect("Businesses");
 
     expect(new Set(seen)).toEqual(new Set(routeNames()));
-}, 300_000);
+});
 
 test.each(STAFF_ROLES)(
     "the %s is offered their own screens, and each of them opens",

@@ -1,11 +1,9 @@
-import { jest } from "@jest/globals";
 import { getOpening, searchContacts } from "../../src/Api/contacts/contacts.js";
 import { button, fill, goTo, look, see, setUpApp, synced, tap } from "../support/browser.js";
 import { workbookOf } from "../support/importing.js";
 import { addCustomer } from "../support/shop.js";
 import { choose, confirmSale, countTaps, sheet } from "../support/till.js";
 
-jest.setTimeout(120_000);
 const app = setUpApp();
 
 const importFile = async (page, content, by = "Choose a file") => {

@@ -1,4 +1,3 @@
-import { jest } from "@jest/globals";
 import { saveBusiness } from "../../src/Api/business/business.js";
 import { getStockAlerts } from "../../src/Api/stock/inventory.js";
 import { findBySku, getProduct, saveProduct } from "../../src/Api/products/products.js";
@@ -19,7 +18,6 @@ import { addProduct, here } from "../support/shop.js";
 import { addStocked, expectOnServer, expectProduct } from "../support/stockroom.js";
 import { choose, sheet } from "../support/till.js";
 
-jest.setTimeout(90_000);
 const app = setUpApp();
 
 const openProduct = async (page, name) => {

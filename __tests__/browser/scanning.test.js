@@ -1,7 +1,6 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { jest } from "@jest/globals";
 import { barcodeCameraFlags } from "../support/barcodeVideo.js";
 import {
     button,
@@ -14,7 +13,6 @@ import {
 } from "../support/browser.js";
 import { openTill, ringUp, RICE_CODE, seedTill, sheet } from "../support/till.js";
 
-jest.setTimeout(90_000);
 const folder = mkdtempSync(path.join(tmpdir(), "camera-"));
 const app = setUpApp({ args: await barcodeCameraFlags(path.join(folder, "rice.y4m"), RICE_CODE) });
 afterAll(() => rmSync(folder, { recursive: true }));

@@ -1,4 +1,3 @@
-import { jest } from "@jest/globals";
 import { getContact, saveContact } from "../../src/Api/contacts/contacts.js";
 import { getProduct, saveProduct } from "../../src/Api/products/products.js";
 import { getDailySummary } from "../../src/Api/reports/reports.js";
@@ -27,7 +26,6 @@ import {
     sheet,
 } from "../support/till.js";
 
-jest.setTimeout(90_000);
 const app = setUpApp();
 
 const stockOf = async (shop, product) => (await getProduct(shop, product.id, here(shop))).qty;

@@ -1,4 +1,3 @@
-import { jest } from "@jest/globals";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
 import { space } from "../../src/Config/theme.js";
 import { bodyOf } from "../../src/Database/rows.js";
@@ -8,7 +7,6 @@ import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
 import { addStocked, expectProduct, group, pickFromSheet } from "../support/stockroom.js";
 import { choose, confirmSale, openTill, ringUp } from "../support/till.js";
 
-jest.setTimeout(90_000);
 const app = setUpApp();
 
 const openInventory = async device => {

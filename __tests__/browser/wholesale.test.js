@@ -1,4 +1,3 @@
-import { jest } from "@jest/globals";
 import { saveBusiness } from "../../src/Api/business/business.js";
 import { getContact } from "../../src/Api/contacts/contacts.js";
 import { saveProduct } from "../../src/Api/products/products.js";
@@ -17,7 +16,6 @@ import {
     sheet,
 } from "../support/till.js";
 
-jest.setTimeout(90_000);
 const app = setUpApp();
 
 /** Hill Kiosk buys at Wholesale, owes 11.70, and last paid 0.70 for Rice and 11.00 for Oil. */

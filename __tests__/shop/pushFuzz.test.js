@@ -70,7 +70,7 @@ test("damaged items get a verdict each, write all or nothing, and never spoil th
     await team.syncAll();
     for (const device of [shop, ...others]) await checkCaches(device);
     await shop.request({ method: "post", url: "/export", data: {}, responseType: "arraybuffer" });
-}, 600_000);
+});
 
 test("the largest sale is taken, and one more line or item is refused", async () => {
     const { owner: shop } = await context.open();

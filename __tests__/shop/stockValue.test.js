@@ -157,5 +157,4 @@ test.each(SEEDS)(
         }
         await checkNoCosts(cashier);
     },
-    60_000,
 );

@@ -1,67 +1,19 @@
-import { jest } from "@jest/globals";
-import { saveLocation } from "../../src/Api/business/business.js";
-import { getAccount, saveContact } from "../../src/Api/contacts/contacts.js";
 import { reverse } from "../../src/Api/contacts/payments.js";
 import { listPayments } from "../../src/Api/money/cashBook.js";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
-import { saveOrder } from "../../src/Api/purchasing/orders.js";
-import { listDeliveries, listOrders } from "../../src/Api/purchasing/purchases.js";
+import { listDeliveries } from "../../src/Api/purchasing/purchases.js";
 import { getPhoto } from "../../src/Api/sync/photos.js";
 import { addDays } from "../../src/Rules/dates.js";
-import {
-    button,
-    fill,
-    goOffline,
-    goOnline,
-    goTo,
-    look,
-    see,
-    setUpApp,
-    tap,
-} from "../support/browser.js";
-import { addProduct, here, sellUnits } from "../support/shop.js";
-import {
-    addStocked,
-    expectOnServer,
-    expectProduct,
-    group,
-    pickFromSheet,
-} from "../support/stockroom.js";
+import { button, fill, goTo, look, see, setUpApp, tap } from "../support/browser.js";
+import { addLine, chooseMill, openDelivery, question, seedWithMill } from "../support/buying.js";
+import { addProduct, here } from "../support/shop.js";
+import { addStocked, expectProduct, group } from "../support/stockroom.js";
 import { choose } from "../support/till.js";
 
-jest.setTimeout(90_000);
 const app = setUpApp();
 
-const seed = async business => {
-    const team = await app.seed(business);
-    const { owner } = team;
-    const mill = await saveContact(owner, { kind: "supplier", name: "Valley Mill" });
-    const expectBalance = balance =>
-        expectOnServer(owner, () => getAccount(owner, mill.id), { balance });
-    return { team, owner, mill, expectBalance };
-};
-
-const addLine = async (page, name, qty) => {
-    await tap(page, "Add a product");
-    await pickFromSheet(page, name);
-    await fill(group(page, name), "Quantity", qty);
-};
-
-const chooseMill = async page => {
-    await tap(page, "Supplier");
-    await pickFromSheet(page, "Valley Mill");
-};
-
-const openDelivery = async (page, name = "Valley Mill") => {
-    await goTo(page, "Inventory");
-    await tap(page, "Deliveries");
-    await page.getByRole("button", { name }).click();
-};
-
-const question = page => page.getByRole("alertdialog").or(page.getByRole("dialog")).last();
-
 test("a delivery raises the supplier's balance, and its payment outlives a reversal", async () => {
-    const { owner, expectBalance } = await seed();
+    const { owner, expectBalance } = await seedWithMill(app);
     const rice = await addProduct(owner);
     const page = await app.signIn(owner);
     await tap(page, "Receive");
@@ -114,7 +66,7 @@ test("a delivery raises the supplier's balance, and its payment outlives a rever
 });
 
 test("a ten-line supplier's bill is entered to the paper's total", async () => {
-    const { owner, expectBalance } = await seed({ taxRate: 10_000 });
+    const { owner, expectBalance } = await seedWithMill(app, { taxRate: 10_000 });
     const carton = {
         id: "c",
         name: "Carton",
@@ -183,7 +135,7 @@ test("a ten-line supplier's bill is entered to the paper's total", async () => {
 });
 
 test("goods go back from a chosen batch, at what that supplier charged", async () => {
-    const { owner, mill, expectBalance } = await seed();
+    const { owner, mill, expectBalance } = await seedWithMill(app);
     const milk = await addProduct(owner, { name: "Milk", tracksExpiry: true });
     for (const [supplierId, unitCost, expiry] of [
         [mill.id, 500, "2091-01-01"],
@@ -204,7 +156,7 @@ test("goods go back from a chosen batch, at what that supplier charged", async (
 });
 
 test("part of a delivery goes back, and an accountant can only read it", async () => {
-    const { team, owner, mill, expectBalance } = await seed();
+    const { team, owner, mill, expectBalance } = await seedWithMill(app);
     const salt = await addProduct(owner, { name: "Salt" });
     const rice = await addProduct(owner);
     const lines = [salt, rice].map(({ id }) => ({ productId: id, qty: 10_000 }));
@@ -244,115 +196,8 @@ test("part of a delivery goes back, and an accountant can only read it", async (
     expect(await desk.getByRole("button", { name: /Reverse|Send goods back/ }).count()).toBe(0);
 });
 
-test("an order goes from draft to sent to part received, and the rest is cancelled", async () => {
-    const { owner, expectBalance } = await seed();
-    const rice = await addProduct(owner);
-    const page = await app.signIn(owner);
-    await goTo(page, "Purchase orders");
-    await see(page, "No orders here");
-    await look(page, "orders-empty");
-    await tap(page, "New order");
-    await addLine(page, "Rice", "10");
-    await tap(page, "Save order");
-    await see(page, "Fill this in.");
-    await chooseMill(page);
-    await look(page, "order-form");
-    await tap(page, "Save order");
-    await button(page, "Send PDF").waitFor();
-    await see(page, "Draft");
-    await tap(page, "Edit order");
-    await fill(page, "Quantity", "12");
-    await tap(page, "Save order");
-    await tap(page, "Send PDF");
-    await see(page, "Sent");
-    const paper = await page.locator("iframe").getAttribute("srcdoc");
-    for (const text of ["Corner Store", "Valley Mill", "Rice", "$6.00"])
-        expect(paper).toContain(text);
-    await expectBalance(0);
-
-    await tap(page, "Receive");
-    await see(page, "12 on order");
-    await fill(page, "Quantity", "4");
-    await tap(page, "Receive stock");
-    await see(page, "Part received");
-    await expectBalance(200);
-    await expectProduct(owner, rice, { qty: 4000 });
-    await tap(page, "Receive");
-    await see(page, "8 on order");
-    await tap(page, "Back");
-    await tap(page, "Cancel order");
-    await tap(question(page), "Cancel order");
-    await expectOnServer(owner, () => listOrders(owner, { status: "cancelled" }), {
-        items: [{ total: 600 }],
-    });
-});
-
-test("Receive keeps its product when linked, and asks about an archived scan and a received order", async () => {
-    const { owner, mill } = await seed();
-    const rice = await addProduct(owner);
-    await addProduct(owner, { name: "Salt" });
-    await addProduct(owner, { name: "Jam", barcode: "55501", archived: true });
-    const goods = {
-        locationId: here(owner),
-        supplierId: mill.id,
-        lines: [{ productId: rice.id, qty: 10_000 }],
-    };
-    const { id: orderId, number } = await saveOrder(owner, goods);
-    const page = await app.signIn(owner);
-    await goTo(page, "Inventory");
-    await tap(page, /^Receive.*Salt/);
-    await tap(page, "Purchase order");
-    await pickFromSheet(page, number);
-    await see(group(page, "Rice"), "10 on order");
-    await group(page, "Salt").last().getByRole("textbox", { name: "Quantity" }).waitFor();
-
-    await tap(page, "Scan");
-    await page.getByRole("dialog").getByRole("textbox").fill("55501");
-    await page.keyboard.press("Enter");
-    await see(page, "Jam is archived");
-    await tap(page, "Restore and add");
-    await fill(group(page, "Jam").last(), "Quantity", "1");
-
-    await goOffline(page);
-    await receiveGoods(owner, { ...goods, orderId });
-    await owner.sync.run();
-    await goOnline(page);
-    await see(page, "You owe $5.00");
-    await tap(page, "Receive stock");
-    await see(page, `${number} has just been received`);
-    await look(page, "receive-twice");
-});
-
-test("a low product becomes a draft order for its last supplier", async () => {
-    const { owner, mill } = await seed();
-    await sellUnits(
-        owner,
-        await addStocked(owner, 15, { reorderLevel: 5000 }, { supplierId: mill.id }),
-        12,
-    );
-    await addProduct(owner, { name: "Salt" });
-    const page = await app.signIn(owner);
-    await goTo(page, "Inventory");
-    await tap(page, "Restock");
-    await see(group(page, "Valley Mill"), "3 left · 12 sold in 30 days");
-    await look(page, "restock");
-    await tap(page, "Make draft order");
-    await see(page, "14 × $0.50");
-    await look(page, "order");
-    await tap(page, "Print");
-    expect(await page.locator("iframe").getAttribute("srcdoc")).toContain("Valley Mill");
-    await tap(page, "Mark as sent");
-    await see(page, "Sent");
-    await tap(page, "Back");
-    await tap(page, "Choose supplier and order");
-    await pickFromSheet(page, "Valley Mill");
-    await see(page, "1 × $0.50");
-    await tap(page, "Back");
-    await see(page, "2 low products are already on order.");
-});
-
 test("a payment made from a delivery settles that bill, and not an older one", async () => {
-    const { owner, mill, expectBalance } = await seed();
+    const { owner, mill, expectBalance } = await seedWithMill(app);
     await addStocked(owner, 100, {}, { supplierId: mill.id });
     await addStocked(owner, 10, { name: "Salt" }, { supplierId: mill.id });
     const page = await app.signIn(owner);
@@ -360,23 +205,4 @@ test("a payment made from a delivery settles that bill, and not an older one", a
     for (const name of ["Record payment", /^Save payment/, "Done"]) await tap(page, name);
     await see(page, "Paid");
     await expectBalance(5000);
-});
-
-test("an archived location's order arrives, and its delivery goes back, at an open one", async () => {
-    const { team, owner, mill } = await seed({ locations: ["Main", "Annex"] });
-    const bought = { supplierId: mill.id, locationId: team.locationId("Annex") };
-    const rice = await addStocked(owner, 2, {}, bought);
-    await saveOrder(owner, { ...bought, lines: [{ productId: rice.id, qty: 10_000 }] });
-    await saveLocation(owner, { id: bought.locationId, archived: true });
-    const page = await app.signIn(owner);
-    await goTo(page, "Purchase orders");
-    for (const name of [/Valley Mill/, "Receive", "Receive stock"]) await tap(page, name);
-    await expectProduct(owner, rice, { qty: 10_000 });
-
-    await page.reload();
-    await goTo(page, "Suppliers");
-    for (const name of [/^Valley Mill/, /^Delivery A-/, "Send goods back"]) await tap(page, name);
-    await fill(page, "Quantity", "2");
-    await tap(page, "Send goods back");
-    await expectProduct(owner, rice, { qty: 8000 });
 });
