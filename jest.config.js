@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 // Everything that runs in plain Node, as native ES modules: the same code path as production.
 export default {
     testEnvironment: "node",
@@ -5,6 +7,7 @@ export default {
     roots: ["<rootDir>/__tests__"],
     testMatch: ["**/*.test.js"],
     testPathIgnorePatterns: ["/__tests__/phone/"],
+    maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
     // Only a hang reaches this, however slow the machine is.
     testTimeout: 600_000,
 };

@@ -29,7 +29,7 @@ module.exports = {
         "^react-native-(nitro-image|vision-camera|vision-camera-barcode-scanner)$":
             "<rootDir>/node_modules/react-native-$1/src/index.ts",
     },
-    testTimeout: 60_000,
+    testTimeout: 600_000,
     transform: { "^.+\\.[cm]?[jt]sx?$": "babel-jest" },
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join("|")})`],
     setupFilesAfterEnv: ["<rootDir>/__tests__/phone/setUp.js"],

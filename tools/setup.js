@@ -1,4 +1,5 @@
-import { spawnSync } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
+import { once } from "node:events";
 import { statSync } from "node:fs";
 
 // This runs on a fresh clone, so it imports nothing that needs installing.
@@ -11,6 +12,12 @@ export const run = (command, env) => {
         env: { ...process.env, ...env },
     });
     if (status !== 0) process.exit(status ?? 1);
+};
+
+/** Runs command lines side by side, and ends this process afterwards if any of them failed. */
+export const runTogether = async commands => {
+    const ends = commands.map(line => once(spawn(line, { shell: true, stdio: "inherit" }), "exit"));
+    if ((await Promise.all(ends)).some(([status]) => status !== 0)) process.exit(1);
 };
 
 const changedAt = file => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;

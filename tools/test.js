@@ -1,16 +1,14 @@
 import { chromiumPath } from "./chromium.js";
-import { installAndBuild, run } from "./setup.js";
+import { installAndBuild, run, runTogether } from "./setup.js";
 
 installAndBuild();
-run("npm run -s lint");
+await runTogether(["npm run -s lint", "npm run -s jest:phone", "npm run -s simulate"]);
 run(
     "npm run -s jest -- --testPathIgnorePatterns __tests__/browser __tests__/outside __tests__/phone",
 );
-run("npm run -s jest:phone");
-run("npm run -s simulate");
 
 if (chromiumPath()) {
-    run("npm run -s jest -- --maxWorkers=2 __tests__/browser");
+    run("npm run -s jest -- __tests__/browser");
 } else if (process.env.REQUIRE_BROWSER) {
     console.error(
         "Chromium was not found, and REQUIRE_BROWSER forbids skipping the browser tests.",

@@ -111,4 +111,4 @@ test("the owner signs in and opens every screen", async () => {
     }
     const complaints = console.error.mock.calls.filter(([text]) => !/\bact\(/.test(text));
     expect(complaints).toEqual([]);
-}, 300_000);
+});
