@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { getBalances } from "../../src/Api/contacts/balances.js";
+import { getBalances, listBalances } from "../../src/Api/contacts/balances.js";
 import {
     mergeContacts,
     saveContact,
@@ -10,7 +10,9 @@ import {
     getOwed,
     getStanding,
     getStatement,
+    getStatementSummary,
     listOpenBills,
+    listStatementLines,
 } from "../../src/Api/contacts/ledger.js";
 import { addNote, recordPayment, reverse, writeOff } from "../../src/Api/contacts/payments.js";
 import { returnGoods } from "../../src/Api/selling/selling.js";
@@ -20,6 +22,7 @@ import { addDays } from "../../src/Rules/dates.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 import { syncOrThrow } from "../../tools/nodeDevice.js";
 import { checkCaches } from "../../tools/simulation/checks.js";
+import { everyPage } from "../support/pages.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();
@@ -84,7 +87,24 @@ const booksOn = async shop => {
     const shown = [];
     const yesterday = addDays(shop.today(), -1);
     const { rows } = await getBalances(shop, { kind: "customer", date: yesterday });
+    for (const date of [yesterday, shop.today()]) {
+        const asked = { kind: "customer", date, sort: "balance" };
+        const figures = ({ id, balance, oldestDue }) => [id, balance, oldestDue];
+        expect(
+            (await everyPage(shop, listBalances, { ...asked, limit: 1 })).map(figures).sort(),
+        ).toEqual((await getBalances(shop, asked)).rows.map(figures).sort());
+    }
     for (const { id, balance } of items) {
+        for (const period of [{}, { from: yesterday, to: yesterday }]) {
+            const { lines: whole, ...summary } = await getStatement(shop, id, period);
+            const paged = await everyPage(shop, listStatementLines, {
+                contactId: id,
+                ...period,
+                limit: 4,
+            });
+            expect(paged.reverse()).toEqual(whole);
+            expect(await getStatementSummary(shop, id, period)).toEqual(summary);
+        }
         const bills = await listOpenBills(shop, id);
         const standing = await getStanding(shop, id);
         const { opening, lines, closing } = await getStatement(shop, id);

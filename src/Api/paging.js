@@ -19,6 +19,51 @@ export const pagedSql = (db, options, sql, params, toItem) =>
         toItem,
     );
 
+const SEARCHED_AT_ONCE = 200;
+
+/**
+ * A page of the items that `keep(rows)` makes of what `read({ offset, limit })` gives. Its `next` counts
+ * the rows that were looked at, so a further page carries on from there.
+ */
+export const searched = async ({ offset = 0, limit = PAGE }, read, keep) => {
+    const items = [];
+    let next = offset;
+    while (next !== null && items.length < limit) {
+        const rows = await read({ offset: next, limit: SEARCHED_AT_ONCE });
+        items.push(...(await keep(rows)));
+        next = rows.length === SEARCHED_AT_ONCE ? next + SEARCHED_AT_ONCE : null;
+    }
+    return { items, next };
+};
+
+/** Joins what `read` gives for each `size` of the items. A sale gets its turn between two readings. */
+export const inBatches = async (items, size, read) => {
+    const parts = [];
+    for (let start = 0; start < items.length; start += size) {
+        parts.push(await read(items.slice(start, start + size)));
+    }
+    return parts.flat();
+};
+
+/** Remembers the last answer of `read(shop, ...args)` until the books change, for its pages to share. */
+export const untilChanged = read => {
+    const kept = new WeakMap();
+    return (shop, ...args) => {
+        const key = JSON.stringify(args);
+        if (kept.get(shop)?.key === key) return kept.get(shop).answer;
+        kept.get(shop)?.forget();
+        const unsubscribe = shop.subscribe(({ type }) => type === "change" && forget());
+        const answer = read(shop, ...args);
+        const forget = () => {
+            unsubscribe();
+            if (kept.get(shop)?.answer === answer) kept.delete(shop);
+        };
+        answer.catch(forget);
+        kept.set(shop, { key, answer, forget });
+        return answer;
+    };
+};
+
 export const rangeOf = ({ from, to }) => [from ?? ALL_TIME.from, to ?? ALL_TIME.to];
 
 /** The SQL condition for one location, or else for all that the member reaches. */

@@ -18,5 +18,11 @@ export const wordsOf = query => fold(query).split(" ").filter(Boolean);
 
 export const searchText = parts => fold(parts.filter(Boolean).join(" "));
 
+/** Whether each of `words`, as `wordsOf` gives them, is somewhere in the parts. */
+export const holdsAll = (parts, words) => {
+    const text = searchText(parts);
+    return words.every(word => text.includes(word));
+};
+
 /** One key for the names that differ only in case, accents or spaces. */
 export const nameKey = name => fold(name).replace(/ {2,}/g, " ").trim();

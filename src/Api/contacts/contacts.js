@@ -114,6 +114,7 @@ const FILTERS = {
     // An archived contact counts in what is owed, and so is listed there.
     owing: "archived IN (0, 1) AND balance <> 0 AND balance > 0",
     inCredit: "archived IN (0, 1) AND balance <> 0 AND balance < 0",
+    unsettled: "archived IN (0, 1) AND balance <> 0",
     overdue: "archived IN (0, 1) AND oldestDue < ?",
 };
 
@@ -128,7 +129,7 @@ export const accountsIn = (shop, { kind, area }) => ({
     params: [maySee(shop, kind) ? kind : null, ...(area ? [areaKey(area)] : [])],
 });
 
-/** `filter` is all, owing, overdue, inCredit or archived; `sort` is name, balance or overdue. */
+/** `filter` is all, owing, overdue, inCredit, unsettled or archived; `sort` is name, balance or overdue. */
 export const searchContacts = (shop, options) => {
     const { kind, query, filter = "all", sort } = options;
     const { sql, params } = accountsIn(shop, options);

@@ -1,22 +1,21 @@
-import { IN_LIST, LIMIT, list } from "../../Database/connection.js";
+import { IN_LIST, list } from "../../Database/connection.js";
 import { accountOf } from "../../Database/contacts/accounts.js";
 import { byPerson } from "../../Database/counter/people.js";
 import { NOT_REVERSED } from "../../Database/documents.js";
 import { bodyOf } from "../../Database/rows.js";
+import { searchPage } from "../../Database/search.js";
 import { ONE, scale } from "../../Rules/arithmetic.js";
 import { reaches } from "../../Rules/business/roles.js";
-import { searchText, wordsOf } from "../../Rules/search.js";
+import { holdsAll, wordsOf } from "../../Rules/search.js";
 import { IS_REVERSED, statusAdder, WRITTEN_OFF } from "../documents.js";
-import { PAGE, paged, pagedSql, rangeOf } from "../paging.js";
+import { paged, pagedSql, rangeOf, searched } from "../paging.js";
 import { visible } from "./contacts.js";
-import { lineMatches, paidDownOf, readEntries } from "./lines.js";
+import { lineMatches, paidDownOf, readEntries, withFacts } from "./lines.js";
 
 const KINDS = {
     customer: { bought: "sale", returned: "return" },
     supplier: { bought: "delivery", returned: "supplierReturn" },
 };
-
-const SEARCHED_AT_ONCE = 200;
 
 /** The SQL condition for an account's documents of one kind in a period; the kind is bound last. */
 export const historyScope = async (shop, { contactId, ...period }) => {
@@ -42,65 +41,66 @@ export const tradedLine = ({ name, qty, pack, unit, unitPrice, unitCost, amount 
     return { name, qty, pack, unit, price };
 };
 
-/**
- * A page of the items that `keep(rows)` makes of what `read({ offset, limit })` gives. Its `next` counts
- * the rows that were looked at, so a further page carries on from there.
- */
-const searched = async ({ offset = 0, limit = PAGE }, read, keep) => {
-    const items = [];
-    let next = offset;
-    while (next !== null && items.length < limit) {
-        const rows = await read({ offset: next, limit: SEARCHED_AT_ONCE });
-        items.push(...(await keep(rows)));
-        next = rows.length === SEARCHED_AT_ONCE ? next + SEARCHED_AT_ONCE : null;
-    }
-    return { items, next };
-};
-
-/** The documents that `words` find by their numbers, or by a product, whose lines are then `found`. */
-const withWords = async (db, docs, words) => {
-    const ids = new Set(docs.flatMap(doc => doc.lines.map(line => line.productId)));
-    const rows = await db.all(`SELECT id, search FROM products WHERE id ${IN_LIST}`, [list(ids)]);
-    const products = new Map(rows.map(row => [row.id, row.search]));
-    const holdsAll = parts => {
-        const text = searchText(parts);
-        return words.every(word => text.includes(word));
-    };
-    return docs.flatMap(({ lines, ...doc }) => {
-        const found = lines.filter(line => holdsAll([line.name, products.get(line.productId)]));
-        const isFound = found.length > 0 || holdsAll([doc.number, doc.invoiceNumber]);
-        return isFound ? [{ ...doc, found: found.map(tradedLine) }] : [];
-    });
+/** Gives a function that tells whether `words` find a line, by its own name or by its product today. */
+const lineFinder = async (db, words) => {
+    const search = { table: "products", index: "productSearch", columns: "id", where: "1" };
+    const terms = words.map(word => [word]);
+    const all = { offset: 0, limit: -1 };
+    const found = await searchPage(db, { ...search, params: [], terms, orderBy: "key" }, all);
+    const ids = new Set(found.map(({ id }) => id));
+    return ({ productId, name }) => ids.has(productId) || holdsAll([name], words);
 };
 
 /**
  * A page of `{ contactId, from, to, query }`'s sales or deliveries, newest first, voided ones included:
- * `{ id, kind, number, date, total, lineCount, invoiceNumber, open, reversed, status }`.
+ * `{ id, kind, number, date, total, lineCount, invoiceNumber, open, reversed, status }`. A `query` finds
+ * them by their numbers, or by a product, whose lines are then `found`.
  */
 export const listHistory = async (shop, options) => {
     const { sql, params, bought, accountId } = await historyScope(shop, options);
     const words = wordsOf(options.query ?? "");
     // Each column of each row costs a driver more than the search does, so a row comes as one.
-    const query = `SELECT json_array(id, number, date, total, json_array_length(body, '$.lines'), open,
-            due, ${IS_REVERSED}, ${WRITTEN_OFF}, ${bought === "delivery" ? "body ->> 'invoiceNumber'" : "NULL"}
-            ${words.length > 0 ? ", body -> 'lines'" : ""}) AS body
-        FROM ${BY_CONTACT} LEFT JOIN (SELECT id, open, due FROM bills WHERE accountId = ?) USING (id)
-        WHERE ${sql} ORDER BY date DESC, at DESC`;
-    const values = [accountId, ...params, bought];
+    const itemsIn =
+        from => `SELECT json_array(id, number, date, total, json_array_length(body, '$.lines'),
+            open, due, ${IS_REVERSED}, ${WRITTEN_OFF},
+            ${bought === "delivery" ? "body ->> 'invoiceNumber'" : "NULL"}) AS body
+        FROM ${from} LEFT JOIN (SELECT id, open, due FROM bills WHERE accountId = ?) USING (id)`;
     const addStatus = statusAdder(shop);
     const itemOf = row => {
         const [id, number, date, total, lineCount, open, due, ...rest] = bodyOf(row);
-        const [reversed, writtenOff, invoiceNumber, lines] = rest;
-        const doc = { id, kind: bought, number, date, total, lineCount, due, invoiceNumber, lines };
+        const [reversed, writtenOff, invoiceNumber] = rest;
+        const doc = { id, kind: bought, number, date, total, lineCount, due, invoiceNumber };
         return addStatus(doc, { reversed, open, writtenOff });
     };
-    if (words.length === 0) return pagedSql(shop.db, options, query, values, itemOf);
-    return searched(
-        options,
-        ({ offset, limit }) =>
-            shop.db.all(`${query} ${LIMIT} OFFSET ?`, [...values, limit, offset]),
-        rows => withWords(shop.db, rows.map(itemOf), words),
+    const newestFirst = "ORDER BY date DESC, at DESC";
+    if (words.length === 0) {
+        const query = `${itemsIn(BY_CONTACT)} WHERE ${sql} ${newestFirst}`;
+        return pagedSql(shop.db, options, query, [accountId, ...params, bought], itemOf);
+    }
+
+    const isFound = await lineFinder(shop.db, words);
+    const { ids } = await shop.db.get(
+        `SELECT json_group_array(id) AS ids FROM (SELECT id FROM ${BY_CONTACT} WHERE ${sql} ${newestFirst})`,
+        [...params, bought],
     );
+    const all = JSON.parse(ids);
+    const keep = async batch => {
+        const stored = await shop.db.all(`SELECT body FROM documents WHERE id ${IN_LIST}`, [
+            list(batch),
+        ]);
+        const found = new Map();
+        for (const { id, number, invoiceNumber, lines } of stored.map(bodyOf)) {
+            const own = lines.filter(isFound).map(tradedLine);
+            if (own.length > 0 || holdsAll([number, invoiceNumber], words)) found.set(id, own);
+        }
+        if (found.size === 0) return [];
+        const rows = await shop.db.all(
+            `${itemsIn("documents")} WHERE id ${IN_LIST} ${newestFirst}`,
+            [accountId, list(found.keys())],
+        );
+        return rows.map(itemOf).map(item => ({ ...item, found: found.get(item.id) }));
+    };
+    return searched(options, ({ offset, limit }) => all.slice(offset, offset + limit), keep);
 };
 
 /** Their `count`, and their `total` less returns. Voids do not count. */
@@ -120,7 +120,8 @@ export const getHistoryTotals = async (shop, options) => {
 export const listAccountPayments = async (shop, options) => {
     const account = visible(shop, await accountOf(shop.db, options.contactId));
     const where = "(kind IN ('payment', 'writeOff', 'note') OR paid > 0)";
-    const read = page => readEntries(shop, shop.db, account, { ...options, ...page, where });
+    const read = async page =>
+        withFacts(shop, await readEntries(shop.db, account, { ...options, ...page, where }));
     const lineOf = entry => (entry.paid ? paidDownOf(entry) : entry);
     const words = wordsOf(options.query ?? "");
     if (words.length === 0) return paged(options, read, lineOf);

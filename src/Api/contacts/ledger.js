@@ -2,9 +2,12 @@ import { accountOf } from "../../Database/contacts/accounts.js";
 import { writtenOffOf } from "../../Database/contacts/writeOffs.js";
 import { sum } from "../../Rules/arithmetic.js";
 import { ageing } from "../../Rules/contacts/ledger.js";
-import { accountOn, aged, getBalances } from "./balances.js";
+import { addDays } from "../../Rules/dates.js";
+import { wordsOf } from "../../Rules/search.js";
+import { PAGE, paged, searched } from "../paging.js";
+import { accountOn, aged, figuresOn } from "./balances.js";
 import { accountsIn, getAccount, readAccount, visible } from "./contacts.js";
-import { countedBack, readEntries } from "./lines.js";
+import { countedBack, lineMatches, linesOf, readEntries, withFacts } from "./lines.js";
 
 const invoiceOf = table => `CASE ${table}.kind WHEN 'delivery' THEN
     (SELECT body ->> 'invoiceNumber' FROM documents WHERE id = ${table}.id) END AS invoiceNumber`;
@@ -38,7 +41,15 @@ export const getStanding = async (shop, contactId) => {
 
 /** `{ owed, overdue, ageing }` over all customers or suppliers, or one `area`'s, today or on a `date`. */
 export const getOwed = async (shop, kind, { area, date = shop.today() } = {}) => {
-    if (date < shop.today()) return aged((await getBalances(shop, { kind, area, date })).ageing);
+    if (date < shop.today()) {
+        const accounts = await figuresOn(shop, { kind, area, date });
+        return aged(
+            ageing(
+                accounts.flatMap(account => account.bills),
+                date,
+            ),
+        );
+    }
     const { sql, params } = accountsIn(shop, { kind, area });
     const query = area
         ? `SELECT due, sum(open) AS open FROM bills
@@ -47,42 +58,57 @@ export const getOwed = async (shop, kind, { area, date = shop.today() } = {}) =>
     return aged(ageing(await shop.db.all(query, params), date));
 };
 
-/** The lines of an account's `count` latest entries, newest first, with the running `balance`. */
-export const listLatestLines = (shop, contactId, count) =>
+/** One turn at the database, so that the balance at a period's end and its entries come from the same moment. */
+const readPeriod = (shop, contactId, { from, to, limit }) =>
     shop.db.transaction(async tx => {
-        const { balance } = visible(shop, await readAccount(tx, contactId));
-        const entries = await readEntries(shop, tx, await accountOf(tx, contactId), {
-            limit: count,
-        });
-        return countedBack(entries, balance).lines;
+        const account = visible(shop, await readAccount(tx, contactId));
+        const end = to < shop.today() ? await accountOn(tx, account.id, to) : null;
+        const period = { from, to: end ? to : null, limit };
+        const entries = await readEntries(tx, await accountOf(tx, account.id), period);
+        return { account, entries, closing: (end ?? account).balance, bills: end?.bills };
     });
 
-/**
- * The `lines` of a period, oldest first, with the running `balance` between its `opening` and `closing`.
- * What is `owed`, and its `ageing`, are those of the period's last day, `agedOn`.
- */
+/** The lines of an account's `count` latest entries, newest first, with the running `balance`. */
+export const listLatestLines = async (shop, contactId, count) => {
+    const { entries, closing } = await readPeriod(shop, contactId, { limit: count });
+    return linesOf(await withFacts(shop, countedBack(entries, closing)));
+};
+
+/** `account`, `closing`, and what is `owed`, with its `ageing`, on the period's last day, `agedOn`. */
+const endOf = async (shop, { account, closing, bills }, to) => {
+    const agedOn = bills ? to : shop.today();
+    const open = bills ?? (await duesOf(shop.db, account.id));
+    return { account, closing, agedOn, ...aged(ageing(open, agedOn)) };
+};
+
+/** A period's end, as above, and its `lines`, oldest first, with the running `balance` from its `opening`. */
 export const getStatement = async (shop, contactId, { from, to } = {}) => {
-    const isPast = to < shop.today();
-    const agedOn = isPast ? to : shop.today();
-    // One turn at the database, so that the balance and the lines come from the same moment.
-    const [account, end, entries] = await shop.db.transaction(async tx => {
-        const now = visible(shop, await readAccount(tx, contactId));
-        return [
-            now,
-            isPast
-                ? await accountOn(tx, now.id, to)
-                : { balance: now.balance, bills: await duesOf(tx, now.id) },
-            await readEntries(shop, tx, await accountOf(tx, now.id), {
-                from,
-                to: isPast ? to : null,
-            }),
-        ];
-    });
-    const { lines, opening } = countedBack(entries, end.balance);
-    return {
-        ...{ account, opening, closing: end.balance, lines: lines.reverse(), agedOn },
-        ...aged(ageing(end.bills, agedOn)),
-    };
+    const period = await readPeriod(shop, contactId, { from, to });
+    const end = await endOf(shop, period, to);
+    const entries = countedBack(period.entries, period.closing);
+    const lines = linesOf(await withFacts(shop, entries)).reverse();
+    return { ...end, opening: entries.at(-1)?.before ?? period.closing, lines };
+};
+
+/** All of `getStatement` but its lines. */
+export const getStatementSummary = async (shop, contactId, { from, to } = {}) => {
+    const end = await endOf(shop, await readPeriod(shop, contactId, { to, limit: 0 }), to);
+    const before = from && (await accountOn(shop.db, end.account.id, addDays(from, -1)));
+    return { ...end, opening: before?.balance ?? 0 };
+};
+
+/** A page of the lines of `{ contactId, from, to }`'s statement, newest first, or of those that `query` finds. */
+export const listStatementLines = async (shop, { contactId, from, to, query, ...page }) => {
+    const words = wordsOf(query ?? "");
+    // A line's balance is counted back from the period's end, so the entries above a page are read too.
+    const limit = words.length > 0 ? undefined : (page.offset ?? 0) + (page.limit ?? PAGE) + 1;
+    const period = await readPeriod(shop, contactId, { from, to, limit });
+    const entries = countedBack(period.entries, period.closing);
+    const read = ({ offset, limit: size }) => withFacts(shop, entries.slice(offset, offset + size));
+    if (words.length > 0)
+        return searched(page, read, own => linesOf(own).filter(line => lineMatches(line, words)));
+    const { items, next } = await paged(page, read);
+    return { items: linesOf(items), next };
 };
 
 /** The bills that a credit names, as `{ id, kind, number, invoiceNumber, date, amount: its share }`. */

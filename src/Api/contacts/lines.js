@@ -1,7 +1,8 @@
-import { LIMIT } from "../../Database/connection.js";
-import { searchText } from "../../Rules/search.js";
+import { LIMIT, list } from "../../Database/connection.js";
+import { oldestFirst } from "../../Rules/contacts/bills.js";
+import { holdsAll } from "../../Rules/search.js";
 import { mayOpen } from "../documents.js";
-import { rangeOf } from "../paging.js";
+import { inBatches, rangeOf } from "../paging.js";
 
 // A line is a ledger entry as a statement shows it.
 
@@ -32,12 +33,13 @@ const noteOf = (kind, { reason, firstProductId, firstName, secondName }) => {
     return kind === "sale" && !firstProductId && !secondName ? firstName : null;
 };
 
-const withFacts = (shop, { stored, undone, ...entry }) => {
+const DOCUMENTS_AT_ONCE = 200;
+
+const addFacts = (shop, entry, values) => {
     const all = {};
-    JSON.parse(stored).forEach((value, n) => (all[NAMES[n]] = value));
+    values.forEach((value, n) => (all[NAMES[n]] = value));
     const hidden = !mayOpen(shop, all);
     const facts = hidden ? {} : all;
-    const [reversedOn, mistake] = undone ? JSON.parse(undone) : [];
     return Object.assign(entry, {
         key: entry.id,
         hidden,
@@ -46,29 +48,48 @@ const withFacts = (shop, { stored, undone, ...entry }) => {
         methods: entry.kind === "payment" && !hidden ? [facts.method] : [],
         note: noteOf(entry.kind, facts),
         targetKind: facts.targetKind,
-        reversedOn: mistake ? undefined : reversedOn,
-        mistaken: Boolean(mistake),
         ...(entry.paid && { tenders: facts.tenders ?? {}, references: facts.references ?? {} }),
     });
 };
 
+/** Gives each entry what its document adds. That costs more than the entries do, so it can wait for a sale. */
+export const withFacts = (shop, entries) =>
+    inBatches(entries, DOCUMENTS_AT_ONCE, async batch => {
+        const { facts } = await shop.db.get(
+            `SELECT json_group_object(documents.id, json_extract(body, ${PATHS})) AS facts
+            FROM json_each(?) AS wanted CROSS JOIN documents ON documents.id = wanted.value`,
+            [list(batch.map(entry => entry.id))],
+        );
+        const byId = JSON.parse(facts);
+        return batch.map(entry => addFacts(shop, entry, byId[entry.id] ?? []));
+    });
+
+const entryOf = ([id, kind, number, date, at, due, paid, amount, undone, recovered]) => {
+    const [reversedOn, mistake] = undone ?? [];
+    const reversal = { reversedOn: mistake ? undefined : reversedOn, mistaken: Boolean(mistake) };
+    return { id, kind, number, date, at, due, paid, amount, recovered, ...reversal };
+};
+
 /**
- * An account's entries in a period, newest first, each with what its document adds. An entry that was
- * a mistake is there, marked `mistaken`, and its correction is not. `where` narrows them further.
+ * An account's entries in a period, newest first. An entry that was a mistake is there, marked
+ * `mistaken`, and its correction is not. `where` narrows them further.
  */
-export const readEntries = async (shop, db, account, options) => {
+export const readEntries = async (db, account, options) => {
     const { where = "1", limit = -1, offset = 0 } = options;
-    const rows = await db.all(
-        `SELECT line.*, (SELECT json_extract(body, ${PATHS}) FROM documents WHERE id = line.id) AS stored,
-            (SELECT json_array(date, mistake) FROM entries WHERE reverses = line.id) AS undone,
-            (SELECT amount FROM recoveries WHERE accountId = ? AND id = line.id) AS recovered
+    // Each column of each row costs a driver more than parsing does, so the entries come as one.
+    const { entries } = await db.get(
+        `SELECT json_group_array(json_array(id, kind, number, date, at, due, paid, amount,
+            json((SELECT json_array(date, mistake) FROM entries WHERE reverses = line.id)),
+            (SELECT amount FROM recoveries WHERE accountId = ? AND id = line.id))) AS entries
         FROM (SELECT id, kind, number, date, at, due, paid, sum(amount) AS amount FROM entries
             WHERE contactId IN (${account.contactIds.map(() => "?")}) AND date BETWEEN ? AND ?
                 AND mistake IS NULL AND ${where}
             GROUP BY date, at, id ORDER BY date DESC, at DESC, id DESC ${LIMIT} OFFSET ?) AS line`,
         [account.id, ...account.contactIds, ...rangeOf(options), limit, offset],
     );
-    return rows.map(row => withFacts(shop, row));
+    return JSON.parse(entries)
+        .map(entryOf)
+        .sort((a, b) => oldestFirst(b, a));
 };
 
 const beside = ({ id, number, date, at, hidden, mistaken }, kind, amount) => {
@@ -94,7 +115,7 @@ export const paidDownOf = entry => ({
 });
 
 /** Newest first. A debt is put back on the account before the payment that recovers it. */
-const linesOf = entry => {
+const partsOf = entry => {
     const { paid, recovered } = entry;
     if (paid) return [paidDownOf(entry), { ...entry, amount: entry.amount + paid }];
     if (!recovered) return [entry];
@@ -102,19 +123,29 @@ const linesOf = entry => {
     return recovered > 0 ? [entry, recovery] : [recovery, entry];
 };
 
-/** The `lines` of entries that end at a `closing` balance, each with its own, and the `opening` one. */
+/** Gives entries that end at a `closing` balance, newest first, the balance `before` and `after` each. */
 export const countedBack = (entries, closing) => {
-    const lines = entries.flatMap(linesOf);
     let balance = closing;
-    for (const line of lines) {
-        line.balance = balance;
-        if (!line.mistaken) balance -= line.amount;
+    for (const entry of entries) {
+        entry.after = balance;
+        if (!entry.mistaken) balance -= entry.amount + (entry.recovered ?? 0);
+        entry.before = balance;
     }
-    return { lines, opening: balance };
+    return entries;
 };
 
+/** The lines of entries that have been counted back and given their facts, each with its `balance`. */
+export const linesOf = entries =>
+    entries.flatMap(({ before: _, after, ...entry }) => {
+        const lines = partsOf(entry);
+        let balance = after;
+        for (const line of lines) {
+            line.balance = balance;
+            if (!line.mistaken) balance -= line.amount;
+        }
+        return lines;
+    });
+
 /** Whether each of `words` is in a line's number, invoice number, reference or note. */
-export const lineMatches = ({ number, invoiceNumber, reference, note }, words) => {
-    const text = searchText([number, invoiceNumber, reference, note]);
-    return words.every(word => text.includes(word));
-};
+export const lineMatches = ({ number, invoiceNumber, reference, note }, words) =>
+    holdsAll([number, invoiceNumber, reference, note], words);

@@ -42,14 +42,19 @@ export const getRestock = async (shop, locationId) => {
         WHERE archived = 0 AND ${IS_LOW} ORDER BY sortName`,
         [locationId, locationId],
     );
-    const sales = await soldSince(shop.db, locationId, addDays(shop.today(), 1 - RESTOCK_DAYS));
+    const low = rows.map(stored => [stockedProduct(stored), JSON.parse(stored.supply ?? "[]")]);
+    const lowIds = low.map(([{ id }]) => id);
+    const sales = await soldSince(
+        shop.db,
+        locationId,
+        lowIds,
+        addDays(shop.today(), 1 - RESTOCK_DAYS),
+    );
     const waiting = await onOrderAt(shop, locationId);
-    const wanted = rows
-        .map(stored => {
-            const product = stockedProduct(stored);
+    const wanted = low
+        .map(([product, [supplierId = null, packId]]) => {
             const sold = sales.get(product.id) ?? 0;
             const onOrder = waiting.get(product.id) ?? 0;
-            const [supplierId = null, packId] = JSON.parse(stored.supply ?? "[]");
             const pack = product.packs.find(({ id }) => id === packId);
             const size = sizeOf({ pack });
             const suggested = Math.ceil(restockQty({ ...product, sold, onOrder }) / size) * size;

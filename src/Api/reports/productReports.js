@@ -1,4 +1,6 @@
 import { IN_LIST, LIMIT, list } from "../../Database/connection.js";
+import { groupBy } from "../../Database/groupBy.js";
+import { bodyOf } from "../../Database/rows.js";
 import { sumsQuery } from "../../Database/stock/sums.js";
 import { sum } from "../../Rules/arithmetic.js";
 import { addDays, ALL_TIME } from "../../Rules/dates.js";
@@ -6,30 +8,65 @@ import { insist } from "../../Rules/Refusal.js";
 import { SLOW_MOVER_DAYS } from "../../Rules/stock/stock.js";
 import { valueChanges } from "../../Rules/stock/valueTotals.js";
 import { need } from "../act.js";
-import { atLocations, within } from "../paging.js";
+import { atLocations, inBatches, within } from "../paging.js";
 import { needProReports } from "./reports.js";
 import { totalsIn } from "./totals.js";
 
 // Each report takes `{ from, to, locationId }`. With a `limit`, it gives only that many of its rows.
 
-const NAMES = "body ->> 'name' AS name, body ->> 'sku' AS sku, body ->> 'unit' AS unit";
+const NAMES_AT_ONCE = 1000;
 
-const sumsOf = (shop, columns, { from, to, locationId }) =>
-    sumsQuery(
-        columns,
-        { from, to: to ?? ALL_TIME.to, today: shop.today() },
-        atLocations(shop, locationId),
-    );
+/** Adds each product's `name`, `sku`, `unit`, `sortName` and whether it is `archived`. */
+const withNames = (db, rows) =>
+    inBatches(rows, NAMES_AT_ONCE, async batch => {
+        const products = await db.all(
+            `SELECT id, body ->> 'name' AS name, body ->> 'sku' AS sku, body ->> 'unit' AS unit,
+                sortName, archived FROM products WHERE id ${IN_LIST}`,
+            [list(batch.map(row => row.id))],
+        );
+        const byId = new Map(products.map(product => [product.id, product]));
+        return batch.map(row => ({ ...row, ...byId.get(row.id) }));
+    });
+
+/** A sale gets its turn at the database between two slices of this many products at a location. */
+const PLACES_AT_ONCE = 2500;
+
+/** Joins what `read({ sql, params })` makes of each slice's query for its products' sums of `columns`. */
+const readSums = async (shop, columns, { from, to, locationId }, read) => {
+    const period = { from, to: to ?? ALL_TIME.to, today: shop.today() };
+    const here = atLocations(shop, locationId);
+    const parts = [];
+    for (let after = ""; after !== undefined;) {
+        const last = await shop.db.get(
+            `SELECT productId FROM levels WHERE productId > ? ORDER BY productId LIMIT 1 OFFSET ${PLACES_AT_ONCE}`,
+            [after],
+        );
+        const slice = {
+            sql: `${here.sql} AND productId > ?${last ? " AND productId <= ?" : ""}`,
+            params: [...here.params, after, ...(last ? [last.productId] : [])],
+        };
+        parts.push(await read(sumsQuery(columns, period, slice)));
+        after = last?.productId;
+    }
+    return parts.flat();
+};
+
+const largestFirst = by => (a, b) => b[by] - a[by] || (a.sortName < b.sortName ? -1 : 1);
 
 /** The products that meet `where`, with their names and their sums of `columns`, largest `by` first. */
-const listProducts = (shop, { limit = -1, ...filter }, { columns, shown = columns, where, by }) => {
-    const { sql, params } = sumsOf(shop, columns, filter);
-    return shop.db.all(
-        `SELECT ranked.*, ${NAMES} FROM (
-            SELECT productId AS id, ${shown} FROM (${sql}) WHERE ${where} ORDER BY ${by} DESC ${LIMIT}
-        ) ranked LEFT JOIN products USING (id) ORDER BY ranked.${by} DESC, sortName`,
-        [...params, limit],
+const listProducts = async (
+    shop,
+    { limit, ...filter },
+    { columns, shown = columns, where, by },
+) => {
+    const rows = await readSums(shop, columns, filter, ({ sql, params }) =>
+        shop.db.all(
+            `SELECT productId AS id, ${shown} FROM (${sql}) WHERE ${where} ORDER BY ${by} DESC ${LIMIT}`,
+            [...params, limit ?? -1],
+        ),
     );
+    const largest = rows.sort((a, b) => b[by] - a[by]).slice(0, limit);
+    return (await withNames(shop.db, largest)).sort(largestFirst(by));
 };
 
 /**
@@ -74,20 +111,40 @@ export const getStockValue = async (shop, { from, ...until }) => {
     return { opening: closing - sum(Object.values(changes)), ...changes, closing, rows };
 };
 
-/** The ids of the products sold in a period, and of those that they are converted from. */
-const sellingIn = async (shop, filter) => {
-    const [recently, ever] = [within(shop, filter), within(shop, { ...filter, from: undefined })];
+/** Maps product ids to their `qty`, `value` and all that they had `sold`, less returns, by the end of `to`. */
+const stockedOn = async (shop, filter) => {
+    // Each column of each row costs a driver more than parsing does, so a slice comes as one.
+    const rows = await readSums(shop, ["qty", "value", "sold"], filter, async ({ sql, params }) => {
+        const all = `SELECT json_group_array(json_array(productId, qty, value, sold)) AS body FROM (${sql})`;
+        return bodyOf(await shop.db.get(all, params));
+    });
+    return new Map(rows.map(([id, qty, value, sold]) => [id, { qty, value, sold }]));
+};
+
+/** Maps product ids to how much of them customers brought back in a period. */
+const returnedIn = async (shop, filter) => {
+    const { sql, params } = within(shop, filter);
     const rows = await shop.db.all(
-        `WITH RECURSIVE made AS MATERIALIZED (
-            SELECT DISTINCT body ->> 'productId' AS sourceId, body ->> 'targetId' AS id
-            FROM documents WHERE kind = 'convert' AND ${ever.sql}
-        ), selling (id) AS (
-            SELECT productId FROM movements WHERE ${recently.sql} AND sold > 0
-            UNION SELECT sourceId FROM selling JOIN made USING (id)
-        ) SELECT id FROM selling`,
-        [...ever.params, ...recently.params],
+        `SELECT productId, -sum(sold) AS qty
+        FROM (SELECT id, date AS day FROM documents WHERE kind = 'return' AND ${sql})
+        CROSS JOIN movements ON date = day AND documentId = id GROUP BY productId`,
+        params,
     );
-    return new Set(rows.map(row => row.id));
+    return new Map(rows.map(row => [row.productId, row.qty]));
+};
+
+/** These ids, and those of the products that they have ever been converted from. */
+const withSources = async (shop, ids, filter) => {
+    const { sql, params } = within(shop, filter);
+    const made = await shop.db.all(
+        `SELECT DISTINCT body ->> 'productId' AS sourceId, body ->> 'targetId' AS id
+        FROM documents WHERE kind = 'convert' AND ${sql}`,
+        params,
+    );
+    const sources = groupBy(made, ({ id }) => id);
+    const all = new Set(ids);
+    for (const id of all) for (const { sourceId } of sources.get(id) ?? []) all.add(sourceId);
+    return all;
 };
 
 /**
@@ -97,20 +154,17 @@ const sellingIn = async (shop, filter) => {
 export const getSlowMovers = async (shop, { to = shop.today(), locationId }) => {
     needProReports(shop);
     const since = addDays(to, 1 - SLOW_MOVER_DAYS);
-    const stockedOn = async date => {
-        const { sql, params } = sumsOf(shop, ["qty", "value"], { to: date, locationId });
-        const rows = await shop.db.all(`SELECT * FROM (${sql}) WHERE qty > 0`, params);
-        return new Map(rows.map(({ productId, ...stock }) => [productId, stock]));
-    };
-    const [before, after] = [await stockedOn(addDays(since, -1)), await stockedOn(to)];
-    const selling = await sellingIn(shop, { from: since, to, locationId });
-    const slow = [...after.keys()].filter(id => before.has(id) && !selling.has(id));
-    const products = await shop.db.all(
-        `SELECT id, ${NAMES} FROM products WHERE id ${IN_LIST} AND +archived = 0 ORDER BY sortName`,
-        [list(slow)],
-    );
-    const rows = products
-        .map(product => ({ ...product, ...after.get(product.id) }))
-        .sort((a, b) => b.value - a.value);
+    const before = await stockedOn(shop, { to: addDays(since, -1), locationId });
+    const after = await stockedOn(shop, { to, locationId });
+    const returned = await returnedIn(shop, { from: since, to, locationId });
+    const hasSold = id =>
+        after.get(id).sold + (returned.get(id) ?? 0) > (before.get(id)?.sold ?? 0);
+    const selling = await withSources(shop, [...after.keys()].filter(hasSold), { to, locationId });
+    const slow = [...after]
+        .filter(([id, { qty }]) => qty > 0 && before.get(id)?.qty > 0 && !selling.has(id))
+        .map(([id, { qty, value }]) => ({ id, qty, value }));
+    const rows = (await withNames(shop.db, slow))
+        .filter(product => product.archived === 0)
+        .sort(largestFirst("value"));
     return { since, to, value: sum(rows, row => row.value), rows };
 };

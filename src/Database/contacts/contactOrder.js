@@ -1,6 +1,7 @@
 import { LIMIT } from "../connection.js";
 
-const DEBTORS = ["all", "owing", "overdue"];
+const DEBTORS = ["all", "unsettled", "owing", "overdue"];
+const CREDITORS = ["all", "unsettled", "inCredit"];
 
 const run = (index, condition, order, filters) => ({ index, condition, order, filters });
 
@@ -9,14 +10,16 @@ const RUNS = {
     balance: [
         run("contactsByBalance", "balance <> 0 AND balance > 0", "balance DESC, sortName", DEBTORS),
         run("contactsByName", "balance = 0", "sortName", ["all"]),
-        run("contactsByBalance", "balance <> 0 AND balance < 0", "balance DESC, sortName", [
-            "all",
-            "inCredit",
-        ]),
+        run(
+            "contactsByBalance",
+            "balance <> 0 AND balance < 0",
+            "balance DESC, sortName",
+            CREDITORS,
+        ),
     ],
     overdue: [
         run("contactsByDue", "oldestDue IS NOT NULL", "oldestDue, sortName", DEBTORS),
-        run("contactsByName", "oldestDue IS NULL", "sortName", ["all", "inCredit"]),
+        run("contactsByName", "oldestDue IS NULL", "sortName", CREDITORS),
     ],
 };
 

@@ -70,11 +70,11 @@ export const isCountedSince = async (db, locationId, productIds, at) => {
 };
 
 /** Maps product ids to the quantity sold at a location, less returns, from the date `from` on. */
-export const soldSince = async (db, locationId, from) => {
+export const soldSince = async (db, locationId, productIds, from) => {
     const rows = await db.all(
         `SELECT productId, sum(sold) AS sold FROM movements
-        WHERE date >= ? AND locationId = ? AND sold <> 0 GROUP BY productId`,
-        [from, locationId],
+        WHERE date >= ? AND locationId = ? AND sold <> 0 AND +productId ${IN_LIST} GROUP BY productId`,
+        [from, locationId, list(productIds)],
     );
     return new Map(rows.map(row => [row.productId, Math.max(0, row.sold)]));
 };

@@ -1,16 +1,26 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Notice, OptionSheet, Row } from "../../Components";
+import { useAction } from "../../Hooks";
 
-/** Prints or shares `content()` through the caller's `usePaper`. Children join the row. */
+/** Prints or shares `content()`, which may be a promise, through the caller's `usePaper`. Children join the row. */
 const PaperButtons = ({ paper, content, pdf = true, disabled, children }) => {
     const { t } = useTranslation("paper");
     const [asking, setAsking] = useState(false);
-    const look = { grow: true, small: true, kind: "tint", disabled: disabled || paper.busy };
+    const reading = useAction(content);
+    const handOver = async (way, options) => {
+        const ready = await reading.run();
+        if (ready) await way(ready, options);
+    };
+    const busy = reading.busy || paper.busy;
+    const look = { grow: true, small: true, kind: "tint", disabled: disabled || busy };
     const { job: failed, ...trouble } = paper.printerFailure ?? {};
-    const retry = () => paper.toPrinter(failed.parts && content(), { drawer: failed.drawer });
-    const print = paper.asksWhere ? () => setAsking(true) : () => paper.print(content());
-    const toDialog = { title: t("printElsewhere"), onPress: () => paper.toDialog(content()) };
+    const retry = () =>
+        failed.parts
+            ? handOver(paper.toPrinter, { drawer: failed.drawer })
+            : paper.toPrinter(undefined, { drawer: failed.drawer });
+    const print = paper.asksWhere ? () => setAsking(true) : () => handOver(paper.print);
+    const toDialog = { title: t("printElsewhere"), onPress: () => handOver(paper.toDialog) };
 
     return (
         <>
@@ -35,7 +45,7 @@ const PaperButtons = ({ paper, content, pdf = true, disabled, children }) => {
                         icon="share-variant-outline"
                         title={t("pdf")}
                         label={t("sharePdf")}
-                        onPress={() => paper.share(content())}
+                        onPress={() => handOver(paper.share)}
                     />
                 )}
                 {children}
@@ -51,7 +61,7 @@ const PaperButtons = ({ paper, content, pdf = true, disabled, children }) => {
                         },
                         { value: "toDialog", label: t("sizes.a4"), icon: "printer-outline" },
                     ]}
-                    onChange={way => paper[way](content())}
+                    onChange={way => handOver(paper[way])}
                     onClose={() => setAsking(false)}
                 />
             )}

@@ -1,18 +1,19 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getBalances } from "../../../Api/contacts/balances";
+import { BALANCE_SORTS, getBalances, listBalances } from "../../../Api/contacts/balances";
+import { getOwed } from "../../../Api/contacts/ledger";
 import { reportCsv } from "../../../Api/reports/reportCsv";
 import {
     Button,
     Card,
     Chips,
     DateField,
-    Loaded,
+    Loading,
     Notice,
     Page,
     PagedList,
 } from "../../../Components";
-import { useAction, useFormat, useShop, useShopQuery } from "../../../Hooks";
+import { useAction, useFormat, usePagedQuery, useShop } from "../../../Hooks";
 import { balancesContent, balancesTable } from "../../../Paper/balances";
 import { isDate } from "../../../Rules/dates";
 import PaperButtons from "../../paper/PaperButtons";
@@ -22,12 +23,13 @@ import AgeingBar from "./AgeingBar";
 import ContactCard from "./ContactCard";
 import OwedHero from "./OwedHero";
 
-const dueOf = ({ oldestDue }) => (oldestDue ? Date.parse(oldestDue) : Number.MAX_SAFE_INTEGER);
-
-const SORTS = {
-    overdue: (a, b) => dueOf(a) - dueOf(b),
-    balance: (a, b) => b.balance - a.balance,
-    name: () => 0,
+/** The first page brings the totals, so that they and the rows always show the same day. */
+const readPage = async (shop, { kind, area, date, ...rest }) => {
+    const [page, totals] = await Promise.all([
+        listBalances(shop, { kind, area, date, ...rest }),
+        rest.offset === 0 && getOwed(shop, kind, { area, date }),
+    ]);
+    return { ...page, totals, date };
 };
 
 /** Everyone's balance and its ageing, today or at the end of an earlier day. */
@@ -39,48 +41,44 @@ const Ageing = ({ route }) => {
     const paper = usePaper("a4");
     const [sort, setSort] = useState("overdue");
     const [date, setDate] = useState(() => shop.today());
-    const asked = { kind, area, date: isDate(date ?? "") ? date : shop.today() };
-    const query = useShopQuery(shop.historyReady && getBalances, asked);
-    const { data } = query;
-    const sorted = useMemo(
-        () => data && { ...data, rows: [...data.rows].sort(SORTS[sort]) },
-        [data, sort],
-    );
+    const asked = { kind, area, sort, date: isDate(date ?? "") ? date : shop.today() };
+    const query = usePagedQuery(shop.historyReady && readPage, asked);
+    const { totals, date: shownDate } = query.first ?? {};
     const title = t(`${kind}.balances`);
-    const exporting = useAction(() =>
-        shareCsv({
-            title,
-            to: sorted.date,
-            place: area,
-            text: reportCsv(shop, balancesTable(sorted)),
-        }),
-    );
-    const sorts = Object.keys(SORTS).map(value => ({ value, label: t(`list.sorts.${value}`) }));
-    const isEmpty = !data?.rows.length;
+    const exporting = useAction(async () => {
+        const text = reportCsv(shop, balancesTable(await getBalances(shop, asked)));
+        await shareCsv({ title, to: asked.date, place: area, text });
+    });
+    const sorts = BALANCE_SORTS.map(value => ({ value, label: t(`list.sorts.${value}`) }));
+    const isEmpty = query.items.length === 0;
+    // An earlier day takes a moment in a large shop, and the last day's figures must not stand under it.
+    const isOtherDay = query.isPlaceholderData && shownDate !== asked.date;
 
-    const list = () => (
+    const list = (
         <PagedList
-            items={sorted.rows}
+            query={query}
             header={
-                <>
-                    <OwedHero kind={kind} area={area} totals={data} />
-                    {data.owed > 0 && (
-                        <Card>
-                            <AgeingBar ageing={data.ageing} />
-                        </Card>
-                    )}
-                    {!isEmpty && (
-                        <Chips
-                            label={t("list.sort")}
-                            options={sorts}
-                            value={sort}
-                            onChange={setSort}
-                        />
-                    )}
-                </>
+                totals && (
+                    <>
+                        <OwedHero kind={kind} area={area} totals={totals} />
+                        {totals.owed > 0 && (
+                            <Card>
+                                <AgeingBar ageing={totals.ageing} />
+                            </Card>
+                        )}
+                        {!isEmpty && (
+                            <Chips
+                                label={t("list.sort")}
+                                options={sorts}
+                                value={sort}
+                                onChange={setSort}
+                            />
+                        )}
+                    </>
+                )
             }
             empty={{ icon: "check-circle-outline", hue: "green", title: t(`${kind}.nothingOwed`) }}
-            renderItem={contact => <ContactCard contact={contact} date={data.date} />}
+            renderItem={contact => <ContactCard contact={contact} date={shownDate} />}
         />
     );
     return (
@@ -100,7 +98,7 @@ const Ageing = ({ route }) => {
                 <PaperButtons
                     paper={paper}
                     disabled={isEmpty}
-                    content={() => balancesContent(sorted, format)}
+                    content={async () => balancesContent(await getBalances(shop, asked), format)}
                 >
                     {shop.can("seeReports") && (
                         <Button
@@ -118,7 +116,11 @@ const Ageing = ({ route }) => {
             }
         >
             {shop.historyReady ? (
-                <Loaded query={query}>{list}</Loaded>
+                isOtherDay ? (
+                    <Loading />
+                ) : (
+                    list
+                )
             ) : (
                 <Notice text={t("stillLoading")} />
             )}

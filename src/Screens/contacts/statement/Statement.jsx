@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getStatement } from "../../../Api/contacts/ledger";
+import { getStatement, getStatementSummary } from "../../../Api/contacts/ledger";
 import { DateRange, Loaded, Notice, Page, SearchBox } from "../../../Components";
 import { useDateRange, useFormat, useShop, useShopQuery } from "../../../Hooks";
 import { statementContent } from "../../../Paper/statement";
@@ -16,9 +16,12 @@ const Statement = ({ route }) => {
     const [period, setPeriod] = useDateRange("all");
     const [text, setText] = useState("");
     const { historyReady, business } = shop;
-    const query = useShopQuery(historyReady && getStatement, route.params.id, period);
-    const content = () =>
-        statementContent({ statement: query.data, period, today: shop.today(), business }, format);
+    const { id } = route.params;
+    const query = useShopQuery(historyReady && getStatementSummary, id, period);
+    const content = async () => {
+        const statement = await getStatement(shop, id, period);
+        return statementContent({ statement, period, today: shop.today(), business }, format);
+    };
     return (
         <Page
             scroll={!historyReady}
@@ -38,7 +41,9 @@ const Statement = ({ route }) => {
         >
             {historyReady ? (
                 <Loaded query={query}>
-                    {statement => <StatementLines statement={statement} query={text.trim()} />}
+                    {statement => (
+                        <StatementLines statement={statement} period={period} query={text.trim()} />
+                    )}
                 </Loaded>
             ) : (
                 <Notice text={t("stillLoading")} />

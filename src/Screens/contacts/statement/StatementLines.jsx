@@ -1,20 +1,15 @@
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { lineMatches } from "../../../Api/contacts/lines";
+import { listStatementLines } from "../../../Api/contacts/ledger";
 import { Card, LabelValue, PagedList } from "../../../Components";
-import { useFormat } from "../../../Hooks";
-import { wordsOf } from "../../../Rules/search";
+import { useFormat, usePagedQuery } from "../../../Hooks";
 import AgeingBar from "../list/AgeingBar";
 import StatementLine from "./StatementLine";
 
-const StatementLines = ({ statement, query }) => {
-    const { account, lines, owed, ageing, agedOn } = statement;
+const StatementLines = ({ statement, period, query }) => {
+    const { account, owed, ageing, agedOn } = statement;
     const { t } = useTranslation("contacts");
     const format = useFormat();
-    const newestFirst = useMemo(() => {
-        const words = wordsOf(query);
-        return lines.filter(line => words.length === 0 || lineMatches(line, words)).reverse();
-    }, [lines, query]);
+    const lines = usePagedQuery(listStatementLines, { contactId: account.id, ...period, query });
     const edge = key => {
         const { text, tone } = format.balance(statement[key], account.kind);
         return <LabelValue label={t(`statement.${key}`)} value={text} tone={tone} />;
@@ -34,7 +29,7 @@ const StatementLines = ({ statement, query }) => {
     );
     return (
         <PagedList
-            items={newestFirst}
+            query={lines}
             keyOf={line => line.key}
             header={!query && summary}
             empty={!query && { icon: "file-document-outline", title: t("statement.none") }}
