@@ -13,9 +13,12 @@ export const timeOf = ({ at }) => new Date(at).toISOString();
 export const NAMED = { Id: field("id"), Name: field("name"), Archived: flag("archived") };
 
 /** A record's own columns, for a sheet that has a line for each of its parts. */
-export const ofRecord = columns =>
+export const ofRecord = (columns, within = record => record) =>
     Object.fromEntries(
-        Object.entries(columns).map(([heading, cell]) => [heading, (_, record) => cell(record)]),
+        Object.entries(columns).map(([heading, cell]) => [
+            heading,
+            (_, record) => cell(within(record)),
+        ]),
     );
 
 /** The columns that need the business's currency or the facts gathered from its other records. */

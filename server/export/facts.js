@@ -1,7 +1,11 @@
+import { LRUCache } from "lru-cache";
 import { openLedgers } from "./ledgers.js";
 
 /** A business has few of these, and nearly every line names one, so they stay in memory. */
 const COMMON_KINDS = ["location", "member", "staff"];
+
+/** The names that were last asked for stay in memory too, up to about this many characters. */
+const RECENT_CHARACTERS = 2_000_000;
 
 export const NAMED_KINDS = ["business", ...COMMON_KINDS, "category", "product", "contact"];
 
@@ -20,6 +24,16 @@ export const openFacts = db => {
     const findReversed = finder("1", "reversed");
     const ledgers = openLedgers(db);
     const commonNames = new Map();
+    const recentNames = new LRUCache({
+        maxSize: RECENT_CHARACTERS,
+        sizeCalculation: (name, id) => name.length + id.length + 40,
+        memoMethod: findName,
+    });
+    // Several columns of several files ask this of each document in turn.
+    const recentlyReversed = new LRUCache({
+        max: 1000,
+        memoMethod: id => Boolean(findReversed(id)),
+    });
 
     return {
         addRow(kind, row) {
@@ -33,10 +47,10 @@ export const openFacts = db => {
         },
         addReversed: id => putReversed.run(id),
         addDocument: ledgers.addEntries,
-        nameOf: id => commonNames.get(id) ?? findName(id),
+        nameOf: id => commonNames.get(id) ?? (id ? recentNames.memo(id) : undefined),
         methodName: id => commonNames.get(id) ?? id,
         balanceOf: ledgers.balanceOf,
         recoveriesOf: ledgers.recoveriesOf,
-        isReversed: id => Boolean(findReversed(id)),
+        isReversed: id => recentlyReversed.memo(id),
     };
 };

@@ -2,31 +2,32 @@ import { setImmediate as breathe } from "node:timers/promises";
 import { movementsOf } from "../../src/Rules/records/effects.js";
 import { openFold } from "../../src/Rules/stock/fold.js";
 import { newHolding } from "../../src/Rules/stock/holding.js";
+import { inTimeOrder } from "../../src/Rules/stock/movements.js";
+import { openSorter } from "./sorter.js";
 
 const PAGE = 500;
 
-const KEY = "at, documentId, n, locationId";
+const keyOf = ({ at, documentId, n, locationId }) => ({ at, documentId, n, locationId });
+
+// A line's cost price, which has no location, comes before its goods.
+const inFoldOrder = (a, b) => {
+    const [first, second] = [a.locationId ?? "", b.locationId ?? ""];
+    return inTimeOrder(a, b) || (first < second ? -1 : Number(first > second));
+};
 
 /**
  * Works out stock and its cost by the fold that devices use. The earliest movement may be in the last
- * document to arrive, so they are all set aside first, in time order.
+ * document to arrive, so they are all set aside first, and sorted.
  */
-export const openLevels = db => {
-    db.exec(`
-        create table moves (
-            at integer, documentId text, n integer, locationId text, productId text, body text,
-            primary key (${KEY})
-        ) without rowid;
-        create index prices on moves (productId) where locationId = ''`);
-    const put = db.prepare("insert into moves values (?, ?, ?, ?, ?, ?)");
-    const bodies = where => {
-        const query = db.prepare(`select body from moves ${where}`).pluck();
-        return (...params) => query.all(...params).map(body => JSON.parse(body));
-    };
-    const after = bodies(`where (${KEY}) > (?, ?, ?, ?) order by ${KEY} limit ${PAGE}`);
-    const pricesBefore = bodies(`indexed by prices
-        where locationId = '' and productId = ? and (${KEY}) < (?, ?, ?, ?) order by ${KEY}`);
-    const keyOf = ({ at, documentId, n, locationId }) => [at, documentId, n, locationId ?? ""];
+export const openLevels = (db, texts) => {
+    db.exec(
+        "create table prices (productId text, body text); create index byProduct on prices (productId)",
+    );
+    const putPrice = db.prepare("insert into prices values (?, ?)");
+    const findPrices = db
+        .prepare("select body from prices where productId = ? order by rowid")
+        .pluck();
+    const sorter = openSorter(texts, inFoldOrder, keyOf);
 
     const referring = [];
     const products = new Map();
@@ -36,7 +37,7 @@ export const openLevels = db => {
         const places = products.get(productId);
         const known = places.find(place => place.locationId === locationId);
         if (known) return known;
-        const prices = pricesBefore(productId, ...keyOf(movement));
+        const prices = findPrices.all(productId).map(body => JSON.parse(body));
         places.push({ productId, locationId, holding: newHolding(), prices });
         return places.at(-1);
     };
@@ -45,30 +46,29 @@ export const openLevels = db => {
         addDocuments(docs) {
             for (const doc of docs) {
                 for (const movement of movementsOf(doc)) {
-                    const body = JSON.stringify({ ...movement, reason: doc.reason });
-                    put.run(...keyOf(movement), movement.productId, body);
+                    sorter.add(doc.reason ? { ...movement, reason: doc.reason } : movement);
                     if (movement.origin) referring.push(movement);
                 }
             }
         },
 
-        /** Pages of movements, each with its `outcome`, once every document has been added. */
+        /** Pages of `{ movement, outcome }`, once every document has been added. */
         async *movements() {
             const done = [];
             const fold = openFold(referring, (_, movement, outcome) =>
-                done.push({ ...movement, outcome }),
+                done.push({ movement, outcome }),
             );
-            for (let page = after(-1, "", 0, ""); page.length > 0;) {
+            for (const page of sorter.pages()) {
                 for (const movement of page) {
                     if (movement.locationId) fold.add(placeFor(movement), movement);
                     else {
+                        putPrice.run(movement.productId, JSON.stringify(movement));
                         for (const place of products.get(movement.productId) ?? []) {
                             fold.add(place, { ...movement, locationId: place.locationId });
                         }
                     }
                 }
                 yield done.splice(0);
-                page = after(...keyOf(page.at(-1)));
                 await breathe();
             }
         },

@@ -1,25 +1,20 @@
 import { EventEmitter, once } from "node:events";
-import { openScratch } from "./scratch.js";
-
-const CACHE_KB = 512;
+import { openScratchTexts } from "./scratch.js";
 
 /**
  * Files that are all written at once and read one after another. A reader follows a file as it
  * grows, and a slow reader never holds the writer back.
  */
 export const openSpool = signal => {
-    const { db, close } = openScratch(CACHE_KB);
-    db.exec("create table chunks (file text, bytes blob); create index byFile on chunks (file)");
-    const insert = db.prepare("insert into chunks values (?, cast(? as blob))");
-    const next = db.prepare(
-        "select rowid, bytes from chunks where file = ? and rowid > ? order by rowid limit 1",
-    );
+    const { append, read, close } = openScratchTexts();
+    const unread = new Map();
+    const unreadOf = file => unread.get(file) ?? unread.set(file, []).get(file);
     const ended = new Set();
     const events = new EventEmitter();
 
     return {
         write(file, text) {
-            insert.run(file, text);
+            unreadOf(file).push(append(text));
             events.emit("change");
         },
         end(file) {
@@ -27,12 +22,9 @@ export const openSpool = signal => {
             events.emit("change");
         },
         async *read(file) {
-            for (let position = 0; ;) {
-                const chunk = next.get(file, position);
-                if (chunk) {
-                    position = chunk.rowid;
-                    yield chunk.bytes;
-                } else if (ended.has(file)) return;
+            for (const places = unreadOf(file); ;) {
+                if (places.length > 0) yield read(places.shift());
+                else if (ended.has(file)) return;
                 else await once(events, "change", { signal });
             }
         },

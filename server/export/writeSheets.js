@@ -1,11 +1,10 @@
 import { cellNumbers, csvLines } from "../../src/Files/spreadsheet.js";
 import { NAMED_KINDS, openFacts } from "./facts.js";
 import { openLevels } from "./levels.js";
-import { withScratch } from "./scratch.js";
+import { openScratchDatabase, openScratchTexts, using } from "./scratch.js";
 import { linesOf, sheetsOf } from "./sheets.js";
 
-const FACTS_CACHE_KB = 16 * 1024;
-const LEVELS_CACHE_KB = 4 * 1024;
+const CACHE_KB = 20 * 1024;
 
 /** Writes every sheet that is made from `source`, in one reading of its pages. */
 const writeFrom = async (spool, sheets, source, pages) => {
@@ -44,10 +43,10 @@ const writeAll = async (reader, spool, facts, levels) => {
     }
 };
 
-/** Fills the spool with the CSV files. Movements are kept apart, or they would push names out. */
+/** Fills the spool with the CSV files. */
 export const writeSheets = (reader, spool) =>
-    withScratch(FACTS_CACHE_KB, forFacts =>
-        withScratch(LEVELS_CACHE_KB, forLevels =>
-            writeAll(reader, spool, openFacts(forFacts), openLevels(forLevels)),
+    using(openScratchDatabase(CACHE_KB), async ({ db }) =>
+        using(openScratchTexts(), async texts =>
+            writeAll(reader, spool, openFacts(db), openLevels(db, texts)),
         ),
     );

@@ -4,13 +4,17 @@ import { withUndated } from "../../../src/Rules/stock/batches.js";
 import { costOf } from "../../../src/Rules/stock/stock.js";
 
 /** A line for each batch that moved. The movement's money stands on the first, so the columns add up. */
-const batchesMoved = ({ outcome: { qty, value, cost, batches = [] } }) => {
+const batchesMoved = ({ outcome: { qty, value, cost, batches } }) => {
+    if (!(qty || value || cost)) return [];
+    if (!batches) return [{ qty, value, cost }];
     const moved = withUndated(batches, Math.abs(qty)).map(batch => {
         return { ...batch, qty: Math.sign(qty) * batch.qty };
     });
     const [first = { qty }, ...rest] = moved;
-    return qty || value || cost ? [{ ...first, value, cost }, ...rest] : [];
+    return [{ ...first, value, cost }, ...rest];
 };
+
+const ofMovement = columns => ofRecord(columns, ({ movement }) => movement);
 
 export default (numbers, facts) => {
     const { money, quantity, nameAt, heading } = columnsOf(numbers, facts);
@@ -25,7 +29,7 @@ export default (numbers, facts) => {
             source: "movements",
             parts: batchesMoved,
             columns: {
-                ...ofRecord({
+                ...ofMovement({
                     "Record id": field("documentId"),
                     Date: field("date"),
                     Type: field("type"),
@@ -35,7 +39,7 @@ export default (numbers, facts) => {
                 Expiry: field("expiry"),
                 "Change in value": money("value"),
                 "Cost of goods sold": money("cost"),
-                ...ofRecord({ Reason: field("reason") }),
+                ...ofMovement({ Reason: field("reason") }),
             },
         },
         "stock-changes": {
