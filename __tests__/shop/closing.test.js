@@ -4,11 +4,14 @@ import { changeMember } from "../../src/Api/business/team.js";
 import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import * as closing from "../../src/Api/counter/closing.js";
 import { saveStaff } from "../../src/Api/counter/staff.js";
+import { getDocument } from "../../src/Api/documents.js";
 import { closeBooks, reopenBooks } from "../../src/Api/money/closingBooks.js";
 import { saveExpense } from "../../src/Api/money/expenses.js";
 import { getCashPosition, getProfitAndLoss } from "../../src/Api/reports/reports.js";
 import { returnGoods } from "../../src/Api/selling/selling.js";
+import { bookAsPayment, listOutbox } from "../../src/Api/sync/outbox.js";
 import { addDays, DAY_MS } from "../../src/Rules/dates.js";
+import { openNodeDevice } from "../../tools/nodeDevice.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const site = withServer();
@@ -115,6 +118,54 @@ test("a manager reverses only a till's latest close, and its next covers the sam
     await team.syncAll();
     expect(await books()).toEqual([500, 0, 0, 0]);
     expect([(await close(cashier)).expected, (await close(owner)).expected]).toEqual([500, 0]);
+});
+
+test("a record from a fast clock is in one close, though it had to wait and was dated after that close", async () => {
+    const team = await site.open();
+    const { client, userId, businessId } = team.owner;
+    let errorMs = 0;
+    const clock = () => Date.now() + errorMs;
+    const till = await openNodeDevice({ client, userId, businessId, clock });
+    team.devices.push(till);
+    const rice = await addProduct(team.owner);
+    await team.syncAll();
+    errorMs = 3 * DAY_MS;
+    const sale = await sellUnits(till, rice, 5);
+    await sellUnits(till, rice, 2);
+    await reverse(till, { targetId: sale.id, reason: "Wrong" });
+    const first = await close(till, { counted: 200 });
+    expect(first.expected).toBe(200);
+
+    // A large item that has failed is sent after all the others, and its void waits for it.
+    till.sync.channel.bulky.add(1);
+    await team.syncAll([till, till]);
+    const [voided, closed] = await Promise.all(
+        [sale, first].map(({ id }) => getDocument(till, id)),
+    );
+    expect(voided.reversal.at).toBeGreaterThan(closed.at);
+    await sellUnits(till, rice, 1);
+    expect(await close(till)).toMatchObject({ expected: 100, cashRecords: 1 });
+
+    await closing.reverseClose(till, {
+        id: (await closing.getTillPeriod(till)).previousId,
+        reason: "No",
+    });
+    await closing.reverseClose(till, { id: first.id, reason: "No" });
+    expect((await close(till)).expected).toBe(300);
+});
+
+test("cash handed back for a void that came second is expected once, in the close of its day", async () => {
+    const { team, owner, rice } = await openShop();
+    const sale = await sellUnits(owner, rice, 5);
+    await team.syncAll();
+    const manager = await team.addMember("manager");
+    for (const shop of [owner, manager])
+        await reverse(shop, { targetId: sale.id, reason: "Wrong" });
+    expect((await close(manager, { start: 500 })).expected).toBe(0);
+    await team.syncAll();
+    await bookAsPayment(manager, (await listOutbox(manager)).items[0].seq);
+    expect((await close(manager)).expected).toBe(0);
+    expect((await getCashPosition(manager)).position).toBe(-500);
 });
 
 test("cash stays in a till's close when its cashier is moved, and no longer holds those sales", async () => {

@@ -8,6 +8,7 @@ import { mergeRows } from "../../src/Rules/records/edits.js";
 import { entriesOf, linksOf, movementsOf, totalsOf } from "../../src/Rules/records/effects.js";
 import { DOCUMENTS, ROWS } from "../../src/Rules/records/registry.js";
 import { afterGivingBack } from "../../src/Rules/sync/givenBack.js";
+import { recodings } from "../../src/Rules/sync/givenBackClashes.js";
 import { takeMemberBack } from "../team/givenBack.js";
 import { changeTeam } from "../team/memberships.js";
 import { checkCursor, markAt, newestMark } from "./marks.js";
@@ -99,6 +100,14 @@ const takeRows = async (vault, team, owner, rows) => {
     return taken;
 };
 
+/** A code may pass from one product to another while rows come back, so this waits until they all have. */
+const settleCodes = async (books, { userId }) => {
+    for (const { id, patch, keepers } of recodings(await books.rows("product"))) {
+        await books.change({ userId, kind: "product", id, patch });
+        for (const [keeperId, key] of keepers) await books.records.moveCodes(keeperId, [], [key]);
+    }
+};
+
 const takeBack = async (vault, team, owner, given) => {
     const { books } = team;
     const rows = await takeRows(vault, team, owner, given.rows);
@@ -131,6 +140,7 @@ export const giveBack = (vault, owner, given) =>
                     count,
                 });
             }
+            if (given.isLast) await settleCodes(team.books, owner);
             return records.version;
         });
         return {

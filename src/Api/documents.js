@@ -1,6 +1,7 @@
-import { linkedDocuments } from "../Database/documents.js";
+import { findDocument } from "../Database/documents.js";
 import { bodyOf } from "../Database/rows.js";
 import { billStatus } from "../Rules/contacts/ledger.js";
+import { reversalId } from "../Rules/ids.js";
 import { madeBy } from "../Rules/records/stamp.js";
 
 // The plus makes SQLite look the target up once, instead of once for each kind.
@@ -44,6 +45,13 @@ export const withStatus = shop => {
 export const mayOpen = (shop, doc) =>
     !doc.partial && (madeBy(doc) === shop.personId || shop.can("seeAllSales"));
 
+/** A sale's returns, without any that the server has cancelled after a restore. */
+export const standingReturns = async (db, saleId) => {
+    const sql = `SELECT body FROM links AS own CROSS JOIN documents ON id = own.documentId
+        WHERE own.targetId = ? AND +own.kind = 'return' AND NOT ${IS_REVERSED} ORDER BY at`;
+    return (await db.all(sql, [saleId])).map(bodyOf);
+};
+
 /** Also has its `reversal` and its `returns`. It is `partial` if it may not be opened here. */
 export const getDocument = async (shop, id) => {
     const stored = await shop.db.get(`SELECT ${STATUS_COLUMNS} FROM documents WHERE id = ?`, [id]);
@@ -52,10 +60,9 @@ export const getDocument = async (shop, id) => {
     const { kind, date, reversed } = own;
     if (!mayOpen(shop, own))
         return { id, kind, date, reversed, partial: true, reversal: null, returns: [] };
-    const linked = await linkedDocuments(shop.db, id);
     return {
         ...own,
-        reversal: linked.find(doc => doc.reverses) ?? null,
-        returns: linked.filter(doc => doc.kind === "return"),
+        reversal: reversed ? await findDocument(shop.db, reversalId(id)) : null,
+        returns: await standingReturns(shop.db, id),
     };
 };

@@ -59,6 +59,9 @@ const giveSomeBack = async channel => {
         isCut || page.length === LIMITS.pushItems
             ? { step, after: (isCut ? given : page).at(-1).key }
             : { step: step + 1, after: 0 };
+    if (next.step === SOURCES.length) {
+        reply = await channel.post("/sync/give-back", packed('{"isLast":true}'), reply.mark);
+    }
     await books.change(change => {
         change.quiet = true;
         if (reply) noteMark(change.meta, reply.mark);

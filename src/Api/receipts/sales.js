@@ -6,7 +6,7 @@ import { takingsDifference } from "../../Rules/selling/pricing.js";
 import { remainingQuantities } from "../../Rules/selling/returns.js";
 import { searchContacts } from "../contacts/contacts.js";
 import { BY_CONTACT } from "../contacts/history.js";
-import { getDocument, STATUS_COLUMNS, withStatus } from "../documents.js";
+import { getDocument, IS_REVERSED, STATUS_COLUMNS, withStatus } from "../documents.js";
 import { paged, within } from "../paging.js";
 
 const KINDS = ["sale", "return"];
@@ -55,7 +55,7 @@ const returnedOf = (sale, returns) => {
 const withFates = async (shop, docs) => {
     const linked = await shop.db.all(
         `SELECT targetId, links.kind, body FROM links CROSS JOIN documents ON id = documentId
-        WHERE targetId ${IN_LIST} AND +links.kind IN ('return', 'void')`,
+        WHERE targetId ${IN_LIST} AND +links.kind IN ('return', 'void') AND NOT ${IS_REVERSED}`,
         [list(docs.map(doc => doc.id))],
     );
     return docs.map(doc => {

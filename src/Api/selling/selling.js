@@ -1,4 +1,4 @@
-import { findDocument, linkedDocuments } from "../../Database/documents.js";
+import { findDocument } from "../../Database/documents.js";
 import { returnValues } from "../../Database/stock/crossings.js";
 import { dueDate } from "../../Rules/contacts/ledger.js";
 import { checkCashierLimits } from "../../Rules/counter/cashierLimits.js";
@@ -13,7 +13,7 @@ import { isExpired } from "../../Rules/stock/stock.js";
 import { act, need, needHistory } from "../act.js";
 import { readAccount } from "../contacts/contacts.js";
 import { recordPayment } from "../contacts/payments.js";
-import { mayOpen } from "../documents.js";
+import { mayOpen, standingReturns } from "../documents.js";
 import { together } from "../together.js";
 import { saleLines } from "./saleLines.js";
 
@@ -117,7 +117,7 @@ export const quoteAmount = (shop, amount, customer) =>
 
 const quote = async (db, { saleId, lines, method = "cash" }) => {
     const sale = await findSale(db, saleId);
-    const earlier = (await linkedDocuments(db, saleId)).filter(doc => doc.kind === "return");
+    const earlier = await standingReturns(db, saleId);
     // A return made at a branch that this member does not see would be paid back twice.
     insist(
         earlier.every(doc => !doc.partial),

@@ -39,8 +39,16 @@ const UNLISTED = ["restate", "return_away"];
 const detailsOf = ({ kind, number, contactName, document }) => {
     if (kind === "partial") return {};
     const { id, reverses, reason, note, name, targetName, ...doc } = JSON.parse(document);
+    const isOfReturn = kind === "reversal" && doc.party === "customer";
     return {
-        ...{ recordId: reverses ?? id, number, reason, note, sourceName: name, targetName },
+        ...{
+            recordId: isOfReturn ? null : (reverses ?? id),
+            number,
+            reason,
+            note,
+            sourceName: name,
+            targetName,
+        },
         contactName: contactName ?? doc.contactName,
         fromLocationId: doc.locationId,
         toLocationId: doc.toLocationId,

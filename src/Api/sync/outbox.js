@@ -1,14 +1,14 @@
+import { isClosedOver } from "../../Database/counter/tillPeriod.js";
 import { linkedDocuments } from "../../Database/documents.js";
 import { dropItem, enqueue, requeue, UNACCEPTED } from "../../Database/outbox.js";
 import { findRow } from "../../Database/rows.js";
 import { worldOf } from "../../Database/world.js";
 import { sum } from "../../Rules/arithmetic.js";
-import { dueDate } from "../../Rules/contacts/ledger.js";
 import { newId } from "../../Rules/ids.js";
 import { runOperation } from "../../Rules/records/operations.js";
 import { OPERATIONS } from "../../Rules/records/registry.js";
 import { insist, Refusal } from "../../Rules/Refusal.js";
-import { handedBack } from "../../Rules/sync/handedBack.js";
+import { handedBack, paymentFor } from "../../Rules/sync/handedBack.js";
 import { need, toolsFor } from "../act.js";
 import { saveLocation } from "../business/business.js";
 import { pagedSql } from "../paging.js";
@@ -140,18 +140,14 @@ export const discardItem = (shop, seq) =>
     });
 
 /** Records as payments the money of a void, return or correction that stays out of the books. */
-export const bookHandedBack = async (shop, change, { doc, corrected }) => {
+export const bookHandedBack = async (shop, change, { doc, corrected }, fields) => {
     const { stamp, number } = toolsFor(shop, change);
-    const { locationId, contactId = null, party } = doc;
-    const contact = await findRow(change.tx, "contact", contactId);
-    for (const [method, amount] of handedBack(doc, corrected)) {
+    const contact = await findRow(change.tx, "contact", doc.contactId ?? null);
+    for (const part of handedBack(doc, corrected)) {
         const now = stamp(doc);
         const payload = {
-            ...{ ...now, number: number("P"), locationId, method, reference: doc.number },
-            ...{ direction: amount > 0 ? "out" : "in", amount: Math.abs(amount) },
-            ...{ contactId, party: contactId && party, settles: [] },
-            contactName: (doc.target ?? doc).contactName,
-            ...(contact && (amount > 0 ? { due: dueDate(now.date, contact) } : { advance: true })),
+            ...{ ...now, number: number("P"), ...fields },
+            ...paymentFor(doc, part, { contact, date: now.date }),
         };
         const payment = { id: newId(payload.at), op: "payment", payload };
         await enqueue(change, payment, await runOperation(worldOf(change.tx, shop), payment));
@@ -160,10 +156,11 @@ export const bookHandedBack = async (shop, change, { doc, corrected }) => {
 
 /** Fixes a void, return or correction that clashed: it is withdrawn, and its money is booked as payments. */
 export const bookAsPayment = (shop, seq) =>
-    withFlagged(shop, seq, async (change, { remedies, document: doc, corrected }) => {
+    withFlagged(shop, seq, async (change, { id, remedies, document: doc, corrected }) => {
         insist(remedies.payOut + remedies.payIn > 0, "notReversible");
+        const outsideTill = (await isClosedOver(change.tx, shop, seq)) || undefined;
         await dropItem(change, seq);
-        await bookHandedBack(shop, change, { doc, corrected });
+        await bookHandedBack(shop, change, { doc, corrected }, { insteadOf: id, outsideTill });
     });
 
 /** The user has read that this device's file had gone back in time. */

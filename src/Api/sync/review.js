@@ -46,7 +46,8 @@ export const acceptHeld = (shop, id) =>
             accepted: true,
             ...(clash && { asPayments: true }),
         });
-        if (clash) await inOne.books.change(change => bookHandedBack(shop, change, clash));
+        const book = change => bookHandedBack(shop, change, clash, { outsideTill: true });
+        if (clash) await inOne.books.change(book);
         return decision;
     });
 

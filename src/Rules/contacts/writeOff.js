@@ -7,16 +7,23 @@ import { insist } from "../Refusal.js";
 import { settling } from "./entries.js";
 import { checkAccounts, ledgerFields } from "./settlement.js";
 
+export const billedTo = (contactId, bill, { entriesOf }) =>
+    entriesOf(bill).find(entry => entry.contactId === contactId)?.amount ?? 0;
+
+export const writtenOffOf = (bill, writeOffs) =>
+    sum(
+        writeOffs.flatMap(doc => doc.settles).filter(share => share.id === bill.id),
+        share => share.amount,
+    );
+
 /** Two devices can write off one debt; together they may clear no more than each bill. */
 const checkClearable = async (world, share, effects) => {
     const bill = await world.document(share.id);
     insist(bill, world.isServer ? "waiting" : "notFound");
     insist(!(await p.isReversed(world, bill.id)), "alreadyReversed");
     const earlier = await p.inForce(world, bill.id, "writeOff");
-    const shares = earlier.flatMap(doc => doc.settles).filter(other => other.id === bill.id);
-    const billed =
-        effects.entriesOf(bill).find(entry => entry.contactId === share.contactId)?.amount ?? 0;
-    insist(sum([...shares, share], one => one.amount) <= billed, "writeOffTooLarge", {}, "amount");
+    const cleared = writtenOffOf(bill, earlier) + share.amount;
+    insist(cleared <= billedTo(share.contactId, bill, effects), "writeOffTooLarge", {}, "amount");
 };
 
 const writeOff = {

@@ -25,7 +25,8 @@ const expenseMoves = ({ amount, method, isNew, patch, before }) => {
 const movesOf = doc => {
     if (doc.entity === "expense") return expenseMoves(doc);
     // A close's difference brings the books to what the drawer held, and moves nothing.
-    if ((doc.target ?? doc).closeId) return [];
+    const { closeId, outsideTill } = doc.target ?? doc;
+    if (closeId || outsideTill) return [];
     return totalsOf(doc)
         .filter(({ measure }) => SIGNS[measure])
         .map(({ measure, key, amount }) => [key || measure, SIGNS[measure] * amount]);

@@ -1,3 +1,4 @@
+import { LIMITS } from "../limits.js";
 import { insist, Refusal } from "../Refusal.js";
 import { barcodeKey, scanKeys } from "./barcodes.js";
 
@@ -34,6 +35,13 @@ export const withoutCodes = (product, keys) => {
         barcodes: product.barcodes.filter(kept),
         packs: product.packs.map(pack => ({ ...pack, barcode: kept(pack.barcode) })),
     };
+};
+
+/** The same, where a SKU that is given up becomes `formerSku`, or else is marked with the product's id. */
+export const withoutTakenCodes = (product, keys, formerSku) => {
+    const fields = withoutCodes(product, keys);
+    const marked = `${product.sku.slice(0, LIMITS.code - 7)}-${product.id.slice(-6)}`;
+    return { ...fields, sku: fields.sku ?? formerSku ?? marked };
 };
 
 /**

@@ -6,7 +6,7 @@ import { applyEdit } from "../records/edits.js";
 import * as p from "../records/parts.js";
 import { insist } from "../Refusal.js";
 import { namesakeOf } from "./category.js";
-import { keysOf, withoutCodes } from "./codes.js";
+import { keysOf, withoutTakenCodes } from "./codes.js";
 import { figureDocuments, openingStock } from "./openingFigures.js";
 import { productDefaults, productFields } from "./product.js";
 
@@ -39,9 +39,7 @@ const recoding = (next, current, taken) => {
     const held = current ? keysOf(current) : [];
     const clashing = keysOf(next).filter(key => taken.has(key) && !held.includes(key));
     if (clashing.length === 0) return null;
-    const fields = withoutCodes(next, new Set(clashing));
-    const marked = `${next.sku.slice(0, LIMITS.code - 7)}-${next.id.slice(-6)}`;
-    return { ...fields, sku: fields.sku ?? current?.sku ?? marked };
+    return withoutTakenCodes(next, new Set(clashing), current?.sku);
 };
 
 const importProducts = {

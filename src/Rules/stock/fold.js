@@ -33,7 +33,8 @@ const openPast = referring => {
         remember(movement, outcome) {
             if (lines.size === 0 || movement.type === "price") return;
             if (movement.type === "count") lastCounts.set(placeOf(movement), movement);
-            if (movement.back && originOf(movement)) originOf(movement).back += movement.back;
+            const sale = movement.back && !outcome.undone && originOf(movement);
+            if (sale) sale.back += movement.back;
             const line = lineOf(movement);
             if (lines.has(line)) lines.set(line, { movement, outcome, back: 0 });
         },

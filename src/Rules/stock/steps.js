@@ -16,12 +16,14 @@ const enter = (holding, outcome, goods) => {
     holding.entered = true;
 };
 
+const leaveOut = outcome => Object.assign(outcome, { undone: true, sold: 0, revenue: 0 });
+
 const sell = (holding, outcome, movement, past) => {
     const qty = -movement.qty;
     const cost = costOf(holding, qty);
     const beyond = movement.untracked ? 0 : qty - Math.max(0, Math.min(qty, holding.level));
     // The goods of a voided sale are away until the void, but it counts in no total.
-    if (past.isUndone(movement)) Object.assign(outcome, { undone: true, sold: 0, revenue: 0 });
+    if (past.isUndone(movement)) leaveOut(outcome);
     else outcome.cost = cost;
     if (beyond > 0) outcome.beyond = true;
     if (holding.costBasis.value === 0) {
@@ -100,9 +102,9 @@ const count = (holding, outcome, { counted, expiry, date }) => {
     holding.entered = true;
 };
 
-/** A reversed delivery, or return to a supplier, counts as if it had never been entered. */
+/** A reversed delivery or return counts as if it had never been entered. */
 const unlessUndone = step => (holding, outcome, movement, past) => {
-    if (past.isUndone(movement)) outcome.undone = true;
+    if (past.isUndone(movement)) leaveOut(outcome);
     else step(holding, outcome, movement, past);
 };
 
@@ -112,20 +114,20 @@ export const followPrice = (holding, value, per = ONE) => {
 
 export const STEPS = {
     sale: sell,
-    return: takeBack,
+    return: unlessUndone(takeBack),
     void: voidSale,
     count,
 
-    return_away(holding, outcome, movement, past) {
+    return_away: unlessUndone((holding, outcome, movement, past) => {
         if (movement.value === undefined) return;
         const { value, qty } = comingBack(holding, movement, movement.back, past);
         checkStated(outcome, movement, value ?? costOf(holding, qty), past);
-    },
+    }),
 
-    return_in(holding, outcome, movement, past) {
+    return_in: unlessUndone((holding, outcome, movement, past) => {
         const goods = { ...movement, value: past.statedValue(movement) };
         if (movement.qty > 0) restock(holding, outcome, movement, goods);
-    },
+    }),
 
     receive: unlessUndone((holding, outcome, movement) => {
         const { untracked, value, qty } = movement;

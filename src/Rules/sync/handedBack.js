@@ -1,3 +1,4 @@
+import { dueDate } from "../contacts/ledger.js";
 import { takings, takingsDifference } from "../selling/pricing.js";
 
 const partsOf = (doc, corrected) => {
@@ -14,3 +15,15 @@ const partsOf = (doc, corrected) => {
  */
 export const handedBack = (doc, corrected) =>
     Object.entries(doc ? partsOf(doc, corrected) : {}).filter(([, amount]) => amount !== 0);
+
+/** The fields of the payment that books one of those parts on `date`. */
+export const paymentFor = (doc, [method, amount], { contact, date }) => {
+    const { locationId, contactId = null, party } = doc;
+    return {
+        ...{ locationId, method, reference: doc.number },
+        ...{ direction: amount > 0 ? "out" : "in", amount: Math.abs(amount) },
+        ...{ contactId, party: contactId && party, settles: [] },
+        contactName: (doc.target ?? doc).contactName,
+        ...(contact && (amount > 0 ? { due: dueDate(date, contact) } : { advance: true })),
+    };
+};

@@ -14,7 +14,7 @@ const cashOf = doc => {
     if (doc.target) return -cashOf(doc.target);
     if (doc.kind === "sale") return (doc.tenders.cash ?? 0) - doc.change;
     if (doc.kind === "return") return -ifCash(doc, doc.refund);
-    if (doc.kind === "payment" && !doc.closeId)
+    if (doc.kind === "payment" && !doc.closeId && !doc.outsideTill)
         return ifCash(doc, doc.direction === "in" ? doc.amount : -doc.amount);
     if (doc.entity !== "expense") return 0;
     const [was, is] = [doc.before, doc.patch].map(fields => ({ ...doc, ...fields }));
