@@ -1,5 +1,6 @@
 import { saveContact, searchContacts } from "../../src/Api/contacts/contacts.js";
 import { previewImport, runImport } from "../../src/Api/importing/importing.js";
+import { saveProduct, searchProducts } from "../../src/Api/products/products.js";
 import { LIMITS } from "../../src/Rules/limits.js";
 import { fileOf, importText } from "../support/importing.js";
 import { withServer } from "../support/shop.js";
@@ -67,4 +68,23 @@ test("two devices that give a contact the file's balance give it once, and an up
     await importText(shops[1], "customer", "Name,Balance\nAda,2", { picks: { 2: "update" } });
     await team.syncAll();
     await expectBook(team.owner, 2, 300);
+});
+
+test("a row finds a contact by its phone alone, and a product that has been renamed since", async () => {
+    const { owner: shop } = await context.open();
+    const notesOf = async (kind, text) => {
+        const { rows } = await previewImport(shop, { file: await fileOf(shop, kind, text) });
+        return rows[0].notes;
+    };
+    await saveContact(shop, { kind: "customer", name: "Ada", phone2: "415 555 2671" });
+    expect(await notesOf("customer", "Name,Phone\nObi Stores,(415) 555-2671")).toMatchObject([
+        { code: "importSamePhone", params: { name: "Ada" } },
+    ]);
+
+    await importText(shop, "product", "Name,Price\nRice,5");
+    const [{ id }] = (await searchProducts(shop, {})).items;
+    await saveProduct(shop, { id, name: "Basmati" });
+    expect(await notesOf("product", "Name,Price\nRice,5")).toMatchObject([
+        { code: "importRenamed", params: { name: "Basmati" } },
+    ]);
 });

@@ -44,8 +44,8 @@ const previewOf = async (shop, job, reading) => {
         unsubscribe();
         previews.delete(file);
     });
-    const existing = await KINDS[job.kind].readExisting(shop, job);
-    own.preview = await inSteps(shop, judgeEntries(reading, { ...job, existing }));
+    const held = await KINDS[job.kind].readExisting(shop, job, reading.entries);
+    own.preview = await inSteps(shop, judgeEntries(reading, { ...job, ...held }));
     return own.preview;
 };
 

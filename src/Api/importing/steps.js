@@ -1,7 +1,10 @@
+import { IN_LIST, list } from "../../Database/connection.js";
 import { bodyOf } from "../../Database/rows.js";
+import { inBatches } from "../paging.js";
 
 const BUSY_MS = 30;
-const PAGE = 500;
+const SKIMMED_AT_ONCE = 2000;
+const READ_AT_ONCE = 500;
 
 /**
  * Lets the screen draw and a sale through. Android pauses timers in the background, so this waits
@@ -25,9 +28,36 @@ export const inSteps = async (shop, steps, onProgress) => {
     }
 };
 
+/**
+ * Most of a large shop has nothing to do with a file, so a table is skimmed first: `isWanted` gets each
+ * row's id, its name and up to two more `columns`. Gives as `rows` what `read` makes of each batch of
+ * wanted rows, and maps the ids of all `others` to their names.
+ */
+export const wantedRows = async (shop, { table, columns, isWanted, read }) => {
+    const skim = `SELECT json_group_array(json_array(key, id, body ->> 'name', ${columns})) AS page,
+        max(key) AS last FROM (SELECT * FROM ${table} WHERE key > ? ORDER BY key LIMIT ${SKIMMED_AT_ONCE})`;
+    const keys = [];
+    const others = new Map();
+    for (let after = 0; after !== null;) {
+        const { page, last } = await shop.db.get(skim, [after]);
+        for (const [key, id, name, first, second] of JSON.parse(page)) {
+            if (isWanted(id, name, first, second)) keys.push(key);
+            else others.set(id, name);
+        }
+        after = last;
+        await giveWay(shop);
+    }
+    const rows = await inBatches(keys, READ_AT_ONCE, async batch => {
+        await giveWay(shop);
+        const sql = `SELECT * FROM ${table} WHERE key ${IN_LIST} ORDER BY key`;
+        return read(await shop.db.all(sql, [list(batch)]));
+    });
+    return { rows, others };
+};
+
 /** Every row of a table, read a page at a time. `more(page)` may add to each page's rows. */
 export const everyRow = async (shop, table, more) => {
-    const sql = `SELECT * FROM ${table} WHERE key > ? ORDER BY key LIMIT ${PAGE}`;
+    const sql = `SELECT * FROM ${table} WHERE key > ? ORDER BY key LIMIT ${READ_AT_ONCE}`;
     const rows = [];
     for (let after = 0; ;) {
         const page = await shop.db.all(sql, [after]);

@@ -58,7 +58,10 @@ export function* readEntries(job) {
     };
 }
 
-/** Says what would become of each entry, given the job's `existing` records. */
+/**
+ * Says what would become of each entry, given the job's `existing` records. Those that no entry is like
+ * may be left out, if `others` maps their ids to their names.
+ */
 export function* judgeEntries(reading, job) {
     const profile = PROFILES[job.kind];
     const matched = yield* profile.match(reading, job);

@@ -59,7 +59,7 @@ const findKnown = ({ id, contact }, before, isFree) => {
  * Gives each entry its `status` and, if it changes anything, the `write` that the operation takes.
  * `existing` holds the shop's contacts of this kind, each with the `openings` in force on its account.
  */
-export function* match(reading, { existing, choices, business, today }) {
+export function* match(reading, { existing, others, choices, business, today }) {
     const entries = yield* joinRepeats(reading.entries);
     const before = yield* index(existing);
 
@@ -84,7 +84,11 @@ export function* match(reading, { existing, choices, business, today }) {
             };
         }
         const adding = () => {
-            const own = freeId(business, id, one => before.byId.has(one) || added.has(one));
+            const own = freeId(
+                business,
+                id,
+                one => before.byId.has(one) || others?.has(one) || added.has(one),
+            );
             added.add(own);
             return { id: own, patch: details, opening: amount ? { amount, date } : undefined };
         };

@@ -1,5 +1,6 @@
 import { latinNumerals } from "../../../Rules/numerals.js";
 import { fold } from "../../../Rules/search.js";
+import { inRuns } from "../../reading/table.js";
 
 /** Fewer digits are a placeholder, such as "0". */
 const FEWEST_DIGITS = 3;
@@ -15,6 +16,21 @@ export const phoneKey = phone => {
 };
 
 export const phoneKeys = ({ phone, phone2 }) => [phone, phone2].map(phoneKey).filter(Boolean);
+
+/** Gives a test of whether a contact shares its name or a phone with any of a file's entries. */
+export function* likeAnyOf(entries) {
+    const [names, phones] = [new Set(), new Set()];
+    for (const run of inRuns(entries)) {
+        for (const { contact } of run.filter(entry => entry.contact)) {
+            names.add(nameKey(contact.name));
+            for (const key of phoneKeys(contact)) phones.add(key);
+        }
+        yield;
+    }
+    return contact =>
+        names.has(nameKey(contact.name)) ||
+        (phones.size > 0 && phoneKeys(contact).some(key => phones.has(key)));
+}
 
 /** Finds contacts by name and phone. Each look-up gives the `value`s that they were added with. */
 export const createRegister = () => {

@@ -7,11 +7,24 @@ const GENERATED_SKU = /^[A-Z\d]+-S\d{4,}$/;
 // Past this many, a list of namesakes would be slow to search.
 const MOST_NAMESAKES = 200;
 
+/** Gives a test of whether a product's name, or the key of one of its codes, is in any of a file's entries. */
+export function* likeAnyOf(entries) {
+    const [names, codes] = [new Set(), new Set()];
+    for (const run of inRuns(entries)) {
+        for (const { product } of run.filter(entry => entry.product)) {
+            names.add(nameKey(product.name));
+            for (const { key } of codesOf(product)) codes.add(key);
+        }
+        yield;
+    }
+    return (name, keys) => names.has(nameKey(name)) || keys.some(key => codes.has(key));
+}
+
 /**
  * Knows which product each row of a file is. A *holder* is `{ product }` for one of the shop's, and
  * gains the `row` that stands for it. A row that adds a product is a holder with no `product`.
  */
-export function* createCatalogue(products, entries) {
+export function* createCatalogue(products, entries, others) {
     const [byCode, byName, byId] = [new Map(), new Map(), new Map()];
     const name = (text, holder) => {
         const key = nameKey(text);
@@ -42,7 +55,8 @@ export function* createCatalogue(products, entries) {
 
     return {
         skus,
-        withId: id => byId.get(id),
+        withId: id =>
+            byId.get(id) ?? (others?.has(id) ? { product: { name: others.get(id) } } : undefined),
 
         /** Whether a holder whose SKU is `sku` may take a barcode. Any other row's SKU comes first. */
         isFreeFor(holder, code, sku = "") {

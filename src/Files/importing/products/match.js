@@ -76,8 +76,8 @@ const changesOf = (entry, { holder, sku }, { catalogue, categories }) => {
  * `existing` is `{ products, categories, room }`. A product says whether it `hasMoved` and whether
  * any `isHeld`, and `room` is how many more the plan takes.
  */
-export function* match({ entries, app }, { existing, choices, business }) {
-    const catalogue = yield* createCatalogue(existing.products, entries);
+export function* match({ entries, app }, { existing, others, choices, business }) {
+    const catalogue = yield* createCatalogue(existing.products, entries, others);
     const categories = createCategories(existing.categories, business);
     const idOf = (key, line) => importedId(business, "product", key, line);
     let { room } = existing;
