@@ -3,6 +3,7 @@ import { strFromU8, unzipSync } from "fflate";
 import Papa from "papaparse";
 import { downloadExport } from "../../src/Api/business/business.js";
 import { mergeContacts } from "../../src/Api/contacts/contacts.js";
+import { getProduct } from "../../src/Api/products/products.js";
 import { receiveGoods } from "../../src/Api/purchasing/deliveries.js";
 import { saveExpense } from "../../src/Api/money/expenses.js";
 import { saveOrder } from "../../src/Api/purchasing/orders.js";
@@ -10,6 +11,7 @@ import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import { addPhoto } from "../../src/Api/sync/photos.js";
 import { returnGoods } from "../../src/Api/selling/selling.js";
 import { submitCount } from "../../src/Api/stock/stock.js";
+import { DAY_MS } from "../../src/Rules/dates.js";
 import { syncOrThrow } from "../../tools/nodeDevice.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
@@ -115,6 +117,27 @@ test("a count fixes a level at its moment, whichever of it and a sale arrives fi
     for (const action of inTurn) await action().then(() => sleep(5));
     for (const shop of [late, owner, early]) await syncOrThrow(shop);
     expect(table(await download(owner), "stock")).toMatchObject([{ Quantity: "7" }]);
+});
+
+test("a slip and its correction go before a count that reaches their phone later, in the export too", async () => {
+    let now = (Math.floor(Date.now() / DAY_MS) - 9.5) * DAY_MS;
+    const team = await context.open({ clock: () => now });
+    const { owner } = team;
+    const product = await addProduct(owner);
+    await team.syncAll();
+    const manager = await team.addMember("manager");
+    const lines = [{ productId: product.id, counted: 9000 }];
+    const [{ date }] = await submitCount(manager, { locationId: here(manager), lines });
+    now += DAY_MS;
+    const slip = await sellUnits(owner, product, 2, { date });
+    await sellUnits(owner, product, 3, { corrects: slip.id });
+    await team.syncAll();
+
+    const files = await download(owner);
+    expect(table(files, "movements").map(line => line.Quantity)).toEqual(["-2", "2", "-3", "12"]);
+    for (const shop of team.devices) {
+        expect((await getProduct(shop, product.id, here(shop))).qty).toBe(9000);
+    }
 });
 
 test("a download whose token has expired is tried again with a new one", async () => {

@@ -117,7 +117,8 @@ export const plainCosts = docs => {
             add(doc, into, doc.targetQty ?? doc.qty, take(doc, shelf, doc.qty));
         },
         convert: (doc, shelf) => LINES.transfer(doc, shelf),
-        costPrice(doc, _, { productId, cost, first, stopsTracking }) {
+        costPrice(doc, _, { productId, cost, first, stopsTracking, startsTracking }) {
+            if (startsTracking) return;
             if (!stopsTracking) prices.set(productId, [cost, 1000]);
             if (first) return;
             const everywhere = new Set(docs.flatMap(one => [one.locationId, one.toLocationId]));

@@ -3,6 +3,7 @@ import { movementsOf } from "../../src/Rules/records/effects.js";
 import { openFold } from "../../src/Rules/stock/fold.js";
 import { newHolding } from "../../src/Rules/stock/holding.js";
 import { inTimeOrder } from "../../src/Rules/stock/movements.js";
+import { isSlip, isStockCount, placeDayOf, placedSlip } from "../../src/Rules/stock/slips.js";
 import { openSorter } from "./sorter.js";
 
 const PAGE = 500;
@@ -13,6 +14,27 @@ const keyOf = ({ at, documentId, n, locationId }) => ({ at, documentId, n, locat
 const inFoldOrder = (a, b) => {
     const [first, second] = [a.locationId ?? "", b.locationId ?? ""];
     return inTimeOrder(a, b) || (first < second ? -1 : Number(first > second));
+};
+
+/** Sets slips aside until all the counts are known. */
+const openSlips = db => {
+    db.exec(`create table slips (placeDay text, body text);
+        create table counts (placeDay text primary key, at integer) without rowid`);
+    const putSlip = db.prepare("insert into slips values (?, ?)");
+    const putCount = db.prepare(
+        "insert into counts values (?, ?) on conflict do update set at = max(at, excluded.at)",
+    );
+    const page = db.prepare(`select slips.rowid as place, body, at from slips
+        left join counts using (placeDay) where slips.rowid > ? order by slips.rowid limit ${PAGE}`);
+    return {
+        add: movement => putSlip.run(placeDayOf(movement), JSON.stringify(movement)),
+        addCount: movement => putCount.run(placeDayOf(movement), movement.at),
+        *pages() {
+            for (let rows = page.all(0); rows.length > 0; rows = page.all(rows.at(-1).place)) {
+                yield rows.map(({ body, at }) => placedSlip(JSON.parse(body), at ?? undefined));
+            }
+        },
+    };
 };
 
 /**
@@ -28,6 +50,7 @@ export const openLevels = (db, texts) => {
         .prepare("select body from prices where productId = ? order by rowid")
         .pluck();
     const sorter = openSorter(texts, inFoldOrder, keyOf);
+    const slips = openSlips(db);
 
     const referring = [];
     const products = new Map();
@@ -46,7 +69,9 @@ export const openLevels = (db, texts) => {
         addDocuments(docs) {
             for (const doc of docs) {
                 for (const movement of movementsOf(doc)) {
-                    sorter.add(doc.reason ? { ...movement, reason: doc.reason } : movement);
+                    const kept = doc.reason ? { ...movement, reason: doc.reason } : movement;
+                    (isSlip(movement) ? slips : sorter).add(kept);
+                    if (isStockCount(movement)) slips.addCount(movement);
                     if (movement.origin) referring.push(movement);
                 }
             }
@@ -54,6 +79,10 @@ export const openLevels = (db, texts) => {
 
         /** Pages of `{ movement, outcome }`, once every document has been added. */
         async *movements() {
+            for (const page of slips.pages()) {
+                for (const movement of page) sorter.add(movement);
+                await breathe();
+            }
             const done = [];
             const fold = openFold(referring, (_, movement, outcome) =>
                 done.push({ movement, outcome }),

@@ -60,7 +60,8 @@ export const stampsFor = (shop, { tx, meta }) => {
         ]);
         const at = taken ? Math.min(taken + 1, last) : first;
         const following = after?.date === date ? later(at, after.at + 1) : at;
-        return { ...now, at: following, date, enteredAt: now.at };
+        const uncounted = locationId && !count && { beforeCount: true };
+        return { ...now, at: following, date, enteredAt: now.at, ...uncounted };
     };
 
     return { stamp, stampAs, stampOn };

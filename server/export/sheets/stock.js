@@ -95,6 +95,7 @@ export default (numbers, facts) => {
                 Product: field("name"),
                 Cost: money("cost"),
                 "Stopped tracking stock": flag("stopsTracking"),
+                "Started tracking stock": flag("startsTracking"),
                 ...ofRecord({ "Only at": doc => doc.locationIds?.map(facts.nameOf).join("; ") }),
             },
         },

@@ -20,7 +20,7 @@ const PRICE_BEFORE =
 /** A cost price's document has only the new figure. One that was typed gets the `costBefore` it too. */
 const withCostBefore = async (db, doc) => {
     const [line, another] = doc.kind === "costPrice" ? doc.lines : [];
-    if (!line || another || line.first || line.stopsTracking) return doc;
+    if (!line || another || line.first || line.cost === undefined) return doc;
     const stored = await db.get(PRICE_BEFORE, [line.productId, doc.at]);
     if (!stored) return doc;
     const { value, per } = bodyOf(stored);

@@ -62,7 +62,9 @@ const detailsOf = ({ kind, number, contactName, document }) => {
 export const listMovements = async (shop, { productId, locationId, offset }) => {
     const rows = await shop.db.all(PAGE_OF_MOVEMENTS, [offset || null, productId, locationId]);
     const items = rows.map(folded).flatMap(({ movement, outcome, holding, row }) => {
-        const { type, documentId, n, at, date, untracked } = movement;
+        const { type, documentId, n, at, date } = movement;
+        const untracked =
+            movement.untracked || (holding.untracked && type !== "untrack") || undefined;
         if (UNLISTED.includes(type) || (type === "price" && !shop.can("seeCosts"))) return [];
         const { undone } = outcome;
         const qty = untracked || undone ? movement.qty : outcome.qty;

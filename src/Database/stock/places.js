@@ -56,11 +56,11 @@ export const placeFor = ({ places, byLocation }, { productId, locationId }) => {
     return place;
 };
 
-/** Notes that a movement's place must be folded from its moment on. */
-export const disturb = (stock, movement) => {
+/** Notes that a movement's place must be folded from the moment `since` on. */
+export const disturb = (stock, movement, since = movement.at) => {
     const place = placeFor(stock, movement);
     if (place.since === Infinity) stock.disturbed.push(place);
-    if (movement.at < place.since) place.since = movement.at;
+    if (since < place.since) place.since = since;
 };
 
 /** Gives each disturbed place its holding. A product's new price disturbs all its places. */

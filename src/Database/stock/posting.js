@@ -1,6 +1,7 @@
 import { movementsOf } from "../../Rules/records/effects.js";
 import { REACHES_BACK } from "../../Rules/stock/fold.js";
 import { documentIdOf } from "../../Rules/stock/movements.js";
+import { foldsFrom } from "../../Rules/stock/slips.js";
 import { IN_LIST, list } from "../connection.js";
 import { disturb, savePlaces } from "./places.js";
 import { foldPosted } from "./refold.js";
@@ -31,7 +32,7 @@ export const postStock = async (change, docs, sign) => {
     const { tx, stock } = change;
     const note = movement => {
         const { productId, locationId, at } = movement;
-        if (locationId) disturb(stock, movement);
+        if (locationId) disturb(stock, movement, foldsFrom(movement));
         else stock.repriced.set(productId, Math.min(at, stock.repriced.get(productId) ?? at));
     };
     const [prices, reachingBack] = [[], []];

@@ -1,6 +1,7 @@
 import { openFold } from "../../Rules/stock/fold.js";
 import { newHolding } from "../../Rules/stock/holding.js";
 import { inTimeOrder, placeOf } from "../../Rules/stock/movements.js";
+import { inFoldOrder } from "../../Rules/stock/slips.js";
 import { valueTotals } from "../../Rules/stock/valueTotals.js";
 import { groupBy } from "../groupBy.js";
 import { addToDays } from "../money/days.js";
@@ -127,7 +128,7 @@ export const foldPosted = async change => {
     for (const { movement, outcome } of await readOrigins(tx, referring)) {
         if (!writer.isRefolded(movement)) fold.remember(movement, outcome);
     }
-    for (const movement of movements.sort(inTimeOrder)) {
+    for (const movement of inFoldOrder(movements)) {
         fold.add(placeFor(stock, movement), movement);
     }
     for (const place of places) {

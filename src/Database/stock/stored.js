@@ -23,15 +23,29 @@ export const hasKey = (key, locationId) =>
 export const restOfHolding = holding => {
     const { level, batches, entered, madeUpFrom, costBasis, hasOwnCost, uncosted } = holding;
     const rest = [batches, entered, madeUpFrom];
-    if (level <= 0) return [...rest, costBasis.value, costBasis.per, hasOwnCost, uncosted];
+    if (level <= 0) {
+        const untracked = holding.untracked ? [true] : [];
+        return [...rest, costBasis.value, costBasis.per, hasOwnCost, uncosted, ...untracked];
+    }
     return batches.length > 0 || !entered || madeUpFrom ? rest : undefined;
 };
 
 const holdingFrom = (level, value, rest) => {
     const [batches, entered, madeUpFrom, ...below] = rest ?? [NO_BATCHES, true, null];
-    const [cost, per, hasOwnCost, uncosted] = level > 0 ? [value, level, true, null] : below;
+    const [cost, per, hasOwnCost, uncosted, untracked = false] =
+        level > 0 ? [value, level, true, null] : below;
     const costBasis = { value: cost, per };
-    return { level, value, batches, costBasis, hasOwnCost, entered, uncosted, madeUpFrom };
+    return {
+        level,
+        value,
+        batches,
+        costBasis,
+        hasOwnCost,
+        entered,
+        uncosted,
+        madeUpFrom,
+        untracked,
+    };
 };
 
 export const holdingOfLevel = ({ qty, value, more }) => holdingFrom(qty, value, JSON.parse(more));
@@ -40,7 +54,9 @@ const moreOf = (movement, outcome, holding) => {
     const rest = restOfHolding(holding);
     const { batches, undone, beyond, neverEntered, restate } = outcome;
     // The row's columns say all but the price of a plain sale.
-    if (movement.type === "sale" && !(movement.batches || movement.untracked || undone)) {
+    const isPlain =
+        outcome.qty === movement.qty && !(movement.batches || movement.slipAt || undone);
+    if (movement.type === "sale" && isPlain) {
         const { price } = movement;
         const unusual = batches || beyond ? { batches, beyond } : undefined;
         return price || unusual || rest ? JSON.stringify({ price, outcome: unusual, rest }) : null;

@@ -29,15 +29,15 @@ const countsOf = ({ product, stock = [] }) => {
 
 /**
  * The cost prices and opening stock that go with saving products in the action `id`. Each of `saved`
- * is `{ product, current, cost, stock }`: what it becomes, what it was, and the figures given for it.
+ * is `{ product, current, patch, cost, stock }`: what it becomes, what it was, and what was given for it.
  */
 export const figureDocuments = async (world, id, stamp, saved) => {
-    const priced = saved.map(({ product, current, cost }) => ({
+    const priced = saved.map(({ product, current, patch, cost }) => ({
         productId: product.id,
         name: product.name,
         isNew: !current,
         cost,
-        stopsTracking: Boolean(current?.tracksStock) && !product.tracksStock,
+        tracksStock: patch.tracksStock,
     }));
     const counts = saved.filter(({ product }) => product.tracksStock).flatMap(countsOf);
     return [

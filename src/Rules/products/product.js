@@ -86,8 +86,10 @@ const saveProduct = saving({
         if (p.becomesActive(next, current)) {
             await p.checkRoom(world, "product", FREE_LIMITS.products, "productLimit");
         }
-        const { cost, stock } = payload;
-        return figureDocuments(world, id, payload, [{ product: next, current, cost, stock }]);
+        const { patch, cost, stock } = payload;
+        return figureDocuments(world, id, payload, [
+            { product: next, current, patch, cost, stock },
+        ]);
     },
 });
 

@@ -94,7 +94,7 @@ const importProducts = {
             known.set(own, product);
             tally[isNew ? "added" : "changed"] += 1;
             edits.push(edit);
-            saved.push({ product, current, cost, stock });
+            saved.push({ product, current, patch: given, cost, stock });
         }
         const summary = p.newDocument(world, id, "productImport", {
             ...p.stampFrom(payload),

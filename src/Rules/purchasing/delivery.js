@@ -41,6 +41,7 @@ const spotPayments = (world, doc) =>
 
 const delivery = {
     schema: p.stockPayload({
+        ...p.slipFields,
         number: p.number,
         contactId: f.maybe(f.id),
         contactName: v.optional(f.name),

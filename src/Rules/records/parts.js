@@ -26,6 +26,9 @@ export const datedPayload = entries =>
 
 export const stockPayload = entries => datedPayload({ locationId: f.id, ...entries });
 
+/** For a sale or delivery with an earlier date, whose device knew of no count on that day. */
+export const slipFields = { beforeCount: f.flag };
+
 export const checkBatches = (batches, qty) =>
     insist(!batches || sum(batches, batch => batch.qty) <= Math.abs(qty), "amountsDisagree");
 

@@ -34,6 +34,7 @@ const lineFields = {
 };
 
 const saleFields = {
+    ...p.slipFields,
     number: p.number,
     contactId: f.maybe(f.id),
     contactName: v.optional(f.name),
@@ -67,7 +68,8 @@ const correction = async (world, doc) => {
     insist(!(await p.isReversed(world, first.id)), "saleVoided");
     await checkVoidable(world, first);
     await p.checkNotWrittenOff(world, first.id);
-    const second = { ...doc, at: first.at, date: first.date, correctsNumber: first.number };
+    const { at, date, beforeCount } = first;
+    const second = { ...doc, at, date, beforeCount, correctsNumber: first.number };
     const names = { correctedBy: doc.id, correctedByNumber: doc.number };
     return [second, { ...p.reversalOf(world, first, second, null), ...names }];
 };
@@ -113,7 +115,7 @@ export default {
         ...["contactTaxNumber", "due", "balanceBefore", "note", "corrects", "correctsNumber"],
         ...["taxRate", "pricesIncludeTax", "gst", "roundTo", "saleDiscount"],
         ...["subtotal", "discount", "tax", "taxes", "rounding", "total"],
-        ...["tenders", "references", "paid", "change", "toDebt"],
+        ...["tenders", "references", "paid", "change", "toDebt", "beforeCount"],
         {
             lines: [
                 ...["productId", "name", "unit", "pack", "qty", "unitPrice", "listPrice"],

@@ -7,18 +7,20 @@ import { move, priced } from "./movements.js";
 //   cost           sets the unit cost at `locationIds` (everywhere, without them) from that moment
 //   cost, first    a new product's cost, which also holds for sales that are given an earlier date
 //   stopsTracking  the product keeps no stock from then on, so its level and value go
+//   startsTracking the product keeps stock again
 
-const linesFor = ({ productId, name, isNew, cost, stopsTracking }) => {
+const linesFor = ({ productId, name, isNew, cost, tracksStock }) => {
     if (isNew) return cost > 0 ? [{ productId, name, cost, first: true }] : [];
     return [
-        ...(stopsTracking ? [{ productId, name, stopsTracking }] : []),
+        ...(tracksStock === false ? [{ productId, name, stopsTracking: true }] : []),
+        ...(tracksStock ? [{ productId, name, startsTracking: true }] : []),
         ...(Number.isInteger(cost) ? [{ productId, name, cost }] : []),
     ];
 };
 
 /**
  * The document, if any, that goes with saving products in the action `id`. Each of `saved` is
- * `{ productId, name, isNew, cost, stopsTracking }`, with a `cost` only if one was typed.
+ * `{ productId, name, isNew, cost, tracksStock }`, with the last two only if they were set.
  */
 export const costPriceDocuments = (world, id, stamp, saved) => {
     const lines = saved.flatMap(linesFor);
@@ -30,6 +32,7 @@ export const costPriceDocuments = (world, id, stamp, saved) => {
 
 const movementOf = (doc, line, n) => {
     if (line.stopsTracking) return move(doc, n, "untrack", line, 0, { locationId: null });
+    if (line.startsTracking) return move(doc, n, "track", line, 0, { locationId: null });
     const from = line.first ? { at: 0 } : { typed: true, locationIds: doc.locationIds };
     return priced(doc, n, line, { value: line.cost, per: ONE, ...from });
 };

@@ -64,6 +64,11 @@ export default {
     operations: { count },
     movements: doc =>
         doc.lines.map(({ productId, at, counted, expiry }, n) =>
-            move(doc, n, "count", { productId }, 0, { at, counted, expiry }),
+            move(doc, n, "count", { productId }, 0, {
+                at,
+                counted,
+                expiry,
+                ...(doc.reason === "opening" && { opening: true }),
+            }),
         ),
 };

@@ -1,5 +1,5 @@
 import { inTimeOrder, lineOf, placeOf } from "./movements.js";
-import { followPrice, STEPS } from "./steps.js";
+import { followPrice, step } from "./steps.js";
 
 // Levels, batches, values and costs are never recorded. They follow from each product's movements in
 // time order, by this one fold, so they do not depend on who synced first.
@@ -46,7 +46,7 @@ const apply = (holding, movement, past) => {
     const { sold = 0, revenue = 0, price } = movement;
     const outcome = { qty: 0, value: 0, sold, revenue, cost: 0, uncosted: 0 };
     if (price) followPrice(holding, price);
-    STEPS[movement.type](holding, outcome, movement, past);
+    step(holding, outcome, movement, past);
     outcome.qty = holding.level - level;
     outcome.value = holding.value - value;
     past.remember(movement, outcome);

@@ -1,6 +1,6 @@
-import { minus, ONE, scale } from "../arithmetic.js";
+import { minus, ONE, scale, sum } from "../arithmetic.js";
 import { NO_BATCHES, tidied, withUndated } from "./batches.js";
-import { costOf, takeFrom } from "./stock.js";
+import { costOf, cutOff, takeFrom } from "./stock.js";
 
 // A holding is the state of one product at one location. These are the few things that can happen to
 // it. Each changes it in place, and adds any cost of goods sold that arises to the movement's `outcome`.
@@ -18,9 +18,16 @@ export const newHolding = () => ({
     entered: false,
     /** The `qty` and `revenue` of what was sold beyond the level with no cost at all. */
     uncosted: null,
-    /** The batch that last made up for goods sold before they were received. */
+    /**
+     * Goods sold before they were received are made up for in their order. Once a dated batch has done
+     * so, this has the latest `batches` that did, and the quantity `upTo` which they reach.
+     */
     madeUpFrom: null,
+    /** Whether its product has stopped tracking stock. */
+    untracked: false,
 });
+
+const MADE_UP_KEPT = 8;
 
 const setUnitCost = (holding, value, per) => {
     holding.costBasis = { value, per };
@@ -88,11 +95,40 @@ const settleUncosted = (holding, outcome, qty, hasCost) => {
     holding.uncosted = left > 0 ? { qty: left, revenue: uncosted.revenue - revenue } : null;
 };
 
+/** How many goods have gone missing so far, counted as `madeUpFrom` counts them. */
+export const missingSoFar = ({ madeUpFrom, level }) =>
+    (madeUpFrom?.upTo ?? 0) + Math.max(0, -level);
+
+/** The batches that have made up for the `qty` goods that went missing after the first `from`. */
+export const madeUpFor = ({ madeUpFrom }, from, qty) => {
+    const { upTo = 0, batches = [] } = madeUpFrom ?? {};
+    const kept = batches.map(batch => ({ ...batch }));
+    const start = upTo - sum(kept, batch => batch.qty);
+    // What is too old to be remembered goes with the oldest batch that is.
+    if (from < start) kept[0].qty += start - from;
+    else cutOff(kept, from - start);
+    return cutOff(kept, qty);
+};
+
+const makeUp = (holding, taken) => {
+    if (!holding.madeUpFrom && !taken.some(batch => batch.expiry)) return;
+    const { upTo = 0, batches = [] } = holding.madeUpFrom ?? {};
+    holding.madeUpFrom = {
+        upTo: upTo + sum(taken, batch => batch.qty),
+        batches: [...batches, ...taken].slice(-MADE_UP_KEPT),
+    };
+};
+
 /**
  * Brings `qty` in, at the present unit cost unless a `value` is given. Below zero they first cost the
- * goods that were missing, and the difference from what had been assumed is cost of goods sold.
+ * goods that were missing, and the difference from what had been assumed is cost of goods sold. The
+ * earliest batches make up for those, or with `undatedFirst` the rest.
  */
-export const bringIn = (holding, outcome, { qty, value: given, batches = NO_BATCHES }) => {
+export const bringIn = (
+    holding,
+    outcome,
+    { qty, value: given, batches = NO_BATCHES, undatedFirst },
+) => {
     const value = given ?? costOf(holding, qty);
     const missing = Math.min(qty, Math.max(0, -holding.level));
     let difference = 0;
@@ -102,13 +138,12 @@ export const bringIn = (holding, outcome, { qty, value: given, batches = NO_BATC
         outcome.cost += difference;
         if (holding.uncosted) settleUncosted(holding, outcome, missing, value > 0);
     }
-    if (batches.length > 0) {
+    if (batches.length > 0 || (missing > 0 && holding.madeUpFrom)) {
         const arriving = withUndated(batches, qty);
-        if (missing > 0) holding.madeUpFrom = takeFrom(arriving, missing).at(-1).expiry;
+        if (undatedFirst && !arriving.at(-1).expiry) arriving.unshift(arriving.pop());
+        if (missing > 0) makeUp(holding, cutOff(arriving, missing));
         holding.batches = tidied([...holding.batches, ...arriving]);
-        outcome.batches = batches;
-    } else if (missing > 0) {
-        holding.madeUpFrom = null;
+        if (batches.length > 0) outcome.batches = batches;
     }
     if (given !== undefined) setUnitCost(holding, value, qty);
     shift(holding, outcome, qty, value - difference);

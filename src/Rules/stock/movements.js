@@ -10,6 +10,7 @@ import { only } from "../records/only.js";
 //   origin         the line that it brings back, undoes or restates (see `lineOf`)
 //   untracked      that its product keeps no stock
 //   price          the product's cost price at the time, where the document carries that
+//   slipAt         the moment of an earlier-dated record that goes before its day's count (see slips.js)
 // One with no location concerns them all, as a dated cost price does. fold.js works out what each does.
 
 /** Names the document line that a movement comes from. */
@@ -32,13 +33,17 @@ export const move = (doc, n, type, line, qty, more) => {
     const movement = { type, productId, locationId, date, at, documentId, n, qty };
     if (batches?.length > 0) movement.batches = batches;
     if (untracked) movement.untracked = true;
+    if (doc.beforeCount) movement.slipAt = at;
     if (doc.costPrices?.[n] > 0) movement.price = doc.costPrices[n];
     return Object.assign(movement, more);
 };
 
 /** A dated cost price: `per` thousandths of the product cost `value`. */
 export const priced = (doc, n, { productId }, more) =>
-    move(doc, n, "price", { productId }, 0, { locationId: null, ...more });
+    move({ ...doc, beforeCount: false }, n, "price", { productId }, 0, {
+        locationId: null,
+        ...more,
+    });
 
 /** Goods that line `index` of a sale took, and the `revenue` that they earned. */
 export const sold = (doc, line, { index, revenue }) =>
@@ -81,6 +86,7 @@ export const undoneMovements = (doc, movements) =>
             locationId: was.locationId,
             at: Math.max(doc.at, was.at),
             origin: lineOf(was),
+            ...(was.slipAt && { slipAt: was.slipAt }),
             ...(doc.despiteCounts && { despiteCounts: true }),
         }),
     );
@@ -92,11 +98,12 @@ export const eachLine = moveLine => doc =>
 const WITHOUT_MONEY = [
     ...["type", "productId", "locationId", "date", "at", "documentId", "n", "qty", "batches"],
     ...["sold", "origin", "back", "untracked", "counted", "expiry", "targetId", "despiteCounts"],
+    ...["slipAt", "opening"],
 ];
 const WITH_COSTS = [...WITHOUT_MONEY, "value", "per", "typed", "locationIds"];
 
 const isOnlyAboutCost = ({ type, locationId }) =>
-    locationId ? type === "restate" : type !== "untrack";
+    locationId ? type === "restate" : type !== "untrack" && type !== "track";
 
 /** What a partial copy of a document holds, so that the member's own stock comes out right. */
 export const stockEffectsFor = (member, doc, { movementsOf }) => {

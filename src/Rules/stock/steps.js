@@ -1,6 +1,6 @@
 import { ONE, scale } from "../arithmetic.js";
-import { convertedBatches, NO_BATCHES } from "./batches.js";
-import { bringIn, newHolding, revalue, takeOut } from "./holding.js";
+import { convertedBatches, NO_BATCHES, tidied, withUndated } from "./batches.js";
+import { bringIn, madeUpFor, missingSoFar, newHolding, revalue, takeOut } from "./holding.js";
 import { costOf, isExpired, sellingOrder, sliceBatches } from "./stock.js";
 
 // What each type of movement does to a holding. A step takes the `holding`, the `outcome` to fill in,
@@ -25,7 +25,7 @@ const sell = (holding, outcome, movement, past) => {
     // The goods of a voided sale are away until the void, but it counts in no total.
     if (past.isUndone(movement)) leaveOut(outcome);
     else outcome.cost = cost;
-    if (beyond > 0) outcome.beyond = true;
+    if (beyond > 0) outcome.beyond = [missingSoFar(holding), beyond];
     if (holding.costBasis.value === 0) {
         outcome.uncosted = outcome.revenue;
         if (beyond > 0) {
@@ -46,13 +46,16 @@ const comingBack = (holding, movement, qty, past) => {
     if (!sale) return { qty, batches: movement.batches };
     const { outcome, back: before } = sale;
     const whole = -sale.movement.qty;
-    const left = [...(outcome.batches ?? [])];
-    if (outcome.beyond) left.push(...oneBatch(holding.madeUpFrom, whole));
-    const cost = movement.untracked ? outcome.cost : -outcome.value;
+    const [from, beyond] = outcome.beyond ?? [0, 0];
+    const left = withUndated(outcome.batches ?? [], whole - beyond);
+    if (beyond > 0) left.push(...madeUpFor(holding, from, beyond));
+    const cost = outcome.qty === 0 ? outcome.cost : -outcome.value;
     const remains = back => scale(cost, Math.max(0, whole - back), whole);
     return {
         qty,
-        batches: sliceBatches(left, before, qty),
+        batches: tidied(sliceBatches(left, before, qty) ?? []),
+        // What is still missing of the line was never there, and takes no batch with it.
+        undatedFirst: beyond > 0,
         value: outcome.beyond ? undefined : remains(before) - remains(before + qty),
     };
 };
@@ -112,7 +115,7 @@ export const followPrice = (holding, value, per = ONE) => {
     if (!holding.hasOwnCost) holding.costBasis = { value, per };
 };
 
-export const STEPS = {
+const STEPS = {
     sale: sell,
     return: unlessUndone(takeBack),
     void: voidSale,
@@ -166,7 +169,7 @@ export const STEPS = {
     convert_in(holding, outcome, movement, past) {
         const used = past.originOf(movement).outcome;
         const { qty, expiry } = movement;
-        const batches = convertedBatches(used.batches ?? [], -used.qty, qty, expiry);
+        const batches = convertedBatches(used.batches ?? [], -used.qty || qty, qty, expiry);
         enter(holding, outcome, { qty, value: 0 - used.value, batches });
     },
 
@@ -177,7 +180,29 @@ export const STEPS = {
         else followPrice(holding, value, per);
     }),
 
-    untrack: holding => Object.assign(holding, newHolding(), { costBasis: holding.costBasis }),
+    untrack: holding =>
+        Object.assign(holding, newHolding(), { costBasis: holding.costBasis, untracked: true }),
+
+    track: holding => (holding.untracked = false),
 
     restate() {},
+};
+
+/** These do nothing but move stock. */
+const ONLY_STOCK = [
+    ...["count", "adjust", "reversal"],
+    ...["transfer_out", "transfer_in", "convert_out", "convert_in"],
+];
+
+/**
+ * A device may not have heard that a product has stopped tracking stock, so the fold goes by the
+ * holding too. Goods that left no stock come back to none.
+ */
+export const step = (holding, outcome, movement, past) => {
+    const { type } = movement;
+    const leftNone =
+        (type === "return" || type === "void") && past.originOf(movement)?.outcome.qty === 0;
+    if (!holding.untracked && !leftNone) STEPS[type](holding, outcome, movement, past);
+    else if (!ONLY_STOCK.includes(type))
+        STEPS[type](holding, outcome, { ...movement, untracked: true }, past);
 };

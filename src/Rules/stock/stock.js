@@ -13,17 +13,23 @@ export const sellingOrder = (batches, today) => [
     ...batches.filter(batch => isExpired(batch, today)),
 ];
 
-/** Takes a quantity out of `batches` in their order, and returns the dated part of what it took. */
-export const takeFrom = (batches, qty) => {
+/** Takes a quantity out of `batches` in their order, and returns what it took. */
+export const cutOff = (batches, qty) => {
     const taken = [];
     let wanted = qty;
     for (const batch of batches) {
         const part = Math.min(batch.qty, wanted);
         batch.qty -= part;
         wanted -= part;
-        if (part > 0 && batch.expiry) taken.push({ expiry: batch.expiry, qty: part });
+        if (part > 0) taken.push({ expiry: batch.expiry, qty: part });
     }
-    return taken.length > 0 ? taken : undefined;
+    return taken;
+};
+
+/** The same, but returns only the dated part, if there is one. */
+export const takeFrom = (batches, qty) => {
+    const dated = cutOff(batches, qty).filter(batch => batch.expiry);
+    return dated.length > 0 ? dated : undefined;
 };
 
 /** As `takeFrom`, starting with the batch of `expiry` (null is undated stock) if one is given. */

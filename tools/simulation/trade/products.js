@@ -1,8 +1,11 @@
+import assert from "node:assert/strict";
 import { strToU8 } from "fflate";
 import { readImportFile, runImport } from "../../../src/Api/importing/importing.js";
 import { saveProduct } from "../../../src/Api/products/products.js";
 import { declareSame } from "../../../src/Api/products/twins.js";
 import { levelsInUse } from "../../../src/Rules/products/product.js";
+import { holdingsAt } from "../../../src/Database/stock/levels.js";
+import { keysOf } from "../../../src/Rules/products/codes.js";
 
 export const trade = (shop, choices) => {
     const { any, between, oneIn, pick, product, qty, expiry, locationId } = choices;
@@ -74,4 +77,21 @@ export const trade = (shop, choices) => {
         ],
         [1, importing("customer", "Name,Balance", n => `Listed ${n},${between(1, 2)}`)],
     ];
+};
+
+/** No two products share a code, and just those that track stock keep any. */
+export const check = async (shop, { rows: { product: products } }) => {
+    const keys = products.flatMap(keysOf);
+    assert.deepEqual(keys, [...new Set(keys)], "two products share a code");
+    const ids = products.map(({ id }) => id);
+    for (const location of shop.locations) {
+        const holdings = await holdingsAt(shop.db, location.id, ids);
+        for (const { id, tracksStock } of products) {
+            const { level, untracked } = holdings.get(id);
+            assert.ok(
+                tracksStock ? !untracked : level === 0,
+                "stock is kept for the wrong product",
+            );
+        }
+    }
 };

@@ -10,12 +10,13 @@ import { movementsOf, totalsOf } from "../../../src/Rules/records/effects.js";
 import { withUndated } from "../../../src/Rules/stock/batches.js";
 import { openFold } from "../../../src/Rules/stock/fold.js";
 import { newHolding } from "../../../src/Rules/stock/holding.js";
-import { inTimeOrder, placeOf } from "../../../src/Rules/stock/movements.js";
+import { placeOf } from "../../../src/Rules/stock/movements.js";
+import { inFoldOrder } from "../../../src/Rules/stock/slips.js";
 import { valueTotals } from "../../../src/Rules/stock/valueTotals.js";
 
 /** One pass over all the documents in time order. Gives every place, and all the day totals. */
 const foldOnce = documents => {
-    const movements = documents.flatMap(movementsOf).sort(inTimeOrder);
+    const movements = inFoldOrder(documents.flatMap(movementsOf));
     const byPlace = groupBy(movements, placeOf);
     const totals = documents.flatMap(totalsOf);
     const fold = openFold(

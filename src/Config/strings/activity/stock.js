@@ -14,6 +14,8 @@ export default {
     costPrice: "Set the cost price",
     costLine: "{{name}}: {{cost}}",
     stockDropped: "Stopped tracking stock",
+    stockTracked: "Stock is tracked",
+    startsTracking: "{{name}} now tracks stock",
     stopsTracking: "{{name}} no longer tracks stock",
     restatement: "Revalued goods that left {{place}}",
     restatementCause: "A late or reversed record changed what they had cost",

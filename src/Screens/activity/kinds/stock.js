@@ -1,5 +1,10 @@
 import { firstFew, goodsOf } from "../lines.js";
 
+const costTitleOf = lines => {
+    if (lines.every(line => line.stopsTracking)) return "stockDropped";
+    return lines.every(line => line.startsTracking) ? "stockTracked" : "costPrice";
+};
+
 export default {
     adjust: (doc, words) => ({
         icon: "plus-minus-variant",
@@ -58,10 +63,10 @@ export default {
     costPrice: (doc, words) => ({
         icon: "tag-outline",
         hue: "purple",
-        title: words.t(doc.lines.every(line => line.stopsTracking) ? "stockDropped" : "costPrice"),
+        title: words.t(costTitleOf(doc.lines)),
         details: firstFew(words, doc.lines, ({ name, cost, stopsTracking }) =>
-            stopsTracking
-                ? words.t("stopsTracking", { name })
+            cost === undefined
+                ? words.t(stopsTracking ? "stopsTracking" : "startsTracking", { name })
                 : words.t("costLine", { name, cost: words.format.money(cost) }),
         ),
     }),
