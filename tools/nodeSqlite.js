@@ -9,7 +9,6 @@ export const openNodeSqlite = async ({ path, key }) => {
     const statements = new Map();
     const prepared = sql => statements.get(sql) ?? statements.set(sql, db.prepare(sql)).get(sql);
     return {
-        hasRollbackJournal: true,
         all: async (sql, params = []) => prepared(sql).all(params),
         run: async (sql, params = []) => void prepared(sql).run(params),
         close: async () => void db.close(),

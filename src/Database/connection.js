@@ -59,8 +59,6 @@ export const connect = driver => {
         return result;
     };
     return {
-        hasRollbackJournal: driver.hasRollbackJournal,
-
         // Reads do not wait for each other's answers, so SQLite works on while a screen is drawn.
         all: (sql, params) => after(lastWrite, () => tx.all(sql, params)),
         get: (sql, params) => after(lastWrite, () => tx.get(sql, params)),

@@ -1,9 +1,8 @@
 /**
- * Runs `work` with a rollback journal in place of the write-ahead log, if the driver has one. Commits
- * are as durable, and each new page is written once instead of twice, which suits filling a file.
+ * Runs `work` with a rollback journal in place of the write-ahead log. Commits are as durable, and each
+ * new page is written once instead of twice, which suits filling a file.
  */
 export const whileFilling = async (db, work) => {
-    if (!db.hasRollbackJournal) return work();
     await db.all("PRAGMA journal_mode = TRUNCATE");
     try {
         return await work();

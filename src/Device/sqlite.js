@@ -39,7 +39,6 @@ export const openSqlite = async ({ name, key }) => {
     const all = (sql, params = []) => inTurn(async () => (await db.execute(sql, params)).rows);
 
     return {
-        hasRollbackJournal: true,
         all,
         run: async (sql, params) => void (await all(sql, params)),
         close: () => inTurn(() => db.close()),

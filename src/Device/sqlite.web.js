@@ -76,11 +76,5 @@ export const openSqlite = async ({ name, key }) => {
         else await runNow(sql, params);
     };
 
-    return {
-        // With sectors as large as a page, as here, this SQLite cannot play an encrypted one back.
-        hasRollbackJournal: false,
-        all,
-        run,
-        close,
-    };
+    return { all, run, close };
 };

@@ -1,38 +1,16 @@
-import { Factory, SQLITE_FULL, SQLITE_IOERR, SQLITE_OK, SQLITE_ROW } from "@journeyapps/wa-sqlite";
+import { Factory, SQLITE_ROW } from "@journeyapps/wa-sqlite";
 import loadWasm from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs";
 import wasmUrl from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm?url";
-import { AccessHandlePoolVFS } from "@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js";
 import { expose } from "comlink";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import { SQLITE_PRAGMAS } from "../sqlitePragmas";
+import { SqliteFiles } from "./SqliteFiles";
 
 const CACHED_STATEMENTS = 500;
 
 const loading = loadWasm({ locateFile: () => wasmUrl });
 postMessage("running");
-
-// An exception that passed through the wasm would leave SQLite in the middle of its work for good.
-const asResultCode = work => {
-    try {
-        return work();
-    } catch (error) {
-        return error.name === "QuotaExceededError" ? SQLITE_FULL : SQLITE_IOERR;
-    }
-};
-
-class Files extends AccessHandlePoolVFS {
-    jWrite(...args) {
-        // A write that falls short has run out of room too.
-        return asResultCode(() => (super.jWrite(...args) === SQLITE_OK ? SQLITE_OK : SQLITE_FULL));
-    }
-    jTruncate(...args) {
-        return asResultCode(() => super.jTruncate(...args));
-    }
-    jSync(...args) {
-        return asResultCode(() => super.jSync(...args));
-    }
-}
 
 let wasm;
 let sqlite;
@@ -117,7 +95,7 @@ const open = async ({ folder, key }) => {
     await waitForFiles(folder);
     wasm = await loading;
     sqlite = Factory(wasm);
-    files = new Files(folder, wasm);
+    files = new SqliteFiles(folder, wasm);
     await files.isReady();
     sqlite.vfs_register(files, true);
     wasm.ccall("sqlite3mc_vfs_create", "number", ["string", "number"], [folder, 1]);
