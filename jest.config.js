@@ -7,7 +7,8 @@ export default {
     roots: ["<rootDir>/__tests__"],
     testMatch: ["**/*.test.js"],
     testPathIgnorePatterns: ["/__tests__/phone/"],
-    maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
+    maxWorkers: Math.min(6, Math.max(2, availableParallelism())),
+    testSequencer: "<rootDir>/__tests__/support/longestFirst.js",
     // Only a hang reaches this, however slow the machine is.
     testTimeout: 600_000,
 };

@@ -1,6 +1,6 @@
-import { existsSync, mkdirSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync } from "node:fs";
+import { createRequire } from "node:module";
 import path from "node:path";
-import axe from "axe-core";
 import { chromium } from "playwright-core";
 import { launchOptions } from "../../tools/chromium.js";
 import { openBusiness } from "../../tools/team.js";
@@ -53,14 +53,20 @@ export const goOffline = async page => {
 
 export const goOnline = page => page.context().setOffline(false);
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8");
+
+/** Runs in the page. Describing all that passes, and sending it to Node, would take longer than checking. */
+const seriousViolations = async () => {
+    const { violations } = await window.axe.run({ resultTypes: ["violations"] });
+    return violations
+        .filter(({ impact }) => ["serious", "critical"].includes(impact))
+        .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
+};
+
 /** Fails on anything that axe rates serious or critical. */
 export const expectAccessible = async page => {
-    await page.evaluate(axe.source);
-    const { violations } = await page.evaluate(() => window.axe.run());
-    const serious = violations.filter(({ impact }) => ["serious", "critical"].includes(impact));
-    expect(serious.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`))).toEqual(
-        [],
-    );
+    if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(AXE);
+    expect(await page.evaluate(seriousViolations)).toEqual([]);
 };
 
 /** Saves a picture in the folder that SHOTS names, if it names one. */

@@ -1,5 +1,4 @@
 import { IN_LIST, list } from "../../Database/connection.js";
-import { bodyOf } from "../../Database/rows.js";
 import { inBatches } from "../paging.js";
 
 const BUSY_MS = 30;
@@ -53,17 +52,4 @@ export const wantedRows = async (shop, { table, columns, isWanted, read }) => {
         return read(await shop.db.all(sql, [list(batch)]));
     });
     return { rows, others };
-};
-
-/** Every row of a table, read a page at a time. `more(page)` may add to each page's rows. */
-export const everyRow = async (shop, table, more) => {
-    const sql = `SELECT * FROM ${table} WHERE key > ? ORDER BY key LIMIT ${READ_AT_ONCE}`;
-    const rows = [];
-    for (let after = 0; ;) {
-        const page = await shop.db.all(sql, [after]);
-        if (page.length === 0) return rows;
-        rows.push(...(await more(page.map(stored => ({ stored, row: bodyOf(stored) })))));
-        after = page.at(-1).key;
-        await giveWay(shop);
-    }
 };
