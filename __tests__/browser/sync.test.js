@@ -108,3 +108,54 @@ test("the owner puts the shop from their phone onto a new server at the old addr
     const { documents } = await readBooks(server.vault, businessId);
     expect(documents.filter(doc => doc.kind === "sale")).toMatchObject([{ total: 300 }]);
 });
+
+describe("a shop whose server has failed", () => {
+    const webDir = process.env.WEB_DIR ?? "dist/web";
+    let page, email, password, other;
+
+    beforeEach(async () => {
+        const lost = await keep(startTestServer({ webDir }));
+        const { owner } = await keep(openBusiness(lost.url));
+        ({ email, password } = owner.account);
+        other = await keep(startTestServer({ webDir }));
+        await register(other, email, "another password");
+        page = await app.signIn(owner, { url: lost.url });
+        lost.switches.refusal = { status: 500, code: "serverFault", path: "/sync" };
+        await page.reload();
+        await goTo(page, "Settings");
+        await button(page, /Change server/).waitFor();
+    });
+
+    const signInOnOther = async () => {
+        await fill(page, "Server address", other.url);
+        await tap(page, "Connect");
+        await sheet(page).waitFor({ state: "hidden" });
+        await submitSignIn(page, { email, password: "another password" });
+    };
+
+    test("opens on another server only with the password that was used before signing out", async () => {
+        await tap(page, /^Sign out/);
+        await tap(page.getByRole("alertdialog").or(sheet(page)), "Sign out");
+        await tap(page, "Server");
+        await signInOnOther();
+        await see(page, "On this device, from another server");
+        await look(page, "move-locked");
+        await tap(page, /Corner Store/);
+        await fill(page, "Your earlier password", "another password");
+        await tap(page, "Open the shop");
+        await see(page, /not the password that you last used/);
+        await look(page, "move-password");
+        await fill(page, "Your earlier password", password);
+        await tap(page, "Open the shop");
+        await see(page, "The server does not know this shop");
+    });
+
+    test("follows its user to the server that they choose while signed in", async () => {
+        await button(page, /Change server/).scrollIntoViewIfNeeded();
+        await look(page, "move-settings");
+        await tap(page, /Change server/);
+        await signInOnOther();
+        await tap(page, /Corner Store/);
+        await see(page, "The server does not know this shop");
+    });
+});

@@ -1,6 +1,8 @@
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { getTillPeriod } from "../../src/Api/counter/closing.js";
+import { saveExpense } from "../../src/Api/money/expenses.js";
 import { DAY_MS } from "../../src/Rules/dates.js";
 import { nodeClient, openNodeDevice } from "../../tools/nodeDevice.js";
 import { openNodeSqlite } from "../../tools/nodeSqlite.js";
@@ -10,13 +12,20 @@ import { cleanUpAfterEach } from "../support/people.js";
 const keep = cleanUpAfterEach();
 const STORED = "__tests__/formats/2";
 
-test("an old sale from a fast clock is filed under the moment at which the server heard of it", async () => {
-    const { userId, businessId } = JSON.parse(readFileSync(`${STORED}/expected.json`));
+const { userId, businessId } = JSON.parse(readFileSync(`${STORED}/expected.json`));
+let file;
+
+beforeEach(async () => {
     const folder = mkdtempSync(path.join(tmpdir(), "shop-pos-"));
     await keep({ remove: () => rmSync(folder, { recursive: true }) });
-    const file = { path: path.join(folder, "device.db"), key: DEVICE_KEY };
+    file = { path: path.join(folder, "device.db"), key: DEVICE_KEY };
     copyFileSync(`${STORED}/device.db`, file.path);
+});
 
+const upgrade = clock =>
+    keep(openNodeDevice({ ...file, client: nodeClient(""), userId, businessId, clock }));
+
+test("an old sale from a fast clock is filed under the moment at which the server heard of it", async () => {
     const old = await openNodeSqlite(file);
     const [{ id, at }] = await old.all("SELECT id, at FROM documents WHERE kind = 'sale'");
     const ahead = at + 900 * DAY_MS;
@@ -26,9 +35,24 @@ test("an old sale from a fast clock is filed under the moment at which the serve
     );
     await old.close();
 
-    const shop = await keep(
-        openNodeDevice({ ...file, client: nodeClient(""), userId, businessId }),
-    );
+    const shop = await upgrade();
     const sql = "SELECT at, body ->> 'at' AS recorded FROM documents WHERE id = ?";
     expect(await shop.db.get(sql, [id])).toEqual({ at, recorded: at });
+});
+
+test("a cash expense from before the upgrade is in that day's close, once, when it is corrected too", async () => {
+    const old = await openNodeSqlite(file);
+    const [{ id, at }] = await old.all(
+        "SELECT id, body ->> 'createdAt' AS at FROM expenses WHERE body ->> 'amount' = 489",
+    );
+    await old.close();
+
+    const shop = await upgrade(() => at + 60_000);
+    const spent = async () => (await getTillPeriod(shop)).flows.filter(f => f.type === "expenses");
+    // The sample's other expense was corrected to 253 before the upgrade.
+    expect(await spent()).toMatchObject([{ method: "cash", amount: -253 - 489 }]);
+    await saveExpense(shop, { id, amount: 400 });
+    expect(await spent()).toMatchObject([{ method: "cash", amount: -253 - 400 }]);
+    await saveExpense(shop, { id, method: "card" });
+    expect(await spent()).toMatchObject([{ method: "cash", amount: -253 }, { method: "card", amount: -400 }]);
 });

@@ -9,7 +9,7 @@ import { saveExpense } from "../../src/Api/money/expenses.js";
 import { recordPayment, reverse, writeOff } from "../../src/Api/contacts/payments.js";
 import { saveProduct } from "../../src/Api/products/products.js";
 import { convertStock } from "../../src/Api/stock/stock.js";
-import { setPlan } from "../../src/Api/business/team.js";
+import { inviteMember, setPlan } from "../../src/Api/business/team.js";
 import { saveBusiness } from "../../src/Api/business/business.js";
 import i18next from "../../src/Config/i18n.js";
 import { OPERATIONS } from "../../src/Rules/records/registry.js";
@@ -28,6 +28,20 @@ const told = async (shop, options) => {
 };
 
 const titles = async (shop, options) => (await told(shop, options)).map(line => line.title);
+
+test("only the owner's device is sent the email of another member, or of an invite", async () => {
+    const team = await site.open();
+    const { owner } = team;
+    const manager = await team.addMember("manager");
+    const invite = { email: "ada@example.com", role: "cashier", locationIds: [here(owner)] };
+    await inviteMember(owner, invite);
+    await inviteMember(owner, invite);
+    await team.syncAll();
+    expect(await titles(owner)).toContain("Invited ada@example.com");
+    expect(await titles(manager)).toContain("Invited someone new");
+    const held = await manager.db.all("SELECT body FROM documents UNION SELECT body FROM members");
+    expect(JSON.stringify(held).match(/[\w.+-]+@[\w.-]+/g)).toEqual([manager.account.email]);
+});
 
 test("a price override is shown, with who made it", async () => {
     const team = await site.open();

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import fc from "fast-check";
 import Papa from "papaparse";
 import { saveBusiness } from "../../src/Api/business/business.js";
@@ -117,6 +118,24 @@ test("two offline phones each name a method and a price level, and all of them s
     for (const { methods, priceLevels } of [...phones.map(shop => shop.business), ...givenBack]) {
         for (const options of [methods, priceLevels])
             expect(options.map(one => one.name).sort()).toEqual(["Name 0", "Name 1"]);
+    }
+});
+
+test("a phone that has not heard of a method's new name does not undo it", async () => {
+    const team = await site.open();
+    const { owner } = team;
+    const [{ id }] = (await nameMethod(owner, { name: "M-Pesa" })).methods;
+    await team.syncAll();
+    const stale = await team.addDevice(owner.account);
+    await nameMethod(owner, { id, name: "Airtel" });
+    await sleep(5);
+    await nameMethod(stale, { name: "Cheque" });
+    await offerMethod(stale, id, false);
+    const apart = [owner.business, stale.business];
+    await team.syncAll();
+    const givenBack = [mergeRows(...apart), mergeRows(...apart.reverse())];
+    for (const { methods } of [owner.business, stale.business, ...givenBack]) {
+        expect(methods).toMatchObject([{ id, name: "Airtel", archived: true }, { name: "Cheque" }]);
     }
 });
 

@@ -32,7 +32,7 @@ export const accountOverview = ({ vault, clock }, userId) =>
 
         const deletedBusinessIds = await deletedBusinessIdsOf(trx, userId);
         return {
-            user: describeUser(user),
+            user: describeUser(vault, user),
             businesses,
             invites,
             hasUnprovenInvite,

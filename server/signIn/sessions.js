@@ -34,7 +34,7 @@ const sessionReply = async ({ jwt, clock, vault }, trx, { id: sessionId, userId,
     // This one goes with every request, so it is short.
     accessToken: jwt.sign({ a: [userId, sessionId, clock() + ACCESS_LIFETIME] }),
     refreshToken: jwt.sign({ use: "refresh", userId, sessionId, generation }),
-    user: describeUser(await findUser(vault, trx, userId)),
+    user: describeUser(vault, await findUser(vault, trx, userId)),
 });
 
 /** `provenAt` marks a session that began with a link from the user's own mailbox. */

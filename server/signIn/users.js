@@ -35,9 +35,14 @@ export const addUser = async (vault, trx, { email, passwordHash = null }) => {
     return numInsertedOrUpdatedRows > 0n;
 };
 
-export const describeUser = ({ id, email, emailVerified, passwordHash }) => ({
+/**
+ * Others in a business know a user's id. Only the user is told their `proof`, which no server without
+ * this one's key can give. By it a device knows that this is who left a shop on it.
+ */
+export const describeUser = (vault, { id, email, emailVerified, passwordHash }) => ({
     id,
     email,
     emailVerified,
     hasPassword: passwordHash !== null,
+    proof: vault.accountKeys.hash(`proof ${id}`),
 });

@@ -11,6 +11,7 @@ export default {
         signedOut: "You have been signed out. Sign in again.",
     },
     403: {
+        notLastPassword: "That is not the password that you last used on this device.",
         wrongPassword: "That is not your current password.",
         notAMember: "You are not a member of this business.",
         emailNotProven: "Open the invite's link, or sign in with a link sent to your email first.",

@@ -28,10 +28,13 @@ const mirror = (shop, name, status = shop.sync.status) => {
             shop.today(),
         ]);
     useSession.setState({ shop, fileName: name, ready, outline, status: { ...status } });
+    const { user } = useSession.getState();
+    // On a new server the file becomes this user's only once that server has taken them as its member.
+    const stranded = Boolean(member) && member.userId !== shop.userId;
     const facts = {
-        // On a new server the file becomes this user's only once that server has taken them as its member.
         userId: member?.userId ?? shop.userId,
-        stranded: Boolean(member) && member.userId !== shop.userId,
+        ...(!stranded && user?.id === shop.userId && { proof: user.proof }),
+        stranded,
         name: business?.name,
         role: member?.role,
         removed,

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { newId } from "../Rules/ids";
 
 const STORAGE_KEY = "session";
 
@@ -15,8 +16,8 @@ export const useSession = create(() => ({
     businessId: null,
     locationId: null,
     /**
-     * The shops on this device, by name: { userId, businessId, email, name, role, waiting, locationId },
-     * and where they apply `removed`, `stranded`, `setAside` (how many damaged copies) and `repair`.
+     * The shops on this device, by name: { userId, proof, businessId, email, name, role, waiting, locationId },
+     * and where they apply `removed`, `stranded`, `followsTo`, `setAside` (how many damaged copies) and `repair`.
      */
     files: {},
     /** Every business that this device has seen deleted. A server that goes back in time is told again. */
@@ -62,17 +63,27 @@ export const remember = changes => {
 export const recall = async () =>
     useSession.setState(JSON.parse(await AsyncStorage.getItem(STORAGE_KEY)) ?? {});
 
-/**
- * A new server gives the same address another user id. Anyone can start a server, so a file follows its
- * address there only if its own server was failing when its user left it.
- */
-export const isFileOf = (user, file) =>
-    file.userId === user.id || (file.stranded && file.email === user.email);
+/** Another server could claim any user's id, but cannot know their proof. */
+export const isKnownAs = (user, file) =>
+    file.userId === user.id && (!file.proof || file.proof === user.proof);
 
-export const fileNameOf = (user, businessId) =>
-    Object.entries(useSession.getState().files).find(
-        ([, file]) => file.businessId === businessId && isFileOf(user, file),
-    )?.[0] ?? `shop-${user.id}-${businessId}`;
+/** A file is stranded if its server was failing when its user left it. A new one gives them another id. */
+const mayFollow = (user, file) => file.stranded && file.email === user.email;
+
+/** Anyone can start a server, so a file follows its address only to the one that it `followsTo`. */
+export const isFileOf = (user, file) =>
+    isKnownAs(user, file) ||
+    (mayFollow(user, file) && file.followsTo === useSession.getState().serverUrl);
+
+/** Such a file opens on the password that its user last used on this device. */
+export const isLockedFor = (user, file) => mayFollow(user, file) && !isFileOf(user, file);
+
+export const fileNameOf = (user, businessId) => {
+    const { files } = useSession.getState();
+    const isTheirs = name => files[name].businessId === businessId && isFileOf(user, files[name]);
+    const usual = `shop-${user.id}-${businessId}`;
+    return Object.keys(files).find(isTheirs) ?? (files[usual] ? `${usual}-${newId()}` : usual);
+};
 
 export const noteFile = (name, facts) => {
     const { files } = useSession.getState();

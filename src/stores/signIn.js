@@ -6,9 +6,10 @@ import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
 import { insist } from "../Rules/Refusal";
 import { createClient } from "../Sync/client";
 import { closeCurrentShop, handIn, inTurn, openCurrentShop } from "./currentShop";
+import { hasLastPassword, isLastPassword, keepPassword } from "./lastPassword";
 import { cleanServerUrl, dropLink, recallInvite } from "./links";
 import { confirm } from "./messages";
-import { isFileOf, noteFile, remember, useSession } from "./session";
+import { isFileOf, isKnownAs, isLockedFor, noteFile, remember, useSession } from "./session";
 import { storageOf, wipeBusinesses } from "./shopFiles";
 
 const session = useSession.getState;
@@ -22,18 +23,29 @@ const NO_TOKENS = { read: async () => null, write: async () => {} };
 
 const NO_BUSINESS = { businessId: null, locationId: null, account: null };
 
+/**
+ * Where a shop may follow its user with no password asked: to the server that they chose while signed
+ * in, or to one that takes their own's address. Signing out locks it, unless it has no password to ask.
+ */
+const followingOf = async (file, { notice }, movingTo) => {
+    const { status, serverUrl } = session();
+    const isExpired = notice === "expired";
+    const stranded = Boolean(movingTo || isExpired || file.stranded || status.lastError);
+    const staysOpen = isExpired || !(await hasLastPassword(file));
+    return { stranded, followsTo: movingTo ?? (staysOpen ? serverUrl : null) };
+};
+
 /** Closes the shop. Its database and outbox stay, unless the business was deleted. */
-const leave = (changes, deletedIds = []) =>
+const leave = (changes, { deletedIds = [], movingTo } = {}) =>
     inTurn(async () => {
-        const { shop, files, fileName, locationId, status } = session();
-        const stranded =
-            files[fileName]?.stranded || changes.notice === "expired" || Boolean(status.lastError);
-        // The working location stays with the shop, as its open cart does.
-        if (shop) await noteFile(fileName, { locationId, stranded });
+        const { shop, files, fileName, locationId } = session();
+        const following = shop && (await followingOf(files[fileName], changes, movingTo));
         const deleted = deletedIds.includes(session().businessId);
         const toWipe = [...new Set([...session().deletedIds, ...deletedIds])];
         await Promise.all([
             closeCurrentShop(),
+            // The working location stays with the shop, as its open cart does.
+            shop && noteFile(fileName, { locationId, ...following }),
             remember({
                 ...NO_BUSINESS,
                 ...changes,
@@ -60,17 +72,19 @@ export const handInRemoved = () =>
 export const connect = serverUrl => {
     // Not awaited: closing the shop waits for the very request that was refused.
     const onSignedOut = ({ deletedBusinessIds } = {}) => {
-        leave({ user: null, notice: session().notice ?? "expired" }, deletedBusinessIds);
+        leave({ user: null, notice: session().notice ?? "expired" }, { deletedIds: deletedBusinessIds });
     };
     return remember({ serverUrl, client: createClient({ serverUrl, tokens, onSignedOut }) });
 };
 
-/** The address is kept only once a server has answered there. */
+/** The address is kept only once a server has answered there. An open shop follows its user there. */
 export const changeServer = async text => {
     const serverUrl = cleanServerUrl(text);
     const health = await api.checkServer(createClient({ serverUrl, tokens: NO_TOKENS }));
     insist(health?.ok === true, "badServerUrl");
-    await connect(serverUrl);
+    // Welcome shows as soon as the shop closes, and must not ask the old server.
+    const leaving = session().shop && endSession("moving", { movingTo: serverUrl });
+    await Promise.all([leaving, connect(serverUrl)]);
     await remember({ demo: health.demo });
 };
 
@@ -98,7 +112,7 @@ export const refreshAccount = async () => {
         return account;
     }
     const { deletedBusinessIds } = account;
-    if (deletedBusinessIds.includes(session().businessId)) await leave({}, deletedBusinessIds);
+    if (deletedBusinessIds.includes(session().businessId)) await leave({}, { deletedIds: deletedBusinessIds });
     else await inTurn(() => wipeBusinesses(deletedBusinessIds));
     await remember({ account, user: account.user });
     return account;
@@ -110,15 +124,16 @@ export const enter = async (signIn, changes) => {
     const user = await signIn(client);
     // Signing in is how a forgotten PIN is reset.
     for (const [name, file] of Object.entries(session().files)) {
-        if (file.userId === user.id) await releaseCounter(storageOf(name));
+        if (isKnownAs(user, file)) await releaseCounter(storageOf(name));
     }
     // Should this fail, the list of businesses asks again and says why.
     const account = await api.loadAccount(client).catch(() => null);
     if (account && (await repeatDeletions(client, account, session().deletedIds)))
         return endSession("deleted");
     await inTurn(() => wipeBusinesses(account?.deletedBusinessIds ?? []));
+    const hasLocked = Object.values(session().files).some(file => isLockedFor(user, file));
     const only =
-        account?.businesses.length === 1 && account.invites.length === 0
+        account?.businesses.length === 1 && account.invites.length === 0 && !hasLocked
             ? account.businesses[0].id
             : null;
     await remember({
@@ -132,6 +147,38 @@ export const enter = async (signIn, changes) => {
     });
     if (only) await openBusiness(only);
     handInRemoved();
+};
+
+/** Lets each shop that `user` left on another server follow, if this is its password. */
+const unlockShops = async (user, password) => {
+    const { files, serverUrl } = session();
+    for (const [name, file] of Object.entries(files)) {
+        if (isLockedFor(user, file) && (await isLastPassword(file, password)))
+            await noteFile(name, { followsTo: serverUrl });
+    }
+};
+
+/** `signIn(client, credentials)` signs in or registers. */
+export const enterByPassword = (signIn, credentials) =>
+    enter(async client => {
+        const user = await signIn(client, credentials);
+        await keepPassword(user, credentials.password);
+        await unlockShops(user, credentials.password);
+        return user;
+    });
+
+export const changePassword = async passwords => {
+    const { client, user } = session();
+    await api.changePassword(client, passwords);
+    await keepPassword(user, passwords.password);
+    await remember({ offerPassword: false, user: { ...user, hasPassword: true } });
+};
+
+/** Opens, on this server, a shop that its user left on another. */
+export const bringShopAlong = async (file, password) => {
+    insist(await isLastPassword(file, password), "notLastPassword", {}, "password");
+    await unlockShops(session().user, password);
+    await openBusiness(file.businessId);
 };
 
 /** The open shop closes first, so that its outbox is never sent in another user's name. */
@@ -167,14 +214,14 @@ export const joinBusiness = async join => {
 };
 
 // The tokens go at once. Closing can outlast the next sign-in, whose tokens must stay.
-const endSession = (notice, deletedIds) =>
+const endSession = (notice, options) =>
     Promise.all([
         api.signOut(session().client),
-        leave({ user: null, offerPassword: false, notice }, deletedIds),
+        leave({ user: null, offerPassword: false, notice }, options),
     ]);
 
 /** Wipes the open business from this device and returns to Welcome. */
-export const leaveDeletedBusiness = () => endSession("deleted", [session().businessId]);
+export const leaveDeletedBusiness = () => endSession("deleted", { deletedIds: [session().businessId] });
 
 export const leaveAfterRemoval = async () => {
     await leave({ notice: "removed" });

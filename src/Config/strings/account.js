@@ -34,6 +34,7 @@ export default {
     waiting_removed_other:
         "{{count}} unsent items go to the owner for review once {{email}} is online here.",
     notices: {
+        moving: "Sign in or create an account here, with the same email. Your shop is still on this device.",
         expired: "You have been signed out. Sign in again to carry on.",
         removed: "You are no longer on that business's team.",
         deleted: "The business was deleted, and its data has been removed from this device.",
@@ -46,6 +47,14 @@ export default {
         example: "https://shop.example.com",
         needed: "First tell the app where your shop's server is, or paste a link that you were sent.",
         connect: "Connect",
+        move: "Change server",
+        moveHint: "If your shop's server has a new address",
+    },
+    locked: {
+        row: "On this device, from another server",
+        password: "Your earlier password",
+        hint: "The one that you last used on this device, before you changed servers.",
+        open: "Open the shop",
     },
     link: {
         paste: "Paste a link",

@@ -52,6 +52,7 @@ export default {
         sent: "Sent {{thing}} {{name}}",
         cancelled: "Cancelled {{thing}} {{name}}",
         invited: "Invited {{name}}",
+        someoneNew: "someone new",
         active: "{{name}} joined the team",
         reminded: "Reminded {{name}} to pay",
         pro: "Upgraded to the Pro plan",

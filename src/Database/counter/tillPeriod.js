@@ -4,6 +4,7 @@ import { reversalId } from "../../Rules/ids.js";
 import { IN_LIST, list } from "../connection.js";
 import { findDocument } from "../documents.js";
 import { bodyOf } from "../rows.js";
+import { lacksMethod, withMethod } from "./expenseMethods.js";
 import { withdrawnDocuments } from "./withdrawn.js";
 
 const PAGE = 500;
@@ -43,7 +44,9 @@ const madeBetween = async (db, meta, since, until) => {
         const page = await db.all(sql, [meta.prefix, last.made, until, last.made, last.key]);
         for (const { made, body } of page) {
             const doc = body && JSON.parse(body);
-            if (doc) found.push({ id: doc.id, made, record: tillRecordOf(doc) });
+            if (!doc) continue;
+            const record = tillRecordOf(lacksMethod(doc) ? await withMethod(db, doc) : doc);
+            found.push({ id: doc.id, made, record });
         }
         last = page[PAGE - 1];
     }

@@ -8,9 +8,12 @@ import { insist } from "../Refusal.js";
 
 export const optionName = f.requiredText(40);
 
-/** Records refer to these by id, so one that is no longer wanted is archived. */
+/** The entries that an edit changes: see records/namedLists.js. */
 const named = id =>
-    f.list(v.strictObject({ id, name: optionName, archived: f.flag }), LIMITS.namedOptions);
+    f.list(
+        v.strictObject({ id, name: v.optional(optionName), archived: v.optional(v.boolean()) }),
+        LIMITS.namedOptions,
+    );
 
 export const businessFields = {
     name: f.name,

@@ -20,5 +20,9 @@ export default {
     kind: "member",
     operations: { nameMember },
     isFor: (member, row) => row.userId === member.userId || can(member, "seeActivity"),
+    shownTo: (member, row) =>
+        row.userId === member.userId || can(member, "manageBusiness")
+            ? row
+            : { ...row, email: undefined },
     cashierFields: ["userId", "name", "email", "role", "locationIds", "status"],
 };

@@ -1,3 +1,5 @@
+import { changesOf, editsOfList, NAMED_LISTS, withChange } from "./namedLists.js";
+
 // Editable records ("rows") change by edits, field by field.
 
 /** When a field was last set. Only edited fields carry a stamp, and any edit beats a stand-in. */
@@ -21,17 +23,6 @@ const replaceStandIn = (standIn, row) => {
     return { ...row, ...edited, stamps, updatedAt: Math.max(row.updatedAt, standIn.updatedAt) };
 };
 
-/** Records refer to these lists' entries by id, so an entry outlives a later list that lacks it. */
-const NAMED_LISTS = ["methods", "priceLevels"];
-
-const withEntriesOf = (lists, row) => {
-    for (const field of NAMED_LISTS) {
-        const lost = lists[field]?.filter(({ id }) => !row[field]?.some(one => one.id === id));
-        if (lost?.length > 0) row = { ...row, [field]: [...(row[field] ?? []), ...lost] };
-    }
-    return row;
-};
-
 /** Lays an edit over a row, field by field; the later stamp wins. Without a row it makes one. */
 export const applyEdit = (row, edit, defaults) => {
     const { id, patch, at, isNew } = edit;
@@ -39,11 +30,18 @@ export const applyEdit = (row, edit, defaults) => {
     if (row.standIn && isNew) return replaceStandIn(row, applyEdit(null, edit, defaults));
     const next = { ...row, stamps: { ...row.stamps }, updatedAt: Math.max(row.updatedAt, at) };
     for (const [field, value] of Object.entries(patch)) {
-        if (at < stampOf(row, field)) continue;
-        next[field] = value;
-        next.stamps[field] = at;
+        if (NAMED_LISTS.includes(field)) {
+            for (const change of changesOf(field, value)) {
+                if (at < next.stamps[change.stampName]) continue;
+                next[field] = withChange(next[field], change);
+                next.stamps[change.stampName] = at;
+            }
+        } else if (at >= stampOf(row, field)) {
+            next[field] = value;
+            next.stamps[field] = at;
+        }
     }
-    return withEntriesOf(patch, withEntriesOf(row, next));
+    return next;
 };
 
 const BOOKKEEPING = ["id", "createdAt", "updatedAt", "stamps", "standIn"];
@@ -54,12 +52,12 @@ export const mergeRows = (row, other) => {
     if (row.standIn && !other.standIn) return mergeRows(other, row);
     const touched =
         other.updatedAt > row.updatedAt ? applyEdit(row, { patch: {}, at: other.updatedAt }) : row;
-    return Object.keys(other)
-        .filter(
-            field => !BOOKKEEPING.includes(field) && stampOf(other, field) > stampOf(row, field),
-        )
-        .map(field => ({ patch: { [field]: other[field] }, at: stampOf(other, field) }))
-        .reduce((merged, edit) => applyEdit(merged, edit), withEntriesOf(other, touched));
+    const isLater = field => stampOf(other, field) > stampOf(row, field);
+    const ofFields = Object.keys(other)
+        .filter(field => ![...BOOKKEEPING, ...NAMED_LISTS].includes(field) && isLater(field))
+        .map(field => ({ patch: { [field]: other[field] }, at: stampOf(other, field) }));
+    const ofLists = NAMED_LISTS.flatMap(list => editsOfList(other, list, isLater));
+    return [...ofFields, ...ofLists].reduce((merged, edit) => applyEdit(merged, edit), touched);
 };
 
 /** An edit that follows from other records, and so always takes effect. */

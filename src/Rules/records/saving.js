@@ -1,6 +1,9 @@
 import * as v from "valibot";
+import { can } from "../business/roles.js";
 import * as f from "../fields.js";
 import { applyEdit } from "./edits.js";
+import { NAMED_LISTS } from "./namedLists.js";
+import { only } from "./only.js";
 import { insist } from "../Refusal.js";
 import * as p from "./parts.js";
 
@@ -23,7 +26,7 @@ export const editDocument = (world, id, stamp, { kind, row, current, patch, isNe
         method: row.method,
         rowDate: row.date,
         isNew,
-        patch: isNew ? undefined : loggedFields(patch, patch),
+        patch: isNew ? undefined : loggedFields(patch, { ...patch, ...only(row, NAMED_LISTS) }),
         before: isNew || !current ? undefined : loggedFields(patch, current),
     });
 
@@ -60,5 +63,17 @@ export const saving = ({ kind, fields, defaults, required, extra, check, catchUp
     },
 });
 
+/** A member with no name is logged by their email, which is for the owner alone. */
+const withoutEmail = doc => {
+    const [patch, before] = [doc.patch, doc.before].map(all => all && { ...all, email: undefined });
+    return { ...doc, name: doc.name?.includes("@") ? undefined : doc.name, patch, before };
+};
+
 /** The document that logs a change to a row. Nothing follows from it. */
-export const edit = { kind: "edit", group: "changes", sheet: "activity" };
+export const edit = {
+    kind: "edit",
+    group: "changes",
+    sheet: "activity",
+    shownTo: (member, doc) =>
+        doc.entity === "member" && !can(member, "manageBusiness") ? withoutEmail(doc) : doc,
+};

@@ -25,21 +25,22 @@ const effectsOnly = (doc, member) => {
 };
 
 export const documentFor = (member, doc) => {
-    const { locations, cashierFields, isForCashier } = DOCUMENTS[doc.kind];
+    const { locations, cashierFields, isForCashier, shownTo } = DOCUMENTS[doc.kind];
     const here = (locations?.(doc) ?? [doc.locationId]).some(id => !id || reaches(member, id));
-    if (here && can(member, "seeCosts")) return doc;
+    if (here && can(member, "seeCosts")) return shownTo?.(member, doc) ?? doc;
     const isOwn = doc.userId === member.userId && (isForCashier?.(doc) ?? true);
     if (here && isOwn && cashierFields) return only(doc, [...OF_ANY_DOCUMENT, ...cashierFields]);
     return effectsOnly(doc, member);
 };
 
 export const rowFor = (member, kind, row) => {
-    const { cashierFields, isFor, isLocated } = ROWS[kind];
+    const { cashierFields, isFor, isLocated, shownTo } = ROWS[kind];
     const seesCosts = can(member, "seeCosts");
     if (!(seesCosts || cashierFields) || (isFor && !isFor(member, row))) return null;
     // A row that has moved to another location is sent as gone, so that the old copy is dropped.
     if (isLocated && !reaches(member, row.locationId)) return { id: row.id, gone: true };
-    return seesCosts ? row : only(row, [...OF_ANY_ROW, ...cashierFields]);
+    if (!seesCosts) return only(row, [...OF_ANY_ROW, ...cashierFields]);
+    return shownTo?.(member, row) ?? row;
 };
 
 export const seesEverything = member => member.role === "owner";

@@ -32,7 +32,7 @@ const ICONS = {
 };
 
 export const describeEdit = (doc, words) => {
-    // An invite has only its address. Once they have joined, a member goes by their name.
+    // An invite has only its address, which only the owner gets. Once they have joined, a member goes by their name.
     const member =
         doc.entity === "member" && words.shop.people.find(({ rowId }) => rowId === doc.entityId);
     const isSaid = name =>
@@ -45,7 +45,7 @@ export const describeEdit = (doc, words) => {
         amount: doc.amount,
         title: words.t(`edit.${verbOf(doc, member)}`, {
             thing: words.t(`things.${doc.party ?? doc.entity}`),
-            name: doc.patch?.name ?? member?.name ?? doc.name,
+            name: doc.patch?.name ?? member?.name ?? doc.name ?? words.t("edit.someoneNew"),
         }),
         details: Object.keys(doc.patch ?? {})
             .filter(name => isSaid(name) && !(doc.entity === "member" && name === "email"))

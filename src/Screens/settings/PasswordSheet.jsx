@@ -1,23 +1,21 @@
 import { useTranslation } from "react-i18next";
-import { changePassword } from "../../Api/signIn/users";
 import { Button, PasswordField, Sheet, toast } from "../../Components";
 import { useForm } from "../../Hooks";
 import { PASSWORD_LENGTH, passwordChange } from "../../Protocol/signIn";
 import { parse } from "../../Rules/fields";
-import { remember, useSession } from "../../stores/session";
+import { useSession } from "../../stores/session";
+import { changePassword } from "../../stores/signIn";
 import NeedsConnection from "./NeedsConnection";
 
 const PasswordSheet = ({ onClose }) => {
     const { t } = useTranslation("settings");
-    const client = useSession(session => session.client);
     const user = useSession(session => session.user);
     const form = useForm({
         initial: { currentPassword: "", password: "" },
         aliases: { wrongPassword: "currentPassword" },
         guard: false,
         onSubmit: async values => {
-            await changePassword(client, parse(passwordChange, values));
-            await remember({ user: { ...user, hasPassword: true } });
+            await changePassword(parse(passwordChange, values));
             onClose();
             toast(t("password.done"));
         },

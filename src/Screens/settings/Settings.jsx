@@ -8,6 +8,7 @@ import { useShop, useSyncStatus } from "../../Hooks";
 import { confirmSignOut, switchBusiness } from "../../stores/signIn";
 import { useSession } from "../../stores/session";
 import NameSheet from "../counter/NameSheet";
+import ServerSheet from "../signIn/ServerSheet";
 import BusinessRows from "./BusinessRows";
 import PasswordSheet from "./PasswordSheet";
 import RowGroup from "./RowGroup";
@@ -32,7 +33,8 @@ const Settings = ({ navigation }) => {
     const me = shop.people.find(({ id }) => id === shop.userId);
     const [naming, setNaming] = useState(false);
     const email = useSession(session => session.user?.email);
-    const { offline } = useSyncStatus();
+    const { offline, lastError } = useSyncStatus();
+    const [moving, setMoving] = useState(false);
     const sync = useSyncSummary();
     const exporting = useExport();
     const [changingPassword, setChangingPassword] = useState(false);
@@ -95,6 +97,15 @@ const Settings = ({ navigation }) => {
                     subtitle={t("rows.switchBusiness")}
                     onPress={switchBusiness}
                 />
+                {lastError && (
+                    <ListRow
+                        icon="server-network"
+                        hue="teal"
+                        title={t("account:server.move")}
+                        subtitle={t("account:server.moveHint")}
+                        onPress={() => setMoving(true)}
+                    />
+                )}
                 <ListRow
                     icon="logout"
                     hue="red"
@@ -108,6 +119,7 @@ const Settings = ({ navigation }) => {
                 {t("version", { version: manifest.version })}
             </Text>
             {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
+            {moving && <ServerSheet onClose={() => setMoving(false)} />}
             {naming && <NameSheet person={me} onClose={() => setNaming(false)} />}
         </Page>
     );

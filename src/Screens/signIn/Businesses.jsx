@@ -5,9 +5,10 @@ import { acceptInvite } from "../../Api/signIn/users";
 import { Button, Card, Column, ErrorState, ListRow, Loading } from "../../Components";
 import { useAction } from "../../Hooks";
 import { confirmSignOut, joinBusiness, openBusiness, refreshAccount } from "../../stores/signIn";
-import { isFileOf, useSession } from "../../stores/session";
+import { isFileOf, isLockedFor, useSession } from "../../stores/session";
 import AccountFrame from "./AccountFrame";
 import CreateBusiness from "./CreateBusiness";
+import LockedShop from "./LockedShop";
 import PasteLink from "./PasteLink";
 import ProveAddress from "./ProveAddress";
 import SessionNotices from "./SessionNotices";
@@ -55,12 +56,14 @@ const Businesses = () => {
     const isInvited = Boolean(account?.hasUnprovenInvite);
     // A business on this device opens with no answer from the server, and also if the server has lost it.
     const known = account?.businesses ?? [];
-    const onlyHere = Object.values(files)
-        .filter(file => isFileOf(user, file) && file.name && !file.removed)
+    const here = Object.values(files).filter(file => file.name && !file.removed);
+    const locked = here.filter(file => isLockedFor(user, file));
+    const onlyHere = here
+        .filter(file => isFileOf(user, file))
         .filter(file => !known.some(({ id }) => id === file.businessId))
         .map(file => ({ ...file, id: file.businessId }));
     const businesses = [...known, ...onlyHere];
-    const hasChoices = isInvited || businesses.length > 0 || account?.invites.length > 0;
+    const hasChoices = isInvited || businesses.length + locked.length > 0 || account?.invites.length > 0;
     const creating = wantsNew || (Boolean(account) && !hasChoices);
 
     return (
@@ -83,6 +86,7 @@ const Businesses = () => {
             ) : (
                 <Choices invites={account?.invites} businesses={businesses} />
             )}
+            {!creating && locked.map(file => <LockedShop key={file.businessId} file={file} />)}
             <Column gap="xxs">
                 {hasChoices && (
                     <Button

@@ -1,22 +1,21 @@
 import { useTranslation } from "react-i18next";
-import { changePassword } from "../../Api/signIn/users";
 import { Button, PasswordField, toast } from "../../Components";
 import { useForm } from "../../Hooks";
 import { PASSWORD_LENGTH, passwordChange } from "../../Protocol/signIn";
 import { parse } from "../../Rules/fields";
-import { remember, useSession } from "../../stores/session";
+import { useSession } from "../../stores/session";
+import { changePassword } from "../../stores/signIn";
 import AccountFrame from "./AccountFrame";
 
 const NewPassword = () => {
     const { t } = useTranslation("account");
-    const { client, user } = useSession();
+    const { user } = useSession();
     const why = { context: user.passwordDropped ? "dropped" : undefined };
     const form = useForm({
         initial: { password: "" },
         guard: false,
         onSubmit: async values => {
-            await changePassword(client, parse(passwordChange, values));
-            await remember({ offerPassword: false, user: { ...user, hasPassword: true } });
+            await changePassword(parse(passwordChange, values));
             toast(t("newPassword.saved"));
         },
     });

@@ -15,7 +15,7 @@ import { errorText } from "../../Config/errorText";
 import { useForm } from "../../Hooks";
 import { credentials, linkRequest, PASSWORD_LENGTH, registration } from "../../Protocol/signIn";
 import { parse } from "../../Rules/fields";
-import { enter } from "../../stores/signIn";
+import { enterByPassword } from "../../stores/signIn";
 import { askForLink } from "./linkNotice";
 
 const SignInForm = () => {
@@ -24,11 +24,9 @@ const SignInForm = () => {
     const [notice, setNotice] = useState(null);
 
     const byPassword = values =>
-        enter(client =>
-            isNew
-                ? register(client, parse(registration, values))
-                : signIn(client, parse(credentials, values)),
-        );
+        isNew
+            ? enterByPassword(register, parse(registration, values))
+            : enterByPassword(signIn, parse(credentials, values));
     const byLink = sentKey => async values =>
         setNotice(await askForLink(parse(linkRequest, values).email, sentKey));
     const form = useForm({
