@@ -9,8 +9,9 @@ export const openNodeSqlite = async ({ path, key }) => {
     const statements = new Map();
     const prepared = sql => statements.get(sql) ?? statements.set(sql, db.prepare(sql)).get(sql);
     return {
-        all: async (sql, params = []) => prepared(sql).all(params),
-        run: async (sql, params = []) => void prepared(sql).run(params),
+        // It binds arguments twice as quickly as the items of a list.
+        all: async (sql, params = []) => prepared(sql).all(...params),
+        run: async (sql, params = []) => void prepared(sql).run(...params),
         close: async () => void db.close(),
     };
 };

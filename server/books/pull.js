@@ -1,5 +1,5 @@
 import { versionOf, writeCursor } from "../../src/Protocol/cursor.js";
-import { writePage } from "../../src/Protocol/pullPage.js";
+import { writePage, writeRow } from "../../src/Protocol/pullPage.js";
 import { PULL_PAGE } from "../../src/Rules/limits.js";
 import { documentFor, rowFor, seesEverything } from "../../src/Rules/records/visibility.js";
 import { checkCursor, newestMark, scopeKey } from "./marks.js";
@@ -61,7 +61,7 @@ export const pull = (vault, member, { cursor, skip = [], limit = PULL_PAGE.most 
         const ownRows = () => own("rows").select("kind");
         const rows = await fill(room, ownRows, [from.rows, version], stored => {
             const text = visible(stored, row => rowFor(member, stored.kind, row));
-            return text && `{"kind":"${stored.kind}","row":${text}}`;
+            return text && writeRow(stored.kind, text);
         });
         // A new device opens its till on the last rows, so a long history starts on the next page.
         if (from.documents === 0 && rows.texts.length > 0 && version > records) room.records = 0;

@@ -1,4 +1,5 @@
-const MAX_ROWS = 128;
+const MAX_ROWS = 256;
+const MANY_ROWS = 64;
 const FEW_ROWS = 12;
 const IDLE_MS = 3;
 
@@ -10,10 +11,28 @@ export const LIMIT = "LIMIT +?";
 
 export const list = values => JSON.stringify([...values]);
 
-const valuesSql = (head, width, size, tail) => {
+const valuesSql = (width, size) => {
     const row = `(?${",?".repeat(width - 1)})`;
-    return `${head} VALUES ${row}${`,${row}`.repeat(size - 1)} ${tail}`;
+    return `VALUES ${row}${`,${row}`.repeat(size - 1)}`;
 };
+
+/** Many rows as `[sql, params]`. A driver pays for each value, so one that they all share is bound once. */
+const manyValues = rows => {
+    const [first] = rows;
+    const isShared = first.map((value, n) => n > 0 && rows.every(row => row[n] === value));
+    const own = [...first.keys()].filter(n => !isShared[n]);
+    const params = first.filter((_, n) => isShared[n]);
+    for (const row of rows) for (let n = 0; n < own.length; n++) params.push(row[own[n]]);
+    const columns = first.map(
+        (_, n) => `${isShared[n] ? "?" : `column${own.indexOf(n) + 1}`} AS column${n + 1}`,
+    );
+    return [`SELECT ${columns} FROM (${valuesSql(own.length, rows.length)}) WHERE true`, params];
+};
+
+const values = rows =>
+    rows.length < MANY_ROWS
+        ? [valuesSql(rows[0].length, rows.length), [].concat(...rows)]
+        : manyValues(rows);
 
 /** A few rows go in one statement. More go in powers of two, so that few statements are prepared. */
 const sizeFor = count =>
@@ -26,11 +45,10 @@ const statementsOn = driver => ({
 
     /** Runs `head VALUES (…), (…) tail`. */
     async runValues(head, rows, tail = "") {
-        for (let start = 0, size, sql; start < rows.length; start += size) {
-            const fitting = sizeFor(rows.length - start);
-            if (fitting !== size) [size, sql] = [fitting, null];
-            sql ??= valuesSql(head, rows[0].length, size, tail);
-            await driver.run(sql, [].concat(...rows.slice(start, start + size)));
+        for (let start = 0, size; start < rows.length; start += size) {
+            size = sizeFor(rows.length - start);
+            const [sql, params] = values(rows.slice(start, start + size));
+            await driver.run(`${head} ${sql} ${tail}`, params);
         }
     },
 });

@@ -17,12 +17,12 @@ export const removeDocuments = async (change, stored) => {
     await change.tx.run(`DELETE FROM documents WHERE id ${IN_LIST}`, [list(stored.map(s => s.id))]);
 };
 
-const insert = async (change, docs, outboxSeq, textOf = JSON.stringify) => {
+const insert = async (change, docs, outboxSeq, texts) => {
     await change.tx.runValues(
         `INSERT INTO documents
             (id, kind, date, at, locationId, contactId, userId, staffId, enteredAt, number, total,
             outboxSeq, body)`,
-        docs.map(doc => [
+        docs.map((doc, n) => [
             doc.id,
             doc.partial ? "partial" : doc.kind,
             doc.date,
@@ -35,7 +35,7 @@ const insert = async (change, docs, outboxSeq, textOf = JSON.stringify) => {
             doc.number ?? null,
             doc.total ?? doc.amount ?? null,
             outboxSeq,
-            textOf(doc),
+            texts?.[n] ?? JSON.stringify(doc),
         ]),
     );
     await post(change, docs);
@@ -57,14 +57,15 @@ export const putLocalDocuments = async (change, docs, outboxSeq) => {
  */
 export const putPulledDocuments = async (change, docs, texts) => {
     if (docs.length === 0) return;
-    const fresh = new Map(docs.map((doc, n) => [doc.id, texts[n]]));
     const copies = await storedCopies(change.tx, docs);
-    const same = copies.filter(({ id, body }) => body === fresh.get(id)).map(({ id }) => id);
-    for (const id of same) fresh.delete(id);
-    const isFresh = ({ id }) => fresh.has(id);
+    if (copies.length === 0) return insert(change, docs, null, texts);
+    const textOf = new Map(docs.map((doc, n) => [doc.id, texts[n]]));
+    const same = copies.filter(({ id, body }) => body === textOf.get(id)).map(({ id }) => id);
+    for (const id of same) textOf.delete(id);
+    const differs = ({ id }) => textOf.has(id);
     await change.tx.run(`UPDATE documents SET outboxSeq = NULL WHERE id ${IN_LIST}`, [list(same)]);
-    await removeDocuments(change, copies.filter(isFresh));
-    await insert(change, docs.filter(isFresh), null, doc => fresh.get(doc.id));
+    await removeDocuments(change, copies.filter(differs));
+    await insert(change, docs.filter(differs), null, [...textOf.values()]);
 };
 
 export const findDocument = async (db, id) => {

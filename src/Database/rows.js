@@ -37,8 +37,7 @@ const newerCopy = (heldText, pulled) => {
 const reindex = async (tx, kind, changes) => {
     const { table, index } = KINDS[kind];
     const altered = changes.filter(({ old, columns }) => old?.search !== columns?.search);
-    for (const name of new Set(altered.map(({ old, row }) => index(row ?? bodyOf(old))))) {
-        const own = altered.filter(({ old, row }) => index(row ?? bodyOf(old)) === name);
+    for (const [name, own] of groupBy(altered, ({ old, row }) => index(row ?? bodyOf(old)))) {
         for (const { old } of own) {
             if (old)
                 await tx.run(`DELETE FROM ${name} WHERE rowid = CAST(? AS INTEGER)`, [old.key]);
@@ -50,46 +49,52 @@ const reindex = async (tx, kind, changes) => {
     }
 };
 
+const columnsOf = (kind, row, body = JSON.stringify(row), base = null) => {
+    const columns = KINDS[kind].columns?.(row) ?? {};
+    columns.id = row.id;
+    columns.archived = row.archived ? 1 : 0;
+    columns.body = body;
+    columns.base = base;
+    return columns;
+};
+
 /**
- * Works rows out again. `pulled` maps ids to new server copies (null for none); the others keep
- * the copy that they have.
+ * Works out again the rows that have the `id` of each of `copies`. One with a `row` (null for none)
+ * brings a new server copy, and may have its `text`. The others keep the copy that they have.
  */
-const refreshRows = async (change, kind, ids, pulled = new Map()) => {
+const refreshRows = async (change, kind, copies) => {
     const { tx } = change;
-    const { table, index, columns: columnsOf } = KINDS[kind];
-    const shown = row => ({
-        id: row.id,
-        archived: row.archived ? 1 : 0,
-        ...columnsOf?.(row),
-        body: JSON.stringify(row),
-        base: null,
-    });
+    const { table, index } = KINDS[kind];
     // Most copies are shown as they come. They are prepared first, while SQLite is busy with earlier writes.
-    const prepared = new Map([...pulled.values()].map(row => [row, row && shown(row)]));
+    const changes = copies.map(({ id, row, text }) => {
+        return { id, old: null, row, columns: row && columnsOf(kind, row, text) };
+    });
+    const ids = list(copies.map(copy => copy.id));
     const editSql = `SELECT id, body FROM edits WHERE kind = ? AND id ${IN_LIST} ORDER BY outboxSeq`;
     const [stored, waiting] = await Promise.all([
-        tx.all(`SELECT * FROM ${table} WHERE id ${IN_LIST}`, [list(ids)]),
-        tx.all(editSql, [kind, list(ids)]),
+        tx.all(`SELECT * FROM ${table} WHERE id ${IN_LIST}`, [ids]),
+        tx.all(editSql, [kind, ids]),
     ]);
     const olds = new Map(stored.map(old => [old.id, old]));
     const edits = groupBy(waiting, edit => edit.id);
 
-    const changes = [...ids].map(id => {
-        const old = olds.get(id);
-        const base = newerCopy(old?.base ?? old?.body ?? null, pulled.get(id));
-        const row = layOver(base, edits.get(id)?.map(bodyOf) ?? []);
-        const columns = row && (prepared.get(row) ?? shown(row));
-        if (row && edits.has(id)) columns.base = JSON.stringify(base);
-        return { id, old, row, columns };
-    });
+    for (const one of changes) {
+        const [old, own] = [olds.get(one.id), edits.get(one.id)];
+        const base = newerCopy(old?.base ?? old?.body ?? null, one.row);
+        one.old = old;
+        if (base === one.row && !own) continue;
+        one.row = layOver(base, own?.map(bodyOf) ?? []);
+        one.columns = one.row && columnsOf(kind, one.row, undefined, own && JSON.stringify(base));
+    }
 
     const kept = changes.filter(({ row }) => row);
     if (kept.length > 0) {
         const names = Object.keys(kept[0].columns);
+        const others = names.filter(name => name !== "id");
         await tx.runValues(
             `INSERT INTO ${table} (${names})`,
             kept.map(({ columns }) => Object.values(columns)),
-            `ON CONFLICT (id) DO UPDATE SET ${names.slice(1).map(n => `${n} = excluded.${n}`)}`,
+            `ON CONFLICT (id) DO UPDATE SET ${others.map(name => `${name} = excluded.${name}`)}`,
         );
     }
     const gone = changes.filter(({ old, row }) => old && !row).map(({ id }) => id);
@@ -106,16 +111,23 @@ const refreshRows = async (change, kind, ids, pulled = new Map()) => {
 };
 
 export const refreshEdited = async (change, edits) => {
-    for (const kind of new Set(edits.map(edit => edit.kind))) {
-        const ids = new Set(edits.filter(edit => edit.kind === kind).map(edit => edit.id));
-        await refreshRows(change, kind, ids);
+    for (const [kind, own] of groupBy(edits, edit => edit.kind)) {
+        const ids = [...new Set(own.map(edit => edit.id))];
+        await refreshRows(
+            change,
+            kind,
+            ids.map(id => ({ id })),
+        );
     }
 };
 
+/** Each of `rows` is `{ kind, row }`, may have the row's JSON as `text`, and is there once. */
 export const putPulledRows = async (change, rows) => {
-    for (const kind of Object.keys(KINDS)) {
-        const own = rows.filter(pulled => pulled.kind === kind);
-        const copies = new Map(own.map(({ row }) => [row.id, row.gone ? null : row]));
-        if (copies.size > 0) await refreshRows(change, kind, new Set(copies.keys()), copies);
+    const byKind = groupBy(rows, pulled => pulled.kind);
+    for (const kind of Object.keys(KINDS).filter(one => byKind.has(one))) {
+        const copies = byKind
+            .get(kind)
+            .map(({ row, text }) => ({ id: row.id, row: row.gone ? null : row, text }));
+        await refreshRows(change, kind, copies);
     }
 };

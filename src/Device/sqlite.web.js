@@ -6,6 +6,8 @@ import { requireKey } from "./sqlitePragmas";
 // After a reload, the previous page takes a moment to let go of its lock.
 const LOCK_WAIT_MS = 2000;
 
+const MANY_VALUES = 2000;
+
 /** Resolves to a function that releases the lock. */
 const holdLock = name =>
     new Promise((resolve, reject) => {
@@ -57,10 +59,18 @@ export const openSqlite = async ({ name, key }) => {
         throw error;
     }
 
+    // Each message has a cost of its own, so writes go together: with the next call, or once they are many.
+    const held = { writes: [], values: 0 };
+    const handOver = () => {
+        if (held.writes.length > 0) worker.postMessage({ writes: held.writes.splice(0) });
+        held.values = 0;
+    };
+
     let closing = null;
     const close = () => (closing ??= remote.close().finally(stop));
     const whileOpen = method => async (sql, params) => {
         if (closing) throw new Error("The database is closed.");
+        handOver();
         return remote[method](sql, params);
     };
 
@@ -69,11 +79,12 @@ export const openSqlite = async ({ name, key }) => {
     // Inside a transaction nothing waits for a write. If one fails, the worker refuses all that
     // follows with the same error, the commit too, until the transaction has been rolled back.
     let inTransaction = false;
-    const run = async (sql, params) => {
+    const run = async (sql, params = []) => {
         if (sql.startsWith("BEGIN")) inTransaction = true;
         if (sql === "COMMIT" || sql === "ROLLBACK") inTransaction = false;
-        if (inTransaction && !closing) worker.postMessage({ write: sql, params });
-        else await runNow(sql, params);
+        if (!inTransaction || closing) return runNow(sql, params);
+        held.writes.push([sql, params]);
+        if ((held.values += params.length) >= MANY_VALUES) handOver();
     };
 
     return { all, run, close };

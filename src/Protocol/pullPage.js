@@ -8,6 +8,18 @@ const END = "]}";
 const withCommas = texts => texts.map((text, n) => (n === 0 ? text : `,${text}`));
 const withoutCommas = lines => lines.map((line, n) => (n === 0 ? line : line.slice(1)));
 
+/** A row on the wire, around its own JSON. */
+export const writeRow = (kind, text) => `{"kind":"${kind}","row":${text}}`;
+
+const [BEFORE_KIND, AFTER_KIND] = writeRow("|", "|").split("|");
+
+/** Gives `{ kind, row, text }`. */
+export const readRow = line => {
+    const end = line.indexOf(AFTER_KIND);
+    const text = line.slice(end + AFTER_KIND.length, -1);
+    return { kind: line.slice(BEFORE_KIND.length, end), row: JSON.parse(text), text };
+};
+
 /** `rows` and `documents` are lists of JSON texts. */
 export const writePage = ({ rows, documents, ...header }) =>
     [

@@ -2,6 +2,7 @@ import { activeContactIds, replayAccounts } from "../Database/contacts/accounts.
 import { putPulledDocuments } from "../Database/documents.js";
 import { whileFilling } from "../Database/journal.js";
 import { putPulledRows } from "../Database/rows.js";
+import { readRow } from "../Protocol/pullPage.js";
 import { DOCUMENTS, ROWS } from "../Rules/records/registry.js";
 import { insist } from "../Rules/Refusal.js";
 import { noteMark } from "./channel.js";
@@ -11,16 +12,16 @@ import { openPages } from "./pages.js";
 import { push } from "./push.js";
 
 /** A kind that this app does not know stops the pull, so that the cursor never passes it. */
-const parsed = (texts, kinds) =>
+const parsed = (texts, read, kinds) =>
     texts.map(text => {
-        const record = JSON.parse(text);
+        const record = read(text);
         insist(kinds[record.kind], "appOutdated");
         return record;
     });
 
 const writeRecords = async (change, texts) => {
-    const rows = parsed(texts.rows, ROWS);
-    const docs = parsed(texts.documents, DOCUMENTS);
+    const rows = parsed(texts.rows, readRow, ROWS);
+    const docs = parsed(texts.documents, JSON.parse, DOCUMENTS);
     await putPulledRows(change, rows);
     await putPulledDocuments(change, docs, texts.documents);
     passUsedNumbers(change.meta, [...rows.map(({ row }) => row), ...docs]);

@@ -4,13 +4,18 @@ import { monthOf } from "../../Rules/money/totals.js";
 // only the months before `meta.openMonth`, the latest one, so today's sale never writes to it.
 
 /** The sums that a change has yet to write, and a tree of Maps that finds each by its key. */
-export const newDaysChange = () => ({ sums: [], tree: new Map() });
+export const newDaysChange = () => ({ sums: [], tree: new Map(), last: null });
 
 const branch = (map, key) => map.get(key) ?? map.set(key, new Map()).get(key);
 
-const gather = ({ sums, tree }, totals, sign) => {
+const gather = (days, totals, sign) => {
+    const { sums, tree } = days;
     for (const { date, locationId, measure, key = "", amount } of totals) {
-        const byKey = branch(branch(branch(tree, date), locationId), measure);
+        // Totals come in long runs of one day and location.
+        if (date !== days.last?.date || locationId !== days.last.locationId) {
+            days.last = { date, locationId, byMeasure: branch(branch(tree, date), locationId) };
+        }
+        const byKey = branch(days.last.byMeasure, measure);
         let own = byKey.get(key);
         if (!own) {
             own = { date, locationId, measure, key, amount: 0 };

@@ -124,8 +124,10 @@ const unlessFailed = (sql, params) => {
 };
 
 // The writes of a transaction get no answer.
-addEventListener("message", ({ data: { write, params } }) => {
-    if (write) inTurn(() => unlessFailed(write, params).catch(error => (failedWrite = error)));
+addEventListener("message", ({ data: { writes = [] } }) => {
+    for (const write of writes) {
+        inTurn(() => unlessFailed(...write).catch(error => (failedWrite = error)));
+    }
 });
 
 expose({

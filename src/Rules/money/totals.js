@@ -5,8 +5,8 @@ import { leavesOwnDay } from "../records/undoing.js";
 // Day totals are rows of date, location, measure and key, so a payment method or a tax rate is data.
 
 /**
- * A document's rows of day totals. Each of `figures` is a measure's amount, or an object of its
- * amount for each key.
+ * A document's rows of day totals. Each of `figures` is a measure's amount, or its amount for each key,
+ * as an object or as pairs.
  */
 export const dayTotals = ({ date, locationId }, figures) => {
     const rows = [];
@@ -16,6 +16,8 @@ export const dayTotals = ({ date, locationId }, figures) => {
     for (const measure in figures) {
         const figure = figures[measure];
         if (typeof figure !== "object") add(measure, "", figure);
+        else if (Array.isArray(figure))
+            for (const [key, amount] of figure) add(measure, key, amount);
         else for (const key in figure) add(measure, key, figure[key]);
     }
     return rows;

@@ -44,11 +44,7 @@ export const taxParts = ({ taxes, gst }) =>
         );
 
 /** The day totals `tax` and `taxBase` of a sale (`sign` 1) or a return (-1), by rate. */
-export const taxTotals = ({ taxes }, sign) => {
-    const totals = { tax: {}, taxBase: {} };
-    for (const { rate, base, tax } of taxes) {
-        totals.tax[rate] = sign * tax;
-        totals.taxBase[rate] = sign * base;
-    }
-    return totals;
-};
+export const taxTotals = ({ taxes }, sign) => ({
+    tax: taxes.map(({ rate, tax }) => [String(rate), sign * tax]),
+    taxBase: taxes.map(({ rate, base }) => [String(rate), sign * base]),
+});
