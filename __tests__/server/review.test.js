@@ -16,6 +16,7 @@ import { seededChance } from "../../tools/chance.js";
 import { syncUntilSignalDrops } from "../../tools/nodeDevice.js";
 import { startHost } from "../../tools/simulation/host.js";
 import { openBusiness } from "../../tools/team.js";
+import { atMidday } from "../support/midday.js";
 import { cleanUpAfterEach, jpegOf } from "../support/people.js";
 import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
 import { changeAccess, dismiss, requestsDuring, salesOf } from "../support/syncing.js";
@@ -30,7 +31,9 @@ beforeEach(async () => {
     const clock = shop => Date.now() + serverAheadMs + (shop === fast ? 400 * DAY_MS : 0);
     host = await keep(startHost({ folder, chance: seededChance(1), clock }));
     const business = { locations: ["Main", "Quay"] };
-    team = await keep(openBusiness(host.server.url, { business, clock, trustsClock: false }));
+    team = await keep(
+        openBusiness(host.server.url, atMidday({ business, clock, trustsClock: false })),
+    );
     owner = team.owner;
     product = await addProduct(owner);
     manager = await team.addMember("manager", ["Main"]);

@@ -17,6 +17,7 @@ import { syncOrThrow } from "../../tools/nodeDevice.js";
 import { checkCaches } from "../../tools/simulation/checks.js";
 import { startHost } from "../../tools/simulation/host.js";
 import { openBusiness } from "../../tools/team.js";
+import { atMidday } from "../support/midday.js";
 import { cleanUpAfterEach } from "../support/people.js";
 import { addCustomer, addProduct, here, sellUnits } from "../support/shop.js";
 
@@ -27,7 +28,7 @@ beforeEach(async () => {
     const folder = mkdtempSync(path.join(tmpdir(), "shop-pos-"));
     await keep({ remove: () => rmSync(folder, { recursive: true }) });
     host = await keep(startHost({ folder, chance: seededChance(1), clock: Date.now }));
-    team = await keep(openBusiness(host.server.url));
+    team = await keep(openBusiness(host.server.url, atMidday()));
     owner = team.owner;
     rice = await addProduct(owner);
     const lines = [{ productId: rice.id, qty: 10_000, unitCost: 50 }];

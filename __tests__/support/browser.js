@@ -4,12 +4,14 @@ import path from "node:path";
 import { chromium } from "playwright-core";
 import { launchOptions } from "../../tools/chromium.js";
 import { openBusiness } from "../../tools/team.js";
+import { atMidday } from "./midday.js";
 import { startTestServer } from "./server.js";
 
 const PHONE = {
     viewport: { width: 360, height: 740 },
     locale: "en-US",
-    timezoneId: "America/New_York",
+    // A business that a test creates on screen takes this zone, so midnight must not be near there.
+    timezoneId: new Date().getUTCHours() < 6 ? "Pacific/Honolulu" : "America/New_York",
 };
 // What is left of a small phone's width when its browser enlarges everything 1.4 times.
 export const ENLARGED = { viewport: { width: 257, height: 740 } };
@@ -107,7 +109,7 @@ export const setUpApp = ({ server: serverOptions, args = [] } = {}) => {
 
         /** A business with its owner's Node device: see openBusiness. */
         async seed(business) {
-            teams.push(await openBusiness(app.server.url, { business }));
+            teams.push(await openBusiness(app.server.url, atMidday({ business })));
             return teams.at(-1);
         },
 

@@ -2,6 +2,7 @@ import { saveContact } from "../../src/Api/contacts/contacts.js";
 import { saveProduct } from "../../src/Api/products/products.js";
 import { sell } from "../../src/Api/selling/selling.js";
 import { openBusiness } from "../../tools/team.js";
+import { atMidday } from "./midday.js";
 import { startTestServer } from "./server.js";
 
 /** One real server for a test file. `open(options)` gives a new business on it, closed at the end. */
@@ -9,7 +10,7 @@ export const withServer = options => {
     const teams = [];
     const context = {
         async open(own) {
-            teams.push(await openBusiness(context.server.url, own));
+            teams.push(await openBusiness(context.server.url, atMidday(own)));
             return teams.at(-1);
         },
     };
