@@ -9,7 +9,7 @@ import { closeBooks, reopenBooks } from "../../src/Api/money/closingBooks.js";
 import { saveExpense } from "../../src/Api/money/expenses.js";
 import { getCashPosition, getProfitAndLoss } from "../../src/Api/reports/reports.js";
 import { returnGoods } from "../../src/Api/selling/selling.js";
-import { bookAsPayment, listOutbox } from "../../src/Api/sync/outbox.js";
+import { bookAsPayment, discardItem, listOutbox } from "../../src/Api/sync/outbox.js";
 import { addDays, DAY_MS } from "../../src/Rules/dates.js";
 import { openNodeDevice } from "../../tools/nodeDevice.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
@@ -119,6 +119,34 @@ test("a manager reverses only a till's latest close, and its next covers the sam
     expect(await books()).toEqual([500, 0, 0, 0]);
     expect([(await close(cashier)).expected, (await close(owner)).expected]).toEqual([500, 0]);
 });
+
+test.each(["the reversal", "the close"])(
+    "a close that is reversed while its till closes again stands, when %s arrives first",
+    async first => {
+        const { team, owner, rice } = await openShop();
+        await team.syncAll();
+        const cashier = await team.addMember("cashier");
+        await sellUnits(cashier, rice, 5);
+        const { id } = await close(cashier, {
+            counted: 430,
+            payOuts: [{ name: "Tea", amount: 60 }],
+        });
+        await team.syncAll();
+        await closing.reverseClose(owner, { id, reason: "Miscounted" });
+        await sellUnits(cashier, rice, 2);
+        const second = await close(cashier, { counted: 200 });
+        await team.syncAll(first === "the close" ? [cashier, owner] : [owner, cashier]);
+        for (const { seq } of (await listOutbox(owner)).items) await discardItem(owner, seq);
+
+        const { expenses, tillDifference } = await getProfitAndLoss(owner, {});
+        const { position } = await getCashPosition(owner);
+        expect([position, expenses, tillDifference]).toEqual([630, 60, -10]);
+
+        await closing.reverseClose(owner, { id: second.id, reason: "Miscounted" });
+        await team.syncAll();
+        expect((await close(cashier)).expected).toBe(200);
+    },
+);
 
 test("a record from a fast clock is in one close, though it had to wait and was dated after that close", async () => {
     const team = await site.open();

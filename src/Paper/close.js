@@ -53,6 +53,7 @@ export const closeFlags = close =>
     [
         isFloatChanged(close) && t("closed.floatChanged"),
         close.unticked.length + close.elsewhere.length > 0 && t("closed.adjusted"),
+        close.reinstates && t("closed.reinstated"),
     ].filter(Boolean);
 
 /** From the float to the expected cash. It also serves a close that is not made yet. */

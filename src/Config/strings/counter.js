@@ -114,6 +114,7 @@ export default {
         floatChanged: "Float changed",
         floatChangedFrom: "The float was changed from {{before}} to {{start}}.",
         adjusted: "Expected cash adjusted",
+        reinstated: "Stands: the till had closed again",
         reverse: "Reverse this close",
         reverseMessage:
             "Its difference and its pay-outs leave the books. That till's next close covers the same records, so list the pay-outs again there.",

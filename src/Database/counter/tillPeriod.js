@@ -14,6 +14,8 @@ export const MADE_AT = "coalesce(enteredAt, at)";
 
 const ON_DEVICE = "body ->> 'deviceId' = ?";
 
+const itemIdOf = close => close.reinstates ?? close.id;
+
 const dayBefore = (date, timeZone) => endOfDay(addDays(date, -1), timeZone);
 
 /** The latest close that stands, or else the earliest one that was `reopened`. */
@@ -64,7 +66,7 @@ const MOMENTS_AFTER = `SELECT ${MADE_AT} AS made FROM outbox CROSS JOIN document
 const madeAfter = async (db, meta, close, until) => {
     const byTime = await madeBetween(db, meta, close.at, until);
     const item = await db.get("SELECT seq FROM outbox WHERE id = ? ORDER BY seq DESC LIMIT 1", [
-        close.id,
+        itemIdOf(close),
     ]);
     if (!item) return byTime;
     const later = new Set((await db.all(MOMENTS_AFTER, [item.seq])).map(({ made }) => made));
@@ -100,7 +102,10 @@ export const readTillPeriod = async (db, shop, now) => {
     const made = close
         ? await madeAfter(db, meta, close, now.at)
         : await madeBetween(db, meta, since, Number.MAX_SAFE_INTEGER);
-    const withdrawn = await withdrawnDocuments(db, shop, { since, afterId: close?.id });
+    const withdrawn = await withdrawnDocuments(db, shop, {
+        since,
+        afterId: close && itemIdOf(close),
+    });
     const records = [...made.map(one => one.record), ...withdrawn.map(tillRecordOf)]
         .filter(Boolean)
         .sort((a, b) => a.at - b.at);
@@ -117,5 +122,5 @@ export const readTillPeriod = async (db, shop, now) => {
 export const isClosedOver = async (db, { books: { meta } }, seq) => {
     const { close } = await lastCloseOf(db, meta);
     const sql = "SELECT 1 FROM outbox WHERE seq > ? AND id = ?";
-    return Boolean(close && (await db.get(sql, [seq, close.id])));
+    return Boolean(close && (await db.get(sql, [seq, itemIdOf(close)])));
 };

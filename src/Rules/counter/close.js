@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { sum } from "../arithmetic.js";
 import * as f from "../fields.js";
-import { partId } from "../ids.js";
+import { partId, reversalId } from "../ids.js";
 import { LIMITS } from "../limits.js";
 import { dayTotals } from "../money/totals.js";
 import { derivedEdit } from "../records/edits.js";
@@ -105,6 +105,30 @@ const paymentOf = (world, close) =>
         settles: [],
     });
 
+const effectsOf = (world, closes) => ({
+    documents: closes.flatMap(close =>
+        close.difference === 0 ? [close] : [close, paymentOf(world, close)],
+    ),
+    edits: closes.flatMap(expensesOf),
+});
+
+/**
+ * A till can close again before it hears that its last close was reversed. Nobody can count that drawer
+ * afresh, and the reversal would have been refused had it come second. So a copy of that close stands
+ * again. Returns `close` and the copies, each following the next.
+ */
+const withReinstated = async (world, close) => {
+    const { previousId } = close;
+    if (!world.isServer || !previousId || !(await p.isReversed(world, previousId))) return [close];
+    const { target } = await world.document(reversalId(previousId));
+    if (target.kind !== "close" || target.deviceId !== close.deviceId) return [close];
+    const copy = { ...target, id: `${previousId}-0`, reinstates: target.reinstates ?? previousId };
+    const following = { ...close, previousId: copy.id };
+    return (await world.document(copy.id))
+        ? withReinstated(world, following)
+        : [following, ...(await withReinstated(world, copy))];
+};
+
 const closeTill = {
     schema: p.datedPayload(FIELDS),
     needs: "sell",
@@ -116,10 +140,7 @@ const closeTill = {
         const difference = payload.counted - expected;
         insist(Math.abs(difference) <= LIMITS.amount, "tooLarge", {}, "counted");
         const close = p.newDocument(world, id, "close", { ...payload, expected, difference });
-        return {
-            documents: difference === 0 ? [close] : [close, paymentOf(world, close)],
-            edits: expensesOf(close),
-        };
+        return effectsOf(world, await withReinstated(world, close));
     },
 };
 
@@ -148,7 +169,7 @@ export default {
     reversal,
     cashierFields: [
         ...["number", "locationId", "previousId", "since", "cashRecords", "floatBefore", "start"],
-        ...["floatPaid", "counted", "float", "note", "expected", "difference"],
+        ...["floatPaid", "counted", "float", "note", "expected", "difference", "reinstates"],
         { flows: ["personId", "type", "method", "amount"] },
         { unticked: ["id", "type", "name", "amount"] },
         { elsewhere: ["name", "amount"] },
