@@ -47,6 +47,7 @@ const createBooks = (records, { businessId, time, hadAmounts }) => {
         runOperation,
         row,
         rows: records.allRows,
+        partyOf: records.partyOf,
         activeCount: records.activeCount,
         linked: records.linked,
         document: async id => (await records.findDocuments([id]))[0],
@@ -66,7 +67,7 @@ const createBooks = (records, { businessId, time, hadAmounts }) => {
             for (const doc of fresh.values()) {
                 hasAmounts ||= holdsAmounts(doc);
                 const lacksContact =
-                    doc.contactId && doc.party && !(await row("contact", doc.contactId));
+                    doc.contactId && doc.party && !(await records.partyOf(doc.contactId));
                 if (lacksContact) await putEdit(standInFor(doc));
             }
         },

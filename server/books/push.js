@@ -33,7 +33,7 @@ class ItemFault extends Error {
 /** Reads in bulk what a backlog of sales would otherwise look up one by one. Returns the repeats. */
 const preload = async (records, items, mayBeHeld) => {
     const contactIds = items.map(item => item.payload?.contactId).filter(id => v.is(f.id, id));
-    await records.findRows("contact", contactIds);
+    await records.readParties(contactIds);
     const heldIds = items.filter(mayBeHeld).map(heldIdOf);
     return records.storedAmong([...items.map(item => item.id), ...heldIds]);
 };

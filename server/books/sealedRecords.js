@@ -22,6 +22,10 @@ const rowsAmong = prepared((trx, businessId, kind, ids) =>
     among(trx, "rows", businessId, ids).select("sealed").where("kind", "=", kind),
 );
 
+const partiesAmong = prepared((trx, businessId, ids) =>
+    among(trx, "rows", businessId, ids).select("party").where("kind", "=", "contact"),
+);
+
 const documentsAmong = prepared((trx, businessId, ids) =>
     among(trx, "documents", businessId, ids).select("sealed"),
 );
@@ -45,6 +49,7 @@ const insertDocuments = prepared((trx, businessId, tuples) =>
 export const openRecords = ({ trx, keys, businessId, version }) => {
     const rows = new Map();
     const documents = new Map();
+    const parties = new Map();
     const codes = new Map();
     const activeChange = new Map();
     const changed = { rows: new Map(), codes: new Map(), photos: [], documents: [], links: [] };
@@ -92,6 +97,19 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
         findRows: (kind, ids) =>
             load(rowsOf(kind), ids, chunk => rowsAmong(trx, businessId, kind, chunk)),
 
+        /** Every sale asks whether its contact is a customer, so that much is stored unsealed. */
+        readParties: ids =>
+            inChunks([...new Set(ids.filter(id => !parties.has(id)))], async chunk => {
+                for (const id of chunk) parties.set(id, null);
+                const found = await partiesAmong(trx, businessId, chunk);
+                for (const { id, party } of found) parties.set(id, party);
+            }),
+
+        async partyOf(id) {
+            if (!parties.has(id)) await records.readParties([id]);
+            return parties.get(id);
+        },
+
         async allRows(kind) {
             const cache = rowsOf(kind);
             const found = await from("rows")
@@ -117,6 +135,7 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
             const change = Number(isActive(row)) - Number(isActive(rowsOf(kind).get(row.id)));
             activeChange.set(kind, (activeChange.get(kind) ?? 0) + change);
             rowsOf(kind).set(row.id, row);
+            if (kind === "contact") parties.set(row.id, row.kind);
             changed.rows.set(`${kind} ${row.id}`, { kind, row, version: ++records.version });
         },
 
@@ -205,12 +224,16 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
                         id: row.id,
                         version: own,
                         active,
+                        party: kind === "contact" ? row.kind : null,
                         sealed: seal(row),
                     };
                 }),
                 query =>
                     query.onConflict(
-                        replacing(["businessId", "kind", "id"], ["version", "active", "sealed"]),
+                        replacing(
+                            ["businessId", "kind", "id"],
+                            ["version", "active", "party", "sealed"],
+                        ),
                     ),
             );
             await remove("codes", "hash", [...changed.codes.keys()]);

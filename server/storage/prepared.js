@@ -11,7 +11,7 @@ const compile = (db, build, values) => {
     };
     const { sql, parameters } = build(db, ...values.map(slotFor)).compile();
     const bind = flat => parameters.map(own => (slots.has(own) ? flat[slots.get(own)] : own));
-    return given => CompiledQuery.raw(sql, bind(given.flat(2)));
+    return given => CompiledQuery.raw(sql, bind([].concat(...[].concat(...given))));
 };
 
 /**

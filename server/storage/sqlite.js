@@ -8,6 +8,8 @@ import { deriveKey } from "./sealing.js";
 
 const PAGE_CACHE_KB = 64 * 1024;
 const READER_CACHE_KB = 1024;
+const LONGEST_LOG_PAGES = 4000;
+const LULL_MS = 1000;
 
 // A writer takes its lock at the start. Upgrading a read lock later would fail at once whenever
 // another process, such as the restore command, has written in between.
@@ -25,15 +27,35 @@ class LockingDialect extends SqliteDialect {
     }
 }
 
+/** Moves the log into the file when the server falls quiet, so that a commit seldom has to. */
+const tendLog = connection => {
+    connection.pragma(`wal_autocheckpoint = ${LONGEST_LOG_PAGES}`);
+    const move = () => {
+        try {
+            if (!connection.inTransaction) connection.pragma("wal_checkpoint(PASSIVE)");
+        } catch {
+            // On a full disk, say, the log keeps its pages, and the next commit reports the fault.
+        }
+    };
+    return setTimeout(move, LULL_MS).unref();
+};
+
 const withStatementCache = connection => {
+    const lull = tendLog(connection);
     const statements = new LRUCache({
         maxSize: 1_000_000,
         sizeCalculation: (_statement, text) => text.length,
         memoMethod: text => connection.prepare(text),
     });
     return {
-        prepare: text => statements.memo(text),
-        close: () => connection.close(),
+        prepare(text) {
+            if (text === "commit") lull.refresh();
+            return statements.memo(text);
+        },
+        close() {
+            clearTimeout(lull);
+            connection.close();
+        },
         get inTransaction() {
             return connection.inTransaction;
         },

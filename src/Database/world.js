@@ -11,6 +11,7 @@ export const worldOf = (tx, { member, business }) => ({
     row: (kind, id) => findRow(tx, kind, id),
     rows: kind => allRows(tx, kind),
     rowsById: async (kind, ids) => [...(await findRows(tx, kind, ids)).values()],
+    partyOf: async id => (await tx.get("SELECT kind FROM contacts WHERE id = ?", [id]))?.kind,
     document: id => findDocument(tx, id),
     linked: id => linkedDocuments(tx, id),
 

@@ -59,8 +59,8 @@ export const present = (world, record) => {
 
 /** A contact that has not arrived yet passes: money reaches the books regardless. */
 export const checkParty = async (world, contactId, party) => {
-    const contact = contactId && (await world.row("contact", contactId));
-    insist(!contact || contact.kind === party, "wrongParty");
+    const found = contactId && (await world.partyOf(contactId));
+    insist(!found || found === party, "wrongParty");
 };
 
 export const isReversed = async (world, id) => Boolean(await world.document(reversalId(id)));
