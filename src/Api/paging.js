@@ -1,4 +1,5 @@
 import { IN_LIST, LIMIT, list } from "../Database/connection.js";
+import { bodyOf } from "../Database/rows.js";
 import { ALL_TIME } from "../Rules/dates.js";
 
 export const PAGE = 30;
@@ -18,6 +19,15 @@ export const pagedSql = (db, options, sql, params, toItem) =>
         ({ offset, limit }) => db.all(`${sql} ${LIMIT} OFFSET ?`, [...params, limit, offset]),
         toItem,
     );
+
+/** The same for a query whose one column is JSON, named `body`. Its page comes from the driver as one text. */
+export const pagedJson = (db, options, sql, params, toItem) => {
+    const query = `SELECT '[' || coalesce(group_concat(body), '') || ']' AS body
+        FROM (${sql} ${LIMIT} OFFSET ?)`;
+    const fetch = async ({ offset, limit }) =>
+        bodyOf(await db.get(query, [...params, limit, offset]));
+    return paged(options, fetch, toItem);
+};
 
 const SEARCHED_AT_ONCE = 200;
 

@@ -3,6 +3,14 @@ import { LIMIT } from "./connection.js";
 
 const MOST_WORDS = 12;
 
+const INDEXES = ["productSearch", "customerSearch", "supplierSearch"];
+
+/** An index that was filled in many steps is in as many parts, each of which a search has to ask. */
+export const joinIndexParts = async tx => {
+    for (const index of INDEXES)
+        await tx.run(`INSERT INTO ${index} (${index}) VALUES ('optimize')`);
+};
+
 /** A word's first, middle and last trigrams: enough to narrow the index, and `instr` then decides. */
 const trigramsOf = word => {
     const letters = [...word];

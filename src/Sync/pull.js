@@ -2,6 +2,7 @@ import { activeContactIds, replayAccounts } from "../Database/contacts/accounts.
 import { putPulledDocuments } from "../Database/documents.js";
 import { whileFilling } from "../Database/journal.js";
 import { putPulledRows } from "../Database/rows.js";
+import { joinIndexParts } from "../Database/search.js";
 import { readRow } from "../Protocol/pullPage.js";
 import { DOCUMENTS, ROWS } from "../Rules/records/registry.js";
 import { insist } from "../Rules/Refusal.js";
@@ -62,7 +63,10 @@ const finishFirstSync = async channel => {
             return ids.length > 0;
         });
     }
-    await channel.books.change(({ meta }) => (meta.historyReady = true));
+    await channel.books.change(async ({ tx, meta }) => {
+        await joinIndexParts(tx);
+        meta.historyReady = true;
+    });
 };
 
 const writeAll = async (channel, pages) => {

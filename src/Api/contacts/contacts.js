@@ -11,17 +11,21 @@ import { act } from "../act.js";
 import { paged } from "../paging.js";
 import { saveRow } from "../saving.js";
 
-export const CONTACT_COLUMNS = "body, borrowed, rootId, balance, oldestDue";
+// Each column of each row costs a driver more than parsing does, so a contact comes as one.
+export const CONTACT_COLUMNS = `'[' || body || ',' || coalesce(borrowed, 'null') || ','
+    || json_array(balance, oldestDue, rootId) || ']' AS body`;
 
 /**
  * A contact, with its blanks filled from those merged into it. `accountId` differs from `id` for one
  * that is merged into another, which holds the balance.
  */
 export const contactOf = stored => {
-    const contact = bodyOf(stored);
-    const { borrowed, balance, oldestDue, rootId } = stored;
-    const figures = { balance, oldestDue, accountId: rootId ?? contact.id };
-    return Object.assign(contact, borrowed && JSON.parse(borrowed), figures);
+    const [contact, borrowed, [balance, oldestDue, rootId]] = bodyOf(stored);
+    if (borrowed) Object.assign(contact, borrowed);
+    contact.balance = balance;
+    contact.oldestDue = oldestDue;
+    contact.accountId = rootId ?? contact.id;
+    return contact;
 };
 
 export const readContact = async (db, id) => {

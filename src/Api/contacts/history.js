@@ -8,7 +8,7 @@ import { ONE, scale } from "../../Rules/arithmetic.js";
 import { reaches } from "../../Rules/business/roles.js";
 import { holdsAll, wordsOf } from "../../Rules/search.js";
 import { IS_REVERSED, statusAdder, WRITTEN_OFF } from "../documents.js";
-import { paged, pagedSql, rangeOf, searched } from "../paging.js";
+import { paged, pagedJson, rangeOf, searched } from "../paging.js";
 import { visible } from "./contacts.js";
 import { lineMatches, paidDownOf, readEntries, withFacts } from "./lines.js";
 
@@ -67,15 +67,15 @@ export const listHistory = async (shop, options) => {
         FROM ${from} LEFT JOIN (SELECT id, open, due FROM bills WHERE accountId = ?) USING (id)`;
     const addStatus = statusAdder(shop);
     const itemOf = row => {
-        const [id, number, date, total, lineCount, open, due, ...rest] = bodyOf(row);
-        const [reversed, writtenOff, invoiceNumber] = rest;
+        const [id, number, date, total, lineCount, open, due, reversed, writtenOff, invoiceNumber] =
+            row;
         const doc = { id, kind: bought, number, date, total, lineCount, due, invoiceNumber };
         return addStatus(doc, { reversed, open, writtenOff });
     };
     const newestFirst = "ORDER BY date DESC, at DESC";
     if (words.length === 0) {
         const query = `${itemsIn(BY_CONTACT)} WHERE ${sql} ${newestFirst}`;
-        return pagedSql(shop.db, options, query, [accountId, ...params, bought], itemOf);
+        return pagedJson(shop.db, options, query, [accountId, ...params, bought], itemOf);
     }
 
     const isFound = await lineFinder(shop.db, words);
@@ -98,7 +98,10 @@ export const listHistory = async (shop, options) => {
             `${itemsIn("documents")} WHERE id ${IN_LIST} ${newestFirst}`,
             [accountId, list(found.keys())],
         );
-        return rows.map(itemOf).map(item => ({ ...item, found: found.get(item.id) }));
+        return rows
+            .map(bodyOf)
+            .map(itemOf)
+            .map(item => ({ ...item, found: found.get(item.id) }));
     };
     return searched(options, ({ offset, limit }) => all.slice(offset, offset + limit), keep);
 };
