@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { receiveGoods, returnToSupplier } from "../../src/Api/purchasing/deliveries.js";
 import { getDocument } from "../../src/Api/documents.js";
 import { reverse, writeOff } from "../../src/Api/contacts/payments.js";
@@ -33,6 +34,26 @@ describe("a manager who does not see the other branch", () => {
         await expect(giveBack(manager, sale)).rejects.toMatchObject({ code: "returnedElsewhere" });
         await expect(undo(sale)).rejects.toMatchObject({ code: "saleHasReturn" });
         expect(await getDocument(manager, back.id)).not.toHaveProperty("total");
+    });
+
+    test("has the cost of two returns there restated once each, after a late delivery", async () => {
+        const { owner } = team;
+        const goods = unitCost => ({
+            locationId: here(owner),
+            lines: [{ productId: product.id, qty: 2000, unitCost }],
+        });
+        await receiveGoods(manager, goods(70));
+        await sleep(5);
+        await receiveGoods(owner, goods(50));
+        const sale = await sellUnits(owner, product, 2);
+        await giveBack(owner, sale, branch);
+        await giveBack(owner, sale, branch);
+        await team.syncAll([manager, owner]);
+
+        const stated = await owner.db.all(
+            "SELECT body ->> 'value' AS value FROM documents WHERE kind = 'restatement'",
+        );
+        expect(stated).toEqual([{ value: 60 }, { value: 60 }]);
     });
 
     test("cannot void or take back a sale that was written off there, until that is reversed", async () => {

@@ -33,7 +33,7 @@ const actionsOf = (shop, { between, oneIn, pick }, { products, supplierId }) => 
     const goods = () => ({ productId: pick(products).id, qty: qty() });
     const several = make => Array.from({ length: between(1, 3) }, make);
     const expiry = () => addDays(shop.today(), pick([5, 40, 400]));
-    const date = oneIn(6) ? addDays(shop.today(), -between(1, 45)) : undefined;
+    const date = oneIn(3) ? addDays(shop.today(), -between(1, pick([2, 45]))) : undefined;
     const some = async kind => {
         const sql = `SELECT body FROM documents WHERE kind = ? AND ${NOT_REVERSED} ORDER BY at DESC LIMIT 8`;
         const found = await shop.db.all(sql, [kind]);
@@ -87,11 +87,14 @@ const actionsOf = (shop, { between, oneIn, pick }, { products, supplierId }) => 
                 targetQty: qty(),
             }),
         ),
-        () =>
+        ...Array(2).fill(() =>
             submitCount(shop, {
                 locationId,
-                lines: [{ productId: pick(products).id, counted: qty() }],
+                lines: products
+                    .slice(between(0, 2), 3)
+                    .map(({ id }) => ({ productId: id, counted: qty() })),
             }),
+        ),
         () => saveProduct(shop, { id: pick(products).id, cost: between(1, 90) }),
     ];
 };
@@ -130,10 +133,10 @@ test.each(SEEDS)(
             });
         }
         await team.syncAll();
-        // Clashing voids and returns are refused, and keep their effects until they are discarded.
+        // Clashing voids and returns are refused, and what refers to them waits. All keep their effects until discarded.
         for (const shop of team.devices) {
             for (const { seq } of await shop.db.all(
-                "SELECT seq FROM outbox WHERE state = 'refused'",
+                "SELECT seq FROM outbox WHERE state IN ('refused', 'waiting') ORDER BY seq DESC",
             )) {
                 await shop.books.change(change => dropItem(change, seq));
             }

@@ -142,11 +142,23 @@ export const plainCosts = docs => {
         },
     };
 
+    // A slip, and the void by which it was corrected, go just before the day's last count of its goods.
+    const momentOf = (doc, { productId }) => {
+        const slip = doc.target ?? doc;
+        if (!slip.beforeCount || doc.at !== slip.at) return doc.at;
+        const counted = docs
+            .filter(one => one.kind === "count" && one.reason === "count")
+            .filter(one => one.date === slip.date && one.locationId === slip.locationId)
+            .flatMap(one => one.lines.filter(line => line.productId === productId));
+        const last = Math.max(...counted.map(line => line.at));
+        return counted.length > 0 ? last - 1000 + (slip.at % 1000) : slip.at;
+    };
+
     const events = docs
         .filter(doc => LINES[doc.kind])
         .flatMap(doc =>
             ((doc.target ?? doc).lines ?? [doc]).map((line, n) => {
-                return { doc, line, n, at: line.first ? 0 : (line.at ?? doc.at) };
+                return { doc, line, n, at: line.first ? 0 : (line.at ?? momentOf(doc, line)) };
             }),
         )
         .sort((a, b) => a.at - b.at || (a.doc.id < b.doc.id ? -1 : Number(a.doc.id > b.doc.id)));

@@ -144,10 +144,11 @@ export const readOrigins = async (db, referring) => {
     if (referring.length === 0) return [];
     const origins = [...new Set(referring.map(({ origin }) => origin))];
     const counted = referring.filter(one => one.despiteCounts).map(one => one.productId);
+    // A return that was restated is an origin too, and must still count once.
     const rows = await db.all(
         `SELECT m.* FROM json_each(?) line CROSS JOIN documents d ON d.id = line.value ->> 0
             CROSS JOIN movements m ON m.date = d.date AND documentId = d.id AND n = line.value ->> 1
-        UNION ALL SELECT m.* FROM json_each(?) origin CROSS JOIN movements m INDEXED BY movementsReturned
+        UNION SELECT m.* FROM json_each(?) origin CROSS JOIN movements m INDEXED BY movementsReturned
             ON m.type IN ('return', 'return_away') AND more ->> '$.given.origin' = origin.value
         UNION ALL SELECT m.* FROM json_each(?) product
             CROSS JOIN movements m ON m.type = 'count' AND productId = product.value`,

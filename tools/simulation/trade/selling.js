@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { saveBusiness } from "../../../src/Api/business/business.js";
 import { saveContact } from "../../../src/Api/contacts/contacts.js";
 import { reverse } from "../../../src/Api/contacts/payments.js";
@@ -5,6 +6,8 @@ import { getProduct } from "../../../src/Api/products/products.js";
 import { savePriceLevel } from "../../../src/Api/selling/priceLevels.js";
 import { returnGoods } from "../../../src/Api/selling/selling.js";
 import { addDays } from "../../../src/Rules/dates.js";
+import { linksOf } from "../../../src/Rules/records/effects.js";
+import { remainingQuantities } from "../../../src/Rules/selling/returns.js";
 import { insist } from "../../../src/Rules/Refusal.js";
 import { planPayment } from "../../../src/Rules/selling/paying.js";
 import { openCart } from "../../../src/stores/cart.js";
@@ -111,4 +114,18 @@ export const trade = (shop, choices) => {
                 }),
         ],
     ];
+};
+
+/** No return or write-off stands against a voided sale, and no more comes back than was sold. */
+export const check = (_shop, { documents }) => {
+    const undone = new Set(documents.map(doc => doc.reverses));
+    const standing = documents.filter(doc => !undone.has(doc.id) && !doc.reverses);
+    for (const sale of documents.filter(doc => doc.kind === "sale")) {
+        const against = standing.filter(doc => linksOf(doc).includes(sale.id));
+        const returns = against.filter(doc => doc.kind === "return");
+        const isClear = returns.length === 0 && !against.some(doc => doc.kind === "writeOff");
+        assert.ok(isClear || !undone.has(sale.id), `${sale.number} is undone twice`);
+        const left = remainingQuantities(sale, returns);
+        assert.ok(Math.min(...left) >= 0, `more of ${sale.number} came back than was sold`);
+    }
 };
