@@ -34,6 +34,16 @@ describe.each(readdirSync(STORED).filter(name => /^\d/.test(name)))("format %s",
         open.push(await startTestServer({ dataDir, masterKey: MASTER_KEY }));
         const client = nodeClient(open.at(-1).url);
         await signIn(client, OWNER);
+        const { db, keysFor } = open.at(-1).vault;
+        const { unseal } = await keysFor(businessId);
+        const contacts = await db
+            .selectFrom("rows")
+            .selectAll()
+            .where("kind", "=", "contact")
+            .execute();
+        expect(contacts.map(stored => stored.party)).toEqual(
+            contacts.map(stored => JSON.parse(unseal(stored.sealed)).kind),
+        );
         return client;
     };
 

@@ -1,6 +1,7 @@
 import { CACHES } from "./areas.js";
 import { connect } from "./connection.js";
 import { readPeople } from "./counter/people.js";
+import { whileFilling } from "./journal.js";
 import { readMeta, writeMeta } from "./meta.js";
 import { migrate } from "./migrations/index.js";
 import { countItems } from "./outbox.js";
@@ -77,10 +78,12 @@ export const openBooks = async (driver, emit) => {
     };
 
     if (books.meta.cachesStale) {
-        await books.change(change => {
-            change.meta.cachesStale = false;
-            return rebuildCaches(change);
-        });
+        await whileFilling(db, () =>
+            books.change(change => {
+                change.meta.cachesStale = false;
+                return rebuildCaches(change);
+            }),
+        );
     }
     return books;
 };

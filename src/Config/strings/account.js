@@ -108,6 +108,7 @@ export default {
         title: "Getting your shop ready",
         hint: "Products and contacts come first, so that you can start selling.",
         offline: "No connection. This device needs one the first time, to fetch your shop.",
+        long: "After an update, a large shop can take a few minutes to open. Keep the app open until it does.",
         failed: "The shop could not be opened",
         otherTab: "The shop is open in another tab",
         otherTabHint:

@@ -9,6 +9,9 @@ const rewrite = async (tx, table, [column, ...others], convert) => {
         WHERE rowid > ? AND ${column} IS NOT NULL ORDER BY rowid LIMIT ${PAGE}`;
     let page = await tx.all(sql, [0]);
     while (page.length > 0) {
+        // SQLite reads on while this page is converted.
+        const next = tx.all(sql, [page.at(-1).place]);
+        next.catch(() => {});
         const changed = page.flatMap(stored => {
             const value = JSON.parse(stored[column]);
             const text = value && JSON.stringify(convert(value, stored));
@@ -19,7 +22,7 @@ const rewrite = async (tx, table, [column, ...others], convert) => {
             changed,
             `) AS new WHERE ${table}.rowid = new.column1`,
         );
-        page = await tx.all(sql, [page.at(-1).place]);
+        page = await next;
     }
 };
 

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { Button, Loading, Notice, ProgressBar } from "../../Components";
-import { useAction } from "../../Hooks";
+import { useAction, useElapsed } from "../../Hooks";
 import { openBusiness, switchBusiness } from "../../stores/signIn";
 import { useSession } from "../../stores/session";
 import { restoreSession } from "../../stores/startUp";
 import AccountFrame from "./AccountFrame";
+
+const LONG_OPENING_MS = 4000;
 
 const Failure = ({ failure, started, businessId }) => {
     const { t } = useTranslation("account");
@@ -49,12 +51,13 @@ const FirstSync = ({ shop, status }) => {
 
 /** Stands between choosing a business and its Home. */
 const Opening = () => {
-    const { t } = useTranslation();
+    const { t } = useTranslation("account");
     const session = useSession(session => (session.failure || session.shop) && session);
+    const isLong = useElapsed(LONG_OPENING_MS, !session);
     if (session?.failure) return <Failure {...session} />;
     if (session) return <FirstSync {...session} />;
     return (
-        <AccountFrame title={t("appName")}>
+        <AccountFrame title={t("appName")} hint={isLong ? t("opening.long") : undefined}>
             <Loading />
         </AccountFrame>
     );
