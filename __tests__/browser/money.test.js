@@ -78,7 +78,7 @@ test("an accountant records drawings, and a customer's payment at a second locat
     await fill(page, "What it is for, or its reference", "Drawings");
     await expectAccessible(page);
     await tap(page, "Save payment");
-    await card(page, /^Drawings.*By Accountant.*\$25\.00 Money out/).waitFor();
+    await card(page, /^Drawings.*By Accountant.*−\$25\.00/).waitFor();
     await tap(page, "Search");
     await page.getByRole("searchbox").fill("float");
     await see(page, "Nothing found");

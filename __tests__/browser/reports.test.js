@@ -82,9 +82,11 @@ test("the free plan offers Pro for the other reports and for CSV", async () => {
     await tap(page, "Export CSV");
     await see(page, "This is part of the Pro plan.");
     await tap(page, "Not now");
-    for (const report of ["Slow movers", "Tax", "Branch comparison", "Registers"]) {
+    await page.getByRole("radio", { name: "Registers" }).waitFor();
+    expect(await page.getByRole("radio", { name: "Branch comparison" }).count()).toBe(0);
+    for (const report of ["Slow movers", "Tax", "Registers"]) {
         await choose(page, report);
-        await see(page, `${report} is part of Pro`);
+        await see(page, `${report}: part of Pro`);
     }
     await expectAccessible(page);
     await tap(page, "Upgrade to Pro");

@@ -31,6 +31,7 @@ export { default as Loading } from "./page/Loading";
 export { default as LocationSwitcher } from "./page/LocationSwitcher";
 export { default as MetricTile } from "./display/MetricTile";
 export { default as Notice } from "./display/Notice";
+export { default as FieldSheet } from "./sheets/FieldSheet";
 export { default as OptionSheet } from "./sheets/OptionSheet";
 export { default as Page } from "./page/Page";
 export { default as PagedList } from "./lists/PagedList";

@@ -45,6 +45,7 @@ export default {
     edit: {
         added: "Added {{thing}} {{name}}",
         changed: "Changed {{thing}} {{name}}",
+        named: "Named a {{thing}} {{name}}",
         renamed: "Renamed a {{thing}} to {{name}}",
         archived: "Archived {{thing}} {{name}}",
         restored: "Restored {{thing}} {{name}}",

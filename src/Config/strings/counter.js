@@ -1,5 +1,6 @@
 export default {
-    person: "Person",
+    who: "Who",
+    whose: "Made by",
     everyone: "Everyone",
     someone: "Someone else",
     moreActions: "More actions",

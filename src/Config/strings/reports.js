@@ -15,7 +15,7 @@ export default {
     chooseLocation: "Choose location",
     stillLoading: "These figures appear once your history has loaded.",
     export: "Export CSV",
-    locked: "{{name}} is part of Pro",
+    locked: "{{name}}: part of Pro",
     proGives:
         "Pro adds slow movers, tax, branch comparison, registers and CSV export of every report.",
     saleCount_one: "{{count}} sale",
@@ -97,7 +97,7 @@ export default {
         pitch: "See which products have not sold in 60 days, and the money tied up in them.",
         count_one: "Product",
         count_other: "Products",
-        window: "In stock since before {{from}}, and not sold by {{to}}.",
+        window: "In stock, with no sale from {{from}} to {{to}}.",
         inStock: "In stock: {{quantity}}",
         empty: "No slow movers",
         emptyHint: "Nothing in stock went unsold in the 60 days up to the end of this period.",

@@ -60,7 +60,7 @@ export default {
         action: "Convert",
         of: "Convert {{name}}",
         title: "Convert stock",
-        hint: "Turn one product into another, such as 1 carton into 24 bottles. Its cost and expiry go with it.",
+        hint: "Turn one product into another, such as one sack of rice into 25 bags. Its cost and expiry go with it.",
         from: "From product",
         used: "Quantity used",
         into: "Into product",

@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ACTIVITY_GROUPS, listActivity } from "../../Api/reports/activity";
-import { Chips, DateRange, Notice, offerUpgrade, Page, PagedList } from "../../Components";
+import { Chips, Notice, offerUpgrade, Page, PagedList } from "../../Components";
 import { useDateRange, usePagedQuery, useShop } from "../../Hooks";
 import { FREE_LIMITS, isPro } from "../../Rules/business/plans";
 import PersonFilter from "../counter/PersonFilter";
+import PeriodRow from "../reports/PeriodRow";
 import ActivityCard from "./ActivityCard";
 
 const Activity = () => {
@@ -36,10 +37,9 @@ const Activity = () => {
                 key={group}
                 query={query}
                 header={
-                    <>
-                        <DateRange allowAll value={range} onChange={setRange} />
+                    <PeriodRow allowAll value={range} onChange={setRange}>
                         <PersonFilter value={personId} onChange={setPersonId} />
-                    </>
+                    </PeriodRow>
                 }
                 renderItem={doc => <ActivityCard doc={doc} />}
                 empty={{ icon: "history", title: t("empty"), hint: t("emptyHint") }}

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { nameMember } from "../../Api/counter/staff";
-import { Button, Sheet, TextField } from "../../Components";
+import { FieldSheet } from "../../Components";
 import { useForm, useShop } from "../../Hooks";
 
 /** A member names themselves. `person` is their entry in `shop.people`. */
@@ -13,20 +13,12 @@ const NameSheet = ({ person: { rowId, name, isNamed }, onClose }) => {
         onSubmit: values => nameMember(shop, { id: rowId, ...values }).then(onClose),
     });
     return (
-        <Sheet
+        <FieldSheet
+            form={form}
             title={t("ownName.title")}
+            field={{ label: t("staff.name"), hint: t("ownName.hint") }}
             onClose={onClose}
-            footer={<Button title={t("save")} busy={form.busy} onPress={form.submit} />}
-        >
-            <TextField
-                autoFocus
-                kind="name"
-                label={t("staff.name")}
-                hint={t("ownName.hint")}
-                onSubmitEditing={() => form.submit()}
-                {...form.field("name")}
-            />
-        </Sheet>
+        />
     );
 };
 

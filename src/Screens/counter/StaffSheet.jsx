@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { saveStaff } from "../../Api/counter/staff";
-import { Button, confirm, Sheet, TextField } from "../../Components";
+import { Button, confirm, FieldSheet, TextField } from "../../Components";
 import { useForm, useShop } from "../../Hooks";
 import { PIN_LENGTH } from "../../Rules/counter/pins";
 
@@ -26,18 +26,12 @@ const StaffSheet = ({ person: { id, name = "", gone }, onClose }) => {
     });
 
     return (
-        <Sheet
+        <FieldSheet
+            form={form}
             title={id ? name : t("staff.add")}
+            field={{ required: true, autoFocus: !id, label: t("staff.name") }}
             onClose={onClose}
-            footer={<Button title={t("save")} busy={form.busy} onPress={form.submit} />}
         >
-            <TextField
-                required
-                autoFocus={!id}
-                kind="name"
-                label={t("staff.name")}
-                {...form.field("name")}
-            />
             <TextField
                 required={!id}
                 kind="integer"
@@ -58,7 +52,7 @@ const StaffSheet = ({ person: { id, name = "", gone }, onClose }) => {
                     onPress={() => form.submit({ archived: !gone })}
                 />
             )}
-        </Sheet>
+        </FieldSheet>
     );
 };
 

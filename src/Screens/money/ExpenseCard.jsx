@@ -1,29 +1,24 @@
 import { useTranslation } from "react-i18next";
-import { TransactionCard } from "../../Components";
-import { dotted, stacked } from "../../Config/phrases";
+import { ListRow } from "../../Components";
+import { dotted } from "../../Config/phrases";
 import { useFormat, useLocationName } from "../../Hooks";
+import RowCard from "../contacts/RowCard";
 
 const ExpenseCard = ({ expense, onPress }) => {
     const { t } = useTranslation("money");
     const format = useFormat();
+    const { category, note, method, reference, photoId } = expense;
     const location = useLocationName(expense.locationId);
+    const photo = photoId && t("expenses.hasPhoto");
     return (
-        <TransactionCard
-            hue="orange"
-            title={expense.category}
-            subtitle={stacked(dotted(format.date(expense.date), location), expense.note)}
-            value={format.money(expense.amount)}
-            valueTone="text"
-            valueCaption={dotted(format.method(expense.method), expense.reference)}
-            pills={[
-                expense.photoId && {
-                    text: t("expenses.hasPhoto"),
-                    hue: "teal",
-                    icon: "paperclip",
-                },
-            ]}
-            onPress={onPress}
-        />
+        <RowCard stripe="orange" onPress={onPress}>
+            <ListRow
+                title={category}
+                subtitle={dotted(note, format.method(method), reference, location, photo)}
+                value={format.money(expense.amount)}
+                valueCaption={format.date(expense.date)}
+            />
+        </RowCard>
     );
 };
 

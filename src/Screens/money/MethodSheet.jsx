@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { nameMethod, offerMethod } from "../../Api/money/methods";
-import { Button, Sheet, Text, TextField } from "../../Components";
+import { Button, FieldSheet, Text } from "../../Components";
 import { useAction, useForm, useShop } from "../../Hooks";
 
 /** Names a new payment method, or renames, archives or restores the given one. */
@@ -20,19 +20,12 @@ const MethodSheet = ({ method, onClose }) => {
         onClose();
     });
     return (
-        <Sheet
+        <FieldSheet
+            form={form}
             title={method.name ?? t("ways.add")}
+            field={{ required: true, autoFocus: !method.id, label: t("ways.name") }}
             onClose={onClose}
-            footer={<Button title={t("save")} busy={form.busy} onPress={form.submit} />}
         >
-            <TextField
-                required
-                autoFocus={!method.id}
-                kind="name"
-                label={t("ways.name")}
-                onSubmitEditing={() => form.submit()}
-                {...form.field("name")}
-            />
             {Boolean(method.id) && (
                 <>
                     <Button
@@ -46,7 +39,7 @@ const MethodSheet = ({ method, onClose }) => {
                     </Text>
                 </>
             )}
-        </Sheet>
+        </FieldSheet>
     );
 };
 

@@ -34,6 +34,7 @@ const Money = ({ navigation, route: { params } }) => {
             title={t("menu.money.label")}
             scroll={tab === "cash"}
             filter={filter}
+            beside={isPayments && <PersonFilter value={personId} onChange={setPersonId} />}
             action={
                 isPayments && {
                     icon: query === null ? "magnify" : "close",
@@ -52,7 +53,6 @@ const Money = ({ navigation, route: { params } }) => {
                         value={tab}
                         onChange={setTab}
                     />
-                    {isPayments && <PersonFilter value={personId} onChange={setPersonId} />}
                     {isPayments && query !== null && (
                         <SearchBox
                             autoFocus

@@ -1,15 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { TransactionCard } from "../../Components";
+import { ListRow } from "../../Components";
 import { worksAlone } from "../../Config/people";
-import { dotted, stacked } from "../../Config/phrases";
+import { dotted } from "../../Config/phrases";
 import { useFormat, useLocationName, useShop } from "../../Hooks";
+import RowCard from "../contacts/RowCard";
 
-const LOOKS = {
-    in: { icon: "arrow-bottom-left", hue: "green" },
-    out: { icon: "arrow-top-right", hue: "orange" },
-    reversal: { icon: "cancel", hue: "red" },
-};
+const HUES = { in: "green", out: "orange" };
 
 /** A payment, or its reversal, which takes the amount back on its own day. */
 const PaymentCard = ({ doc }) => {
@@ -21,35 +18,34 @@ const PaymentCard = ({ doc }) => {
     const location = useLocationName(payment.locationId);
     const { closeId } = payment;
     const name = !worksAlone(shop) && shop.nameOf(doc);
-    const look = LOOKS[doc.target ? "reversal" : payment.direction];
+    const hue = doc.target ? "red" : HUES[payment.direction];
+    const cameIn = (payment.direction === "in") !== Boolean(doc.target);
+    const status = doc.target
+        ? "reversal"
+        : doc.reversed && (doc.isMistake ? "mistake" : "reversed");
+    const open = () =>
+        navigate(closeId ? "TillClose" : "PaymentReceipt", { id: closeId ?? payment.id });
     return (
-        <TransactionCard
-            {...look}
-            title={
-                closeId
-                    ? t(`payments.till.${payment.direction}`)
-                    : (payment.contactName ?? payment.reference ?? payment.number)
-            }
-            subtitle={stacked(
-                dotted(format.date(doc.date), format.method(payment.method)),
-                payment.contactName && payment.reference,
-                dotted(name && t("payments.by", { name }), location),
-                doc.reason,
-            )}
-            value={format.money(doc.target ? -payment.amount : payment.amount)}
-            valueTone={doc.reversed ? "muted" : look.hue}
-            valueCaption={t(`payments.${payment.direction}`)}
-            pills={[
-                doc.target && { text: t("payments.reversal"), hue: "red" },
-                doc.reversed && {
-                    text: t(doc.isMistake ? "payments.mistake" : "payments.reversed"),
-                    hue: "red",
-                },
-            ]}
-            onPress={() =>
-                navigate(closeId ? "TillClose" : "PaymentReceipt", { id: closeId ?? payment.id })
-            }
-        />
+        <RowCard stripe={doc.reversed ? "grey" : hue} onPress={open}>
+            <ListRow
+                title={
+                    closeId
+                        ? t(`payments.till.${payment.direction}`)
+                        : (payment.contactName ?? payment.reference ?? payment.number)
+                }
+                subtitle={dotted(
+                    status && t(`payments.${status}`),
+                    doc.reason,
+                    format.method(payment.method),
+                    payment.contactName && payment.reference,
+                    name && t("payments.by", { name }),
+                    location,
+                )}
+                value={`${cameIn ? "+" : "−"}${format.money(payment.amount)}`}
+                valueTone={doc.reversed ? "muted" : hue}
+                valueCaption={format.date(doc.date)}
+            />
+        </RowCard>
     );
 };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { saveCategory } from "../../Api/products/products";
 import { insistFixed } from "../../Api/sync/fixing";
-import { Button, confirm, Sheet, TextField } from "../../Components";
+import { Button, confirm, FieldSheet } from "../../Components";
 import { useAction, useForm, useShop } from "../../Hooks";
 
 /** Adds a category, or renames or removes the given one. */
@@ -30,22 +30,18 @@ const CategorySheet = ({ category, refusal, onSaved, onClose }) => {
         onClose();
     });
     return (
-        <Sheet
+        <FieldSheet
+            form={form}
             title={category?.name ?? t("categories.add")}
+            field={{
+                required: true,
+                label: t("categories.name"),
+                ...(refusal && !("name" in form.changed) && { error: refusal.message }),
+            }}
             onClose={onClose}
-            footer={<Button title={t("save")} busy={form.busy} onPress={form.submit} />}
         >
-            <TextField
-                required
-                autoFocus
-                kind="name"
-                label={t("categories.name")}
-                onSubmitEditing={() => form.submit()}
-                {...form.field("name")}
-                {...(refusal && !("name" in form.changed) && { error: refusal.message })}
-            />
             {category && <Button kind="text" hue="red" title={t("remove")} onPress={remove.run} />}
-        </Sheet>
+        </FieldSheet>
     );
 };
 

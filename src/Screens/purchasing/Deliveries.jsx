@@ -4,7 +4,7 @@ import { listDeliveries } from "../../Api/purchasing/purchases";
 import { Button, Chips, DateRange, Page, PagedList, SearchBox } from "../../Components";
 import { useDateRange, useLocation, useLocationName, usePagedQuery, useShop } from "../../Hooks";
 import { useLocationChoice } from "../stock/useLocationChoice";
-import DeliveryCard from "./DeliveryCard";
+import DeliveryRow from "./DeliveryRow";
 
 const Deliveries = ({ navigation }) => {
     const { t } = useTranslation("purchasing");
@@ -58,7 +58,7 @@ const Deliveries = ({ navigation }) => {
                     hint: t(isNarrowed ? "deliveries.noMatchesHint" : `deliveries.${kind}.hint`),
                 }}
                 renderItem={doc => (
-                    <DeliveryCard
+                    <DeliveryRow
                         doc={doc}
                         onPress={() => navigation.navigate("Delivery", { id: doc.id })}
                     />

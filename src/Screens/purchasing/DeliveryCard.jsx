@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { TransactionCard } from "../../Components";
-import { dotted } from "../../Config/phrases";
 import { statusPill } from "../../Config/statusPill";
 import { useFormat } from "../../Hooks";
 import { whenOf } from "../../Paper/receipt";
 
-/** A delivery or a return to a supplier. In a list it leaves out the time, to stay short. */
-const DeliveryCard = ({ doc, onPress }) => {
+/** The head of a delivery, or of a return to a supplier. */
+const DeliveryCard = ({ doc }) => {
     const { t } = useTranslation("purchasing");
     const format = useFormat();
     const { kind, number, total, contactId, contactName, reversed, invoiceNumber } = doc;
@@ -15,11 +14,7 @@ const DeliveryCard = ({ doc, onPress }) => {
             icon={kind === "delivery" ? "truck-check-outline" : "keyboard-return"}
             hue="teal"
             title={contactName ?? t("delivery.noSupplier")}
-            subtitle={
-                onPress
-                    ? dotted(number, format.date(doc.date))
-                    : `${number}\n${whenOf(doc, format)}`
-            }
+            subtitle={`${number}\n${whenOf(doc, format)}`}
             value={format.money(total)}
             pills={[
                 reversed && { text: t("delivery.reversed"), hue: "red" },
@@ -29,7 +24,6 @@ const DeliveryCard = ({ doc, onPress }) => {
                     hue: "grey",
                 },
             ]}
-            onPress={onPress}
         />
     );
 };

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listSales } from "../../Api/receipts/sales";
-import { DateRange, Notice, Page, PagedList, SearchBox, Text } from "../../Components";
+import { Notice, Page, PagedList, Row, SearchBox, Text } from "../../Components";
 import { useDateRange, useLocationName, usePagedQuery, useShop } from "../../Hooks";
 import PersonFilter from "../counter/PersonFilter";
+import PeriodRow from "../reports/PeriodRow";
 import SaleCard from "./SaleCard";
 
 const Sales = ({ navigation, route }) => {
@@ -26,6 +27,7 @@ const Sales = ({ navigation, route }) => {
         navigation.setParams({ from: undefined, to: undefined });
         choose(next);
     };
+    const who = <PersonFilter value={personId} onChange={setPersonId} />;
     const empty = {
         icon: "receipt-text-outline",
         title: t(seesAll ? "sales.empty" : "sales.emptyOwn"),
@@ -45,13 +47,17 @@ const Sales = ({ navigation, route }) => {
                 <>
                     <SearchBox label={t("sales.search")} value={query} onChange={setQuery} />
                     {seesAll && !searching && (
-                        <DateRange allowAll value={range} onChange={setRange} />
+                        <PeriodRow allowAll value={range} onChange={setRange}>
+                            {who}
+                        </PeriodRow>
                     )}
-                    <PersonFilter value={personId} onChange={setPersonId} />
                     {seesAll && searching && (
-                        <Text variant="caption" tone="muted">
-                            {t("sales.allDates")}
-                        </Text>
+                        <Row wrap spread>
+                            <Text variant="caption" tone="muted">
+                                {t("sales.allDates")}
+                            </Text>
+                            {who}
+                        </Row>
                     )}
                 </>
             }

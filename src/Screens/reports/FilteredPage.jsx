@@ -1,14 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { DateRange, Loading, OptionSheet, Page } from "../../Components";
+import { Loading, OptionSheet, Page } from "../../Components";
 import { namedOptions } from "../../Config/options";
 import { useShop } from "../../Hooks";
 import { reaches } from "../../Rules/business/roles";
+import PeriodRow from "./PeriodRow";
 
 const EVERYWHERE = "all";
 
 /** A page of figures under the period and location of `useBookFilter`. It waits for the history. */
-const FilteredPage = ({ filter, allowAll, top, action, children, ...page }) => {
+const FilteredPage = ({ filter, allowAll, top, beside, action, children, ...page }) => {
     const { t } = useTranslation("reports");
     const shop = useShop();
     const [choosing, setChoosing] = useState(false);
@@ -40,11 +41,9 @@ const FilteredPage = ({ filter, allowAll, top, action, children, ...page }) => {
             top={
                 <>
                     {top}
-                    <DateRange
-                        value={filter.range}
-                        onChange={filter.setRange}
-                        allowAll={allowAll}
-                    />
+                    <PeriodRow value={filter.range} onChange={filter.setRange} allowAll={allowAll}>
+                        {beside}
+                    </PeriodRow>
                 </>
             }
         >

@@ -21,7 +21,7 @@ import { useBookFilter } from "./useBookFilter";
 /**
  * Each report gives its Api `read`, draws its `header(data, view)` and each `row(item, view)`, and
  * names its CSV `columns`, as a list or as a function of `(data, view)`. One that draws only its
- * first rows has `readAll` for the CSV.
+ * first rows has `readAll` for the CSV, and one that some shops have no use for has `isFor(shop)`.
  */
 const REPORTS = { daily, profit, top, value: stockValue, slow, tax, branches, registers };
 
@@ -34,6 +34,7 @@ const Reports = ({ navigation, route: { params } }) => {
     const [name, setName] = useState(params?.report ?? "daily");
     const [sort, setSort] = useState("revenue");
     const report = REPORTS[name];
+    const offered = Object.entries(REPORTS).filter(([, one]) => one.isFor?.(shop) ?? true);
     const isLocked = one => one.pro && !isPro(shop.business);
     const asked = { ...filter.query, sort };
     const query = useShopQuery(shop.historyReady && !isLocked(report) && report.read, asked);
@@ -91,7 +92,7 @@ const Reports = ({ navigation, route: { params } }) => {
                 <Chips
                     wrap={isWide}
                     label={t("choose")}
-                    options={Object.entries(REPORTS).map(([value, one]) => ({
+                    options={offered.map(([value, one]) => ({
                         value,
                         label: t(`names.${value}`),
                         icon: isLocked(one) ? "lock-outline" : undefined,

@@ -9,6 +9,7 @@ const PARTS = ["sales", "grossProfit", "expenses", "profit"];
 export default {
     read: getBranchComparison,
     pro: true,
+    isFor: shop => shop.allLocations.length > 1,
     columns: [text("name"), text("saleCount"), ...PARTS.map(money)],
     row(branch, { t, rows }) {
         const share =

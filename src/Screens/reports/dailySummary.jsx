@@ -33,7 +33,9 @@ export default {
             <SalesChart days={rows} period={filter.range} />
             <Sums
                 title={t("daily.paid", { sales: t("saleCount", { count: totals.saleCount }) })}
-                lines={paidBy(totals, { t, shop, format })}
+                lines={paidBy(totals, { t, shop, format }).filter(
+                    (line, n) => n === 0 || line.amount,
+                )}
             />
         </>
     ),

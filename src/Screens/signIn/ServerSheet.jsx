@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Button, Sheet, TextField } from "../../Components";
+import { FieldSheet } from "../../Components";
 import { useForm } from "../../Hooks";
 import { changeServer } from "../../stores/signIn";
 import { useSession } from "../../stores/session";
@@ -19,21 +19,19 @@ const ServerSheet = ({ onClose }) => {
         },
     });
     return (
-        <Sheet
+        <FieldSheet
+            form={form}
             title={t("server.open")}
+            field={{
+                name: "serverUrl",
+                kind: "url",
+                label: t("server.label"),
+                hint: t("server.hint"),
+                placeholder: t("server.example"),
+            }}
+            action={t("server.connect")}
             onClose={onClose}
-            footer={<Button title={t("server.connect")} busy={form.busy} onPress={form.submit} />}
-        >
-            <TextField
-                autoFocus
-                kind="url"
-                label={t("server.label")}
-                hint={t("server.hint")}
-                placeholder={t("server.example")}
-                onSubmitEditing={form.submit}
-                {...form.field("serverUrl")}
-            />
-        </Sheet>
+        />
     );
 };
 

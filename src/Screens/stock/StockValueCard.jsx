@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Card, ListRow } from "../../Components";
+import { ListRow } from "../../Components";
 import { useFormat } from "../../Hooks";
+import RowCard from "../contacts/RowCard";
 
 /** A product in a report, with its `qty` and what that is worth. */
 const StockValueCard = ({ product: { id, name, sku, unit, qty, value } }) => {
@@ -9,7 +10,7 @@ const StockValueCard = ({ product: { id, name, sku, unit, qty, value } }) => {
     const format = useFormat();
     const { navigate } = useNavigation();
     return (
-        <Card onPress={() => navigate("Product", { id })}>
+        <RowCard onPress={() => navigate("Product", { id })}>
             <ListRow
                 title={name ?? t("missing")}
                 subtitle={sku}
@@ -17,7 +18,7 @@ const StockValueCard = ({ product: { id, name, sku, unit, qty, value } }) => {
                 valueTone={qty < 0 ? "red" : undefined}
                 valueCaption={t("slow.inStock", { quantity: format.quantity(qty, unit) })}
             />
-        </Card>
+        </RowCard>
     );
 };
 

@@ -63,7 +63,7 @@ const SyncStatus = () => {
                         <SyncNotices />
                     </Column>
                 }
-                empty={{ icon: "tray", title: t("sync.empty"), hint: t("sync.emptyHint") }}
+                empty={{ icon: "inbox-outline", title: t("sync.empty"), hint: t("sync.emptyHint") }}
                 renderItem={item => <OutboxCard item={item} />}
             />
         </Page>

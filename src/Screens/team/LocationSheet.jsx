@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { saveLocation } from "../../Api/business/business";
 import { insistFixed } from "../../Api/sync/fixing";
-import { Button, confirm, Row, Sheet, TextField } from "../../Components";
+import { Button, confirm, FieldSheet, Row } from "../../Components";
 import { useForm, useLocation, useShop } from "../../Hooks";
 import { chooseLocation } from "../../stores/session";
 
@@ -30,19 +30,12 @@ const LocationSheet = ({ location: { id, name = "", archived }, onClose }) => {
     });
 
     return (
-        <Sheet
+        <FieldSheet
+            form={form}
             title={id ? name : t("locations.add")}
+            field={{ required: true, autoFocus: !id, label: t("locations.name") }}
             onClose={onClose}
-            footer={<Button title={t("save")} busy={form.busy} onPress={form.submit} />}
         >
-            <TextField
-                required
-                autoFocus={!id}
-                kind="name"
-                label={t("locations.name")}
-                onSubmitEditing={() => form.submit()}
-                {...form.field("name")}
-            />
             <Row>
                 {Boolean(id) && !archived && id !== here?.id && (
                     <Button
@@ -66,7 +59,7 @@ const LocationSheet = ({ location: { id, name = "", archived }, onClose }) => {
                     />
                 )}
             </Row>
-        </Sheet>
+        </FieldSheet>
     );
 };
 

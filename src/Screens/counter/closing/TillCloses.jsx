@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { listCloses } from "../../../Api/counter/closing";
 import { DateRange, Page, PagedList, TransactionCard } from "../../../Components";
-import { dotted, stacked } from "../../../Config/phrases";
+import { dotted } from "../../../Config/phrases";
 import { useDateRange, useFormat, useLocationName, usePagedQuery, useShop } from "../../../Hooks";
 import { closeFlags, differenceLook } from "../../../Paper/close";
 
@@ -12,9 +12,9 @@ const CloseCard = ({ close }) => {
     const format = useFormat();
     return (
         <TransactionCard
-            icon="cash-register"
+            icon={null}
             title={dotted(close.number, useShop().nameOf(close))}
-            subtitle={stacked(format.dateTime(close.at), useLocationName(close.locationId))}
+            subtitle={dotted(format.dateTime(close.at), useLocationName(close.locationId))}
             value={format.money(close.counted)}
             valueCaption={t("closed.counted")}
             pills={[

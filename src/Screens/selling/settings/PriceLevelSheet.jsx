@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { removePriceLevel, savePriceLevel } from "../../../Api/selling/priceLevels";
-import { Button, confirm, Row, Sheet, TextField } from "../../../Components";
+import { Button, confirm, FieldSheet } from "../../../Components";
 import { useAction, useForm, useShop } from "../../../Hooks";
 
 const PriceLevelSheet = ({ level, onClose }) => {
@@ -25,26 +25,21 @@ const PriceLevelSheet = ({ level, onClose }) => {
         await removePriceLevel(shop, level.id);
         onClose();
     });
-    const footer = (
-        <Row>
-            {level.id && (
-                <Button grow kind="tint" hue="red" title={t("remove")} onPress={remove.run} />
-            )}
-            <Button grow={2} title={t("save")} busy={form.busy} onPress={form.submit} />
-        </Row>
-    );
     return (
-        <Sheet title={level.name ?? t("settings.addLevel")} onClose={onClose} footer={footer}>
-            <TextField
-                autoFocus
-                required
-                kind="name"
-                label={t("settings.levelName")}
-                placeholder={t("settings.levelExample")}
-                onSubmitEditing={() => form.submit()}
-                {...form.field("name")}
-            />
-        </Sheet>
+        <FieldSheet
+            form={form}
+            title={level.name ?? t("settings.addLevel")}
+            field={{
+                required: true,
+                label: t("settings.levelName"),
+                placeholder: t("settings.levelExample"),
+            }}
+            onClose={onClose}
+        >
+            {Boolean(level.id) && (
+                <Button kind="text" hue="red" title={t("remove")} onPress={remove.run} />
+            )}
+        </FieldSheet>
     );
 };
 
