@@ -7,9 +7,15 @@ import { prepareDemo } from "./demo/prepareDemo.js";
 
 const webDir = process.env.WEB_DIR ?? "dist/web";
 const server = await startServer({ inMemory: true, demo: prepareDemo, webDir });
-const browser = await chromium.launch(launchOptions());
-const viewport = { width: 360, height: 740 };
-const page = await browser.newPage({ viewport, deviceScaleFactor: 1.5, locale: "en-US" });
+// Without a folder of its own, the browser's file system is very slow. An empty name gives a temporary one.
+const browser = await chromium.launchPersistentContext("", {
+    ...launchOptions(),
+    viewport: { width: 360, height: 740 },
+    deviceScaleFactor: 1.5,
+    locale: "en-US",
+});
+browser.setDefaultTimeout(120_000);
+const [page] = browser.pages();
 
 const button = (name, scope = page) => scope.getByRole("button", { name }).first();
 

@@ -143,7 +143,8 @@ test("two staff work a whole day offline on one phone, and the owner sees it aft
     await see(owners, /By Ada/);
     await look(owners, "activity");
     expect(await everything(owners)).not.toContain("@");
-    await choose(owners, "Ben");
+    await tap(owners, "Who");
+    await tap(owners.getByRole("dialog"), "Ben");
     await owners.getByText("By Ada").first().waitFor({ state: "hidden" });
     await see(owners, "Approved by Grace");
 });

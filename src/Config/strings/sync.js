@@ -107,9 +107,9 @@ export default {
             "Nothing is converted: it would count as {{amount}}. If that is wrong, reject it and enter it again.",
         clash: "Another device undid the same record first, so accepting this changes nothing.",
         clash_out:
-            "Another device undid the same record first. If {{amount}} was handed back this time too, accept: it is booked as a payment out.",
+            "Another device undid the same record first. If {{amount}} was handed back this time too, accept: it is booked as a payment out. If not, reject.",
         clash_in:
-            "Another device undid the same record first. If {{amount}} was taken this time, accept: it is booked as a payment in.",
+            "Another device undid the same record first. If {{amount}} was taken this time, accept: it is booked as a payment in. If not, reject.",
         accept: "Accept",
         accepted: "Accepted",
         acceptAll: "Accept all {{count}}",

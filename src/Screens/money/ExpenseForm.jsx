@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { listUsedCategories, saveExpense } from "../../Api/money/expenses";
 import { Button, Chips, Column, confirm, Page, Text, TextField, toast } from "../../Components";
@@ -39,19 +40,25 @@ const ExpenseForm = ({ expense, preferredLocationId }) => {
         name => !spellingIn(used, name),
     );
 
-    const removing = useAction(async () => {
+    // What was typed goes with a removed expense, and needs no question of its own.
+    const [isRemoving, setRemoving] = useState(false);
+    const remove = async () => {
         const question = { title: t("expenses.removeTitle"), message: t("expenses.removeMessage") };
         if (!(await confirm({ ...question, confirmLabel: t("remove"), danger: true }))) return;
         await saveExpense(shop, { id: expense.id, archived: true });
         toast(t("expenses.removed"));
         navigation.goBack();
+    };
+    const removing = useAction(() => {
+        setRemoving(true);
+        return remove().finally(() => setRemoving(false));
     });
 
     const form = useMoneyForm({
         initial: initialOf(expense),
         required: ["category"],
         preferredLocationId,
-        guard: !removing.busy,
+        guard: !isRemoving,
         async onSubmit(values) {
             const input = expense ? { ...form.changed, id: expense.id } : values;
             await saveExpense(shop, {
