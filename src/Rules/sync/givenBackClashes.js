@@ -65,7 +65,8 @@ export const settleClashes = async (world, given) => {
     for (const id of new Set(
         given.filter(doc => doc.reverses || EXCESS[doc.kind]).flatMap(effects.linksOf),
     )) {
-        const bill = await world.document(id);
+        // Most bills have one record against them, and need not be opened.
+        const bill = (await world.linked(id)).length > 1 && (await world.document(id));
         if (bill) documents.push(...(await clashesOn(world, bill)));
     }
     // Its maker's device may have sent a record again first, and have booked its money when it was refused.
