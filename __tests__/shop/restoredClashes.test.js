@@ -1,7 +1,13 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { getAccount } from "../../src/Api/contacts/contacts.js";
+import {
+    getAccount,
+    mergeContacts,
+    saveContact,
+    searchContacts,
+} from "../../src/Api/contacts/contacts.js";
+import { getOwed } from "../../src/Api/contacts/ledger.js";
 import { reverse, writeOff } from "../../src/Api/contacts/payments.js";
 import { getTillPeriod } from "../../src/Api/counter/closing.js";
 import { getProduct, saveProduct } from "../../src/Api/products/products.js";
@@ -128,6 +134,29 @@ test.each([
         (await getProfitAndLoss(shop, {})).writeOffs,
     ];
     await expectEverywhere(read, [0, writeOffs]);
+});
+
+test("a write-off goes with its opening balance, when a later one had been entered", async () => {
+    const { id } = await addCustomer(owner, { opening: 500 });
+    await clash(
+        early,
+        shop => saveContact(shop, { id, opening: 300 }),
+        shop => writeOff(shop, { locationId: here(shop), contactId: id, amount: 500 }),
+    );
+    await expectEverywhere(async shop => (await getAccount(shop, id)).balance, 300);
+});
+
+test("two contacts that were each merged into the other stay one account", async () => {
+    const a = await addCustomer(owner, { opening: 500 });
+    const b = await addCustomer(owner, { opening: 20 });
+    const merging = (from, into) => shop =>
+        mergeContacts(shop, { fromId: from.id, intoId: into.id });
+    await clash(early, merging(a, b), merging(b, a));
+    const read = async shop => [
+        (await getOwed(shop, "customer")).owed,
+        (await searchContacts(shop, { kind: "customer" })).items.length,
+    ];
+    await expectEverywhere(read, [520, 1]);
 });
 
 test("a SKU or barcode stays with the product that had it first", async () => {

@@ -8,7 +8,7 @@ import { mergeRows } from "../../src/Rules/records/edits.js";
 import { entriesOf, linksOf, movementsOf, totalsOf } from "../../src/Rules/records/effects.js";
 import { DOCUMENTS, ROWS } from "../../src/Rules/records/registry.js";
 import { afterGivingBack } from "../../src/Rules/sync/givenBack.js";
-import { recodings } from "../../src/Rules/sync/givenBackClashes.js";
+import { recodings, settleClashes } from "../../src/Rules/sync/givenBackClashes.js";
 import { takeMemberBack } from "../team/givenBack.js";
 import { changeTeam } from "../team/memberships.js";
 import { checkCursor, markAt, newestMark } from "./marks.js";
@@ -115,7 +115,11 @@ const takeBack = async (vault, team, owner, given) => {
     const documents = given.documents.filter(({ id }) => !stored.has(id) && stored.add(id));
     await books.write({ documents, edits: [] });
     const orderIds = rows.filter(({ kind }) => kind === "order").map(({ id }) => id);
-    await books.write(await afterGivingBack({ ...books, member: owner }, { documents, orderIds }));
+    const world = { ...books, member: owner };
+    const mended = await afterGivingBack(world, { documents, orderIds });
+    await books.write(mended);
+    const settling = await settleClashes(world, [...documents, ...mended.documents]);
+    await books.write({ documents: settling, edits: [] });
     return rows.length + documents.length;
 };
 

@@ -1,13 +1,12 @@
 import { receivedAfresh } from "../purchasing/order.js";
 import { stampOf } from "../records/edits.js";
 import * as p from "../records/parts.js";
-import { settleClashes } from "./givenBackClashes.js";
 
 // Records that an owner's device gives back meet those that the server has taken in the meantime.
 
-/** What keeps the books true once `documents` and `orders` are back: no clash, one opening in force, and orders' counts. */
+/** What keeps the books true once `documents` and `orders` are back: one opening in force, and orders' counts. */
 export const afterGivingBack = async (world, { documents, orderIds }) => {
-    const reversals = await settleClashes(world, documents);
+    const reversals = [];
     for (const { contactId } of documents.filter(doc => doc.kind === "opening")) {
         const openings = await p.inForce(world, contactId, "opening");
         const [latest, ...outdated] = openings.sort((a, b) => b.at - a.at);
