@@ -21,8 +21,8 @@ import { sum } from "../../src/Rules/arithmetic.js";
 import { addDays } from "../../src/Rules/dates.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 import { syncOrThrow } from "../../tools/nodeDevice.js";
+import { everyPage } from "../../tools/scenario/parts.js";
 import { checkCaches } from "../../tools/simulation/checks.js";
-import { everyPage } from "../support/pages.js";
 import { addCustomer, addProduct, here, sellUnits, withServer } from "../support/shop.js";
 
 const context = withServer();
@@ -91,13 +91,13 @@ const booksOn = async shop => {
         const asked = { kind: "customer", date, sort: "balance" };
         const figures = ({ id, balance, oldestDue }) => [id, balance, oldestDue];
         expect(
-            (await everyPage(shop, listBalances, { ...asked, limit: 1 })).map(figures).sort(),
+            (await everyPage(listBalances, shop, { ...asked, limit: 1 })).map(figures).sort(),
         ).toEqual((await getBalances(shop, asked)).rows.map(figures).sort());
     }
     for (const { id, balance } of items) {
         for (const period of [{}, { from: yesterday, to: yesterday }]) {
             const { lines: whole, ...summary } = await getStatement(shop, id, period);
-            const paged = await everyPage(shop, listStatementLines, {
+            const paged = await everyPage(listStatementLines, shop, {
                 contactId: id,
                 ...period,
                 limit: 4,

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { getBalances } from "../../../Api/contacts/balances";
-import { Loaded, Page, PagedList, Text } from "../../../Components";
-import { useFormat, useShop, useShopQuery } from "../../../Hooks";
+import { searchContacts } from "../../../Api/contacts/contacts";
+import { getOwed } from "../../../Api/contacts/ledger";
+import { Page, PagedList, Text } from "../../../Components";
+import { useFormat, usePagedQuery, useShop, useShopQuery } from "../../../Hooks";
 import { collectionContent } from "../../../Paper/balances";
 import PaperButtons from "../../paper/PaperButtons";
 import { usePaper } from "../../paper/usePaper";
@@ -20,7 +22,10 @@ const CollectionSheet = ({ navigation, route }) => {
     const shop = useShop();
     const format = useFormat();
     const paper = usePaper("a4");
-    const query = useShopQuery(shop.historyReady && loadSheet, area);
+    const owing = { kind: "customer", area, filter: "owing" };
+    const query = usePagedQuery(shop.historyReady && searchContacts, owing);
+    const totals = useShopQuery(shop.historyReady && getOwed, "customer", { area }).data;
+    const isEmpty = query.items.length === 0;
     const collect = shop.can("takePayments")
         ? ({ id }) => navigation.navigate("Payment", { contactId: id })
         : undefined;
@@ -32,34 +37,30 @@ const CollectionSheet = ({ navigation, route }) => {
             footer={
                 <PaperButtons
                     paper={paper}
-                    disabled={!query.data?.rows.length}
-                    content={() => collectionContent(query.data, format)}
+                    disabled={isEmpty}
+                    content={async () => collectionContent(await loadSheet(shop, area), format)}
                 />
             }
         >
-            <Loaded query={query}>
-                {sheet => (
-                    <PagedList
-                        items={sheet.rows}
-                        header={
-                            <>
-                                <OwedHero kind="customer" area={area} totals={sheet} />
-                                {collect && sheet.rows.length > 0 && (
-                                    <Text variant="caption" tone="muted">
-                                        {t("round.hint")}
-                                    </Text>
-                                )}
-                            </>
-                        }
-                        empty={{
-                            icon: "check-circle-outline",
-                            hue: "green",
-                            title: t("customer.nothingOwed"),
-                        }}
-                        renderItem={row => <ContactCard contact={row} onPress={collect} />}
-                    />
-                )}
-            </Loaded>
+            <PagedList
+                query={query}
+                header={
+                    <>
+                        <OwedHero kind="customer" area={area} totals={totals} />
+                        {collect && !isEmpty && (
+                            <Text variant="caption" tone="muted">
+                                {t("round.hint")}
+                            </Text>
+                        )}
+                    </>
+                }
+                empty={{
+                    icon: "check-circle-outline",
+                    hue: "green",
+                    title: t("customer.nothingOwed"),
+                }}
+                renderItem={row => <ContactCard contact={row} onPress={collect} />}
+            />
         </Page>
     );
 };

@@ -40,9 +40,11 @@ const LedgerRow = ({ line, party }) => {
               valueTone: line.amount > 0 ? "text" : "green",
               valueCaption: "balance" in line && format.balance(line.balance, party).text,
           };
+    // Money paid at the till stands just above its sale, and its long name has no room for the number.
+    const named = line.kind === "paidDown" ? { ...line, number: null } : line;
     return (
         <ListRow
-            title={entryName(line, party)}
+            title={entryName(named, party)}
             subtitle={dotted(format.date(line.date), lineDetails(line, format))}
             {...figure}
             onPress={screen && (() => navigate(screen, { id: line.id }))}
