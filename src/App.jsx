@@ -7,6 +7,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import TapShield from "./Components/buttons/TapShield";
 import ErrorBoundary from "./Components/page/ErrorBoundary";
 import Messages from "./Components/sheets/Messages";
+import { ShopProvider } from "./Hooks/useShop";
 import Routes from "./Routes/Routes";
 import Easel from "./Screens/printing/Easel";
 import { useMessages } from "./stores/messages";
@@ -35,15 +36,17 @@ const App = () => {
         <GestureHandlerRootView style={styles.fill}>
             <SafeAreaProvider>
                 <QueryClientProvider client={queryClient}>
-                    <StatusBar barStyle="light-content" />
-                    <Beneath>
-                        <ErrorBoundary>
-                            <Routes />
-                        </ErrorBoundary>
-                    </Beneath>
-                    <Easel />
-                    <Messages />
-                    <TapShield />
+                    <ShopProvider>
+                        <StatusBar barStyle="light-content" />
+                        <Beneath>
+                            <ErrorBoundary>
+                                <Routes />
+                            </ErrorBoundary>
+                        </Beneath>
+                        <Easel />
+                        <Messages />
+                        <TapShield />
+                    </ShopProvider>
                 </QueryClientProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>

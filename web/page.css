@@ -56,6 +56,20 @@ body,
     white-space: pre-wrap;
     overflow-wrap: break-word;
 }
+:where(.press) {
+    align-items: stretch;
+    margin: 0;
+    padding: 0;
+    background-color: transparent;
+    cursor: pointer;
+    touch-action: manipulation;
+}
+.press:disabled {
+    cursor: default;
+}
+.press:active:enabled {
+    opacity: 0.7;
+}
 
 /*
  * The stack gives a covered screen `display: none`. Its list would then measure every row as 0 high

@@ -12,3 +12,10 @@ export const together = (shop, work) =>
         },
         { isLocal: true },
     );
+
+/** Runs several queries with no change between them. `work` gets a stand-in for the shop to pass to them. */
+export const atOneMoment = (shop, work) =>
+    shop.db.transaction(tx => {
+        const db = { ...tx, transaction: inner => inner(tx) };
+        return work(Object.create(shop, { db: { value: db } }));
+    });

@@ -53,9 +53,17 @@ i18next.use(initReactI18next).init({
     },
 });
 
-const plainWords = madeOnce(key => i18next.t(key));
+/**
+ * A namespace's `t`, for the parts that are drawn while someone waits: the till, the receipt, Home and
+ * a contact. `useTranslation` sets up a subscription in each of them, and looks every word up anew.
+ */
+export const wordsIn = (namespace, keyPrefix) => {
+    const t = i18next.getFixedT(null, namespace, keyPrefix);
+    const plain = madeOnce(t);
+    return (key, values) => (values ? t(key, values) : plain(key));
+};
 
-/** `i18next.t` for long lists and papers: words with no values in them are looked up only once. */
-export const translate = (key, values) => (values ? i18next.t(key, values) : plainWords(key));
+/** The same for the common words, and for a key that names its namespace. */
+export const translate = wordsIn("common");
 
 export default i18next;

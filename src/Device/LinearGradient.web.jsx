@@ -1,4 +1,7 @@
 import { View } from "react-native";
+import { madeOnce } from "../madeOnce";
+
+const painted = madeOnce(backgroundImage => ({ backgroundImage }));
 
 const TOP = { x: 0.5, y: 0 };
 const BOTTOM = { x: 0.5, y: 1 };
@@ -16,7 +19,7 @@ export const LinearGradient = ({
         locations ? `${color} ${locations[index] * 100}%` : color,
     );
     const backgroundImage = `linear-gradient(${angle}rad, ${stops.join(", ")})`;
-    return <View {...rest} style={[style, { backgroundImage }]} />;
+    return <View {...rest} style={[style, painted(backgroundImage)]} />;
 };
 
 export default LinearGradient;

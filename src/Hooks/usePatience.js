@@ -1,7 +1,6 @@
 import { useState } from "react";
+import { PATIENCE_MS } from "../stores/readAhead";
 import { useElapsed } from "./useElapsed";
-
-const PATIENCE_MS = 200;
 
 /**
  * True during the first moment of a caller's first wait, in which it should draw nothing. Most reads

@@ -1,11 +1,17 @@
+import { createContext, createElement, use } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useSession } from "../stores/session";
 
+const OpenShop = createContext(null);
+
+const openShopOf = ({ shop, outline, locationId }) => ({ shop, outline, locationId });
+
+/** Nearly every part asks for the shop, so they share this one subscription to the session. */
+export const ShopProvider = ({ children }) =>
+    createElement(OpenShop, { value: useSession(useShallow(openShopOf)) }, children);
+
 /** The open shop. The caller draws again when its business, member or locations change. */
-export const useShop = () => {
-    useSession(session => session.outline);
-    return useSession(session => session.shop);
-};
+export const useShop = () => use(OpenShop).shop;
 
 /** The status changes several times in each sync, so `select` can narrow it to what is shown. */
 export const useSyncStatus = (select = status => status) =>
@@ -16,8 +22,8 @@ export const useSyncStatus = (select = status => status) =>
  * unless that location has been archived.
  */
 export const useLocation = preferredId => {
-    const { locations } = useShop();
-    const chosenId = useSession(session => session.locationId);
+    const { shop, locationId: chosenId } = use(OpenShop);
+    const { locations } = shop;
     const find = wanted => locations.find(({ id }) => id === wanted);
     return find(preferredId) ?? find(chosenId) ?? locations[0] ?? null;
 };

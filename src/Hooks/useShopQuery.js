@@ -6,15 +6,8 @@ import {
     useQueryClient,
 } from "@tanstack/react-query";
 import { useEffect, useId, useMemo } from "react";
+import { answerAhead, numberOf } from "../stores/readAhead";
 import { useShop } from "./useShop";
-
-// A function's name does not survive minification, so each gets a number.
-const numbers = new WeakMap();
-let lastNumber = 0;
-const numberOf = read => {
-    if (!numbers.has(read)) numbers.set(read, ++lastNumber);
-    return numbers.get(read);
-};
 
 // A covered screen reads nothing until it is shown again. Its answer may be old by then, so each
 // caller has a key of its own, and no form starts from another screen's copy.
@@ -24,13 +17,20 @@ const useReading = (read, args) => {
     // Not useIsFocused, which would draw the whole screen again as it is covered and uncovered.
     const navigation = useNavigation();
     useEffect(() => {
+        let wasCovered = !navigation.isFocused();
         const readAgain = () =>
+            wasCovered &&
             client.invalidateQueries({ queryKey: [id], type: "active" }, { cancelRefetch: false });
-        return navigation.addListener("focus", readAgain);
+        const stops = [
+            navigation.addListener("blur", () => (wasCovered = true)),
+            navigation.addListener("focus", readAgain),
+        ];
+        return () => stops.forEach(stop => stop());
     }, [client, id, navigation]);
     return {
         queryKey: [id, read ? numberOf(read) : 0, ...args],
         enabled: () => Boolean(read) && navigation.isFocused(),
+        refetchOnMount: false,
     };
 };
 
@@ -39,6 +39,7 @@ const useAnswer = (read, args, options) => {
     return useQuery({
         ...useReading(read, args),
         ...options,
+        initialData: () => answerAhead(read, args),
         queryFn: async () => (await read(shop, ...args)) ?? null,
     });
 };
@@ -57,6 +58,10 @@ export const usePagedQuery = (read, params = {}) => {
         ...useReading(read, [params]),
         queryFn: ({ pageParam }) => read(shop, { ...params, offset: pageParam }),
         initialPageParam: 0,
+        initialData: () => {
+            const first = answerAhead(read, [{ ...params, offset: 0 }]);
+            return first && { pages: [first], pageParams: [0] };
+        },
         getNextPageParam: page => page.next,
         placeholderData: keepPreviousData,
     });

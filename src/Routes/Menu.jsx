@@ -5,6 +5,7 @@ import { Button, Footer, Gradient, ListRow, LocationSwitcher, Text } from "../Co
 import { dotted, spoken } from "../Config/phrases";
 import { colors, gradients, hues, radii, space, strokes } from "../Config/theme";
 import { useShop } from "../Hooks";
+import { useOpener } from "../Screens/useOpener";
 import { navigationRef } from "../stores/navigation";
 import { confirmSignOut, switchBusiness } from "../stores/signIn";
 import { useSession } from "../stores/session";
@@ -24,10 +25,10 @@ const Menu = ({ navigation }) => {
         entry => isOpenTo(shop, entry) && (!entry.isUsedBy || entry.isUsedBy(shop)),
     );
     // The menu opens from Home alone, so every entry is one step from it.
-    const go = ({ name, params }) => {
+    const opener = useOpener((name, params) => {
         navigation.closeDrawer();
         if (name !== "Home") navigationRef.navigate(name, params);
-    };
+    });
     if (!useOtherScreens(0).SCREENS) return null;
 
     return (
@@ -54,7 +55,7 @@ const Menu = ({ navigation }) => {
                         label={spoken(t(`menu.${entry.key}.label`), t(`menu.${entry.key}.hint`))}
                         title={t(`menu.${entry.key}.label`)}
                         subtitle={t(`menu.${entry.key}.hint`)}
-                        onPress={() => go(entry)}
+                        {...opener(entry.name, entry.params)}
                         style={[styles.entry, entry.name === "Home" && styles.current]}
                     />
                 ))}

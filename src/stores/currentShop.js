@@ -3,6 +3,7 @@ import pTimeout from "p-timeout";
 import { isDamage, rescueUnsent } from "../Api/rescue";
 import { openShop } from "../Api/shop";
 import { queryClient, refreshQueries } from "./queries";
+import { forgetReadAhead } from "./readAhead";
 import { fileNameOf, noteFile, remember, useSession } from "./session";
 import { openFile, storageOf, wipeFile } from "./shopFiles";
 
@@ -53,6 +54,7 @@ export const closeCurrentShop = async () => {
     stopListening();
     shop.sync.stop();
     queryClient.clear();
+    forgetReadAhead();
     await shop.close();
 };
 
@@ -112,6 +114,7 @@ const start = async name => {
         throw error;
     }
     stopListening = shop.subscribe(event => {
+        if (event.type === "change") forgetReadAhead();
         // The pages of a first sync would keep the screen reading, so only its end counts.
         if (event.type === (shop.historyReady ? "change" : "write")) refreshQueries();
         if (event.type === "change" || event.type === "status") mirror(shop, name, event.status);

@@ -31,11 +31,15 @@ const duesOf = (db, accountId) =>
 export const getStanding = async (shop, contactId) => {
     const account = await getAccount(shop, contactId);
     const limit = account.creditLimit ?? null;
+    const [dues, losses] = await Promise.all([
+        duesOf(shop.db, account.id),
+        writtenOffOf(shop.db, account.id),
+    ]);
     return {
         ...account,
-        ...aged(ageing(await duesOf(shop.db, account.id), shop.today())),
+        ...aged(ageing(dues, shop.today())),
         creditLeft: limit === null ? null : limit - account.balance,
-        writtenOff: sum(await writtenOffOf(shop.db, account.id), loss => loss.open),
+        writtenOff: sum(losses, loss => loss.open),
     };
 };
 
@@ -61,10 +65,14 @@ export const getOwed = async (shop, kind, { area, date = shop.today() } = {}) =>
 /** One turn at the database, so that the balance at a period's end and its entries come from the same moment. */
 const readPeriod = (shop, contactId, { from, to, limit }) =>
     shop.db.transaction(async tx => {
-        const account = visible(shop, await readAccount(tx, contactId));
+        const [holder, members] = await Promise.all([
+            readAccount(tx, contactId),
+            accountOf(tx, contactId),
+        ]);
+        const account = visible(shop, holder);
         const end = to < shop.today() ? await accountOn(tx, account.id, to) : null;
         const period = { from, to: end ? to : null, limit };
-        const entries = await readEntries(tx, await accountOf(tx, account.id), period);
+        const entries = await readEntries(tx, members, period);
         return { account, entries, closing: (end ?? account).balance, bills: end?.bills };
     });
 

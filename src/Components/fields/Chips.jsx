@@ -11,12 +11,13 @@ const Chips = ({ label, options, value, onChange, wrap }) => {
     const scroller = useRef(null);
     const chosenChip = useRef(null);
     const position = options.findIndex(option => option.value === value);
+    const scrolls = !wrap && position > 0;
     useEffect(() => {
-        if (wrap || position < 1) return;
+        if (!scrolls) return;
         chosenChip.current.measureLayout(scroller.current.getInnerViewRef(), x =>
             scroller.current?.scrollTo({ x: Math.max(x - sizes.emblem, 0) }),
         );
-    }, [wrap, position]);
+    }, [scrolls, position]);
 
     const chips = (
         <Row role="radiogroup" aria-label={label} wrap={wrap} style={styles.group}>
@@ -30,10 +31,13 @@ const Chips = ({ label, options, value, onChange, wrap }) => {
                         label={option.label}
                         aria-checked={chosen}
                         onPress={() => onChange(option.value)}
-                        ref={chosen ? chosenChip : null}
                         style={styles.target}
                     >
-                        <Row gap="xs" style={[styles.chip, chosen && styles.chosen]}>
+                        <Row
+                            gap="xs"
+                            style={[styles.chip, chosen && styles.chosen]}
+                            {...(chosen && scrolls && { ref: chosenChip })}
+                        >
                             {option.icon && <Icon name={option.icon} size="sm" tone={tone} />}
                             <Text variant="label" tone={tone} lines={1}>
                                 {option.label}

@@ -2,8 +2,11 @@ import { useContext, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { colors, hues, radii, sizes, space, strokes } from "../../Config/theme";
 import Column from "../layout/Column";
+import { styleBy } from "../layout/sharedStyles";
 import { Reveal } from "../page/Scroller";
 import Text from "../display/Text";
+
+const atLeast = styleBy(minWidth => ({ minWidth }));
 
 /** The label above any input, and its hint or error beneath. */
 const Field = ({ label, hideLabel, required, hint, error, grow, minWidth, children }) => {
@@ -14,7 +17,7 @@ const Field = ({ label, hideLabel, required, hint, error, grow, minWidth, childr
         if (invalid) reveal?.(frame.current);
     }, [invalid, reveal]);
     return (
-        <Column ref={frame} gap="xs" grow={grow} style={{ minWidth }}>
+        <Column ref={frame} gap="xs" grow={grow} style={atLeast(minWidth)}>
             {!hideLabel && (
                 <Text variant="label">
                     {label}

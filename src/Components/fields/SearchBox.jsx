@@ -1,9 +1,8 @@
-import { useTranslation } from "react-i18next";
+import { translate } from "../../Config/i18n";
 import IconButton from "../buttons/IconButton";
 import TextField from "./TextField";
 
 const SearchBox = ({ label, value, onChange, right, ...input }) => {
-    const { t } = useTranslation();
     return (
         <TextField
             hideLabel
@@ -12,15 +11,15 @@ const SearchBox = ({ label, value, onChange, right, ...input }) => {
             role="searchbox"
             enterKeyHint="search"
             autoComplete="off"
-            label={label ?? t("search")}
-            placeholder={label ?? t("search")}
+            label={label ?? translate("search")}
+            placeholder={label ?? translate("search")}
             value={value}
             onChange={onChange}
             right={
                 value ? (
                     <IconButton
                         icon="close-circle"
-                        label={t("clearSearch")}
+                        label={translate("clearSearch")}
                         onPress={() => onChange("")}
                     />
                 ) : (

@@ -15,4 +15,6 @@ export const textAligned = styleBy(textAlign => ({ textAlign }));
 export const typeFace = styleBy(variant => type[variant]);
 export const inked = styleBy(tone => ({ color: inkOf(tone) }));
 export const filled = styleBy(backgroundColor => ({ backgroundColor }));
+export const paddedAbove = styleBy(paddingTop => ({ paddingTop }));
+export const paddedBelow = styleBy(paddingBottom => ({ paddingBottom }));
 export const edged = styleBy(borderColor => ({ borderColor }));

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { translate } from "../../Config/i18n";
 import { sizes, space } from "../../Config/theme";
 import { useElapsed } from "../../Hooks/useElapsed";
 import { usePatience } from "../../Hooks/usePatience";
@@ -30,7 +30,6 @@ const PagedList = ({
     separator = Gap,
     ...rest
 }) => {
-    const { t } = useTranslation();
     const list = useRef(null);
     // The rows in sight are shown first, and those kept ready for scrolling are drawn after them.
     const drawsAhead = useElapsed(AFTERWARDS_MS, items.length > 0);
@@ -43,7 +42,11 @@ const PagedList = ({
     const placeholder = () => {
         if (query?.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
         if (query?.isPending) return <Loading />;
-        return <EmptyState {...(empty || { title: t("noMatches"), hint: t("noMatchesHint") })} />;
+        return (
+            <EmptyState
+                {...(empty || { title: translate("noMatches"), hint: translate("noMatchesHint") })}
+            />
+        );
     };
     return (
         <FlashList

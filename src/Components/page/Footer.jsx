@@ -1,13 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { colors, column, space, strokes } from "../../Config/theme";
+import { paddedBelow } from "../layout/sharedStyles";
 
 const Footer = ({ inset = 0, children }) =>
     children ? (
-        <View style={[styles.bar, { paddingBottom: inset }]}>
+        <View style={[styles.bar, paddedBelow(inset)]}>
             <View style={styles.content}>{children}</View>
         </View>
     ) : (
-        <View style={{ height: inset }} />
+        <View style={paddedBelow(inset)} />
     );
 
 const styles = StyleSheet.create({

@@ -1,28 +1,30 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { translate } from "../../Config/i18n";
 import { column, sizes, space } from "../../Config/theme";
 import IconButton from "../buttons/IconButton";
 import { scaled } from "../layout/scaled";
+import { styleBy } from "../layout/sharedStyles";
 import ListRow from "../lists/ListRow";
 import Sheet from "../sheets/Sheet";
 import SyncBadge from "./SyncBadge";
 import Text from "../display/Text";
 import { useLockAction } from "./useLockAction";
 
+const asWideAs = styleBy(icons => ({ width: icons * sizes.target }));
+
 /**
  * `actions` are icons, and `more` the rarer ones, behind a menu: each is `{ icon, label, onPress }`,
  * or falsy. A `bare` header has only its titles.
  */
 const Header = ({ title, subtitle, menu, actions = [], more = [], wide, bare, onBack }) => {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const [showsMore, setShowsMore] = useState(false);
     const rare = more.filter(Boolean);
     const opensMore = rare.length > 0 && {
         icon: "dots-vertical",
-        label: t("counter:moreActions"),
+        label: translate("counter:moreActions"),
         onPress: () => setShowsMore(true),
     };
     const shown = [...actions, useLockAction(), opensMore].filter(Boolean);
@@ -50,28 +52,26 @@ const Header = ({ title, subtitle, menu, actions = [], more = [], wide, bare, on
         </View>
     );
 
-    if (bare) return <View style={[styles.header, column]}>{titles}</View>;
+    if (bare) return <View style={[styles.header, styles.column]}>{titles}</View>;
 
     return (
-        <View style={[styles.header, !wide && column, stacked && styles.stacked]}>
+        <View style={[styles.header, !wide && styles.column, stacked && styles.stacked]}>
             {menu ? (
                 <IconButton
                     icon="menu"
                     tone="white"
-                    label={t("menu.open")}
+                    label={translate("menu.open")}
                     onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
                 />
             ) : (
                 <IconButton
                     icon="arrow-left"
                     tone="white"
-                    label={t("back")}
+                    label={translate("back")}
                     onPress={onBack ?? navigation.goBack}
                 />
             )}
-            {align === "center" && (
-                <View style={[styles.counterweight, { width: shown.length * sizes.target }]} />
-            )}
+            {align === "center" && <View style={[styles.counterweight, asWideAs(shown.length)]} />}
             {stacked ? <View style={styles.titles} /> : titles}
             <SyncBadge />
             {shown.map(action => (
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         paddingHorizontal: space.sm,
     },
+    column,
     // Centres the title against the actions, and is the first to give way to a long one.
     counterweight: { flexShrink: 10000 },
     titles: { flexGrow: 1, flexShrink: 1, padding: space.xs },

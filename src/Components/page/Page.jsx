@@ -2,11 +2,15 @@ import { useRoute } from "@react-navigation/native";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, sizes, space } from "../../Config/theme";
+import { paddedAbove, styleBy } from "../layout/sharedStyles";
 import Footer from "./Footer";
 import Header from "./Header";
 import Scroller from "./Scroller";
 import StatusStrips from "./StatusStrips";
 import Toast from "../sheets/Toast";
+
+const paddedLeft = styleBy(paddingLeft => ({ paddingLeft }));
+const paddedRight = styleBy(paddingRight => ({ paddingRight }));
 
 /**
  * The frame of every screen in a shop. `top` and `footer` stay put while the rest scrolls. A `wide`
@@ -15,14 +19,14 @@ import Toast from "../sheets/Toast";
 const Page = ({ top, footer, form, scroll = true, children, ...header }) => {
     const { name } = useRoute();
     const insets = useSafeAreaInsets();
-    const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+    const sides = [paddedLeft(insets.left), paddedRight(insets.right)];
     return (
         <KeyboardAvoidingView
             testID={`screen ${name}`}
             behavior="padding"
             style={[styles.page, form && styles.form]}
         >
-            <View style={[styles.bar, sides, { paddingTop: insets.top }]}>
+            <View style={[styles.bar, sides, paddedAbove(insets.top)]}>
                 <Header {...header} />
             </View>
             <StatusStrips />
@@ -36,7 +40,7 @@ const Page = ({ top, footer, form, scroll = true, children, ...header }) => {
                         {children}
                     </Scroller>
                 ) : (
-                    <View style={[styles.fill, !header.wide && column]}>{children}</View>
+                    <View style={[styles.fill, !header.wide && styles.column]}>{children}</View>
                 )}
                 <Toast />
             </View>
@@ -50,6 +54,7 @@ const styles = StyleSheet.create({
     form: { backgroundColor: colors.surface },
     bar: { backgroundColor: colors.primary },
     fill: { flex: 1 },
+    column,
     top: {
         ...column,
         paddingHorizontal: space.md,

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { translate } from "../../Config/i18n";
 import { hues, space } from "../../Config/theme";
 import { useLocation, useShop, useSyncStatus } from "../../Hooks/useShop";
 import { isWritable } from "../../Rules/business/plans";
@@ -16,7 +16,6 @@ const factsOf = ({ offline, wrongClock, progress, access, lastError }) => {
 };
 
 const StatusStrips = () => {
-    const { t } = useTranslation();
     const demo = useSession(session => session.demo);
     const { offline, wrongClock, progress, stoppage } = useSyncStatus(factsOf);
     const { business, allLocations } = useShop();
@@ -37,7 +36,10 @@ const StatusStrips = () => {
             align="center"
             style={[styles.strip, { backgroundColor: hues[hue].tint }]}
         >
-            {t(`${group}.${name}`, { percent: Math.floor(progress * 100), location: here?.name })}
+            {translate(`${group}.${name}`, {
+                percent: Math.floor(progress * 100),
+                location: here?.name,
+            })}
         </Text>
     ));
 };

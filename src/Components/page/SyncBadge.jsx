@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { translate } from "../../Config/i18n";
 import { useSyncStatus } from "../../Hooks/useShop";
 import Icon from "../display/Icon";
 import Pill from "../display/Pill";
@@ -22,13 +22,12 @@ export const lookOf = ({ refused, doubled, pending, offline, syncing, lastError 
 
 /** A quiet icon while all is well, and words when something needs knowing. */
 const SyncBadge = () => {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const { state, count, hue, icon } = useSyncStatus(lookOf);
-    const text = t(state === "doubled" ? "sync:badge.doubled" : `sync.${state}`, { count });
+    const text = translate(state === "doubled" ? "sync:badge.doubled" : `sync.${state}`, { count });
     return (
         <Touchable
-            label={t("labelled", { label: t("sync.label"), value: text })}
+            label={translate("labelled", { label: translate("sync.label"), value: text })}
             onPress={() => navigation.navigate("SyncStatus")}
             style={styles.badge}
         >

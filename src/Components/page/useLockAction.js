@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { staffHere } from "../../Api/counter/staff";
+import { translate } from "../../Config/i18n";
 import { useShop } from "../../Hooks/useShop";
 import { showFailure } from "../../stores/failures";
 
@@ -9,7 +9,6 @@ const LOCKABLE = ["Home", "Sell", "Receipt"];
 
 /** The header's lock, in a shop that has staff. A member with no PIN chooses one first. */
 export const useLockAction = () => {
-    const { t } = useTranslation("counter");
     const navigation = useNavigation();
     const { name } = useRoute();
     const shop = useShop();
@@ -18,7 +17,7 @@ export const useLockAction = () => {
         return null;
     return {
         icon: "lock-outline",
-        label: t("lock.action"),
+        label: translate("counter:lock.action"),
         onPress: () =>
             counter.isHandedOver || counter.hasPin
                 ? counter.lock().catch(showFailure)

@@ -1,54 +1,47 @@
 // What "react-native" is in the browser: react-native-web, with a short cut for views and texts.
-// The library runs a dozen hooks and resolves the styles anew for each one. Most have nothing but a
+// The library runs a dozen hooks and resolves the styles anew for each one. Most have little but a
 // style and children, and are drawn here as one element. page.css has their default styles.
-import {
-    unstable_createElement as createElement,
-    Text as FullText,
-    View as FullView,
-    StyleSheet,
-} from "react-native-web";
+import { Text as FullText, View as FullView, StyleSheet } from "react-native-web";
 import { madeOnce } from "../../madeOnce";
+import { styleAttributes } from "./styleAttributes";
 
 export * from "react-native-web";
 
-const VIEW_PROPS = new Set(["style", "children", "aria-hidden", "accessible", "collapsable"]);
+const VIEW_PROPS = new Set([
+    ...["style", "children", "testID", "accessible", "collapsable"],
+    ...["role", "aria-hidden", "aria-label", "aria-level"],
+]);
 const TEXT_PROPS = new Set([
     ...VIEW_PROPS,
     ...["ref", "numberOfLines", "selectable", "allowFontScaling", "maxFontSizeMultiplier"],
 ]);
 
-const hasOnly = (names, props) => Object.keys(props).every(name => names.has(name));
-
-/** A tree with a branch for each style of a list, and that list's `attributes` at its end. */
-const resolved = { branches: new WeakMap() };
-
-const follow = (node, style) => {
-    if (!style) return node;
-    if (Array.isArray(style)) return style.reduce(follow, node);
-    if (!node.branches.has(style)) node.branches.set(style, { branches: new WeakMap() });
-    return node.branches.get(style);
+const hasOnly = (names, props) => {
+    for (const name in props) if (!names.has(name)) return false;
+    return true;
 };
 
-const attributesOf = style =>
-    (follow(resolved, style).attributes ??= createElement("div", { style }).props);
-
-const plain = (kind, styles, { ref, children, "aria-hidden": hidden }, dir) => {
-    const { className = "", style } = attributesOf(styles);
-    return (
-        <div
-            ref={ref}
-            dir={dir}
-            aria-hidden={hidden || undefined}
-            className={`${kind} ${className}`}
-            style={style}
-        >
-            {children}
-        </div>
-    );
+const plain = (kind, styles, props, dir) => {
+    const { className, style } = styleAttributes(styles);
+    const { ref, role, testID, children, "aria-hidden": hidden, "aria-label": label } = props;
+    const element = { className: `${kind} ${className}`, children };
+    // React goes through every attribute that it is given, even an empty one.
+    if (style) element.style = style;
+    if (ref) element.ref = ref;
+    if (dir) element.dir = dir;
+    if (hidden) element["aria-hidden"] = true;
+    if (label) element["aria-label"] = label;
+    if (testID) element["data-testid"] = testID;
+    if (role) element.role = role;
+    if (role === "heading") element["aria-level"] = props["aria-level"] ?? 1;
+    return <div {...element} />;
 };
 
 export const View = props =>
     hasOnly(VIEW_PROPS, props) ? plain("view", props.style, props) : <FullView {...props} />;
+
+/** A browser makes room for its keyboard by itself. */
+export const KeyboardAvoidingView = ({ behavior: _, ...props }) => <View {...props} />;
 
 const cutTo = madeOnce(lines =>
     lines === 1

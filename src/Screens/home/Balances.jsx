@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { Button, Card, Divider, ListRow, Text } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { useFormat, useShop } from "../../Hooks";
+import { useOpener } from "../useOpener";
+
+const t = wordsIn("home", "balances");
 
 const Balances = ({ day: { customers, suppliers } }) => {
-    const { t } = useTranslation("home", { keyPrefix: "balances" });
-    const { navigate } = useNavigation();
+    const opener = useOpener(useNavigation().navigate);
     const format = useFormat();
     const several = useShop().allLocations.length > 1;
     const line = (kind, { owed, overdue }) => (
@@ -16,7 +18,7 @@ const Balances = ({ day: { customers, suppliers } }) => {
             }
             value={format.money(owed)}
             valueTone={format.balance(owed, kind).tone}
-            onPress={() => navigate("Contacts", { kind, filter: owed > 0 ? "owing" : "all" })}
+            {...opener("Contacts", { kind, filter: owed > 0 ? "owing" : "all" })}
         />
     );
     return (
@@ -38,7 +40,7 @@ const Balances = ({ day: { customers, suppliers } }) => {
                     hue="red"
                     icon="clock-alert-outline"
                     title={t("chase")}
-                    onPress={() => navigate("Contacts", { kind: "customer", filter: "overdue" })}
+                    {...opener("Contacts", { kind: "customer", filter: "overdue" })}
                 />
             )}
             <Divider />

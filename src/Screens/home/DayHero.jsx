@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Column, Gradient, Icon, Row, Text, Touchable } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { colors, gradients, radii, space } from "../../Config/theme";
 import { useFormat, useLocation, useShop } from "../../Hooks";
 
+const t = wordsIn("home");
+
 const DayHero = ({ day }) => {
-    const { t } = useTranslation("home");
     const { navigate } = useNavigation();
     const format = useFormat();
     const shop = useShop();

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { getFirstSteps } from "../../Api/home/home";
 import { Button, Card, ListRow, Notice } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { useShop, useShopQuery } from "../../Hooks";
+
+const t = wordsIn("home", "steps");
 
 const STEPS = [
     { key: "product", icon: "tag-plus-outline", to: ["ProductEdit"] },
@@ -19,7 +21,6 @@ const IMPORTS = [
 
 /** Leads a new shop to its first sale, and then leaves. */
 const FirstSteps = () => {
-    const { t } = useTranslation("home", { keyPrefix: "steps" });
     const { navigate } = useNavigation();
     const shop = useShop();
     const { data: done } = useShopQuery(shop.historyReady && getFirstSteps);

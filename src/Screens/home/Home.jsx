@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { getOwnDay, getShopDay } from "../../Api/home/home";
 import { ErrorState, LocationSwitcher, Notice, Page } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { dotted } from "../../Config/phrases";
 import { useFormat, useLocation, usePatience, useShop, useShopQuery } from "../../Hooks";
 import { flowPairs } from "../../Paper/close";
@@ -18,8 +18,9 @@ import StockTiles from "./StockTiles";
 import { useToday } from "./useToday";
 import WaitingAlerts from "./WaitingAlerts";
 
+const t = wordsIn("home");
+
 const Home = () => {
-    const { t } = useTranslation("home");
     const shop = useShop();
     const format = useFormat();
     const location = useLocation();

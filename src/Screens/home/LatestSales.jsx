@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { Card, ListRow } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { dotted } from "../../Config/phrases";
 import { useFormat } from "../../Hooks";
 
+const t = wordsIn("home");
+
 const LatestSales = ({ sales }) => {
-    const { t } = useTranslation("home");
     const { navigate } = useNavigation();
     const format = useFormat();
     return (

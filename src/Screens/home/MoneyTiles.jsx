@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { Grid, MetricTile } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { useFormat, useLocation } from "../../Hooks";
 
+const t = wordsIn("home");
+
 const MoneyTiles = ({ day }) => {
-    const { t } = useTranslation("home");
     const { navigate } = useNavigation();
     const format = useFormat();
     const { id: locationId } = useLocation();

@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { Notice } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { dotted } from "../../Config/phrases";
 import { useFormat, useShop } from "../../Hooks";
+
+const t = wordsIn("home", "shortage");
 
 const LISTED = 3;
 
 const Shortages = ({ closes }) => {
-    const { t } = useTranslation("home", { keyPrefix: "shortage" });
     const { navigate } = useNavigation();
     const shop = useShop();
     const format = useFormat();

@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { ActionTile, Grid, scaled } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { sizes, space } from "../../Config/theme";
 import { useShop } from "../../Hooks";
+import { useOpener } from "../useOpener";
+
+const t = wordsIn("home");
 
 const SHOWN = 4;
 
@@ -52,8 +55,7 @@ const SHORTCUTS = [
 ];
 
 const Shortcuts = () => {
-    const { t } = useTranslation("home");
-    const { navigate } = useNavigation();
+    const opener = useOpener(useNavigation().navigate);
     const shop = useShop();
     const allowed = SHORTCUTS.filter(({ permission }) => !permission || shop.can(permission));
     const [first, ...others] = allowed.slice(0, SHOWN - 1);
@@ -66,7 +68,7 @@ const Shortcuts = () => {
                     icon={icon}
                     hue={hue}
                     label={t(`shortcuts.${key}`)}
-                    onPress={() => navigate(...to)}
+                    {...opener(...to)}
                 />
             ))}
         </Grid>

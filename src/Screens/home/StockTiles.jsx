@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { getStockAlerts } from "../../Api/stock/inventory";
 import { ErrorState, Grid, MetricTile } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { useFormat, useLocation, useShop, useShopQuery } from "../../Hooks";
 
+const t = wordsIn("home");
+
 const StockTiles = ({ today }) => {
-    const { t } = useTranslation("home");
     const { navigate } = useNavigation();
     const format = useFormat();
     const { historyReady } = useShop();

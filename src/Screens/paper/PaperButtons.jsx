@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Notice, OptionSheet, Row } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { useAction } from "../../Hooks";
+
+const t = wordsIn("paper");
 
 /** Prints or shares `content()`, which may be a promise, through the caller's `usePaper`. Children join the row. */
 const PaperButtons = ({ paper, content, pdf = true, disabled, children }) => {
-    const { t } = useTranslation("paper");
     const [asking, setAsking] = useState(false);
     const reading = useAction(content);
     const handOver = async (way, options) => {

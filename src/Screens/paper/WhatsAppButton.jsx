@@ -1,12 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { getAccount } from "../../Api/contacts/contacts";
 import { Button } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { useShopQuery } from "../../Hooks";
 import { phoneOf, whatsApp } from "../contacts/page/reach";
 
+const t = wordsIn("paper");
+
 /** Opens the contact's chat with `text()` ready to send. Without a phone, WhatsApp asks for whom. */
 const WhatsAppButton = ({ contactId, text }) => {
-    const { t } = useTranslation("paper");
     const { data: contact } = useShopQuery(contactId && getAccount, contactId);
     return (
         <Button

@@ -1,9 +1,10 @@
-import { useTranslation } from "react-i18next";
+import { wordsIn } from "../../Config/i18n";
 import { useFormat, useShop } from "../../Hooks";
+
+const t = wordsIn("paper");
 
 /** Gives a function that puts the business's name and details on a page's content. */
 export const useLetterhead = () => {
-    const { t } = useTranslation("paper");
     const { name, address, phone, taxNumber } = useShop().business;
     const format = useFormat();
     return content => ({

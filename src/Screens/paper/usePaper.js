@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { toast } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { printHtml } from "../../Device/print";
 import { sharePdf } from "../../Device/share";
 import { useAction } from "../../Hooks";
@@ -13,6 +13,8 @@ import { PAPER_SIZES } from "../../Paper/styles";
 import { usePrinter } from "../../Printing/receiptPrinter";
 import { usePrinterJob } from "../printing/usePrinterJob";
 import { useLetterhead } from "./useLetterhead";
+
+const t = wordsIn("paper");
 
 // The printer belongs to the device, so its paper outlives a sign-out.
 export const usePaperChoice = create(
@@ -39,7 +41,6 @@ const nameOf = content => content.name ?? content.title;
  * `printed` says that paper is known to have come out; a dialog seldom tells.
  */
 export const usePaper = fixedSize => {
-    const { t } = useTranslation("paper");
     const headed = useLetterhead();
     const remembered = usePaperSize();
     const size = fixedSize ?? remembered;

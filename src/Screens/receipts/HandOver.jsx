@@ -1,6 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { Hero, Notice } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { useFormat } from "../../Hooks";
+
+const t = wordsIn("selling");
 
 /** Whether a sale, a correction or a return puts cash in the drawer or takes some out. */
 export const movesCash = doc =>
@@ -10,7 +12,6 @@ export const movesCash = doc =>
 
 /** What must change hands now, for a sale or a return that has just been made. */
 const HandOver = ({ doc }) => {
-    const { t } = useTranslation("selling");
     const format = useFormat();
     const figure = (label, amount) => ({ label, value: format.money(Math.abs(amount)) });
 

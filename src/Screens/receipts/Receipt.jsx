@@ -1,9 +1,11 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { getReceipt } from "../../Api/receipts/sales";
 import { EmptyState, Loaded, Page } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { useShopQuery } from "../../Hooks";
 import ReceiptView from "./ReceiptView";
+
+const t = wordsIn("selling");
 
 const asMade = sale => ({ ...sale, returns: [], open: sale.total - sale.paid });
 
@@ -14,7 +16,6 @@ const hasChanged = (sale, first) => sale.reversed || sale.returned || sale.open 
  * passes the sale that it `made`, which is drawn at once, and again only if something becomes of it.
  */
 const Receipt = ({ route }) => {
-    const { t } = useTranslation("selling");
     const { id, fresh, made } = route.params;
     const query = useShopQuery(getReceipt, id);
     const first = useMemo(() => made && asMade(made), [made]);

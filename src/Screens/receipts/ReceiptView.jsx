@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { Afterwards, Button, Page } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { nameOnPaper } from "../../Config/people";
 import { shareImage } from "../../Device/share";
 import { useAction, useFormat, useLocationName, useShop } from "../../Hooks";
@@ -16,8 +16,9 @@ import HandOver, { movesCash } from "./HandOver";
 import SaleActions from "./SaleActions";
 import SaleNotices from "./SaleNotices";
 
+const t = wordsIn("selling");
+
 const ReceiptView = ({ doc, fresh }) => {
-    const { t } = useTranslation("selling");
     const shop = useShop();
     const navigation = useNavigation();
     const paper = usePaper();

@@ -1,12 +1,13 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { listAreas } from "../../../Api/contacts/rounds";
 import { Button, OptionSheet } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useShopQuery } from "../../../Hooks";
+
+const t = wordsIn("contacts");
 
 /** Chooses one of the areas in use, or null for all. A shop that uses none does not see it. */
 const AreaFilter = ({ kind, value, onChange }) => {
-    const { t } = useTranslation("contacts");
     const [open, setOpen] = useState(false);
     const { data: areas = [] } = useShopQuery(listAreas, kind);
     if (areas.length === 0 && !value) return null;

@@ -1,16 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { searchContacts } from "../../../Api/contacts/contacts";
 import { getOwed } from "../../../Api/contacts/ledger";
 import { Button, PagedList, Row, Touchable } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { usePagedQuery, useShop, useShopQuery } from "../../../Hooks";
 import ContactCard from "./ContactCard";
 import OwedHero from "./OwedHero";
 import { useRoundActions } from "./useRoundActions";
 
+const t = wordsIn("contacts");
+
 const ContactList = ({ kind, query, filter, area, sort, onFilter }) => {
-    const { t } = useTranslation("contacts");
     const { navigate } = useNavigation();
     const mayImport = useShop().can("editContacts");
     // Asked for first, so that the list is not drawn again for them.

@@ -1,25 +1,26 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Chips, OptionSheet, Page, Row, SearchBox } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useShop } from "../../../Hooks";
 import { mayAdd } from "../describeContact";
+import { firstSortOf } from "../firstReads";
 import AreaFilter from "./AreaFilter";
 import ContactList from "./ContactList";
 import { useRoundActions } from "./useRoundActions";
 
+const t = wordsIn("contacts");
+
 const SORTS = ["name", "balance", "overdue"];
-const FIRST_SORT = { owing: "balance", overdue: "overdue" };
 
 const Contacts = ({ navigation: { navigate }, route }) => {
     const { kind } = route.params;
-    const { t } = useTranslation("contacts");
     const shop = useShop();
     const [query, setQuery] = useState("");
     const [filter, setFilter] = useState(route.params.filter ?? "all");
     const [area, setArea] = useState(null);
     const [chosenSort, setSort] = useState(null);
     const [sorting, setSorting] = useState(false);
-    const sort = chosenSort ?? FIRST_SORT[filter] ?? "name";
+    const sort = chosenSort ?? firstSortOf(filter);
     const { sheet, reminders } = useRoundActions(kind, area);
 
     const filters = {

@@ -1,10 +1,11 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Hero, Notice } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useFormat, useShop } from "../../../Hooks";
 
+const t = wordsIn("contacts");
+
 const OwedHero = ({ kind, area, totals }) => {
-    const { t } = useTranslation("contacts");
     const format = useFormat();
     if (!useShop().historyReady) return <Notice text={t("stillLoading")} />;
     const figure = (label, amount) => ({ label, value: totals ? format.money(amount) : "…" });

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { wordsIn } from "../../../Config/i18n";
 import { useShop } from "../../../Hooks";
+
+const t = wordsIn("contacts");
 
 /** The collection `sheet` and the `reminders` of an area, or of all, for those who may use them. */
 export const useRoundActions = (kind, area) => {
-    const { t } = useTranslation("contacts");
     const { navigate } = useNavigation();
     const shop = useShop();
     if (kind !== "customer" || !shop.historyReady) return {};

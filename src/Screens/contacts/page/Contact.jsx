@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { Afterwards, Button, Card, Loaded, Notice, Page } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { usePatience, useShop, useShopQuery } from "../../../Hooks";
 import { mayPay } from "../describeContact";
 import AgeingBar from "../list/AgeingBar";
@@ -10,9 +10,10 @@ import Profile from "./Profile";
 import { readPage } from "./readPage";
 import { useRareActions } from "./useRareActions";
 
+const t = wordsIn("contacts");
+
 const Contact = ({ navigation, route }) => {
     const { id } = route.params;
-    const { t } = useTranslation("contacts");
     const shop = useShop();
     const query = useShopQuery(readPage, id);
     const kind = query.data?.account.kind;

@@ -1,17 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { getDebt } from "../../../Api/contacts/rounds";
 import { ActionTile, Grid, scaled, Sheet } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { sizes } from "../../../Config/theme";
 import { useAction, useShop } from "../../../Hooks";
 import Reminder from "../rounds/Reminder";
 
+const t = wordsIn("contacts");
+
 /** The one row of everyday actions. The rare ones are in the header's menu. */
 const ContactActions = ({ account }) => {
     const { id, kind, archived } = account;
-    const { t } = useTranslation("contacts");
     const { navigate } = useNavigation();
     const shop = useShop();
     const [debt, setDebt] = useState(null);

@@ -1,15 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Column, Divider, Row, Text } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useShop } from "../../../Hooks";
 import HistoryGap from "../history/HistoryGap";
 import PurchaseCard from "../history/PurchaseCard";
 import RowCard from "../RowCard";
 import LedgerRow from "../statement/LedgerRow";
 
+const t = wordsIn("contacts");
+
 const Latest = ({ account, lines, purchases }) => {
-    const { t } = useTranslation("contacts");
     const { navigate } = useNavigation();
     const { historyReady } = useShop();
     return (

@@ -1,14 +1,15 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, Column, Divider, IconButton, Pill, Row, scaled, Text } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { dotted } from "../../../Config/phrases";
 import { sizes } from "../../../Config/theme";
 import { useFormat, useShop, useSyncStatus } from "../../../Hooks";
 import { balanceOf } from "../describeContact";
 import { call, phoneOf, whatsApp } from "./reach";
 
+const t = wordsIn("contacts");
+
 const Profile = ({ account }) => {
-    const { t } = useTranslation("contacts");
     const shop = useShop();
     const format = useFormat();
     const syncedAt = useSyncStatus(status => status.lastSyncedAt);

@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { saveContact } from "../../../Api/contacts/contacts";
 import { confirm } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useAction, useShop } from "../../../Hooks";
+
+const t = wordsIn("contacts");
 
 /** The entries of the menu in a contact's header. */
 export const useRareActions = account => {
     const { id, kind, name, archived, balance } = account ?? {};
-    const { t } = useTranslation("contacts");
     const { navigate } = useNavigation();
     const shop = useShop();
     const archiving = useAction(async () => {

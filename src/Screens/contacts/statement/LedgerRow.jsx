@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { ListRow } from "../../../Components";
 import { dotted } from "../../../Config/phrases";
 import { useFormat } from "../../../Hooks";
-import { entryName, lineDetails } from "../../../Paper/entries";
+import { entryName, lineDetails, t } from "../../../Paper/entries";
 
 const SCREENS = {
     sale: "Receipt",
@@ -24,7 +23,6 @@ const UNDONE = {
 
 /** A line of an account, which opens its record. One that was a mistake is greyed, and moves no balance. */
 const LedgerRow = ({ line, party }) => {
-    const { t } = useTranslation("contacts");
     const { navigate } = useNavigation();
     const format = useFormat();
     const screen = line.hidden ? undefined : SCREENS[line.kind];

@@ -1,15 +1,16 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { getStatement, getStatementSummary } from "../../../Api/contacts/ledger";
 import { DateRange, Loaded, Notice, Page, SearchBox } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useDateRange, useFormat, useShop, useShopQuery } from "../../../Hooks";
 import { statementContent } from "../../../Paper/statement";
 import PaperButtons from "../../paper/PaperButtons";
 import { usePaper } from "../../paper/usePaper";
 import StatementLines from "./StatementLines";
 
+const t = wordsIn("contacts");
+
 const Statement = ({ route }) => {
-    const { t } = useTranslation("contacts");
     const shop = useShop();
     const format = useFormat();
     const paper = usePaper("a4");

@@ -1,13 +1,14 @@
-import { useTranslation } from "react-i18next";
 import { listStatementLines } from "../../../Api/contacts/ledger";
 import { Card, LabelValue, PagedList } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useFormat, usePagedQuery } from "../../../Hooks";
 import AgeingBar from "../list/AgeingBar";
 import StatementLine from "./StatementLine";
 
+const t = wordsIn("contacts");
+
 const StatementLines = ({ statement, period, query }) => {
     const { account, owed, ageing, agedOn } = statement;
-    const { t } = useTranslation("contacts");
     const format = useFormat();
     const lines = usePagedQuery(listStatementLines, { contactId: account.id, ...period, query });
     const edge = key => {

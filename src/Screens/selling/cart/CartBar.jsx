@@ -1,11 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, Row } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useFormat } from "../../../Hooks";
 import { useCartState, useTill } from "../useTill";
 
+const t = wordsIn("selling");
+
 const CartBar = ({ withCart }) => {
-    const { t } = useTranslation("selling");
     const format = useFormat();
     const till = useTill();
     const total = useCartState(state => state.figures.total);

@@ -1,13 +1,14 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Column, IconButton, Notice, Row, showFailure } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useFormat, useShop } from "../../../Hooks";
 import { overLimit } from "../../../Rules/selling/warnings";
 import ContactField from "../../contacts/ContactField";
 import { useCartAccount, useCartState, useTill } from "../useTill";
 
+const t = wordsIn("selling");
+
 const CustomerWarnings = ({ credit }) => {
-    const { t } = useTranslation("selling");
     const shop = useShop();
     const format = useFormat();
     const account = useCartAccount();
@@ -32,7 +33,6 @@ const CustomerWarnings = ({ credit }) => {
 
 /** The cart's customer and their balance. `credit` is what this sale would add to it. */
 const CartCustomer = ({ credit = 0, error, withMore }) => {
-    const { t } = useTranslation("selling");
     const { cart, open } = useTill();
     const customerId = useCartState(state => state.head.customerId);
     return (

@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import {
     Beside,
@@ -12,6 +11,7 @@ import {
     Text,
     Touchable,
 } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { space } from "../../../Config/theme";
 import { useFormat } from "../../../Hooks";
 import { offerOf } from "../../../Rules/selling/cart";
@@ -21,11 +21,12 @@ import { lineTitle } from "./lineTitle";
 import Stepper from "./Stepper";
 import { useLineChecks } from "./useLineChecks";
 
+const t = wordsIn("selling");
+
 const isOverridden = ({ listPrice, unitPrice }) => listPrice > 0 && unitPrice !== listPrice;
 
 /** What the cashier should know about a line. */
 const LineNotes = ({ line, lastPaid }) => {
-    const { t } = useTranslation("selling");
     const format = useFormat();
     const { warningsOf } = useLineChecks([line.productId]);
     const off = line.percent ? format.percent(line.percent) : format.money(line.discount);
@@ -49,7 +50,6 @@ const LineNotes = ({ line, lastPaid }) => {
 };
 
 const CartLine = ({ lineKey, lastPrices }) => {
-    const { t } = useTranslation("selling");
     const format = useFormat();
     const till = useTill();
     const line = useCartState(state => state.lines.get(lineKey));

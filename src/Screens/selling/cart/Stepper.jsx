@@ -1,7 +1,7 @@
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { IconButton, Row, showFailure, Text, Touchable } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { colors, radii, space, strokes } from "../../../Config/theme";
 import { useFormat } from "../../../Hooks";
 import { ONE } from "../../../Rules/arithmetic";
@@ -10,9 +10,10 @@ import { useTill } from "../useTill";
 import { isSecondTouch } from "./doubleTap";
 import { lineTitle } from "./lineTitle";
 
+const t = wordsIn("selling");
+
 /** One fewer, the quantity, and one more. With no `line` yet there is only the plus, for `onFirst`. */
 const Stepper = ({ line, onFirst }) => {
-    const { t } = useTranslation("selling");
     const format = useFormat();
     const till = useTill();
     const isSecond = useRef(false);

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { Button, CheckRow, Sheet, showFailure, Text } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useFormat } from "../../../Hooks";
 import { useApproval } from "../../counter/useApproval";
 import CartCustomer from "../cart/CartCustomer";
@@ -10,8 +10,9 @@ import PayOutcome from "./PayOutcome";
 import PayWays from "./PayWays";
 import { usePayment } from "./usePayment";
 
+const t = wordsIn("selling");
+
 const PaySheet = ({ onSold, onClose }) => {
-    const { t } = useTranslation("selling");
     const format = useFormat();
     const cart = useCart();
     const account = useCartAccount();

@@ -1,8 +1,8 @@
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { listCategories } from "../../../Api/products/products";
 import { Chips, Column, IconButton, SearchBox } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { namedOptions } from "../../../Config/options";
 import { space } from "../../../Config/theme";
 import { useShopQuery } from "../../../Hooks";
@@ -13,9 +13,10 @@ import { useTill, useTillView } from "../useTill";
 import SaleBanner from "./SaleBanner";
 import TillProducts from "./TillProducts";
 
+const t = wordsIn("selling");
+
 /** A search that has been used stays as the placeholder, so that the next scan starts afresh. */
 const TillSearch = ({ onCamera }) => {
-    const { t } = useTranslation("selling");
     const till = useTill();
     const text = useTillView(view => view.text);
     const search = useTillView(view => view.search);
@@ -50,7 +51,6 @@ const TillSearch = ({ onCamera }) => {
 
 /** The ways to find a product. With a `gridWidth` the products are a grid, and the cart is in view. */
 const Finder = ({ gridWidth }) => {
-    const { t } = useTranslation("selling");
     const till = useTill();
     const search = useTillView(view => view.search);
     const categories = useShopQuery(listCategories).data ?? [];

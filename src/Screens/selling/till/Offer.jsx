@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Row, scaled, Text, Touchable } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { inPacks } from "../../../Config/packText";
 import { dotted } from "../../../Config/phrases";
 import { colors, hues, radii, sizes, space, strokes } from "../../../Config/theme";
@@ -12,6 +12,8 @@ import { linesOfProduct, lineToAddTo, quantityTaken } from "../../../stores/sell
 import { noteTouch } from "../cart/doubleTap";
 import Stepper from "../cart/Stepper";
 import { useCartState, useTill } from "../useTill";
+
+const t = wordsIn("selling");
 
 /** Fitting a figure to its room costs a layout, which a price of so few characters never needs. */
 const ALWAYS_FITS = 11;
@@ -25,7 +27,6 @@ const stockNote = (t, format, product, isShort) => {
 
 /** The part that adds one when it is tapped. `typedPrice` is one that the cashier has set. */
 const Face = ({ product, pack, typedPrice, isTile }) => {
-    const { t } = useTranslation("selling");
     const format = useFormat();
     const till = useTill();
     const { business, historyReady } = useShop();

@@ -1,11 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { Column, IconButton, Notice, Row, showFailure } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useFormat } from "../../../Hooks";
 import { useCart, useCartState } from "../useTill";
 
+const t = wordsIn("selling");
+
 /** Says so while the cart corrects a sale or has an earlier date, and ends that. */
 const SaleBanner = () => {
-    const { t } = useTranslation("selling");
     const format = useFormat();
     const cart = useCart();
     const correcting = useCartState(state => state.head.correcting);

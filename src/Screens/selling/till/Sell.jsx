@@ -1,12 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { LoadedPage } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useLocation, useShop } from "../../../Hooks";
 import { cartAt } from "../../../stores/cart";
 import Till from "./Till";
 
+const t = wordsIn("selling");
+
 const Sell = () => {
-    const { t } = useTranslation("selling");
     const shop = useShop();
     const location = useLocation();
     const query = useQuery({

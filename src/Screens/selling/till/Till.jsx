@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { Page, showFailure, toast } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { lineQuantity } from "../../../Config/packText";
 import { sizes } from "../../../Config/theme";
 import { useFormat, useLocationName, useShop } from "../../../Hooks";
@@ -15,8 +15,9 @@ import Finder from "./Finder";
 import TillSheets from "./TillSheets";
 import { useArrivals } from "./useArrivals";
 
+const t = wordsIn("selling");
+
 const Till = ({ cart }) => {
-    const { t } = useTranslation("selling");
     const shop = useShop();
     const format = useFormat();
     const { width } = useWindowDimensions();

@@ -1,19 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { listTillProducts } from "../../../Api/selling/till";
 import { PagedList, scaled } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { sizes, space } from "../../../Config/theme";
 import { usePagedQuery, useShop } from "../../../Hooks";
 import CartCustomer from "../cart/CartCustomer";
 import { useCart } from "../useTill";
 import TillProduct from "./TillProduct";
 
+const t = wordsIn("selling");
+
 const BARCODE = /^\d{6,}$/;
 
 const TillProducts = ({ query, categoryId, gridWidth }) => {
-    const { t } = useTranslation("selling");
     const navigation = useNavigation();
     const mayAdd = useShop().can("manageProducts");
     const { locationId } = useCart();

@@ -1,9 +1,11 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
 import { getProduct } from "../../../Api/products/products";
 import { showFailure, toast } from "../../../Components";
+import { wordsIn } from "../../../Config/i18n";
 import { useShop } from "../../../Hooks";
+
+const t = wordsIn("selling");
 
 const TAKEN = {
     customerId: undefined,
@@ -14,7 +16,6 @@ const TAKEN = {
 
 /** Acts once on what another screen brought: a customer, a sale to repeat or correct, a new product. */
 export const useArrivals = ({ cart, tap }) => {
-    const { t } = useTranslation("selling");
     const shop = useShop();
     const navigation = useNavigation();
     const { customerId, againFromId, correcting, addProductId } = useRoute().params ?? {};

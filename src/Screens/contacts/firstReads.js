@@ -1,0 +1,21 @@
+import { searchContacts } from "../../Api/contacts/contacts";
+import { getOwed } from "../../Api/contacts/ledger";
+import { listAreas } from "../../Api/contacts/rounds";
+import { readPage } from "./page/readPage";
+
+const FIRST_SORT = { owing: "balance", overdue: "overdue" };
+
+export const firstSortOf = filter => FIRST_SORT[filter] ?? "name";
+
+/** What each screen reads as it opens with these params, for `useOpener`. */
+export const FIRST_READS = {
+    Contacts: ({ kind, filter = "all" }) => [
+        [listAreas, kind],
+        [getOwed, kind, { area: null }],
+        [
+            searchContacts,
+            { kind, query: "", filter, area: null, sort: firstSortOf(filter), offset: 0 },
+        ],
+    ],
+    Contact: ({ id }) => [[readPage, id]],
+};
