@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import { defineConfig } from "vite";
 import { compressed } from "./web/compressed.js";
 import { offlineReload } from "./web/offlineReload.js";
+import { oneReact } from "./web/oneReact.js";
 import { quickStart } from "./web/quickStart.js";
 import { smallFonts } from "./web/smallFonts.js";
 import { smallTimeZones } from "./web/smallTimeZones.js";
@@ -22,6 +23,7 @@ export default defineConfig(({ mode }) => ({
         smallFonts(inProject(".")),
         smallTimeZones(),
         quickStart(),
+        oneReact(),
         offlineReload(),
         compressed(),
     ],
@@ -36,7 +38,13 @@ export default defineConfig(({ mode }) => ({
             },
         ],
     },
-    worker: { format: "es" },
+    worker: {
+        format: "iife",
+        rolldownOptions: {
+            checks: { emptyImportMeta: false },
+            transform: { define: { "import.meta.url": "location.href" } },
+        },
+    },
     optimizeDeps: {
         exclude: ["@journeyapps/wa-sqlite"],
         rolldownOptions: { moduleTypes, resolve: { extensions } },

@@ -12,7 +12,7 @@ import Routes from "./Routes/Routes";
 import Easel from "./Screens/printing/Easel";
 import { useMessages } from "./stores/messages";
 import { queryClient } from "./stores/queries";
-import { restoreSession, watchDevice } from "./stores/startUp";
+import { startApp } from "./stores/startUp";
 
 /** A phone hides what lies under a modal from screen readers by itself. A browser must be told. */
 const Beneath = ({ children }) => {
@@ -26,11 +26,8 @@ const Beneath = ({ children }) => {
     );
 };
 
-const App = () => {
-    useEffect(() => {
-        restoreSession();
-        return watchDevice();
-    }, []);
+const App = ({ hasStarted }) => {
+    useEffect(() => (hasStarted ? undefined : startApp()), [hasStarted]);
 
     return (
         <GestureHandlerRootView style={styles.fill}>

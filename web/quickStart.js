@@ -1,14 +1,23 @@
-const isMount = chunk => chunk.name === "mount";
-
-/** A Vite plugin that has the browser fetch and compile the app's code while SQLite's thread starts. */
+/**
+ * A Vite plugin that builds the app as one classic script. A browser compiles all of such a script
+ * once, as the service worker stores it. It would compile a module again at every start.
+ */
 export const quickStart = () => ({
     name: "quick-start",
-    transformIndexHtml(_, { bundle = {} }) {
-        const mount = Object.values(bundle).find(isMount);
-        return (mount ? [mount.fileName, ...mount.imports] : []).map(file => ({
-            tag: "link",
-            attrs: { rel: "modulepreload", href: `/${file}` },
-            injectTo: "head",
-        }));
+    apply: "build",
+    config: () => ({
+        define: { "import.meta.url": "location.href" },
+        build: {
+            modulePreload: false,
+            cssCodeSplit: false,
+            rolldownOptions: {
+                checks: { emptyImportMeta: false },
+                output: { format: "iife", codeSplitting: false },
+            },
+        },
+    }),
+    transformIndexHtml: {
+        order: "post",
+        handler: html => html.replace('<script type="module" crossorigin', "<script defer"),
     },
 });

@@ -1,5 +1,5 @@
 import { wrap } from "comlink";
-import { takeWorker } from "./browser/workers";
+import { dropSpareWorker, takeWorker } from "./browser/workers";
 import { DeviceError } from "./DeviceError";
 import { requireKey } from "./sqlitePragmas";
 
@@ -14,13 +14,14 @@ const holdLock = name =>
         const signal = AbortSignal.timeout(LOCK_WAIT_MS);
         navigator.locks
             .request(name, { signal }, () => new Promise(release => resolve(release)))
-            .catch(error =>
+            .catch(error => {
+                dropSpareWorker();
                 reject(
                     signal.aborted
                         ? new DeviceError("otherTab", "The shop is open in another tab.")
                         : error,
-                ),
-            );
+                );
+            });
     });
 
 const folderOf = name => `sqlite-${encodeURIComponent(name)}`;
@@ -40,10 +41,10 @@ export const openSqlite = async ({ name, key }) => {
     // Not awaited: Firefox asks the user, and the shop opens whatever the answer.
     navigator.storage.persist();
 
-    const { worker, failure } = takeWorker();
+    const { worker, failure, stop: stopWorker } = takeWorker(folder);
     const remote = wrap(worker);
     const stop = () => {
-        worker.terminate();
+        stopWorker();
         releaseLock();
     };
 

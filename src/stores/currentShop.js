@@ -12,6 +12,12 @@ export const inTurn = pLimit(1);
 
 const HAND_IN_MS = 10_000;
 
+const HOME_FIRST_MS = 300;
+
+/** A shop that is ready draws Home before it turns to the server, whose answers would hold that up. */
+export const afterHome = async () =>
+    useSession.getState().ready && new Promise(resolve => setTimeout(resolve, HOME_FIRST_MS));
+
 let stopListening = () => {};
 
 const mirror = (shop, name, status = shop.sync.status) => {
@@ -120,7 +126,7 @@ const start = async name => {
         if (event.type === "change" || event.type === "status") mirror(shop, name, event.status);
     });
     mirror(shop, name);
-    shop.sync.start();
+    afterHome().then(() => useSession.getState().shop === shop && shop.sync.start());
 };
 
 /** Needs no connection. A failure is left in the session, for the screen that explains it. */

@@ -13,6 +13,7 @@ import {
     resumeWiping,
     tokens,
 } from "./signIn";
+import { afterHome } from "./currentShop";
 import { holdLink, readLink, recallInvite } from "./links";
 import { refreshQueries } from "./queries";
 import { recall, remember, useSession } from "./session";
@@ -37,7 +38,7 @@ export const restoreSession = async () => {
         await recall();
         const serverUrl = session().serverUrl || defaultServerUrl();
         if (serverUrl) await connect(serverUrl);
-        const held = await tokens.read();
+        const [held, invite] = await Promise.all([tokens.read(), recallInvite()]);
         const { userId = session().user?.id } = held ?? {};
         // Tokens that were stored with no owner are the remembered user's. Another's are of no use.
         if (held && userId === session().user?.id) {
@@ -45,7 +46,7 @@ export const restoreSession = async () => {
         } else {
             await remember({ user: null, businessId: null });
         }
-        useSession.setState({ link: await recallInvite() });
+        useSession.setState({ link: invite });
         await takeLink(await initialLink());
         useSession.setState({ started: true, failure: null });
     } catch (failure) {
@@ -53,8 +54,9 @@ export const restoreSession = async () => {
         return;
     }
     resumeWiping();
-    if (session().client) greetServer();
     if (session().businessId) await openBusiness(session().businessId);
+    await afterHome();
+    if (session().client) greetServer();
     handInRemoved();
     if (session().shop) refreshAccount().catch(() => {});
 };
@@ -66,7 +68,7 @@ const followAccess = ({ shop, status }, before) => {
 };
 
 /** Follows links, the connection, the foreground and the member's access, until told to stop. */
-export const watchDevice = () => {
+const watchDevice = () => {
     const sync = () => {
         session().shop?.sync.run();
         handInRemoved();
@@ -84,4 +86,10 @@ export const watchDevice = () => {
         () => foreground.remove(),
     ];
     return () => stops.forEach(stop => stop());
+};
+
+/** Returns a function that stops following the device. */
+export const startApp = () => {
+    restoreSession();
+    return watchDevice();
 };

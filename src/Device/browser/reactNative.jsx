@@ -1,11 +1,13 @@
 // What "react-native" is in the browser: react-native-web, with a short cut for views and texts.
 // The library runs a dozen hooks and resolves the styles anew for each one. Most have little but a
 // style and children, and are drawn here as one element. page.css has their default styles.
-import { Text as FullText, View as FullView, StyleSheet } from "react-native-web";
+import { Text as FullText, View as FullView } from "react-native-web";
 import { madeOnce } from "../../madeOnce";
 import { styleAttributes } from "./styleAttributes";
+import { StyleSheet } from "./StyleSheet";
 
 export * from "react-native-web";
+export { StyleSheet };
 
 const VIEW_PROPS = new Set([
     ...["style", "children", "testID", "accessible", "collapsable"],

@@ -9,8 +9,8 @@ import { SqliteFiles } from "./SqliteFiles";
 
 const CACHED_STATEMENTS = 500;
 
-const loading = loadWasm({ locateFile: () => wasmUrl });
 postMessage("running");
+const loading = loadWasm({ locateFile: () => wasmUrl });
 
 let wasm;
 let sqlite;
@@ -91,12 +91,18 @@ const all = async (sql, params = []) => {
 const waitForFiles = folder =>
     new Promise(held => navigator.locks.request(`${folder} files`, () => new Promise(held)));
 
-const open = async ({ folder, key }) => {
+const takeFiles = async folder => {
     await waitForFiles(folder);
     wasm = await loading;
     sqlite = Factory(wasm);
     files = new SqliteFiles(folder, wasm);
     await files.isReady();
+};
+
+let takingFiles;
+
+const open = async ({ folder, key }) => {
+    await (takingFiles ??= takeFiles(folder));
     sqlite.vfs_register(files, true);
     wasm.ccall("sqlite3mc_vfs_create", "number", ["string", "number"], [folder, 1]);
     db = await sqlite.open_v2("main.db");
@@ -123,8 +129,9 @@ const unlessFailed = (sql, params) => {
     return failedWrite ? Promise.reject(failedWrite) : all(sql, params);
 };
 
-// The writes of a transaction get no answer.
-addEventListener("message", ({ data: { writes = [] } }) => {
+// The writes of a transaction get no answer. Nor does an `expected` folder, whose failure `open` reports.
+addEventListener("message", ({ data: { writes = [], expected } }) => {
+    if (expected) (takingFiles = takeFiles(expected)).catch(() => {});
     for (const write of writes) {
         inTurn(() => unlessFailed(...write).catch(error => (failedWrite = error)));
     }

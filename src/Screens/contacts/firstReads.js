@@ -1,6 +1,7 @@
 import { searchContacts } from "../../Api/contacts/contacts";
-import { getOwed } from "../../Api/contacts/ledger";
+import { getOwed, getStatementSummary, listStatementLines } from "../../Api/contacts/ledger";
 import { listAreas } from "../../Api/contacts/rounds";
+import { periodOf } from "../../Config/periods";
 import { readPage } from "./page/readPage";
 
 const FIRST_SORT = { owing: "balance", overdue: "overdue" };
@@ -18,4 +19,8 @@ export const FIRST_READS = {
         ],
     ],
     Contact: ({ id }) => [[readPage, id]],
+    Statement: ({ id }) => [
+        [getStatementSummary, id, periodOf("all")],
+        [listStatementLines, { contactId: id, ...periodOf("all"), query: "", offset: 0 }],
+    ],
 };

@@ -3,6 +3,7 @@ import { Fragment } from "react";
 import { Button, Column, Divider, Row, Text } from "../../../Components";
 import { wordsIn } from "../../../Config/i18n";
 import { useShop } from "../../../Hooks";
+import { useOpener } from "../../useOpener";
 import HistoryGap from "../history/HistoryGap";
 import PurchaseCard from "../history/PurchaseCard";
 import RowCard from "../RowCard";
@@ -11,7 +12,7 @@ import LedgerRow from "../statement/LedgerRow";
 const t = wordsIn("contacts");
 
 const Latest = ({ account, lines, purchases }) => {
-    const { navigate } = useNavigation();
+    const opener = useOpener(useNavigation().navigate);
     const { historyReady } = useShop();
     return (
         <>
@@ -26,7 +27,7 @@ const Latest = ({ account, lines, purchases }) => {
                             kind="text"
                             icon="file-document-outline"
                             title={t("statement.title")}
-                            onPress={() => navigate("Statement", { id: account.id })}
+                            {...opener("Statement", { id: account.id })}
                         />
                     </Row>
                     {lines.map(line => (
