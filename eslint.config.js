@@ -64,7 +64,16 @@ export default [
         ignores: ["src/**"],
         languageOptions: { globals: globals.node },
     },
-    { files: ["src/**", "index.js"], languageOptions: { globals: { __DEV__: "readonly" } } },
+    {
+        files: ["src/**", "index.js"],
+        languageOptions: {
+            globals: {
+                __DEV__: "readonly",
+                requestAnimationFrame: "readonly",
+                cancelAnimationFrame: "readonly",
+            },
+        },
+    },
     {
         files: [
             "web/**",

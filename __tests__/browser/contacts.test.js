@@ -12,6 +12,7 @@ const open = async (shop, list, name) => {
     const page = await app.signIn(shop);
     await goTo(page, list);
     await tap(page, new RegExp(`^${name}`));
+    await see(page, "Latest entries");
     return page;
 };
 
@@ -142,6 +143,7 @@ test("credit sales, a part payment of a ticked bill, the statement and a reversa
     await look(page, "contacts product");
     await tap(page, "Back");
     await tap(page, "Statement");
+    await see(page, "Closing balance");
     await see(page, "Owes you $250.00");
     await look(page, "contacts statement");
     await tap(page, /^Payment /);
@@ -273,6 +275,7 @@ test("a cashier can open their own lines of a statement, and no others", async (
     const own = await sellUnits(cashier, rice, 2, { customer });
     const page = await open(cashier, "Customers", "Hill Kiosk");
     await tap(page, "Statement");
+    await see(page, "Closing balance");
     await see(page, `Sale ${sales[0].number}`);
     expect(await button(page, new RegExp(`^Sale ${sales[0].number}`)).count()).toBe(0);
     await tap(page, new RegExp(`^Sale ${own.number}`));

@@ -1,4 +1,5 @@
 export { useAction } from "./useAction";
+export { useAfterwards } from "./useAfterwards";
 export { useDateRange } from "./useDateRange";
 export { useElapsed } from "./useElapsed";
 export { useForm } from "./useForm";

@@ -1,8 +1,6 @@
-import { useElapsed } from "../../Hooks/useElapsed";
-
-export const AFTERWARDS_MS = 100;
+import { useAfterwards } from "../../Hooks/useAfterwards";
 
 /** Draws its children a moment after the rest. It is for what lies below the part that people wait for. */
-const Afterwards = ({ children }) => useElapsed(AFTERWARDS_MS) && children;
+const Afterwards = ({ children }) => useAfterwards() && children;
 
 export default Afterwards;

@@ -3,9 +3,8 @@ import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { translate } from "../../Config/i18n";
 import { sizes, space } from "../../Config/theme";
-import { useElapsed } from "../../Hooks/useElapsed";
+import { useAfterwards } from "../../Hooks/useAfterwards";
 import { usePatience } from "../../Hooks/usePatience";
-import { AFTERWARDS_MS } from "../layout/Afterwards";
 import Column from "../layout/Column";
 import EmptyState from "./EmptyState";
 import ErrorState from "../page/ErrorState";
@@ -32,7 +31,7 @@ const PagedList = ({
 }) => {
     const list = useRef(null);
     // The rows in sight are shown first, and those kept ready for scrolling are drawn after them.
-    const drawsAhead = useElapsed(AFTERWARDS_MS, items.length > 0);
+    const drawsAhead = useAfterwards(items.length > 0);
     const replacing = query?.isPlaceholderData;
     useEffect(() => {
         if (replacing && list.current?.getAbsoluteLastScrollOffset() > 0)

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { getReceipt } from "../../Api/receipts/sales";
 import { EmptyState, Loaded, Page } from "../../Components";
 import { wordsIn } from "../../Config/i18n";
-import { useShopQuery } from "../../Hooks";
+import { useAfterwards, useShopQuery } from "../../Hooks";
 import ReceiptView from "./ReceiptView";
 
 const t = wordsIn("selling");
@@ -17,7 +17,8 @@ const hasChanged = (sale, first) => sale.reversed || sale.returned || sale.open 
  */
 const Receipt = ({ route }) => {
     const { id, fresh, made } = route.params;
-    const query = useShopQuery(getReceipt, id);
+    const isTime = useAfterwards(Boolean(made));
+    const query = useShopQuery((!made || isTime) && getReceipt, id);
     const first = useMemo(() => made && asMade(made), [made]);
     const doc = first && !(query.data && hasChanged(query.data, first)) ? first : query.data;
     if (doc && !doc.partial) return <ReceiptView key={id} doc={doc} fresh={fresh} />;
