@@ -4,6 +4,8 @@ import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 
 const COMPRESSIBLE = /\.(js|css|wasm)$/;
+/** The barcode reader, which a browser that has its own does not download. */
+export const CODE_READER = /zxing_reader[^/]*\.wasm$/;
 const COPY = /\.(br|gz)$/;
 
 // The best level takes some seconds, which suits an install or a release but not each day's builds.
@@ -37,11 +39,11 @@ export const compressed = () => ({
     },
 });
 
-/** The bytes of a whole build, as a browser that takes `gzip` or `brotli` downloads it. */
-export const downloadSizes = dir => {
+/** The bytes of a whole build, as a browser that takes `gzip` or `brotli`, and perhaps `readsCodes`, downloads it. */
+export const downloadSizes = (dir, { readsCodes = false } = {}) => {
     const total = ending =>
         filesIn(dir)
-            .filter(file => !COPY.test(file))
+            .filter(file => !COPY.test(file) && !(readsCodes && CODE_READER.test(file)))
             .map(file => [`${file}.${ending}`, file].find(existsSync))
             .reduce((sum, file) => sum + statSync(file).size, 0);
     return { gzip: total("gz"), brotli: total("br") };

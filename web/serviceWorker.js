@@ -4,12 +4,18 @@
 // files that it runs on.
 const CACHE = `shop-pos-${BUILD.version}`;
 
+const requestFor = path => new Request(path, { integrity: BUILD.files[path] });
+
+const readsCodes = async () => {
+    const known = (await self.BarcodeDetector?.getSupportedFormats().catch(() => [])) ?? [];
+    return BUILD.codeFormats.every(name => known.includes(name));
+};
+
 // The hashes make the whole install fail if a maintenance page comes in place of any file.
 const keepBuild = async () => {
-    const requests = Object.entries(BUILD.files).map(
-        ([path, integrity]) => new Request(path, { integrity }),
-    );
-    await (await caches.open(CACHE)).addAll(requests);
+    const needless = (await readsCodes()) && BUILD.codeReader;
+    const paths = Object.keys(BUILD.files).filter(path => path !== needless);
+    await (await caches.open(CACHE)).addAll(paths.map(requestFor));
 };
 
 const showApp = async () => {
@@ -25,8 +31,14 @@ const dropOlderBuilds = async () => {
     await self.clients.claim();
 };
 
-const fromCache = async (path, request) =>
-    (await caches.match(path, { cacheName: CACHE, ignoreVary: true })) ?? fetch(request);
+const kept = path => caches.match(path, { cacheName: CACHE, ignoreVary: true });
+
+const fromCache = async (path, request) => {
+    // A browser whose own barcode reader has failed needs ours after all, and offline too.
+    if (path === BUILD.codeReader && !(await kept(path)))
+        await (await caches.open(CACHE)).add(requestFor(path)).catch(() => {});
+    return (await kept(path)) ?? fetch(request);
+};
 
 self.addEventListener("install", event => event.waitUntil(keepBuild()));
 self.addEventListener("activate", event => event.waitUntil(dropOlderBuilds()));

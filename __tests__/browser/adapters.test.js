@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { barcodeCameraFlags } from "../support/barcodeVideo.js";
+import { barcodeCameraFlags, OWN_READING, ownReader } from "../support/barcodeVideo.js";
 import { startAdapterSite } from "./adapterPage/adapterSite.js";
 import { launchWithProfile } from "./adapterPage/launchWithProfile.js";
 
@@ -72,6 +72,21 @@ test("the camera reads a barcode with no outside request, and is released after"
     const stream = await page.evaluateHandle(() => document.querySelector("video").srcObject);
     await page.evaluate(() => window.device.show(null));
     await page.waitForFunction(stream => !stream.active, stream);
+});
+
+test("the browser's own reader is used where it has one, and ours once that fails", async () => {
+    const fetched = [];
+    page.on("request", request => fetched.push(request.url()));
+    await page.evaluate(ownReader);
+    expect(await scan()).toEqual([OWN_READING]);
+    expect(fetched.filter(url => url.endsWith(".wasm"))).toEqual([]);
+
+    await page.evaluate(() => {
+        window.device.show(null);
+        window.BarcodeDetector.prototype.detect = () => Promise.reject(new Error("Unavailable"));
+    });
+    await page.locator("video").waitFor({ state: "detached" });
+    expect(await scan()).toEqual([CODE]);
 });
 
 test("a denied camera is reported", async () => {

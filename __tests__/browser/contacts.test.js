@@ -268,6 +268,21 @@ test("a list keeps its place while it is covered, and starts from the top for a 
     await first.waitFor();
 });
 
+test("a contact's page is read as the finger comes down, and again if a sale arrives before it lifts", async () => {
+    const { shop, customer, rice } = await withDebtor([10]);
+    const page = await app.signIn(shop);
+    await goTo(page, "Customers");
+    const row = button(page, /^Hill Kiosk/);
+    await row.hover();
+    await sellUnits(shop, rice, 5, { customer });
+    await shop.sync.run();
+    await page.mouse.down();
+    await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+    await see(row, "$15.00");
+    await page.mouse.up();
+    await see(page.getByTestId("balance"), "$15.00");
+});
+
 test("a cashier can open their own lines of a statement, and no others", async () => {
     const { team, customer, rice, sales } = await withDebtor([10]);
     await team.syncAll();

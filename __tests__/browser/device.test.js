@@ -1,7 +1,9 @@
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { getProfitAndLoss } from "../../src/Api/reports/reports.js";
+import { CODE_READER } from "../../web/compressed.js";
+import { ownReader } from "../support/barcodeVideo.js";
 import {
     atHome,
     button,
@@ -82,6 +84,26 @@ test("a maintenance page never becomes the app, and an old browser is told so", 
     await page.addInitScript(() => delete Navigator.prototype.locks);
     await page.reload();
     await see(page, /^This browser is too old/);
+});
+
+test("the barcode reader is kept for offline use, unless the browser has its own", async () => {
+    const worker = path.join(webDir, "serviceWorker.js");
+    const built = readFileSync(worker, "utf8");
+    const reader = `/assets/${readdirSync(path.join(webDir, "assets")).find(name => CODE_READER.test(name))}`;
+    const isKept = page =>
+        page.evaluate(async name => {
+            await navigator.serviceWorker.ready;
+            return Boolean(await caches.match(name, { ignoreVary: true }));
+        }, reader);
+    expect(await isKept(await app.open())).toBe(true);
+
+    writeFileSync(worker, `${ownReader}\n${built}`);
+    const page = await app.open();
+    const wasKept = await isKept(page).finally(() => writeFileSync(worker, built));
+    expect(wasKept).toBe(false);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await page.evaluate(name => fetch(name).then(reply => reply.ok), reader);
+    expect(await isKept(page)).toBe(true);
 });
 
 test("a new version is offered, and unsent work that the browser may clear is pointed out", async () => {

@@ -21,3 +21,12 @@ export const barcodeCameraFlags = async (path, code) => {
     writeFileSync(path, Buffer.concat([header, Buffer.alloc(WIDTH * HEIGHT, row), noColour]));
     return ["--use-fake-device-for-media-stream", `--use-file-for-fake-video-capture=${path}`];
 };
+
+export const OWN_READING = "read by the browser";
+
+/** A script that gives a page or a worker a barcode reader with the formats of Chrome on Android. */
+export const ownReader = `self.BarcodeDetector = class {
+    static getSupportedFormats = async () => ["aztec", "code_128", "code_39", "code_93", "codabar",
+        "data_matrix", "ean_13", "ean_8", "itf", "pdf417", "qr_code", "upc_a", "upc_e"];
+    async detect() { return [{ rawValue: "${OWN_READING}" }]; }
+}; undefined;`;

@@ -1,5 +1,4 @@
-import { toByteArray } from "base64-js";
-import { captureRef } from "react-native-view-shot";
+import { domToBlob } from "modern-screenshot";
 import { noConnection, refusedDownload } from "./downloadFailure";
 import { safeFileName } from "./fileRules";
 import { printHtml } from "./print";
@@ -33,9 +32,11 @@ export const sharePdf = async ({ html, name }) => {
 };
 
 export const shareImage = async ({ viewRef, name }) => {
-    const base64 = await captureRef(viewRef, { format: "png", result: "base64" });
-    const bytes = toByteArray(base64);
-    return offerFile(new File([bytes], safeFileName(name, ".png"), { type: "image/png" }));
+    const picture = await domToBlob(viewRef.current, {
+        scale: window.devicePixelRatio,
+        backgroundColor: "white",
+    });
+    return offerFile(new File([picture], safeFileName(name, ".png"), { type: "image/png" }));
 };
 
 export const shareText = text =>
