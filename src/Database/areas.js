@@ -16,7 +16,7 @@ export const KINDS = Object.assign({}, ...AREAS.map(area => area.rows));
 
 /**
  * What follows from documents. Each cache has its `tables` and `post(change, docs, sign)`, where a
- * sign of -1 takes the documents back. It may also have `begin(tx)` for its part of a new change,
+ * sign of -1 takes the documents back. It may also have `begin(previous)` for its part of a new change,
  * `finish(change)` and `events(change)` for a change's end, and `rebuilt(change)` for a rebuild's.
  */
 export const CACHES = [links, ...AREAS.flatMap(area => area.caches)];

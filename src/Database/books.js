@@ -32,23 +32,28 @@ export const openBooks = async (driver, emit) => {
         ...(await readSetup(db)),
     };
 
+    let previous = null;
+
     /**
      * Runs `work(change)` in one transaction, and finishes the caches that it touched. `work` may
-     * alter `change.meta`, and sets `change.quiet` when nothing on screen needs a refresh.
+     * alter `change.meta`, and sets `change.quiet` when nothing on screen needs a refresh. If it
+     * `isOfSeries`, the next change may carry on with what this one has read.
      */
-    books.change = (work, { isLocal = false } = {}) => {
+    books.change = (work, { isLocal = false, isOfSeries = false } = {}) => {
+        let change;
         let after;
         let events;
         const run = async tx => {
             insist(!(isLocal && books.meta.isRemoved), "notAMember");
-            const change = {
+            change = {
                 tx,
                 isLocal,
                 meta: { ...books.meta },
                 counts: { ...books.counts },
                 kinds: new Set(),
             };
-            for (const cache of CACHES) Object.assign(change, cache.begin?.(tx));
+            for (const cache of CACHES) Object.assign(change, cache.begin?.(previous));
+            previous = null;
             const result = await work(change);
             for (const cache of CACHES) await cache.finish?.(change);
             const { meta, counts, kinds } = change;
@@ -72,6 +77,7 @@ export const openBooks = async (driver, emit) => {
             return result;
         };
         return db.transaction(run, () => {
+            if (isOfSeries) previous = change;
             Object.assign(books, after);
             events.forEach(emit);
         });

@@ -16,9 +16,10 @@ export const longChange = async ({ books, unlessWrite }, step) => {
     await unlessWrite(books.db.whenIdle());
     const ms = allowedMs.get(books.db) ?? SHORTEST_MS;
     const until = Date.now() + ms;
-    await books.change(async change => {
+    const work = async change => {
         let goesOn = true;
         while (goesOn) goesOn = (await step(change)) && !books.db.isWanted() && Date.now() < until;
         allowedMs.set(books.db, Date.now() < until ? SHORTEST_MS : Math.min(2 * ms, LONGEST_MS));
-    });
+    };
+    await books.change(work, { isOfSeries: true });
 };

@@ -9,7 +9,7 @@ const forget = change => (change.stock = newStockChange());
 export const caches = [
     {
         tables: ["movements", "costPrices", "levels", "monthEnds"],
-        begin: () => ({ stock: newStockChange() }),
+        begin: previous => ({ stock: newStockChange(previous?.stock) }),
         post: postStock,
         finish: finishStock,
         events: lowStockAlerts,

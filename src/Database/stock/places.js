@@ -1,17 +1,18 @@
 import { newHolding } from "../../Rules/stock/holding.js";
 import { IN_LIST, list } from "../connection.js";
 import { holdingOfLevel, readLevels, restOfHolding } from "./stored.js";
-import { saveSums } from "./sums.js";
+import { rowOfSums, saveSums } from "./sums.js";
 
 // A long transaction moves the same products again and again, so it keeps their places in memory, and
 // reads and writes each one's level once.
 
 export const NONE = Object.freeze([]);
 
-/** What a transaction knows of stock. */
-export const newStockChange = () => ({
+/** What a transaction knows of stock. It starts with the places of the `previous` one, if given. */
+export const newStockChange = previous => ({
+    /** Those that this transaction has touched. */
     places: [],
-    byLocation: new Map(),
+    byLocation: previous?.byLocation ?? new Map(),
     /** How many stored movements the last fold had to fold again. */
     refolded: 0,
     // The rest is what waits to be folded.
@@ -28,9 +29,14 @@ export const newStockChange = () => ({
 const newPlace = (productId, locationId) => ({
     productId,
     locationId,
-    /** Its row in `levels` as the transaction began, and what has been `added` to that row's sums. */
+    /** Its row in `levels` as the transaction began, and the moment to which that was folded. */
     stored: null,
+    storedAt: -Infinity,
+    /** What has been added to that row's sums, for each month, and the one that it is `adding` to. */
     added: [],
+    adding: null,
+    /** That row's sums once they are saved, until a later transaction touches it. */
+    saved: null,
     holding: null,
     /** The highest level that movements after its stored ones have brought it to. */
     peak: 0,
@@ -51,6 +57,10 @@ export const placeFor = ({ places, byLocation }, { productId, locationId }) => {
     if (!place) {
         place = newPlace(productId, locationId);
         products.set(productId, place);
+        places.push(place);
+    } else if (place.saved) {
+        const { saved: stored, foldedAt: storedAt } = place;
+        Object.assign(place, { stored, storedAt, saved: null, added: [], adding: null, peak: 0 });
         places.push(place);
     }
     return place;
@@ -78,25 +88,35 @@ export const loadPlaces = async (tx, stock) => {
     for (const stored of await readLevels(tx, unread)) {
         const { last, foldedAt } = stored;
         const holding = holdingOfLevel(stored);
-        Object.assign(placeFor(stock, stored), { stored, holding, last, foldedAt });
+        Object.assign(placeFor(stock, stored), {
+            stored,
+            storedAt: foldedAt,
+            holding,
+            last,
+            foldedAt,
+        });
     }
     for (const place of unread) place.holding ??= newHolding();
 };
 
-export const savePlaces = async (tx, all) => {
+export const savePlaces = async (tx, { places: all, byLocation }) => {
     // In the order of the tables' keys, so that each page is visited once.
     const places = all
         .filter(place => place.last)
         .sort((a, b) => (a.productId < b.productId ? -1 : 1));
-    const sums = await saveSums(tx, places);
+    await saveSums(tx, places);
     await tx.runValues(
         "INSERT OR REPLACE INTO levels",
-        places.map(({ holding, foldedAt, last }, n) => {
+        places.map(place => {
+            const { holding, foldedAt, last } = place;
             const more = JSON.stringify(restOfHolding(holding)) ?? null;
-            return [...sums[n], holding.batches[0]?.expiry ?? null, foldedAt, last, more];
+            const sums = rowOfSums(place, place.saved);
+            return [...sums, holding.batches[0]?.expiry ?? null, foldedAt, last, more];
         }),
     );
-    for (const { productId, locationId } of all.filter(place => place.stored && !place.last)) {
+    for (const { productId, locationId, stored } of all.filter(place => !place.last)) {
+        byLocation.get(locationId).delete(productId);
+        if (!stored) continue;
         for (const table of ["levels", "monthEnds"]) {
             const sql = `DELETE FROM ${table} WHERE productId = ? AND locationId = ?`;
             await tx.run(sql, [productId, locationId]);

@@ -64,5 +64,5 @@ export const postStock = async (change, docs, sign) => {
 export const finishStock = async change => {
     const { tx, stock } = change;
     if (stock.disturbed.length + stock.repriced.size > 0) await foldPosted(change);
-    if (stock.places.length > 0) await savePlaces(tx, stock.places);
+    if (stock.places.length > 0) await savePlaces(tx, stock);
 };

@@ -69,8 +69,10 @@ const windBack = async (tx, stock, places) => {
 const openWriter = (change, stored) => {
     const stale = new Map(stored.map(one => [rowKeyOf(one.movement).join(), one]));
     const rows = [];
+    let month = "none";
     const count = (place, movement, outcome, sign) => {
-        addToSums(place, movement.date, outcome, sign);
+        if (!movement.date.startsWith(month)) month = movement.date.slice(0, 7);
+        addToSums(place, month, outcome, sign);
         addToDays(change, valueTotals(movement, outcome), sign);
     };
     const isStored = (key, row) => {
@@ -81,7 +83,7 @@ const openWriter = (change, stored) => {
         isRefolded: movement => stale.has(rowKeyOf(movement).join()),
 
         report(place, movement, outcome) {
-            const isNew = !place.stored || movement.at > place.stored.foldedAt;
+            const isNew = movement.at > place.storedAt;
             if (isNew) place.peak = Math.max(place.peak, place.holding.level);
             const row = movementRow(movement, outcome, place.holding, place.last);
             place.last = keyOf(movement);

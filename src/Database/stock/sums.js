@@ -19,10 +19,12 @@ const add = (sums, { qty, value, sold, revenue, cost, uncosted }, sign) => {
 };
 
 /** Notes an outcome in `place.added`, which holds what is yet to be saved for each month. */
-export const addToSums = ({ added }, date, outcome, sign) => {
-    let sums = added.findLast(({ month }) => date.startsWith(month));
-    if (!sums) added.push((sums = noSums(date.slice(0, 7))));
-    add(sums, outcome, sign);
+export const addToSums = (place, month, outcome, sign) => {
+    if (place.adding?.month !== month) {
+        place.adding = place.added.find(sums => sums.month === month);
+        if (!place.adding) place.added.push((place.adding = noSums(month)));
+    }
+    add(place.adding, outcome, sign);
 };
 
 const copyOf = (sums, month = sums.month) => {
@@ -42,11 +44,13 @@ const withAdded = (stored, added) => {
     return ends;
 };
 
-const rowOf = ({ productId, locationId }, { month, qty, value, sold, revenue, cost, uncosted }) => {
+/** The values with which a row of `levels` or `monthEnds` starts. */
+export const rowOfSums = ({ productId, locationId }, sums) => {
+    const { month, qty, value, sold, revenue, cost, uncosted } = sums;
     return [productId, locationId, month, qty, value, sold, revenue, cost, uncosted];
 };
 
-/** Writes the places' month ends. Gives the values with which each one's row in `levels` starts. */
+/** Writes the places' month ends. Each keeps its latest sums as `saved`, for its row in `levels`. */
 export const saveSums = async (tx, places) => {
     const late = places.filter(({ stored, added }) =>
         added.some(sums => sums.month < stored?.month),
@@ -55,14 +59,13 @@ export const saveSums = async (tx, places) => {
     const past = late.length > 0 ? await tx.all(sql, [list(late.map(p => p.productId))]) : [];
     const pastEnds = groupBy(past, placeOf);
     const monthEnds = [];
-    const latest = places.map(place => {
+    for (const place of places) {
         const earlierEnds = (past.length > 0 && pastEnds.get(placeOf(place))) || [];
         const ends = withAdded(place.stored ? [...earlierEnds, place.stored] : [], place.added);
-        for (const end of ends) monthEnds.push(rowOf(place, end));
-        return monthEnds.pop();
-    });
+        place.saved = ends.pop();
+        for (const end of ends) monthEnds.push(rowOfSums(place, end));
+    }
     await tx.runValues("INSERT OR REPLACE INTO monthEnds", monthEnds);
-    return latest;
 };
 
 /** A period this short is quicker to add up from its own movements. */
