@@ -89,6 +89,9 @@ const booksOn = async shop => {
     const { rows } = await getBalances(shop, { kind: "customer", date: yesterday });
     for (const date of [yesterday, shop.today()]) {
         const asked = { kind: "customer", date, sort: "balance" };
+        expect((await getOwed(shop, "customer", { date })).ageing).toEqual(
+            (await getBalances(shop, asked)).ageing,
+        );
         const figures = ({ id, balance, oldestDue }) => [id, balance, oldestDue];
         expect(
             (await everyPage(listBalances, shop, { ...asked, limit: 1 })).map(figures).sort(),

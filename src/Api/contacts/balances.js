@@ -17,6 +17,8 @@ const ACCOUNTS_AT_ONCE = 500;
 export const accountOn = async (db, accountId, date) =>
     replay((await entriesByAccount(db, [accountId], date)).get(accountId) ?? []);
 
+const idsOf = accounts => accounts.map(({ id }) => id);
+
 export const aged = groups => ({ ageing: groups, owed: sum(groups), overdue: overdueOf(groups) });
 
 const storedFigures = async (db, { sql, params }) => {
@@ -29,52 +31,92 @@ const storedFigures = async (db, { sql, params }) => {
         const stored = await db.all(
             `SELECT accountId, id, kind, number, date, due, amount, open FROM bills
             WHERE accountId ${IN_LIST} ORDER BY date, at, id`,
-            [list(accounts.map(({ id }) => id))],
+            [list(idsOf(accounts))],
         );
         const bills = groupBy(stored, bill => bill.accountId);
         return accounts.map(account => ({ ...account, bills: bills.get(account.id) ?? [] }));
     });
 };
 
-/** Only a contact with an entry by `date` can have had a balance, so the entries lead to the accounts. */
-const replayedFigures = async (db, { sql, params }, date) => {
-    const figures = new Map();
-    for (let after = ""; ;) {
+const ENTRIES_AT_ONCE = 1500;
+
+const HAS_MOVED = `EXISTS (SELECT 1 FROM entries WHERE contactId = contacts.id AND date > ?)
+    OR EXISTS (SELECT 1 FROM contacts AS merged WHERE merged.rootId = contacts.id)`;
+
+/**
+ * Lists what `read` gives for each batch of the accounts that have an entry by `date`, as they are
+ * stored today. One that `hasMoved` may have stood otherwise then.
+ */
+const readAccountsBy = async (db, { sql, params }, date, read) => {
+    const parts = [];
+    const seen = new Set();
+    for (let after = ""; after !== null;) {
         const { last, found } = await db.get(
-            `WITH batch AS MATERIALIZED (SELECT DISTINCT contactId FROM entries
-                WHERE contactId > ? AND date <= ? ORDER BY contactId LIMIT ${ACCOUNTS_AT_ONCE})
+            `WITH batch AS MATERIALIZED (SELECT DISTINCT contactId FROM (SELECT contactId FROM entries
+                WHERE contactId > ? AND date <= ? ORDER BY contactId LIMIT ${ENTRIES_AT_ONCE}))
             SELECT (SELECT max(contactId) FROM batch) AS last,
-                json_group_array(json_array(id, sortName)) AS found
+                json_group_array(json_array(id, sortName, balance, oldestDue, ${HAS_MOVED})) AS found
             FROM (SELECT coalesce(rootId, id) AS accountId FROM batch CROSS JOIN contacts ON id = contactId)
             CROSS JOIN contacts ON id = accountId WHERE ${sql}`,
-            [after, date, ...params],
+            [after, date, date, ...params],
         );
-        if (last === null) return [...figures.values()];
-        const sortNames = new Map(JSON.parse(found));
-        for (const [id, entries] of await entriesByAccount(db, [...sortNames.keys()], date)) {
-            const { balance, bills } = replay(entries);
-            if (balance === 0) continue;
-            const sortName = sortNames.get(id);
-            figures.set(id, { id, sortName, balance, bills, oldestDue: oldestDueOf(bills) });
-        }
+        const batch = JSON.parse(found)
+            .filter(([id]) => !seen.has(id) && seen.add(id))
+            .map(([id, sortName, balance, oldestDue, hasMoved]) => {
+                return { id, sortName, balance, oldestDue, hasMoved };
+            });
+        parts.push(await read(batch));
         after = last;
     }
+    return parts;
 };
 
-const pastFigures = untilChanged((shop, accounts, date) =>
-    replayedFigures(shop.db, accounts, date),
-);
+const hasBalance = account => account.balance !== 0;
 
-/** The figures of the accounts of a `kind`, in one `area` or in all, that had a balance at the end of `date`. */
-export const figuresOn = (shop, { date, ...which }) =>
-    f.parse(f.date, date) < shop.today()
-        ? pastFigures(shop, accountsIn(shop, which), date)
-        : storedFigures(shop.db, accountsIn(shop, which));
+const replayed = async (db, accounts, date) => {
+    const entries = await entriesByAccount(db, idsOf(accounts), date);
+    return accounts
+        .map(({ id, sortName }) => {
+            const { balance, bills } = replay(entries.get(id) ?? []);
+            return { id, sortName, balance, bills, oldestDue: oldestDueOf(bills) };
+        })
+        .filter(hasBalance);
+};
+
+const pastFigures = async (db, which, date) =>
+    (await readAccountsBy(db, which, date, batch => replayed(db, batch, date))).flat();
+
+/** What the screen needs of `pastFigures`: `accounts` without bills, and all their `dues`. Few need replaying. */
+const pastStanding = untilChanged(async ({ db }, which, date) => {
+    const parts = await readAccountsBy(db, which, date, async batch => {
+        const moved = await replayed(
+            db,
+            batch.filter(one => one.hasMoved),
+            date,
+        );
+        const unmoved = batch.filter(one => !one.hasMoved && hasBalance(one));
+        const { stored } = await db.get(
+            `SELECT json_group_array(json_object('due', due, 'open', open)) AS stored FROM
+                (SELECT due, sum(open) AS open FROM bills WHERE accountId ${IN_LIST} GROUP BY due)`,
+            [list(idsOf(unmoved))],
+        );
+        const dues = [...JSON.parse(stored), ...moved.flatMap(account => account.bills)];
+        return { accounts: [...moved, ...unmoved], dues };
+    });
+    return {
+        accounts: parts.flatMap(part => part.accounts),
+        dues: parts.flatMap(part => part.dues),
+    };
+});
+
+/** The above for the accounts of a `kind`, in one `area` or in all, at the end of a `date` that has passed. */
+export const standingOn = (shop, { date, ...which }) =>
+    pastStanding(shop, accountsIn(shop, which), f.parse(f.date, date));
 
 const withContacts = (db, accounts) =>
     inBatches(accounts, ACCOUNTS_AT_ONCE, async batch => {
         const stored = await db.all(`SELECT ${CONTACT_COLUMNS} FROM contacts WHERE id ${IN_LIST}`, [
-            list(batch.map(({ id }) => id)),
+            list(idsOf(batch)),
         ]);
         const contacts = new Map(stored.map(contactOf).map(contact => [contact.id, contact]));
         return batch.map(figures => ({ ...contacts.get(figures.id), ...figures }));
@@ -92,16 +134,14 @@ const SORTS = {
 
 export const BALANCE_SORTS = Object.keys(SORTS);
 
-const sortedOn = async (shop, { sort = "name", ...which }) =>
-    [...(await figuresOn(shop, which))].sort(SORTS[sort]);
-
 /** A page of the contacts of `getBalances`, each with that day's `balance` and `oldestDue`. */
 export const listBalances = (shop, { date = shop.today(), ...options }) =>
     date >= shop.today()
         ? searchContacts(shop, { ...options, filter: "unsettled" })
         : paged(options, async ({ offset, limit }) => {
-              const accounts = await sortedOn(shop, { ...options, date });
-              return withContacts(shop.db, accounts.slice(offset, offset + limit));
+              const { accounts } = await standingOn(shop, { ...options, date });
+              const sorted = [...accounts].sort(SORTS[options.sort ?? "name"]);
+              return withContacts(shop.db, sorted.slice(offset, offset + limit));
           });
 
 /**
@@ -109,8 +149,10 @@ export const listBalances = (shop, { date = shop.today(), ...options }) =>
  * in all. `rows` are those accounts by `sort`, each with the `balance`, open `bills` and `ageing` of that
  * day. Beside them stand the totals: `owed`, `overdue`, `ageing` and `inCredit`.
  */
-export const getBalances = async (shop, { kind, area, date = shop.today(), sort }) => {
-    const rows = await withContacts(shop.db, await sortedOn(shop, { kind, area, date, sort }));
+export const getBalances = async (shop, { kind, area, date = shop.today(), sort = "name" }) => {
+    const read = f.parse(f.date, date) < shop.today() ? pastFigures : storedFigures;
+    const figures = await read(shop.db, accountsIn(shop, { kind, area }), date);
+    const rows = await withContacts(shop.db, figures.sort(SORTS[sort]));
     const ageing = ageingOn(date);
     return {
         ...{ kind, area, date },

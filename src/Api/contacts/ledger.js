@@ -5,7 +5,7 @@ import { ageing } from "../../Rules/contacts/ledger.js";
 import { addDays } from "../../Rules/dates.js";
 import { wordsOf } from "../../Rules/search.js";
 import { PAGE, paged, searched } from "../paging.js";
-import { accountOn, aged, figuresOn } from "./balances.js";
+import { accountOn, aged, standingOn } from "./balances.js";
 import { accountsIn, getAccount, readAccount, visible } from "./contacts.js";
 import { countedBack, lineMatches, linesOf, readEntries, withFacts } from "./lines.js";
 
@@ -45,15 +45,8 @@ export const getStanding = async (shop, contactId) => {
 
 /** `{ owed, overdue, ageing }` over all customers or suppliers, or one `area`'s, today or on a `date`. */
 export const getOwed = async (shop, kind, { area, date = shop.today() } = {}) => {
-    if (date < shop.today()) {
-        const accounts = await figuresOn(shop, { kind, area, date });
-        return aged(
-            ageing(
-                accounts.flatMap(account => account.bills),
-                date,
-            ),
-        );
-    }
+    if (date < shop.today())
+        return aged(ageing((await standingOn(shop, { kind, area, date })).dues, date));
     const { sql, params } = accountsIn(shop, { kind, area });
     const query = area
         ? `SELECT due, sum(open) AS open FROM bills

@@ -14,18 +14,31 @@ import { totalsIn } from "./totals.js";
 
 // Each report takes `{ from, to, locationId }`. With a `limit`, it gives only that many of its rows.
 
+/** Each column of each row costs a driver more than parsing does, so a long list comes as one value. */
+const allAsOne = async (db, names, sql, params) => {
+    const fields = names.map(name => `'${name}', ${name}`);
+    return bodyOf(
+        await db.get(
+            `SELECT json_group_array(json_object(${fields})) AS body FROM (${sql})`,
+            params,
+        ),
+    );
+};
+
 const NAMES_AT_ONCE = 1000;
 
 /** Adds each product's `name`, `sku`, `unit`, `sortName` and whether it is `archived`. */
 const withNames = (db, rows) =>
     inBatches(rows, NAMES_AT_ONCE, async batch => {
-        const products = await db.all(
+        const products = await allAsOne(
+            db,
+            ["id", "name", "sku", "unit", "sortName", "archived"],
             `SELECT id, body ->> 'name' AS name, body ->> 'sku' AS sku, body ->> 'unit' AS unit,
                 sortName, archived FROM products WHERE id ${IN_LIST}`,
             [list(batch.map(row => row.id))],
         );
         const byId = new Map(products.map(product => [product.id, product]));
-        return batch.map(row => ({ ...row, ...byId.get(row.id) }));
+        return batch.map(row => Object.assign(row, byId.get(row.id)));
     });
 
 /** A sale gets its turn at the database between two slices of this many products at a location. */
@@ -53,15 +66,18 @@ const readSums = async (shop, columns, { from, to, locationId }, read) => {
 
 const largestFirst = by => (a, b) => b[by] - a[by] || (a.sortName < b.sortName ? -1 : 1);
 
-/** The products that meet `where`, with their names and their sums of `columns`, largest `by` first. */
-const listProducts = async (
-    shop,
-    { limit, ...filter },
-    { columns, shown = columns, where, by },
-) => {
+/**
+ * The products that meet `where`, with their names and their sums of `columns`, largest `by` first.
+ * `shown` gives other figures in their place, as SQL by name.
+ */
+const listProducts = async (shop, { limit, ...filter }, { columns, shown, where, by }) => {
+    const names = shown ? Object.keys(shown) : columns;
+    const figures = names.map(name => `${shown?.[name] ?? name} AS ${name}`);
     const rows = await readSums(shop, columns, filter, ({ sql, params }) =>
-        shop.db.all(
-            `SELECT productId AS id, ${shown} FROM (${sql}) WHERE ${where} ORDER BY ${by} DESC ${LIMIT}`,
+        allAsOne(
+            shop.db,
+            ["id", ...names],
+            `SELECT productId AS id, ${figures} FROM (${sql}) WHERE ${where} ORDER BY ${by} DESC ${LIMIT}`,
             [...params, limit ?? -1],
         ),
     );
@@ -90,7 +106,12 @@ export const getTopProducts = async (shop, { sort = "revenue", ...filter }) => {
     insist(TOP_SORTS.includes(sort), "invalid", { path: "sort" });
     const rows = await listProducts(shop, filter, {
         columns: ["sold", "revenue", "cost", "uncosted"],
-        shown: "sold, revenue, revenue - cost AS grossProfit, max(0, uncosted) AS uncosted",
+        shown: {
+            sold: "sold",
+            revenue: "revenue",
+            grossProfit: "revenue - cost",
+            uncosted: "max(0, uncosted)",
+        },
         where: "sold OR revenue OR cost",
         by: sort,
     });
@@ -113,12 +134,11 @@ export const getStockValue = async (shop, { from, ...until }) => {
 
 /** Maps product ids to their `qty`, `value` and all that they had `sold`, less returns, by the end of `to`. */
 const stockedOn = async (shop, filter) => {
-    // Each column of each row costs a driver more than parsing does, so a slice comes as one.
-    const rows = await readSums(shop, ["qty", "value", "sold"], filter, async ({ sql, params }) => {
-        const all = `SELECT json_group_array(json_array(productId, qty, value, sold)) AS body FROM (${sql})`;
-        return bodyOf(await shop.db.get(all, params));
-    });
-    return new Map(rows.map(([id, qty, value, sold]) => [id, { qty, value, sold }]));
+    const columns = ["qty", "value", "sold"];
+    const rows = await readSums(shop, columns, filter, ({ sql, params }) =>
+        allAsOne(shop.db, ["productId", ...columns], sql, params),
+    );
+    return new Map(rows.map(row => [row.productId, row]));
 };
 
 /** Maps product ids to how much of them customers brought back in a period. */
