@@ -82,7 +82,7 @@ export const trade = (shop, choices) => {
 /** No two products share a code, and just those that track stock keep any. */
 export const check = async (shop, { rows: { product: products } }) => {
     const keys = products.flatMap(keysOf);
-    assert.deepEqual(keys, [...new Set(keys)], "two products share a code");
+    assert.equal(new Set(keys).size, keys.length, "two products share a code");
     const ids = products.map(({ id }) => id);
     for (const location of shop.locations) {
         const holdings = await holdingsAt(shop.db, location.id, ids);
