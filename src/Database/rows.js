@@ -2,6 +2,7 @@ import { applyEdit } from "../Rules/records/edits.js";
 import { ROWS } from "../Rules/records/registry.js";
 import { KINDS } from "./areas.js";
 import { IN_LIST, list } from "./connection.js";
+import { waitsForHistory } from "./contacts/entries.js";
 import { groupBy } from "./groupBy.js";
 
 // Editable rows. Each shows the server's copy with this device's waiting edits laid over it.
@@ -104,7 +105,7 @@ const refreshRows = async (change, kind, copies) => {
     change.kinds.add(kind);
     if (kind !== "contact") return;
     for (const { id, old, columns } of changes) {
-        if (!old || !columns) change.accounts.add(id);
+        if ((!old || !columns) && !waitsForHistory(change)) change.accounts.add(id);
         const target = columns?.mergedInto ?? null;
         if (target !== (old?.mergedInto ?? null)) change.merges.add(id).add(old?.rootId ?? id);
     }

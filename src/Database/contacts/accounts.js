@@ -4,7 +4,7 @@ import { insist } from "../../Rules/Refusal.js";
 import { IN_LIST, list } from "../connection.js";
 import { postDirectly, replaceBills } from "./bills.js";
 import { refreshDetails } from "./details.js";
-import { entriesByAccount } from "./entries.js";
+import { entriesByAccount, waitsForHistory } from "./entries.js";
 import { replaceWriteOffs } from "./writeOffs.js";
 
 // An account is a contact together with those merged into it, which point at it by `rootId`.
@@ -98,9 +98,8 @@ export const settleAccounts = async change => {
     const moved = merges.size > 0 ? [...merges, ...(await followMerges(tx))] : [];
     for (const id of moved) accounts.add(id);
     if (change.kinds.has("contact")) await refreshDetails(tx, moved);
-    // The pages of a first sync leave their accounts to be worked out once, at its end.
+    if (waitsForHistory(change)) return;
     const { historyReady } = change.meta;
-    if (!historyReady && !change.isLocal) return;
     const isUsual = historyReady && accounts.size === 0 && entries.length <= MOST_POSTED_DIRECTLY;
     const left = isUsual ? await postDirectly(tx, entries) : entries;
     await replayAccounts(change, [...new Set([...accounts, ...left.map(one => one.contactId)])]);

@@ -14,10 +14,14 @@ const rowOf = entry => [
     entry.mistake ? 1 : null,
 ];
 
+/** The pages of a first sync leave their accounts to be worked out once, at its end. */
+export const waitsForHistory = ({ meta, isLocal }) => !meta.historyReady && !isLocal;
+
 export const postEntries = async (change, docs, sign) => {
     const entries = docs.flatMap(entriesOf);
     if (sign > 0) {
-        if (!change.isRebuilding) for (const entry of entries) change.entries.push(entry);
+        if (!change.isRebuilding && !waitsForHistory(change))
+            for (const entry of entries) change.entries.push(entry);
         return change.tx.runValues("INSERT INTO entries", entries.map(rowOf));
     }
     for (const { contactId, date, at, id } of entries) {

@@ -6,6 +6,8 @@ import { rowOfSums, saveSums } from "./sums.js";
 // A long transaction moves the same products again and again, so it keeps their places in memory, and
 // reads and writes each one's level once.
 
+const SAVED_AT_ONCE = 256;
+
 export const NONE = Object.freeze([]);
 
 /** What a transaction knows of stock. It starts with the places of the `previous` one, if given. */
@@ -60,7 +62,7 @@ export const placeFor = ({ places, byLocation }, { productId, locationId }) => {
         places.push(place);
     } else if (place.saved) {
         const { saved: stored, foldedAt: storedAt } = place;
-        Object.assign(place, { stored, storedAt, saved: null, added: [], adding: null, peak: 0 });
+        Object.assign(place, { stored, storedAt, saved: null, peak: 0 });
         places.push(place);
     }
     return place;
@@ -99,11 +101,7 @@ export const loadPlaces = async (tx, stock) => {
     for (const place of unread) place.holding ??= newHolding();
 };
 
-export const savePlaces = async (tx, { places: all, byLocation }) => {
-    // In the order of the tables' keys, so that each page is visited once.
-    const places = all
-        .filter(place => place.last)
-        .sort((a, b) => (a.productId < b.productId ? -1 : 1));
+const saveLevels = async (tx, places) => {
     await saveSums(tx, places);
     await tx.runValues(
         "INSERT OR REPLACE INTO levels",
@@ -114,6 +112,16 @@ export const savePlaces = async (tx, { places: all, byLocation }) => {
             return [...sums, holding.batches[0]?.expiry ?? null, foldedAt, last, more];
         }),
     );
+};
+
+export const savePlaces = async (tx, { places: all, byLocation }) => {
+    // In the order of the tables' keys, so that each page is visited once.
+    const places = all
+        .filter(place => place.last)
+        .sort((a, b) => (a.productId < b.productId ? -1 : 1));
+    for (let start = 0; start < places.length; start += SAVED_AT_ONCE) {
+        await saveLevels(tx, places.slice(start, start + SAVED_AT_ONCE));
+    }
     for (const { productId, locationId, stored } of all.filter(place => !place.last)) {
         byLocation.get(locationId).delete(productId);
         if (!stored) continue;

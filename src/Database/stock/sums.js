@@ -62,7 +62,7 @@ export const saveSums = async (tx, places) => {
     for (const place of places) {
         const earlierEnds = (past.length > 0 && pastEnds.get(placeOf(place))) || [];
         const ends = withAdded(place.stored ? [...earlierEnds, place.stored] : [], place.added);
-        place.saved = ends.pop();
+        Object.assign(place, { saved: ends.pop(), added: [], adding: null });
         for (const end of ends) monthEnds.push(rowOfSums(place, end));
     }
     await tx.runValues("INSERT OR REPLACE INTO monthEnds", monthEnds);
