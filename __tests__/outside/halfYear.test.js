@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { playScenario } from "../../tools/scenario/play.js";
 import { expectReportsToAgree, readBooks } from "../support/recompute.js";
@@ -10,16 +7,15 @@ const FILE = new URL("../../../shared/scenarios/retail/half-year.json", import.m
 const PLAYING_LIMIT_MS = 30 * 60_000;
 
 let server;
-let folder;
 let played;
 let books;
 const faults = [];
 
 beforeAll(async () => {
     server = await startTestServer();
-    folder = await mkdtemp(path.join(tmpdir(), "half-year-"));
     const print = line => ("expected" in line || line.got === "error") && faults.push(line);
-    played = await playScenario(fileURLToPath(FILE), { serverUrl: server.url, folder, print });
+    // The devices are in memory: flushing 30,000 commits would take most of the time, and change no figure.
+    played = await playScenario(fileURLToPath(FILE), { serverUrl: server.url, print });
     await played.team.syncAll();
     books = await readBooks(played.team.owner);
 }, PLAYING_LIMIT_MS);
@@ -27,7 +23,6 @@ beforeAll(async () => {
 afterAll(async () => {
     await played?.team.close();
     await server.close();
-    await rm(folder, { recursive: true });
 });
 
 test("a real wholesaler's half year gives the scenario's own figures", () => {

@@ -73,8 +73,8 @@ const playSteps = async (stage, steps, { folder, print }) => {
 
 /**
  * Plays a scenario file on real devices, against the server at `serverUrl` or else one of its own,
- * with the databases in `folder`. It calls `print` with each line of output, and returns the counts
- * with the open `team`, whose `close` also stops that server.
+ * with the databases in `folder`. With a `serverUrl` and no folder, they are in memory. It calls `print`
+ * with each line of output, and returns the counts with the open `team`, whose `close` also stops that server.
  */
 export const playScenario = async (file, { serverUrl, folder, print }) => {
     const scenario = JSON.parse(await readFile(file, "utf8"));
