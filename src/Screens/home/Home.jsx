@@ -1,5 +1,5 @@
 import { getOwnDay, getShopDay } from "../../Api/home/home";
-import { Afterwards, ErrorState, LocationSwitcher, Notice, Page } from "../../Components";
+import { ErrorState, LocationSwitcher, Notice, Page } from "../../Components";
 import { wordsIn } from "../../Config/i18n";
 import { dotted } from "../../Config/phrases";
 import { useFormat, useLocation, usePatience, useShop, useShopQuery } from "../../Hooks";
@@ -60,10 +60,10 @@ const Home = () => {
                         />
                     )}
                     <StockTiles today={today} />
-                    <Afterwards>
+                    
                         {office && day.data && <Balances day={day.data} />}
                         {day.data?.latest?.length > 0 && <LatestSales sales={day.data.latest} />}
-                    </Afterwards>
+                    
                 </>
             )}
         </Page>
