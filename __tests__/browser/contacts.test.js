@@ -283,6 +283,22 @@ test("a contact's page is read as the finger comes down, and again if a sale arr
     await see(page.getByTestId("balance"), "$15.00");
 });
 
+test("a list with nobody in it has no search, filters or totals until someone is added", async () => {
+    const page = await app.signIn((await app.seed()).owner);
+    await goTo(page, "Customers");
+    await see(page, "No customers yet");
+    const tools = page.getByRole("searchbox").or(button(page, /^(Sort|More actions)|Owed to you/));
+    expect(await tools.count()).toBe(0);
+    await look(page, "contacts none");
+    await tap(page, "Add customer");
+    await fill(page, "Name", "Ada");
+    await tap(page, /^Save/);
+    await see(page, "Latest entries");
+    await tap(page, "Back");
+    await button(page, /^Ada/).waitFor();
+    await tools.nth(3).waitFor();
+});
+
 test("a cashier can open their own lines of a statement, and no others", async () => {
     const { team, customer, rice, sales } = await withDebtor([10]);
     await team.syncAll();

@@ -95,7 +95,7 @@ test("two staff work a whole day offline on one phone, and the owner sees it aft
     await button(page, "New sale").waitFor();
     await page.reload();
     await tap(page, "Customers");
-    await tap(page, /Hill Kiosk/);
+    await tap(page, /^Hill Kiosk/);
     await tap(page, "Record payment");
     await fill(page, "Amount", "20");
     await tap(page, /^Save/);

@@ -133,6 +133,12 @@ export const accountsIn = (shop, { kind, area }) => ({
     params: [maySee(shop, kind) ? kind : null, ...(area ? [areaKey(area)] : [])],
 });
 
+/** Whether there is any contact of a `kind`, even an archived one. */
+export const hasContacts = async (shop, kind) => {
+    const { sql, params } = accountsIn(shop, { kind });
+    return Boolean(await shop.db.get(`SELECT 1 FROM contacts WHERE ${sql} LIMIT 1`, params));
+};
+
 /** `filter` is all, owing, overdue, inCredit, unsettled or archived; `sort` is name, balance or overdue. */
 export const searchContacts = (shop, options) => {
     const { kind, query, filter = "all", sort } = options;

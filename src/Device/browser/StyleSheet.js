@@ -1,6 +1,11 @@
 import { StyleSheet as FullStyleSheet } from "react-native-web";
 
-/** react-native-web's, but a style becomes CSS when it is first used, and not as the app starts. */
+const START_MS = 1000;
+
+const waiting = [];
+const makeWaiting = () => waiting.splice(0).forEach(make => make());
+
+/** react-native-web's, but a style becomes CSS only once it is used or the app has had time to start. */
 export const StyleSheet = {
     ...FullStyleSheet,
     create(styles) {
@@ -9,6 +14,7 @@ export const StyleSheet = {
             let made;
             const get = () => (made ??= FullStyleSheet.create({ it: styles[name] }).it);
             Object.defineProperty(sheet, name, { get, enumerable: true });
+            if (waiting.push(get) === 1) setTimeout(makeWaiting, START_MS);
         }
         return sheet;
     },

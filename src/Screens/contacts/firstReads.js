@@ -1,4 +1,4 @@
-import { searchContacts } from "../../Api/contacts/contacts";
+import { hasContacts, searchContacts } from "../../Api/contacts/contacts";
 import { getOwed, getStatementSummary, listStatementLines } from "../../Api/contacts/ledger";
 import { listAreas } from "../../Api/contacts/rounds";
 import { periodOf } from "../../Config/periods";
@@ -11,6 +11,7 @@ export const firstSortOf = filter => FIRST_SORT[filter] ?? "name";
 /** What each screen reads as it opens with these params, for `useOpener`. */
 export const FIRST_READS = {
     Contacts: ({ kind, filter = "all" }) => [
+        [hasContacts, kind],
         [listAreas, kind],
         [getOwed, kind, { area: null }],
         [

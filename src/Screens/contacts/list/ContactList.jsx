@@ -11,7 +11,7 @@ import { useRoundActions } from "./useRoundActions";
 
 const t = wordsIn("contacts");
 
-const ContactList = ({ kind, query, filter, area, sort, onFilter }) => {
+const ContactList = ({ kind, query, filter, area, sort, hasAny, onFilter }) => {
     const { navigate } = useNavigation();
     const mayImport = useShop().can("editContacts");
     // Asked for first, so that the list is not drawn again for them.
@@ -24,7 +24,7 @@ const ContactList = ({ kind, query, filter, area, sort, onFilter }) => {
     ].filter(Boolean);
 
     const empty = () => {
-        if (filter !== "all")
+        if (hasAny && filter !== "all")
             return { title: t("list.noneFiltered"), hint: t("list.noneFilteredHint") };
         const action = (key, onPress) => ({ title: t(key), kind: "outline", onPress });
         if (totals?.owed > 0)
@@ -66,7 +66,7 @@ const ContactList = ({ kind, query, filter, area, sort, onFilter }) => {
     return (
         <PagedList
             query={contacts}
-            header={!query && header}
+            header={hasAny && !query && header}
             empty={!query && empty()}
             renderItem={contact => <ContactCard contact={contact} />}
         />

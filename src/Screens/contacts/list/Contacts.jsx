@@ -1,7 +1,8 @@
 import { useState } from "react";
+import { hasContacts } from "../../../Api/contacts/contacts";
 import { Button, Chips, OptionSheet, Page, Row, SearchBox } from "../../../Components";
 import { wordsIn } from "../../../Config/i18n";
-import { useShop } from "../../../Hooks";
+import { useShop, useShopQuery } from "../../../Hooks";
 import { mayAdd } from "../describeContact";
 import { firstSortOf } from "../firstReads";
 import AreaFilter from "./AreaFilter";
@@ -21,6 +22,7 @@ const Contacts = ({ navigation: { navigate }, route }) => {
     const [chosenSort, setSort] = useState(null);
     const [sorting, setSorting] = useState(false);
     const sort = chosenSort ?? firstSortOf(filter);
+    const hasAny = useShopQuery(hasContacts, kind).data ?? true;
     const { sheet, reminders } = useRoundActions(kind, area);
 
     const filters = {
@@ -42,35 +44,45 @@ const Contacts = ({ navigation: { navigate }, route }) => {
             scroll={false}
             title={t(`${kind}.many`)}
             subtitle={area}
-            actions={[{ icon: "sort", label: t("list.sort"), onPress: () => setSorting(true) }]}
-            more={[
-                tool(`${kind}.balances`, "clock-alert-outline", "Ageing", { kind, area }),
-                sheet,
-                reminders,
-                edits && tool("importing:fromFile", "file-import-outline", "ContactImport"),
-                edits && tool("merge.find", "account-multiple-check-outline", "Duplicates"),
+            actions={[
+                hasAny && { icon: "sort", label: t("list.sort"), onPress: () => setSorting(true) },
             ]}
+            more={
+                hasAny
+                    ? [
+                          tool(`${kind}.balances`, "clock-alert-outline", "Ageing", { kind, area }),
+                          sheet,
+                          reminders,
+                          edits &&
+                              tool("importing:fromFile", "file-import-outline", "ContactImport"),
+                          edits &&
+                              tool("merge.find", "account-multiple-check-outline", "Duplicates"),
+                      ]
+                    : []
+            }
             top={
-                <>
-                    <Row>
-                        <SearchBox
-                            grow
-                            placeholder={t("list.search")}
-                            value={query}
-                            onChange={setQuery}
+                hasAny && (
+                    <>
+                        <Row>
+                            <SearchBox
+                                grow
+                                placeholder={t("list.search")}
+                                value={query}
+                                onChange={setQuery}
+                            />
+                            <AreaFilter kind={kind} value={area} onChange={setArea} />
+                        </Row>
+                        <Chips
+                            label={t("list.filter")}
+                            options={Object.entries(filters).map(([value, key]) => ({
+                                value,
+                                label: t(key),
+                            }))}
+                            value={filter}
+                            onChange={setFilter}
                         />
-                        <AreaFilter kind={kind} value={area} onChange={setArea} />
-                    </Row>
-                    <Chips
-                        label={t("list.filter")}
-                        options={Object.entries(filters).map(([value, key]) => ({
-                            value,
-                            label: t(key),
-                        }))}
-                        value={filter}
-                        onChange={setFilter}
-                    />
-                </>
+                    </>
+                )
             }
             footer={
                 mayAdd(shop, kind) && (
@@ -82,7 +94,7 @@ const Contacts = ({ navigation: { navigate }, route }) => {
                 )
             }
         >
-            <ContactList {...{ kind, query, filter, area, sort }} onFilter={setFilter} />
+            <ContactList {...{ kind, query, filter, area, sort, hasAny }} onFilter={setFilter} />
             <OptionSheet
                 visible={sorting}
                 title={t("list.sort")}

@@ -9,6 +9,7 @@ import { useFormat, useLocationName, useShop } from "../../../Hooks";
 import { createTill } from "../../../stores/selling/till";
 import CartBar from "../cart/CartBar";
 import CartPanel, { PANEL_WIDTH } from "../cart/CartPanel";
+import ScannerFocus, { noteScanner } from "../scanning/ScannerFocus";
 import { useKeyboardScanner } from "../scanning/useKeyboardScanner";
 import { TillContext } from "../useTill";
 import Finder from "./Finder";
@@ -29,6 +30,7 @@ const Till = ({ cart }) => {
                 toast(t("scan.added", { name: line.name, qty: lineQuantity(format, line) })),
             ignored: code => toast(t("scan.whilePaying", { code }), { error: true }),
             failed: showFailure,
+            scannerTyped: noteScanner,
         }),
     );
     useKeyboardScanner(till.scan);
@@ -56,6 +58,7 @@ const Till = ({ cart }) => {
                     {wide && <CartPanel />}
                 </View>
                 <TillSheets />
+                <ScannerFocus onScan={till.scan} />
             </Page>
         </TillContext>
     );
