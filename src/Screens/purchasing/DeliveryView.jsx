@@ -70,6 +70,15 @@ const DeliveryView = ({ doc }) => {
             )}
         </Row>
     );
+    const pay = open > 0 && shop.can("recordMoney") && (
+        <Button
+            icon="cash"
+            title={t("delivery.pay")}
+            onPress={() =>
+                navigate("Payment", { contactId, billId: id, locationId: doc.locationId })
+            }
+        />
+    );
     const related = [
         doc.photoId && {
             icon: "paperclip",
@@ -119,7 +128,14 @@ const DeliveryView = ({ doc }) => {
         <Page
             title={t(`delivery.kinds.${kind}`)}
             subtitle={useLocationName(doc.locationId)}
-            footer={actions}
+            footer={
+                (actions || pay) && (
+                    <>
+                        {actions}
+                        {pay}
+                    </>
+                )
+            }
         >
             {reversal && (
                 <Notice
@@ -149,22 +165,6 @@ const DeliveryView = ({ doc }) => {
                 )}
                 {open > 0 && <LabelValue label={t("delivery.due")} value={format.date(doc.due)} />}
                 {Boolean(doc.reason) && <LabelValue label={t("reason")} value={doc.reason} />}
-                {open > 0 && shop.can("recordMoney") && (
-                    <Button
-                        small
-                        kind="tint"
-                        hue="green"
-                        icon="cash"
-                        title={t("delivery.pay")}
-                        onPress={() =>
-                            navigate("Payment", {
-                                contactId,
-                                billId: id,
-                                locationId: doc.locationId,
-                            })
-                        }
-                    />
-                )}
             </LinesCard>
             <RelatedCard rows={related} />
             <PhotoViewer

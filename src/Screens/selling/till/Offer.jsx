@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
         paddingRight: space.xs,
         paddingVertical: space.xs,
     },
-    tileFace: { minHeight: sizes.emblem, paddingVertical: space.md },
+    tileFace: { justifyContent: "flex-start", minHeight: sizes.emblem, paddingVertical: space.md },
     // The count lies above the name.
     packFace: { paddingTop: space.md },
     facts: { rowGap: 0 },
