@@ -18,6 +18,7 @@ import { returnGoods } from "../../src/Api/selling/selling.js";
 import { signIn } from "../../src/Api/signIn/users.js";
 import { bookAsPayment, listOutbox } from "../../src/Api/sync/outbox.js";
 import { cashIn } from "../../src/Rules/counter/close.js";
+import { Refusal } from "../../src/Rules/Refusal.js";
 import { seededChance } from "../../tools/chance.js";
 import { syncOrThrow } from "../../tools/nodeDevice.js";
 import { checkCaches } from "../../tools/simulation/checks.js";
@@ -157,6 +158,19 @@ test("two contacts that were each merged into the other stay one account", async
         (await searchContacts(shop, { kind: "customer" })).items.length,
     ];
     await expectEverywhere(read, [520, 1]);
+});
+
+test("no SKU is left shared when the owner's phone is lost before it has given its documents back", async () => {
+    const adding = name => shop => addProduct(shop, { name, sku: "T-1" });
+    await clash(owner, adding("Tea"), adding("Coffee"));
+    const { channel } = owner.sync;
+    const { post } = channel;
+    channel.post = (url, ...rest) =>
+        url === "/sync/compare" ? Promise.reject(new Refusal("offline")) : post(url, ...rest);
+    await owner.sync.run();
+    await syncOrThrow(late);
+    const skus = await late.db.all("SELECT DISTINCT body ->> 'sku' FROM products");
+    expect(skus).toHaveLength(3);
 });
 
 test("a SKU or barcode stays with the product that had it first", async () => {

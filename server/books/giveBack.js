@@ -144,7 +144,7 @@ export const giveBack = (vault, owner, given) =>
                     count,
                 });
             }
-            if (given.isLast) await settleCodes(team.books, owner);
+            if (given.endsProducts) await settleCodes(team.books, owner);
             return records.version;
         });
         return {

@@ -111,7 +111,7 @@ export default async function syncRoutes(app) {
             body: {
                 rows: v.optional(f.list(givenRow, LIMITS.pushItems), []),
                 documents: v.optional(f.list(givenDocument, LIMITS.pushItems), []),
-                isLast: f.flag,
+                endsProducts: f.flag,
             },
             reply: "`{ mark, now }`",
         },

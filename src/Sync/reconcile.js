@@ -28,6 +28,7 @@ const fitting = records => {
 // Rows go first, since tills need them. The server merges each with its own copy, field by field.
 const SOURCES = [
     ...Object.entries(KINDS).map(([kind, { table }]) => ({
+        kind,
         field: "rows",
         from: `${table} WHERE base IS NOT 'null'`,
         text: `'{"kind":"${kind}","row":' || coalesce(base, body) || '}'`,
@@ -39,7 +40,7 @@ const SOURCES = [
 const giveSomeBack = async channel => {
     const { books } = channel;
     const { step, after } = books.meta.givingBack;
-    const { field, from, text } = SOURCES[step];
+    const { kind, field, from, text } = SOURCES[step];
     const page = await books.db.all(
         `SELECT key, id, length(body) AS size FROM ${from} AND key > ? ORDER BY key ${LIMIT}`,
         [after, LIMITS.pushItems],
@@ -48,20 +49,20 @@ const giveSomeBack = async channel => {
     const lacking = reply && new Set(reply.lacking);
     const wanted = lacking ? page.filter(({ id }) => lacking.has(id)) : page;
     const given = fitting(wanted);
-    if (given.length > 0) {
+    const isCut = given.length < wanted.length;
+    const isLast = !isCut && page.length < LIMITS.pushItems;
+    // With the last product, the server sees to any code that two products have come to share.
+    const endsProducts = isLast && kind === "product";
+    if (given.length > 0 || endsProducts) {
         const sql = `SELECT ${text} AS text FROM ${from} AND key ${IN_LIST} ORDER BY key`;
         const texts = await books.db.all(sql, [list(given.map(({ key }) => key))]);
-        const parcel = packed(`{"${field}":[${texts.map(one => one.text)}]}`);
+        const ending = endsProducts ? ',"endsProducts":true' : "";
+        const parcel = packed(`{"${field}":[${texts.map(one => one.text)}]${ending}}`);
         reply = await channel.post("/sync/give-back", parcel, reply.mark);
     }
-    const isCut = given.length < wanted.length;
-    const next =
-        isCut || page.length === LIMITS.pushItems
-            ? { step, after: (isCut ? given : page).at(-1).key }
-            : { step: step + 1, after: 0 };
-    if (next.step === SOURCES.length) {
-        reply = await channel.post("/sync/give-back", packed('{"isLast":true}'), reply.mark);
-    }
+    const next = isLast
+        ? { step: step + 1, after: 0 }
+        : { step, after: (isCut ? given : page).at(-1).key };
     await books.change(change => {
         change.quiet = true;
         if (reply) noteMark(change.meta, reply.mark);
