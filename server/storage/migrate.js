@@ -29,9 +29,9 @@ export const migrate = (db, { dialect, fingerprint, keysFor }) =>
         }
         if (version === MIGRATIONS.length) return;
 
-        for (const migration of MIGRATIONS.slice(version)) {
-            await migration.alter(trx, dialect);
-            await migration.convert?.(trx, keysFor);
-        }
+        // Records are converted by today's code, which needs today's tables.
+        const due = MIGRATIONS.slice(version);
+        for (const { alter } of due) await alter(trx, dialect);
+        for (const { convert } of due) await convert?.(trx, keysFor);
         await writeSetting(trx, "formatVersion", String(MIGRATIONS.length));
     });

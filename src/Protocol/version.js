@@ -1,5 +1,5 @@
 /** Rises whenever a kind of record, a field or a sync route changes. */
-export const PROTOCOL = 2;
+export const PROTOCOL = 3;
 
 export const PROTOCOL_HEADER = "x-protocol";
 

@@ -16,7 +16,6 @@ const alter = async ({ schema }) => {
         schema
             .alterTable("businesses")
             .addColumn("hasAmounts", "integer", column => column.notNull().defaultTo(0)),
-        schema.alterTable("rows").addColumn("party", "text"),
         schema.alterTable("memberships").addColumn("handedIn", "text"),
         schema
             .createTable("moveCodes")
@@ -90,16 +89,6 @@ const convertBusiness = async (trx, keys, { id: businessId, version: lastOld }) 
         "rows",
         ({ kind, old }) => toFormat3.row(kind, old),
         async (records, page) => {
-            for (const party of ["customer", "supplier"]) {
-                const versions = page
-                    .filter(({ kind, old }) => kind === "contact" && old.kind === party)
-                    .map(stored => stored.version);
-                if (versions.length === 0) continue;
-                await own(trx.updateTable("rows"))
-                    .where("version", "in", versions)
-                    .set({ party })
-                    .execute();
-            }
             for (const { old: product, version } of page.filter(({ kind }) => kind === "product")) {
                 await addCodes(records, product);
                 // Under its row's version it reaches a new device in its turn. After all the

@@ -2,12 +2,13 @@ import { insist } from "../../Rules/Refusal.js";
 import first from "./1.js";
 import second from "./2.js";
 import third from "./3/index.js";
+import fourth from "./4.js";
 
 /**
  * Append only: a file's format version is the number of these that it has been through. Each is a
  * list of steps: SQL, or a function of the transaction.
  */
-export const MIGRATIONS = [first, second, third];
+export const MIGRATIONS = [first, second, third, fourth];
 
 export const migrate = (db, migrations = MIGRATIONS) =>
     db.transaction(async tx => {
