@@ -54,5 +54,8 @@ test("a cash expense from before the upgrade is in that day's close, once, when 
     await saveExpense(shop, { id, amount: 400 });
     expect(await spent()).toMatchObject([{ method: "cash", amount: -253 - 400 }]);
     await saveExpense(shop, { id, method: "card" });
-    expect(await spent()).toMatchObject([{ method: "cash", amount: -253 }, { method: "card", amount: -400 }]);
+    expect(await spent()).toMatchObject([
+        { method: "cash", amount: -253 },
+        { method: "card", amount: -400 },
+    ]);
 });

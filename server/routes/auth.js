@@ -14,7 +14,8 @@ import { SMALL_BODY_BYTES } from "../http/bodies.js";
 import { describeRefusal } from "../http/errors.js";
 import { deletedBusinessIdsOf } from "../team/deletion.js";
 
-const SESSION = "`{ accessToken, refreshToken, user: { id, email, emailVerified, hasPassword, proof } }`";
+const SESSION =
+    "`{ accessToken, refreshToken, user: { id, email, emailVerified, hasPassword, proof } }`";
 const refreshBody = v.object({ refreshToken: v.string() });
 
 export default async function authRoutes(app, { supportContact = null }) {

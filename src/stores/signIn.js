@@ -72,7 +72,10 @@ export const handInRemoved = () =>
 export const connect = serverUrl => {
     // Not awaited: closing the shop waits for the very request that was refused.
     const onSignedOut = ({ deletedBusinessIds } = {}) => {
-        leave({ user: null, notice: session().notice ?? "expired" }, { deletedIds: deletedBusinessIds });
+        leave(
+            { user: null, notice: session().notice ?? "expired" },
+            { deletedIds: deletedBusinessIds },
+        );
     };
     return remember({ serverUrl, client: createClient({ serverUrl, tokens, onSignedOut }) });
 };
@@ -112,7 +115,8 @@ export const refreshAccount = async () => {
         return account;
     }
     const { deletedBusinessIds } = account;
-    if (deletedBusinessIds.includes(session().businessId)) await leave({}, { deletedIds: deletedBusinessIds });
+    if (deletedBusinessIds.includes(session().businessId))
+        await leave({}, { deletedIds: deletedBusinessIds });
     else await inTurn(() => wipeBusinesses(deletedBusinessIds));
     await remember({ account, user: account.user });
     return account;
@@ -221,7 +225,8 @@ const endSession = (notice, options) =>
     ]);
 
 /** Wipes the open business from this device and returns to Welcome. */
-export const leaveDeletedBusiness = () => endSession("deleted", { deletedIds: [session().businessId] });
+export const leaveDeletedBusiness = () =>
+    endSession("deleted", { deletedIds: [session().businessId] });
 
 export const leaveAfterRemoval = async () => {
     await leave({ notice: "removed" });

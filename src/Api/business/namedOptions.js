@@ -18,7 +18,9 @@ export const changeBusiness = (shop, fieldsOf) =>
 export const optionEdit = (options = [], id, fields) => {
     const option = options.find(one => one.id === id);
     insist(option, "notFound");
-    const isSame = Object.entries(fields).every(([name, value]) => (option[name] ?? false) === value);
+    const isSame = Object.entries(fields).every(
+        ([name, value]) => (option[name] ?? false) === value,
+    );
     return isSame ? undefined : [{ id, ...fields }];
 };
 

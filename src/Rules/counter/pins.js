@@ -18,7 +18,8 @@ const LONGEST_WAIT_MS = 60 * 60_000;
 /** Setting the clock cuts a wait short, so after this many a member's PIN stops working. */
 export const MOST_WRONG_TRIES = 15;
 
-export const hashWith = (salt, pin) => `${salt}:${bytesToHex(pbkdf2(sha256, pin, salt, { c: ROUNDS }))}`;
+export const hashWith = (salt, pin) =>
+    `${salt}:${bytesToHex(pbkdf2(sha256, pin, salt, { c: ROUNDS }))}`;
 
 const isPin = text => typeof text === "string" && text.length === PIN_LENGTH && /^\d+$/.test(text);
 

@@ -60,10 +60,9 @@ const Home = () => {
                         />
                     )}
                     <StockTiles today={today} />
-                    
-                        {office && day.data && <Balances day={day.data} />}
-                        {day.data?.latest?.length > 0 && <LatestSales sales={day.data.latest} />}
-                    
+
+                    {office && day.data && <Balances day={day.data} />}
+                    {day.data?.latest?.length > 0 && <LatestSales sales={day.data.latest} />}
                 </>
             )}
         </Page>

@@ -63,7 +63,8 @@ const Businesses = () => {
         .filter(file => !known.some(({ id }) => id === file.businessId))
         .map(file => ({ ...file, id: file.businessId }));
     const businesses = [...known, ...onlyHere];
-    const hasChoices = isInvited || businesses.length + locked.length > 0 || account?.invites.length > 0;
+    const hasChoices =
+        isInvited || businesses.length + locked.length > 0 || account?.invites.length > 0;
     const creating = wantsNew || (Boolean(account) && !hasChoices);
 
     return (
