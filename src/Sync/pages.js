@@ -46,10 +46,16 @@ export const openPages = async channel => {
 
         isRead: () => taken >= pages.current.rows.length + pages.current.documents.length,
 
-        /** The next `count` of this page's records, as JSON texts. Its rows come before its documents. */
+        /** This page's next records as JSON texts: `count`, or fewer if they are large. Rows come first. */
         take(count) {
             const { rows, documents } = pages.current;
-            const range = [taken, (taken += count)];
+            const start = taken;
+            let room = count * PULL_PAGE.bytesEach;
+            while (room > 0 && taken < start + count && !pages.isRead()) {
+                room -= (rows[taken] ?? documents[taken - rows.length]).length;
+                taken += 1;
+            }
+            const range = [start, taken];
             return {
                 rows: rows.slice(...range),
                 documents: documents.slice(...range.map(n => Math.max(0, n - rows.length))),
