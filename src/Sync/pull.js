@@ -7,7 +7,7 @@ import { readRow } from "../Protocol/pullPage.js";
 import { DOCUMENTS, ROWS } from "../Rules/records/registry.js";
 import { insist } from "../Rules/Refusal.js";
 import { noteMark } from "./channel.js";
-import { longChange, STEP } from "./longChange.js";
+import { longChange } from "./longChange.js";
 import { passUsedNumbers } from "./numbers.js";
 import { openPages } from "./pages.js";
 import { push } from "./push.js";
@@ -33,9 +33,9 @@ const writeRecords = async (change, texts) => {
 const writeSome = async (channel, pages) => {
     let finished = null;
     let altered = false;
-    await longChange(channel, async change => {
+    await longChange(channel, async (change, size) => {
         const { meta } = change;
-        if (await writeRecords(change, pages.take(STEP))) altered = true;
+        if (await writeRecords(change, pages.take(size))) altered = true;
         change.quiet = !altered;
         if (!pages.isRead()) return true;
         finished = pages.current;
@@ -57,9 +57,9 @@ const writeSome = async (channel, pages) => {
 const finishFirstSync = async channel => {
     const ids = await activeContactIds(channel.books.db);
     while (ids.length > 0) {
-        await longChange(channel, async change => {
+        await longChange(channel, async (change, size) => {
             change.quiet = true;
-            await replayAccounts(change, ids.splice(-STEP));
+            await replayAccounts(change, ids.splice(-size));
             return ids.length > 0;
         });
     }
