@@ -95,6 +95,29 @@ test("reloading while SQLite is busy waits for it to let go of the file", async 
     expect(await (await openSqlite(options)).all("SELECT n FROM t")).toEqual([{ n: 1 }]);
 });
 
+test("a file that is still open when its lock is free is waited for", async () => {
+    const options = { name: "held", key: "key" };
+    const db = await openSqlite(options);
+    await db.run("CREATE TABLE t AS SELECT 1 AS n");
+    await db.close();
+    const holdOneFile = async () => {
+        const root = await navigator.storage.getDirectory();
+        const { value: file } = await (
+            await root.getDirectoryHandle("sqlite-held")
+        )
+            .values()
+            .next();
+        const handle = await file.createSyncAccessHandle();
+        postMessage("held");
+        setTimeout(() => handle.close(), 2000);
+    };
+    await page.evaluate(async source => {
+        window.holder = new Worker(URL.createObjectURL(new Blob([source])));
+        await new Promise(held => (window.holder.onmessage = held));
+    }, `(${holdOneFile})()`);
+    expect(await (await openSqlite(options)).all("SELECT n FROM t")).toEqual([{ n: 1 }]);
+});
+
 test("data and secrets outlive the browser, and none is on disk as plain text", async () => {
     const options = { name: "private", key: "database-key-7391" };
     const db = await openSqlite(options);

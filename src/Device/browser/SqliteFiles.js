@@ -7,6 +7,8 @@ import {
 import { AccessHandlePoolVFS } from "@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js";
 
 const GATHERED_BYTES = 256 * 1024;
+const RETRY_MS = 100;
+const MOST_TRIES = 50;
 
 // An exception that passed through the wasm would leave SQLite in the middle of its work for good.
 const asResultCode = work => {
@@ -21,7 +23,7 @@ const asResultCode = work => {
  * SQLite's files in the browser's private file system. Each write to that costs far more than its
  * bytes do, so writes that follow on from each other are gathered, and made at the latest by a flush.
  */
-export class SqliteFiles extends AccessHandlePoolVFS {
+class SqliteFiles extends AccessHandlePoolVFS {
     /** For each open file, the `length` gathered `bytes` that belong at `offset`. */
     #gathered = new Map();
 
@@ -85,3 +87,21 @@ export class SqliteFiles extends AccessHandlePoolVFS {
         return super.jDeviceCharacteristics(fileId) | SQLITE_IOCAP_POWERSAFE_OVERWRITE;
     }
 }
+
+/** The browser can let go of an ended worker's lock before it has closed that worker's files. */
+export const openSqliteFiles = async (folder, wasm) => {
+    const failed = [];
+    for (;;) {
+        const files = new SqliteFiles(folder, wasm);
+        try {
+            await files.isReady();
+            return files;
+        } catch (error) {
+            const isHeld = error.name === "NoModificationAllowedError";
+            if (!isHeld || failed.push(files) === MOST_TRIES) throw error;
+        }
+        await new Promise(resolve => setTimeout(resolve, RETRY_MS));
+        // The files are opened side by side, so a try that has failed may still come to hold some.
+        for (const earlier of failed) await earlier.close();
+    }
+};

@@ -5,7 +5,7 @@ import { expose } from "comlink";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import { SQLITE_PRAGMAS } from "../sqlitePragmas";
-import { SqliteFiles } from "./SqliteFiles";
+import { openSqliteFiles } from "./SqliteFiles";
 
 const CACHED_STATEMENTS = 500;
 
@@ -95,8 +95,7 @@ const takeFiles = async folder => {
     await waitForFiles(folder);
     wasm = await loading;
     sqlite = Factory(wasm);
-    files = new SqliteFiles(folder, wasm);
-    await files.isReady();
+    files = await openSqliteFiles(folder, wasm);
 };
 
 let takingFiles;
