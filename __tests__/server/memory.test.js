@@ -13,8 +13,10 @@ test("in a 256 MB heap, the largest sales can be pushed, all voided at once, and
     });
     try {
         const as = await openBusiness(server, "owner@example.com");
+        // As a device sends it. A plain body that is too large is cut off while it is being written.
         const push = async items =>
-            (await server.call("POST", "/sync/push", { as, body: { items } })).body;
+            (await server.call("POST", "/sync/push", { as, body: { items }, isGzipped: true }))
+                .body;
         const largest = () => {
             const total = LIMITS.lines * 100;
             const item = saleItem("p", {

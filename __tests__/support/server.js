@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { gzipSync } from "node:zlib";
 import { startSession } from "../../server/signIn/sessions.js";
 import { userIdOf } from "../../server/signIn/users.js";
 import { startServer } from "../../server/start.js";
@@ -19,13 +20,15 @@ export const CORNER_STORE = {
 };
 
 /** One request over real HTTP. `as` is anything with an `accessToken` and maybe a `businessId`. */
-export const callServer = async (url, method, path, { body, as, headers } = {}) => {
+export const callServer = async (url, method, path, { body, isGzipped, as, headers } = {}) => {
+    const text = JSON.stringify(body);
     const response = await fetch(url + path, {
         method,
-        body: body === undefined ? undefined : JSON.stringify(body),
+        body: isGzipped ? gzipSync(text) : text,
         headers: {
             ...PROTOCOL_HEADERS,
             ...(body !== undefined && { "content-type": "application/json" }),
+            ...(isGzipped && { "content-encoding": "gzip" }),
             ...(as && { authorization: `Bearer ${as.accessToken}` }),
             ...(as?.businessId && { "x-business-id": as.businessId }),
             ...headers,
