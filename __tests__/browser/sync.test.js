@@ -2,6 +2,7 @@ import { issueMoveCode } from "../../server/backup/moveCode.js";
 import { saveBusiness } from "../../src/Api/business/business.js";
 import { recordPayment, reverse } from "../../src/Api/contacts/payments.js";
 import { getCashPosition } from "../../src/Api/reports/reports.js";
+import { requestMagicLink } from "../../src/Api/signIn/users.js";
 import { readBooks } from "../../tools/simulation/checks.js";
 import { openBusiness } from "../../tools/team.js";
 import {
@@ -87,10 +88,14 @@ test("the owner puts the shop from their phone onto a new server at the old addr
     const page = await app.signIn(owner, { url: lost.url });
     await lost.close();
     const server = await keep(startTestServer({ webDir, port: Number(new URL(lost.url).port) }));
-    await register(server, owner.account.email, owner.account.password);
+    const account = { email: owner.account.email, password: "a new password" };
+    await register(server, account.email, account.password);
 
     await page.reload();
-    await submitSignIn(page, owner.account);
+    await see(page, "This is a different server");
+    await look(page, "move-replaced");
+    await tap(page, "Go to this server");
+    await submitSignIn(page, account);
     await button(page, /Corner Store/).waitFor();
     await look(page, "move-businesses");
     await tap(page, /Corner Store/);
@@ -107,6 +112,73 @@ test("the owner puts the shop from their phone onto a new server at the old addr
     await synced(page);
     const { documents } = await readBooks(server.vault, businessId);
     expect(documents.filter(doc => doc.kind === "sale")).toMatchObject([{ total: 300 }]);
+});
+
+describe("a signed-out shop stays shut for its email on a new server at the same address", () => {
+    const webDir = process.env.WEB_DIR ?? "dist/web";
+    let lost, account;
+
+    beforeEach(async () => {
+        lost = await keep(startTestServer({ webDir }));
+        ({ account } = (await keep(openBusiness(lost.url))).owner);
+    });
+
+    const signOut = async page => {
+        await goTo(page, "Sign out");
+        await tap(sheet(page), "Sign out");
+    };
+
+    const expectLocked = async (page, password) => {
+        await button(page, "Sign in").waitFor();
+        await lost.close();
+        const server = await keep(
+            startTestServer({ webDir, port: Number(new URL(lost.url).port) }),
+        );
+        await register(server, account.email, "a stranger's password");
+        await submitSignIn(page, { email: account.email, password: "a stranger's password" });
+        await see(page, "On this device, from another server");
+        await tap(page, /Corner Store/);
+        await fill(page, "Your earlier password", password);
+        await tap(page, "Open the shop");
+        await see(page, "The server does not know this shop");
+    };
+
+    const signedIn = async () => {
+        const page = await app.open({ url: lost.url });
+        await submitSignIn(page, account);
+        await synced(page);
+        return page;
+    };
+
+    test("after its server ended the session", async () => {
+        const page = await signedIn();
+        await lost.vault.db.deleteFrom("sessions").execute();
+        await page.reload();
+        await expectLocked(page, account.password);
+    });
+
+    test("after a sign-out while all was well", async () => {
+        const page = await signedIn();
+        await signOut(page);
+        await expectLocked(page, account.password);
+    });
+
+    test("if its user came by a link, and so chooses a password on signing out with no server", async () => {
+        await requestMagicLink(account.client, account.email);
+        const page = await app.open({ url: lost.mail.at(-1).link });
+        await tap(page, "Sign in");
+        await tap(page, "Use only links to sign in");
+        await synced(page);
+        lost.switches.refusal = { status: 500, code: "serverFault", path: "/sync" };
+        await page.reload();
+        await button(page, /^Sync status: (?!Sync)/).waitFor();
+        await signOut(page);
+        await see(page, /at least 8/i);
+        await look(page, "move-sign-out");
+        await page.getByLabel("Choose a password for this device").fill("for this phone");
+        await tap(sheet(page), "Sign out");
+        await expectLocked(page, "for this phone");
+    });
 });
 
 describe("a shop whose server has failed", () => {

@@ -134,6 +134,7 @@ describe("sessions", () => {
         const other = await startTestServer();
         const foreign = await register(other, EMAIL).finally(other.close);
         expect(await me(foreign)).toMatchObject(SIGNED_OUT);
+        expect(await refresh(server, foreign)).toMatchObject(refused(401, "otherServer"));
     });
 
     test("an unused session expires, and housekeeping drops only what has", async () => {

@@ -1,10 +1,12 @@
 import * as v from "valibot";
 import * as forms from "../../src/Protocol/signIn.js";
+import { insist } from "../../src/Rules/Refusal.js";
 import { redeemMagicLink, sendMagicLink } from "../signIn/magicLinks.js";
 import { accountOverview } from "../signIn/overview.js";
 import { registerWithPassword, replacePassword, signInWithPassword } from "../signIn/passwords.js";
 import {
     endSession,
+    isForeignToken,
     readAccessToken,
     readRefreshToken,
     renewSession,
@@ -74,13 +76,14 @@ export default async function authRoutes(app, { supportContact = null }) {
             schema: {
                 summary: "Trade a refresh token for new tokens",
                 body: refreshBody,
-                reply: `${SESSION}. A 401 also carries \`deletedBusinessIds\`, for the device to wipe.`,
+                reply: `${SESSION}. A 401 is \`otherServer\`, or carries \`deletedBusinessIds\` for the device to wipe.`,
             },
         },
         async (request, reply) => {
             const claims = readRefreshToken(app, request.body.refreshToken);
             const renewed = claims && (await renewSession(app, claims));
             if (renewed) return renewed;
+            insist(!isForeignToken(app, request.body.refreshToken), "otherServer");
             const deletedBusinessIds = claims ? await deletedBusinessIdsOf(db, claims.userId) : [];
             return reply.code(401).send({ ...describeRefusal(signedOut()), deletedBusinessIds });
         },

@@ -9,10 +9,13 @@ export const SESSION_LIFETIME = 180 * DAY;
 const readToken = ({ jwt }, token) => {
     try {
         return jwt.verify(token);
-    } catch {
-        return {};
+    } catch ({ code }) {
+        return { isForeign: code === "FAST_JWT_INVALID_SIGNATURE" };
     }
 };
+
+/** Whether a server with another key gave this token out. */
+export const isForeignToken = (app, token) => readToken(app, token).isForeign === true;
 
 /** Whose a refresh token is: `{ userId, sessionId, generation }`, or null if it is not ours. */
 export const readRefreshToken = (app, token) => {

@@ -9,6 +9,7 @@ export default {
     401: {
         wrongCredentials: "The email or the password is wrong.",
         signedOut: "You have been signed out. Sign in again.",
+        otherServer: "The server at this address is not the one that you signed in to.",
     },
     403: {
         notLastPassword: "That is not the password that you last used on this device.",

@@ -106,7 +106,9 @@ export const createClient = ({ serverUrl, tokens: kept, onSignedOut }) => {
             });
             await replace(stale, { ...stale, accessToken, refreshToken });
         } catch (error) {
-            if (error.status === 401 && (await replace(stale, null))) {
+            // Only the server that began a session can end it.
+            const isEnded = error.status === 401 && error.code !== "otherServer";
+            if (isEnded && (await replace(stale, null))) {
                 await onSignedOut?.({ deletedBusinessIds: error.reply.deletedBusinessIds ?? [] });
             }
             throw error;

@@ -19,7 +19,7 @@ const backOff = ({ firstMs, longestMs }, times) => Math.min(longestMs, firstMs *
 /** How long a device waits after so many syncs in a row that found nothing new. */
 export const idleWaitMs = times => backOff(IDLE, times);
 
-const ACCESS = { notAMember: "unknown", businessDeleted: "deleted" };
+const ACCESS = { notAMember: "unknown", businessDeleted: "deleted", otherServer: "replaced" };
 
 /** Keeps one device and the server in step. Failures are retried for ever, with backoff. */
 export const createSync = ({ books, request, storage, cursorKey, clock, time, emit }) => {

@@ -41,7 +41,6 @@ const mirror = (shop, name, status = shop.sync.status) => {
     const facts = {
         userId: member?.userId ?? shop.userId,
         ...(!stranded && user?.id === shop.userId && { proof: user.proof }),
-        stranded,
         name: business?.name,
         role: member?.role,
         removed,

@@ -8,18 +8,24 @@ import { newId } from "../Rules/ids";
 
 const DIGITS = 8;
 
-const secretOf = ({ proof }) => `password.${proof}`;
+const secretOf = proof => `password.${proof}`;
 
 const checkOf = (salt, password) =>
     hashWith(salt, password.normalize("NFKC")).slice(0, salt.length + 1 + DIGITS);
 
 export const keepPassword = async (user, password) => {
-    if (user.proof) await writeSecret(secretOf(user), checkOf(newId(), password));
+    if (user.proof) await writeSecret(secretOf(user.proof), checkOf(newId(), password));
 };
 
-export const hasLastPassword = async file => Boolean(await readSecret(secretOf(file)));
-
-export const isLastPassword = async (file, password) => {
-    const kept = await readSecret(secretOf(file));
-    return Boolean(kept) && checkOf(kept.split(":")[0], password) === kept;
+/** A shop that is on its way to a new server takes the password of either account. */
+const checksOf = async ({ proof, heir }) => {
+    const kept = await Promise.all(
+        [proof, heir].filter(Boolean).map(one => readSecret(secretOf(one))),
+    );
+    return kept.filter(Boolean);
 };
+
+export const hasLastPassword = async file => (await checksOf(file)).length > 0;
+
+export const isLastPassword = async (file, password) =>
+    (await checksOf(file)).some(kept => checkOf(kept.split(":")[0], password) === kept);

@@ -22,6 +22,9 @@ export const confirm = async question => Boolean(await ask(question));
 /** Like `confirm`, with a field that must be filled. Resolves to its text, or to null. */
 export const askReason = question => ask({ label: i18next.t("reason"), ...question });
 
+/** Like `askReason`, for a new password. */
+export const askPassword = question => ask({ isSecret: true, ...question });
+
 export const dismissToast = () => useMessages.setState({ toast: null });
 
 let toastTimer;

@@ -17,7 +17,8 @@ export const useSession = create(() => ({
     locationId: null,
     /**
      * The shops on this device, by name: { userId, proof, businessId, email, name, role, waiting, locationId },
-     * and where they apply `removed`, `stranded`, `followsTo`, `setAside` (how many damaged copies) and `repair`.
+     * and where they apply `removed`, `movingTo` (an address), `heir` (its user's proof on a new server),
+     * `setAside` (how many damaged copies) and `repair`.
      */
     files: {},
     /** Every business that this device has seen deleted. A server that goes back in time is told again. */
@@ -67,22 +68,21 @@ export const recall = async () =>
 export const isKnownAs = (user, file) =>
     file.userId === user.id && (!file.proof || file.proof === user.proof);
 
-/** A file is stranded if its server was failing when its user left it. A new one gives them another id. */
-const mayFollow = (user, file) => file.stranded && file.email === user.email;
-
-/** Anyone can start a server, so a file follows its address only to the one that it `followsTo`. */
+/** Anyone can start a server and register any address, so there a file belongs only to its `heir`. */
 export const isFileOf = (user, file) =>
-    isKnownAs(user, file) ||
-    (mayFollow(user, file) && file.followsTo === useSession.getState().serverUrl);
+    isKnownAs(user, file) || (Boolean(file.heir) && file.heir === user.proof);
 
-/** Such a file opens on the password that its user last used on this device. */
-export const isLockedFor = (user, file) => mayFollow(user, file) && !isFileOf(user, file);
+/** This user's address left the file on another server. It opens on the password last used on this device. */
+export const isLockedFor = (user, file) => file.email === user.email && !isFileOf(user, file);
 
 export const fileNameOf = (user, businessId) => {
     const { files } = useSession.getState();
     const isTheirs = name => files[name].businessId === businessId && isFileOf(user, files[name]);
     const usual = `shop-${user.id}-${businessId}`;
-    return Object.keys(files).find(isTheirs) ?? (files[usual] ? `${usual}-${newId()}` : usual);
+    // A shop from another server can meet a newer copy of itself. Each opens until its work is sent.
+    const theirs = Object.keys(files).filter(isTheirs);
+    const held = theirs.find(name => files[name].waiting > 0) ?? theirs[0];
+    return held ?? (files[usual] ? `${usual}-${newId()}` : usual);
 };
 
 export const noteFile = (name, facts) => {

@@ -1,4 +1,3 @@
-import { releaseCounter } from "../Api/counter/counter";
 import * as api from "../Api/signIn/users";
 import { repeatDeletions } from "../Api/sync/newServer";
 import i18next from "../Config/i18n";
@@ -6,11 +5,12 @@ import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
 import { insist } from "../Rules/Refusal";
 import { createClient } from "../Sync/client";
 import { closeCurrentShop, handIn, inTurn, openCurrentShop } from "./currentShop";
+import { receiveShops, sendShopsTo, unlockShops } from "./following";
 import { hasLastPassword, isLastPassword, keepPassword } from "./lastPassword";
 import { cleanServerUrl, dropLink, recallInvite } from "./links";
-import { confirm } from "./messages";
-import { isFileOf, isKnownAs, isLockedFor, noteFile, remember, useSession } from "./session";
-import { storageOf, wipeBusinesses } from "./shopFiles";
+import { askPassword, confirm } from "./messages";
+import { isFileOf, isLockedFor, noteFile, remember, useSession } from "./session";
+import { wipeBusinesses } from "./shopFiles";
 
 const session = useSession.getState;
 
@@ -23,29 +23,16 @@ const NO_TOKENS = { read: async () => null, write: async () => {} };
 
 const NO_BUSINESS = { businessId: null, locationId: null, account: null };
 
-/**
- * Where a shop may follow its user with no password asked: to the server that they chose while signed
- * in, or to one that takes their own's address. Signing out locks it, unless it has no password to ask.
- */
-const followingOf = async (file, { notice }, movingTo) => {
-    const { status, serverUrl } = session();
-    const isExpired = notice === "expired";
-    const stranded = Boolean(movingTo || isExpired || file.stranded || status.lastError);
-    const staysOpen = isExpired || !(await hasLastPassword(file));
-    return { stranded, followsTo: movingTo ?? (staysOpen ? serverUrl : null) };
-};
-
 /** Closes the shop. Its database and outbox stay, unless the business was deleted. */
-const leave = (changes, { deletedIds = [], movingTo } = {}) =>
+const leave = (changes, { deletedIds = [] } = {}) =>
     inTurn(async () => {
-        const { shop, files, fileName, locationId } = session();
-        const following = shop && (await followingOf(files[fileName], changes, movingTo));
+        const { shop, fileName, locationId } = session();
         const deleted = deletedIds.includes(session().businessId);
         const toWipe = [...new Set([...session().deletedIds, ...deletedIds])];
         await Promise.all([
             closeCurrentShop(),
             // The working location stays with the shop, as its open cart does.
-            shop && noteFile(fileName, { locationId, ...following }),
+            shop && noteFile(fileName, { locationId }),
             remember({
                 ...NO_BUSINESS,
                 ...changes,
@@ -85,8 +72,10 @@ export const changeServer = async text => {
     const serverUrl = cleanServerUrl(text);
     const health = await api.checkServer(createClient({ serverUrl, tokens: NO_TOKENS }));
     insist(health?.ok === true, "badServerUrl");
+    const { shop } = session();
+    if (shop) await sendShopsTo(serverUrl);
     // Welcome shows as soon as the shop closes, and must not ask the old server.
-    const leaving = session().shop && endSession("moving", { movingTo: serverUrl });
+    const leaving = shop && endSession("moving");
     await Promise.all([leaving, connect(serverUrl)]);
     await remember({ demo: health.demo });
 };
@@ -126,10 +115,7 @@ export const refreshAccount = async () => {
 export const enter = async (signIn, changes) => {
     const { client } = session();
     const user = await signIn(client);
-    // Signing in is how a forgotten PIN is reset.
-    for (const [name, file] of Object.entries(session().files)) {
-        if (isKnownAs(user, file)) await releaseCounter(storageOf(name));
-    }
+    await receiveShops(user);
     // Should this fail, the list of businesses asks again and says why.
     const account = await api.loadAccount(client).catch(() => null);
     if (account && (await repeatDeletions(client, account, session().deletedIds)))
@@ -151,15 +137,6 @@ export const enter = async (signIn, changes) => {
     });
     if (only) await openBusiness(only);
     handInRemoved();
-};
-
-/** Lets each shop that `user` left on another server follow, if this is its password. */
-const unlockShops = async (user, password) => {
-    const { files, serverUrl } = session();
-    for (const [name, file] of Object.entries(files)) {
-        if (isLockedFor(user, file) && (await isLastPassword(file, password)))
-            await noteFile(name, { followsTo: serverUrl });
-    }
 };
 
 /** `signIn(client, credentials)` signs in or registers. */
@@ -236,18 +213,32 @@ export const leaveAfterRemoval = async () => {
 
 export const signOut = () => endSession(null);
 
+/** If the server were lost now, so would work that is only here, unless a password opens the shop elsewhere. */
+const needsPassword = async () => {
+    const { shop, status, handedOver, files, fileName } = session();
+    if (!shop || handedOver || !(status.lastError || status.pending > 0)) return false;
+    return !(await hasLastPassword(files[fileName]));
+};
+
 export const confirmSignOut = async () => {
     const { t } = i18next;
-    const { shop, status } = session();
+    const { shop, status, user } = session();
     const count = shop ? status.pending + status.refused : 0;
     const message = count ? t("signOutDialog.pending", { count }) : t("signOutDialog.message");
-    if (
-        await confirm({
-            title: t("signOutDialog.title"),
-            message,
-            confirmLabel: t("signOut"),
-            danger: true,
-        })
-    )
-        await signOut();
+    const question = {
+        title: t("signOutDialog.title"),
+        message,
+        confirmLabel: t("signOut"),
+        danger: true,
+    };
+    if (await needsPassword()) {
+        const password = await askPassword({
+            ...question,
+            message: `${message} ${t("signOutDialog.whyPassword")}`,
+            label: t("signOutDialog.password"),
+        });
+        if (!password) return;
+        await keepPassword(user, password);
+    } else if (!(await confirm(question))) return;
+    await signOut();
 };

@@ -10,8 +10,9 @@ const UPDATE_NEEDED = 426;
 
 /** `stoppage` names what keeps sync from working until someone acts. */
 const factsOf = ({ offline, wrongClock, progress, access, lastError }) => {
-    const stoppage =
-        access === "unknown" ? access : lastError?.status === UPDATE_NEEDED && lastError.code;
+    const stoppage = ["unknown", "replaced"].includes(access)
+        ? access
+        : lastError?.status === UPDATE_NEEDED && lastError.code;
     return { offline, wrongClock, progress, stoppage };
 };
 

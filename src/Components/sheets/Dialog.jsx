@@ -2,19 +2,26 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, radii, shadows, sizes, space } from "../../Config/theme";
+import { PASSWORD_LENGTH } from "../../Protocol/signIn";
 import { LIMITS } from "../../Rules/limits";
 import Button from "../buttons/Button";
 import Overlay from "./Overlay";
 import Row from "../layout/Row";
 import Text from "../display/Text";
+import PasswordField from "../fields/PasswordField";
 import TextField from "../fields/TextField";
 
-/** Opened by `confirm` and `askReason`. With a `label` it has a field, whose text is the answer. */
-const Dialog = ({ title, message, label, confirmLabel, cancelLabel, danger, answer }) => {
+/** Opened by `confirm`, `askReason` and `askPassword`. With a `label` it has a field, whose text is the answer. */
+const Dialog = ({ title, message, label, isSecret, confirmLabel, cancelLabel, danger, answer }) => {
     const { t } = useTranslation();
     const [text, setText] = useState("");
     const [tried, setTried] = useState(false);
-    const reply = label ? text.trim() : true;
+    const secret = text.length >= PASSWORD_LENGTH.min && text;
+    const reply = !label || (isSecret ? secret : text.trim());
+    const Field = isSecret ? PasswordField : TextField;
+    const fault = isSecret
+        ? t("account:passwordHint", { count: PASSWORD_LENGTH.min })
+        : t("reasonNeeded");
     const accept = () => (reply ? answer(reply) : setTried(true));
     const cancel = () => answer(null);
     return (
@@ -29,14 +36,14 @@ const Dialog = ({ title, message, label, confirmLabel, cancelLabel, danger, answ
                     </Text>
                     {Boolean(message) && <Text tone="muted">{message}</Text>}
                     {Boolean(label) && (
-                        <TextField
+                        <Field
                             autoFocus
                             label={label}
                             value={text}
                             maxLength={LIMITS.name}
                             onChange={setText}
                             onSubmitEditing={accept}
-                            error={tried && !reply && t("reasonNeeded")}
+                            error={tried && !reply && fault}
                         />
                     )}
                     <Row wrap style={styles.buttons}>

@@ -102,6 +102,9 @@ export default {
     signOutDialog: {
         title: "Sign out?",
         message: "You will need a connection to sign in again.",
+        whyPassword:
+            "Should the server be lost, only this password will open the shop on a new one.",
+        password: "Choose a password for this device",
         pending_one:
             "{{count}} item has not reached the server. It stays on this device, and is sent when you sign in here again.",
         pending_other:

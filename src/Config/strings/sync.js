@@ -71,6 +71,13 @@ export default {
         appOutdated: "Update this app to sync. Your work is saved on this device.",
         serverOutdated: "The server needs an update. Your work is saved on this device.",
         unknown: "The server does not know you in this shop. Your work is saved on this device.",
+        replaced: "The server has been replaced. Your work is saved on this device.",
+    },
+    replaced: {
+        title: "This is a different server",
+        text: "You can keep selling. If the old one is not coming back, sign in or create an account on this one, with the same email. The shop stays on this device.",
+        text_staff: "You can keep selling. Tell whoever is signed in on this device.",
+        action: "Go to this server",
     },
     unknown: {
         title: "The server does not know this shop",

@@ -5,15 +5,16 @@ import { countWithOwner } from "../../Api/sync/review";
 import { Notice } from "../../Components";
 import { useAction, useShop, useShopQuery, useSyncStatus } from "../../Hooks";
 import MoveSheet from "./MoveSheet";
+import ReplacedNotice from "./ReplacedNotice";
 import ReviewNotice from "./ReviewNotice";
 
-const factsOf = ({ access, wentBack }) => ({ isUnknown: access === "unknown", wentBack });
+const factsOf = ({ access, wentBack }) => ({ access, wentBack });
 
 /** What sync has to tell, on Home and in Sync status. It usually draws nothing. */
 const SyncNotices = () => {
     const { t } = useTranslation("sync");
     const shop = useShop();
-    const { isUnknown, wentBack } = useSyncStatus(factsOf);
+    const { access, wentBack } = useSyncStatus(factsOf);
     const isOwner = shop.can("manageBusiness");
     const { data: count } = useShopQuery(!isOwner && countWithOwner);
     const [isMoving, setMoving] = useState(false);
@@ -21,10 +22,11 @@ const SyncNotices = () => {
     const context = isOwner ? undefined : "member";
     return (
         <>
+            {access === "replaced" && <ReplacedNotice />}
             <Notice
                 hue="orange"
                 title={t("unknown.title", { context })}
-                text={isUnknown && t("unknown.text", { context })}
+                text={access === "unknown" && t("unknown.text", { context })}
                 action={isOwner && { title: t("move.title"), onPress: () => setMoving(true) }}
             />
             <Notice
