@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import App from "../../src/App";
 import ErrorState from "../../src/Components/page/ErrorState";
+import ScannerField from "../../src/Device/ScannerField";
 import Loading from "../../src/Components/page/Loading";
 import { navigationRef } from "../../src/stores/navigation";
 import { SCREENS } from "../../src/Routes/screens";
@@ -106,7 +107,8 @@ test("the owner signs in and opens every screen", async () => {
             drawn: screen.UNSAFE_queryAllByType(component).length,
             errors: screen.UNSAFE_queryAllByType(ErrorState).map(state => state.props.error),
             looseText: looseText(screen.toJSON()),
-        }).toEqual({ name, drawn: 1, errors: [], looseText: [] });
+            hearsScanner: screen.UNSAFE_queryAllByType(ScannerField).length > 0,
+        }).toEqual({ name, drawn: 1, errors: [], looseText: [], hearsScanner: name === "Sell" });
         await act(async () => navigationRef.goBack());
     }
     const complaints = console.error.mock.calls.filter(([text]) => !/\bact\(/.test(text));

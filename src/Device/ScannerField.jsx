@@ -9,9 +9,12 @@ const CHECK_EVERY_MS = 400;
  */
 const ScannerField = ({ onScan }) => {
     const field = useRef(null);
+    // React Native skips a `clear` that crosses with a key, so the last code may still lead the text.
+    const leftOver = useRef("");
     useEffect(() => {
         // Nothing announces that a field has lost the focus to nobody.
         const take = () => TextInput.State.currentlyFocusedInput() || field.current.focus();
+        take();
         const timer = setInterval(take, CHECK_EVERY_MS);
         return () => clearInterval(timer);
     }, []);
@@ -25,9 +28,14 @@ const ScannerField = ({ onScan }) => {
             autoCapitalize="none"
             autoCorrect={false}
             submitBehavior="submit"
+            onChangeText={text => {
+                if (!text.startsWith(leftOver.current)) leftOver.current = "";
+            }}
             onSubmitEditing={({ nativeEvent: { text } }) => {
+                const code = text.slice(leftOver.current.length).trim();
+                leftOver.current = text;
                 field.current.clear();
-                if (text.trim()) onScan(text.trim());
+                if (code) onScan(code);
             }}
             style={styles.unseen}
         />

@@ -21,8 +21,7 @@ const FRESH = { text: "", search: "", missed: [], unpriced: [], sheet: null, edi
  *
  * Its `view` holds the search box's `text` and the `search` that the products show, the codes that
  * were `missed`, the `unpriced` goods that wait for a price, the open `sheet`, and in `editing` the key
- * of the line that is open. `tell` has the listeners `added(line)`, `ignored(code)` and `failed(error)`,
- * and `scannerTyped()` for a code that came into the box faster than a person types.
+ * of the line that is open. `tell` has the listeners `added(line)`, `ignored(code)` and `failed(error)`.
  */
 export const createTill = (shop, cart, tell) => {
     const view = createStore(() => FRESH);
@@ -105,8 +104,6 @@ export const createTill = (shop, cart, tell) => {
         /** Adds a product only by its whole code, which may follow text that was left in the box. */
         async enter(typed) {
             const burst = typed.slice(typing.burstFrom).trim();
-            const isPrompt = Date.now() - typing.at <= KEY_GAP_MS;
-            if (isPrompt && burst.length >= SHORTEST_BURST) tell.scannerTyped?.();
             typing.burstFrom = 0;
             emptyBox();
             if (typed.trim()) await unlessPaying(text => addTyped(text, burst))(typed.trim());

@@ -9,7 +9,7 @@ import { useFormat, useLocationName, useShop } from "../../../Hooks";
 import { createTill } from "../../../stores/selling/till";
 import CartBar from "../cart/CartBar";
 import CartPanel, { PANEL_WIDTH } from "../cart/CartPanel";
-import ScannerFocus, { noteScanner } from "../scanning/ScannerFocus";
+import ScannerFocus from "../scanning/ScannerFocus";
 import { useKeyboardScanner } from "../scanning/useKeyboardScanner";
 import { TillContext } from "../useTill";
 import Finder from "./Finder";
@@ -30,7 +30,6 @@ const Till = ({ cart }) => {
                 toast(t("scan.added", { name: line.name, qty: lineQuantity(format, line) })),
             ignored: code => toast(t("scan.whilePaying", { code }), { error: true }),
             failed: showFailure,
-            scannerTyped: noteScanner,
         }),
     );
     useKeyboardScanner(till.scan);
