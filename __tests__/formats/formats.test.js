@@ -2,6 +2,9 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { restore } from "../../server/backup/restore.js";
+import { migrate as migrateServer } from "../../server/storage/migrate.js";
+import { createKeys, fingerprintOf } from "../../server/storage/sealing.js";
+import { sqliteBackend } from "../../server/storage/sqlite.js";
 import { signIn } from "../../src/Api/signIn/users.js";
 import { connect } from "../../src/Database/connection.js";
 import { migrate, MIGRATIONS } from "../../src/Database/migrations/index.js";
@@ -75,6 +78,27 @@ describe.each(readdirSync(STORED).filter(name => /^\d/.test(name)))("format %s",
         expect(shop.sync.status).toMatchObject({ pending: 0, refused: 0 });
         expect(kept(await figuresOf(shop))).toEqual(kept(expected.onDevice));
         expect(await figuresOnServer(client)).toEqual(await figuresOf(shop));
+    });
+
+    test("the server's upgrade unseals no customer twice", async () => {
+        const masterKey = Buffer.from(MASTER_KEY, "hex");
+        const keys = createKeys(masterKey, `business ${businessId}`);
+        const { db } = sqliteBackend({ dataDir: folder }).open(masterKey);
+        open.push({ close: () => db.destroy() });
+        const seen = [];
+        const unseal = sealed => {
+            const text = keys.unseal(sealed);
+            const { kind, id } = JSON.parse(text);
+            if (kind === "customer") seen.push(id);
+            return text;
+        };
+        const keysFor = async () => ({ ...keys, unseal });
+        await migrateServer(db, {
+            dialect: "sqlite",
+            fingerprint: fingerprintOf(masterKey),
+            keysFor,
+        });
+        expect(seen).toEqual([...new Set(seen)]);
     });
 
     test("the backup restores", async () => {

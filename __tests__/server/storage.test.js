@@ -1,3 +1,6 @@
+import { statSync } from "node:fs";
+import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "kysely";
 import { openVault } from "../../server/storage/openVault.js";
 import { prepared } from "../../server/storage/prepared.js";
@@ -56,4 +59,15 @@ test("a prepared query binds each call's own values, in lists of any length", as
     expect(await found(["a", "c"], "yes")).toEqual(["a"]);
     expect(await found(["b", "c"], "no")).toEqual(["c"]);
     expect(await found(["a", "b", "' or 1=1 --"], "yes")).toEqual(["a", "b"]);
+});
+
+test("SQLite's log moves into the file once the server falls quiet after a commit", async () => {
+    const { settings } = await keep(createTestStorage({ postgres: false }));
+    const vault = await keep(openVault(settings));
+    const size = () => statSync(path.join(settings.dataDir, "shop-pos.db")).size;
+    for (const name of ["first", "second"]) {
+        const before = size();
+        await vault.transaction(trx => writeSetting(trx, name, "x".repeat(1e5)));
+        while (size() < before + 1e5 / 2) await sleep(50);
+    }
 });

@@ -14,9 +14,19 @@ const LULL_MS = 1000;
 // A writer takes its lock at the start. Upgrading a read lock later would fail at once whenever
 // another process, such as the restore command, has written in between.
 class LockingDriver extends SqliteDriver {
+    constructor(config) {
+        super(config);
+        this.onCommit = config.onCommit;
+    }
+
     async beginTransaction(connection, { accessMode }) {
         const begin = accessMode === "read only" ? "begin" : "begin immediate";
         await connection.executeQuery(CompiledQuery.raw(begin));
+    }
+
+    async commitTransaction(connection) {
+        this.onCommit();
+        await super.commitTransaction(connection);
     }
 }
 
@@ -40,20 +50,16 @@ const tendLog = connection => {
     return setTimeout(move, LULL_MS).unref();
 };
 
-const withStatementCache = connection => {
-    const lull = tendLog(connection);
+const withStatementCache = (connection, onClose) => {
     const statements = new LRUCache({
         maxSize: 1_000_000,
         sizeCalculation: (_statement, text) => text.length,
         memoMethod: text => connection.prepare(text),
     });
     return {
-        prepare(text) {
-            if (text === "commit") lull.refresh();
-            return statements.memo(text);
-        },
+        prepare: text => statements.memo(text),
         close() {
-            clearTimeout(lull);
+            onClose();
             connection.close();
         },
         get inTransaction() {
@@ -85,8 +91,10 @@ const kyselyOn = (connection, cacheKb) => {
     connection.pragma(`cache_size = -${cacheKb}`);
     connection.pragma("temp_store = MEMORY");
     connection.pragma("secure_delete = ON");
-    const database = withStatementCache(connection);
-    return new Kysely({ dialect: new LockingDialect({ database }) });
+    const lull = tendLog(connection);
+    const database = withStatementCache(connection, () => clearTimeout(lull));
+    const onCommit = () => lull.refresh();
+    return new Kysely({ dialect: new LockingDialect({ database, onCommit }) });
 };
 
 export const sqliteBackend = ({ dataDir, inMemory }) => {

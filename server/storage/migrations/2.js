@@ -6,6 +6,7 @@ import { holdsAmounts } from "../../../src/Rules/sync/currency.js";
 import { openRecords } from "../../books/sealedRecords.js";
 import { pagesOf } from "../pages.js";
 import { prepared } from "../prepared.js";
+import { noteParties } from "./3.js";
 
 const PAGE = 200;
 
@@ -28,15 +29,14 @@ const alter = async ({ schema }) => {
 const fit = (_table, { foldedVersion: _, ...row }) => row;
 
 /** A debt that was recorded for a refused customer is listed under a stand-in. */
-const addStandIns = async (records, docs) => {
+const addStandIns = async (records, docs, contacts) => {
     const named = docs.filter(doc => doc.contactId && doc.party);
-    await records.findRows(
-        "contact",
-        named.map(doc => doc.contactId),
-    );
+    if (named.length === 0) return;
+    const ids = named.map(doc => doc.contactId);
+    const known = new Set((await contacts.where("id", "in", ids).execute()).map(({ id }) => id));
     for (const doc of named) {
-        const [contact] = await records.findRows("contact", [doc.contactId]);
-        if (!contact) records.putRow("contact", applyEdit(null, standInFor(doc)));
+        if (!known.has(doc.contactId)) records.putRow("contact", applyEdit(null, standInFor(doc)));
+        known.add(doc.contactId);
     }
 };
 
@@ -82,13 +82,16 @@ const convertBusiness = async (trx, keys, { id: businessId, version: lastOld }) 
             const docs = page.map(({ old }) => old);
             if (docs.some(holdsAmounts)) counters.hasAmounts = 1;
             for (const price of docs.map(costPriceOfEdit)) if (price) records.appendDocument(price);
-            return addStandIns(records, docs);
+            const contacts = own(trx.selectFrom("rows")).select("id").where("kind", "=", "contact");
+            return addStandIns(records, docs, contacts);
         },
     );
     await rewrite(
         "rows",
         ({ kind, old }) => toFormat3.row(kind, old),
         async (records, page) => {
+            const contacts = page.filter(({ kind }) => kind === "contact").map(({ old }) => old);
+            await noteParties(trx, businessId, contacts);
             for (const { old: product, version } of page.filter(({ kind }) => kind === "product")) {
                 await addCodes(records, product);
                 // Under its row's version it reaches a new device in its turn. After all the

@@ -6,19 +6,33 @@ const alter = ({ schema }) => schema.alterTable("rows").addColumn("party", "text
 
 const fit = (_table, row) => row;
 
-/** Notes beside each sealed contact whether it is a customer or a supplier. */
+const contactsOf = (query, businessId) =>
+    query.where("businessId", "=", businessId).where("kind", "=", "contact");
+
+/** Notes beside each of these sealed contacts whether it is a customer or a supplier. */
+export const noteParties = async (trx, businessId, contacts) => {
+    for (const party of new Set(contacts.map(contact => contact.kind))) {
+        const ids = contacts.filter(({ kind }) => kind === party).map(({ id }) => id);
+        await contactsOf(trx.updateTable("rows"), businessId)
+            .where("id", "in", ids)
+            .set({ party })
+            .execute();
+    }
+};
+
+/** Those that the migration before has opened in the same run are done already. */
 const convert = async (trx, keysFor) => {
     for (const { id: businessId } of await trx.selectFrom("businesses").select("id").execute()) {
         const keys = await keysFor(businessId);
-        const own = query =>
-            query.where("businessId", "=", businessId).where("kind", "=", "contact");
-        const contacts = own(trx.selectFrom("rows")).select(["id", "sealed"]);
+        const contacts = contactsOf(trx.selectFrom("rows"), businessId)
+            .where("party", "is", null)
+            .select(["id", "sealed"]);
         for await (const page of pagesOf(contacts, ["id"], PAGE)) {
-            const opened = page.map(stored => JSON.parse(keys.unseal(stored.sealed)));
-            for (const party of new Set(opened.map(contact => contact.kind))) {
-                const ids = opened.filter(({ kind }) => kind === party).map(({ id }) => id);
-                await own(trx.updateTable("rows")).where("id", "in", ids).set({ party }).execute();
-            }
+            await noteParties(
+                trx,
+                businessId,
+                page.map(stored => JSON.parse(keys.unseal(stored.sealed))),
+            );
         }
     }
 };
