@@ -1,13 +1,14 @@
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { getTillPeriod } from "../../src/Api/counter/closing.js";
+import { closeTill, getTillPeriod } from "../../src/Api/counter/closing.js";
 import { saveExpense } from "../../src/Api/money/expenses.js";
 import { DAY_MS } from "../../src/Rules/dates.js";
 import { nodeClient, openNodeDevice } from "../../tools/nodeDevice.js";
 import { openNodeSqlite } from "../../tools/nodeSqlite.js";
 import { DEVICE_KEY } from "../formats/fixture.js";
 import { cleanUpAfterEach } from "../support/people.js";
+import { here } from "../support/shop.js";
 
 const keep = cleanUpAfterEach();
 const STORED = "__tests__/formats/2";
@@ -58,4 +59,25 @@ test("a cash expense from before the upgrade is in that day's close, once, when 
         { method: "cash", amount: -253 },
         { method: "card", amount: -400 },
     ]);
+});
+
+test("two devices that 0.1 gave one prefix get one each, and that day's close keeps its records", async () => {
+    const old = await openNodeSqlite(file);
+    const [{ at }] = await old.all("SELECT max(at) AS at FROM documents");
+    await old.run(`UPDATE meta SET value = '"B"' WHERE name = 'prefix'`);
+    await old.run("UPDATE documents SET body = json_set(body, '$.deviceId', 'B')");
+    await old.close();
+    const twin = `${file.path}.twin`;
+    copyFileSync(file.path, twin);
+
+    const shop = await upgrade(() => at + 60_000);
+    file.path = twin;
+    const prefixes = [shop, await upgrade()].map(one => one.books.meta.prefix);
+    expect(prefixes).toEqual(Array(2).fill(expect.stringMatching(/^B\w{3}$/)));
+    expect(prefixes[0]).not.toBe(prefixes[1]);
+
+    expect((await getTillPeriod(shop)).cashRecords).not.toEqual([]);
+    const { number } = await closeTill(shop, { locationId: here(shop), counted: 0 });
+    expect(number).toBe(`${prefixes[0]}-Z0001`);
+    expect((await getTillPeriod(shop)).cashRecords).toEqual([]);
 });

@@ -1,6 +1,5 @@
-import { newId } from "../../src/Rules/ids.js";
+import { newId, readableCode } from "../../src/Rules/ids.js";
 import { insist } from "../../src/Rules/Refusal.js";
-import { readableCode } from "../books/hello.js";
 import { DAY } from "../durations.js";
 import { findUser } from "../signIn/users.js";
 import { changeTeam } from "../team/memberships.js";

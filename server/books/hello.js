@@ -1,18 +1,12 @@
-import { customAlphabet } from "nanoid";
 import { versionOf } from "../../src/Protocol/cursor.js";
 import { PROTOCOL } from "../../src/Protocol/version.js";
+import { prefixFrom } from "../../src/Rules/ids.js";
 import { hasPassed, newestMark, scopeKey } from "./marks.js";
-
-/** Without the characters that are easily misread, and without vowels, so that it spells no word. */
-export const readableCode = customAlphabet("23456789BCDFGHJKLMNPQRSTVWXZ");
 
 const letters = n =>
     (n > 26 ? letters(Math.floor((n - 1) / 26)) : "") + String.fromCharCode(65 + ((n - 1) % 26));
 
-/**
- * The start of a device's sale numbers: A, then B7KQ, C3XM… A server that has gone back in time counts
- * the same letters again and cannot know it, so every device after the first gets a random part too.
- */
+/** The start of a device's sale numbers: A, then B7KQ, C3XM… */
 const claimPrefix = async (db, businessId) => {
     const { devices } = await db
         .updateTable("businesses")
@@ -20,7 +14,7 @@ const claimPrefix = async (db, businessId) => {
         .where("id", "=", businessId)
         .returning("devices")
         .executeTakeFirstOrThrow();
-    return letters(devices) + (devices > 1 ? readableCode(3) : "");
+    return prefixFrom(letters(devices));
 };
 
 /** The version of the newest of a device's marks that this server has been through. */

@@ -10,3 +10,12 @@ export const reversalId = id => `${id}:undo`;
 
 /** The id of a further record that the same action writes. */
 export const partId = (id, part) => `${id}.${part}`;
+
+/** Without the characters that are easily misread, and without vowels, so that it spells no word. */
+export const readableCode = customAlphabet("23456789BCDFGHJKLMNPQRSTVWXZ");
+
+/**
+ * A server that has gone back in time counts the same letters for its devices again and cannot know
+ * it, so every device's prefix after the first has a random part too.
+ */
+export const prefixFrom = letters => (letters === "A" ? letters : letters + readableCode(3));

@@ -12,8 +12,6 @@ const PAGE = 500;
 /** When a document was made. It is the first column of the index documentsByTime. */
 export const MADE_AT = "coalesce(enteredAt, at)";
 
-const ON_DEVICE = "body ->> 'deviceId' = ?";
-
 const itemIdOf = close => close.reinstates ?? close.id;
 
 const dayBefore = (date, timeZone) => endOfDay(addDays(date, -1), timeZone);
@@ -23,7 +21,7 @@ const lastCloseOf = async (db, meta) => {
     // A member who has left a location no longer holds the close that they made there.
     const { lastClose } = meta;
     if (lastClose && !(await findDocument(db, lastClose.id))?.number) return { close: lastClose };
-    const sql = `SELECT body FROM documents WHERE kind = 'close' AND ${ON_DEVICE}
+    const sql = `SELECT body FROM documents WHERE kind = 'close' AND body ->> 'deviceId' = ?
         ORDER BY date DESC, at DESC LIMIT 1 OFFSET ?`;
     let reopened;
     for (let skipped = 0; ; skipped += 1) {
@@ -36,14 +34,22 @@ const lastCloseOf = async (db, meta) => {
 };
 
 /** This device's documents. It reads a page at a time, so that a sale never waits long for the database. */
-const madeBetween = async (db, meta, since, until) => {
-    const sql = `SELECT key, ${MADE_AT} AS made, iif(${ON_DEVICE}, body, NULL) AS body
+const madeBetween = async (db, meta, since, until, formerPrefix = null) => {
+    const sql = `SELECT key, ${MADE_AT} AS made, 
+            iif(body ->> 'deviceId' IN (?, ?), body, NULL) AS body
         FROM documents INDEXED BY documentsByTime
         WHERE kind <> 'partial' AND ${MADE_AT} BETWEEN ? AND ? AND (${MADE_AT} > ? OR key > ?)
         ORDER BY made, key LIMIT ${PAGE}`;
     const found = [];
     for (let last = { made: since + 1, key: 0 }; last;) {
-        const page = await db.all(sql, [meta.prefix, last.made, until, last.made, last.key]);
+        const page = await db.all(sql, [
+            meta.prefix,
+            formerPrefix,
+            last.made,
+            until,
+            last.made,
+            last.key,
+        ]);
         for (const { made, body } of page) {
             const doc = body && JSON.parse(body);
             if (!doc) continue;
@@ -88,7 +94,7 @@ const madeAfter = async (db, meta, close, until) => {
 
 /**
  * The money recorded on this device between its last close and `now`, which has `at` and `date`.
- * Its first close covers only that business day.
+ * Its first close covers only that business day, with what it recorded there before an upgrade renewed its prefix.
  */
 export const readTillPeriod = async (db, shop, now) => {
     const { meta } = shop.books;
@@ -101,7 +107,7 @@ export const readTillPeriod = async (db, shop, now) => {
         );
     const made = close
         ? await madeAfter(db, meta, close, now.at)
-        : await madeBetween(db, meta, since, Number.MAX_SAFE_INTEGER);
+        : await madeBetween(db, meta, since, Number.MAX_SAFE_INTEGER, meta.formerPrefix);
     const withdrawn = await withdrawnDocuments(db, shop, {
         since,
         afterId: close && itemIdOf(close),

@@ -1,3 +1,12 @@
+import { prefixFrom } from "../../../Rules/ids.js";
+import { readMeta, writeMeta } from "../../meta.js";
+
+/** An old prefix has no random part, so another device may have it too. The counters carry on. */
+const renewPrefix = async tx => {
+    const { prefix } = await readMeta(tx);
+    if (prefix) await writeMeta(tx, { prefix: prefixFrom(prefix), formerPrefix: prefix });
+};
+
 const byPhoto = (table, where) =>
     `CREATE INDEX ${table}ByPhoto ON ${table} (body ->> 'photoId') WHERE ${where}`;
 
@@ -17,4 +26,5 @@ export default [
     // An old cursor proves nothing, so the file gets a mark that no server knows, and compares everything.
     `INSERT INTO meta SELECT 'marks', '["1."]' FROM meta WHERE name = 'member'`,
     "DELETE FROM meta WHERE name IN ('epoch', 'generation')",
+    renewPrefix,
 ];
