@@ -109,3 +109,14 @@ test("a debt book waits for its questions, and its rows are checked against the 
         { amount: 500, date: "2020-06-05" },
     ]);
 });
+
+test("leaving a long import stops it and says so, so no sale shares the database with one", async () => {
+    const page = await app.signIn((await app.seed()).owner);
+    const names = Array.from({ length: 20_000 }, (_, n) => `Shop ${n}`);
+    await tap(page, "Import your debt book");
+    await importFile(page, `Name\n${names.join("\n")}`);
+    await tap(page, "Import 20,000");
+    await see(page, /^[1-9].* of 20,000 imported/);
+    await tap(page, "Back");
+    await see(page, /^Stopped\. [\d,]+ imported\. Import the file again/);
+});

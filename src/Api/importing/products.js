@@ -51,5 +51,5 @@ const write = (shop, preview, lines, after) =>
         };
     });
 
-// A product takes more to write than a contact, and a sale waits for the chunk under way.
+// A product takes more to write than a contact, and stopping waits for the chunk under way.
 export default { needs: "manageProducts", chunk: 200, readExisting, write };

@@ -18,17 +18,15 @@ export const useImport = (kind, onEnd) => {
     const [progress, setProgress] = useState(null);
     const stopper = useRef(null);
     useEffect(() => () => stopper.current?.abort(), []);
+    const rest = () => setProgress(null);
 
-    const choosing = useAction(
-        async () => {
-            const picked = await pickFile({ maxBytes: IMPORT_LIMITS.fileBytes });
-            if (!picked) return;
-            setProgress({ share: 0 });
-            const file = await readImportFile(shop, { ...picked, kind });
-            setDraft({ file, choices: {} });
-        },
-        () => setProgress(null),
-    );
+    const choosing = useAction(async () => {
+        const picked = await pickFile({ maxBytes: IMPORT_LIMITS.fileBytes });
+        if (!picked) return;
+        setProgress({ share: 0 });
+        const file = await readImportFile(shop, { ...picked, kind });
+        setDraft({ file, choices: {} });
+    }, rest);
 
     const running = useAction(async () => {
         stopper.current = new AbortController();
@@ -42,7 +40,7 @@ export const useImport = (kind, onEnd) => {
                 signal: stopper.current.signal,
             }),
         );
-    });
+    }, rest);
 
     // The preview also follows the business, so that it knows of an upgrade made meanwhile.
     const { business } = shop;
