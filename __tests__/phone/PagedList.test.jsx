@@ -17,12 +17,18 @@ const listOf = length => (
     />
 );
 const rows = () => screen.queryAllByText(/^Row/).map(row => row.props.children);
+const rowsUpTo = length => Array.from({ length }, (_, id) => `Row ${id}`);
 
 test("a row's size may arrive after a search has taken the row away", async () => {
-    render(listOf(5));
+    render(listOf(13));
     await settle();
     const { onLayout } = screen.getByTestId("cell 4").props;
-    screen.rerender(listOf(1));
+    screen.rerender(listOf(9));
     await act(() => onLayout({ nativeEvent: { layout: { width: 360, height: 80 } } }));
-    expect(rows()).toEqual(["Row 0"]);
+    expect(rows()).toEqual(rowsUpTo(9));
+});
+
+test("a list with room left after its first rows shows the next ones with them", () => {
+    render(listOf(10));
+    expect(rows()).toEqual(rowsUpTo(10));
 });

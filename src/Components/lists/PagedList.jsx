@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { Fragment, useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { translate } from "../../Config/i18n";
 import { sizes, space } from "../../Config/theme";
@@ -14,10 +14,15 @@ const Gap = () => <View style={styles.gap} />;
 const idOf = (item, index) => String(item.id ?? index);
 // A new search replaces the rows, so there is no position to keep.
 const NO_ANCHOR = { disabled: true };
-// Each batch of the first rows costs a layout, and a phone shows about this many.
-const ONE_BATCH = { initialDrawBatchSize: 8 };
+// A phone shows about this many rows. Each batch of FlashList's first rows costs a layout.
+const SCREENFUL = 8;
+const ONE_BATCH = { initialDrawBatchSize: SCREENFUL };
+const NONE = [];
 
-/** Shows the result of `usePagedQuery`, or plain `items`. */
+/**
+ * Shows the result of `usePagedQuery`, or plain `items`. FlashList draws and measures its rows several
+ * times before it shows any, so the first screenful stands in its header, and is drawn once.
+ */
 const PagedList = ({
     query,
     items = query.items,
@@ -26,19 +31,34 @@ const PagedList = ({
     header,
     footer,
     empty,
-    separator = Gap,
+    separator: Separator = Gap,
+    numColumns = 1,
+    ListHeaderComponent: bareHeader,
+    ListEmptyComponent: ownPlaceholder,
     ...rest
 }) => {
     const list = useRef(null);
     // The rows in sight are shown first, and those kept ready for scrolling are drawn after them.
     const drawsAhead = useAfterwards(items.length > 0);
+    const [hasRoomLeft, setRoomLeft] = useState(false);
+    const leading = numColumns === 1 ? SCREENFUL : 0;
+    const all = query?.error ? NONE : items;
+    const further = useMemo(() => all.slice(leading), [all, leading]);
+    const drawsFurther = drawsAhead || hasRoomLeft || leading === 0;
+    const isPatient = usePatience(query?.isPending);
+    useLayoutEffect(() => {
+        if (drawsFurther || isPatient || further.length === 0) return;
+        setRoomLeft(list.current.getFirstItemOffset() < list.current.getWindowSize().height);
+    }, [drawsFurther, isPatient, further]);
     const replacing = query?.isPlaceholderData;
     useEffect(() => {
         if (replacing && list.current?.getAbsoluteLastScrollOffset() > 0)
             list.current.scrollToTop({ animated: false });
     }, [replacing]);
-    if (usePatience(query?.isPending)) return null;
+    if (isPatient) return null;
     const placeholder = () => {
+        if (all.length > 0) return null;
+        if (ownPlaceholder !== undefined) return ownPlaceholder;
         if (query?.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
         if (query?.isPending) return <Loading />;
         return (
@@ -50,16 +70,26 @@ const PagedList = ({
     return (
         <FlashList
             ref={list}
-            data={query?.error ? [] : items}
-            renderItem={({ item, index }) => renderItem(item, index)}
-            keyExtractor={keyOf}
-            ItemSeparatorComponent={separator}
+            data={drawsFurther ? further : NONE}
+            numColumns={numColumns}
+            renderItem={({ item, index }) => renderItem(item, leading + index)}
+            keyExtractor={(item, index) => keyOf(item, leading + index)}
+            ItemSeparatorComponent={Separator}
             ListHeaderComponent={
-                header ? (
-                    <Column gap="ms" style={styles.header}>
-                        {header}
-                    </Column>
-                ) : null
+                <>
+                    {bareHeader}
+                    {Boolean(header) && (
+                        <Column gap="ms" style={styles.header}>
+                            {header}
+                        </Column>
+                    )}
+                    {all.slice(0, leading).map((item, index) => (
+                        <Fragment key={keyOf(item, index)}>
+                            {renderItem(item, index)}
+                            {Separator && index < all.length - 1 && <Separator />}
+                        </Fragment>
+                    ))}
+                </>
             }
             ListFooterComponent={
                 footer ? (
