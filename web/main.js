@@ -1,12 +1,16 @@
 import { startSpareWorker } from "../src/Device/browser/workers";
 
-// SQLite starts on its own thread, and opens the shop while the screens' code runs on this one. It
-// takes this thread to set that one going, so the screens wait for that.
+const pause = () => new Promise(resolve => setTimeout(resolve));
+
+// SQLite opens the shop on its own thread while the app's code runs on this one. It needs a word with
+// this thread now and then, so the code runs in parts.
 const start = async () => {
-    const running = startSpareWorker();
+    startSpareWorker();
+    await import("../src/stores/signIn");
+    await pause();
     const { startApp } = await import("../src/stores/startUp");
     startApp();
-    await running;
+    await pause();
     await import("./mount");
 };
 

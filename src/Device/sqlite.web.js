@@ -1,5 +1,5 @@
 import { wrap } from "comlink";
-import { dropSpareWorker, takeWorker } from "./browser/workers";
+import { dropSpareWorker, folderOf, takeWorker } from "./browser/workers";
 import { DeviceError } from "./DeviceError";
 import { requireKey } from "./sqlitePragmas";
 
@@ -24,8 +24,6 @@ const holdLock = name =>
             });
     });
 
-const folderOf = name => `sqlite-${encodeURIComponent(name)}`;
-
 /** Needs no key, so a damaged file can be deleted too. */
 export const deleteSqlite = async name => {
     const releaseLock = await holdLock(folderOf(name));
@@ -41,7 +39,7 @@ export const openSqlite = async ({ name, key }) => {
     // Not awaited: Firefox asks the user, and the shop opens whatever the answer.
     navigator.storage.persist();
 
-    const { worker, failure, stop: stopWorker } = takeWorker(folder);
+    const { worker, failure, stop: stopWorker } = takeWorker(name);
     const remote = wrap(worker);
     const stop = () => {
         stopWorker();

@@ -1,13 +1,12 @@
 import { bytesToHex, randomBytes } from "@noble/hashes/utils";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { keyNameOf } from "../Device/keyName";
 import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
 import { deleteSqlite, openSqlite } from "../Device/sqlite";
 import { remember, useSession } from "./session";
 
 // In this form SQLite takes the key as it is. Any other text is a passphrase, slow to stretch on purpose.
 const newKey = () => `x'${bytesToHex(randomBytes(32))}'`;
-
-const secretOf = name => `key.${name}`;
 
 /** AsyncStorage under one database's name. What is kept here is wiped with that database. */
 export const storageOf = name => ({
@@ -23,8 +22,8 @@ const copyName = (name, copy) => (copy === 0 ? name : `${name}-${copy}`);
 /** Opens a shop's database, or with `copy` one of the damaged ones before it. */
 export const openFile = async (name, copy = copiesSetAside(name)) => {
     const own = copyName(name, copy);
-    let key = await readSecret(secretOf(own));
-    if (!key) await writeSecret(secretOf(own), (key = newKey()));
+    let key = await readSecret(keyNameOf(own));
+    if (!key) await writeSecret(keyNameOf(own), (key = newKey()));
     return openSqlite({ name: own, key });
 };
 
@@ -32,7 +31,7 @@ export const openFile = async (name, copy = copiesSetAside(name)) => {
 export const wipeFile = async name => {
     for (let copy = 0; copy <= copiesSetAside(name); copy++) {
         await deleteSqlite(copyName(name, copy));
-        await removeSecret(secretOf(copyName(name, copy)));
+        await removeSecret(keyNameOf(copyName(name, copy)));
     }
     const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(`${name}/`));
     await Promise.all(keys.map(key => AsyncStorage.removeItem(key)));

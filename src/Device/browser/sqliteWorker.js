@@ -4,12 +4,14 @@ import wasmUrl from "@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm?url";
 import { expose } from "comlink";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
+import { readSecret } from "../keystore.web";
 import { SQLITE_PRAGMAS } from "../sqlitePragmas";
 import { openSqliteFiles } from "./SqliteFiles";
 
 const CACHED_STATEMENTS = 500;
 
-postMessage("running");
+// Chromium asks the page's thread whether a worker may use files, which takes until that one is free.
+navigator.storage.getDirectory().catch(() => {});
 const loading = loadWasm({ locateFile: () => wasmUrl });
 
 let wasm;
@@ -100,7 +102,7 @@ const takeFiles = async folder => {
 
 let takingFiles;
 
-const open = async ({ folder, key }) => {
+const openFile = async ({ folder, key }) => {
     await (takingFiles ??= takeFiles(folder));
     sqlite.vfs_register(files, true);
     wasm.ccall("sqlite3mc_vfs_create", "number", ["string", "number"], [folder, 1]);
@@ -109,6 +111,14 @@ const open = async ({ folder, key }) => {
     // This file system has no shared memory, which WAL does without only under an exclusive lock.
     await sqlite.exec(db, "PRAGMA locking_mode = EXCLUSIVE");
     for (const pragma of SQLITE_PRAGMAS) await sqlite.exec(db, pragma);
+};
+
+let opening;
+const open = options => (opening ??= openFile(options));
+
+const openAhead = async ({ folder, secret }) => {
+    const [key] = await Promise.all([readSecret(secret), (takingFiles = takeFiles(folder))]);
+    if (key) await open({ folder, key });
 };
 
 const close = async () => {
@@ -128,9 +138,9 @@ const unlessFailed = (sql, params) => {
     return failedWrite ? Promise.reject(failedWrite) : all(sql, params);
 };
 
-// The writes of a transaction get no answer. Nor does an `expected` folder, whose failure `open` reports.
+// The writes of a transaction get no answer. Nor does an `expected` file, whose failure `open` reports.
 addEventListener("message", ({ data: { writes = [], expected } }) => {
-    if (expected) (takingFiles = takeFiles(expected)).catch(() => {});
+    if (expected) openAhead(expected).catch(() => {});
     for (const write of writes) {
         inTurn(() => unlessFailed(...write).catch(error => (failedWrite = error)));
     }

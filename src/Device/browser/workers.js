@@ -1,8 +1,11 @@
-const LAST_FOLDER = "sqlite folder";
-const SLOW_START_MS = 1000;
+import { keyNameOf } from "../keyName";
+
+const LAST_NAME = "sqlite name";
 const UNCLAIMED_MS = 10_000;
 
 let spare = null;
+
+export const folderOf = name => `sqlite-${encodeURIComponent(name)}`;
 
 const startWorker = () => {
     const worker = new Worker(new URL("./sqliteWorker.js", import.meta.url));
@@ -18,36 +21,27 @@ export const dropSpareWorker = () => {
     spare = null;
 };
 
-/**
- * Starts a worker on the files that were open when the page was left, since those are wanted next.
- * Resolves once its thread is running, has failed, or is slow to come.
- */
+/** Starts a worker that opens the database which was open when the page was left, since that is wanted next. */
 export const startSpareWorker = () => {
-    const folder = localStorage.getItem(LAST_FOLDER);
-    spare = { ...startWorker(), folder };
-    if (folder) {
-        spare.worker.postMessage({ expected: folder });
-        setTimeout(dropSpareWorker, UNCLAIMED_MS);
-    }
-    return new Promise(resolve => {
-        spare.worker.addEventListener("message", resolve, { once: true });
-        spare.failure.then(resolve);
-        setTimeout(resolve, SLOW_START_MS);
-    });
+    const name = localStorage.getItem(LAST_NAME);
+    spare = { ...startWorker(), name };
+    if (!name) return;
+    spare.worker.postMessage({ expected: { folder: folderOf(name), secret: keyNameOf(name) } });
+    setTimeout(dropSpareWorker, UNCLAIMED_MS);
 };
 
 /**
- * A SQLite `worker` for one `folder`, which the caller must `stop`. `failure` resolves to an error if
- * it cannot start.
+ * A SQLite `worker` for the database of that `name`, which the caller must `stop`. `failure` resolves
+ * to an error if it cannot start.
  */
-export const takeWorker = folder => {
-    if (spare?.folder && spare.folder !== folder) dropSpareWorker();
+export const takeWorker = name => {
+    if (spare?.name && spare.name !== name) dropSpareWorker();
     const { worker, failure } = spare ?? startWorker();
     spare = null;
-    localStorage.setItem(LAST_FOLDER, folder);
+    localStorage.setItem(LAST_NAME, name);
     const stop = () => {
         worker.terminate();
-        if (localStorage.getItem(LAST_FOLDER) === folder) localStorage.removeItem(LAST_FOLDER);
+        if (localStorage.getItem(LAST_NAME) === name) localStorage.removeItem(LAST_NAME);
     };
     return { worker, failure, stop };
 };
