@@ -1,5 +1,6 @@
 import { linksOf } from "../../src/Rules/records/effects.js";
 import { insist } from "../../src/Rules/Refusal.js";
+import { slicesOf } from "../../src/Rules/slices.js";
 import { prepared } from "../storage/prepared.js";
 
 const CHUNK = 250;
@@ -8,9 +9,7 @@ const CHUNK = 250;
 export const MOST_BYTES_HELD = 32_000_000;
 
 export const inChunks = async (items, work) => {
-    for (let start = 0; start < items.length; start += CHUNK) {
-        await work(items.slice(start, start + CHUNK));
-    }
+    for (const chunk of slicesOf(items, CHUNK)) await work(chunk);
 };
 
 const isActive = row => Boolean(row) && !row.archived;

@@ -1,3 +1,5 @@
+import { slicesOf } from "../../src/Rules/slices.js";
+
 const RUN = 5000;
 const PIECE = 250;
 
@@ -11,9 +13,8 @@ export const openSorter = (texts, compare, keyOf) => {
     let run = [];
     const setAside = () => {
         run.sort(compare);
-        for (let start = 0; start < run.length; start += PIECE) {
-            const place = texts.append(JSON.stringify(run.slice(start, start + PIECE)));
-            pieces.push({ first: keyOf(run[start]), place });
+        for (const piece of slicesOf(run, PIECE)) {
+            pieces.push({ first: keyOf(piece[0]), place: texts.append(JSON.stringify(piece)) });
         }
         run = [];
     };

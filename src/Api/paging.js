@@ -1,6 +1,7 @@
 import { IN_LIST, LIMIT, list } from "../Database/connection.js";
 import { bodyOf } from "../Database/rows.js";
 import { ALL_TIME } from "../Rules/dates.js";
+import { slicesOf } from "../Rules/slices.js";
 
 export const PAGE = 30;
 
@@ -49,9 +50,7 @@ export const searched = async ({ offset = 0, limit = PAGE }, read, keep) => {
 /** Joins what `read` gives for each `size` of the items. A sale gets its turn between two readings. */
 export const inBatches = async (items, size, read) => {
     const parts = [];
-    for (let start = 0; start < items.length; start += size) {
-        parts.push(await read(items.slice(start, start + size)));
-    }
+    for (const batch of slicesOf(items, size)) parts.push(await read(batch));
     return parts.flat();
 };
 

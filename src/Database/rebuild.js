@@ -2,6 +2,7 @@ import { post } from "./documents.js";
 import { CACHES } from "./areas.js";
 import { list } from "./connection.js";
 import { bodyOf } from "./rows.js";
+import { slicesOf } from "../Rules/slices.js";
 
 const PAGE = 250;
 
@@ -18,9 +19,8 @@ export const rebuildCaches = async change => {
     for (const table of CACHES.flatMap(cache => cache.tables)) await tx.run(`DELETE FROM ${table}`);
     change.isRebuilding = true;
     const keys = JSON.parse((await tx.get(KEYS_BY_TIME)).keys);
-    for (let start = 0; start < keys.length; start += PAGE) {
-        const page = await tx.all(BODIES, [list(keys.slice(start, start + PAGE))]);
-        await post(change, page.map(bodyOf));
+    for (const page of slicesOf(keys, PAGE)) {
+        await post(change, (await tx.all(BODIES, [list(page)])).map(bodyOf));
     }
     for (const cache of CACHES) await cache.rebuilt?.(change);
     change.isRebuilding = false;

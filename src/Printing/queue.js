@@ -3,6 +3,7 @@ import pTimeout from "p-timeout";
 import { DeviceError } from "../Device/DeviceError";
 import { reachPrinter } from "../Device/printer";
 import { printerDropped, printerUnreachable } from "../Device/printerFailures";
+import { slicesOf } from "../Rules/slices";
 
 /** iOS would wait for ever for a printer that is switched off. */
 const ANSWER_MS = 15_000;
@@ -23,8 +24,7 @@ const hangUp = port => within(port.close(), printerDropped).catch(() => {});
 const senderFor = ({ write, pieceBytes, bytesPerMs }) => {
     let readyAt = 0;
     return async bytes => {
-        for (let start = 0; start < bytes.length; start += pieceBytes) {
-            const piece = bytes.slice(start, start + pieceBytes);
+        for (const piece of slicesOf(bytes, pieceBytes)) {
             const waitMs = readyAt - performance.now();
             if (waitMs >= 1) await new Promise(resolve => setTimeout(resolve, waitMs));
             cutShort = true;

@@ -1,6 +1,7 @@
 import { replay } from "../../Rules/contacts/bills.js";
 import { oldestDueOf, rootOf } from "../../Rules/contacts/ledger.js";
 import { insist } from "../../Rules/Refusal.js";
+import { slicesOf } from "../../Rules/slices.js";
 import { IN_LIST, list } from "../connection.js";
 import { postDirectly, replaceBills } from "./bills.js";
 import { refreshDetails } from "./details.js";
@@ -82,8 +83,7 @@ export const activeContactIds = async db =>
 
 /** Works these contacts' accounts out from all their entries. */
 export const replayAccounts = async (change, contactIds) => {
-    for (let start = 0; start < contactIds.length; start += ACCOUNTS_AT_ONCE) {
-        const ids = contactIds.slice(start, start + ACCOUNTS_AT_ONCE);
+    for (const ids of slicesOf(contactIds, ACCOUNTS_AT_ONCE)) {
         const roots = await change.tx.all(
             `SELECT rootId FROM contacts WHERE id ${IN_LIST} AND rootId IS NOT NULL`,
             [list(ids)],

@@ -1,3 +1,4 @@
+import { slicesOf } from "../../Rules/slices.js";
 import { newHolding } from "../../Rules/stock/holding.js";
 import { IN_LIST, list } from "../connection.js";
 import { holdingOfLevel, readLevels, restOfHolding } from "./stored.js";
@@ -119,9 +120,7 @@ export const savePlaces = async (tx, { places: all, byLocation }) => {
     const places = all
         .filter(place => place.last)
         .sort((a, b) => (a.productId < b.productId ? -1 : 1));
-    for (let start = 0; start < places.length; start += SAVED_AT_ONCE) {
-        await saveLevels(tx, places.slice(start, start + SAVED_AT_ONCE));
-    }
+    for (const some of slicesOf(places, SAVED_AT_ONCE)) await saveLevels(tx, some);
     for (const { productId, locationId, stored } of all.filter(place => !place.last)) {
         byLocation.get(locationId).delete(productId);
         if (!stored) continue;

@@ -1,4 +1,5 @@
 import { Refusal } from "../../Rules/Refusal.js";
+import { slicesOf } from "../../Rules/slices.js";
 import { IMPORT_LIMITS } from "./limits.js";
 
 // Blank rows are not counted, but even with them no export goes this far.
@@ -44,7 +45,4 @@ export const createRowCollector = () => {
 };
 
 /** A sheet's rows in runs short enough to handle between two frames. */
-export function* inRuns(rows) {
-    const RUN = 200;
-    for (let start = 0; start < rows.length; start += RUN) yield rows.slice(start, start + RUN);
-}
+export const inRuns = rows => slicesOf(rows, 200);

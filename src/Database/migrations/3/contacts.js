@@ -1,3 +1,4 @@
+import { slicesOf } from "../../../Rules/slices.js";
 import { refreshDetails } from "../../contacts/details.js";
 
 const CONTACTS_AT_ONCE = 1000;
@@ -5,7 +6,7 @@ const CONTACTS_AT_ONCE = 1000;
 const searchAreas = async tx => {
     const rows = await tx.all("SELECT id FROM contacts WHERE body ->> 'area' IS NOT NULL");
     const ids = rows.map(row => row.id);
-    while (ids.length > 0) await refreshDetails(tx, ids.splice(0, CONTACTS_AT_ONCE));
+    for (const some of slicesOf(ids, CONTACTS_AT_ONCE)) await refreshDetails(tx, some);
 };
 
 export default [
