@@ -1,4 +1,4 @@
-import { writeMeta } from "../meta.js";
+import { OUTDATE_CACHES } from "./tables.js";
 
 // Slips, goods that keep no stock and voids of oversold goods fold differently from here on.
-export default [tx => writeMeta(tx, { cachesStale: true })];
+export default [OUTDATE_CACHES];

@@ -1,5 +1,5 @@
-import { writeMeta } from "../meta.js";
 import { KINDS } from "../areas.js";
+import { OUTDATE_CACHES } from "./tables.js";
 
 const PAGE = 1000;
 
@@ -56,5 +56,5 @@ export const convertStored = format => async tx => {
             ...[kind, id, outboxSeq],
         ]);
     }
-    await writeMeta(tx, { cachesStale: true });
+    await tx.run(OUTDATE_CACHES);
 };

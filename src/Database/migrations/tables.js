@@ -6,3 +6,7 @@ export const searchIndex = name =>
 export const editable = (table, columns = "") =>
     `CREATE TABLE ${table} (key INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE,
         archived INTEGER NOT NULL, ${columns} body TEXT NOT NULL, base TEXT)`;
+
+/** Has the caches rebuilt as the file opens. A new file has no `meta` yet, and nothing to rebuild. */
+export const OUTDATE_CACHES =
+    "INSERT OR REPLACE INTO meta SELECT 'cachesStale', 'true' FROM meta LIMIT 1";
