@@ -1,6 +1,6 @@
 import { linksOf } from "../../src/Rules/records/effects.js";
 import { insist } from "../../src/Rules/Refusal.js";
-import { slicesOf } from "../../src/Rules/slices.js";
+import { slicesOf } from "../../src/Rules/lists.js";
 import { prepared } from "../storage/prepared.js";
 
 const CHUNK = 250;

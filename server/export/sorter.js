@@ -1,4 +1,4 @@
-import { slicesOf } from "../../src/Rules/slices.js";
+import { slicesOf } from "../../src/Rules/lists.js";
 
 const RUN = 5000;
 const PIECE = 250;

@@ -1,7 +1,7 @@
 import { IN_LIST, LIMIT, list } from "../Database/connection.js";
 import { bodyOf } from "../Database/rows.js";
 import { ALL_TIME } from "../Rules/dates.js";
-import { slicesOf } from "../Rules/slices.js";
+import { slicesOf } from "../Rules/lists.js";
 
 export const PAGE = 30;
 

@@ -1,3 +1,5 @@
+import { flatMapped } from "../Rules/lists.js";
+
 const MAX_ROWS = 256;
 const MANY_ROWS = 64;
 const FEW_ROWS = 12;
@@ -31,7 +33,7 @@ const manyValues = rows => {
 
 const values = rows =>
     rows.length < MANY_ROWS
-        ? [valuesSql(rows[0].length, rows.length), [].concat(...rows)]
+        ? [valuesSql(rows[0].length, rows.length), flatMapped(rows, row => row)]
         : manyValues(rows);
 
 /** A few rows go in one statement. More go in powers of two, so that few statements are prepared. */

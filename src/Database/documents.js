@@ -1,14 +1,20 @@
 import { CACHES } from "./areas.js";
 import { IN_LIST, list } from "./connection.js";
 import { bodyOf } from "./rows.js";
+import { slicesOf } from "../Rules/lists.js";
 
 // Documents are append-only. Posting one writes all that follows from it; unposting takes that back.
 
 export const NOT_REVERSED =
     "id NOT IN (SELECT targetId FROM links WHERE kind IN ('void', 'reversal'))";
 
+/** The caches pass over the documents in turn, and this many stay in the processor's own cache. */
+const POSTED_AT_ONCE = 128;
+
 export const post = async (change, docs, sign = 1) => {
-    for (const cache of CACHES) await cache.post(change, docs, sign);
+    for (const some of slicesOf(docs, POSTED_AT_ONCE)) {
+        for (const cache of CACHES) await cache.post(change, some, sign);
+    }
 };
 
 export const removeDocuments = async (change, stored) => {

@@ -1,10 +1,11 @@
+import { flatMapped } from "../Rules/lists.js";
 import { linksOf } from "../Rules/records/effects.js";
 
 /** The cache of which documents refer to which. */
 export default {
     tables: ["links"],
     async post({ tx }, docs, sign) {
-        const rows = docs.flatMap(doc =>
+        const rows = flatMapped(docs, doc =>
             linksOf(doc).map(targetId => [targetId, doc.id, doc.kind]),
         );
         if (sign > 0) return tx.runValues("INSERT INTO links", rows);

@@ -2,7 +2,7 @@ import { post } from "./documents.js";
 import { CACHES } from "./areas.js";
 import { list } from "./connection.js";
 import { bodyOf } from "./rows.js";
-import { slicesOf } from "../Rules/slices.js";
+import { slicesOf } from "../Rules/lists.js";
 
 const PAGE = 250;
 

@@ -66,15 +66,17 @@ const columnsOf = (kind, row, body = JSON.stringify(row), base = null) => {
 const refreshRows = async (change, kind, copies) => {
     const { tx } = change;
     const { table, index } = KINDS[kind];
-    // Most copies are shown as they come. They are prepared first, while SQLite is busy with earlier writes.
-    const changes = copies.map(({ id, row, text }) => {
-        return { id, old: null, row, columns: row && columnsOf(kind, row, text) };
-    });
     const ids = list(copies.map(copy => copy.id));
     const editSql = `SELECT id, body FROM edits WHERE kind = ? AND id ${IN_LIST} ORDER BY outboxSeq`;
-    const [stored, waiting] = await Promise.all([
+    // Most copies are shown as they come, so they are prepared while SQLite looks for the others.
+    const prepare = async () =>
+        copies.map(({ id, row, text }) => {
+            return { id, old: null, row, columns: row && columnsOf(kind, row, text) };
+        });
+    const [stored, waiting, changes] = await Promise.all([
         tx.all(`SELECT * FROM ${table} WHERE id ${IN_LIST}`, [ids]),
         tx.all(editSql, [kind, ids]),
+        prepare(),
     ]);
     const olds = new Map(stored.map(old => [old.id, old]));
     const edits = groupBy(waiting, edit => edit.id);

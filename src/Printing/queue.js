@@ -3,7 +3,7 @@ import pTimeout from "p-timeout";
 import { DeviceError } from "../Device/DeviceError";
 import { reachPrinter } from "../Device/printer";
 import { printerDropped, printerUnreachable } from "../Device/printerFailures";
-import { slicesOf } from "../Rules/slices";
+import { slicesOf } from "../Rules/lists";
 
 /** iOS would wait for ever for a printer that is switched off. */
 const ANSWER_MS = 15_000;

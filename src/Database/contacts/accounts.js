@@ -1,7 +1,7 @@
 import { replay } from "../../Rules/contacts/bills.js";
 import { oldestDueOf, rootOf } from "../../Rules/contacts/ledger.js";
 import { insist } from "../../Rules/Refusal.js";
-import { slicesOf } from "../../Rules/slices.js";
+import { slicesOf } from "../../Rules/lists.js";
 import { IN_LIST, list } from "../connection.js";
 import { postDirectly, replaceBills } from "./bills.js";
 import { refreshDetails } from "./details.js";

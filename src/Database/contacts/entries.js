@@ -1,4 +1,5 @@
 import { ALL_TIME } from "../../Rules/dates.js";
+import { flatMapped } from "../../Rules/lists.js";
 import { entriesOf } from "../../Rules/records/effects.js";
 import { IN_LIST, list } from "../connection.js";
 import { groupBy } from "../groupBy.js";
@@ -18,7 +19,7 @@ const rowOf = entry => [
 export const waitsForHistory = ({ meta, isLocal }) => !meta.historyReady && !isLocal;
 
 export const postEntries = async (change, docs, sign) => {
-    const entries = docs.flatMap(entriesOf);
+    const entries = flatMapped(docs, entriesOf);
     if (sign > 0) {
         if (!change.isRebuilding && !waitsForHistory(change))
             for (const entry of entries) change.entries.push(entry);
@@ -77,5 +78,5 @@ export const entriesByAccount = async (db, accountIds, date = ALL_TIME.to) => {
         FROM contacts WHERE (id ${IN_LIST} AND rootId IS NULL) OR rootId ${IN_LIST}`,
         [date, list(accountIds), list(accountIds)],
     );
-    return groupBy(rows.flatMap(entriesIn), entry => entry.accountId);
+    return groupBy(flatMapped(rows, entriesIn), entry => entry.accountId);
 };

@@ -1,4 +1,4 @@
-import { slicesOf } from "../../Rules/slices.js";
+import { slicesOf } from "../../Rules/lists.js";
 import { newHolding } from "../../Rules/stock/holding.js";
 import { IN_LIST, list } from "../connection.js";
 import { holdingOfLevel, readLevels, restOfHolding } from "./stored.js";
@@ -11,6 +11,16 @@ const SAVED_AT_ONCE = 256;
 
 export const NONE = Object.freeze([]);
 
+/** What waits to be folded. */
+export const nothingPosted = () => ({
+    /** The movements of each document that was posted. */
+    posted: new Map(),
+    /** The ids of the stored documents that were taken back. */
+    removed: new Set(),
+    /** For each product whose dated cost prices have changed, the moment of the earliest change. */
+    repriced: new Map(),
+});
+
 /** What a transaction knows of stock. It starts with the places of the `previous` one, if given. */
 export const newStockChange = previous => ({
     /** Those that this transaction has touched. */
@@ -18,14 +28,9 @@ export const newStockChange = previous => ({
     byLocation: previous?.byLocation ?? new Map(),
     /** How many stored movements the last fold had to fold again. */
     refolded: 0,
-    // The rest is what waits to be folded.
+    /** The places that wait to be folded. */
     disturbed: [],
-    /** The movements of each document that was posted. */
-    posted: new Map(),
-    /** The ids of the stored documents that were taken back. */
-    removed: new Set(),
-    /** For each product whose dated cost prices have changed, the moment of the earliest change. */
-    repriced: new Map(),
+    ...nothingPosted(),
 });
 
 // One literal, since a first sync is several times slower with objects that are spread together.

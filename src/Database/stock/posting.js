@@ -6,8 +6,11 @@ import { IN_LIST, list } from "../connection.js";
 import { disturb, savePlaces } from "./places.js";
 import { foldPosted } from "./refold.js";
 
-/** A long transaction folds once this many documents wait, which bounds its memory and its last step. */
-const FOLD_AFTER = 200;
+/**
+ * A long transaction folds once this many documents or places wait. That bounds its memory and its last
+ * step, and the fold finds the places still in the processor's own cache.
+ */
+const FOLD_AFTER = { documents: 500, places: 250 };
 
 /** Maps the ids of the documents that these movements undo or restate to their moments. */
 const originMoments = async (tx, movements) => {
@@ -54,11 +57,10 @@ export const postStock = async (change, docs, sign) => {
     }
     await postPrices(tx, prices, sign);
 
+    const { posted, disturbed, refolded } = stock;
+    const isDue = posted.size >= FOLD_AFTER.documents || disturbed.length >= FOLD_AFTER.places;
     // After a fold that had to go far back, more is gathered first, so that it does so seldom.
-    const enough = Math.max(FOLD_AFTER, stock.refolded);
-    if (sign > 0 && (stock.posted.size >= enough || stock.repriced.size >= FOLD_AFTER)) {
-        stock.refolded = await foldPosted(change);
-    }
+    if (sign > 0 && isDue && posted.size >= refolded) stock.refolded = await foldPosted(change);
 };
 
 export const finishStock = async change => {

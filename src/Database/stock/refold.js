@@ -5,7 +5,7 @@ import { inFoldOrder } from "../../Rules/stock/slips.js";
 import { valueTotals } from "../../Rules/stock/valueTotals.js";
 import { groupBy } from "../groupBy.js";
 import { addToDays } from "../money/days.js";
-import { disturb, loadPlaces, NONE, placeFor } from "./places.js";
+import { disturb, loadPlaces, NONE, nothingPosted, placeFor } from "./places.js";
 import { keyOf, movementRow, readOrigins, readPrices, readTails } from "./stored.js";
 import { addToSums } from "./sums.js";
 
@@ -141,6 +141,6 @@ export const foldPosted = async change => {
         place.prices = NONE;
     }
     await writer.write();
-    for (const notes of [stock.repriced, stock.posted, stock.removed]) notes.clear();
+    Object.assign(stock, nothingPosted());
     return stored.length;
 };

@@ -18,12 +18,9 @@ const add = (sums, { qty, value, sold, revenue, cost, uncosted }, sign) => {
     sums.uncosted += sign * uncosted;
 };
 
-/** Notes an outcome in `place.added`, which holds what is yet to be saved for each month. */
+/** Notes an outcome in `place.added`, which holds what is yet to be saved, in runs of one month. */
 export const addToSums = (place, month, outcome, sign) => {
-    if (place.adding?.month !== month) {
-        place.adding = place.added.find(sums => sums.month === month);
-        if (!place.adding) place.added.push((place.adding = noSums(month)));
-    }
+    if (place.adding?.month !== month) place.added.push((place.adding = noSums(month)));
     add(place.adding, outcome, sign);
 };
 

@@ -1,5 +1,5 @@
 import { Refusal } from "../../Rules/Refusal.js";
-import { slicesOf } from "../../Rules/slices.js";
+import { slicesOf } from "../../Rules/lists.js";
 import { IMPORT_LIMITS } from "./limits.js";
 
 // Blank rows are not counted, but even with them no export goes this far.

@@ -30,7 +30,8 @@ export const newHolding = () => ({
 const MADE_UP_KEPT = 8;
 
 const setUnitCost = (holding, value, per) => {
-    holding.costBasis = { value, per };
+    holding.costBasis.value = value;
+    holding.costBasis.per = per;
     holding.hasOwnCost = true;
 };
 

@@ -1,5 +1,6 @@
 import { minus } from "../arithmetic.js";
 import { can, reaches } from "../business/roles.js";
+import { flatMapped } from "../lists.js";
 import { only } from "../records/only.js";
 
 // A movement is what one line of a document asks of one product's stock: its `type`, `productId`,
@@ -91,9 +92,8 @@ export const undoneMovements = (doc, movements) =>
         }),
     );
 
-// Not flatMap, which is much slower, and a first sync runs this for every sale.
 export const eachLine = moveLine => doc =>
-    [].concat(...doc.lines.map((line, index) => moveLine(doc, line, index)));
+    flatMapped(doc.lines, (line, index) => moveLine(doc, line, index));
 
 const WITHOUT_MONEY = [
     ...["type", "productId", "locationId", "date", "at", "documentId", "n", "qty", "batches"],

@@ -1,4 +1,4 @@
-import { slicesOf } from "../../../Rules/slices.js";
+import { slicesOf } from "../../../Rules/lists.js";
 import { refreshDetails } from "../../contacts/details.js";
 
 const CONTACTS_AT_ONCE = 1000;

@@ -1,0 +1,11 @@
+/** The items in order, `size` at a time. */
+export function* slicesOf(items, size) {
+    for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
+/** As `items.flatMap(listOf)`, which is several times slower, for what a first sync does to every record. */
+export const flatMapped = (items, listOf) => {
+    const all = [];
+    for (let n = 0; n < items.length; n++) for (const item of listOf(items[n], n)) all.push(item);
+    return all;
+};
