@@ -108,13 +108,16 @@ const takeItems = async (books, storage, member, batch, faulty) => {
 };
 
 /** Lets a device tell whether it already holds what a pull would send it of this push. */
-const digestFor = (member, appended) =>
-    digestOf(
-        appended.map(({ doc, text }) => {
-            const view = documentFor(member, doc);
-            return view === doc ? text : view ? JSON.stringify(view) : "";
-        }),
-    );
+const watchAppended = (records, member) => {
+    const appended = { count: 0, digest: digestOf([]) };
+    records.onAppend = (doc, text) => {
+        const view = documentFor(member, doc);
+        const sent = view === doc ? text : view ? JSON.stringify(view) : "";
+        appended.count += 1;
+        appended.digest = digestOf([sent], appended.digest);
+    };
+    return appended;
+};
 
 const pushExcept = (vault, member, batch, faulty) =>
     vault.busyTransaction(async trx => {
@@ -124,6 +127,7 @@ const pushExcept = (vault, member, batch, faulty) =>
             const { records } = books;
             const after = records.version;
             await checkCursor({ db: trx, keys, member, version: after }, batch.cursor);
+            const appended = watchAppended(records, member);
             const results = await takeItems(
                 books,
                 { trx, keys, businessId },
@@ -131,15 +135,15 @@ const pushExcept = (vault, member, batch, faulty) =>
                 batch,
                 faulty,
             );
-            return { results, after, records };
+            return { results, after, version: records.version, appended };
         });
-        const { results, after, records } = taken;
+        const { results, after, version, appended } = taken;
         return {
             results,
             after,
-            mark: await markAt(trx, businessId, records.version),
-            digest: digestFor(member, records.appended),
-            hasRows: records.version - after > records.appended.length,
+            mark: await markAt(trx, businessId, version),
+            digest: appended.digest,
+            hasRows: version - after > appended.count,
             now: vault.timeOf(businessId).now(),
         };
     });

@@ -90,8 +90,8 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
     const records = {
         version,
         bytesHeld: 0,
-        /** The new documents, as `{ doc, text }`. */
-        appended: changed.documents,
+        /** Is told each new document, and its JSON. */
+        onAppend: () => {},
 
         findRows: (kind, ids) =>
             load(rowsOf(kind), ids, chunk => rowsAmong(trx, businessId, kind, chunk)),
@@ -138,7 +138,13 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
             changed.rows.set(`${kind} ${row.id}`, { kind, row, version: ++records.version });
         },
 
-        findDocuments: ids => load(documents, ids, chunk => documentsAmong(trx, businessId, chunk)),
+        findDocuments(ids) {
+            for (const id of ids) {
+                const sealed = documents.get(id);
+                if (Buffer.isBuffer(sealed)) documents.set(id, open({ sealed }));
+            }
+            return load(documents, ids, chunk => documentsAmong(trx, businessId, chunk));
+        },
 
         /** Which of these documents are stored, without opening them. */
         async storedAmong(ids) {
@@ -153,8 +159,12 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
 
         /** Only a migration gives it an `own` version, one that no document has. */
         appendDocument(doc, own = ++records.version) {
-            documents.set(doc.id, doc);
-            changed.documents.push({ doc, text: JSON.stringify(doc), version: own });
+            const text = JSON.stringify(doc);
+            const sealed = keys.seal(text);
+            // Few are read again, and keeping a backlog's as objects is slow work for the collector.
+            documents.set(doc.id, sealed);
+            changed.documents.push([own, doc.id, doc.at, sealed]);
+            records.onAppend(doc, text);
             for (const targetId of linksOf(doc)) {
                 changed.links.push({ businessId, targetId, documentId: doc.id });
             }
@@ -197,15 +207,7 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
         },
 
         async save() {
-            await inChunks(changed.documents, chunk => {
-                const tuples = chunk.map(({ doc, text, version: own }) => [
-                    own,
-                    doc.id,
-                    doc.at,
-                    keys.seal(text),
-                ]);
-                return insertDocuments(trx, businessId, tuples);
-            });
+            await inChunks(changed.documents, tuples => insertDocuments(trx, businessId, tuples));
             for (const photo of changed.photos) {
                 await trx
                     .deleteFrom("photos")

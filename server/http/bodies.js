@@ -1,4 +1,4 @@
-import { gunzip } from "node:zlib";
+import { constants, gunzip } from "node:zlib";
 import { parse } from "../../src/Rules/fields.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
 
@@ -30,7 +30,9 @@ const nestsTooDeep = bytes => {
 /** A compressed body may inflate to its route's limit, and no further. */
 const inflate = ({ headers, routeOptions }, bytes, done) => {
     if (headers["content-encoding"] !== "gzip") return done(null, bytes);
-    gunzip(bytes, { maxOutputLength: routeOptions.bodyLimit }, (error, inflated) => {
+    // Each chunk is a trip to another thread and back, so a backlog takes large ones.
+    const chunkSize = Math.max(constants.Z_DEFAULT_CHUNK, 4 * bytes.length);
+    gunzip(bytes, { chunkSize, maxOutputLength: routeOptions.bodyLimit }, (error, inflated) => {
         const isTooLarge = error?.code === "ERR_BUFFER_TOO_LARGE";
         done(error && new Refusal(isTooLarge ? "requestTooLarge" : "malformedRequest"), inflated);
     });

@@ -2,7 +2,12 @@ import { pagesOf } from "../pages.js";
 
 const PAGE = 200;
 
-const alter = ({ schema }) => schema.alterTable("rows").addColumn("party", "text").execute();
+const alter = async ({ schema }) => {
+    await schema.alterTable("rows").addColumn("party", "text").execute();
+    // A backlog of sales finds its contacts' parties here, without reading their rows.
+    const columns = ["businessId", "kind", "id", "party"];
+    await schema.createIndex("rows_party").on("rows").columns(columns).execute();
+};
 
 const fit = (_table, row) => row;
 
