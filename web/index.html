@@ -8,9 +8,8 @@
         />
         <meta name="theme-color" content="#1976D2" />
         <title>Shop POS</title>
-        <link rel="icon" href="./icon.svg" />
+        <link rel="icon" href="data:," />
         <link rel="apple-touch-icon" href="/icon-192.png" />
-        <link rel="manifest" href="/manifest.webmanifest" />
         <link rel="stylesheet" href="./page.css" />
     </head>
     <body>

@@ -1,4 +1,7 @@
 import { startSpareWorker } from "../src/Device/browser/workers";
+import iconUrl from "./icon.svg";
+
+const ICONS_AFTER_MS = 1000;
 
 const pause = () => new Promise(resolve => setTimeout(resolve));
 
@@ -14,7 +17,16 @@ const start = async () => {
     await import("./mount");
 };
 
+// A browser fetches and decodes these on the page's thread, so they wait until the app has started.
+const linkIcons = () => {
+    document.querySelector("link[rel=icon]").href = iconUrl;
+    const manifest = { rel: "manifest", href: "/manifest.webmanifest" };
+    document.head.append(Object.assign(document.createElement("link"), manifest));
+};
+
 if (window.canRunShop) {
-    start();
-    if (import.meta.env.PROD) navigator.serviceWorker?.register("/serviceWorker.js");
+    start().then(() => setTimeout(linkIcons, ICONS_AFTER_MS));
+    const { serviceWorker } = navigator;
+    if (import.meta.env.PROD && !serviceWorker?.controller)
+        serviceWorker?.register("/serviceWorker.js");
 }

@@ -55,6 +55,7 @@ test("Chromium would install it to a home screen", async () => {
         const page = await browser.newPage();
         await page.goto(app.server.url);
         await button(page, "Sign in").waitFor();
+        await page.locator("link[rel=manifest]").waitFor({ state: "attached" });
         const devTools = await browser.newCDPSession(page);
         expect(await devTools.send("Page.getInstallabilityErrors")).toEqual({
             installabilityErrors: [],
