@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { safeFileName } from "../../src/Device/fileRules.js";
-import { guessRegion } from "../../src/Device/guessRegion.js";
+import { guessRegion } from "../../src/Device/region.js";
 import { photoSize } from "../../src/Device/photoSize.js";
 
 test.each([

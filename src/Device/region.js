@@ -1,7 +1,10 @@
-import { serverUrl } from "../../app.json";
-import { guessRegion } from "./guessRegion";
+import { getCountryForTimezone } from "countries-and-timezones";
+
+/** The time zone says more about where a shop is: phones the world over are set to en-US. */
+export const guessRegion = ({ locale, timeZone }) => {
+    const country =
+        getCountryForTimezone(timeZone)?.id ?? /-([A-Z]{2})(?:-|$)/.exec(locale)?.[1] ?? null;
+    return { locale, country, timeZone };
+};
 
 export const deviceRegion = () => guessRegion(new Intl.DateTimeFormat().resolvedOptions());
-
-/** Whoever builds the app may name its server in app.json. Otherwise the user types it on Welcome. */
-export const defaultServerUrl = () => serverUrl;

@@ -1,8 +1,7 @@
 import { formatFor } from "../Config/format";
-import { deviceRegion } from "../Device/region";
 import { useShop } from "./useShop";
 
-const { locale } = deviceRegion();
+const { locale } = new Intl.NumberFormat().resolvedOptions();
 const NO_BUSINESS = {};
 const formats = new WeakMap();
 

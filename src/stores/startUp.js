@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { AppState } from "react-native";
+import { defaultServerUrl } from "../Device/defaultServer";
 import { initialLink, onLink } from "../Device/links";
-import { defaultServerUrl } from "../Device/region";
 import {
     connect,
     greetServer,

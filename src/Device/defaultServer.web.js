@@ -1,0 +1,1 @@
+export const defaultServerUrl = () => window.location.origin;

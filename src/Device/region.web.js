@@ -1,5 +1,0 @@
-import { guessRegion } from "./guessRegion";
-
-export const deviceRegion = () => guessRegion(new Intl.DateTimeFormat().resolvedOptions());
-
-export const defaultServerUrl = () => window.location.origin;
