@@ -1,8 +1,8 @@
 import { createDrawerNavigator, useDrawerStatus } from "@react-navigation/drawer";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ErrorBoundary } from "../Components";
+import { translate } from "../Config/i18n";
 import { colors, sizes } from "../Config/theme";
 import { useShop } from "../Hooks";
 import Lock from "../Screens/counter/Lock";
@@ -43,7 +43,6 @@ const ShopStack = () => {
 const MenuWhenOpen = props => (useDrawerStatus() === "open" ? <Menu {...props} /> : null);
 
 const ShopRoutes = () => {
-    const { t } = useTranslation();
     const { counter } = useShop();
     useStockAlerts();
     return (
@@ -55,7 +54,7 @@ const ShopRoutes = () => {
                 // The edge belongs to the system's back gesture.
                 swipeEnabled: false,
                 overlayColor: colors.scrim,
-                overlayAccessibilityLabel: t("menu.close"),
+                overlayAccessibilityLabel: translate("menu.close"),
                 drawerStyle: styles.drawer,
             }}
         >

@@ -1,4 +1,3 @@
-import { getOwnDay, getShopDay } from "../../Api/home/home";
 import { ErrorState, LocationSwitcher, Notice, Page } from "../../Components";
 import { wordsIn } from "../../Config/i18n";
 import { dotted } from "../../Config/phrases";
@@ -9,6 +8,7 @@ import DeviceNotices from "../settings/DeviceNotices";
 import SyncNotices from "../sync/SyncNotices";
 import Balances from "./Balances";
 import DayHero from "./DayHero";
+import { dayReadOf } from "./firstReads";
 import FirstSteps from "./FirstSteps";
 import LatestSales from "./LatestSales";
 import MoneyTiles from "./MoneyTiles";
@@ -26,8 +26,7 @@ const Home = () => {
     const location = useLocation();
     const today = useToday();
     const office = shop.can("seeReports");
-    const known = shop.historyReady && location;
-    const day = useShopQuery(known && (office ? getShopDay : getOwnDay), location?.id, today);
+    const day = useShopQuery(dayReadOf(shop, location), location?.id, today);
     if (usePatience(day.isLoading)) return null;
 
     return (

@@ -1,10 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { Notice } from "../../Components";
+import { translate } from "../../Config/i18n";
 import { useAction, useShop } from "../../Hooks";
 import { dismissAlerts, useWaitingAlerts } from "../stock/waitingAlerts";
 
 const WaitingAlerts = () => {
-    const { t } = useTranslation();
     const shop = useShop();
     const { texts } = useWaitingAlerts();
     const close = useAction(() => dismissAlerts(shop, texts));
@@ -12,7 +11,7 @@ const WaitingAlerts = () => {
         <Notice
             hue="orange"
             text={texts.join("\n")}
-            iconAction={{ icon: "close", label: t("close"), onPress: close.run }}
+            iconAction={{ icon: "close", label: translate("close"), onPress: close.run }}
         />
     );
 };

@@ -1,15 +1,16 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Notice } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { isStorageKept, onUpdate } from "../../Device/installation";
 import { useShopQuery, useSyncStatus } from "../../Hooks";
 import { noteFile, useSession } from "../../stores/session";
+
+const t = wordsIn("settings", "device");
 
 const isHoldingUnsent = ({ pending, lastError }) => pending > 0 && Boolean(lastError);
 
 /** What Home says about this device: a repair, a waiting update, and a browser that may clear unsent work. */
 const DeviceNotices = () => {
-    const { t } = useTranslation("settings", { keyPrefix: "device" });
     const name = useSession(session => session.fileName);
     const repair = useSession(({ files }) => files[name]?.repair);
     const { data: isKept } = useShopQuery(useSyncStatus(isHoldingUnsent) && isStorageKept);

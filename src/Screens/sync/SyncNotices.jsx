@@ -1,18 +1,19 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { dismissWentBack } from "../../Api/sync/outbox";
 import { countWithOwner } from "../../Api/sync/review";
 import { Notice } from "../../Components";
+import { wordsIn } from "../../Config/i18n";
 import { useAction, useShop, useShopQuery, useSyncStatus } from "../../Hooks";
 import MoveSheet from "./MoveSheet";
 import ReplacedNotice from "./ReplacedNotice";
 import ReviewNotice from "./ReviewNotice";
 
+const t = wordsIn("sync");
+
 const factsOf = ({ access, wentBack }) => ({ access, wentBack });
 
 /** What sync has to tell, on Home and in Sync status. It usually draws nothing. */
 const SyncNotices = () => {
-    const { t } = useTranslation("sync");
     const shop = useShop();
     const { access, wentBack } = useSyncStatus(factsOf);
     const isOwner = shop.can("manageBusiness");
@@ -23,17 +24,21 @@ const SyncNotices = () => {
     return (
         <>
             {access === "replaced" && <ReplacedNotice />}
-            <Notice
-                hue="orange"
-                title={t("unknown.title", { context })}
-                text={access === "unknown" && t("unknown.text", { context })}
-                action={isOwner && { title: t("move.title"), onPress: () => setMoving(true) }}
-            />
-            <Notice
-                hue="orange"
-                text={wentBack && t("sync.wentBack")}
-                action={{ title: t("close"), onPress: dismiss.run }}
-            />
+            {access === "unknown" && (
+                <Notice
+                    hue="orange"
+                    title={t("unknown.title", { context })}
+                    text={t("unknown.text", { context })}
+                    action={isOwner && { title: t("move.title"), onPress: () => setMoving(true) }}
+                />
+            )}
+            {wentBack && (
+                <Notice
+                    hue="orange"
+                    text={t("sync.wentBack")}
+                    action={{ title: t("close"), onPress: dismiss.run }}
+                />
+            )}
             {isOwner ? (
                 <ReviewNotice />
             ) : (
