@@ -114,6 +114,21 @@ test("the owner puts the shop from their phone onto a new server at the old addr
     expect(documents.filter(doc => doc.kind === "sale")).toMatchObject([{ total: 300 }]);
 });
 
+test("an open shop follows its user through a sign-in link from a new server at the old address", async () => {
+    const webDir = process.env.WEB_DIR ?? "dist/web";
+    const lost = await keep(startTestServer({ webDir }));
+    const { owner } = await keep(openBusiness(lost.url));
+    const page = await app.signIn(owner, { url: lost.url });
+    await lost.close();
+    const server = await keep(startTestServer({ webDir, port: Number(new URL(lost.url).port) }));
+    await server.call("POST", "/auth/magic-link", { body: { email: owner.account.email } });
+    await page.goto(server.mail.at(-1).link);
+    await tap(page, "Sign in");
+    await tap(page, "Not now");
+    await tap(page, /Corner Store/);
+    await see(page, "The server does not know this shop");
+});
+
 describe("a signed-out shop stays shut for its email on a new server at the same address", () => {
     const webDir = process.env.WEB_DIR ?? "dist/web";
     let lost, account;

@@ -1,5 +1,5 @@
 import { releaseCounter } from "../Api/counter/counter";
-import { isLastPassword } from "./lastPassword";
+import { hasLastPassword, isLastPassword } from "./lastPassword";
 import { isFileOf, isKnownAs, isLockedFor, noteFile, useSession } from "./session";
 import { storageOf } from "./shopFiles";
 
@@ -35,4 +35,13 @@ export const unlockShops = async (user, password) => {
         if (await isLastPassword(file, password)) await noteFile(name, { heir: user.proof });
     }
     await receiveShops(user);
+};
+
+/** Whether a shop that may hold more than its server would open on no other, once its user signs out. */
+export const needsPassword = async () => {
+    const { user, shop, status, handedOver } = useSession.getState();
+    if (handedOver) return false;
+    const isAtRisk = file => file.waiting > 0 || (shop && status.lastError);
+    const atRisk = shopsWhere(file => isFileOf(user, file) && !file.removed && isAtRisk(file));
+    return (await Promise.all(atRisk.map(([, file]) => hasLastPassword(file)))).includes(false);
 };

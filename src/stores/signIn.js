@@ -5,8 +5,8 @@ import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
 import { insist } from "../Rules/Refusal";
 import { createClient } from "../Sync/client";
 import { closeCurrentShop, handIn, inTurn, openCurrentShop } from "./currentShop";
-import { receiveShops, sendShopsTo, unlockShops } from "./following";
-import { hasLastPassword, isLastPassword, keepPassword } from "./lastPassword";
+import { needsPassword, receiveShops, sendShopsTo, unlockShops } from "./following";
+import { isLastPassword, keepPassword } from "./lastPassword";
 import { cleanServerUrl, dropLink, recallInvite } from "./links";
 import { askPassword, confirm } from "./messages";
 import { isFileOf, isLockedFor, noteFile, remember, useSession } from "./session";
@@ -164,13 +164,16 @@ export const bringShopAlong = async (file, password) => {
 
 /** The open shop closes first, so that its outbox is never sent in another user's name. */
 export const enterByLink = async token => {
-    const { businessId, user: before } = session();
+    const { businessId, user: before, handedOver, serverUrl } = session();
     await inTurn(closeCurrentShop);
     try {
         await enter(
             async client => {
                 await remember({ businessId: null });
-                return api.verifyMagicLink(client, token);
+                const user = await api.verifyMagicLink(client, token);
+                // The link may be from a server that has replaced the one which they were signed in to.
+                if (user.email === before?.email && !handedOver) await sendShopsTo(serverUrl);
+                return user;
             },
             { link: await recallInvite(), offerPassword: true },
         );
@@ -212,13 +215,6 @@ export const leaveAfterRemoval = async () => {
 };
 
 export const signOut = () => endSession(null);
-
-/** If the server were lost now, so would work that is only here, unless a password opens the shop elsewhere. */
-const needsPassword = async () => {
-    const { shop, status, handedOver, files, fileName } = session();
-    if (!shop || handedOver || !(status.lastError || status.pending > 0)) return false;
-    return !(await hasLastPassword(files[fileName]));
-};
 
 export const confirmSignOut = async () => {
     const { t } = i18next;
