@@ -112,7 +112,7 @@ export const refreshAccount = async () => {
 };
 
 /** `signIn(client)` is any way of signing in. With one business and no invite, that business opens. */
-export const enter = async (signIn, changes) => {
+const enter = async (signIn, changes) => {
     const { client } = session();
     const user = await signIn(client);
     await receiveShops(user);

@@ -37,7 +37,7 @@ const Choices = ({ invites = [], businesses }) => {
             ))}
             {businesses.map(({ id, name, role }) => (
                 <Card key={id} onPress={() => openBusiness(id)}>
-                    <ListRow avatar chevron title={name} subtitle={t(`roles.${role}`)} />
+                    <ListRow chevron title={name} subtitle={t(`roles.${role}`)} />
                 </Card>
             ))}
         </>
