@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { toFormat3 } from "../../src/Formats/3/index.js";
 import { scale, sum } from "../../src/Rules/arithmetic.js";
-import { cartFigures, changeLine, lineOf, sumsOf } from "../../src/Rules/selling/cart.js";
+import { cartFigures, changeLine, lineOf } from "../../src/Rules/selling/cart.js";
 import { planPayment, quickCash } from "../../src/Rules/selling/paying.js";
-import { checkSale, lineAmount, lineNet } from "../../src/Rules/selling/pricing.js";
+import { checkSale, lineAmount, lineNet, sumsOf } from "../../src/Rules/selling/pricing.js";
 import {
     asPaid,
     priceReturn,

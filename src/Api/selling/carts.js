@@ -1,6 +1,7 @@
 import { IN_LIST, list } from "../../Database/connection.js";
 import { findDocument } from "../../Database/documents.js";
-import { cartFigures, sumsOf } from "../../Rules/selling/cart.js";
+import { cartFigures } from "../../Rules/selling/cart.js";
+import { sumsOf } from "../../Rules/selling/pricing.js";
 import { readContact } from "../contacts/contacts.js";
 import { listDrafts } from "../drafts.js";
 

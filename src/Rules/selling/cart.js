@@ -4,8 +4,8 @@ import { sizeOf } from "../products/packs.js";
 import { insist } from "../Refusal.js";
 import { productLine } from "./lines.js";
 import {
+    addLine,
     lineAmount,
-    lineNet,
     percentOf,
     priceLines,
     priceSums,
@@ -89,23 +89,9 @@ export const countOf = line => scale(line.qty, ONE, sizeOf(line));
 /** Names a product in its unit or in one of its packs. */
 export const offerOf = ({ productId, pack }) => (pack ? `${productId}/${pack.id}` : productId);
 
-const NO_SUMS = { subtotal: 0, discount: 0, taxed: {} };
-
 /** Running sums, so that a long cart is not added up again at each scan. `sign` is 1 or -1. */
-export const withLine = (sums, line, sign, taxing) => {
-    if (!line) return sums;
-    const rate = rateOf(line, taxing);
-    const taxed = { ...sums.taxed };
-    if (rate !== null) taxed[rate] = (taxed[rate] ?? 0) + sign * lineNet(line);
-    return {
-        subtotal: sums.subtotal + sign * lineAmount(line),
-        discount: sums.discount + sign * line.discount,
-        taxed,
-    };
-};
-
-export const sumsOf = (lines, taxing) =>
-    lines.reduce((sums, line) => withLine(sums, line, 1, taxing), NO_SUMS);
+export const withLine = (sums, line, sign, taxing) =>
+    line ? addLine({ ...sums, taxed: new Map(sums.taxed) }, line, sign, taxing) : sums;
 
 /** What a cart comes to, under the names that a sale has for it. */
 export const cartFigures = ({ head, lines, sums }) => {

@@ -30,32 +30,40 @@ export const withSaleDiscount = (lines, saleDiscount) => {
 
 export const roundedTo = (amount, step) => (step > 0 ? scale(amount, 1, step) * step : amount);
 
-/** The figures of a sale from its sums. `taxed` holds what its lines come to at each rate. */
+/** The figures of a sale from its sums. `taxed` maps each rate to what the lines at it come to. */
 export const priceSums = ({ subtotal, discount, taxed }, taxing) => {
     const { pricesIncludeTax, roundTo } = taxing;
     const taxes = [];
-    for (const key in taxed) {
-        if (taxed[key] === 0) continue;
-        const tax = taxOn(taxed[key], Number(key), taxing);
-        taxes.push({ rate: Number(key), base: taxed[key] - (pricesIncludeTax ? tax : 0), tax });
+    for (const [rate, amount] of taxed) {
+        if (amount === 0) continue;
+        const tax = taxOn(amount, rate, taxing);
+        taxes.push({ rate, base: amount - (pricesIncludeTax ? tax : 0), tax });
     }
+    taxes.sort((a, b) => a.rate - b.rate);
     const tax = sum(taxes, one => one.tax);
     const exact = subtotal - discount + (pricesIncludeTax ? 0 : tax);
     const total = roundedTo(exact, roundTo);
     return { subtotal, discount, tax, taxes, rounding: total - exact, total };
 };
 
-export const priceLines = (lines, taxing) => {
-    const sums = { subtotal: 0, discount: 0, taxed: {} };
-    for (const line of lines) {
-        const amount = lineAmount(line);
-        const rate = rateOf(line, taxing);
-        sums.subtotal += amount;
-        sums.discount += line.discount;
-        if (rate !== null) sums.taxed[rate] = (sums.taxed[rate] ?? 0) + amount - line.discount;
-    }
-    return priceSums(sums, taxing);
+/** Adds a line (`sign` 1) to sums, or takes it off (-1), in place. */
+export const addLine = (sums, line, sign, taxing) => {
+    const { taxed } = sums;
+    const amount = lineAmount(line);
+    const rate = rateOf(line, taxing);
+    sums.subtotal += sign * amount;
+    sums.discount += sign * line.discount;
+    if (rate !== null) taxed.set(rate, (taxed.get(rate) ?? 0) + sign * (amount - line.discount));
+    return sums;
 };
+
+export const sumsOf = (lines, taxing) => {
+    const sums = { subtotal: 0, discount: 0, taxed: new Map() };
+    for (const line of lines) addLine(sums, line, 1, taxing);
+    return sums;
+};
+
+export const priceLines = (lines, taxing) => priceSums(sumsOf(lines, taxing), taxing);
 
 export const tendered = tenders => sum(Object.values(tenders));
 

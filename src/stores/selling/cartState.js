@@ -4,7 +4,8 @@ import { sum } from "../../Rules/arithmetic.js";
 import { newId } from "../../Rules/ids.js";
 import { LIMITS } from "../../Rules/limits.js";
 import { insist } from "../../Rules/Refusal.js";
-import { cartFigures, sumsOf, withLine } from "../../Rules/selling/cart.js";
+import { cartFigures, withLine } from "../../Rules/selling/cart.js";
+import { sumsOf } from "../../Rules/selling/pricing.js";
 import { taxingOf } from "../../Rules/selling/tax.js";
 
 const NONE = [];
