@@ -24,7 +24,7 @@ let team, shop, product;
 beforeEach(async () => {
     meddle = {};
     team = await context.open();
-    product = await addProduct(team.owner);
+    product = await addProduct(team.owner, { name: "Thé चाय 🍵" });
     await team.syncAll();
     shop = await team.addMember("cashier");
 });

@@ -1,5 +1,5 @@
+import { crc32 } from "node:zlib";
 import * as v from "valibot";
-import { digestOf } from "../../src/Protocol/digest.js";
 import * as f from "../../src/Rules/fields.js";
 import { documentFor } from "../../src/Rules/records/visibility.js";
 import { Refusal } from "../../src/Rules/Refusal.js";
@@ -107,14 +107,14 @@ const takeItems = async (books, storage, member, batch, faulty) => {
     return results;
 };
 
-/** Lets a device tell whether it already holds what a pull would send it of this push. */
+/** The `digest` (see Protocol/digest.js) tells a device whether it holds what a pull would send it of this push. */
 const watchAppended = (records, member) => {
-    const appended = { count: 0, digest: digestOf([]) };
+    const appended = { count: 0, digest: 0 };
     records.onAppend = (doc, text) => {
         const view = documentFor(member, doc);
-        const sent = view === doc ? text : view ? JSON.stringify(view) : "";
         appended.count += 1;
-        appended.digest = digestOf([sent], appended.digest);
+        if (view)
+            appended.digest = crc32(view === doc ? text : JSON.stringify(view), appended.digest);
     };
     return appended;
 };

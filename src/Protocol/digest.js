@@ -1,14 +1,7 @@
-// Under Jest, looking a global up for each character takes longer than the hashing.
-const { imul } = Math;
+import crc32 from "crc-32";
 
 /**
- * FNV-1a over JSON texts, which may go on from the digest of those `before`. It tells a device whether
- * the server's copies equal its own, and guards no secret.
+ * The CRC-32 of JSON texts in UTF-8, one after the other. It tells a device whether the server's copies
+ * equal its own, and guards no secret.
  */
-export const digestOf = (texts, before = 0x811c9dc5) => {
-    let hash = before | 0;
-    for (const text of texts) {
-        for (let n = 0; n < text.length; n++) hash = imul(hash ^ text.charCodeAt(n), 0x1000193);
-    }
-    return hash >>> 0;
-};
+export const digestOf = texts => texts.reduce((crc, text) => crc32.str(text, crc), 0) >>> 0;
