@@ -8,8 +8,10 @@ import { noteMark, packed } from "./channel.js";
 
 const FEWEST_CHARACTERS = 16_000;
 
-/** Lets a request leave before more work is done. It is no timer, which a locked phone would stop. */
-const letLeave = () => new Promise(resolve => (globalThis.setImmediate ?? queueMicrotask)(resolve));
+const nextTurn = () => new Promise(resolve => (globalThis.setImmediate ?? queueMicrotask)(resolve));
+
+/** Lets a request connect and leave before more work is done. It is no timer, which a locked phone would stop. */
+const letLeave = () => nextTurn().then(nextTurn);
 
 const routeOf = ({ isRemoved, prefix, hasChangedAccess }) =>
     isRemoved
@@ -74,12 +76,13 @@ const record = async (channel, items, reply) => {
 const sendAll = async (channel, isWanted) => {
     const { books } = channel;
     const tally = { sent: 0, accepted: 0, waiting: 0 };
-    const batchAfter = async seq => {
-        const items = await nextBatch(books.db, { seq, characters: channel.characters, isWanted });
+    const batchAfter = async (seq, characters = channel.characters) => {
+        const items = await nextBatch(books.db, { seq, characters, isWanted });
         const { url, fields } = routeOf(books.meta);
         return items.length > 0 && { items, url, parcel: packed(bodyOf(fields, items)) };
     };
-    let batch = books.counts.pending > 0 && (await batchAfter(0));
+    // Nothing travels while the first batch is packed, so that one is small.
+    let batch = books.counts.pending > 0 && (await batchAfter(0, channel.characters / 4));
     let last = null;
     while (batch) {
         const sending = send(channel, batch, last?.reply.mark);
