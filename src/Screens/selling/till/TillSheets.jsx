@@ -22,12 +22,13 @@ const TillSheets = () => {
     const Open = SHEETS[sheet];
     const Editor = line?.productId ? LineSheet : AmountSheet;
 
-    const sold = sale => {
-        till.reset();
+    const sold = async sale => {
+        till.close();
         // With the sale in hand, its receipt need not wait for a read. A correction's needs both sales.
         const made = sale.corrects ? undefined : sale;
         navigation.navigate("Receipt", { id: sale.id, fresh: true, made });
-        return new Promise(resolve => setTimeout(resolve, RECEIPT_FIRST_MS));
+        await new Promise(resolve => setTimeout(resolve, RECEIPT_FIRST_MS));
+        till.reset();
     };
 
     return (
