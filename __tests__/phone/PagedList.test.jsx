@@ -20,7 +20,7 @@ const rows = () => screen.queryAllByText(/^Row/).map(row => row.props.children);
 const rowsUpTo = length => Array.from({ length }, (_, id) => `Row ${id}`);
 
 test("a row's size may arrive after a search has taken the row away", async () => {
-    render(listOf(13));
+    render(listOf(12));
     await settle();
     const { onLayout } = screen.getByTestId("cell 4").props;
     screen.rerender(listOf(9));

@@ -15,7 +15,7 @@ const idOf = (item, index) => String(item.id ?? index);
 // A new search replaces the rows, so there is no position to keep.
 const NO_ANCHOR = { disabled: true };
 // A phone shows about this many rows. Each batch of FlashList's first rows costs a layout.
-const SCREENFUL = 8;
+const SCREENFUL = 7;
 const ONE_BATCH = { initialDrawBatchSize: SCREENFUL };
 const NONE = [];
 
@@ -41,6 +41,7 @@ const PagedList = ({
     // The rows in sight are shown first, and those kept ready for scrolling are drawn after them.
     const drawsAhead = useAfterwards(items.length > 0);
     const [hasRoomLeft, setRoomLeft] = useState(false);
+    const [hasScrolled, setScrolled] = useState(false);
     const leading = numColumns === 1 ? SCREENFUL : 0;
     const all = query?.error ? NONE : items;
     const further = useMemo(() => all.slice(leading), [all, leading]);
@@ -101,7 +102,9 @@ const PagedList = ({
             ListEmptyComponent={placeholder()}
             onEndReached={query?.loadMore}
             onEndReachedThreshold={1}
-            drawDistance={drawsAhead ? sizes.drawAhead : 0}
+            onScroll={() => setScrolled(true)}
+            // Beneath the leading rows, FlashList draws a screenful ahead in any case.
+            drawDistance={(leading ? hasScrolled : drawsAhead) ? sizes.drawAhead : 0}
             overrideProps={ONE_BATCH}
             maintainVisibleContentPosition={NO_ANCHOR}
             keyboardShouldPersistTaps="handled"
