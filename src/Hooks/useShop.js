@@ -1,6 +1,6 @@
 import { createContext, createElement, use } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { useSession } from "../stores/session";
+import { useSession, workplaceOf } from "../stores/session";
 
 const OpenShop = createContext(null);
 
@@ -23,9 +23,7 @@ export const useSyncStatus = (select = status => status) =>
  */
 export const useLocation = preferredId => {
     const { shop, locationId: chosenId } = use(OpenShop);
-    const { locations } = shop;
-    const find = wanted => locations.find(({ id }) => id === wanted);
-    return find(preferredId) ?? find(chosenId) ?? locations[0] ?? null;
+    return workplaceOf(shop, preferredId, chosenId);
 };
 
 /** A location's name, in a business that has several to tell apart. */

@@ -8,7 +8,6 @@ import Opening from "../Screens/signIn/Opening";
 import Welcome from "../Screens/signIn/Welcome";
 import { useSession } from "../stores/session";
 import { navigationRef } from "../stores/navigation";
-import AfterHomeReads from "./AfterHomeReads";
 import ShopRoutes from "./ShopRoutes";
 import { loadOtherScreens, repeatOnceLoaded, useOtherScreens } from "./useOtherScreens";
 
@@ -42,7 +41,7 @@ const Routes = () => {
     }, [step]);
     // Drawing a screen to wait at would only hold up a shop that opens at once.
     if (step === "Opening" && !isSlow) return null;
-    const screens = (
+    return (
         <NavigationContainer
             key={step}
             ref={navigationRef}
@@ -58,8 +57,6 @@ const Routes = () => {
             )}
         </NavigationContainer>
     );
-    // Nor does the screen that someone has waited at give way to a blank one.
-    return step ? screens : <AfterHomeReads waits={!isSlow}>{screens}</AfterHomeReads>;
 };
 
 export default Routes;

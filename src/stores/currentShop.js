@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import pTimeout from "p-timeout";
 import { isDamage, rescueUnsent } from "../Api/rescue";
 import { openShop } from "../Api/shop";
+import { readHomeAhead } from "./homeReads";
 import { queryClient, refreshQueries } from "./queries";
 import { forgetReadAhead } from "./readAhead";
 import { fileNameOf, noteFile, remember, useSession } from "./session";
@@ -124,6 +125,7 @@ const start = async name => {
         if (event.type === (shop.historyReady ? "change" : "write")) refreshQueries();
         if (event.type === "change" || event.type === "status") mirror(shop, name, event.status);
     });
+    await readHomeAhead(shop);
     mirror(shop, name);
     afterHome().then(() => useSession.getState().shop === shop && shop.sync.start());
 };

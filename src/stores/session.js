@@ -90,6 +90,12 @@ export const noteFile = (name, facts) => {
     return remember({ files: { ...files, [name]: { ...files[name], ...facts } } });
 };
 
+/** The first of these locations that the member works at, or else any, or null if there is none. */
+export const workplaceOf = ({ locations }, ...ids) =>
+    ids.map(wanted => locations.find(({ id }) => id === wanted)).find(Boolean) ??
+    locations[0] ??
+    null;
+
 export const chooseLocation = locationId => remember({ locationId });
 
 /** The databases that hold items which have not reached the server. */
