@@ -1,12 +1,12 @@
 import { replay } from "../../Rules/contacts/bills.js";
 import { oldestDueOf, rootOf } from "../../Rules/contacts/ledger.js";
 import { insist } from "../../Rules/Refusal.js";
-import { slicesOf } from "../../Rules/lists.js";
+import { flatMapped, slicesOf } from "../../Rules/lists.js";
 import { IN_LIST, list } from "../connection.js";
-import { postDirectly, replaceBills } from "./bills.js";
+import { billRowsOf, postDirectly, replaceBills } from "./bills.js";
 import { refreshDetails } from "./details.js";
 import { entriesByAccount, waitsForHistory } from "./entries.js";
-import { replaceWriteOffs } from "./writeOffs.js";
+import { recoveryTotalsOf, replaceWriteOffs } from "./writeOffs.js";
 
 // An account is a contact together with those merged into it, which point at it by `rootId`.
 // Its balance, oldest due date, open bills and recoveries are caches of its entries.
@@ -32,15 +32,17 @@ export const accountOf = async (db, contactId) => {
 
 const recompute = async (change, ids) => {
     const { tx } = change;
-    const entries = await entriesByAccount(tx, ids);
+    const [entries, storedBills, storedTotals] = await Promise.all(
+        [entriesByAccount, billRowsOf, recoveryTotalsOf].map(read => read(tx, ids)),
+    );
     const accounts = [...entries].map(([id, own]) => ({ id, party: own[0].party, ...replay(own) }));
     const figures = accounts.map(({ id, balance, bills }) => [id, balance, oldestDueOf(bills)]);
     await replaceBills(
         tx,
-        ids,
-        accounts.flatMap(account => account.bills),
+        storedBills,
+        flatMapped(accounts, account => account.bills),
     );
-    await replaceWriteOffs(change, ids, accounts);
+    await replaceWriteOffs(change, ids, storedTotals, accounts);
     await tx.run(
         `UPDATE contacts SET balance = 0, oldestDue = NULL WHERE id ${IN_LIST} AND balance <> 0`,
         [list(ids.filter(id => !entries.has(id)))],

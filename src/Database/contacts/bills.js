@@ -15,7 +15,7 @@ const COLUMNS = "accountId id contactId party kind number date at due amount ope
 const rowOf = bill => COLUMNS.map(column => bill[column]);
 
 /** Puts `bills` in the place of the `stored` rows, which are JSON, writing only those that differ. */
-const rewrite = async (tx, stored, bills) => {
+export const replaceBills = async (tx, stored, bills) => {
     const fresh = new Map(bills.map(rowOf).map(row => [JSON.stringify(row), row]));
     const gone = stored.filter(row => !fresh.delete(row));
     if (gone.length > 0) {
@@ -27,17 +27,10 @@ const rewrite = async (tx, stored, bills) => {
     await tx.runValues("INSERT INTO bills", [...fresh.values()]);
 };
 
-/** Makes `bills` the accounts' open bills. */
-export const replaceBills = async (tx, accountIds, bills) => {
-    const stored = await tx.all(
-        `SELECT json_array(${COLUMNS}) AS bill FROM bills WHERE accountId ${IN_LIST}`,
-        [list(accountIds)],
-    );
-    await rewrite(
-        tx,
-        stored.map(({ bill }) => bill),
-        bills,
-    );
+/** The accounts' stored rows, as `replaceBills` takes them. */
+export const billRowsOf = async (db, accountIds) => {
+    const sql = `SELECT json_array(${COLUMNS}) AS bill FROM bills WHERE accountId ${IN_LIST}`;
+    return (await db.all(sql, [list(accountIds)])).map(({ bill }) => bill);
 };
 
 /** The open bills that a credit of `amount` can reach, oldest first: the oldest ones, and `ids`. */
@@ -88,7 +81,7 @@ const carryOn = async (tx, account, parts) => {
     if (book.recovered > 0) return false;
 
     const bills = [...book.open];
-    await rewrite(
+    await replaceBills(
         tx,
         state.bills.map(bill => JSON.stringify(rowOf(bill))),
         bills,

@@ -11,11 +11,14 @@ export const writtenOffOf = (db, accountId) =>
 const TOTALS = `SELECT date, locationId, 'recoveries' AS measure, gain AS amount FROM recoveries
     WHERE accountId ${IN_LIST} AND locationId IS NOT NULL`;
 
-/** Replaces both caches for `accountIds`, of which `accounts` are those with entries. */
-export const replaceWriteOffs = async (change, accountIds, accounts) => {
+/** What these accounts' stored recoveries have added to the day totals. */
+export const recoveryTotalsOf = (db, accountIds) => db.all(TOTALS, [list(accountIds)]);
+
+/** Replaces both caches and their `storedTotals` for `accountIds`, of which `accounts` are those with entries. */
+export const replaceWriteOffs = async (change, accountIds, storedTotals, accounts) => {
     const { tx } = change;
     const ids = [list(accountIds)];
-    addToDays(change, await tx.all(TOTALS, ids), -1);
+    addToDays(change, storedTotals, -1);
     await tx.run(`DELETE FROM recoveries WHERE accountId ${IN_LIST}`, ids);
     await tx.run(`DELETE FROM writtenOff WHERE accountId ${IN_LIST}`, ids);
 
@@ -35,5 +38,5 @@ export const replaceWriteOffs = async (change, accountIds, accounts) => {
         recoveries,
         ")",
     );
-    addToDays(change, await tx.all(TOTALS, ids));
+    addToDays(change, await recoveryTotalsOf(tx, accountIds));
 };

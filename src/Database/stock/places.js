@@ -52,8 +52,8 @@ const newPlace = (productId, locationId) => ({
     last: null,
     /** The moment of the latest movement or dated price that its holding has met. */
     foldedAt: -Infinity,
-    /** The moment from which it is to be folded, and the `tail` and `prices` that follow that. */
-    since: Infinity,
+    /** The moment from which it is to be folded, if any, and the `tail` and `prices` that follow that. */
+    since: null,
     tail: null,
     prices: NONE,
 });
@@ -77,8 +77,8 @@ export const placeFor = ({ places, byLocation }, { productId, locationId }) => {
 /** Notes that a movement's place must be folded from the moment `since` on. */
 export const disturb = (stock, movement, since = movement.at) => {
     const place = placeFor(stock, movement);
-    if (place.since === Infinity) stock.disturbed.push(place);
-    if (since < place.since) place.since = since;
+    if (place.since === null) stock.disturbed.push(place);
+    if (place.since === null || since < place.since) place.since = since;
 };
 
 /** Gives each disturbed place its holding. A product's new price disturbs all its places. */

@@ -83,8 +83,8 @@ const openWriter = (change, stored) => {
         isRefolded: movement => stale.has(rowKeyOf(movement).join()),
 
         report(place, movement, outcome) {
-            const isNew = movement.at > place.storedAt;
-            if (isNew) place.peak = Math.max(place.peak, place.holding.level);
+            const { level } = place.holding;
+            if (level > place.peak && movement.at > place.storedAt) place.peak = level;
             const row = movementRow(movement, outcome, place.holding, place.last);
             place.last = keyOf(movement);
             place.foldedAt = movement.at;
@@ -136,7 +136,7 @@ export const foldPosted = async change => {
     for (const place of places) {
         fold.end(place);
         for (const { at } of place.prices) place.foldedAt = Math.max(place.foldedAt, at);
-        place.since = Infinity;
+        place.since = null;
         place.tail = null;
         place.prices = NONE;
     }
