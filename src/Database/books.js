@@ -12,11 +12,14 @@ import { insist } from "../Rules/Refusal.js";
 
 const SETUP_KINDS = ["business", "location", "member", "staff"];
 
-const readSetup = async db => ({
-    business: (await allRows(db, "business"))[0] ?? null,
-    locations: (await allRows(db, "location")).sort(oldestFirst),
-    people: await readPeople(db),
-});
+const readSetup = async db => {
+    const [[business = null], locations, people] = await Promise.all([
+        allRows(db, "business"),
+        allRows(db, "location"),
+        readPeople(db),
+    ]);
+    return { business, locations: locations.sort(oldestFirst), people };
+};
 
 /**
  * The device's database, with the few facts that are always needed held in memory: `meta`, the
@@ -25,12 +28,8 @@ const readSetup = async db => ({
 export const openBooks = async (driver, emit) => {
     const db = connect(driver);
     await migrate(db);
-    const books = {
-        db,
-        meta: await readMeta(db),
-        counts: await countItems(db),
-        ...(await readSetup(db)),
-    };
+    const [meta, counts, setup] = await Promise.all([readMeta(db), countItems(db), readSetup(db)]);
+    const books = { db, meta, counts, ...setup };
 
     let previous = null;
 

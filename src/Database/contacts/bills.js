@@ -16,6 +16,7 @@ const rowOf = bill => COLUMNS.map(column => bill[column]);
 
 /** Puts `bills` in the place of the `stored` rows, which are JSON, writing only those that differ. */
 export const replaceBills = async (tx, stored, bills) => {
+    if (stored.length === 0) return tx.runValues("INSERT INTO bills", bills.map(rowOf));
     const fresh = new Map(bills.map(rowOf).map(row => [JSON.stringify(row), row]));
     const gone = stored.filter(row => !fresh.delete(row));
     if (gone.length > 0) {

@@ -135,6 +135,7 @@ export const inTimeOrder = entries => {
 /** Leaves out the reversals for which `isChosen` holds, and what they reverse. */
 const without = (entries, isChosen) => {
     const undone = new Set(entries.filter(isChosen).map(entry => entry.reverses));
+    if (undone.size === 0) return entries;
     return entries.filter(entry => !isChosen(entry) && !undone.has(entry.id));
 };
 
