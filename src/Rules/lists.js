@@ -6,6 +6,9 @@ export function* slicesOf(items, size) {
 /** As `items.flatMap(listOf)`, which is several times slower, for what a first sync does to every record. */
 export const flatMapped = (items, listOf) => {
     const all = [];
-    for (let n = 0; n < items.length; n++) for (const item of listOf(items[n], n)) all.push(item);
+    for (let n = 0; n < items.length; n++) {
+        const own = listOf(items[n], n);
+        for (let m = 0; m < own.length; m++) all.push(own[m]);
+    }
     return all;
 };
