@@ -31,8 +31,9 @@ const nestsTooDeep = bytes => {
 const inflate = ({ headers, routeOptions }, bytes, done) => {
     if (headers["content-encoding"] !== "gzip") return done(null, bytes);
     // Each chunk is a trip to another thread and back, so a backlog takes large ones.
-    const chunkSize = Math.max(constants.Z_DEFAULT_CHUNK, 4 * bytes.length);
-    gunzip(bytes, { chunkSize, maxOutputLength: routeOptions.bodyLimit }, (error, inflated) => {
+    const maxOutputLength = routeOptions.bodyLimit;
+    const chunkSize = Math.min(maxOutputLength, constants.Z_DEFAULT_CHUNK + 4 * bytes.length);
+    gunzip(bytes, { chunkSize, maxOutputLength }, (error, inflated) => {
         const isTooLarge = error?.code === "ERR_BUFFER_TOO_LARGE";
         done(error && new Refusal(isTooLarge ? "requestTooLarge" : "malformedRequest"), inflated);
     });

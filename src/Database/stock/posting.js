@@ -7,10 +7,10 @@ import { disturb, savePlaces } from "./places.js";
 import { foldPosted } from "./refold.js";
 
 /**
- * A long transaction folds once this many documents or places wait. That bounds its memory and its last
- * step, and the fold finds the places still in the processor's own cache.
+ * A long transaction folds once this many documents, places or repriced products wait. That bounds its
+ * memory and its last step, and the fold finds the places still in the processor's own cache.
  */
-const FOLD_AFTER = { documents: 500, places: 250 };
+const FOLD_AFTER = { documents: 500, places: 250, repriced: 1000 };
 
 /** Maps the ids of the documents that these movements undo or restate to their moments. */
 const originMoments = async (tx, movements) => {
@@ -57,10 +57,11 @@ export const postStock = async (change, docs, sign) => {
     }
     await postPrices(tx, prices, sign);
 
-    const { posted, disturbed, refolded } = stock;
-    const isDue = posted.size >= FOLD_AFTER.documents || disturbed.length >= FOLD_AFTER.places;
+    const { posted, disturbed, repriced, refolded } = stock;
+    const areMany = posted.size >= FOLD_AFTER.documents || disturbed.length >= FOLD_AFTER.places;
     // After a fold that had to go far back, more is gathered first, so that it does so seldom.
-    if (sign > 0 && isDue && posted.size >= refolded) stock.refolded = await foldPosted(change);
+    const isDue = (areMany && posted.size >= refolded) || repriced.size >= FOLD_AFTER.repriced;
+    if (sign > 0 && isDue) stock.refolded = await foldPosted(change);
 };
 
 export const finishStock = async change => {
