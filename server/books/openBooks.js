@@ -105,7 +105,7 @@ const saveCounters = prepared((trx, businessId, version, hasAmounts) =>
 export const changeBooks = async (vault, trx, businessId, work) => {
     const [{ version, hasAmounts }] = await lockCounters(trx, businessId);
     const keys = await vault.keysFor(businessId);
-    const records = openRecords({ trx, keys, businessId, version });
+    const records = openRecords({ trx, keys, businessId, version, thread: vault.sealingThread });
     const time = vault.timeOf(businessId);
     const books = createBooks(records, { businessId, time, hadAmounts: hasAmounts === 1 });
     const result = await work(books);

@@ -2,6 +2,7 @@ import { linksOf } from "../../src/Rules/records/effects.js";
 import { insist } from "../../src/Rules/Refusal.js";
 import { slicesOf } from "../../src/Rules/lists.js";
 import { prepared } from "../storage/prepared.js";
+import { openNewDocuments } from "./newDocuments.js";
 
 const CHUNK = 250;
 
@@ -33,25 +34,18 @@ const documentIdsAmong = prepared((trx, businessId, ids) =>
     among(trx, "documents", businessId, ids),
 );
 
-const insertDocuments = prepared((trx, businessId, tuples) =>
-    trx
-        .insertInto("documents")
-        .values(
-            tuples.map(([version, id, at, sealed]) => ({ businessId, version, id, at, sealed })),
-        ),
-);
-
 /**
  * One business's stored records during one transaction. Reads are cached and writes are held until
  * `save`, so a whole batch costs a few statements and every read sees the writes before it.
  */
-export const openRecords = ({ trx, keys, businessId, version }) => {
+export const openRecords = ({ trx, keys, businessId, version, thread }) => {
     const rows = new Map();
     const documents = new Map();
     const parties = new Map();
     const codes = new Map();
     const activeChange = new Map();
-    const changed = { rows: new Map(), codes: new Map(), photos: [], documents: [], links: [] };
+    const changed = { rows: new Map(), codes: new Map(), photos: [], links: [] };
+    const newDocuments = openNewDocuments({ trx, keys, businessId, thread });
 
     const from = table => trx.selectFrom(table).where("businessId", "=", businessId);
     const open = ({ sealed }) => JSON.parse(keys.unseal(sealed));
@@ -140,8 +134,8 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
 
         findDocuments(ids) {
             for (const id of ids) {
-                const sealed = documents.get(id);
-                if (Buffer.isBuffer(sealed)) documents.set(id, open({ sealed }));
+                const held = documents.get(id);
+                if (typeof held === "string") documents.set(id, JSON.parse(held));
             }
             return load(documents, ids, chunk => documentsAmong(trx, businessId, chunk));
         },
@@ -160,10 +154,9 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
         /** Only a migration gives it an `own` version, one that no document has. */
         appendDocument(doc, own = ++records.version) {
             const text = JSON.stringify(doc);
-            const sealed = keys.seal(text);
             // Few are read again, and keeping a backlog's as objects is slow work for the collector.
-            documents.set(doc.id, sealed);
-            changed.documents.push([own, doc.id, doc.at, sealed]);
+            documents.set(doc.id, text);
+            newDocuments.add(own, doc, text);
             records.onAppend(doc, text);
             for (const targetId of linksOf(doc)) {
                 changed.links.push({ businessId, targetId, documentId: doc.id });
@@ -207,7 +200,7 @@ export const openRecords = ({ trx, keys, businessId, version }) => {
         },
 
         async save() {
-            await inChunks(changed.documents, tuples => insertDocuments(trx, businessId, tuples));
+            await newDocuments.save();
             for (const photo of changed.photos) {
                 await trx
                     .deleteFrom("photos")

@@ -56,6 +56,8 @@ export const addTransportRules = async (app, { tls, trustProxy }) => {
         encodings: ["br", "gzip"],
         brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
         zlibOptions: { level: 2 },
+        // The verdicts on a full push are compressed sooner than another thread could be asked to.
+        syncThreshold: 64 * 1024,
     });
 
     app.addHook("onRequest", async (request, reply) => {

@@ -4,6 +4,7 @@ import { createMasterKey, findMasterKey, newMasterKey, requireMasterKey } from "
 import { migrate } from "./migrate.js";
 import { postgresBackend } from "./postgres.js";
 import { createKeys, deriveKey, fingerprintOf } from "./sealing.js";
+import { openSealingThread } from "./sealingThread.js";
 import { sharedCommits } from "./sharedCommits.js";
 import { sqliteBackend } from "./sqlite.js";
 
@@ -42,6 +43,7 @@ export const openVault = async settings => {
     }
 
     const transaction = work => db.transaction().execute(work);
+    const sealingThread = openSealingThread();
 
     return {
         db,
@@ -49,6 +51,7 @@ export const openVault = async settings => {
         accountKeys: createKeys(masterKey, "accounts"),
         tokenSecret: deriveKey(masterKey, "tokens"),
         keysFor,
+        sealingThread,
         timeOf: businessTime(settings.clock),
         transaction,
         /** For the writes that come in crowds. PostgreSQL shares its flushes by itself. */
@@ -57,6 +60,6 @@ export const openVault = async settings => {
         snapshot: work => snapshotOn(db, work),
         /** The same on a connection of its own, which holds up no request and leaves the cache alone. */
         longSnapshot: work => aside(reader => snapshotOn(reader, work)),
-        close: () => db.destroy(),
+        close: () => db.destroy().finally(sealingThread.close),
     };
 };

@@ -31,18 +31,18 @@ export const deriveKey = (masterKey, purpose) =>
 /** Names a master key without revealing it, so that a wrong one is told from damaged data. */
 export const fingerprintOf = masterKey => deriveKey(masterKey, "fingerprint").toString("hex");
 
+export const sealWith = (sealKey, textOrBytes) => {
+    const nonce = nextNonce();
+    const cipher = createCipheriv(CIPHER, sealKey, nonce);
+    const body = cipher.update(textOrBytes, "utf8");
+    cipher.final();
+    return Buffer.concat([nonce, body, cipher.getAuthTag()]);
+};
+
 /** Sealing and keyed hashing for one scope: a business, or the accounts. */
 export const createKeys = (masterKey, scope) => {
     const sealKey = createSecretKey(deriveKey(masterKey, `seal ${scope}`));
     const hashKey = createSecretKey(deriveKey(masterKey, `hash ${scope}`));
-
-    const seal = textOrBytes => {
-        const nonce = nextNonce();
-        const cipher = createCipheriv(CIPHER, sealKey, nonce);
-        const body = cipher.update(textOrBytes, "utf8");
-        cipher.final();
-        return Buffer.concat([nonce, body, cipher.getAuthTag()]);
-    };
 
     const unsealBytes = sealed => {
         const nonce = sealed.subarray(0, NONCE_BYTES);
@@ -54,7 +54,8 @@ export const createKeys = (masterKey, scope) => {
     };
 
     return {
-        seal,
+        sealKey,
+        seal: textOrBytes => sealWith(sealKey, textOrBytes),
         unsealBytes,
         unseal: sealed => unsealBytes(sealed).toString("utf8"),
         hash: text => createHmac("sha256", hashKey).update(text).digest("hex").slice(0, 32),
