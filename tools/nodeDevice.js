@@ -1,4 +1,6 @@
 import { randomBytes } from "node:crypto";
+import { promisify } from "node:util";
+import zlib from "node:zlib";
 import { openShop } from "../src/Api/shop.js";
 import { insist } from "../src/Rules/Refusal.js";
 import { createClient } from "../src/Sync/client.js";
@@ -13,10 +15,12 @@ export const memoryStorage = () => {
     };
 };
 
+const gzip = text => promisify(zlib.gzip)(text, { level: 1 });
+
 export const nodeClient = (serverUrl, held = null) => {
     let current = held;
     const tokens = { read: async () => current, write: async next => void (current = next) };
-    return createClient({ serverUrl, tokens });
+    return createClient({ serverUrl, tokens, gzip });
 };
 
 export { syncNow as syncOrThrow } from "../src/Api/sync/outbox.js";

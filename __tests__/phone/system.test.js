@@ -1,5 +1,7 @@
+import { gunzipSync } from "node:zlib";
 import { Linking, Platform } from "react-native";
 import { askToNotify, notify } from "../../src/Device/alerts";
+import { gzip } from "../../src/Device/gzip";
 import { readSecret, removeSecret, writeSecret } from "../../src/Device/keystore";
 import { initialLink, onLink, openLink } from "../../src/Device/links";
 import { printHtml } from "../../src/Device/print";
@@ -10,6 +12,13 @@ import { services } from "./hardware/services";
 const { RNKeychainManager: keychain, NotifeeApiModule: notifee, RNPrint: printer } = services;
 
 beforeEach(jest.clearAllMocks);
+
+test.each(["", "Àdìsá ₦ 🧾".repeat(20_000)])(
+    "what a phone gzips is read back whole (%#)",
+    async text => {
+        expect(gunzipSync(Buffer.from(await gzip(text))).toString()).toBe(text);
+    },
+);
 
 describe("the keystore", () => {
     test("keeps each secret apart, on this phone only", async () => {

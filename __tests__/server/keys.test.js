@@ -4,6 +4,7 @@ import path from "node:path";
 import { backUp } from "../../server/backup/backup.js";
 import { newMasterKey } from "../../server/storage/masterKey.js";
 import { createKeys } from "../../server/storage/sealing.js";
+import { openSealingThread } from "../../server/storage/sealingThread.js";
 import { writeSetting } from "../../server/storage/settings.js";
 import { createTestStorage, POSTGRES_URL } from "../support/database.js";
 import {
@@ -33,6 +34,19 @@ describe("sealing", () => {
         const sealed = Array.from({ length: 3000 }, () => keys.seal("Àdìsá ₦ 🧾"));
         expect(new Set(sealed.map(bytes => bytes.toString("hex"))).size).toBe(3000);
         expect(new Set(sealed.map(keys.unseal))).toEqual(new Set(["Àdìsá ₦ 🧾"]));
+    });
+
+    test("the sealing thread gives each text back in its place, under its own business's key", async () => {
+        const thread = await keep(openSealingThread());
+        const other = createKeys(masterKey, "two");
+        const texts = ["", "Àdìsá ₦ 🧾", "x".repeat(100_000), "owes 200"];
+        const [own, others, short] = await Promise.all([
+            thread.sealAll(keys, texts),
+            thread.sealAll(other, texts),
+            thread.sealAll(keys, ["a", "b"]),
+        ]);
+        expect([own.map(keys.unseal), others.map(other.unseal)]).toEqual([texts, texts]);
+        expect(short.map(keys.unseal)).toEqual(["a", "b"]);
     });
 
     test("refuses another business's record, and any changed byte", () => {

@@ -28,7 +28,8 @@ export const openShop = async ({
     const request = config => client.request({ ...config, businessId, signal: closing.signal });
     const cursorKey = `cursor.${userId}.${businessId}`;
     const time = openClock({ books, clock, trustsClock });
-    sync = createSync({ books, request, storage, cursorKey, clock, time, emit });
+    const { gzip } = client;
+    sync = createSync({ books, request, gzip, storage, cursorKey, clock, time, emit });
     const [counter] = await Promise.all([openCounter({ books, storage, clock }), sync.load()]);
 
     const shop = {

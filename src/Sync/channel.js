@@ -1,4 +1,3 @@
-import { gzipSync, strToU8 } from "fflate";
 import { versionOf, writeCursor } from "../Protocol/cursor.js";
 import { LIMITS, PULL_PAGE } from "../Rules/limits.js";
 
@@ -8,13 +7,6 @@ const REPLY_MS = 120_000;
 const SLOWEST_BYTES_PER_MS = 0.5;
 
 const GZIPPED_JSON = { "Content-Type": "application/json", "Content-Encoding": "gzip" };
-
-/** The parts of a request that carry a JSON text. */
-export const packed = text => {
-    const { buffer } = gzipSync(strToU8(text), { level: 1, mtime: 0 });
-    const timeout = REPLY_MS + buffer.byteLength / SLOWEST_BYTES_PER_MS;
-    return { method: "post", data: buffer, headers: GZIPPED_JSON, timeout };
-};
 
 /** The newest version of the server's that this device has heard of. */
 export const heardVersion = meta => versionOf(meta.marks?.[0] ?? "0.");
@@ -27,7 +19,7 @@ export const noteMark = (meta, mark) => {
 };
 
 /** What the steps of a sync share. */
-export const openChannel = ({ books, request, time, report }) => {
+export const openChannel = ({ books, request, gzip, time, report }) => {
     let wake;
     let woken;
 
@@ -35,6 +27,7 @@ export const openChannel = ({ books, request, time, report }) => {
         books,
         time,
         report,
+        gzip,
         isGreeted: false,
         /** How much the link has lately carried in one push, and in one page of a pull. */
         characters: LIMITS.pushCharacters,
@@ -55,7 +48,14 @@ export const openChannel = ({ books, request, time, report }) => {
             return writeCursor({ scope: meta.scope, ...meta.position, ...position, mark: newest });
         },
 
-        /** Posts what `packed` made. */
+        /** The parts of a request that carry a JSON text. */
+        async pack(text) {
+            const data = await channel.gzip(text);
+            const timeout = REPLY_MS + data.byteLength / SLOWEST_BYTES_PER_MS;
+            return { method: "post", data, headers: GZIPPED_JSON, timeout };
+        },
+
+        /** Posts what `pack` made. */
         post: (url, parcel, mark) =>
             channel.ask({ url, params: { since: channel.since({ mark }) }, ...parcel }),
 

@@ -65,9 +65,9 @@ const unlessAborted = (promise, signal) =>
 
 /**
  * The server, as this device reaches it. Every failure is thrown as a Refusal. `tokens` reads and
- * writes `{ userId, accessToken, refreshToken }`.
+ * writes `{ userId, accessToken, refreshToken }`. `gzip` is the platform's: see Device/gzip.js.
  */
-export const createClient = ({ serverUrl, tokens: kept, onSignedOut }) => {
+export const createClient = ({ serverUrl, tokens: kept, gzip, onSignedOut }) => {
     const http = axios.create({
         baseURL: serverUrl,
         timeout: TIMEOUT_MS,
@@ -148,6 +148,7 @@ export const createClient = ({ serverUrl, tokens: kept, onSignedOut }) => {
         return {
             serverUrl,
             tokens,
+            gzip,
             forUser,
             authorized,
             /** `config` is axios's, plus `businessId`. */

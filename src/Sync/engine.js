@@ -22,7 +22,7 @@ export const idleWaitMs = times => backOff(IDLE, times);
 const ACCESS = { notAMember: "unknown", businessDeleted: "deleted", otherServer: "replaced" };
 
 /** Keeps one device and the server in step. Failures are retried for ever, with backoff. */
-export const createSync = ({ books, request, storage, cursorKey, clock, time, emit }) => {
+export const createSync = ({ books, request, gzip, storage, cursorKey, clock, time, emit }) => {
     const syncedKey = `${cursorKey}.at`;
     let state = {
         syncing: false,
@@ -45,7 +45,7 @@ export const createSync = ({ books, request, storage, cursorKey, clock, time, em
         state = { ...state, ...update };
         emit({ type: "status", status: sync.status });
     };
-    const channel = openChannel({ books, request, time, report });
+    const channel = openChannel({ books, request, gzip, time, report });
     const witness = openWitness({ books, storage, cursorKey });
 
     const schedule = delay => {

@@ -4,7 +4,7 @@ import { MOST_RUNS, versionOf } from "../Protocol/cursor.js";
 import { digestOf } from "../Protocol/digest.js";
 import { LIMITS } from "../Rules/limits.js";
 import { insist } from "../Rules/Refusal.js";
-import { noteMark, packed } from "./channel.js";
+import { noteMark } from "./channel.js";
 
 const FEWEST_CHARACTERS = 16_000;
 
@@ -79,20 +79,21 @@ const sendAll = async (channel, isWanted) => {
     const batchAfter = async (seq, characters = channel.characters) => {
         const items = await nextBatch(books.db, { seq, characters, isWanted });
         const { url, fields } = routeOf(books.meta);
-        return items.length > 0 && { items, url, parcel: packed(bodyOf(fields, items)) };
+        return (
+            items.length > 0 && { items, url, parcel: await channel.pack(bodyOf(fields, items)) }
+        );
     };
     // Nothing travels while the first batch is packed, so that one is small.
     let batch = books.counts.pending > 0 && (await batchAfter(0, channel.characters / 4));
     let last = null;
     while (batch) {
         const sending = send(channel, batch, last?.reply.mark);
-        const meanwhile = letLeave().then(async () => {
-            if (last) await record(channel, last.items, last.reply);
-            return batchAfter(batch.items.at(-1).seq);
-        });
-        await Promise.allSettled([sending, meanwhile]);
+        await letLeave();
+        const packing = batchAfter(batch.items.at(-1).seq);
+        const recording = last && record(channel, last.items, last.reply);
+        await Promise.allSettled([sending, packing, recording]);
         last = { items: batch.items, reply: await sending };
-        batch = await meanwhile;
+        [batch] = await Promise.all([packing, recording]);
         tally.sent += last.items.length;
         for (const { status } of last.reply.results) if (status in tally) tally[status] += 1;
     }
@@ -121,6 +122,6 @@ export const handIn = async channel => {
     const unanswered = "SELECT 1 FROM outbox WHERE state IN ('pending', 'waiting')";
     insist(!(await books.db.get(unanswered)), "waiting");
     const { url, fields } = routeOf(books.meta);
-    await channel.post(url, packed(bodyOf({ ...fields, isLast: true }, [])));
+    await channel.post(url, await channel.pack(bodyOf({ ...fields, isLast: true }, [])));
     await books.change(({ meta }) => (meta.isHandedIn = true));
 };

@@ -5,7 +5,7 @@ import { DECISIONS } from "../Database/sync/verdicts.js";
 import { versionOf } from "../Protocol/cursor.js";
 import { LIMITS } from "../Rules/limits.js";
 import { asHeard } from "../Rules/records/operations.js";
-import { noteMark, packed } from "./channel.js";
+import { noteMark } from "./channel.js";
 import { push } from "./push.js";
 
 // A server that has gone back in time, by a restore, a copied folder or being new, gets back what it
@@ -14,9 +14,9 @@ import { push } from "./push.js";
 /** Small enough for a poor link. */
 const CHARACTERS = 250_000;
 
-const compare = (channel, records, options) => {
+const compare = async (channel, records, options) => {
     const ids = records.map(({ id }) => id);
-    return channel.post("/sync/compare", packed(JSON.stringify({ ids, ...options })));
+    return channel.post("/sync/compare", await channel.pack(JSON.stringify({ ids, ...options })));
 };
 
 /** The first records of a page that fit one request. */
@@ -57,7 +57,7 @@ const giveSomeBack = async channel => {
         const sql = `SELECT ${text} AS text FROM ${from} AND key ${IN_LIST} ORDER BY key`;
         const texts = await books.db.all(sql, [list(given.map(({ key }) => key))]);
         const ending = endsProducts ? ',"endsProducts":true' : "";
-        const parcel = packed(`{"${field}":[${texts.map(one => one.text)}]${ending}}`);
+        const parcel = await channel.pack(`{"${field}":[${texts.map(one => one.text)}]${ending}}`);
         reply = await channel.post("/sync/give-back", parcel, reply.mark);
     }
     const next = isLast

@@ -1,6 +1,7 @@
 import * as api from "../Api/signIn/users";
 import { repeatDeletions } from "../Api/sync/newServer";
 import i18next from "../Config/i18n";
+import { gzip } from "../Device/gzip";
 import { readSecret, removeSecret, writeSecret } from "../Device/keystore";
 import { insist } from "../Rules/Refusal";
 import { createClient } from "../Sync/client";
@@ -64,7 +65,7 @@ export const connect = serverUrl => {
             { deletedIds: deletedBusinessIds },
         );
     };
-    return remember({ serverUrl, client: createClient({ serverUrl, tokens, onSignedOut }) });
+    return remember({ serverUrl, client: createClient({ serverUrl, tokens, gzip, onSignedOut }) });
 };
 
 /** The address is kept only once a server has answered there. An open shop follows its user there. */

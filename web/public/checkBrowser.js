@@ -1,6 +1,7 @@
 // This must run in any browser, so it is not bundled and keeps to the oldest syntax.
 window.canRunShop =
     window.WebAssembly &&
+    window.CompressionStream &&
     navigator.locks &&
     navigator.storage &&
     navigator.storage.getDirectory &&
