@@ -9,6 +9,10 @@ const pause = () => new Promise(resolve => setTimeout(resolve));
 // this thread now and then, so the code runs in parts.
 const start = async () => {
     startSpareWorker();
+    await import("../src/Config/i18n");
+    await pause();
+    await import("../src/Api/shop");
+    await pause();
     await import("../src/stores/signIn");
     await pause();
     const { startApp } = await import("../src/stores/startUp");

@@ -1,4 +1,4 @@
-import moment from "moment-timezone";
+import moment from "moment";
 import {
     amountText,
     formatMoney,
@@ -9,6 +9,7 @@ import {
     quantityText,
 } from "../Rules/numbers.js";
 import { formatPhone } from "../Rules/contacts/phones.js";
+import { inZone } from "../Rules/timeZones.js";
 import { translate } from "./i18n.js";
 import { madeOnce } from "../madeOnce.js";
 import { methodName } from "./options.js";
@@ -39,8 +40,8 @@ export const formatFor = ({ currency, country, timeZone, methods }, locale) => {
             [formatQuantity(thousandths, options), unit].filter(Boolean).join(" "),
         count: whole => formatQuantity(whole * 1000, options),
         percent: rate => `${formatQuantity(rate, options)}%`,
-        time: at => moment.tz(at, timeZone).format("HH:mm"),
-        dateTime: at => moment.tz(at, timeZone).format(`${DATE}, HH:mm`),
+        time: at => inZone(at, timeZone).format("HH:mm"),
+        dateTime: at => inZone(at, timeZone).format(`${DATE}, HH:mm`),
         ago: at => moment(Math.min(at, Date.now())).fromNow(),
         period: ({ from, to }) => {
             if (!from) return translate("range.all");

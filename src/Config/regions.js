@@ -1,6 +1,6 @@
 import { countries } from "countries-list";
-import moment from "moment-timezone";
 import { CURRENCIES, currencyOfCountry } from "../Rules/currencies.js";
+import { allZones } from "../Rules/timeZones.js";
 
 // Options for a SelectField.
 
@@ -25,11 +25,11 @@ export const currencyOptions = CURRENCIES.map(value => {
     };
 });
 
-export const timeZonesOf = country => (country && moment.tz.zonesForCountry(country)) || [];
+export const timeZonesOf = country => (country && allZones().zonesForCountry(country)) || [];
 
 /** The country's own zones come first. */
 export const timeZoneOptions = country =>
-    [...new Set([...timeZonesOf(country), ...moment.tz.names()])].map(value => ({
+    [...new Set([...timeZonesOf(country), ...allZones().names()])].map(value => ({
         value,
         label: value.replaceAll("_", " "),
     }));

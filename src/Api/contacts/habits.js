@@ -1,4 +1,4 @@
-import moment from "moment-timezone";
+import moment from "moment";
 import { NOT_REVERSED } from "../../Database/documents.js";
 import { bodyOf } from "../../Database/rows.js";
 import { BY_CONTACT, historyScope, tradedLine } from "./history.js";

@@ -1,4 +1,4 @@
-import moment from "moment-timezone";
+import moment from "moment";
 import { useTranslation } from "react-i18next";
 import { getMonthlyTotals, listUsualProducts, RECENT_BILLS } from "../../../Api/contacts/habits";
 import { Card, Column, LabelValue, ListRow, Loaded, ProgressBar, Text } from "../../../Components";
