@@ -12,7 +12,8 @@ import { groupBy } from "../groupBy.js";
 // An index of movements by product would cost a sale one more page for every line. Instead a level
 // names its `last` movement, and each movement the `previous` one at its place.
 
-export const keyOf = ({ date, documentId, n }) => JSON.stringify([date, documentId, n]);
+/** A JSON list. Dates and ids hold nothing that needs escaping. */
+export const keyOf = ({ date, documentId, n }) => `["${date}","${documentId}",${n}]`;
 
 /** The SQL condition for the movement `m` that has a `key` at a location. */
 export const hasKey = (key, locationId) =>
