@@ -1,4 +1,5 @@
 import { startSpareWorker } from "../src/Device/browser/workers";
+import { openKeystore } from "../src/Device/keystore";
 import iconUrl from "./icon.svg";
 
 const ICONS_AFTER_MS = 1000;
@@ -9,6 +10,7 @@ const pause = () => new Promise(resolve => setTimeout(resolve));
 // this thread now and then, so the code runs in parts.
 const start = async () => {
     startSpareWorker();
+    openKeystore();
     await import("../src/Config/i18n");
     await pause();
     await import("../src/Api/shop");

@@ -10,13 +10,14 @@ import fourth from "./4.js";
  */
 export const MIGRATIONS = [first, second, third, fourth];
 
-export const migrate = (db, migrations = MIGRATIONS) =>
-    db.transaction(async tx => {
-        const { user_version: version } = await tx.get("SELECT * FROM pragma_user_version");
-        insist(version <= migrations.length, "newerData");
-        if (version === migrations.length) return;
+export const migrate = async (db, migrations = MIGRATIONS) => {
+    const { user_version: version } = await db.get("SELECT * FROM pragma_user_version");
+    insist(version <= migrations.length, "newerData");
+    if (version === migrations.length) return;
+    await db.transaction(async tx => {
         for (const step of migrations.slice(version).flat()) {
             await (typeof step === "function" ? step(tx) : tx.run(step));
         }
         await tx.run(`PRAGMA user_version = ${migrations.length}`);
     });
+};
