@@ -8,8 +8,7 @@ const midnight = date => Date.parse(`${date}T00:00:00Z`);
 export const utcDayOf = at => new Date(at).toISOString().slice(0, 10);
 
 /** The business date of a moment. */
-export const dayOf = (at, timeZone) =>
-    utcDayOf(at - zoneNamed(timeZone).utcOffset(at) * 60_000);
+export const dayOf = (at, timeZone) => utcDayOf(at - zoneNamed(timeZone).utcOffset(at) * 60_000);
 
 export const addDays = (date, days) => utcDayOf(midnight(date) + days * DAY_MS);
 
