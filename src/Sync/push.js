@@ -79,18 +79,17 @@ const sendAll = async (channel, isWanted) => {
     const batchAfter = async (seq, characters = channel.characters) => {
         const items = await nextBatch(books.db, { seq, characters, isWanted });
         const { url, fields } = routeOf(books.meta);
-        return (
-            items.length > 0 && { items, url, parcel: await channel.pack(bodyOf(fields, items)) }
-        );
+        if (items.length === 0) return null;
+        return { items, url, parcel: await channel.pack(bodyOf(fields, items)) };
     };
     // Nothing travels while the first batch is packed, so that one is small.
     let batch = books.counts.pending > 0 && (await batchAfter(0, channel.characters / 4));
     let last = null;
     while (batch) {
         const sending = send(channel, batch, last?.reply.mark);
-        await letLeave();
-        const packing = batchAfter(batch.items.at(-1).seq);
-        const recording = last && record(channel, last.items, last.reply);
+        const left = letLeave();
+        const packing = left.then(() => batchAfter(batch.items.at(-1).seq));
+        const recording = left.then(() => last && record(channel, last.items, last.reply));
         await Promise.allSettled([sending, packing, recording]);
         last = { items: batch.items, reply: await sending };
         [batch] = await Promise.all([packing, recording]);
