@@ -1,5 +1,5 @@
 import { startSpareWorker } from "../src/Device/browser/workers";
-import { openKeystore } from "../src/Device/keystore";
+import { readSecret } from "../src/Device/keystore";
 import iconUrl from "./icon.svg";
 
 const ICONS_AFTER_MS = 1000;
@@ -10,7 +10,8 @@ const pause = () => new Promise(resolve => setTimeout(resolve));
 // this thread now and then, so the code runs in parts.
 const start = async () => {
     startSpareWorker();
-    openKeystore();
+    // The keystore's first use is slow, so it is got over with meanwhile.
+    readSecret("invite").catch(() => {});
     await import("../src/Config/i18n");
     await pause();
     await import("../src/Api/shop");

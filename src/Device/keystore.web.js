@@ -4,9 +4,6 @@ import { createStore, del, get, set } from "idb-keyval";
 const secrets = createStore("shop-pos-keystore", "secrets");
 const CIPHER = "AES-GCM";
 
-/** The first use takes several turns of the page's thread, so a start-up can begin it early. */
-export const openKeystore = () => secrets("readonly", () => {}).catch(() => {});
-
 export const readSecret = async name => {
     const record = await get(name, secrets);
     if (!record) return null;
